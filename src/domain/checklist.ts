@@ -1,0 +1,36 @@
+import type { Timestamp } from './timestamp';
+
+export interface TaskCheck {
+  taskId: string;
+  checked: boolean;
+  checkedAt: Timestamp | null;
+  note: string | null;
+}
+
+export type LogAction = 'checked' | 'unchecked' | 'note';
+
+export interface ActivityLogEntry {
+  id: string;
+  /** Insertion order within the run, from 1. `at` can go backwards with the device clock. */
+  sequence: number;
+  /** Null for a free-text entry. */
+  taskId: string | null;
+  action: LogAction;
+  at: Timestamp;
+  /** What the user typed; empty unless `action` is `note`. */
+  text: string;
+}
+
+export interface Officer {
+  officerName: string | null;
+  homeAgency: string | null;
+}
+
+/** One position's checklist in one operational period. */
+export interface ChecklistRun extends Officer {
+  updatedAt: Timestamp;
+  /** Keyed by task id. */
+  checks: Readonly<Record<string, TaskCheck>>;
+  /** Ordered by `sequence`. */
+  log: ActivityLogEntry[];
+}

@@ -1,0 +1,9 @@
+import type { ChecklistRun } from './checklist';
+import type { ChecklistRole, WorksheetCode } from './template';
+import type { WorksheetEntry } from './worksheet';
+
+/** Everything entered in one operational period. */
+export interface PeriodContent {
+  worksheets: Partial<Record<WorksheetCode, WorksheetEntry>>;
+  checklists: Partial<Record<ChecklistRole, ChecklistRun>>;
+}

@@ -1,0 +1,139 @@
+import type { Formula } from './formulas/formula';
+import type { PageRect, Rect } from './geometry';
+
+/** In package order. */
+export const WORKSHEET_CODES = [
+  'CW-A',
+  'CW-F',
+  'CW-H',
+  'CW-L',
+  'CW-M',
+  'CS-P',
+  'CS-L',
+  'CS-S',
+  'CA-1',
+  'PAR',
+] as const;
+
+/** In package order. */
+export const CHECKLIST_ROLES = ['IC', 'PIO', 'LNO', 'SOFR'] as const;
+
+export type WorksheetCode = (typeof WORKSHEET_CODES)[number];
+export type ChecklistRole = (typeof CHECKLIST_ROLES)[number];
+export type FormCode = WorksheetCode | ChecklistRole;
+
+export type FieldType = 'text' | 'multiline' | 'checkbox' | 'drawing' | 'prefill';
+export type PrefillKey = 'incidentName' | 'incidentNumber' | 'opStart' | 'opEnd' | 'completedBy';
+
+/** `timestamp` is entered and shown like `time`, but stores a full Timestamp. */
+export type InputFormat = 'time' | 'timestamp' | 'count' | 'phone';
+
+/** What a drawing area prints over its grid. */
+export type SketchGuide = 'none' | 'northArrow' | 'buildingSides';
+
+export interface ChoiceGroup {
+  id: string;
+  label: string;
+  /** Checking one box of an exclusive group clears the others. */
+  isExclusive: boolean;
+}
+
+/** The row of a growing table or of a fixed matrix that a field belongs to. */
+export interface FieldRow {
+  /** The common prefix of the row's field ids: `assignments.3`, `people.public`. */
+  id: string;
+  /** "Assignment 3", "Public". */
+  label: string;
+  /** Absent in a fixed matrix. */
+  tableId?: string;
+  /** Starts at 1. Absent in a fixed matrix. */
+  number?: number;
+}
+
+/** A worksheet field. Fields of rows added past the printed ones have no position. */
+export interface Field {
+  /** Permanent: stored values are keyed by it. */
+  id: string;
+  /** The id of a TemplateSection. */
+  section: string;
+  /** The column heading in a table; the option in a choice group. */
+  label: string;
+  type: FieldType;
+  prefillKey?: PrefillKey;
+  format?: InputFormat;
+  /** A field with a formula is read-only and never stored. */
+  formula?: Formula;
+  choiceGroup?: ChoiceGroup;
+  row?: FieldRow;
+  sketchGuide?: SketchGuide;
+  maxLength?: number;
+  /** Whether "Copy from OP n" may copy the value. */
+  carriesOver?: boolean;
+}
+
+/** A printed field. Its rectangle is the area that the value is drawn in. */
+export interface TemplateField extends Field, PageRect {
+  templateCode: FormCode;
+  order: number;
+  /** The tap target: the ruled cell, or a check box with its label. */
+  cell: Rect;
+  align?: 'center';
+}
+
+export interface TemplateSection {
+  id: string;
+  title: string;
+  page: number;
+  /** Guidance printed with the section. */
+  prompt?: string;
+}
+
+/** A table that grows past its printed rows. Field ids are `<id>.<row number>.<column id>`. */
+export interface TemplateTable {
+  id: string;
+  section: string;
+  /** The singular noun for one row: "Assignment", "Patient". */
+  rowLabel: string;
+  printedRowCount: number;
+  /** Where the page notes that rows continue. */
+  overflowNote: PageRect;
+}
+
+export interface FormTemplate {
+  /** "Fire/Structural Command Worksheet". */
+  title: string;
+  /** "Fire/Structural". */
+  shortTitle: string;
+  /** Asset path of the whole form, for export. */
+  pdfAsset: string;
+  /** Asset path of each page, for display. */
+  pageAssets: string[];
+  pages: number;
+  sections: TemplateSection[];
+  /** In reading order, with each page's prefill header. A checklist has only prefill fields. */
+  fields: TemplateField[];
+}
+
+export interface WorksheetTemplate extends FormTemplate {
+  code: WorksheetCode;
+  tables: TemplateTable[];
+}
+
+/** A checklist task. Its rectangle is its check box. */
+export interface ChecklistTask extends PageRect {
+  /** Permanent: stored checks and log entries are keyed by it. */
+  id: string;
+  section: string;
+  text: string;
+  order: number;
+  isRecurring: boolean;
+  /** The whole printed row. */
+  cell: Rect;
+  /** The area that the check time is drawn in. */
+  timeBox: Rect;
+}
+
+export interface ChecklistTemplate extends FormTemplate {
+  role: ChecklistRole;
+  tasks: ChecklistTask[];
+}

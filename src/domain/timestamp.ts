@@ -1,0 +1,30 @@
+import moment from 'moment';
+
+/** ISO 8601 with milliseconds and the UTC offset in force where it was recorded. */
+export type Timestamp = string;
+
+export function toTimestamp(time: moment.Moment): Timestamp {
+  return time.toISOString(true);
+}
+
+export function getCurrentTimestamp(): Timestamp {
+  return toTimestamp(moment());
+}
+
+/** Timestamps with different offsets do not sort as strings; compare this value instead. */
+export function getEpochMs(timestamp: Timestamp): number {
+  return Date.parse(timestamp);
+}
+
+/** Formats in the stored offset, so the result does not depend on the device's time zone. */
+export function formatDateTime(timestamp: Timestamp): string {
+  return moment.parseZone(timestamp).format('YYYY-MM-DD HH:mm');
+}
+
+export function formatDate(timestamp: Timestamp): string {
+  return moment.parseZone(timestamp).format('YYYY-MM-DD');
+}
+
+export function formatTime(timestamp: Timestamp): string {
+  return moment.parseZone(timestamp).format('HH:mm');
+}

@@ -1,0 +1,43 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ChecklistRole, FormCode, WorksheetCode } from '../domain/template';
+
+export type RouteParams = {
+  Incidents: undefined;
+  /** Edits the incident when `incidentId` is given; otherwise creates one. */
+  IncidentEditor: { incidentId?: string };
+  /** Shows the incident's current period. */
+  IncidentDetail: { incidentId: string };
+  Worksheet: {
+    periodId: string;
+    templateCode: WorksheetCode;
+    /** Scrolled or zoomed to, and briefly highlighted. */
+    targetFieldId?: string;
+    /** Only for the PAR worksheet. */
+    opensRollCall?: boolean;
+  };
+  Sketch: { periodId: string; templateCode: WorksheetCode; fieldId: string };
+  Checklist: {
+    periodId: string;
+    role: ChecklistRole;
+    /** Scrolled to in the List view, and briefly highlighted. */
+    targetTaskId?: string;
+    /** Scrolled to in the Log view, and briefly highlighted. */
+    targetLogEntryId?: string;
+  };
+  /** Without `incidentId` the scope is the last edited incident. */
+  Search: { incidentId?: string };
+  Library: undefined;
+  /** `targetId` is a field or task id. */
+  BlankPreview: { formCode: FormCode; targetId?: string };
+  About: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  RouteName
+>;
+
+export type AppNavigation = NativeStackNavigationProp<RouteParams>;

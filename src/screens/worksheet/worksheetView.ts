@@ -1,0 +1,20 @@
+import type { WorksheetCode } from '../../domain/template';
+
+/** A request to bring a field into view. Each new object is a new request. */
+export interface FieldTarget {
+  fieldId: string;
+  isHighlighted: boolean;
+}
+
+/** What the worksheet screen passes to both the Form view and the Field list. */
+export interface WorksheetViewProps {
+  periodId: string;
+  templateCode: WorksheetCode;
+  target: FieldTarget | null;
+  /** Reports the edited or topmost visible field, so that the other view can open at it. */
+  onPositionChange: (fieldId: string) => void;
+  /** The screen hides its tabs and banners while a field is being edited. */
+  onEditingChange: (isEditing: boolean) => void;
+  onEditPeriod: () => void;
+  onOpenSketch: (fieldId: string) => void;
+}

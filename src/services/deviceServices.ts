@@ -1,0 +1,73 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+import type { Size } from '../domain/geometry';
+import type { Repository } from '../storage/repository';
+
+export type Unsubscribe = () => void;
+
+export interface DatabaseService {
+  /** Rejects when the database cannot be opened, is damaged or is newer than the app. */
+  openRepository(): Promise<Repository>;
+  /** Renames the database files, so that the next `openRepository` creates an empty database. */
+  archiveDatabase(): Promise<void>;
+}
+
+export type FileEncoding = 'base64' | 'utf8';
+
+/** `assetPath` is relative to `src/assets`; `cachePath` is relative to the cache directory. */
+export interface FileService {
+  /** Resolves with base64. */
+  readAsset(assetPath: string): Promise<string>;
+  /** Resolves with base64, or with null when the file does not exist. */
+  readCacheFile(cachePath: string): Promise<string | null>;
+  /** Creates parent directories. A failed write rejects and leaves no partial file. */
+  writeCacheFile(cachePath: string, content: string, encoding: FileEncoding): Promise<void>;
+  /** Deletes a file or a directory tree. A missing path is not an error. */
+  deleteCachePath(cachePath: string): Promise<void>;
+}
+
+export interface SharedFile {
+  cachePath: string;
+  mimeType: 'application/pdf' | 'text/plain';
+}
+
+export interface SystemEvents {
+  /** `isActive` is false on every event after which the process may be killed without notice. */
+  subscribeToAppActivity(listener: (isActive: boolean) => void): Unsubscribe;
+  /** Reports the keyboard's height in dp, or 0. Android's excludes the navigation bar. */
+  subscribeToKeyboardHeight(listener: (height: number) => void): Unsubscribe;
+  /** Android's Back. The latest listener runs first; returning true consumes the event. */
+  subscribeToBackPress(listener: () => boolean): Unsubscribe;
+}
+
+export interface PdfPageViewProps extends Size {
+  /** A one-page PDF. */
+  assetPath: string;
+  onLoad: () => void;
+  onError: () => void;
+}
+
+/** Mounted while the user picks. Renders inline on iOS and opens a dialog on Android. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** The accessible name, such as "Start date". */
+  label: string;
+  /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
+  value: string;
+  onChange: (value: string) => void;
+  /** Called when the picker closes itself. An inline picker stays until it is unmounted. */
+  onClose: () => void;
+}
+
+/** Everything that exists only on a phone. The entry point passes it to `<App>`. */
+export interface DeviceServices {
+  database: DatabaseService;
+  files: FileService;
+  systemEvents: SystemEvents;
+  /** Resolves when the user shares or cancels. It may never settle if iOS cannot present. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Resolves with a base64 PNG, with alpha, of a mounted `collapsable={false}` view. */
+  captureView(view: View, pixelSize: Size): Promise<string>;
+  PdfPageView: ComponentType<PdfPageViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
