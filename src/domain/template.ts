@@ -33,6 +33,7 @@ export type SketchGuide = 'none' | 'northArrow' | 'buildingSides';
 
 export interface ChoiceGroup {
   id: string;
+  /** Empty when the label of the row is the whole question. */
   label: string;
   /** Checking one box of an exclusive group clears the others. */
   isExclusive: boolean;
@@ -88,6 +89,15 @@ export interface TemplateSection {
   prompt?: string;
 }
 
+/** The column ids of a table whose rows name units. */
+export interface UnitColumns {
+  name: string[];
+  leader: string[];
+  assignment: string[];
+  /** The crew is the sum of these columns. */
+  crewCount: string[];
+}
+
 /** A table that grows past its printed rows. Field ids are `<id>.<row number>.<column id>`. */
 export interface TemplateTable {
   id: string;
@@ -97,6 +107,7 @@ export interface TemplateTable {
   printedRowCount: number;
   /** Where the page notes that rows continue. */
   overflowNote: PageRect;
+  unitColumns?: UnitColumns;
 }
 
 export interface FormTemplate {
@@ -112,6 +123,12 @@ export interface FormTemplate {
   sections: TemplateSection[];
   /** In reading order, with each page's prefill header. A checklist has only prefill fields. */
   fields: TemplateField[];
+}
+
+/** What a list of forms shows; reading it loads no template. */
+export interface FormSummary extends Pick<FormTemplate, 'title' | 'shortTitle' | 'pages'> {
+  /** 0 for a worksheet. */
+  taskCount: number;
 }
 
 export interface WorksheetTemplate extends FormTemplate {

@@ -1,0 +1,81 @@
+import {
+  COUNT_COLUMN_IDS,
+  createCountField,
+  getUnitNumbers,
+  parseCountFieldId,
+  ROUNDS_TABLE_ID,
+} from '../formulas/parFields';
+import type { Field, FieldRow, FormTemplate, TemplateTable } from '../template';
+import type { FieldValues } from '../worksheet';
+import { createTableRow } from './tableRows';
+import { getTemplateIndex } from './templateIndex';
+
+/** Copies a field of row 1 to `row`, without its position on the page. */
+function copyToRow(field: Field, firstRow: FieldRow, row: FieldRow): Field {
+  const { section, label, type, format, formula, choiceGroup, carriesOver } = field;
+  const toRowId = (id: string): string => row.id + id.slice(firstRow.id.length);
+  return {
+    id: toRowId(field.id),
+    section,
+    label,
+    type,
+    format,
+    formula,
+    choiceGroup: choiceGroup && { ...choiceGroup, id: toRowId(choiceGroup.id) },
+    row,
+    carriesOver,
+  };
+}
+
+function createColumnFields(
+  template: FormTemplate,
+  table: TemplateTable,
+  rowNumber: number,
+): Field[] {
+  const row = createTableRow(table, rowNumber);
+  if (rowNumber <= table.printedRowCount) {
+    return template.fields.filter(
+      field => field.row?.id === row.id && !parseCountFieldId(field.id),
+    );
+  }
+  const firstRow = createTableRow(table, 1);
+  return getColumnFields(template, table.id, 1).map(field => copyToRow(field, firstRow, row));
+}
+
+function getColumnFields(template: FormTemplate, tableId: string, rowNumber: number): Field[] {
+  const { tables, rowFields } = getTemplateIndex(template);
+  const table = tables.get(tableId);
+  if (!table) {
+    throw new Error(`Unknown tableId "${tableId}" in template "${template.title}"`);
+  }
+  const rowId = createTableRow(table, rowNumber).id;
+  const fields = rowFields.get(rowId) ?? createColumnFields(template, table, rowNumber);
+  rowFields.set(rowId, fields);
+  return fields;
+}
+
+/**
+ * Returns the fields of a printed or added row. With `values`, a PAR round also holds the counts of
+ * each listed unit, between the round's inputs and its totals.
+ */
+export function getTableRowFields(
+  template: FormTemplate,
+  tableId: string,
+  rowNumber: number,
+  values?: FieldValues,
+): Field[] {
+  const columnFields = getColumnFields(template, tableId, rowNumber);
+  if (tableId !== ROUNDS_TABLE_ID || !values) {
+    return columnFields;
+  }
+  const countFields = getUnitNumbers(values).flatMap(unitNumber =>
+    COUNT_COLUMN_IDS.map(columnId =>
+      createCountField({ roundNumber: rowNumber, unitNumber, columnId }, values),
+    ),
+  );
+  return [
+    ...columnFields.filter(field => !field.formula),
+    ...countFields,
+    ...columnFields.filter(field => field.formula),
+  ];
+}

@@ -1,0 +1,70 @@
+import type { FieldRow, TemplateTable } from '../template';
+import type { FieldValues } from '../worksheet';
+import { hasValue } from './fieldValue';
+
+export const MAX_TABLE_ROW_COUNT = 500;
+
+interface RowReference {
+  tableId: string;
+  rowNumber: number;
+}
+
+const ROW_ID_PATTERN = /^(\w+)\.([1-9]\d*)\./;
+
+/** Every keystroke scans all ids of a worksheet, and a lookup is far cheaper than a match. */
+const rowReferenceCache = new Map<string, RowReference | null>();
+
+/** The totals of one worksheet share one scan of each immutable `values` object. */
+const usedRowsCache = new WeakMap<FieldValues, Map<string, number[]>>();
+
+/** Returns null unless `fieldId` has the form `<table id>.<row number>.<column id>`. */
+export function parseRowReference(fieldId: string): RowReference | null {
+  let reference = rowReferenceCache.get(fieldId);
+  if (reference === undefined) {
+    const [, tableId, rowNumber] = ROW_ID_PATTERN.exec(fieldId) ?? [];
+    reference = tableId ? { tableId, rowNumber: Number(rowNumber) } : null;
+    rowReferenceCache.set(fieldId, reference);
+  }
+  return reference;
+}
+
+export function createTableRow(
+  table: Pick<TemplateTable, 'id' | 'rowLabel'>,
+  rowNumber: number,
+): FieldRow {
+  return {
+    id: `${table.id}.${rowNumber}`,
+    label: `${table.rowLabel} ${rowNumber}`,
+    tableId: table.id,
+    number: rowNumber,
+  };
+}
+
+function collectUsedRows(values: FieldValues): Map<string, number[]> {
+  const rowSets = new Map<string, Set<number>>();
+  for (const fieldId of Object.keys(values)) {
+    const reference = parseRowReference(fieldId);
+    if (reference) {
+      const rowSet = rowSets.get(reference.tableId) ?? new Set();
+      if (!rowSet.has(reference.rowNumber) && hasValue(values[fieldId])) {
+        rowSets.set(reference.tableId, rowSet.add(reference.rowNumber));
+      }
+    }
+  }
+  return new Map(
+    Array.from(rowSets, ([tableId, rowSet]) => [tableId, [...rowSet].sort((a, b) => a - b)]),
+  );
+}
+
+/** Returns the numbers of the rows that have a value, ascending. */
+export function getUsedRowNumbers(tableId: string, values: FieldValues): readonly number[] {
+  const usedRows = usedRowsCache.get(values) ?? collectUsedRows(values);
+  usedRowsCache.set(values, usedRows);
+  return usedRows.get(tableId) ?? [];
+}
+
+/** Returns the highest row number that has a value; a cleared row keeps its number. */
+export function getUsedRowCount(table: Pick<TemplateTable, 'id'>, values: FieldValues): number {
+  const rowNumbers = getUsedRowNumbers(table.id, values);
+  return rowNumbers[rowNumbers.length - 1] ?? 0;
+}

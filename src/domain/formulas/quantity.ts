@@ -1,0 +1,54 @@
+import { parseCount } from '../fields/count';
+
+export const UNKNOWN_TEXT = '?';
+
+/** Null is blank. A partial quantity is `amount` plus entries that are not numbers. */
+export type Quantity = { amount: number; isPartial: boolean } | null;
+
+export const UNKNOWN_QUANTITY: Quantity = { amount: 0, isPartial: true };
+
+export function toQuantity(amount: number): Quantity {
+  return { amount, isPartial: false };
+}
+
+export function parseQuantity(text: string): Quantity {
+  if (text.trim() === '') {
+    return null;
+  }
+  const count = parseCount(text);
+  return count === null ? UNKNOWN_QUANTITY : toQuantity(count);
+}
+
+/** A total of blanks is blank. */
+export function sumQuantities(quantities: Quantity[]): Quantity {
+  const terms = quantities.filter(quantity => quantity !== null);
+  if (terms.length === 0) {
+    return null;
+  }
+  return {
+    amount: terms.reduce((total, term) => total + term.amount, 0),
+    isPartial: terms.some(term => term.isPartial),
+  };
+}
+
+/** A blank `subtrahend` subtracts nothing; anything taken from a blank `minuend` is unknown. */
+export function subtractQuantity(minuend: Quantity, subtrahend: Quantity): Quantity {
+  if (!minuend && !subtrahend) {
+    return null;
+  }
+  if (!minuend || minuend.isPartial || subtrahend?.isPartial) {
+    return UNKNOWN_QUANTITY;
+  }
+  return toQuantity(minuend.amount - (subtrahend?.amount ?? 0));
+}
+
+/** Returns `17`, `17 + ?`, `?` or the empty string. */
+export function formatQuantity(quantity: Quantity): string {
+  if (!quantity) {
+    return '';
+  }
+  if (!quantity.isPartial) {
+    return String(quantity.amount);
+  }
+  return quantity.amount === 0 ? UNKNOWN_TEXT : `${quantity.amount} + ${UNKNOWN_TEXT}`;
+}

@@ -1,0 +1,111 @@
+import type { Rect } from '../geometry';
+import type { TemplateField } from '../template';
+import { measureText, type FontMetrics } from './fontMetrics';
+import { toPrintableText } from './printableText';
+import { readLine } from './wrapText';
+
+export const MIN_FONT_SIZE = 7;
+
+/** A multiple of the font size. */
+export const LINE_HEIGHT = 1.14;
+
+/** From the top of a line, as a multiple of the font size. It centers Lato's capitals. */
+export const BASELINE_OFFSET = 0.92;
+
+const FONT_SIZES = [10, 9.5, 9, 8.5, 8, 7.5, MIN_FONT_SIZE];
+const CONTINUATION_MARK = '(cont.)';
+
+/** A `multiline` box is filled from the top; any other centers its text vertically. */
+export type TextBox = Rect & Partial<Pick<TemplateField, 'align' | 'type'>>;
+
+/** Positioned in page coordinates. */
+export interface TextLine {
+  text: string;
+  x: number;
+  baseline: number;
+}
+
+export interface FittedText {
+  fontSize: number;
+  lines: TextLine[];
+  /** The printable text that does not fit at MIN_FONT_SIZE. */
+  remainder: string;
+  /** Ends the last line when there is a remainder. */
+  continuationMark: TextLine | null;
+}
+
+interface FilledBox {
+  lines: string[];
+  remainder: string;
+  hasSplitWord: boolean;
+}
+
+function fillBox(
+  text: string,
+  box: TextBox,
+  fontSize: number,
+  metrics: FontMetrics,
+  lastLineInset = 0,
+): FilledBox {
+  const maxLineCount = Math.floor(box.h / (fontSize * LINE_HEIGHT));
+  const lines: string[] = [];
+  let index = 0;
+  let hasSplitWord = false;
+  while (index < text.length && lines.length < maxLineCount) {
+    const maxWidth = box.w - (lines.length === maxLineCount - 1 ? lastLineInset : 0);
+    // A line narrower than the widest glyphs stays empty, so that no character can overflow it.
+    if (maxWidth < 1.5 * fontSize) {
+      lines.push('');
+      continue;
+    }
+    const line = readLine(text, index, maxWidth / fontSize, metrics);
+    lines.push(line.text);
+    index = line.nextIndex;
+    hasSplitWord ||= line.isWordSplit;
+  }
+  return { lines, remainder: text.slice(index).trimStart(), hasSplitWord };
+}
+
+function positionLines(
+  lines: string[],
+  box: TextBox,
+  fontSize: number,
+  metrics: FontMetrics,
+): TextLine[] {
+  const freeHeight = box.h - lines.length * fontSize * LINE_HEIGHT;
+  const top = box.y + (box.type === 'multiline' ? 0 : freeHeight / 2);
+  return lines.map((text, index) => ({
+    text,
+    x: box.x + (box.align === 'center' ? (box.w - measureText(text, fontSize, metrics)) / 2 : 0),
+    baseline: top + (index * LINE_HEIGHT + BASELINE_OFFSET) * fontSize,
+  }));
+}
+
+function fitOverflowingText(text: string, box: TextBox, metrics: FontMetrics): FittedText {
+  const fontSize = MIN_FONT_SIZE;
+  const inset = measureText(` ${CONTINUATION_MARK}`, fontSize, metrics);
+  const filledBox = fillBox(text, box, fontSize, metrics, inset);
+  const lines = positionLines(filledBox.lines, { ...box, align: undefined }, fontSize, metrics);
+  const continuationMark = {
+    text: CONTINUATION_MARK,
+    x: box.x + box.w - measureText(CONTINUATION_MARK, fontSize, metrics),
+    baseline: lines[lines.length - 1]?.baseline ?? box.y + box.h,
+  };
+  return { fontSize, lines, remainder: filledBox.remainder, continuationMark };
+}
+
+/**
+ * Lays `rawText` out at the largest font size at which it fits `box`. A word is split only at
+ * MIN_FONT_SIZE, because a number that is split across lines reads as two numbers.
+ */
+export function fitText(rawText: string, box: TextBox, metrics: FontMetrics): FittedText {
+  const text = toPrintableText(rawText, metrics).trim();
+  for (const fontSize of FONT_SIZES) {
+    const { lines, remainder, hasSplitWord } = fillBox(text, box, fontSize, metrics);
+    if (remainder === '' && (!hasSplitWord || fontSize === MIN_FONT_SIZE)) {
+      const positionedLines = positionLines(lines, box, fontSize, metrics);
+      return { fontSize, lines: positionedLines, remainder, continuationMark: null };
+    }
+  }
+  return fitOverflowingText(text, box, metrics);
+}
