@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/themes';
+import { typography, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export default function AppText(props: Props): ReactElement {
+  const { variant = 'body', color = 'text', style, ...textProps } = props;
+  const { colors } = useTheme();
+  return <Text {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
+}
+
+const styles = StyleSheet.create(typography);

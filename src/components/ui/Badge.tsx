@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../../theme/metrics';
+import { getToneColorName, type Tone } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
+import Icon from '../icons/Icon';
+import type { IconName } from '../icons/iconPaths';
+import AppText from './AppText';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export default function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
+  const { tones } = useTheme();
+  const color = getToneColorName(tone);
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {icon && <Icon name={icon} size={14} color={color} strokeWidth={2.4} />}
+      <AppText variant="badge" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.field,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import Icon from '../icons/Icon';
+
+interface Props {
+  isChecked: boolean;
+}
+
+/** Only the picture: the row around it carries the checkbox role and state. */
+export default function CheckboxMark({ isChecked }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, isChecked && styles.checked]}>
+      {isChecked && <Icon name="check" size={18} color="onFill" strokeWidth={3} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+  },
+  checked: { borderColor: colors.successFill, backgroundColor: colors.successFill },
+}));

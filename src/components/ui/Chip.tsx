@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import Icon from '../icons/Icon';
+import type { IconName } from '../icons/iconPaths';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+interface Props {
+  label: string;
+  isSelected?: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  isOnCard?: boolean;
+}
+
+export default function Chip({ label, isSelected, onPress, icon, isOnCard }: Props): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onFill' : 'textSecondary';
+  return (
+    <Touchable isSelected={isSelected} onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget - spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  onCard: { borderColor: colors.neutralTint, backgroundColor: colors.neutralTint },
+  selected: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
+import type { Tone } from '../../theme/themes';
+import type { IconName } from '../icons/iconPaths';
+import AppText from './AppText';
+import IconTile from './IconTile';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** Buttons that offer the next step. */
+  children?: ReactNode;
+}
+
+export default function EmptyState({ icon, tone, title, message, children }: Props): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText color="textSecondary" style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxxl,
+    paddingTop: spacing.lg,
+    paddingBottom: sizes.mainButton,
+  },
+  title: { marginTop: spacing.lg, textAlign: 'center' },
+  message: { maxWidth: '100%', marginTop: spacing.sm, textAlign: 'center' },
+  actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xxl },
+});

@@ -1,0 +1,43 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
+import { OverlayContext, type OverlayRegistry } from './OverlayContext';
+
+interface Props {
+  children: ReactNode;
+}
+
+/**
+ * Draws sheets and dialogs above `children`. React Native's Modal is unsuitable: while one closes,
+ * iOS can present neither the share sheet nor another Modal.
+ */
+export default function OverlayHost({ children }: Props): ReactElement {
+  const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const registry = useMemo<OverlayRegistry>(
+    () => ({
+      setOverlay: (id, content) => setOverlays(current => new Map(current).set(id, content)),
+      removeOverlay: id =>
+        setOverlays(current => new Map([...current].filter(([overlayId]) => overlayId !== id))),
+    }),
+    [],
+  );
+
+  // `collapsable` keeps a change of `aria-hidden` from moving the native children to a new parent.
+  return (
+    <OverlayContext value={registry}>
+      <View collapsable={false} aria-hidden={overlays.size > 0} style={commonStyles.fill}>
+        {children}
+      </View>
+      {[...overlays].map(([id, content], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < overlays.size - 1}
+          style={StyleSheet.absoluteFill}
+        >
+          {content}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}

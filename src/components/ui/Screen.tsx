@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStyles } from '../../theme/commonStyles';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import ScreenGradient from './ScreenGradient';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Leaves the bottom inset to `children`, so that a list can scroll beneath the home bar. */
+export default function Screen({ children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <ScreenGradient />
+      <View style={[commonStyles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));

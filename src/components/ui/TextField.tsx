@@ -1,0 +1,82 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import type { StyleProp, TextInputProps, TextStyle, ViewStyle } from 'react-native';
+import { countCharacters } from '../../domain/incidentValidation';
+import { commonStyles } from '../../theme/commonStyles';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import AppText from './AppText';
+import FieldLabel from './FieldLabel';
+import FieldMessage from './FieldMessage';
+import { useFieldBoxStyles } from './useFieldBoxStyles';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  isLabelHidden?: boolean;
+  /** Defaults to `label`. */
+  accessibleName?: string;
+  value: string;
+  error?: string | null;
+  /** Shows a character counter. Unlike `maxLength`, it never truncates a paste. */
+  counterLimit?: number;
+  /** Shown beside the input. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export default function TextField(props: Props): ReactElement {
+  const { label, isLabelHidden, accessibleName = label, error, counterLimit, ...rest } = props;
+  const { trailing, style, inputStyle, ...inputProps } = rest;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      <View style={styles.row}>
+        <TextInput
+          aria-label={accessibleName}
+          placeholderTextColor={colors.textSecondary}
+          disableFullscreenUI
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[
+            commonStyles.bareInput,
+            boxStyles.box,
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isFocused && boxStyles.focused,
+            Boolean(error) && boxStyles.invalid,
+            inputStyle,
+          ]}
+        />
+        {trailing}
+      </View>
+      {error ? <FieldMessage message={error} /> : null}
+      {counterLimit !== undefined && (
+        <AppText variant="caption" color="textSecondary" style={styles.counter}>
+          {`${countCharacters(inputProps.value)}/${counterLimit}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: { flex: 1, color: colors.text },
+  multiline: { minHeight: 72, textAlignVertical: 'top' },
+  counter: { textAlign: 'right' },
+}));

@@ -1,0 +1,7 @@
+export const DISCLAIMER =
+  'The content is a reference aid based on standard ICS guidance and does not replace agency ' +
+  "plans, SOPs, training or the Incident Commander's direction.";
+
+export const SHORT_DISCLAIMER =
+  "Reference aid. Does not replace agency plans, SOPs, training or the Incident Commander's " +
+  'direction.';

@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+
+interface AsyncAction<Args extends unknown[]> {
+  runAction: (...args: Args) => void;
+  isRunning: boolean;
+  hasFailed: boolean;
+}
+
+/** Tracks an action's progress and ignores calls made while it runs, such as a double tap. */
+export function useAsyncAction<Args extends unknown[]>(
+  action: (...args: Args) => unknown,
+): AsyncAction<Args> {
+  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+  // Two taps can arrive before `status` has rendered.
+  const isRunningRef = useRef(false);
+
+  async function runAction(...args: Args): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setStatus('running');
+    try {
+      await action(...args);
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+    isRunningRef.current = false;
+  }
+
+  return { runAction, isRunning: status === 'running', hasFailed: status === 'failed' };
+}

@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../services/ServicesContext';
+
+/** Consumes Android's Back while `isEnabled`. The most recently enabled handler wins. */
+export function useBackPress(isEnabled: boolean, handler: () => void): void {
+  const { systemEvents } = useServices();
+  // Resubscribing for each new `handler` would move this listener ahead of later ones.
+  const handleBackPress = useEffectEvent(handler);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    return systemEvents.subscribeToBackPress(() => {
+      handleBackPress();
+      return true;
+    });
+  }, [isEnabled, systemEvents]);
+}

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from './metrics';
+import { fonts, typography } from './typography';
+
+export const commonStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  screenRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // Inputs draw their own focus border. A `lineHeight` would shift single-line text on iOS.
+  bareInput: {
+    minWidth: 0,
+    fontFamily: fonts.bold,
+    fontSize: typography.bodyStrong.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
