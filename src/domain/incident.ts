@@ -30,6 +30,12 @@ export interface IncidentSummary extends Incident {
   currentPeriod: OperationalPeriod;
 }
 
+export interface IncidentRecord {
+  incident: IncidentSummary;
+  /** Ordered by index. */
+  periods: OperationalPeriod[];
+}
+
 export type IncidentInput = Pick<Incident, 'name' | 'number'>;
 
 export type PeriodInput = Pick<OperationalPeriod, 'start' | 'end' | 'completedBy'>;

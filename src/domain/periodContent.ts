@@ -1,4 +1,5 @@
 import type { ChecklistRun } from './checklist';
+import type { OperationalPeriod } from './incident';
 import type { ChecklistRole, WorksheetCode } from './template';
 import type { WorksheetEntry } from './worksheet';
 
@@ -7,3 +8,10 @@ export interface PeriodContent {
   worksheets: Partial<Record<WorksheetCode, WorksheetEntry>>;
   checklists: Partial<Record<ChecklistRole, ChecklistRun>>;
 }
+
+export interface PeriodRecord {
+  period: OperationalPeriod;
+  content: PeriodContent;
+}
+
+export const EMPTY_PERIOD_CONTENT: PeriodContent = { worksheets: {}, checklists: {} };

@@ -1,3 +1,4 @@
+import type { OperationalPeriod } from './incident';
 import type { Stroke } from './sketch/stroke';
 import type { Timestamp } from './timestamp';
 
@@ -19,7 +20,17 @@ export type EntryStatus = 'notStarted' | 'inProgress';
 export interface WorksheetEntry {
   status: EntryStatus;
   updatedAt: Timestamp;
+  /** Holds no empty value. */
   values: FieldValues;
-  /** Keyed by field id. */
+  /** Keyed by field id. Holds no drawing without strokes. */
   drawings: Readonly<Record<string, Drawing>>;
+}
+
+export interface WorksheetHistoryItem extends Pick<WorksheetEntry, 'status' | 'values'> {
+  period: OperationalPeriod;
+}
+
+/** An unchecked box and text that is only whitespace are empty. */
+export function isEmptyValue(value: FieldValue | undefined): boolean {
+  return typeof value === 'string' ? value.trim() === '' : !value;
 }

@@ -1,0 +1,39 @@
+import type { SystemEvents, Unsubscribe } from '../services/deviceServices';
+import { flushChanges } from './periodContent/thunks';
+import { selectSaveStatus } from './saveStatus/selectors';
+import type { AppStore } from './store';
+
+const RETRY_INTERVAL_MS = 5000;
+
+/** Flushes when the app leaves or returns to the foreground, and retries failed writes. */
+export function startAutosave(
+  store: AppStore,
+  systemEvents: Pick<SystemEvents, 'subscribeToAppActivity'>,
+): Unsubscribe {
+  let retryTimer: ReturnType<typeof setInterval> | undefined;
+
+  function flushStore(): void {
+    store.dispatch(flushChanges());
+  }
+
+  function stopRetrying(): void {
+    clearInterval(retryTimer);
+    retryTimer = undefined;
+  }
+
+  // Android freezes timers in the background, so the flush starts from the event itself.
+  const unsubscribeFromActivity = systemEvents.subscribeToAppActivity(flushStore);
+  const unsubscribeFromStore = store.subscribe(() => {
+    if (selectSaveStatus(store.getState()) === 'notSaved') {
+      retryTimer ??= setInterval(flushStore, RETRY_INTERVAL_MS);
+    } else {
+      stopRetrying();
+    }
+  });
+
+  return () => {
+    unsubscribeFromActivity();
+    unsubscribeFromStore();
+    stopRetrying();
+  };
+}

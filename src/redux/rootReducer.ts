@@ -1,0 +1,12 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { incidentsReducer } from './incidents/slice';
+import { periodContentReducer } from './periodContent/slice';
+import { saveStatusReducer } from './saveStatus/slice';
+import { settingsReducer } from './settings/slice';
+
+export const rootReducer = combineReducers({
+  incidents: incidentsReducer,
+  periodContent: periodContentReducer,
+  saveStatus: saveStatusReducer,
+  settings: settingsReducer,
+});

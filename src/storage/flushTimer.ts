@@ -1,0 +1,52 @@
+import type { Edit } from '../domain/change';
+
+const DEBOUNCE_MS = 500;
+const MAX_WAIT_MS = 1000;
+
+interface FlushTimer {
+  schedule(): void;
+  cancel(): void;
+}
+
+/** Typing and drawing are debounced. Every other edit results from a tap and is written at once. */
+export function isDebouncedEdit(edit: Edit): boolean {
+  switch (edit.kind) {
+    case 'fieldValues': {
+      const values = Object.values(edit.values);
+      return values.length === 1 && typeof values[0] === 'string';
+    }
+    case 'logEntry':
+      return edit.logEntry.action === 'note';
+    case 'strokes':
+    case 'officer':
+      return true;
+    case 'entryOpened':
+    case 'sketchPng':
+      return false;
+  }
+}
+
+/** A debounce with a maximum wait. It reads no clock, so setting the clock back cannot stall it. */
+export function createFlushTimer(onTimeout: () => void): FlushTimer {
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let maxWaitTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancel(): void {
+    clearTimeout(debounceTimer);
+    clearTimeout(maxWaitTimer);
+    maxWaitTimer = undefined;
+  }
+
+  function handleTimeout(): void {
+    cancel();
+    onTimeout();
+  }
+
+  function schedule(): void {
+    clearTimeout(debounceTimer);
+    debounceTimer = setTimeout(handleTimeout, DEBOUNCE_MS);
+    maxWaitTimer ??= setTimeout(handleTimeout, MAX_WAIT_MS);
+  }
+
+  return { schedule, cancel };
+}

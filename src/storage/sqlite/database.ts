@@ -1,0 +1,89 @@
+import { DamagedDatabaseError } from '../errors';
+import type { SqliteConnection } from './connection';
+
+// Errors are matched by message because expo-sqlite garbles the result code on Android.
+const CORRUPTION_MESSAGE =
+  /disk image is malformed|malformed database schema|not a database|unsupported file format/;
+const NO_TRANSACTION_MESSAGE = /no transaction is active/;
+
+type Task<Result> = (connection: SqliteConnection) => Promise<Result>;
+
+export interface Database {
+  /** Runs `task` outside a transaction. */
+  runTask<Result>(task: Task<Result>): Promise<Result>;
+  runTransaction<Result>(task: Task<Result>): Promise<Result>;
+  addDamageListener(listener: () => void): void;
+}
+
+/**
+ * Runs one task at a time on one connection. expo-sqlite's own transaction helpers either let
+ * unrelated statements join the transaction or use a second connection without foreign keys.
+ */
+export function createDatabase(connection: SqliteConnection): Database {
+  const damageListeners: (() => void)[] = [];
+  let damageError: DamagedDatabaseError | null = null;
+  let lastTask: Promise<unknown> = Promise.resolve();
+  let isRollbackNeeded = false;
+
+  async function rollBack(): Promise<void> {
+    try {
+      await connection.execAsync('ROLLBACK');
+    } catch (error) {
+      // SQLite rolls back by itself after some errors, such as a full disk.
+      if (!NO_TRANSACTION_MESSAGE.test(String(error))) {
+        throw error;
+      }
+    }
+    isRollbackNeeded = false;
+  }
+
+  function handleError(error: unknown): never {
+    const isCorruption = CORRUPTION_MESSAGE.test(String(error));
+    const typedError = isCorruption ? new DamagedDatabaseError(String(error)) : error;
+    if (typedError instanceof DamagedDatabaseError && !damageError) {
+      damageError = typedError;
+      damageListeners.forEach(listener => listener());
+    }
+    throw typedError;
+  }
+
+  function runTask<Result>(task: Task<Result>): Promise<Result> {
+    const result = lastTask
+      .then(async () => {
+        // A transaction left open by a failed rollback would expose uncommitted rows to `task`.
+        if (isRollbackNeeded) {
+          await rollBack();
+        }
+        return task(connection);
+      })
+      .catch(handleError);
+    lastTask = result.catch(() => {});
+    return result;
+  }
+
+  function runTransaction<Result>(task: Task<Result>): Promise<Result> {
+    return runTask(async () => {
+      // A write to a corrupt file can overwrite pages that are still recoverable.
+      if (damageError) {
+        throw damageError;
+      }
+      try {
+        await connection.execAsync('BEGIN IMMEDIATE');
+        const result = await task(connection);
+        await connection.execAsync('COMMIT');
+        return result;
+      } catch (error) {
+        isRollbackNeeded = true;
+        // The next task repeats a failed rollback, and the caller needs the original error.
+        await rollBack().catch(() => {});
+        throw error;
+      }
+    });
+  }
+
+  function addDamageListener(listener: () => void): void {
+    damageListeners.push(listener);
+  }
+
+  return { runTask, runTransaction, addDamageListener };
+}

@@ -1,0 +1,27 @@
+import type { Stroke } from '../../domain/sketch/stroke';
+import { DamagedDatabaseError } from '../errors';
+
+const jsonByStroke = new WeakMap<Stroke, string>();
+
+/** Strokes are immutable, so an autosave serializes only those drawn since the previous one. */
+export function serializeStrokes(strokes: Stroke[]): string {
+  return `[${strokes.map(serializeStroke).join(',')}]`;
+}
+
+function serializeStroke(stroke: Stroke): string {
+  let json = jsonByStroke.get(stroke);
+  if (json === undefined) {
+    json = JSON.stringify(stroke);
+    jsonByStroke.set(stroke, json);
+  }
+  return json;
+}
+
+/** SQLite does not checksum column content, so invalid JSON is the only sign of its corruption. */
+export function parseStoredJson<Value>(json: string, columnName: string): Value {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new DamagedDatabaseError(`${columnName} holds invalid JSON`);
+  }
+}

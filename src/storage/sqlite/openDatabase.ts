@@ -1,0 +1,61 @@
+import { DamagedDatabaseError, NewerDatabaseError } from '../errors';
+import { getRow, stripNulFromParams, type SqliteConnection } from './connection';
+import { createDatabase, type Database } from './database';
+
+/** `quick_check` reads every page, so a larger file would delay each launch. 16 MB at 4 KB. */
+const MAX_CHECKED_PAGE_COUNT = 4096;
+
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cell_size_check = ON;
+`;
+
+/** Validates, configures and migrates the database. A rejected file receives no write. */
+export async function openDatabase(
+  connection: SqliteConnection,
+  migrations: readonly string[],
+): Promise<Database> {
+  const database = createDatabase(stripNulFromParams(connection));
+  const storedVersion = await database.runTask(() => validateFile(connection, migrations.length));
+  await database.runTask(() => connection.execAsync(PRAGMAS));
+  for (let version = storedVersion; version < migrations.length; version++) {
+    const script = `${migrations[version]} PRAGMA user_version = ${version + 1};`;
+    await database.runTransaction(() => connection.execAsync(script));
+  }
+  return database;
+}
+
+/** Resolves with the file's format version. */
+async function validateFile(
+  connection: SqliteConnection,
+  supportedVersion: number,
+): Promise<number> {
+  // This pragma reads only the header, so it works even if the schema uses newer syntax.
+  const version = await readPragma<number>(connection, 'user_version');
+  if (version > supportedVersion) {
+    throw new NewerDatabaseError(version, supportedVersion);
+  }
+  const { objectCount } = await getRow<{ objectCount: number }>(
+    connection,
+    'SELECT count(*) AS objectCount FROM sqlite_schema',
+  );
+  const isConsistent = objectCount === 0 ? version === 0 : version > 0;
+  if (!isConsistent) {
+    throw new DamagedDatabaseError(`user_version is ${version} with ${objectCount} schema objects`);
+  }
+  if ((await readPragma<number>(connection, 'page_count')) <= MAX_CHECKED_PAGE_COUNT) {
+    const checkResult = await readPragma<string>(connection, 'quick_check');
+    if (checkResult !== 'ok') {
+      throw new DamagedDatabaseError(checkResult);
+    }
+  }
+  return version;
+}
+
+async function readPragma<Value>(connection: SqliteConnection, name: string): Promise<Value> {
+  const row = await getRow<Record<string, unknown>>(connection, `PRAGMA ${name}`);
+  return row[name] as Value;
+}

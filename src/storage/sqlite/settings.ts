@@ -1,0 +1,25 @@
+import type { Settings } from '../../domain/settings';
+import type { SqliteConnection } from './connection';
+import { parseStoredJson } from './json';
+
+export async function readSettings(connection: SqliteConnection): Promise<Partial<Settings>> {
+  const rows = await connection.getAllAsync<{ key: string; value: string }>(
+    'SELECT key, value FROM settings',
+    [],
+  );
+  return Object.fromEntries(
+    rows.map(({ key, value }) => [key, parseStoredJson(value, 'settings.value')]),
+  );
+}
+
+export async function writeSettings(
+  connection: SqliteConnection,
+  settings: Partial<Settings>,
+): Promise<void> {
+  for (const [key, value] of Object.entries(settings)) {
+    await connection.runAsync('INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)', [
+      key,
+      JSON.stringify(value),
+    ]);
+  }
+}

@@ -1,0 +1,117 @@
+import type { Change } from '../domain/change';
+import type { SaveStatus } from '../domain/saveStatus';
+import { createFlushTimer, isDebouncedEdit } from './flushTimer';
+import { appendChange, hasSharedRow, type PendingChange } from './pendingChanges';
+import type { Repository } from './repository';
+
+export interface WriteQueue {
+  enqueueChange(change: Change): void;
+  /** Attempts every pending change, without a timer. Resolves after a failure too. */
+  flushChanges(): Promise<void>;
+  /** The changes that have not been committed, oldest first. */
+  getPendingChanges(): Change[];
+  /** Drops the pending changes of deleted periods. */
+  discardChanges(periodIds: string[]): void;
+}
+
+interface WriteQueueListeners {
+  onStatusChange(status: SaveStatus): void;
+  onCommit(changes: Change[]): void;
+}
+
+/** Holds each change until its transaction has committed or a newer change has superseded it. */
+export function createWriteQueue(
+  repository: Pick<Repository, 'saveChanges'>,
+  listeners: WriteQueueListeners,
+): WriteQueue {
+  const flushTimer = createFlushTimer(flushChanges);
+  let pendingChanges: PendingChange[] = [];
+  let reportedStatus: SaveStatus = 'saved';
+  let lastFlush = Promise.resolve();
+  let isFlushQueued = false;
+
+  function getStatus(): SaveStatus {
+    if (pendingChanges.length === 0) {
+      return 'saved';
+    }
+    return pendingChanges.some(pending => pending.hasFailed) ? 'notSaved' : 'saving';
+  }
+
+  function reportStatus(): void {
+    const status = getStatus();
+    if (status !== reportedStatus) {
+      reportedStatus = status;
+      listeners.onStatusChange(status);
+    }
+  }
+
+  /** Resolves with whether the batch was committed. */
+  async function commitBatch(batch: PendingChange[]): Promise<boolean> {
+    const changes = batch.map(pending => pending.change);
+    try {
+      await repository.saveChanges(changes);
+    } catch {
+      return false;
+    }
+    const committedChanges = new Set(batch);
+    pendingChanges = pendingChanges.filter(pending => !committedChanges.has(pending));
+    listeners.onCommit(changes);
+    return true;
+  }
+
+  async function commitSeparately(batch: PendingChange[]): Promise<void> {
+    const failedChanges: PendingChange[] = [];
+    for (const pending of batch) {
+      if (!pendingChanges.includes(pending)) {
+        continue;
+      }
+      // Stored now, this change would be overwritten by the retry of the older, failed one.
+      const isBlocked = failedChanges.some(failed => hasSharedRow(pending, failed));
+      if (isBlocked || !(await commitBatch([pending]))) {
+        pending.hasFailed = true;
+        failedChanges.push(pending);
+      }
+    }
+  }
+
+  async function writePendingChanges(): Promise<void> {
+    isFlushQueued = false;
+    const batch = pendingChanges;
+    const isCommitted = batch.length > 1 && (await commitBatch(batch));
+    if (!isCommitted) {
+      await commitSeparately(batch);
+    }
+    reportStatus();
+  }
+
+  function flushChanges(): Promise<void> {
+    flushTimer.cancel();
+    if (!isFlushQueued) {
+      isFlushQueued = true;
+      // The rejection handler keeps the queue running after a listener has thrown.
+      lastFlush = lastFlush.then(writePendingChanges, writePendingChanges);
+    }
+    return lastFlush;
+  }
+
+  function enqueueChange(change: Change): void {
+    pendingChanges = appendChange(pendingChanges, change);
+    if (isDebouncedEdit(change)) {
+      flushTimer.schedule();
+    } else {
+      flushChanges();
+    }
+    reportStatus();
+  }
+
+  function getPendingChanges(): Change[] {
+    return pendingChanges.map(pending => pending.change);
+  }
+
+  function discardChanges(periodIds: string[]): void {
+    pendingChanges = pendingChanges.filter(({ change }) => !periodIds.includes(change.periodId));
+    reportStatus();
+  }
+
+  return { enqueueChange, flushChanges, getPendingChanges, discardChanges };
+}
