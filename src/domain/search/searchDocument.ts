@@ -1,0 +1,40 @@
+import type { OperationalPeriod } from '../incident';
+import type { ChecklistRole, FormCode, WorksheetCode } from '../template';
+import { foldText } from './foldText';
+
+export interface WorksheetTarget {
+  templateCode: WorksheetCode;
+  targetFieldId?: string;
+}
+
+export interface ChecklistTarget {
+  role: ChecklistRole;
+  targetTaskId?: string;
+  targetLogEntryId?: string;
+  targetsOfficer?: boolean;
+}
+
+/** One searchable text: an entered value, or a title, label or task of a blank form. */
+export interface SearchDocument {
+  text: string;
+  /** Folded once, so that a keystroke only compares strings. */
+  foldedText: string;
+  /** Names the form and the field or section: "CW-F · Address". */
+  location: string;
+  target: WorksheetTarget | ChecklistTarget;
+  /** Absent for the text of a blank form. */
+  period?: OperationalPeriod;
+}
+
+export function createDocument(
+  text: string,
+  location: string,
+  target: SearchDocument['target'],
+  period?: OperationalPeriod,
+): SearchDocument {
+  return { text, foldedText: foldText(text), location, target, period };
+}
+
+export function getFormCode(target: SearchDocument['target']): FormCode {
+  return 'role' in target ? target.role : target.templateCode;
+}

@@ -1,0 +1,9 @@
+import { toTaskNote } from '../../../src/domain/activityLog/taskNote';
+
+it('returns null for whitespace', () => {
+  expect(toTaskNote(' \n\t')).toBeNull();
+});
+
+it('keeps 280 code points without splitting a surrogate pair', () => {
+  expect(toTaskNote('🔥'.repeat(281))).toBe('🔥'.repeat(280));
+});
