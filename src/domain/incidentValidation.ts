@@ -2,8 +2,8 @@ import type { IncidentInput, PeriodInput, PeriodRange } from './incident';
 import { formatCount } from './plural';
 import { getEpochMs } from './timestamp';
 
-export const MAX_NAME_LENGTH = 120;
-export const MAX_NUMBER_LENGTH = 40;
+const MAX_NAME_LENGTH = 120;
+const MAX_NUMBER_LENGTH = 40;
 export const MAX_COMPLETED_BY_LENGTH = 80;
 
 /** The incident's header as typed. */
@@ -57,4 +57,8 @@ export function toIncidentInput(draft: IncidentDraft): IncidentInput {
 
 export function toPeriodInput(draft: PeriodDraft): PeriodInput {
   return { start: draft.start, end: draft.end, completedBy: draft.completedBy.trim() || null };
+}
+
+export function toPeriodDraft(period: PeriodInput): PeriodDraft {
+  return { start: period.start, end: period.end, completedBy: period.completedBy ?? '' };
 }

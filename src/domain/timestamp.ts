@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+export const MS_PER_MINUTE = 60_000;
+
 /** ISO 8601 with milliseconds and the UTC offset in force where it was recorded. */
 export type Timestamp = string;
 
@@ -27,4 +29,10 @@ export function formatDate(timestamp: Timestamp): string {
 
 export function formatTime(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('HH:mm');
+}
+
+/** The time for a timestamp of today, otherwise the date. */
+export function formatRecentTime(timestamp: Timestamp, nowMs: number): string {
+  const date = formatDate(timestamp);
+  return date === formatDate(toTimestamp(moment(nowMs))) ? formatTime(timestamp) : date;
 }

@@ -5,6 +5,14 @@ import { fonts, typography } from './typography';
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   screenRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   // Inputs draw their own focus border. A `lineHeight` would shift single-line text on iOS.
   bareInput: {

@@ -10,6 +10,7 @@ const PAGE = 'M14 3H7a2 2 0 0 0 -2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2 -2V8zM14 3v
 /** Outlines on a 24-unit grid. */
 export const iconPaths = {
   alert: 'M12 3.8L21.5 20h-19zM12 10v4.2M12 17.1v0.1',
+  arrowUp: 'M12 20V4.5M5.5 11L12 4.5l6.5 6.5',
   book: 'M12 7c-1.5-1.4-4-2-9-2v13c5 0 7.5 0.6 9 2c1.5-1.4 4-2 9-2V5c-5 0-7.5 0.6-9 2v13',
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1 -2 2H6a2 2 0 0 1 -2 -2V7a2 2 0 0 1 2 -2zM4 10h16M8 3v4M16 3v4',

@@ -31,12 +31,14 @@ interface Props {
   isBusy?: boolean;
   /** Tells apart buttons that share a `label`. */
   accessibleName?: string;
+  /** Caps the system text size where a row of buttons cannot wrap. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 export default function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'primary', isCompact, icon, trailingIcon } = props;
-  const { isDisabled, isBusy, accessibleName, style } = props;
+  const { isDisabled, isBusy, accessibleName, maxFontScale, style } = props;
   const { colors } = useTheme();
   const { text, fill } = VARIANT_COLORS[variant];
   const textColor = isDisabled ? 'controlBorder' : text;
@@ -59,6 +61,7 @@ export default function Button(props: Props): ReactElement {
       <AppText
         variant={isCompact ? 'subheading' : 'heading'}
         color={textColor}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,9 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 import { OverlayContext, type OverlayRegistry } from './OverlayContext';
+import TouchBlocker from './TouchBlocker';
+
+const INITIAL_OVERLAYS: ReadonlyMap<string, ReactNode> = new Map();
 
 interface Props {
   children: ReactNode;
@@ -12,7 +15,8 @@ interface Props {
  * iOS can present neither the share sheet nor another Modal.
  */
 export default function OverlayHost({ children }: Props): ReactElement {
-  const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
+  const topOverlayId = [...overlays.keys()].at(-1);
   const registry = useMemo<OverlayRegistry>(
     () => ({
       setOverlay: (id, content) => setOverlays(current => new Map(current).set(id, content)),
@@ -28,16 +32,17 @@ export default function OverlayHost({ children }: Props): ReactElement {
       <View collapsable={false} aria-hidden={overlays.size > 0} style={commonStyles.fill}>
         {children}
       </View>
-      {[...overlays].map(([id, content], index) => (
+      {[...overlays].map(([id, content]) => (
         <View
           key={id}
           collapsable={false}
-          aria-hidden={index < overlays.size - 1}
+          aria-hidden={id !== topOverlayId}
           style={StyleSheet.absoluteFill}
         >
           {content}
         </View>
       ))}
+      {overlays !== INITIAL_OVERLAYS && <TouchBlocker key={topOverlayId} />}
     </OverlayContext>
   );
 }

@@ -1,4 +1,5 @@
 import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { OverlayContext } from './OverlayContext';
 
 interface Props {
@@ -15,6 +16,11 @@ export default function Portal({ children }: Props): null {
   if (!registry) {
     throw new Error('Portal was rendered outside an OverlayHost');
   }
+
+  // This runs before the host mounts `children`, so an input among them can still take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useLayoutEffect(() => registry.setOverlay(id, children), [registry, id, children]);
   useLayoutEffect(() => () => registry.removeOverlay(id), [registry, id]);

@@ -3,21 +3,24 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { FullWidthContext } from './FullWidthContext';
 import ScreenGradient from './ScreenGradient';
 
 interface Props {
+  /** Makes banners and tabs span a tablet, to match a grid beneath them. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** Leaves the bottom inset to `children`, so that a list can scroll beneath the home bar. */
-export default function Screen({ children }: Props): ReactElement {
+export default function Screen({ isFullWidth = false, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
       <ScreenGradient />
       <View style={[commonStyles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
-        {children}
+        <FullWidthContext value={isFullWidth}>{children}</FullWidthContext>
       </View>
     </View>
   );

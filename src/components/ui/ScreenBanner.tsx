@@ -1,15 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
-import { commonStyles } from '../../theme/commonStyles';
 import Banner from './Banner';
+import ScreenRow from './ScreenRow';
 
 type Props = ComponentProps<typeof Banner>;
 
-/** A banner with the margins of a row directly beneath the top bar. */
 export default function ScreenBanner(props: Props): ReactElement {
   return (
-    <View style={[commonStyles.column, commonStyles.screenRow]}>
+    <ScreenRow>
       <Banner {...props} />
-    </View>
+    </ScreenRow>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCardStyle } from '../../theme/cardStyle';
-import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
+import ScreenRow from './ScreenRow';
 import Touchable from './Touchable';
 
 interface Props<Value extends string> {
@@ -20,7 +20,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
   const { label, options, value, onChange } = props;
   const styles = useStyles();
   return (
-    <View style={[commonStyles.column, commonStyles.screenRow]}>
+    <ScreenRow>
       <View role="tablist" aria-label={label} style={styles.list}>
         {options.map(option => {
           const isSelected = option.value === value;
@@ -45,7 +45,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
           );
         })}
       </View>
-    </View>
+    </ScreenRow>
   );
 }
 

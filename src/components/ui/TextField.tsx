@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { StyleProp, TextInputProps, TextStyle, ViewStyle } from 'react-native';
 import { countCharacters } from '../../domain/incidentValidation';
@@ -9,6 +9,7 @@ import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
+import { FocusedFieldContext } from './FocusedFieldContext';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -34,8 +35,10 @@ export default function TextField(props: Props): ReactElement {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View style={styles.row}>
         <TextInput
@@ -45,10 +48,12 @@ export default function TextField(props: Props): ReactElement {
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             inputProps.onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            setFocusedField?.(null);
             inputProps.onBlur?.(event);
           }}
           style={[

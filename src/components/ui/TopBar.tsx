@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
+import BarCaption from './BarCaption';
 import IconButton from './IconButton';
 
 const BACK_BUTTONS = {
@@ -21,21 +23,19 @@ interface Props {
 
 export default function TopBar(props: Props): ReactElement {
   const { title, subtitle, onBack, backKind = 'back', children } = props;
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
-    <View style={styles.bar}>
+    <View style={commonStyles.topBar}>
       <IconButton {...BACK_BUTTONS[backKind]} onPress={onBack} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" {...lineProps}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
-        {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textSecondary" {...lineProps}>
-            {subtitle}
-          </AppText>
-        ) : (
-          subtitle
-        )}
+        {typeof subtitle === 'string' ? <BarCaption>{subtitle}</BarCaption> : subtitle}
       </View>
       {children}
     </View>
@@ -43,13 +43,5 @@ export default function TopBar(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
   titles: { flex: 1, paddingLeft: spacing.xs },
 });

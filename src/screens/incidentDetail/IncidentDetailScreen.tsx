@@ -1,5 +1,20 @@
-// SEED
+import { useEffect, type ReactElement } from 'react';
+import Screen from '../../components/ui/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-export default function IncidentDetailScreen(_props: ScreenProps<'IncidentDetail'>): null {
-  return null;
+import { useAppSelector } from '../../redux/hooks';
+import { selectIncident } from '../../redux/incidents/selectors';
+import IncidentOverview from './components/IncidentOverview';
+
+export default function IncidentDetailScreen(props: ScreenProps<'IncidentDetail'>): ReactElement {
+  const { navigation, route } = props;
+  const incident = useAppSelector(state => selectIncident(state, route.params.incidentId));
+  const isDeleted = incident === undefined;
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.popToTop();
+    }
+  }, [navigation, isDeleted]);
+
+  return <Screen isFullWidth>{incident && <IncidentOverview incident={incident} />}</Screen>;
 }

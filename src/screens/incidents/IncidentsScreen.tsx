@@ -1,5 +1,63 @@
-// SEED
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+import StorageBanner from '../../components/StorageBanner';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import IconButton from '../../components/ui/IconButton';
+import Screen from '../../components/ui/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-export default function IncidentsScreen(_props: ScreenProps<'Incidents'>): null {
-  return null;
+import { useAppSelector } from '../../redux/hooks';
+import { selectIncidentSummaries } from '../../redux/incidents/selectors';
+import { commonStyles } from '../../theme/commonStyles';
+import IncidentList from './components/IncidentList';
+import NewIncidentButton from './components/NewIncidentButton';
+
+export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>): ReactElement {
+  const hasIncidents = useAppSelector(state => selectIncidentSummaries(state).length > 0);
+  const openEditor = (): void => navigation.navigate('IncidentEditor', {});
+  const openLibrary = (): void => navigation.navigate('Library');
+  const openIncident = useCallback(
+    (incidentId: string) => navigation.navigate('IncidentDetail', { incidentId }),
+    [navigation],
+  );
+
+  return (
+    <Screen>
+      <View style={commonStyles.topBar}>
+        <AppText
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={commonStyles.fill}
+        >
+          Incidents
+        </AppText>
+        <IconButton
+          icon="search"
+          label="Search"
+          onPress={() => navigation.navigate('Search', {})}
+        />
+        <IconButton icon="book" label="Blank library" onPress={openLibrary} />
+        <IconButton icon="info" label="About" onPress={() => navigation.navigate('About')} />
+      </View>
+      <StorageBanner />
+      {hasIncidents ? (
+        <>
+          <IncidentList onOpen={openIncident} />
+          <NewIncidentButton onPress={openEditor} />
+        </>
+      ) : (
+        <EmptyState
+          icon="clipboard"
+          title="No incidents yet"
+          message="Start one to open the worksheets and checklists. Everything saves on this device as you go."
+        >
+          <Button label="New incident" icon="plus" onPress={openEditor} />
+          <Button label="Browse blank forms" variant="plain" onPress={openLibrary} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PeriodRange } from '../../domain/incident';
+import { getWallClockMinutes, MINUTES_PER_HOUR, setRangeDuration } from '../../domain/periods';
+import { spacing } from '../../theme/metrics';
+import Chip from '../ui/Chip';
+
+const DURATION_HOURS = [4, 8, 12, 24];
+
+interface Props {
+  range: PeriodRange;
+  onChange: (range: PeriodRange) => void;
+}
+
+export default function DurationChips({ range, onChange }: Props): ReactElement {
+  const currentMinutes = getWallClockMinutes(range);
+  return (
+    <View role="group" aria-label="Length" style={styles.chips}>
+      {DURATION_HOURS.map(hours => (
+        <Chip
+          key={hours}
+          label={`${hours} h`}
+          isOnCard
+          isSelected={currentMinutes === hours * MINUTES_PER_HOUR}
+          onPress={() => onChange(setRangeDuration(range, hours * MINUTES_PER_HOUR))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

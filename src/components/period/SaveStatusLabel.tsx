@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import type { SaveStatus } from '../../domain/saveStatus';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSaveStatus } from '../../redux/saveStatus/selectors';
+import type { ColorName } from '../../theme/themes';
+import BarCaption from '../ui/BarCaption';
+
+const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
+  saving: { text: 'Saving', color: 'textSecondary' },
+  saved: { text: 'Saved', color: 'success' },
+  notSaved: { text: 'Not saved', color: 'danger' },
+};
+
+export default function SaveStatusLabel(): ReactElement {
+  const { text, color } = STATUS_LABELS[useAppSelector(selectSaveStatus)];
+  return <BarCaption color={color}>{text}</BarCaption>;
+}

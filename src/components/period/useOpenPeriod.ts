@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectIsPeriodLoaded } from '../../redux/periodContent/selectors';
+import { openPeriod } from '../../redux/periodContent/thunks';
+
+interface PeriodLoad {
+  status: 'loading' | 'loaded' | 'failed' | 'deleted';
+  retryLoad: () => void;
+}
+
+/** Loads the period, its incident's other periods and its content into the store. */
+export function useOpenPeriod(periodId: string): PeriodLoad {
+  const dispatch = useAppDispatch();
+  const isLoaded = useAppSelector(state => selectIsPeriodLoaded(state, periodId));
+  const [result, setResult] = useState<{ periodId: string; hasFailed: boolean } | null>(null);
+  const isSettled = result?.periodId === periodId;
+  const retryLoad = (): void => setResult(null);
+
+  useEffect(() => {
+    if (!isLoaded && !isSettled) {
+      dispatch(openPeriod(periodId)).then(
+        () => setResult({ periodId, hasFailed: false }),
+        () => setResult({ periodId, hasFailed: true }),
+      );
+    }
+  }, [dispatch, periodId, isLoaded, isSettled]);
+
+  if (isLoaded) {
+    return { status: 'loaded', retryLoad };
+  }
+  if (!isSettled) {
+    return { status: 'loading', retryLoad };
+  }
+  return { status: result.hasFailed ? 'failed' : 'deleted', retryLoad };
+}

@@ -1,0 +1,51 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../../components/icons/Icon';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Divider from '../../../components/ui/Divider';
+import IconTile from '../../../components/ui/IconTile';
+import Touchable from '../../../components/ui/Touchable';
+import { commonStyles } from '../../../theme/commonStyles';
+import { spacing } from '../../../theme/metrics';
+import { LICENSE_NOTICES } from '../licenses';
+
+export default function LicenseCard(): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <IconTile icon="textFile" tone="neutral" />
+        <AppText variant="heading" style={commonStyles.fill}>
+          Open-source licenses
+        </AppText>
+        <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={20} />
+      </Touchable>
+      {isExpanded &&
+        LICENSE_NOTICES.map(({ license, works }) => (
+          <Fragment key={license}>
+            <Divider />
+            <AppText role="heading" variant="label" color="textSecondary">
+              {license}
+            </AppText>
+            {Object.entries(works).map(([authors, names]) => (
+              <View key={authors}>
+                {names.map(name => (
+                  <AppText key={name}>{name}</AppText>
+                ))}
+                <AppText variant="caption" color="textSecondary">{`© ${authors}`}</AppText>
+              </View>
+            ))}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,42 @@
+interface LicenseNotice {
+  license: string;
+  /** Package or typeface names, by their authors. */
+  works: Record<string, string[]>;
+}
+
+/** A test compares the MIT list with the dependencies in package.json. */
+export const LICENSE_NOTICES: LicenseNotice[] = [
+  { license: 'SIL Open Font License 1.1', works: { 'Łukasz Dziedzic': ['Lato'] } },
+  {
+    license: 'MIT License',
+    works: {
+      '650 Industries, Inc.': ['expo', 'expo-sqlite'],
+      'Andrew Dillon': ['pdf-lib'],
+      'Andrew Dillon, Devon Govett': ['@pdf-lib/fontkit'],
+      'Calin Tamas': ['react-native-toast-message'],
+      'Dan Abramov': ['react-redux'],
+      'Dr. Sergey Pogodin, Johannes Lumpe': ['@dr.pogodin/react-native-fs'],
+      'Esteban Fuentealba, Mateus Andrade, Mike Hardy, João Marins': ['react-native-share'],
+      'Eugene Hauptmann': ['react-native-uuid'],
+      'Gaëtan Renaudeau': ['react-native-view-shot'],
+      Horcrux: ['react-native-svg'],
+      'Mark Erikson': ['@reduxjs/toolkit'],
+      'Meta Platforms, Inc. and affiliates': ['react', 'react-native'],
+      'OpenJS Foundation and other contributors': ['moment'],
+      'React Native Community': ['@react-native-community/datetimepicker'],
+      'React Navigation Contributors': [
+        '@react-navigation/native',
+        '@react-navigation/native-stack',
+      ],
+      'Ron Radtke': ['react-native-blob-util'],
+      'Software Mansion': [
+        'react-native-gesture-handler',
+        'react-native-reanimated',
+        'react-native-screens',
+        'react-native-worklets',
+      ],
+      'Th3rd Wave': ['react-native-safe-area-context'],
+      Wonday: ['react-native-pdf'],
+    },
+  },
+];

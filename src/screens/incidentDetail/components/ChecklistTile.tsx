@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/ui/AppText';
+import FormIcon from '../../../components/ui/FormIcon';
+import ProgressBar from '../../../components/ui/ProgressBar';
+import Touchable from '../../../components/ui/Touchable';
+import { getCheckedCount } from '../../../domain/activityLog/progress';
+import type { ChecklistRole } from '../../../domain/template';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectChecklistRun } from '../../../redux/periodContent/selectors';
+import { getChecklistTemplate } from '../../../templates/catalog';
+import { getCardStyle } from '../../../theme/cardStyle';
+import { commonStyles } from '../../../theme/commonStyles';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { spacing } from '../../../theme/metrics';
+
+interface Props {
+  periodId: string;
+  checklistRole: ChecklistRole;
+  onPress: () => void;
+}
+
+export default function ChecklistTile({ periodId, checklistRole, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const { shortTitle, tasks } = getChecklistTemplate(checklistRole);
+  const checkedCount = useAppSelector(state =>
+    getCheckedCount(tasks, selectChecklistRun(state, periodId, checklistRole)),
+  );
+  const countText = `${checkedCount}/${tasks.length}`;
+  return (
+    <Touchable
+      aria-label={`${shortTitle}, ${countText} done`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <FormIcon formCode={checklistRole} size={48} />
+      <View style={styles.details}>
+        <View style={styles.titleRow}>
+          <AppText variant="heading" style={commonStyles.fill}>
+            {shortTitle}
+          </AppText>
+          <AppText color="textSecondary">{countText}</AppText>
+        </View>
+        <ProgressBar fraction={checkedCount / tasks.length} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  tile: {
+    ...getCardStyle(theme),
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  details: { flex: 1, gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

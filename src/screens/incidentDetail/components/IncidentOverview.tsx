@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import ParClockBanner from '../../../components/parClock/ParClockBanner';
+import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
+import StorageBanner from '../../../components/StorageBanner';
+import AppText from '../../../components/ui/AppText';
+import BottomBar from '../../../components/ui/BottomBar';
+import Button from '../../../components/ui/Button';
+import IconButton from '../../../components/ui/IconButton';
+import TopBar from '../../../components/ui/TopBar';
+import { SHORT_DISCLAIMER } from '../../../domain/disclaimer';
+import type { IncidentSummary } from '../../../domain/incident';
+import { MS_PER_MINUTE } from '../../../domain/timestamp';
+import { useLayout } from '../../../hooks/useLayout';
+import { useNow } from '../../../hooks/useNow';
+import type { AppNavigation } from '../../../navigation/routes';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectLatestPeriod } from '../../../redux/incidents/selectors';
+import { commonStyles } from '../../../theme/commonStyles';
+import type { OverlayName } from '../overlayName';
+import FormTabs from './FormTabs';
+import IncidentOverlay from './IncidentOverlay';
+import PeriodCard from './PeriodCard';
+
+/** Below this window height, scaled by the text size, the disclaimer scrolls with the tiles. */
+const MIN_PINNED_DISCLAIMER_HEIGHT = 660;
+
+interface Props {
+  incident: IncidentSummary;
+}
+
+export default function IncidentOverview({ incident }: Props): ReactElement {
+  const { id: incidentId, currentPeriod } = incident;
+  const navigation = useNavigation<AppNavigation>();
+  const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
+  const latestPeriod = useAppSelector(state => selectLatestPeriod(state, incidentId));
+  const nowMs = useNow(MS_PER_MINUTE);
+  const { height, fontScale } = useLayout();
+  const isDisclaimerPinned = height >= MIN_PINNED_DISCLAIMER_HEIGHT * fontScale;
+  const subtitleParts = [incident.number ?? 'No number', currentPeriod.completedBy];
+  const disclaimer = (
+    <AppText
+      variant="footnote"
+      color="textSecondary"
+      style={[styles.disclaimer, !isDisclaimerPinned && commonStyles.screenRow]}
+    >
+      {SHORT_DISCLAIMER}
+    </AppText>
+  );
+
+  return (
+    <>
+      <TopBar
+        title={incident.name}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        onBack={navigation.goBack}
+      >
+        <IconButton
+          icon="search"
+          label="Search"
+          onPress={() => navigation.navigate('Search', { incidentId })}
+        />
+        <IconButton icon="more" label="More actions" onPress={() => setOverlayName('menu')} />
+      </TopBar>
+      <ParClockBanner incidentId={incidentId} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <StorageBanner />
+        <PeriodCard
+          period={currentPeriod}
+          nowMs={nowMs}
+          onSwitch={() => setOverlayName('switchPeriod')}
+          onNext={() => setOverlayName('nextPeriod')}
+        />
+        <EarlierPeriodBanner periodId={currentPeriod.id} />
+        <FormTabs period={currentPeriod} nowMs={nowMs} />
+        {!isDisclaimerPinned && disclaimer}
+      </ScrollView>
+      <BottomBar>
+        <Button label="Share package" icon="share" onPress={() => setOverlayName('sharePackage')} />
+        {isDisclaimerPinned && disclaimer}
+      </BottomBar>
+      {overlayName && latestPeriod && (
+        <IncidentOverlay
+          name={overlayName}
+          incident={incident}
+          latestPeriod={latestPeriod}
+          onChange={setOverlayName}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  disclaimer: { textAlign: 'center' },
+});

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import PeriodSheet from '../../../components/period/PeriodSheet';
+import { createId } from '../../../domain/id';
+import type { OperationalPeriod } from '../../../domain/incident';
+import { getNextPeriodRange } from '../../../domain/periods';
+import { useAppDispatch } from '../../../redux/hooks';
+import { startNextPeriod } from '../../../redux/incidents/thunks';
+
+interface Props {
+  latestPeriod: OperationalPeriod;
+  onClose: () => void;
+}
+
+export default function NextPeriodSheet({ latestPeriod, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  // One id for the sheet's lifetime makes a repeated save idempotent.
+  const [periodId] = useState(createId);
+  // The new period becomes `latestPeriod` just before the sheet closes.
+  const [previousPeriod] = useState(latestPeriod);
+  const { incidentId, index: previousIndex } = previousPeriod;
+  const periodIndex = previousIndex + 1;
+  const title = `Start OP ${periodIndex}`;
+  return (
+    <PeriodSheet
+      title={title}
+      description={`OP ${periodIndex} starts with empty worksheets and checklists. Patient counts, rosters and open issues stay on file in OP ${previousIndex}.`}
+      saveLabel={title}
+      incidentId={incidentId}
+      periodIndex={periodIndex}
+      initialDraft={{ ...getNextPeriodRange(previousPeriod), completedBy: '' }}
+      onSave={input => dispatch(startNextPeriod(incidentId, periodId, input))}
+      onClose={onClose}
+    />
+  );
+}

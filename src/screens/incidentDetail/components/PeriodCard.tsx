@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Icon from '../../../components/icons/Icon';
+import AccentGradient from '../../../components/ui/AccentGradient';
+import AppText from '../../../components/ui/AppText';
+import Button from '../../../components/ui/Button';
+import ProgressBar from '../../../components/ui/ProgressBar';
+import Touchable from '../../../components/ui/Touchable';
+import type { OperationalPeriod } from '../../../domain/incident';
+import { getPeriodProgress } from '../../../domain/periodProgress';
+import { formatPeriodRange } from '../../../domain/periods';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radius, spacing } from '../../../theme/metrics';
+
+interface Props {
+  period: OperationalPeriod;
+  nowMs: number;
+  onSwitch: () => void;
+  onNext: () => void;
+}
+
+export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): ReactElement {
+  const styles = useStyles();
+  const { fraction, elapsedText, remainingText } = getPeriodProgress(period, nowMs);
+  const title = `OP ${period.index}`;
+  const rangeText = formatPeriodRange(period);
+  return (
+    <View style={styles.card}>
+      <AccentGradient />
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`${title}, ${rangeText}, switch period`}
+          onPress={onSwitch}
+          style={styles.switcher}
+        >
+          <View style={styles.title}>
+            <AppText variant="display" color="onFill">
+              {title}
+            </AppText>
+            <Icon name="chevronDown" color="onFill" strokeWidth={2.4} />
+          </View>
+          <AppText color="onFill">{rangeText}</AppText>
+        </Touchable>
+        <Button label="Next OP" variant="inverse" isCompact onPress={onNext} style={styles.next} />
+      </View>
+      <ProgressBar label="Time elapsed in this period" fraction={fraction} isOnFill />
+      <View style={styles.row}>
+        <AppText variant="caption" color="onFill">
+          {elapsedText}
+        </AppText>
+        <AppText variant="caption" color="onFill">
+          {remainingText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.accentFill,
+    boxShadow: shadows.accent,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  switcher: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  next: { paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/ui/AppText';
+import Badge from '../../../components/ui/Badge';
+import FormIcon from '../../../components/ui/FormIcon';
+import Touchable from '../../../components/ui/Touchable';
+import type { WorksheetCode } from '../../../domain/template';
+import { formatRecentTime } from '../../../domain/timestamp';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectWorksheetEntry } from '../../../redux/periodContent/selectors';
+import { getFormSummary } from '../../../templates/formSummaries';
+import { getCardStyle } from '../../../theme/cardStyle';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { spacing } from '../../../theme/metrics';
+
+const ZERO_WIDTH_SPACE = '\u200B';
+
+interface Props {
+  periodId: string;
+  templateCode: WorksheetCode;
+  isLatestPeriod: boolean;
+  nowMs: number;
+  onPress: () => void;
+}
+
+export default function WorksheetTile(props: Props): ReactElement {
+  const { periodId, templateCode, isLatestPeriod, nowMs, onPress } = props;
+  const styles = useStyles();
+  const { shortTitle } = getFormSummary(templateCode);
+  // Selecting the formatted time re-renders the tile once a minute, not on each keystroke.
+  const editTime = useAppSelector(state => {
+    const entry = selectWorksheetEntry(state, periodId, templateCode);
+    return entry?.status === 'inProgress' ? formatRecentTime(entry.updatedAt, nowMs) : null;
+  });
+  const startedStatus = isLatestPeriod ? 'In progress' : 'Has entries';
+  const status = editTime === null ? 'Not started' : startedStatus;
+  const editSuffix = editTime === null ? '' : `, edited ${editTime}`;
+
+  return (
+    <Touchable
+      aria-label={`${shortTitle}, ${templateCode}, ${status}${editSuffix}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.row}>
+        <FormIcon formCode={templateCode} />
+        <AppText variant="badge" color="textSecondary">
+          {templateCode}
+        </AppText>
+      </View>
+      <AppText variant="subheading" style={styles.title}>
+        {shortTitle.replace('/', `/${ZERO_WIDTH_SPACE}`)}
+      </AppText>
+      <View style={styles.row}>
+        <Badge label={status} tone={editTime === null ? 'neutral' : 'accent'} />
+        {editTime !== null && (
+          <AppText variant="caption" color="textSecondary">
+            {editTime}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  tile: {
+    ...getCardStyle(theme),
+    flexGrow: 1,
+    gap: spacing.sm,
+    minHeight: 136,
+    padding: spacing.md,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+  },
+  title: { flexGrow: 1 },
+}));

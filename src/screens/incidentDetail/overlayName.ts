@@ -1,0 +1,8 @@
+export type OverlayName =
+  | 'menu'
+  | 'switchPeriod'
+  | 'nextPeriod'
+  | 'editPeriod'
+  | 'deletePeriod'
+  | 'deleteIncident'
+  | 'sharePackage';

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/ui/AppText';
+import Badge from '../../../components/ui/Badge';
+import Divider from '../../../components/ui/Divider';
+import Touchable from '../../../components/ui/Touchable';
+import type { IncidentSummary } from '../../../domain/incident';
+import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
+import { formatPeriodRange } from '../../../domain/periods';
+import { formatCount } from '../../../domain/plural';
+import { formatRecentTime } from '../../../domain/timestamp';
+import { getCardStyle } from '../../../theme/cardStyle';
+import { commonStyles } from '../../../theme/commonStyles';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { spacing } from '../../../theme/metrics';
+import type { Tone } from '../../../theme/themes';
+
+const PHASE_BADGES: Record<PeriodPhase, { text: string; tone: Tone }> = {
+  upcoming: { text: 'upcoming', tone: 'accent' },
+  underWay: { text: 'under way', tone: 'success' },
+  ended: { text: 'ended', tone: 'neutral' },
+};
+
+interface Props {
+  incident: IncidentSummary;
+  nowMs: number;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+export default function IncidentCard({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
+  const styles = useStyles();
+  const { currentPeriod } = incident;
+  const badge = PHASE_BADGES[getPeriodProgress(currentPeriod, nowMs).phase];
+  const editTime = formatRecentTime(incident.updatedAt, nowMs);
+  return (
+    <Touchable
+      onPress={onOpen}
+      accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+      onAccessibilityAction={onDelete}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <View style={styles.titleRow}>
+          <AppText variant="heading" numberOfLines={3} style={styles.name}>
+            {incident.name}
+          </AppText>
+          <Badge label={`OP ${currentPeriod.index} ${badge.text}`} tone={badge.tone} />
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {`${incident.number ?? 'No number'} · edited ${editTime}`}
+        </AppText>
+      </View>
+      <Divider />
+      <View style={styles.facts}>
+        <View style={commonStyles.fill}>
+          <AppText variant="caption" color="textSecondary">
+            Current period
+          </AppText>
+          <AppText style={styles.fact}>{formatPeriodRange(currentPeriod)}</AppText>
+        </View>
+        <View style={styles.periodCount}>
+          <AppText variant="caption" color="textSecondary">
+            On file
+          </AppText>
+          <AppText style={styles.fact}>{formatCount(incident.periodCount, 'OP')}</AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  card: { ...getCardStyle(theme), flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  header: { flexGrow: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexBasis: '50%' },
+  facts: { flexDirection: 'row', gap: spacing.md },
+  periodCount: { alignItems: 'flex-end' },
+  fact: { letterSpacing: -0.2 },
+}));

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import EmptyState from '../../components/ui/EmptyState';
+import ErrorState from '../../components/ui/ErrorState';
+import Screen from '../../components/ui/Screen';
+import { DamagedDatabaseError, NewerDatabaseError } from '../../storage/errors';
+import DamagedDatabaseScreen from './DamagedDatabaseScreen';
+
+interface Props {
+  error: unknown;
+  onRestart: () => void;
+}
+
+export default function OpenFailureScreen({ error, onRestart }: Props): ReactElement {
+  if (error instanceof DamagedDatabaseError) {
+    return <DamagedDatabaseScreen onRestart={onRestart} />;
+  }
+  return (
+    <Screen>
+      {error instanceof NewerDatabaseError ? (
+        <EmptyState
+          icon="arrowUp"
+          title="Update Tailboard"
+          message="Your incidents were saved by a newer version of Tailboard. They are safe and unchanged. Install the latest version to open them. Do not uninstall first: that would delete them."
+        />
+      ) : (
+        <ErrorState
+          title="Could not open your incidents"
+          message="Nothing was changed or deleted. Check that this device has free space, then try again."
+          onRetry={onRestart}
+        />
+      )}
+    </Screen>
+  );
+}

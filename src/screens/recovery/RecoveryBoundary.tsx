@@ -1,0 +1,34 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { RecoveryContext } from '../../components/RecoveryContext';
+import OverlayHost from '../../components/ui/OverlayHost';
+import { useAutosave } from '../../hooks/useAutosave';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { flushChanges } from '../../redux/periodContent/thunks';
+import { selectIsDatabaseDamaged } from '../../redux/saveStatus/selectors';
+import DamagedDatabaseOverlay from './DamagedDatabaseOverlay';
+import RenderErrorBoundary from './RenderErrorBoundary';
+
+interface Props {
+  onRestart: () => void;
+  children: ReactNode;
+}
+
+/** Handles failures in the running app. Autosave runs here, so it outlives a render error. */
+export default function RecoveryBoundary({ onRestart, children }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isDamaged = useAppSelector(selectIsDatabaseDamaged);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const openRecovery = useCallback(() => setIsDismissed(false), []);
+  useAutosave();
+
+  return (
+    <RenderErrorBoundary onError={() => dispatch(flushChanges())}>
+      <OverlayHost>
+        <RecoveryContext value={openRecovery}>{children}</RecoveryContext>
+        {isDamaged && !isDismissed && (
+          <DamagedDatabaseOverlay onRestart={onRestart} onDismiss={() => setIsDismissed(true)} />
+        )}
+      </OverlayHost>
+    </RenderErrorBoundary>
+  );
+}

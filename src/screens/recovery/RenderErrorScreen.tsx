@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import type { SaveStatus } from '../../domain/saveStatus';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSaveStatus } from '../../redux/saveStatus/selectors';
+
+const STATUS_MESSAGES: Record<SaveStatus, string> = {
+  saving: 'Your latest entries are being saved.',
+  saved: 'Your worksheets and checklists are saved.',
+  notSaved: 'Your latest entries are not saved yet, so keep Tailboard open.',
+};
+
+interface Props {
+  onContinue: () => void;
+}
+
+export default function RenderErrorScreen({ onContinue }: Props): ReactElement {
+  const saveStatus = useAppSelector(selectSaveStatus);
+  return (
+    <Screen>
+      <EmptyState
+        icon="alert"
+        tone="warning"
+        title="This screen stopped working"
+        message={STATUS_MESSAGES[saveStatus]}
+      >
+        <Button label="Back to incidents" onPress={onContinue} />
+      </EmptyState>
+    </Screen>
+  );
+}
