@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import AppText from '../../../components/ui/AppText';
+import CheckboxMark from '../../../components/ui/CheckboxMark';
+import Touchable from '../../../components/ui/Touchable';
+import { getFieldName } from '../../../domain/fields/fieldName';
+import type { Field, WorksheetCode } from '../../../domain/template';
+import { commonStyles } from '../../../theme/commonStyles';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { useCheckbox } from './useCheckbox';
+
+interface Props {
+  periodId: string;
+  templateCode: WorksheetCode;
+  field: Field;
+}
+
+export default function CheckboxToggle({ periodId, templateCode, field }: Props): ReactElement {
+  const styles = useStyles();
+  const { isChecked, toggleCheckbox } = useCheckbox(periodId, templateCode, field);
+  return (
+    <Touchable
+      role="switch"
+      aria-label={getFieldName(field)}
+      aria-checked={isChecked}
+      onPress={toggleCheckbox}
+      style={[styles.toggle, isChecked && styles.checked]}
+    >
+      <CheckboxMark isChecked={isChecked} />
+      <AppText
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={commonStyles.fill}
+      >
+        {field.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainButton,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  checked: { borderColor: colors.success, backgroundColor: colors.successTint },
+}));

@@ -1,0 +1,98 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import BottomBar from '../../../components/ui/BottomBar';
+import Button from '../../../components/ui/Button';
+import { isTimeField } from '../../../domain/fields/input';
+import type { Field, WorksheetCode } from '../../../domain/template';
+import { useBackPress } from '../../../hooks/useBackPress';
+import { useLayout } from '../../../hooks/useLayout';
+import { useAppDispatch } from '../../../redux/hooks';
+import { spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import CheckboxToggle from './CheckboxToggle';
+import { enterCurrentTime } from './fieldThunks';
+import { isTextField } from './keyboardProps';
+
+interface Props {
+  periodId: string;
+  templateCode: WorksheetCode;
+  field: Field;
+  /** Undefined on the first field. */
+  onPrevious: (() => void) | undefined;
+  /** Undefined on the last field. */
+  onNext: (() => void) | undefined;
+  onDone: () => void;
+  onOpenSketch: (fieldId: string) => void;
+  /** Shown above the controls. */
+  children?: ReactNode;
+}
+
+/** All four buttons always show, so that none moves between two taps on Next. */
+export default function EditingBar(props: Props): ReactElement {
+  const { periodId, templateCode, field, onPrevious, onNext, onDone, onOpenSketch } = props;
+  const dispatch = useAppDispatch();
+  const hasIcons = useLayout().fontScale <= 1;
+  const acceptsTime = isTimeField(field) || (isTextField(field) && !field.format);
+
+  function finishEditing(): void {
+    Keyboard.dismiss();
+    onDone();
+  }
+
+  useBackPress(useIsFocused(), finishEditing);
+
+  return (
+    <BottomBar style={styles.bar}>
+      {props.children}
+      {field.type === 'checkbox' && (
+        <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
+      )}
+      {field.type === 'drawing' && (
+        <Button
+          label="Open sketch"
+          icon="pencil"
+          variant="tinted"
+          onPress={() => onOpenSketch(field.id)}
+        />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          {...buttonProps}
+          label="Prev"
+          icon={hasIcons ? 'chevronLeft' : undefined}
+          isDisabled={!onPrevious}
+          onPress={() => onPrevious?.()}
+        />
+        <Button
+          {...buttonProps}
+          label="Next"
+          trailingIcon={hasIcons ? 'chevronRight' : undefined}
+          isDisabled={!onNext}
+          onPress={() => onNext?.()}
+        />
+        <Button
+          {...buttonProps}
+          label="Now"
+          icon={hasIcons ? 'clock' : undefined}
+          isDisabled={!acceptsTime}
+          onPress={() => dispatch(enterCurrentTime(periodId, templateCode, field))}
+        />
+        <Button {...buttonProps} label="Done" variant="primary" onPress={finishEditing} />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, paddingHorizontal: 0 },
+});
+
+const buttonProps = {
+  variant: 'secondary',
+  isCompact: true,
+  maxFontScale: MAX_BAR_FONT_SCALE,
+  style: styles.button,
+} as const;

@@ -1,0 +1,74 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { showToast } from '../../../components/ui/toast';
+import { getFieldName } from '../../../domain/fields/fieldName';
+import { MAX_VALUE_LENGTH } from '../../../domain/fields/fieldValue';
+import { getInputText, normalizeInput } from '../../../domain/fields/input';
+import { getLengthError } from '../../../domain/incidentValidation';
+import type { Field, WorksheetCode } from '../../../domain/template';
+import { isEmptyValue, type FieldValue } from '../../../domain/worksheet';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
+import { selectFieldValue } from '../../../redux/periodContent/selectors';
+import { flushChanges } from '../../../redux/periodContent/thunks';
+import { setFieldValues } from '../../../redux/worksheets/thunks';
+import { getKeyboardProps } from './keyboardProps';
+
+interface Draft {
+  text: string;
+  initialValue: FieldValue | undefined;
+}
+
+/**
+ * Returns the props of a text input that edits `field`. Each keystroke reaches the store
+ * synchronously. The text is normalized and flushed on blur, on unmount and when `field` changes.
+ */
+export function useFieldInput(
+  periodId: string,
+  templateCode: WorksheetCode,
+  field: Field,
+): TextInputProps & { value: string } {
+  const store = useAppStore();
+  const value = useAppSelector(state => selectFieldValue(state, periodId, templateCode, field.id));
+  // The store drops a value of only whitespace, which the input must still show.
+  const [whitespace, setWhitespace] = useState('');
+  const draftRef = useRef<Draft | null>(null);
+
+  const commitDraft = useCallback((): void => {
+    const draft = draftRef.current;
+    if (!draft) {
+      return;
+    }
+    draftRef.current = null;
+    setWhitespace('');
+
+    // "Now", minus, plus or clearing the row may have replaced the typed text.
+    const isCurrent =
+      selectFieldValue(store.getState(), periodId, templateCode, field.id) === draft.text;
+    const normalizedText = normalizeInput(field, draft.text, draft.initialValue);
+    if (isCurrent && normalizedText !== draft.text) {
+      store.dispatch(setFieldValues(periodId, templateCode, { [field.id]: normalizedText }));
+    }
+    store.dispatch(flushChanges());
+  }, [store, periodId, templateCode, field]);
+
+  useEffect(() => commitDraft, [commitDraft]);
+
+  function changeText(text: string): void {
+    const lengthError = getLengthError('A field', text, MAX_VALUE_LENGTH);
+    if (lengthError) {
+      showToast(`${lengthError}. The new text was not added.`, 'warning');
+      return;
+    }
+    draftRef.current = { initialValue: value, ...draftRef.current, text };
+    setWhitespace(isEmptyValue(text) ? text : '');
+    store.dispatch(setFieldValues(periodId, templateCode, { [field.id]: text }));
+  }
+
+  return {
+    ...getKeyboardProps(field),
+    'aria-label': getFieldName(field),
+    value: getInputText(field, value) || whitespace,
+    onChangeText: changeText,
+    onBlur: commitDraft,
+  };
+}
