@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../../components/ui/AppText';
+import Button from '../../../../components/ui/Button';
+import { commonStyles } from '../../../../theme/commonStyles';
+import { spacing } from '../../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
+import { useFieldListContext } from '../FieldListContext';
+import { EDIT_BUTTON_WIDTH } from '../model/itemHeight';
+
+interface Props {
+  title: string;
+  prompt: string;
+}
+
+export default function PrefillHeader({ title, prompt }: Props): ReactElement {
+  const { onEditPeriod, onStopEditing } = useFieldListContext();
+
+  function editPeriod(): void {
+    onStopEditing();
+    onEditPeriod();
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <AppText variant="heading" style={commonStyles.fill}>
+          {title}
+        </AppText>
+        <Button
+          label="Edit in OP"
+          variant="tinted"
+          isCompact
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          onPress={editPeriod}
+          style={styles.button}
+        />
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {prompt}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  button: { width: EDIT_BUTTON_WIDTH, alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -1,0 +1,59 @@
+import { findPrintedField } from '../../../../domain/fields/fieldLookup';
+import { isTimeField } from '../../../../domain/fields/input';
+import type { Field, WorksheetTemplate } from '../../../../domain/template';
+import type { InputKind, ListItem } from './listItem';
+
+/** In PDF points. */
+const MAX_SHORT_TEXT_WIDTH = 64;
+
+/** Groups consecutive check boxes, and puts a title above each row of a fixed matrix. */
+export function createFieldItems(template: WorksheetTemplate, fields: Field[]): ListItem[] {
+  const items: ListItem[] = [];
+  fields.forEach((field, index) => {
+    const previousField = fields[index - 1];
+    const isSameRow = field.row?.id === previousField?.row?.id;
+    if (field.row && !field.row.tableId && !isSameRow) {
+      items.push({ kind: 'matrixRowTitle', key: `title:${field.id}`, title: field.row.label });
+    }
+
+    const lastItem = items[items.length - 1];
+    const isSameGroup = isSameRow && field.choiceGroup?.id === previousField?.choiceGroup?.id;
+    if (field.type === 'checkbox' && lastItem?.kind === 'choices' && isSameGroup) {
+      lastItem.fields.push(field);
+    } else {
+      items.push(createFieldItem(template, field));
+    }
+  });
+  return items;
+}
+
+function createFieldItem(template: WorksheetTemplate, field: Field): ListItem {
+  const key = field.id;
+  if (field.type === 'checkbox') {
+    return { kind: 'choices', key, label: field.choiceGroup?.label ?? '', fields: [field] };
+  }
+  const drawingField = field.type === 'drawing' && findPrintedField(template, field.id);
+  if (drawingField) {
+    return { kind: 'sketch', key, field: drawingField };
+  }
+  return field.formula
+    ? { kind: 'total', key, field }
+    : { kind: 'input', key, field, inputKind: getInputKind(template, field) };
+}
+
+function getInputKind(template: WorksheetTemplate, field: Field): InputKind {
+  if (isTimeField(field)) {
+    return 'time';
+  }
+  if (field.format === 'count') {
+    return 'count';
+  }
+  const { row } = field;
+  if (!row || field.format || field.type === 'multiline') {
+    return 'text';
+  }
+  // An added row has no position, so a column's width is read from row 1.
+  const printedId = row.tableId ? field.id.replace(row.id, `${row.tableId}.1`) : field.id;
+  const printedField = findPrintedField(template, printedId);
+  return printedField && printedField.w <= MAX_SHORT_TEXT_WIDTH ? 'shortText' : 'text';
+}

@@ -1,0 +1,118 @@
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '../../../domain/geometry';
+import { spacing } from '../../../theme/metrics';
+import type { FieldTarget } from '../worksheetView';
+import {
+  findCellAtOffset,
+  findFieldCell,
+  findFieldFrom,
+  findSectionCell,
+} from './model/cellLookup';
+import type { ListCell, ListLayout } from './model/listLayout';
+import { getJumpOffset, getRevealOffset } from './model/scrollOffsets';
+
+/** A cell with less than this in view shows only padding, and does not count as the topmost. */
+const TOP_CELL_MARGIN = spacing.xxxl;
+
+interface Options {
+  layout: ListLayout;
+  viewportHeight: number;
+  target: FieldTarget | null;
+  activeFieldId: string | undefined;
+  onPositionChange: (fieldId: string) => void;
+}
+
+export interface ListScroll {
+  listRef: RefObject<FlatList<ListCell> | null>;
+  /** Lets the last section scroll to the top. */
+  footerHeight: number;
+  topSectionId: string | undefined;
+  scrollToSection: (sectionId: string) => void;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleContentSizeChange: () => void;
+}
+
+/** Scrolls to `target`, keeps the active field in view, and holds the position across layouts. */
+export function useListScroll(options: Options): ListScroll {
+  const { layout, viewportHeight, target, activeFieldId, onPositionChange } = options;
+  const { cells } = layout;
+  const listRef = useRef<FlatList<ListCell>>(null);
+  const [topSectionId, setTopSectionId] = useState(cells[0]?.sectionId);
+  const positionRef = useRef({ offset: 0, topCell: cells[0], isProgrammatic: false });
+  /** The latest target, until the user scrolls or edits. */
+  const heldTargetRef = useRef(target);
+
+  const lastSectionOffset = findSectionCell(cells, cells[cells.length - 1]?.sectionId)?.offset ?? 0;
+  const footerHeight = Math.max(
+    useSafeAreaInsets().bottom,
+    lastSectionOffset + viewportHeight - layout.height,
+  );
+
+  function setPosition(offset: number, isProgrammatic: boolean): void {
+    const topCell = findCellAtOffset(cells, offset + TOP_CELL_MARGIN);
+    positionRef.current = { offset, topCell, isProgrammatic };
+    setTopSectionId(topCell?.sectionId);
+    const fieldId =
+      activeFieldId ??
+      heldTargetRef.current?.fieldId ??
+      findFieldFrom(cells, topCell?.index ?? 0)?.id;
+    if (fieldId) {
+      onPositionChange(fieldId);
+    }
+  }
+
+  function scrollTo(requestedOffset: number): void {
+    const offset = clamp(requestedOffset, 0, layout.height + footerHeight - viewportHeight);
+    if (offset !== positionRef.current.offset) {
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    }
+    setPosition(offset, true);
+  }
+
+  const updateOffset = useEffectEvent((): void => {
+    const { offset, topCell } = positionRef.current;
+    const movedTopCell = cells.find(cell => cell.item.key === topCell?.item.key);
+    const anchoredOffset =
+      topCell && movedTopCell ? offset + movedTopCell.offset - topCell.offset : offset;
+    const activeCell = findFieldCell(cells, activeFieldId);
+    const targetCell = findFieldCell(cells, heldTargetRef.current?.fieldId);
+    if (activeCell) {
+      heldTargetRef.current = null;
+      scrollTo(getRevealOffset(activeCell, viewportHeight, anchoredOffset));
+    } else {
+      scrollTo(targetCell ? getJumpOffset(targetCell, viewportHeight) : anchoredOffset);
+    }
+  });
+
+  useLayoutEffect(() => {
+    heldTargetRef.current = target;
+  }, [target]);
+
+  useLayoutEffect(() => updateOffset(), [target, activeFieldId, layout, viewportHeight]);
+
+  return {
+    listRef,
+    footerHeight,
+    topSectionId,
+    scrollToSection: sectionId => {
+      heldTargetRef.current = null;
+      scrollTo(findSectionCell(cells, sectionId)?.offset ?? 0);
+    },
+    handleScroll: ({ nativeEvent: { contentOffset } }) => {
+      // The native view rounds a requested offset to whole pixels.
+      if (Math.abs(contentOffset.y - positionRef.current.offset) >= 1) {
+        heldTargetRef.current = null;
+        setPosition(contentOffset.y, false);
+      }
+    },
+    // The native view clamps an offset that arrives before the content has grown.
+    handleContentSizeChange: () => {
+      const { offset, isProgrammatic } = positionRef.current;
+      if (isProgrammatic) {
+        listRef.current?.scrollToOffset({ offset, animated: false });
+      }
+    },
+  };
+}
