@@ -26,6 +26,8 @@ export type RouteParams = {
     targetTaskId?: string;
     /** Scrolled to in the Log view, and briefly highlighted. */
     targetLogEntryId?: string;
+    /** Opens the Log view with the officer's name highlighted. */
+    targetsOfficer?: boolean;
   };
   /** Without `incidentId` the scope is the last edited incident. */
   Search: { incidentId?: string };

@@ -1,0 +1,53 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  color-scheme: light dark;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws no focus ring around a text input, and its scroll indicators take no width. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.notice {
+  margin: auto;
+  padding: 32px;
+  font: 17px/1.4 'Lato-Bold';
+  text-align: center;
+}
+
+#keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  align-content: center;
+  background: light-dark(#d1d5dc, #2b2f36);
+  color: light-dark(#3f4651, #b9c0cb);
+  font: 13px 'Lato-Bold';
+  text-align: center;
+}
+
+.date-time-picker {
+  box-sizing: border-box;
+  width: 100%;
+  min-height: 56px;
+  padding: 0 16px;
+  border: 1px solid light-dark(#0066b2, #6db9ff);
+  border-radius: 12px;
+  background: light-dark(#e6f4ff, #14304b);
+  font: 20px 'Lato-Bold';
+}

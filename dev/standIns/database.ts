@@ -1,0 +1,35 @@
+import { wrap } from 'comlink';
+import type { DatabaseService } from '../../src/services/deviceServices';
+import type { SqliteConnection, SqlValue } from '../../src/storage/sqlite/connection';
+import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
+import { throwIfFaultActive } from './faults';
+import type { SqliteWorker } from './sqliteWorker';
+
+export const sqliteWorker = wrap<SqliteWorker>(
+  new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
+);
+
+const connection: SqliteConnection = {
+  async execAsync(sql) {
+    await sqliteWorker.executeSql(sql, []);
+  },
+
+  async runAsync(sql, params) {
+    throwIfFaultActive('databaseWrite');
+    await sqliteWorker.executeSql(sql, params);
+  },
+
+  async getAllAsync<Row>(sql: string, params: SqlValue[]) {
+    throwIfFaultActive('databaseRead');
+    return (await sqliteWorker.executeSql(sql, params)) as Row[];
+  },
+};
+
+export const database: DatabaseService = {
+  async openRepository() {
+    await sqliteWorker.openDatabase();
+    return openSqliteRepository(connection);
+  },
+
+  archiveDatabase: () => sqliteWorker.archiveDatabase(),
+};

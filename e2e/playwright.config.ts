@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './support/chromium';
+
+const PORT = 4817;
+const VITE_OPTIONS = '--config dev/vite.config.mts';
+
+/** Set PREVIEW_URL to test a running `npm run dev` in place of a fresh build. */
+const previewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: '../build/test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${PORT}`,
+    launchOptions,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/Chicago',
+    locale: 'en-US',
+  },
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT}`,
+        cwd: '..',
+        port: PORT,
+        timeout: 300_000,
+      },
+});

@@ -1,0 +1,94 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getInput(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** Screens beneath the top one stay in the document, hidden. */
+export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function openApp(page: Page) {
+  await page.goto('/app.html');
+  await getButton(page, 'New incident').waitFor({ timeout: 60_000 });
+}
+
+/** `label` is "Start date", "Start time", "End date" or "End time". */
+export async function pickDateTime(page: Page, label: string, value: string) {
+  await getButton(page, new RegExp(`^${label}`)).click();
+  const picker = page.getByLabel(`${label} picker`);
+  await picker.fill(value);
+  await picker.press('Enter');
+}
+
+/** Goes from Incidents to Incident Detail. OP 1 runs from 2027-01-09 08:00 to 20:00. */
+export async function createIncident(
+  page: Page,
+  { name = 'Warehouse Fire', number = '27-000412', completedBy = 'Battalion 2' } = {},
+) {
+  await getButton(page, 'New incident').click();
+  await getInput(page, 'Incident name').fill(name);
+  await getInput(page, 'Incident number').fill(number);
+  await pickDateTime(page, 'Start date', '2027-01-09');
+  await pickDateTime(page, 'Start time', '08:00');
+  await pickDateTime(page, 'End date', '2027-01-09');
+  await pickDateTime(page, 'End time', '20:00');
+  await getInput(page, 'Completed by').fill(completedBy);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Next OP').waitFor();
+}
+
+export function getWorksheetTile(page: Page, templateCode: string) {
+  return getButton(page, new RegExp(`, ${templateCode},`));
+}
+
+export async function selectTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function openWorksheet(page: Page, templateCode: string, tabName?: string) {
+  await selectTab(page, 'Worksheets');
+  await getWorksheetTile(page, templateCode).click();
+  if (tabName) {
+    await selectTab(page, tabName);
+  }
+}
+
+export async function openChecklist(page: Page, positionTitle: string) {
+  await selectTab(page, 'Checklists');
+  await getButton(page, new RegExp(`^${positionTitle},`)).click();
+}
+
+export async function goBack(page: Page) {
+  await getButton(page, 'Back').click();
+}
+
+export async function startNextPeriod(page: Page) {
+  await getButton(page, 'Next OP').click();
+  await getButton(page, /^Start OP \d+$/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function switchPeriod(page: Page, periodIndex: number) {
+  await getButton(page, /^OP \d+.*switch/i).click();
+  await getButton(page.getByRole('dialog'), new RegExp(`^OP ${periodIndex}\\b`)).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function waitUntilSaved(page: Page) {
+  await expect(getVisibleText(page, 'Saved')).toBeVisible();
+}
+
+/** Clicks the button and returns the file that the app hands to the share sheet. */
+export async function captureSharedFile(page: Page, buttonName: string | RegExp) {
+  const downloadEvent = page.waitForEvent('download', { timeout: 60_000 });
+  await getButton(page, buttonName).click();
+  const download = await downloadEvent;
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}

@@ -1,0 +1,50 @@
+import { chromium, type Page, type TestInfo } from '@playwright/test';
+import type { Fault } from '../../dev/standIns/faults';
+import { launchOptions } from './chromium';
+
+export function setFault(page: Page, fault: Fault, isActive: boolean) {
+  return page.evaluate(args => window.previewControls.setFault(args.fault, args.isActive), {
+    fault,
+    isActive,
+  });
+}
+
+export function queryRows(page: Page, sql: string) {
+  return page.evaluate(source => window.previewControls.queryRows(source), sql);
+}
+
+export function listCachePaths(page: Page) {
+  return page.evaluate(() => window.previewControls.listCachePaths());
+}
+
+export function deleteCachePath(page: Page, cachePath: string) {
+  return page.evaluate(path => window.previewControls.deleteCachePath(path), cachePath);
+}
+
+export function simulateKeyboard(page: Page, keyboardHeight: number) {
+  return page.evaluate(height => window.previewControls.simulateKeyboard(height), keyboardHeight);
+}
+
+export function pressAndroidBack(page: Page) {
+  return page.keyboard.press('Escape');
+}
+
+/** Every call within one test uses the same profile, so the second call is a relaunch. */
+export async function launchPersistentBrowser(testInfo: TestInfo) {
+  const context = await chromium.launchPersistentContext(
+    testInfo.outputPath('profile'),
+    launchOptions,
+  );
+
+  /** Sends SIGKILL to every browser process, so no unload handler or flush runs. */
+  async function killBrowser() {
+    const session = await context.browser()!.newBrowserCDPSession();
+    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+    const closeEvent = context.waitForEvent('close');
+    // Playwright starts the browser as the leader of its own process group.
+    process.kill(-processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
+    await closeEvent;
+  }
+
+  return { page: await context.newPage(), killBrowser, closeBrowser: () => context.close() };
+}

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+const STEP_COUNT = 12;
+
+/** `points` are fractions of the sketch pad's width and height. */
+export async function drawStroke(page: Page, points: number[][]) {
+  const pad = (await page.getByRole('img', { name: /^Sketch pad/ }).boundingBox())!;
+  const [firstPoint, ...laterPoints] = points.map(([x, y]) => ({
+    x: pad.x + x * pad.width,
+    y: pad.y + y * pad.height,
+  }));
+  await page.mouse.move(firstPoint.x, firstPoint.y);
+  await page.mouse.down();
+  for (const { x, y } of laterPoints) {
+    await page.mouse.move(x, y, { steps: 4 });
+  }
+  await page.mouse.up();
+}
+
+/** Moves two fingers apart, or together, about `center`. Distances are in CSS pixels. */
+export async function pinchScreen(
+  page: Page,
+  center: { x: number; y: number },
+  startDistance: number,
+  endDistance: number,
+) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEP_COUNT; step++) {
+    const radius = (startDistance + ((endDistance - startDistance) * step) / STEP_COUNT) / 2;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x: center.x - radius, y: center.y },
+        { id: 1, x: center.x + radius, y: center.y },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

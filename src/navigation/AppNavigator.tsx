@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import AboutScreen from '../screens/about/AboutScreen';
+import ChecklistScreen from '../screens/checklist/ChecklistScreen';
+import IncidentDetailScreen from '../screens/incidentDetail/IncidentDetailScreen';
+import IncidentEditorScreen from '../screens/incidents/IncidentEditorScreen';
+import IncidentsScreen from '../screens/incidents/IncidentsScreen';
+import BlankPreviewScreen from '../screens/library/BlankPreviewScreen';
+import LibraryScreen from '../screens/library/LibraryScreen';
+import SearchScreen from '../screens/search/SearchScreen';
+import SketchScreen from '../screens/sketch/SketchScreen';
+import WorksheetScreen from '../screens/worksheet/WorksheetScreen';
+import { useTheme } from '../theme/useTheme';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export default function AppNavigator(): ReactElement {
+  const { isDark, colors } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [isDark, colors]);
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Incidents" component={IncidentsScreen} />
+        <Stack.Screen name="IncidentEditor" component={IncidentEditorScreen} />
+        <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="Worksheet" component={WorksheetScreen} />
+          <Stack.Screen name="Sketch" component={SketchScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="BlankPreview" component={BlankPreviewScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

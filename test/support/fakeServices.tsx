@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
+import { useEffect } from 'react';
+import { TextInput, View } from 'react-native';
+import { createMemoryRepository } from '../fakes/memoryRepository';
+
+export function createFakeFiles() {
+  const cacheFiles = new Map<string, Buffer>();
+  return {
+    cacheFiles,
+    readAsset: jest.fn(async assetPath =>
+      readFileSync(join(__dirname, '../../src/assets', assetPath), 'base64'),
+    ),
+    readCacheFile: jest.fn(async path => cacheFiles.get(path)?.toString('base64') ?? null),
+    writeCacheFile: jest.fn(async (path, content, encoding) => {
+      cacheFiles.set(path, Buffer.from(content, encoding));
+    }),
+    deleteCachePath: jest.fn(async path => {
+      [...cacheFiles.keys()]
+        .filter(storedPath => storedPath === path || storedPath.startsWith(`${path}/`))
+        .forEach(storedPath => cacheFiles.delete(storedPath));
+    }),
+  };
+}
+
+function createSubscriber(listeners) {
+  return listener => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+}
+
+export function createFakeSystemEvents() {
+  const activityListeners = new Set<(isActive: boolean) => void>();
+  const keyboardListeners = new Set<(height: number) => void>();
+  const backListeners = new Set<() => boolean>();
+  return {
+    subscribeToAppActivity: createSubscriber(activityListeners),
+    subscribeToKeyboardHeight: createSubscriber(keyboardListeners),
+    subscribeToBackPress: createSubscriber(backListeners),
+    emitAppActivity: isActive => activityListeners.forEach(listener => listener(isActive)),
+    emitKeyboardHeight: height => keyboardListeners.forEach(listener => listener(height)),
+    emitBackPress: () => [...backListeners].reverse().some(listener => listener()),
+  };
+}
+
+function FakePdfPageView({ assetPath, onLoad }) {
+  useEffect(() => onLoad(), [assetPath, onLoad]);
+  return <View testID={assetPath} />;
+}
+
+function FakeDateTimePicker({ label, value, onChange, onClose }) {
+  return (
+    <TextInput
+      aria-label={`${label} picker`}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onClose}
+    />
+  );
+}
+
+export function createFakeServices(repository = createMemoryRepository()) {
+  return {
+    repository,
+    database: {
+      openRepository: jest.fn(async () => repository),
+      archiveDatabase: jest.fn(async () => {}),
+    },
+    files: createFakeFiles(),
+    systemEvents: createFakeSystemEvents(),
+    shareFile: jest.fn(async _file => {}),
+    captureView: jest.fn(async (_view, { width, height }) =>
+      createCanvas(width, height).toBuffer('image/png').toString('base64'),
+    ),
+    PdfPageView: FakePdfPageView,
+    DateTimePicker: FakeDateTimePicker,
+  };
+}

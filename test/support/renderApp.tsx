@@ -1,0 +1,28 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import App from '../../App';
+import { ServicesContext } from '../../src/services/ServicesContext';
+import { createFakeServices } from './fakeServices';
+
+/** Starts the whole app on the Incidents screen. Passing the same services again is a restart. */
+export async function renderApp(services = createFakeServices()) {
+  render(<App services={services} />);
+  await screen.findByRole('button', { name: 'New incident' });
+  return services;
+}
+
+/** Renders one component, without navigation or sheets. */
+export function renderWithStore(element, { store, services }) {
+  return render(element, {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <Provider store={store}>{children}</Provider>
+      </ServicesContext>
+    ),
+  });
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
