@@ -21,3 +21,7 @@ export interface PageRect extends Rect {
 
 /** Portrait US Letter, in PDF points. */
 export const PAGE_SIZE: Size = { width: 612, height: 792 };
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

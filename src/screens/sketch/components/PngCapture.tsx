@@ -1,0 +1,69 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import StrokeLayer from '../../../components/sketch/StrokeLayer';
+import type { Size } from '../../../domain/geometry';
+import { SKETCH_PNG_SCALE, type Stroke } from '../../../domain/sketch/stroke';
+import type { RouteParams } from '../../../navigation/routes';
+import { useAppDispatch } from '../../../redux/hooks';
+import { useServices } from '../../../services/ServicesContext';
+import { storeSketchPng } from '../storeSketchPng';
+
+/** Lets the native view mount and draw before it is captured. */
+const CAPTURE_DELAY_MS = 50;
+const CAPTURE_TIMEOUT_MS = 3000;
+
+interface Props {
+  sketch: RouteParams['Sketch'];
+  areaSize: Size;
+  strokes: Stroke[];
+  /** Called after success, failure or timeout alike: without a PNG, exports draw the strokes. */
+  onFinish: () => void;
+}
+
+/** Stores the PNG cache of the strokes that it is mounted with. */
+export default function PngCapture({ sketch, areaSize, strokes, onFinish }: Props): ReactElement {
+  const { captureView } = useServices();
+  const dispatch = useAppDispatch();
+  const viewRef = useRef<View>(null);
+  const [capturedStrokes] = useState(strokes);
+  const pixelSize = {
+    width: Math.round(areaSize.width * SKETCH_PNG_SCALE),
+    height: Math.round(areaSize.height * SKETCH_PNG_SCALE),
+  };
+  // At one physical pixel per PNG pixel, neither platform resamples the capture.
+  const viewSize = {
+    width: pixelSize.width / PixelRatio.get(),
+    height: pixelSize.height / PixelRatio.get(),
+  };
+
+  const reportFinish = useEffectEvent(onFinish);
+  const capturePng = useEffectEvent(async () => {
+    const pngBase64 = await captureView(viewRef.current!, pixelSize);
+    await dispatch(storeSketchPng(sketch, capturedStrokes, pngBase64));
+  });
+
+  useEffect(() => {
+    let isFinished = false;
+    const finishOnce = (): void => {
+      if (!isFinished) {
+        isFinished = true;
+        reportFinish();
+      }
+    };
+    const timers = [
+      setTimeout(() => capturePng().then(finishOnce, finishOnce), CAPTURE_DELAY_MS),
+      setTimeout(finishOnce, CAPTURE_TIMEOUT_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, []);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={[styles.capture, viewSize]}>
+      <StrokeLayer strokes={capturedStrokes} areaSize={areaSize} {...viewSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  capture: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
+import ScreenBanner from '../../../components/ui/ScreenBanner';
+import type { Size } from '../../../domain/geometry';
+import { formatCount } from '../../../domain/plural';
+import { eraseStrokes } from '../../../domain/sketch/eraseStrokes';
+import { MAX_STROKE_COUNT, type Stroke } from '../../../domain/sketch/stroke';
+import type { TemplateField } from '../../../domain/template';
+import { useLayout } from '../../../hooks/useLayout';
+import type { AppNavigation, RouteParams } from '../../../navigation/routes';
+import { getWorksheetTemplate } from '../../../templates/catalog';
+import { MIN_ZOOM, type PadZoom } from '../padViewport';
+import { useSketchTools } from '../useSketchTools';
+import { useStrokeHistory } from '../useStrokeHistory';
+import PadControls from './PadControls';
+import PenPalette from './PenPalette';
+import SketchActions from './SketchActions';
+import SketchLayout from './SketchLayout';
+import SketchPad from './SketchPad';
+
+interface Props {
+  sketch: RouteParams['Sketch'];
+  field: TemplateField;
+  areaSize: Size;
+  strokes: Stroke[];
+}
+
+export default function SketchEditor({ sketch, field, areaSize, strokes }: Props): ReactElement {
+  const { periodId, templateCode } = sketch;
+  const navigation = useNavigation<AppNavigation>();
+  const { isLandscape } = useLayout();
+  const [zoom, setZoom] = useState<PadZoom>({
+    factor: MIN_ZOOM,
+    center: { x: areaSize.width / 2, y: areaSize.height / 2 },
+  });
+  const tools = useSketchTools(zoom.factor > MIN_ZOOM);
+  const history = useStrokeHistory(sketch);
+  const section = getWorksheetTemplate(templateCode).sections.find(
+    ({ id }) => id === field.section,
+  );
+
+  function applyStroke(stroke: Stroke): void {
+    if (tools.tool === 'eraser') {
+      history.editStrokes(current => eraseStrokes(current, stroke, areaSize));
+    } else {
+      history.editStrokes(current => [...current, stroke].slice(0, MAX_STROKE_COUNT));
+    }
+  }
+
+  function openLatestWorksheet(latestPeriodId: string): void {
+    navigation.popTo('Worksheet', { periodId: latestPeriodId, templateCode });
+  }
+
+  return (
+    <SketchLayout
+      periodId={periodId}
+      title={field.label}
+      prompt={section?.prompt}
+      isLandscape={isLandscape}
+      onBack={navigation.goBack}
+      banners={
+        <>
+          <EarlierPeriodBanner periodId={periodId} onOpenLatest={openLatestWorksheet} />
+          {strokes.length >= MAX_STROKE_COUNT && (
+            <ScreenBanner
+              tone="warning"
+              icon="alert"
+              title={`Limit of ${formatCount(MAX_STROKE_COUNT, 'stroke')} reached`}
+              message="Erase or undo to draw more."
+            />
+          )}
+        </>
+      }
+      pad={
+        <SketchPad
+          areaSize={areaSize}
+          guide={field.sketchGuide}
+          strokes={strokes}
+          tools={tools}
+          zoom={zoom}
+          onZoomChange={setZoom}
+          onStroke={applyStroke}
+        />
+      }
+      padControls={<PadControls tools={tools} zoom={zoom} onZoomChange={setZoom} />}
+      palette={<PenPalette tools={tools} isVertical={isLandscape} />}
+      actions={
+        <SketchActions
+          tools={tools}
+          history={history}
+          hasStrokes={strokes.length > 0}
+          isVertical={isLandscape}
+          onDone={navigation.goBack}
+        />
+      }
+    />
+  );
+}

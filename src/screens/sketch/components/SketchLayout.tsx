@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FormTopBar from '../../../components/period/FormTopBar';
+import AppText from '../../../components/ui/AppText';
+import { commonStyles } from '../../../theme/commonStyles';
+import { sizes, spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+
+interface Props {
+  periodId: string;
+  title: string;
+  prompt?: string;
+  isLandscape: boolean;
+  onBack: () => void;
+  banners: ReactNode;
+  pad: ReactNode;
+  padControls: ReactNode;
+  palette: ReactNode;
+  actions: ReactNode;
+}
+
+/** Puts the tools under the thumbs: below the pad in portrait, and on both sides in landscape. */
+export default function SketchLayout(props: Props): ReactElement {
+  const { periodId, title, prompt, isLandscape, onBack } = props;
+  const { banners, pad, padControls, palette, actions } = props;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+
+  const body = (
+    <View style={styles.body}>
+      <FormTopBar periodId={periodId} title={title} onBack={onBack}>
+        {isLandscape && padControls}
+      </FormTopBar>
+      {banners}
+      <View style={styles.pad}>{pad}</View>
+    </View>
+  );
+
+  if (isLandscape) {
+    return (
+      <View style={[styles.landscape, { paddingBottom }]}>
+        {palette}
+        {body}
+        {actions}
+      </View>
+    );
+  }
+  return (
+    <View style={[commonStyles.fill, { paddingBottom }]}>
+      {body}
+      <View style={styles.tools}>
+        <View style={styles.promptRow}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.prompt}
+          >
+            {prompt}
+          </AppText>
+          {padControls}
+        </View>
+        {palette}
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
+  body: { flex: 1, alignSelf: 'stretch' },
+  pad: { flex: 1, marginHorizontal: spacing.md },
+  tools: {
+    alignSelf: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  promptRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  prompt: { flex: 1, paddingLeft: spacing.xs },
+});
