@@ -3,7 +3,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIsPeriodLoaded } from '../../redux/periodContent/selectors';
 import { openPeriod } from '../../redux/periodContent/thunks';
 
-interface PeriodLoad {
+export interface PeriodLoad {
   status: 'loading' | 'loaded' | 'failed' | 'deleted';
   retryLoad: () => void;
 }

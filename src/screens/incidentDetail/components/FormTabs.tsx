@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import PeriodLoadState from '../../../components/period/PeriodLoadState';
-import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
+import type { PeriodLoad } from '../../../components/period/useOpenPeriod';
 import Segments from '../../../components/ui/Segments';
 import type { OperationalPeriod } from '../../../domain/incident';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../domain/template';
@@ -27,14 +27,14 @@ const MAX_CHECKLIST_COLUMN_COUNT = 2;
 
 interface Props {
   period: OperationalPeriod;
+  load: PeriodLoad;
   nowMs: number;
 }
 
-export default function FormTabs({ period, nowMs }: Props): ReactElement {
+export default function FormTabs({ period, load, nowMs }: Props): ReactElement {
   const { id: periodId, incidentId } = period;
   const navigation = useNavigation<AppNavigation>();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('worksheets');
-  const { status, retryLoad } = useOpenPeriod(periodId);
   const isLatest = useAppSelector(state => selectLatestPeriod(state, incidentId)?.id === periodId);
   const minWorksheetWidth = MIN_WORKSHEET_WIDTH[useLayout().isTablet ? 'tablet' : 'phone'];
   const worksheetColumnCount = useColumnCount(minWorksheetWidth, MAX_WORKSHEET_COLUMN_COUNT);
@@ -64,12 +64,12 @@ export default function FormTabs({ period, nowMs }: Props): ReactElement {
   return (
     <>
       <Segments label="Forms" options={TABS} value={tab} onChange={setTab} />
-      {status === 'loaded' ? (
+      {load.status === 'loaded' ? (
         <View style={[gridStyles.gutters, gridStyles.rows]}>
           {tab === 'worksheets' ? worksheetTiles : checklistTiles}
         </View>
       ) : (
-        <PeriodLoadState hasFailed={status === 'failed'} onRetry={retryLoad} />
+        <PeriodLoadState hasFailed={load.status === 'failed'} onRetry={load.retryLoad} />
       )}
     </>
   );

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import ParClockBanner from '../../../components/parClock/ParClockBanner';
 import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
+import PeriodLoadState from '../../../components/period/PeriodLoadState';
+import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
 import StorageBanner from '../../../components/StorageBanner';
 import AppText from '../../../components/ui/AppText';
 import BottomBar from '../../../components/ui/BottomBar';
@@ -35,6 +37,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const latestPeriod = useAppSelector(state => selectLatestPeriod(state, incidentId));
+  const load = useOpenPeriod(currentPeriod.id);
   const nowMs = useNow(MS_PER_MINUTE);
   const { height, fontScale } = useLayout();
   const isDisclaimerPinned = height >= MIN_PINNED_DISCLAIMER_HEIGHT * fontScale;
@@ -49,6 +52,15 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
     </AppText>
   );
 
+  // Every action needs the list of periods. With it, one unreadable period leaves the others usable.
+  if (load.status === 'failed' && !latestPeriod) {
+    return (
+      <>
+        <TopBar title={incident.name} onBack={navigation.goBack} />
+        <PeriodLoadState hasFailed onRetry={load.retryLoad} />
+      </>
+    );
+  }
   return (
     <>
       <TopBar
@@ -73,7 +85,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
           onNext={() => setOverlayName('nextPeriod')}
         />
         <EarlierPeriodBanner periodId={currentPeriod.id} />
-        <FormTabs period={currentPeriod} nowMs={nowMs} />
+        <FormTabs period={currentPeriod} load={load} nowMs={nowMs} />
         {!isDisclaimerPinned && disclaimer}
       </ScrollView>
       <BottomBar>

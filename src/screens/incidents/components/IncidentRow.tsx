@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { IncidentSummary } from '../../../domain/incident';
 import DeleteAction from './DeleteAction';
-import IncidentCard from './IncidentCard';
+import IncidentTile from './IncidentTile';
 
 interface Props {
   incident: IncidentSummary;
@@ -40,7 +40,7 @@ function IncidentRow({ incident, nowMs, hasLeftNeighbor, onOpen, onDelete }: Pro
         />
       )}
     >
-      <IncidentCard
+      <IncidentTile
         incident={incident}
         nowMs={nowMs}
         onOpen={openIncident}

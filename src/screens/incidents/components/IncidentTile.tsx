@@ -28,7 +28,7 @@ interface Props {
   onDelete: () => void;
 }
 
-export default function IncidentCard({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
+export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
   const styles = useStyles();
   const { currentPeriod } = incident;
   const badge = PHASE_BADGES[getPeriodProgress(currentPeriod, nowMs).phase];

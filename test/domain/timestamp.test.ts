@@ -1,0 +1,11 @@
+import { formatRecentTime } from '../../src/domain/timestamp';
+
+const timestamp = '2027-01-09T23:56:00.000-06:00';
+
+it('formats an edit of today as its time', () => {
+  expect(formatRecentTime(timestamp, Date.parse('2027-01-09T23:59:00-06:00'))).toBe('23:56');
+});
+
+it('formats an edit of an earlier day as its date', () => {
+  expect(formatRecentTime(timestamp, Date.parse('2027-01-10T00:05:00-06:00'))).toBe('2027-01-09');
+});

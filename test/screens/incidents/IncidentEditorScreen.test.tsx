@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { pressControl, renderApp } from '../../support/renderApp';
+
+async function openEditor(name) {
+  const services = await renderApp();
+  await pressControl('New incident');
+  fireEvent.changeText(screen.getByLabelText('Incident name'), name);
+  return services;
+}
+
+async function pickValue(label, value) {
+  await pressControl(new RegExp(`^${label}`));
+  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
+}
+
+it('closes an untouched form without a confirmation', async () => {
+  await openEditor('');
+
+  await pressControl('Close');
+
+  expect(screen.queryByLabelText('Incident name', { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps typed text when the discard confirmation is declined', async () => {
+  await openEditor('Elm St');
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
+});
+
+it('returns to the list when the discard confirmation is accepted', async () => {
+  await openEditor('Elm St');
+
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  expect(screen.getByText('No incidents yet')).toBeOnTheScreen();
+});
+
+it('closes only the topmost dialog on Android Back', async () => {
+  const { systemEvents } = await openEditor('Elm St');
+  await pressControl('Close');
+
+  await act(async () => systemEvents.emitBackPress());
+
+  expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
+});
+
+it('stays open with its values when the save fails', async () => {
+  const { repository } = await openEditor('Elm St');
+  repository.failWrites();
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
+  expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
+});
+
+it('moves the default end with the start', async () => {
+  await openEditor('Elm St');
+
+  await pickValue('Start time', '06:15');
+
+  expect(screen.getByRole('button', { name: 'End time, 18:15' })).toBeOnTheScreen();
+});
+
+it('does not move an end that the user picked', async () => {
+  await openEditor('Elm St');
+  await pickValue('End time', '23:00');
+
+  await pickValue('Start time', '06:15');
+
+  expect(screen.getByRole('button', { name: 'End time, 23:00' })).toBeOnTheScreen();
+});
+
+it('shows an edited name on Incident Detail', async () => {
+  await renderApp((await createIncidentFixture()).services);
+  await pressControl(/Warehouse Fire/);
+  await pressControl('More actions');
+  await pressControl('Edit incident');
+
+  fireEvent.changeText(screen.getByLabelText('Incident name'), ' Dock Street Fire ');
+  await pressControl('Save');
+
+  expect(screen.getByRole('heading', { name: 'Dock Street Fire' })).toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDefaultPeriodRange } from '../../../src/domain/periods';
+import { createFakeServices } from '../../support/fakeServices';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { pressControl, renderApp } from '../../support/renderApp';
+
+async function requestDeletion() {
+  const services = await renderApp((await createIncidentFixture()).services);
+  fireEvent(screen.getByRole('button', { name: /Warehouse Fire/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  return services;
+}
+
+it('deletes an incident through the screen reader action', async () => {
+  await requestDeletion();
+
+  await pressControl('Delete');
+
+  expect(screen.getByText('No incidents yet')).toBeOnTheScreen();
+});
+
+it('keeps the confirmation open when the delete fails', async () => {
+  const { repository } = await requestDeletion();
+  repository.failWrites();
+
+  await pressControl('Delete');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Could not delete/);
+});
+
+it('mounts only the first rows of 1,000 incidents', async () => {
+  const services = createFakeServices();
+  const range = getDefaultPeriodRange(Date.now());
+  for (let index = 0; index < 1000; index++) {
+    const incident = { id: `incident-${index}`, name: `Drill ${index}`, number: null };
+    const period = { ...range, id: `period-${index}`, incidentId: incident.id, completedBy: null };
+    await services.repository.createIncident(incident, period, range.start);
+  }
+
+  await renderApp(services);
+
+  expect(screen.getAllByText(/^Drill/).length).toBeLessThan(50);
+});

@@ -1,0 +1,79 @@
+import { act, render, screen } from '@testing-library/react-native';
+import App from '../../../App';
+import { DamagedDatabaseError, NewerDatabaseError } from '../../../src/storage/errors';
+import { createFakeServices } from '../../support/fakeServices';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { pressControl, renderApp } from '../../support/renderApp';
+
+const damageError = new DamagedDatabaseError('database disk image is malformed');
+
+async function renderFailedLaunch(error) {
+  const services = createFakeServices();
+  services.database.openRepository.mockRejectedValueOnce(error);
+  render(<App services={services} />);
+  await screen.findByRole('heading');
+  return services;
+}
+
+async function dismissLateDamage() {
+  const { repository } = await renderApp((await createIncidentFixture()).services);
+  act(() => repository.simulateDamage());
+  await pressControl('Go back and share');
+}
+
+it('deletes old exports but no cached sketch at launch', async () => {
+  const services = createFakeServices();
+  await services.files.writeCacheFile('exports/incident-1/package.pdf', '', 'utf8');
+  await services.files.writeCacheFile('sketches/incident-1/sketch.png', '', 'utf8');
+
+  await renderApp(services);
+
+  expect([...services.files.cacheFiles.keys()]).toEqual(['sketches/incident-1/sketch.png']);
+});
+
+it('opens the app on retry after a failed open', async () => {
+  await renderFailedLaunch(new Error('unable to open database file'));
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('No incidents yet')).toBeOnTheScreen();
+});
+
+it('offers no action that could replace a newer database', async () => {
+  await renderFailedLaunch(new NewerDatabaseError(2, 1));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Update Tailboard');
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+it('does not archive a damaged database before the confirmation', async () => {
+  const { database } = await renderFailedLaunch(damageError);
+
+  await pressControl('Set aside and start empty');
+
+  expect(database.archiveDatabase).not.toHaveBeenCalled();
+});
+
+it('starts empty after archiving a damaged database', async () => {
+  const { database } = await renderFailedLaunch(damageError);
+
+  await pressControl('Set aside and start empty');
+  await pressControl('Start empty');
+
+  expect(database.archiveDatabase).toHaveBeenCalledTimes(1);
+  expect(await screen.findByText('No incidents yet')).toBeOnTheScreen();
+});
+
+it('keeps incidents readable when damage is detected after launch', async () => {
+  await dismissLateDamage();
+
+  expect(screen.getByText('Warehouse Fire')).toBeOnTheScreen();
+});
+
+it('reopens the damage screen from its banner', async () => {
+  await dismissLateDamage();
+
+  await pressControl(/Saved records are damaged/);
+
+  expect(screen.getByRole('button', { name: 'Set aside and start empty' })).toBeOnTheScreen();
+});
