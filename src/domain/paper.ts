@@ -1,4 +1,4 @@
-import { PAGE_SIZE, type Rect, type Size } from './geometry';
+import { PAGE_SIZE, type Point, type Rect, type Size } from './geometry';
 import type { SketchGuide } from './template';
 
 /** Paper looks the same in the light and dark themes. */
@@ -20,6 +20,10 @@ export const PAPER_COLORS = {
 export const PAGE_MARGIN = 36;
 export const FOOTER_BASELINE = 770;
 export const RULE_WIDTH = 0.6;
+export const CHECK_MARK_WIDTH = 1.4;
+export const BAND_HEIGHT = 16;
+export const SECTION_GAP = 6;
+export const CELL_PADDING = 4;
 
 /** The area between the prefill header and the footer. */
 export const PAGE_BODY: Rect = {
@@ -48,6 +52,15 @@ interface GuideGeometry {
 /** Paths are SVG path data in the coordinates of the drawing area. */
 interface SketchBackground extends GuideGeometry {
   gridPath: string;
+}
+
+/** Returns the polyline of a check mark in the printed square `box`. */
+export function getCheckMarkPoints({ x, y, w, h }: Rect): Point[] {
+  return [
+    { x: x + 0.2 * w, y: y + 0.52 * h },
+    { x: x + 0.42 * w, y: y + 0.76 * h },
+    { x: x + 0.82 * w, y: y + 0.24 * h },
+  ];
 }
 
 function createLabel(text: string, x: number, baseline: number): GuideLabel {

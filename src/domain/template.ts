@@ -92,10 +92,10 @@ export interface TemplateSection {
 /** The column ids of a table whose rows name units. */
 export interface UnitColumns {
   name: string[];
-  leader: string[];
-  assignment: string[];
+  leader?: string[];
+  assignment?: string[];
   /** The crew is the sum of these columns. */
-  crewCount: string[];
+  crewCount?: string[];
 }
 
 /** A table that grows past its printed rows. Field ids are `<id>.<row number>.<column id>`. */

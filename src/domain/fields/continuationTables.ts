@@ -26,8 +26,7 @@ type Column = [Field, ...Field[]];
 
 function getColumns(template: WorksheetTemplate, tableId: string, rowNumber: number): Column[] {
   const columns = new Map<string, Column>();
-  // With no values there are no PAR units, whose counts print in the roll call tables instead.
-  for (const field of getTableRowFields(template, tableId, rowNumber, {})) {
+  for (const field of getTableRowFields(template, tableId, rowNumber)) {
     const columnId = field.choiceGroup?.id ?? field.id;
     const column = columns.get(columnId);
     columns.set(columnId, column ? [...column, field] : [field]);

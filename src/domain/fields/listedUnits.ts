@@ -13,7 +13,7 @@ export interface ListedUnit {
 }
 
 function readUnit(rowId: string, columns: UnitColumns, values: FieldValues): ListedUnit {
-  const readTexts = (columnIds: string[]): string[] =>
+  const readTexts = (columnIds: string[] = []): string[] =>
     columnIds.map(columnId => getText(values, `${rowId}.${columnId}`).trim()).filter(Boolean);
 
   const crew = sumQuantities(readTexts(columns.crewCount).map(parseQuantity));

@@ -62,10 +62,10 @@ export function getTableRowFields(
   template: FormTemplate,
   tableId: string,
   rowNumber: number,
-  values?: FieldValues,
+  values: FieldValues = {},
 ): Field[] {
   const columnFields = getColumnFields(template, tableId, rowNumber);
-  if (tableId !== ROUNDS_TABLE_ID || !values) {
+  if (tableId !== ROUNDS_TABLE_ID) {
     return columnFields;
   }
   const countFields = getUnitNumbers(values).flatMap(unitNumber =>

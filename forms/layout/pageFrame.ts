@@ -1,0 +1,77 @@
+import { SHORT_DISCLAIMER } from '../../src/domain/disclaimer';
+import type { Rect } from '../../src/domain/geometry';
+import { FOOTER_BASELINE, PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
+import type { FormCode, PrefillKey } from '../../src/domain/template';
+import { defineText, type FormDefinition, type TextCell } from '../schema';
+import { fillRoundedRect, type PageElement } from './elements';
+import { layOutLabeledRow } from './labeledRow';
+import { drawLabel, measureLabel } from './labels';
+import { getColumnRect, getRowRect, insetRect } from './rects';
+import { stackBoxes } from './stack';
+import { TEXT_STYLES } from './textStyles';
+
+export const HEADER_SECTION = { id: 'header', title: 'Incident', page: 1 };
+
+const TITLE_RECT: Rect = { ...PAGE_BODY, y: 30, h: 22 };
+const PREFILL_RECT: Rect = { ...PAGE_BODY, y: 58, h: 52 };
+const TITLE_PADDING = 9;
+const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;
+
+function drawTitle(form: FormDefinition, formCode: FormCode, pageNumber: number): PageElement[] {
+  const pageText = `Page ${pageNumber} of ${form.pages.length}`;
+  const { notice = '' } = form;
+  const badgeWidth = measureLabel(formCode, TEXT_STYLES.formCode) + 2 * TITLE_PADDING;
+  const cornerWidth =
+    Math.max(measureLabel(pageText, TEXT_STYLES.prompt), measureLabel(notice, TEXT_STYLES.notice)) +
+    1;
+  const widths = [badgeWidth, TITLE_RECT.w - badgeWidth - cornerWidth, cornerWidth];
+  const badgeRect = getColumnRect(TITLE_RECT, widths, 0);
+  const titleRect = insetRect(getColumnRect(TITLE_RECT, widths, 1), TITLE_PADDING);
+  const cornerRect = getColumnRect(TITLE_RECT, widths, 2);
+  const cornerHeights = [1, notice ? 1 : 0];
+  return [
+    fillRoundedRect(badgeRect, 3, PAPER_COLORS.heading),
+    ...drawLabel(formCode, badgeRect, TEXT_STYLES.formCode, 'center'),
+    ...drawLabel(form.title, titleRect, TEXT_STYLES.formTitle),
+    ...drawLabel(pageText, getRowRect(cornerRect, cornerHeights, 0), TEXT_STYLES.prompt, 'right'),
+    ...drawLabel(notice, getRowRect(cornerRect, cornerHeights, 1), TEXT_STYLES.notice, 'right'),
+  ];
+}
+
+function drawPrefillHeader(pageNumber: number): PageElement[] {
+  const definePrefill = (prefillKey: PrefillKey, label: string, span: number): TextCell => ({
+    ...defineText(`${pageNumber}.${prefillKey}`, label, { span }),
+    prefillKey,
+  });
+  const rows = [
+    [
+      definePrefill('incidentName', 'Incident name', 8),
+      definePrefill('incidentNumber', 'Incident number', 4),
+    ],
+    [
+      definePrefill('opStart', 'Operational period start', 4),
+      definePrefill('opEnd', 'Operational period end', 4),
+      definePrefill('completedBy', 'Completed by', 4),
+    ],
+  ];
+  return stackBoxes(rows.map(row => layOutLabeledRow(row, HEADER_SECTION))).draw(PREFILL_RECT);
+}
+
+/** Draws what every page has: the title, the prefill header and the footer. */
+export function drawPageFrame(
+  form: FormDefinition,
+  formCode: FormCode,
+  pageNumber: number,
+): PageElement[] {
+  return [
+    ...drawTitle(form, formCode, pageNumber),
+    ...drawPrefillHeader(pageNumber),
+    {
+      kind: 'text',
+      text: FOOTER_TEXT,
+      x: PAGE_BODY.x,
+      baseline: FOOTER_BASELINE,
+      style: TEXT_STYLES.footer,
+    },
+  ];
+}

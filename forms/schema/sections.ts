@@ -1,0 +1,49 @@
+import type { SketchGuide } from '../../src/domain/template';
+import { defineText, defineTime } from './cells';
+import type { RowBlock, SectionDefinition, TaskDefinition } from './definition';
+
+export function defineSketchSection(
+  title: string,
+  guide: SketchGuide,
+  prompt: string,
+): SectionDefinition {
+  return { id: 'sketch', title, prompt, carriesOver: true, blocks: [{ kind: 'sketch', guide }] };
+}
+
+/** A name and a time for each reviewer. `titles` is keyed by the reviewer's id. */
+export function defineSignOffRow(titles: Record<string, string>): RowBlock {
+  const nameSpan = 12 / Object.keys(titles).length - 1.25;
+  return Object.entries(titles).flatMap(([id, title]) => [
+    defineText(`${id}Name`, title, { span: nameSpan }),
+    defineTime(`${id}Time`, `${title} time`, { span: 1.25, heading: 'Time' }),
+  ]);
+}
+
+export function defineTaskSection(
+  id: string,
+  title: string,
+  tasks: TaskDefinition[],
+): SectionDefinition {
+  return { id, title, blocks: [{ kind: 'tasks', tasks }] };
+}
+
+/** Printed text in two columns. `entries` is keyed by the text of the first. */
+export function defineReferenceSection(
+  title: string,
+  entries: Record<string, string>,
+): SectionDefinition {
+  return {
+    id: 'reference',
+    title,
+    isReference: true,
+    blocks: [
+      {
+        kind: 'grid',
+        rows: Object.entries(entries).map(([term, description]) => [
+          { kind: 'caption', style: 'rowHeading', label: term, span: 1 },
+          { kind: 'caption', style: 'body', label: description, span: 5 },
+        ]),
+      },
+    ],
+  };
+}

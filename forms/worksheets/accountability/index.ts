@@ -1,0 +1,105 @@
+import {
+  defineCount,
+  defineFormula,
+  defineMultiline,
+  defineRows,
+  defineTable,
+  defineText,
+  defineTime,
+  defineTimestamp,
+  type SectionDefinition,
+  type WorksheetDefinition,
+} from '../../schema';
+import { rounds, units } from './rollCall';
+
+const setup: SectionDefinition = {
+  id: 'setup',
+  title: 'Setup',
+  prompt:
+    'Agency policy sets the interval, commonly 10–30 minutes. The app does not sound an alarm.',
+  carriesOver: true,
+  blocks: [
+    [
+      defineText('officer', 'Accountability officer'),
+      defineText('channel', 'Channel'),
+      defineText('tagLocation', 'Tag/passport location'),
+    ],
+    [
+      defineText('ric', 'RIC unit/location'),
+      defineTimestamp('clockStartedAt', 'Clock started'),
+      defineCount('intervalMinutes', 'Interval minutes', { carriesOver: true }),
+      defineFormula('nextDue', 'Next due', { kind: 'nextParDue' }),
+      defineTimestamp('clockStoppedAt', 'Clock stopped'),
+    ],
+  ],
+};
+
+const unaccounted: SectionDefinition = {
+  id: 'unaccounted',
+  title: 'Unaccounted personnel',
+  blocks: [
+    defineTable({
+      id: 'unaccounted',
+      rowLabel: 'Person',
+      printedRowCount: 6,
+      columns: [
+        defineText('name', 'Name', { span: 3 }),
+        defineText('unit', 'Unit', { span: 2 }),
+        defineText('lastLocation', 'Last location/task', { span: 4 }),
+        defineTime('lastContact', 'Last contact', { span: 1.3 }),
+        defineText('air', 'Air psi'),
+        defineTime('commanderTold', 'IC told'),
+        defineTime('found', 'Found'),
+      ],
+    }),
+  ],
+};
+
+const response: SectionDefinition = {
+  id: 'response',
+  title: 'Response',
+  prompt: 'Do not hold RIC for the PAR. Enter the time of each action.',
+  blocks: defineRows(defineTime, 5, {
+    radioContact: 'Radio contact attempted',
+    maydayDeclared: 'Mayday declared',
+    ricDeployed: 'RIC deployed',
+    rehabChecked: 'Rehab/staging checked',
+    parRepeated: 'PAR repeated',
+  }),
+};
+
+const roster: SectionDefinition = {
+  id: 'roster',
+  title: 'Crew roster',
+  carriesOver: true,
+  blocks: [
+    defineTable({
+      id: 'roster',
+      rowLabel: 'Crew',
+      printedRowCount: 18,
+      columns: [
+        defineText('unit', 'Unit'),
+        defineText('agency', 'Agency', { span: 1.3 }),
+        defineText('members', 'Member names', { span: 3.5 }),
+        defineTime('arrived', 'Arrived'),
+        defineTime('released', 'Released'),
+      ],
+    }),
+  ],
+};
+
+const notes: SectionDefinition = {
+  id: 'notes',
+  title: 'Notes',
+  blocks: [[defineMultiline('text', 'Accountability notes', 4)]],
+};
+
+export const accountabilityWorksheet: WorksheetDefinition = {
+  code: 'PAR',
+  title: 'Personnel Accountability Report',
+  shortTitle: 'Personnel Accountability',
+  pages: [
+    [setup, units, rounds],
+    [unaccounted, response, roster, notes],
+  ],
+};

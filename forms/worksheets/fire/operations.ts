@@ -1,0 +1,161 @@
+import {
+  defineAnyOf,
+  defineCheckbox,
+  defineCount,
+  defineFormula,
+  defineMatrix,
+  definePhone,
+  defineRows,
+  defineSketchSection,
+  defineTable,
+  defineText,
+  defineTime,
+  type SectionDefinition,
+} from '../../schema';
+
+const CLOCK_MINUTES = [10, 20, 30, 40, 50, 60];
+
+export const clock: SectionDefinition = {
+  id: 'clock',
+  title: 'Incident clock',
+  blocks: [
+    defineMatrix('Elapsed time', [
+      {
+        id: 'clock.recheck',
+        label: 'Strategy and structure rechecked',
+        cells: CLOCK_MINUTES.map(minutes =>
+          defineCheckbox(`after${minutes}`, `${minutes} minutes`),
+        ),
+      },
+      {
+        id: 'clock.par',
+        label: 'PAR time',
+        cells: CLOCK_MINUTES.map(minutes => defineTime(`after${minutes}`, `${minutes} minutes`)),
+      },
+    ]),
+  ],
+};
+
+export const sketch = defineSketchSection(
+  'Tactical sketch',
+  'buildingSides',
+  'Show fire, hose lines, ladders, hydrants, apparatus, exposures, collapse zone.',
+);
+
+export const organization: SectionDefinition = {
+  id: 'organization',
+  title: 'Organization',
+  carriesOver: true,
+  blocks: [
+    ...defineRows(defineText, 3, {
+      safetyOfficer: 'Safety Officer',
+      accountability: 'Accountability',
+      ric: 'RIC unit/location',
+      stagingLocation: 'Staging location',
+      unitsStaged: 'Units staged',
+      rehabLocation: 'Rehab location',
+    }),
+    defineTable({
+      id: 'divisions',
+      rowLabel: 'Division/Group',
+      printedRowCount: 6,
+      rowsPerLine: 2,
+      columns: [
+        defineText('name', 'Name', { span: 3, heading: 'Division/Group' }),
+        defineText('supervisor', 'Supervisor', { span: 3 }),
+        defineText('channel', 'Channel', { span: 2 }),
+      ],
+    }),
+  ],
+};
+
+export const search: SectionDefinition = {
+  id: 'search',
+  title: 'Search',
+  blocks: [
+    defineTable({
+      id: 'search',
+      rowLabel: 'Search area',
+      printedRowCount: 4,
+      columns: [
+        defineText('area', 'Floor/area', { span: 4 }),
+        defineText('unit', 'Unit', { span: 2 }),
+        defineTime('primary', 'Primary'),
+        defineTime('secondary', 'Secondary'),
+        defineCount('victims', 'Victims found', { span: 1 }),
+      ],
+    }),
+  ],
+  totals: [
+    defineFormula('victimTotal', 'Victims', {
+      kind: 'columnSum',
+      tableId: 'search',
+      columnIds: ['victims'],
+    }),
+  ],
+};
+
+export const requests: SectionDefinition = {
+  id: 'requests',
+  title: 'Requests',
+  prompt: 'Enter the time requested.',
+  blocks: defineRows(defineTime, 6, {
+    secondAlarm: 'Second alarm',
+    thirdAlarm: 'Third alarm',
+    furtherAlarm: 'Further alarm',
+    ems: 'EMS',
+    police: 'Police',
+    gasUtility: 'Gas utility',
+    electricUtility: 'Electric utility',
+    airLightUnit: 'Air/light unit',
+    investigator: 'Investigator',
+    buildingOfficial: 'Building official',
+    redCross: 'Red Cross',
+    pio: 'PIO',
+  }),
+};
+
+export const eventLog: SectionDefinition = {
+  id: 'eventLog',
+  title: 'Event log',
+  blocks: [
+    defineTable({
+      id: 'eventLog',
+      rowLabel: 'Event',
+      printedRowCount: 20,
+      columns: [
+        defineTime('time', 'Time'),
+        defineText('from', 'From'),
+        defineText('event', 'Conditions/actions/needs or command transfer', { span: 4 }),
+      ],
+    }),
+  ],
+};
+
+export const closeout: SectionDefinition = {
+  id: 'closeout',
+  title: 'Closeout',
+  blocks: [
+    ...defineRows(defineCount, 5, {
+      civiliansInjured: 'Civilians injured',
+      civiliansDead: 'Civilians dead',
+      firefightersInjured: 'Firefighters injured',
+      firefightersDead: 'Firefighters dead',
+      displaced: 'Displaced',
+    }),
+    [
+      defineAnyOf('completed', 'Completed', {
+        salvage: 'Salvage',
+        overhaul: 'Overhaul',
+        airChecked: 'CO/HCN checked',
+        gearDecon: 'Gear decon',
+        fireWatch: 'Fire watch',
+      }),
+    ],
+    [
+      defineText('releasedTo', 'Released to', { span: 7.2 }),
+      definePhone('ownerPhone', 'Owner phone', { span: 2.4 }),
+      defineTime('commandTerminated', 'Command terminated', { span: 2.4 }),
+    ],
+  ],
+};

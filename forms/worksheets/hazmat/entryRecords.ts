@@ -1,0 +1,118 @@
+import {
+  defineAnyOf,
+  defineCheckbox,
+  defineCount,
+  defineFormula,
+  defineOneOf,
+  defineTable,
+  defineText,
+  defineTime,
+  type SectionDefinition,
+  type TextCell,
+} from '../../schema';
+
+const CLOSING_STEPS = {
+  debriefing: 'Debriefing',
+  exposureRecords: 'Exposure records',
+  wasteSecured: 'Waste secured',
+};
+
+function defineVitalSigns(idSuffix: string, headingGroup: string): TextCell[] {
+  return Object.entries({ pulse: 'Pulse', pressure: 'BP', temperature: 'Temperature' }).map(
+    ([id, heading]) =>
+      defineText(id + idSuffix, `${heading} ${headingGroup.toLowerCase()}`, {
+        heading,
+        headingGroup,
+      }),
+  );
+}
+
+export const entryLog: SectionDefinition = {
+  id: 'entryLog',
+  title: 'Entry log',
+  prompt: 'The team sets allowed minutes after deducting air for exit, decon and reserve.',
+  blocks: [
+    defineTable({
+      id: 'entryLog',
+      rowLabel: 'Entrant',
+      printedRowCount: 8,
+      columns: [
+        defineText('name', 'Name', { span: 3 }),
+        defineOneOf('team', 'Team', { entry: 'Entry', backup: 'Backup' }),
+        defineText('startPressure', 'Start psi'),
+        defineTime('onAir', 'On air'),
+        defineCount('allowedMinutes', 'Allowed minutes'),
+        defineFormula('turnBack', 'Turn back', {
+          kind: 'timeAfter',
+          start: '.onAir',
+          minutes: '.allowedMinutes',
+        }),
+        defineTime('in', 'In'),
+        defineTime('out', 'Out'),
+        defineTime('offAir', 'Off air'),
+        defineFormula('minutesOnAir', 'Minutes on air', {
+          kind: 'minutesBetween',
+          start: '.onAir',
+          end: '.offAir',
+        }),
+      ],
+    }),
+  ],
+};
+
+export const airMonitoring: SectionDefinition = {
+  id: 'airMonitoring',
+  title: 'Air monitoring',
+  blocks: [
+    defineTable({
+      id: 'airMonitoring',
+      rowLabel: 'Reading',
+      printedRowCount: 8,
+      columns: [
+        defineTime('time', 'Time'),
+        defineText('location', 'Location', { span: 3 }),
+        defineText('oxygen', 'O₂ %'),
+        defineText('percentOfLel', '% of LEL'),
+        defineText('carbonMonoxide', 'CO ppm'),
+        defineText('hydrogenSulfide', 'H₂S ppm'),
+        defineText('voc', 'VOC ppm'),
+        defineText('other', 'Radiation/other (with unit)', { span: 2.5 }),
+      ],
+    }),
+  ],
+};
+
+export const medicalMonitoring: SectionDefinition = {
+  id: 'medicalMonitoring',
+  title: 'Medical monitoring',
+  blocks: [
+    defineTable({
+      id: 'medicalMonitoring',
+      rowLabel: 'Responder',
+      printedRowCount: 8,
+      columns: [
+        defineText('name', 'Name', { span: 3 }),
+        ...defineVitalSigns('Before', 'Before entry'),
+        ...defineVitalSigns('After', 'After entry'),
+        defineCheckbox('cleared', 'Cleared'),
+      ],
+    }),
+  ],
+};
+
+export const termination: SectionDefinition = {
+  id: 'termination',
+  title: 'Termination',
+  blocks: [
+    [
+      defineText('controlMethod', 'Control method', { span: 6 }),
+      defineTime('releaseControlled', 'Release controlled'),
+      defineText('cleanupContractor', 'Cleanup contractor'),
+    ],
+    [
+      defineText('transferredTo', 'Site transferred to'),
+      defineAnyOf('completed', 'Completed', CLOSING_STEPS, { span: 6 }),
+      defineTime('commandTerminated', 'Command terminated'),
+    ],
+  ],
+};

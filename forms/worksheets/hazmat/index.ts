@@ -1,0 +1,24 @@
+import type { WorksheetDefinition } from '../../schema';
+import { airMonitoring, entryLog, medicalMonitoring, termination } from './entryRecords';
+import { notifications, product, protectiveActions, scene, sketch } from './firstResponse';
+import {
+  beforeEntry,
+  entryPlan,
+  instruments,
+  organization,
+  planReview,
+  ppe,
+  properties,
+} from './siteSafetyPlan';
+
+export const hazmatWorksheet: WorksheetDefinition = {
+  code: 'CW-H',
+  title: 'Hazardous Materials Command Worksheet',
+  shortTitle: 'Hazardous Materials',
+  pages: [
+    [scene, product, protectiveActions, notifications],
+    [sketch, organization, properties],
+    [ppe, instruments, entryPlan, beforeEntry, planReview],
+    [entryLog, airMonitoring, medicalMonitoring, termination],
+  ],
+};

@@ -1,0 +1,79 @@
+import {
+  defineCount,
+  defineFormula,
+  defineOneOf,
+  defineTable,
+  defineText,
+  defineTime,
+  type SectionDefinition,
+  type TextCell,
+} from '../../schema';
+
+const VEHICLE_KINDS = { als: 'ALS', bls: 'BLS', air: 'Air', bus: 'Bus' };
+const CATEGORIES = { red: 'Red', yellow: 'Yellow', green: 'Green', gray: 'Gray' };
+
+export const transportResources: SectionDefinition = {
+  id: 'transportResources',
+  title: 'Transport resources',
+  blocks: [
+    Object.entries(VEHICLE_KINDS).map(([id, label]) =>
+      defineCount(`${id}Requested`, `${label} requested`),
+    ),
+    defineTable({
+      id: 'vehicles',
+      rowLabel: 'Vehicle',
+      printedRowCount: 20,
+      columns: [
+        defineText('unit', 'Unit'),
+        defineOneOf('kind', 'Kind', VEHICLE_KINDS, { span: 1 }),
+        defineTime('staged', 'Staged'),
+        defineTime('committed', 'Committed'),
+      ],
+      unitColumns: { name: ['unit'] },
+    }),
+  ],
+  totals: [
+    defineFormula('availableTotal', 'Available', {
+      kind: 'rowCount',
+      tableId: 'vehicles',
+      where: { filled: ['staged'], blank: ['committed'] },
+    }),
+  ],
+};
+
+function defineDepartureCount(id: string, label: string, filled: string[]): TextCell {
+  return defineFormula(`${id}Departed`, `${label} departed`, {
+    kind: 'rowCount',
+    tableId: 'transportLog',
+    where: { filled },
+  });
+}
+
+export const transportLog: SectionDefinition = {
+  id: 'transportLog',
+  title: 'Transport log',
+  prompt: 'No patient names. Totals count rows with a departure time; compare them with page 1.',
+  blocks: [
+    defineTable({
+      id: 'transportLog',
+      rowLabel: 'Patient',
+      printedRowCount: 32,
+      columns: [
+        defineText('tagNumber', 'Tag number', { span: 1.7 }),
+        defineOneOf('category', 'Category', CATEGORIES),
+        defineText('age', 'Age'),
+        defineText('sex', 'Sex'),
+        defineText('injury', 'Main injury', { span: 3 }),
+        defineText('unit', 'Unit', { span: 1.8 }),
+        defineText('destination', 'Destination', { span: 2.6 }),
+        defineTime('departed', 'Departed'),
+      ],
+    }),
+    [
+      ...Object.entries(CATEGORIES).map(([id, label]) =>
+        defineDepartureCount(id, label, ['departed', `category.${id}`]),
+      ),
+      defineDepartureCount('total', 'Total', ['departed']),
+    ],
+  ],
+};
