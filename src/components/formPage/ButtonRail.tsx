@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
+
+/** The width that a rail covers, with the gaps on both sides of its buttons. */
+export const BUTTON_RAIL_WIDTH = sizes.touchTarget + 2 * spacing.sm;
+
+interface Props {
+  corner: 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
+  children: ReactNode;
+}
+
+/** A column of icon buttons that floats over the page's margin. */
+export default function ButtonRail({ corner, children }: Props): ReactElement {
+  return <View style={[styles.rail, styles[corner]]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  rail: { position: 'absolute', gap: spacing.sm, margin: spacing.sm },
+  topLeft: { top: 0, left: 0 },
+  topRight: { top: 0, right: 0 },
+  bottomLeft: { bottom: 0, left: 0 },
+  bottomRight: { bottom: 0, right: 0 },
+});

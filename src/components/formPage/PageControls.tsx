@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
+import AppText from '../ui/AppText';
+import IconButton from '../ui/IconButton';
+import ButtonRail from './ButtonRail';
+import { MAX_ZOOM } from './pageTransform';
+import { getZoom, stepZoom, turnPage, type PageView } from './pageView';
+
+interface Props {
+  view: PageView;
+  pageCount: number;
+  isFloating: boolean;
+  onChange: (view: PageView) => void;
+}
+
+export default function PageControls({
+  view,
+  pageCount,
+  isFloating,
+  onChange,
+}: Props): ReactElement {
+  const variant = isFloating ? 'secondary' : 'card';
+  const previousButton = (
+    <IconButton
+      icon="chevronLeft"
+      label="Previous page"
+      variant={variant}
+      isDisabled={view.page === 1}
+      onPress={() => onChange(turnPage(view, view.page - 1))}
+    />
+  );
+  const nextButton = (
+    <IconButton
+      icon="chevronRight"
+      label="Next page"
+      variant={variant}
+      isDisabled={view.page === pageCount}
+      onPress={() => onChange(turnPage(view, view.page + 1))}
+    />
+  );
+  const zoomOutButton = (
+    <IconButton
+      icon="zoomOut"
+      label="Zoom out"
+      variant={isFloating ? variant : 'plain'}
+      isDisabled={getZoom(view) === 1}
+      onPress={() => onChange(stepZoom(view, -1))}
+    />
+  );
+  const zoomInButton = (
+    <IconButton
+      icon="zoomIn"
+      label="Zoom in"
+      variant={isFloating ? variant : 'plain'}
+      isDisabled={getZoom(view) === MAX_ZOOM}
+      onPress={() => onChange(stepZoom(view, 1))}
+    />
+  );
+
+  if (isFloating) {
+    return (
+      <>
+        <ButtonRail corner="bottomLeft">
+          {zoomInButton}
+          {zoomOutButton}
+        </ButtonRail>
+        <ButtonRail corner="bottomRight">
+          {previousButton}
+          {nextButton}
+        </ButtonRail>
+      </>
+    );
+  }
+
+  return (
+    <View style={[commonStyles.column, styles.bar]}>
+      {previousButton}
+      {zoomOutButton}
+      <AppText aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.pageNumber}>
+        Page {view.page} of {pageCount}
+      </AppText>
+      {zoomInButton}
+      {nextButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  pageNumber: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,32 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Rect } from '../../domain/geometry';
+import { PAPER_COLORS } from '../../domain/paper';
+import { fitText } from '../../domain/text/fitText';
+import { FONT_METRICS } from '../../templates/fontMetrics';
+import PageTextLine from './PageTextLine';
+
+interface Props {
+  text: string;
+  /** A TemplateField also supplies its alignment. */
+  box: Rect;
+  color?: string;
+}
+
+/** Text with the size and line breaks that the PDF gives it. */
+export default function PageText({ text, box, color = PAPER_COLORS.entry }: Props): ReactElement {
+  const { fontSize, lines, continuationMark } = useMemo(
+    () => fitText(text, box, FONT_METRICS),
+    [text, box],
+  );
+
+  return (
+    <>
+      {lines.map((line, lineIndex) => (
+        <PageTextLine key={lineIndex} line={line} fontSize={fontSize} color={color} />
+      ))}
+      {continuationMark && (
+        <PageTextLine line={continuationMark} fontSize={fontSize} color={PAPER_COLORS.warning} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { getPrefillText } from '../../domain/fields/prefill';
+import type { FormTemplate } from '../../domain/template';
+import { useAppSelector } from '../../redux/hooks';
+import { selectIncident, selectPeriod } from '../../redux/incidents/selectors';
+import PageText from './PageText';
+
+interface Props {
+  template: FormTemplate;
+  page: number;
+  periodId: string;
+}
+
+export default function PrefillHeader({ template, page, periodId }: Props): ReactElement | null {
+  const period = useAppSelector(state => selectPeriod(state, periodId));
+  const incident = useAppSelector(state => period && selectIncident(state, period.incidentId));
+  if (!period || !incident) {
+    return null;
+  }
+
+  return (
+    <>
+      {template.fields.map(
+        field =>
+          field.page === page &&
+          field.prefillKey && (
+            <PageText
+              key={field.id}
+              text={getPrefillText(field.prefillKey, incident, period)}
+              box={field}
+            />
+          ),
+      )}
+    </>
+  );
+}

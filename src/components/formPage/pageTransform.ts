@@ -1,0 +1,68 @@
+import { PAGE_SIZE, type Point, type Rect } from '../../domain/geometry';
+import type { PageTransform, Viewport } from './pageTypes';
+
+// Gestures call these functions on the UI thread, so each is a worklet. A worklet captures its
+// callees when it is defined: keep every function below the ones that it calls.
+
+export const MAX_ZOOM = 4;
+
+/** The scale at 1×. It ignores the height, so the keyboard does not change it. */
+export function getFitScale(viewport: Viewport): number {
+  'worklet';
+  return (viewport.width - 2 * viewport.margin) / PAGE_SIZE.width;
+}
+
+export function clampScale(scale: number, viewport: Viewport): number {
+  'worklet';
+  const fitScale = getFitScale(viewport);
+  return Math.min(Math.max(scale, fitScale), fitScale * MAX_ZOOM);
+}
+
+/** Bounds the pan to the page's margins. A page shorter than the viewport stays at its top. */
+export function clampOffset({ x, y, scale }: PageTransform, viewport: Viewport): PageTransform {
+  'worklet';
+  const { width, height, margin } = viewport;
+  return {
+    scale,
+    x: Math.min(margin, Math.max(x, width - margin - PAGE_SIZE.width * scale)),
+    y: Math.min(margin, Math.max(y, height - margin - PAGE_SIZE.height * scale)),
+  };
+}
+
+export function getFitTransform(viewport: Viewport): PageTransform {
+  'worklet';
+  return { scale: getFitScale(viewport), x: viewport.margin, y: viewport.margin };
+}
+
+export function toPagePoint(viewportPoint: Point, { x, y, scale }: PageTransform): Point {
+  'worklet';
+  return { x: (viewportPoint.x - x) / scale, y: (viewportPoint.y - y) / scale };
+}
+
+export function getVisibleRect(transform: PageTransform, viewport: Viewport): Rect {
+  'worklet';
+  const { x, y } = toPagePoint({ x: 0, y: 0 }, transform);
+  return { x, y, w: viewport.width / transform.scale, h: viewport.height / transform.scale };
+}
+
+export function panPage(transform: PageTransform, delta: Point, viewport: Viewport): PageTransform {
+  'worklet';
+  const { x, y, scale } = transform;
+  return clampOffset({ scale, x: x + delta.x, y: y + delta.y }, viewport);
+}
+
+/** Multiplies the scale by `factor`, keeping the page point under `focalPoint` in position. */
+export function zoomPage(
+  transform: PageTransform,
+  factor: number,
+  focalPoint: Point,
+  viewport: Viewport,
+): PageTransform {
+  'worklet';
+  const scale = clampScale(transform.scale * factor, viewport);
+  const pagePoint = toPagePoint(focalPoint, transform);
+  return clampOffset(
+    { scale, x: focalPoint.x - pagePoint.x * scale, y: focalPoint.y - pagePoint.y * scale },
+    viewport,
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import FormIcon from '../../components/ui/FormIcon';
+import IconButton from '../../components/ui/IconButton';
+import ListRow from '../../components/ui/ListRow';
+import { formatCount } from '../../domain/plural';
+import type { FormCode } from '../../domain/template';
+import { getFormSummary } from '../../templates/formSummaries';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
+
+interface Props {
+  formCode: FormCode;
+  onPreview: () => void;
+  onShare: () => void;
+}
+
+export default function LibraryRow({ formCode, onPreview, onShare }: Props): ReactElement {
+  const { shortTitle, pages } = getFormSummary(formCode);
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={shortTitle}
+        subtitle={`${formCode} · ${formatCount(pages, 'page')}`}
+        accessibleName={`${shortTitle}, ${formCode}, ${formatCount(pages, 'page')}`}
+        leading={<FormIcon formCode={formCode} />}
+        onPress={onPreview}
+        style={commonStyles.fill}
+      />
+      <IconButton
+        icon="share"
+        label={`Share ${shortTitle}`}
+        variant="secondary"
+        onPress={onShare}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShareBlankForm } from '../../components/share/useShareBlankForm';
+import Card from '../../components/ui/Card';
+import Divider from '../../components/ui/Divider';
+import Screen from '../../components/ui/Screen';
+import SectionLabel from '../../components/ui/SectionLabel';
+import Segments from '../../components/ui/Segments';
+import TopBar from '../../components/ui/TopBar';
+import type { ScreenProps } from '../../navigation/routes';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
+import { LIBRARY_GROUPS, type LibraryTab } from './libraryGroups';
+import LibraryRow from './LibraryRow';
+
+const TABS = [
+  { value: 'worksheets', label: 'Worksheets' },
+  { value: 'checklists', label: 'Checklists' },
+] as const;
+
+export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
+  const [tab, setTab] = useState<LibraryTab>('worksheets');
+  const shareBlankForm = useShareBlankForm();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+
+  return (
+    <Screen>
+      <TopBar
+        title="Blank library"
+        subtitle="Preview, print or send an empty form"
+        onBack={navigation.goBack}
+      />
+      <Segments label="Form type" options={TABS} value={tab} onChange={setTab} />
+      <ScrollView
+        key={tab}
+        contentContainerStyle={[commonStyles.column, styles.groups, { paddingBottom }]}
+      >
+        {LIBRARY_GROUPS[tab].map(({ title, formCodes }) => (
+          <View key={title} style={styles.group}>
+            <SectionLabel>{title}</SectionLabel>
+            <Card style={styles.card}>
+              {formCodes.map((formCode, index) => (
+                <Fragment key={formCode}>
+                  {index > 0 && <Divider />}
+                  <LibraryRow
+                    formCode={formCode}
+                    onPreview={() => navigation.navigate('BlankPreview', { formCode })}
+                    onShare={() => shareBlankForm(formCode)}
+                  />
+                </Fragment>
+              ))}
+            </Card>
+          </View>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  group: { gap: spacing.sm },
+  card: { gap: 0, paddingVertical: 0 },
+});

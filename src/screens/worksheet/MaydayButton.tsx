@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import Icon from '../../components/icons/Icon';
+import AppText from '../../components/ui/AppText';
+import Touchable from '../../components/ui/Touchable';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/metrics';
+
+interface Props {
+  onPress: () => void;
+}
+
+export default function MaydayButton({ onPress }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityHint="Goes to the Mayday section"
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name="alert" size={18} color="onFill" strokeWidth={2.2} />
+      <AppText variant="badge" color="onFill" allowFontScaling={false}>
+        Mayday
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs + 2,
+    borderRadius: radius.button,
+    backgroundColor: colors.dangerFill,
+  },
+}));

@@ -1,0 +1,89 @@
+import { useCallback, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FormPageViewer from '../../../components/formPage/FormPageViewer';
+import PrefillCaption from '../../../components/formPage/PrefillCaption';
+import type { PageRect } from '../../../domain/geometry';
+import { getWorksheetTemplate } from '../../../templates/catalog';
+import { commonStyles } from '../../../theme/commonStyles';
+import type { WorksheetViewProps } from '../worksheetView';
+import CanvasDock from './CanvasDock';
+import CanvasOverlay from './CanvasOverlay';
+import { findFirstVisibleField } from './canvasPosition';
+import { useCanvasFocus } from './useCanvasFocus';
+import { useCanvasTaps } from './useCanvasTaps';
+
+interface Props extends WorksheetViewProps {
+  appearanceCount: number;
+  isFullScreen: boolean;
+  /** Opens the Field list at `fieldId`, or else at the last reported position. */
+  onOpenList: (fieldId?: string) => void;
+}
+
+/** The worksheet's Form view: the page, its entries and the docked editor. */
+export default function Canvas(props: Props): ReactElement {
+  const { periodId, onPositionChange, onEditingChange, onEditPeriod } = props;
+  const template = getWorksheetTemplate(props.templateCode);
+  const insets = useSafeAreaInsets();
+  const { focus, editedField, editField, closeEditor } = useCanvasFocus(template, props.target);
+
+  function openList(fieldId?: string): void {
+    closeEditor();
+    props.onOpenList(fieldId);
+  }
+
+  const findTapTarget = useCanvasTaps(periodId, template, {
+    onEditField: editField,
+    onEditPeriod,
+    onOpenList: openList,
+    onOpenSketch: fieldId => {
+      closeEditor();
+      props.onOpenSketch(fieldId);
+    },
+  });
+
+  useLayoutEffect(() => {
+    onEditingChange(editedField !== null);
+    if (editedField) {
+      onPositionChange(editedField.id);
+    }
+  }, [editedField, onEditingChange, onPositionChange]);
+
+  const reportPosition = useCallback(
+    (visibleRect: PageRect): void => {
+      const field = findFirstVisibleField(template, visibleRect);
+      if (field) {
+        onPositionChange(field.id);
+      }
+    },
+    [template, onPositionChange],
+  );
+
+  return (
+    <View style={[commonStyles.fill, !editedField && { paddingBottom: insets.bottom }]}>
+      <FormPageViewer
+        template={template}
+        appearanceCount={props.appearanceCount}
+        focus={focus}
+        findTapTarget={findTapTarget}
+        controls={props.isFullScreen ? 'floating' : 'bar'}
+        caption={<PrefillCaption onEditPeriod={onEditPeriod} />}
+        onViewChange={reportPosition}
+        onOpenList={() => openList()}
+        renderOverlay={page => (
+          <CanvasOverlay periodId={periodId} template={template} page={page} />
+        )}
+      />
+      {editedField && (
+        <CanvasDock
+          periodId={periodId}
+          template={template}
+          field={editedField}
+          onEditField={editField}
+          onOpenSketch={props.onOpenSketch}
+          onClose={closeEditor}
+        />
+      )}
+    </View>
+  );
+}

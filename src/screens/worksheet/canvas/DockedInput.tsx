@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import TextField from '../../../components/ui/TextField';
+import type { Field, WorksheetCode } from '../../../domain/template';
+import { useLayout } from '../../../hooks/useLayout';
+import { sizes } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { useFieldInput } from '../editing/useFieldInput';
+
+/** A multiline input's share of the window's height; the page and the keyboard need the rest. */
+const MULTILINE_HEIGHT_FRACTION = 0.11;
+
+interface Props {
+  periodId: string;
+  templateCode: WorksheetCode;
+  field: Field;
+  isHidden: boolean;
+  onFocus: () => void;
+  onSubmit: () => void;
+}
+
+export default function DockedInput(props: Props): ReactElement {
+  const { field, isHidden } = props;
+  const inputProps = useFieldInput(props.periodId, props.templateCode, field);
+  const height = Math.max(sizes.touchTarget, useLayout().height * MULTILINE_HEIGHT_FRACTION);
+
+  return (
+    <View collapsable={false} aria-hidden={isHidden} style={isHidden && styles.hidden}>
+      <TextField
+        {...inputProps}
+        autoFocus
+        label={field.label}
+        isLabelHidden
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        onFocus={props.onFocus}
+        onSubmitEditing={props.onSubmit}
+        inputStyle={inputProps.multiline && { height, minHeight: height }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,72 @@
+import { findDirectHit, findNearestHit } from '../../../components/formPage/hitTest';
+import type { PageTap, TapTarget } from '../../../components/formPage/pageTypes';
+import { showToast } from '../../../components/ui/toast';
+import { getFormulaWarning } from '../../../domain/fields/displayText';
+import { getFieldName } from '../../../domain/fields/fieldName';
+import { getTableRowFields } from '../../../domain/fields/tableRowFields';
+import { getUsedRowCount } from '../../../domain/fields/tableRows';
+import type { TemplateField, TemplateTable, WorksheetTemplate } from '../../../domain/template';
+import type { FieldValues } from '../../../domain/worksheet';
+import { useAppStore } from '../../../redux/hooks';
+import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { toggleField } from '../editing/fieldThunks';
+import { findFieldHit, type FieldAction } from './fieldHit';
+import { getTableNote } from './tableNote';
+
+interface TapListeners {
+  onEditField: (field: TemplateField) => void;
+  onOpenSketch: (fieldId: string) => void;
+  onEditPeriod: () => void;
+  onOpenList: (fieldId?: string) => void;
+}
+
+/** Returns the viewer's `findTapTarget`. It reads values at tap time, so typing renders nothing. */
+export function useCanvasTaps(
+  periodId: string,
+  template: WorksheetTemplate,
+  listeners: TapListeners,
+): (tap: PageTap) => TapTarget | null {
+  const store = useAppStore();
+  const getValues = (): FieldValues => selectFieldValues(store.getState(), periodId, template.code);
+
+  function explainFormula(field: TemplateField): void {
+    const warning = getFormulaWarning(template, field, getValues());
+    if (warning) {
+      showToast(warning, 'warning');
+    } else {
+      showToast(`“${getFieldName(field)}” is calculated from other boxes`);
+    }
+  }
+
+  function openLastRow(table: TemplateTable): void {
+    const [field] = getTableRowFields(template, table.id, getUsedRowCount(table, getValues()));
+    listeners.onOpenList(field?.id);
+  }
+
+  const actionHandlers: Record<FieldAction, (field: TemplateField) => void> = {
+    edit: listeners.onEditField,
+    toggle: field => store.dispatch(toggleField(periodId, template.code, field)),
+    openSketch: field => listeners.onOpenSketch(field.id),
+    editPeriod: listeners.onEditPeriod,
+    explainFormula,
+  };
+
+  return tap => {
+    const notes = template.tables
+      .filter(table => getTableNote(table, getValues()))
+      .map(table => ({ table, page: table.overflowNote.page, cell: table.overflowNote }));
+    const note = findDirectHit(template.fields, tap) ? undefined : findNearestHit(notes, tap);
+    if (note) {
+      return { rect: note.cell, isToggle: false, activate: () => openLastRow(note.table) };
+    }
+    const hit = findFieldHit(template, tap);
+    if (!hit) {
+      return null;
+    }
+    return {
+      rect: hit.field.cell,
+      isToggle: hit.action === 'toggle',
+      activate: () => actionHandlers[hit.action](hit.field),
+    };
+  };
+}

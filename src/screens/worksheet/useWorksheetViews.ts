@@ -1,0 +1,50 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { RouteParams } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectSettings } from '../../redux/settings/selectors';
+import { getOpeningMode, saveLastUsedMode, type ViewMode } from './viewMode';
+import type { FieldTarget } from './worksheetView';
+
+interface WorksheetViews {
+  mode: ViewMode;
+  target: FieldTarget | null;
+  /** Opens `mode` with `fieldId` highlighted, or else at the current position. */
+  showView: (mode: ViewMode, fieldId?: string) => void;
+  setPosition: (fieldId: string) => void;
+}
+
+function createTarget(fieldId: string | undefined, isHighlighted: boolean): FieldTarget | null {
+  return fieldId === undefined ? null : { fieldId, isHighlighted };
+}
+
+export function useWorksheetViews(params: RouteParams['Worksheet']): WorksheetViews {
+  const { templateCode, targetFieldId } = params;
+  const dispatch = useAppDispatch();
+  const openingMode = getOpeningMode(params, useAppSelector(selectSettings));
+  const openingState = { params, mode: openingMode, target: createTarget(targetFieldId, true) };
+  const [state, setState] = useState(openingState);
+  const { mode, target } = state;
+  const positionRef = useRef(targetFieldId);
+
+  // Navigating to the open worksheet, as the PAR clock does, changes only its params.
+  if (state.params !== params) {
+    setState(openingState);
+  }
+
+  useEffect(() => dispatch(saveLastUsedMode(templateCode, mode)), [dispatch, templateCode, mode]);
+
+  const setPosition = useCallback((fieldId: string): void => {
+    positionRef.current = fieldId;
+  }, []);
+
+  function showView(nextMode: ViewMode, fieldId?: string): void {
+    positionRef.current = fieldId ?? positionRef.current;
+    setState({
+      params,
+      mode: nextMode,
+      target: createTarget(positionRef.current, fieldId !== undefined),
+    });
+  }
+
+  return { mode, target, showView, setPosition };
+}

@@ -1,0 +1,39 @@
+import { findPrintedField } from '../../domain/fields/fieldLookup';
+import type { Settings, WorksheetMode } from '../../domain/settings';
+import type { WorksheetCode } from '../../domain/template';
+import type { RouteParams } from '../../navigation/routes';
+import { selectSettings } from '../../redux/settings/selectors';
+import { updateSettings } from '../../redux/settings/thunks';
+import type { AppThunk } from '../../redux/store';
+import { getWorksheetTemplate } from '../../templates/catalog';
+
+export type ViewMode = WorksheetMode | 'rollCall';
+
+function getLastUsedMode(templateCode: WorksheetCode, settings: Settings): ViewMode {
+  return templateCode === 'PAR' && settings.isRollCallPreferred
+    ? 'rollCall'
+    : settings.worksheetMode;
+}
+
+/** The mode last used, unless the route asks for Roll call or for a field that it cannot show. */
+export function getOpeningMode(params: RouteParams['Worksheet'], settings: Settings): ViewMode {
+  const { templateCode, targetFieldId, opensRollCall } = params;
+  if (targetFieldId !== undefined) {
+    const printedField = findPrintedField(getWorksheetTemplate(templateCode), targetFieldId);
+    return printedField ? settings.worksheetMode : 'fieldList';
+  }
+  return opensRollCall ? 'rollCall' : getLastUsedMode(templateCode, settings);
+}
+
+export function saveLastUsedMode(templateCode: WorksheetCode, mode: ViewMode): AppThunk {
+  return (dispatch, getState) => {
+    if (mode !== getLastUsedMode(templateCode, selectSettings(getState()))) {
+      dispatch(
+        updateSettings({
+          ...(mode !== 'rollCall' && { worksheetMode: mode }),
+          ...(templateCode === 'PAR' && { isRollCallPreferred: mode === 'rollCall' }),
+        }),
+      );
+    }
+  };
+}

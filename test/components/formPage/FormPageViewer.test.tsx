@@ -1,0 +1,114 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import FormPageViewer from '../../../src/components/formPage/FormPageViewer';
+import { DOCUMENT_RELEASE_DELAY_MS } from '../../../src/components/formPage/usePageDocuments';
+import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { pressControl, renderWithStore } from '../../support/renderApp';
+
+const template = getWorksheetTemplate('CW-F');
+const [firstPage, secondPage] = template.pageAssets;
+
+function createViewer(appearanceCount) {
+  return (
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <FormPageViewer template={template} appearanceCount={appearanceCount} />
+      </NavigationContainer>
+    </GestureHandlerRootView>
+  );
+}
+
+async function renderViewer(appearanceCount = 1) {
+  const fixture = await createIncidentFixture();
+  const PdfPageView = jest.fn(props => <View testID="pdf" {...props} />);
+  renderWithStore(createViewer(appearanceCount), {
+    ...fixture,
+    services: { ...fixture.services, PdfPageView },
+  });
+  return { ...fixture, PdfPageView };
+}
+
+function getPdfProps() {
+  return screen.queryAllByTestId('pdf').map(({ props }) => props);
+}
+
+function getMountedAssets() {
+  return getPdfProps().map(({ assetPath }) => assetPath);
+}
+
+function finishLoading() {
+  act(() => getPdfProps().forEach(({ onLoad }) => onLoad()));
+}
+
+function waitForRelease() {
+  return act(() => jest.advanceTimersByTimeAsync(DOCUMENT_RELEASE_DELAY_MS));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('mounts no PDF before the screen has appeared', async () => {
+  await renderViewer(0);
+
+  expect(getMountedAssets()).toEqual([]);
+});
+
+it('renders the PDF view once through loading and zooming', async () => {
+  const { PdfPageView } = await renderViewer();
+
+  finishLoading();
+  await pressControl('Zoom in');
+
+  expect(PdfPageView).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a page mounted for as long as it is loading', async () => {
+  await renderViewer();
+
+  await pressControl('Next page');
+  await waitForRelease();
+
+  expect(getMountedAssets()).toEqual([firstPage, secondPage]);
+});
+
+it('releases an earlier page once it is idle', async () => {
+  await renderViewer();
+  await pressControl('Next page');
+
+  finishLoading();
+  await waitForRelease();
+
+  expect(getMountedAssets()).toEqual([secondPage]);
+});
+
+it('releases no page while a change is being written', async () => {
+  const { services, store, periodId } = await renderViewer();
+  await pressControl('Next page');
+  finishLoading();
+
+  services.repository.pauseWrites();
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '410 Dock Street' }));
+  await waitForRelease();
+
+  expect(getMountedAssets()).toEqual([firstPage, secondPage]);
+});
+
+it('loads the page again when the screen reappears', async () => {
+  const { PdfPageView } = await renderViewer();
+  finishLoading();
+
+  screen.rerender(createViewer(2));
+
+  expect(PdfPageView.mock.calls.map(([props]) => props.assetPath)).toEqual([firstPage, firstPage]);
+});
+
+it('explains a page that fails to load', async () => {
+  await renderViewer();
+
+  act(() => getPdfProps()[0].onError());
+
+  expect(screen.getByText('Could not show this page')).toBeOnTheScreen();
+});

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import {
+  getFitTransform,
+  getVisibleRect,
+  panPage,
+  toPagePoint,
+  zoomPage,
+} from '../../../src/components/formPage/pageTransform';
+
+// At this width, 1× is 0.5 dp per point and the page measures 306 by 396 dp.
+const viewport = { width: 322, height: 300, margin: 8 };
+const fitTransform = getFitTransform(viewport);
+const center = { x: 161, y: 150 };
+
+it('fits the page between the margins at 1×', () => {
+  expect(fitTransform).toEqual({ scale: 0.5, x: 8, y: 8 });
+});
+
+it('inverts a viewport point to PDF points', () => {
+  expect(toPagePoint({ x: 100, y: 50 }, { scale: 2, x: -300, y: -150 })).toEqual({
+    x: 200,
+    y: 100,
+  });
+});
+
+it('reports the part of the page that the viewport shows', () => {
+  expect(getVisibleRect({ scale: 2, x: -300, y: -150 }, viewport)).toEqual({
+    x: 150,
+    y: 75,
+    w: 161,
+    h: 150,
+  });
+});
+
+describe('zoomPage', () => {
+  it('keeps the page point under the fingers in position', () => {
+    const focalPoint = { x: 208, y: 108 };
+
+    const transform = zoomPage(fitTransform, 3, focalPoint, viewport);
+
+    expect(toPagePoint(focalPoint, transform)).toEqual({ x: 400, y: 200 });
+  });
+
+  it('stops at 4×', () => {
+    expect(zoomPage(fitTransform, 10, center, viewport).scale).toBe(2);
+  });
+
+  it('stops at 1×', () => {
+    expect(zoomPage(fitTransform, 0.2, center, viewport)).toEqual(fitTransform);
+  });
+});
+
+describe('panPage', () => {
+  const zoomedTransform = { scale: 1, x: -100, y: -100 };
+
+  it('moves the page with the finger', () => {
+    expect(panPage(zoomedTransform, { x: 30, y: -40 }, viewport)).toEqual({
+      scale: 1,
+      x: -70,
+      y: -140,
+    });
+  });
+
+  it('stops at the bottom right margin', () => {
+    const { x, y } = panPage(zoomedTransform, { x: -5000, y: -5000 }, viewport);
+
+    expect({ right: x + 612, bottom: y + 792 }).toEqual({ right: 314, bottom: 292 });
+  });
+
+  it('does not move a page that fits in the viewport', () => {
+    const tallViewport = { ...viewport, height: 600 };
+
+    expect(panPage(fitTransform, { x: 50, y: -50 }, tallViewport)).toEqual(fitTransform);
+  });
+});
+
+it('never shows more than the margin beside the page after any gestures', () => {
+  const point = fc.record({
+    x: fc.integer({ min: -900, max: 900 }),
+    y: fc.integer({ min: -900, max: 900 }),
+  });
+  const gesture = fc.record({
+    factor: fc.double({ min: 0.1, max: 8, noNaN: true }),
+    focalPoint: point,
+    delta: point,
+  });
+
+  fc.assert(
+    fc.property(fc.array(gesture), gestures => {
+      const { x, y, scale } = gestures.reduce(
+        (transform, { factor, focalPoint, delta }) =>
+          zoomPage(panPage(transform, delta, viewport), factor, focalPoint, viewport),
+        fitTransform,
+      );
+
+      const gaps = [x, y, viewport.width - x - 612 * scale, viewport.height - y - 792 * scale];
+      expect(Math.max(...gaps)).toBeLessThan(viewport.margin + 0.001);
+    }),
+    { seed: 1 },
+  );
+});

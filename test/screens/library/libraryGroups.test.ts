@@ -1,0 +1,10 @@
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
+import { LIBRARY_GROUPS } from '../../../src/screens/library/libraryGroups';
+
+it('lists every form once, in code order', () => {
+  const listedCodes = Object.values(LIBRARY_GROUPS)
+    .flat()
+    .flatMap(({ formCodes }) => formCodes);
+
+  expect(listedCodes).toEqual([...WORKSHEET_CODES, ...CHECKLIST_ROLES]);
+});
