@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
+import ParClockBanner from '../../components/parClock/ParClockBanner';
+import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
+import FormTopBar from '../../components/period/FormTopBar';
+import PeriodLoader from '../../components/period/PeriodLoader';
+import ChecklistShareSheet from '../../components/share/ChecklistShareSheet';
+import IconButton from '../../components/ui/IconButton';
+import Screen from '../../components/ui/Screen';
+import Segments from '../../components/ui/Segments';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
+import { getChecklistTemplate } from '../../templates/catalog';
+import ChecklistViews, { type ChecklistView } from './ChecklistViews';
+import KeyboardHiddenView from './KeyboardHiddenView';
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List' },
+  { value: 'form', label: 'Form' },
+  { value: 'log', label: 'Log' },
+] as const;
+
+export default function ChecklistScreen({
+  navigation,
+  route,
+}: ScreenProps<'Checklist'>): ReactElement {
+  const { periodId, role, targetLogEntryId, targetsOfficer } = route.params;
+  const runKey = useMemo(() => ({ periodId, role }), [periodId, role]);
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
+  const appearanceCount = useAppearanceCount();
+  const [isSharing, setIsSharing] = useState(false);
+  // The route's target applies only until the user selects a view.
+  const [selectedView, setSelectedView] = useState<ChecklistView>();
+  const view = selectedView ?? (targetLogEntryId || targetsOfficer ? 'log' : 'list');
+
+  // The iOS back swipe covers the whole screen and would take over panning the page.
+  useEffect(() => navigation.setOptions({ gestureEnabled: view !== 'form' }), [navigation, view]);
+
+  return (
+    <Screen>
+      <PeriodLoader periodId={periodId} onBack={navigation.goBack}>
+        <FormTopBar
+          periodId={periodId}
+          title={getChecklistTemplate(role).shortTitle}
+          onBack={navigation.goBack}
+        >
+          <IconButton icon="share" label="Share" onPress={() => setIsSharing(true)} />
+        </FormTopBar>
+        <KeyboardHiddenView isEnabled={view === 'log'}>
+          <Segments
+            label="Checklist view"
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={setSelectedView}
+          />
+          <EarlierPeriodBanner
+            periodId={periodId}
+            onOpenLatest={latestId => navigation.replace('Checklist', { periodId: latestId, role })}
+          />
+          {incidentId && <ParClockBanner incidentId={incidentId} />}
+        </KeyboardHiddenView>
+        <ChecklistViews
+          runKey={runKey}
+          view={view}
+          target={selectedView ? undefined : route.params}
+          appearanceCount={appearanceCount}
+          onOpenList={() => setSelectedView('list')}
+        />
+        {isSharing && (
+          <ChecklistShareSheet
+            periodId={periodId}
+            checklistRole={role}
+            onClose={() => setIsSharing(false)}
+          />
+        )}
+      </PeriodLoader>
+    </Screen>
+  );
+}

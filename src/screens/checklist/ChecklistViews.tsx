@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CoverableView from '../../components/formPage/CoverableView';
+import type { ChecklistTarget } from '../../domain/search/searchDocument';
+import type { ChecklistTask } from '../../domain/template';
+import { useLayout } from '../../hooks/useLayout';
+import type { RunKey } from '../../redux/checklists/selectors';
+import { commonStyles } from '../../theme/commonStyles';
+import ChecklistProgress from './ChecklistProgress';
+import ChecklistForm from './form/ChecklistForm';
+import TaskList from './list/TaskList';
+import LogView from './log/LogView';
+import UncheckDialog from './UncheckDialog';
+import { useTaskActions } from './useTaskActions';
+
+export type ChecklistView = 'list' | 'form' | 'log';
+
+interface Props {
+  runKey: RunKey;
+  view: ChecklistView;
+  target?: ChecklistTarget;
+  appearanceCount: number;
+  onOpenList: () => void;
+}
+
+/** The List and Form views stay mounted when covered, so each keeps its scroll position or zoom. */
+export default function ChecklistViews(props: Props): ReactElement {
+  const { runKey, view, target, appearanceCount, onOpenList } = props;
+  const { isTablet, isLandscape } = useLayout();
+  const [taskToUncheck, setTaskToUncheck] = useState<ChecklistTask | null>(null);
+  const actions = useTaskActions(runKey, setTaskToUncheck);
+
+  return (
+    <View style={commonStyles.fill}>
+      <CoverableView isCovered={view !== 'list'}>
+        <View style={styles.columns}>
+          <View style={styles.taskColumn}>
+            <ChecklistProgress runKey={runKey} />
+            <TaskList runKey={runKey} actions={actions} targetTaskId={target?.targetTaskId} />
+          </View>
+          {isTablet && isLandscape && view === 'list' && <LogView runKey={runKey} />}
+        </View>
+      </CoverableView>
+      <CoverableView isCovered={view !== 'form'}>
+        <ChecklistProgress runKey={runKey} />
+        <ChecklistForm
+          runKey={runKey}
+          actions={actions}
+          appearanceCount={appearanceCount}
+          onOpenList={onOpenList}
+        />
+      </CoverableView>
+      {view === 'log' && (
+        <LogView
+          runKey={runKey}
+          targetEntryId={target?.targetLogEntryId}
+          targetsOfficer={target?.targetsOfficer}
+        />
+      )}
+      {taskToUncheck && (
+        <UncheckDialog
+          runKey={runKey}
+          task={taskToUncheck}
+          onClose={() => setTaskToUncheck(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  taskColumn: { flex: 1.4 },
+});

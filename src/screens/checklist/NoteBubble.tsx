@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/ui/AppText';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/metrics';
+
+interface Props {
+  text: string;
+  isSuperseded?: boolean;
+}
+
+export default function NoteBubble({ text, isSuperseded }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bubble}>
+      <AppText variant="paragraph" selectable style={isSuperseded && styles.superseded}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bubble: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.neutralTint,
+  },
+  superseded: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../../components/ui/Badge';
+import Button from '../../../components/ui/Button';
+import Sheet from '../../../components/ui/Sheet';
+import AppText from '../../../components/ui/AppText';
+import { getOccurrenceCount } from '../../../domain/activityLog/checkTime';
+import type { TaskCheck } from '../../../domain/checklist';
+import type { ChecklistTask } from '../../../domain/template';
+import { formatDateTime } from '../../../domain/timestamp';
+import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import { spacing } from '../../../theme/metrics';
+import NoteBubble from '../NoteBubble';
+import NoteInput from './NoteInput';
+import TaskLink from './TaskLink';
+
+interface Props {
+  runKey: RunKey;
+  task: ChecklistTask;
+  check: TaskCheck;
+  onRepeat: () => void;
+}
+
+/** What a checked task shows under its text: the time, the note and their actions. */
+export default function TaskDetails({ runKey, task, check, onRepeat }: Props): ReactElement {
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const occurrenceCount = useAppSelector(state =>
+    task.isRecurring ? getOccurrenceCount(selectRun(state, runKey), task.id) : 1,
+  );
+  const closeNote = (): void => setIsEditingNote(false);
+
+  return (
+    <View style={styles.details}>
+      <View style={styles.row}>
+        {check.checkedAt && <Badge tone="success" label={formatDateTime(check.checkedAt)} />}
+        <TaskLink
+          icon="pencil"
+          label={check.note ? 'Edit note' : 'Add note'}
+          taskText={task.text}
+          onPress={() => setIsEditingNote(true)}
+        />
+      </View>
+      {check.note !== null && (
+        <View style={styles.block}>
+          <NoteBubble text={check.note} />
+        </View>
+      )}
+      {task.isRecurring && (
+        <View style={[styles.row, styles.block]}>
+          <Button label="Log again" icon="repeat" variant="tinted" isCompact onPress={onRepeat} />
+          <AppText variant="caption" color="textSecondary" aria-live="polite">
+            {occurrenceCount > 1 ? `Logged ${occurrenceCount} times` : 'Logged once'}
+          </AppText>
+        </View>
+      )}
+      {isEditingNote && (
+        <Sheet
+          title={task.text}
+          onClose={closeNote}
+          footer={<Button label="Done" isCompact onPress={closeNote} />}
+        >
+          <NoteInput runKey={runKey} check={check} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/** The width of the check box and the gap after it. */
+const TEXT_INDENT = 30 + spacing.md;
+
+const styles = StyleSheet.create({
+  details: { marginLeft: TEXT_INDENT, marginTop: -spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  block: { marginBottom: spacing.md },
+});

@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import EmptyState from '../../../components/ui/EmptyState';
+import { getLogLines } from '../../../domain/activityLog/logLines';
+import { selectLog, type RunKey } from '../../../redux/checklists/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import { getChecklistTemplate } from '../../../templates/catalog';
+import { commonStyles } from '../../../theme/commonStyles';
+import KeyboardHiddenView from '../KeyboardHiddenView';
+import { useNoteDraft } from '../useNoteDraft';
+import LogInput from './LogInput';
+import LogList from './LogList';
+import OfficerCard from './OfficerCard';
+
+interface Props {
+  runKey: RunKey;
+  targetEntryId?: string;
+  targetsOfficer?: boolean;
+}
+
+export default function LogView({ runKey, targetEntryId, targetsOfficer }: Props): ReactElement {
+  const draft = useNoteDraft(runKey, null);
+  // The entry being typed is already in the log, but shows only in the input.
+  const finishedEntries = useAppSelector(
+    state => selectLog(state, runKey).filter(entry => entry.id !== draft.entryId),
+    shallowEqual,
+  );
+  const lines = useMemo(() => getLogLines(finishedEntries), [finishedEntries]);
+
+  return (
+    <View style={commonStyles.fill}>
+      <KeyboardHiddenView>
+        <OfficerCard runKey={runKey} isHighlighted={targetsOfficer} />
+      </KeyboardHiddenView>
+      {lines.length > 0 ? (
+        <LogList
+          template={getChecklistTemplate(runKey.role)}
+          lines={lines}
+          targetEntryId={targetEntryId}
+        />
+      ) : (
+        <EmptyState
+          icon="clock"
+          title="Nothing logged yet"
+          message="Check a task, or type an event or decision below. Each is logged with its time for your ICS 214."
+        />
+      )}
+      <LogInput runKey={runKey} draft={draft} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import LoadingState from '../../components/ui/LoadingState';
+import { MIN_QUERY_LENGTH } from '../../domain/search/query';
+import type { IndexStatus } from './useEntryDocuments';
+
+interface Props {
+  hasQuery: boolean;
+  indexStatus: IndexStatus;
+  /** Absent when the scope already covers every incident. */
+  onSearchAllIncidents?: () => void;
+}
+
+/** Says "No matches" only once the entered text has really been searched. */
+export default function NoResults(props: Props): ReactElement | null {
+  const { hasQuery, indexStatus, onSearchAllIncidents } = props;
+  if (!hasQuery) {
+    return (
+      <EmptyState
+        icon="search"
+        title={`Type at least ${MIN_QUERY_LENGTH} characters`}
+        message="Find anything you entered, a worksheet field or a checklist task."
+      />
+    );
+  }
+  if (indexStatus === 'loading') {
+    return <LoadingState label="Searching" />;
+  }
+  if (indexStatus === 'failed') {
+    return null;
+  }
+  return (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title="No matches"
+      message="Check the spelling, or try fewer words."
+    >
+      {onSearchAllIncidents && (
+        <Button
+          label="Search all incidents"
+          variant="tinted"
+          isCompact
+          onPress={onSearchAllIncidents}
+        />
+      )}
+    </EmptyState>
+  );
+}

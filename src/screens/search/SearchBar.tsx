@@ -1,0 +1,77 @@
+import { useRef, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import Icon from '../../components/icons/Icon';
+import IconButton from '../../components/ui/IconButton';
+import { commonStyles } from '../../theme/commonStyles';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+interface Props {
+  query: string;
+  onQueryChange: (query: string) => void;
+  onBack: () => void;
+}
+
+export default function SearchBar({ query, onQueryChange, onBack }: Props): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onQueryChange('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={[commonStyles.column, styles.bar]}>
+      <IconButton icon="chevronLeft" label="Back" onPress={onBack} />
+      <View style={styles.field}>
+        <Icon name="search" size={20} />
+        <TextInput
+          ref={inputRef}
+          aria-label="Search"
+          placeholder="Search"
+          placeholderTextColor={colors.textSecondary}
+          value={query}
+          onChangeText={onQueryChange}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          disableFullscreenUI
+          returnKeyType="search"
+          style={[commonStyles.bareInput, styles.input]}
+        />
+        {query !== '' && (
+          <IconButton icon="close" label="Clear" variant="plain" onPress={clearQuery} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    color: colors.text,
+  },
+}));

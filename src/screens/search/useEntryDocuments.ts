@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { SearchDocument } from '../../domain/search/searchDocument';
+import { useAppDispatch } from '../../redux/hooks';
+import { readEntryDocuments } from '../../redux/search/thunks';
+
+export type IndexStatus = 'loading' | 'loaded' | 'failed';
+
+interface EntryIndex {
+  status: IndexStatus;
+  documents: readonly SearchDocument[];
+}
+
+const LOADING_INDEX: EntryIndex = { status: 'loading', documents: [] };
+const FAILED_INDEX: EntryIndex = { status: 'failed', documents: [] };
+
+/**
+ * Indexes the entered text of one incident, or of all when `incidentId` is null, each time the
+ * screen gains focus. The previous index of the same scope stays in use until the new one is ready.
+ */
+export function useEntryDocuments(incidentId: string | null): EntryIndex & { retryLoad(): void } {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState<{ incidentId: string | null; index: EntryIndex }>();
+
+  useEffect(() => {
+    let isCurrent = true;
+
+    function storeIndex(index: EntryIndex): void {
+      if (isCurrent) {
+        setResult({ incidentId, index });
+      }
+    }
+
+    if (isFocused) {
+      dispatch(readEntryDocuments(incidentId)).then(
+        documents => storeIndex({ status: 'loaded', documents }),
+        () => storeIndex(FAILED_INDEX),
+      );
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, incidentId, isFocused, retryCount]);
+
+  return {
+    ...(result?.incidentId === incidentId ? result.index : LOADING_INDEX),
+    retryLoad: () => setRetryCount(count => count + 1),
+  };
+}
