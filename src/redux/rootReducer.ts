@@ -3,10 +3,12 @@ import { incidentsReducer } from './incidents/slice';
 import { periodContentReducer } from './periodContent/slice';
 import { saveStatusReducer } from './saveStatus/slice';
 import { settingsReducer } from './settings/slice';
+import { shareReducer } from './share/slice';
 
 export const rootReducer = combineReducers({
   incidents: incidentsReducer,
   periodContent: periodContentReducer,
   saveStatus: saveStatusReducer,
   settings: settingsReducer,
+  share: shareReducer,
 });

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { ChecklistRole } from '../../domain/template';
+import { exportChecklist, exportLogText } from '../../redux/share/exportThunks';
+import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';
+
+interface Props {
+  periodId: string;
+  checklistRole: ChecklistRole;
+  onClose: () => void;
+}
+
+export default function ChecklistShareSheet(props: Props): ReactElement {
+  const { periodId, checklistRole, onClose } = props;
+  const options: ShareOption[] = [
+    {
+      label: 'Checklist PDF',
+      description: 'The form with checks, times and notes',
+      icon: 'clipboard',
+      createExport: monitor => exportChecklist(periodId, checklistRole, 'checklist', monitor),
+    },
+    {
+      label: '214 log (text)',
+      description: 'One line per entry, to paste or import',
+      icon: 'textFile',
+      createExport: () => exportLogText(periodId, checklistRole),
+    },
+    {
+      label: 'ICS 214 (PDF)',
+      description: 'The activity log, ready to sign and file',
+      icon: 'document',
+      createExport: monitor => exportChecklist(periodId, checklistRole, 'ics214', monitor),
+    },
+  ];
+  return <ShareOptionsSheet title="Share checklist" options={options} onClose={onClose} />;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import ProgressBar from '../ui/ProgressBar';
+import type { ExportJob } from './useExportJob';
+
+interface Props {
+  job: ExportJob;
+}
+
+export default function ExportProgressPanel({ job }: Props): ReactElement {
+  const { progress, cancelExport } = job;
+  return (
+    <View style={styles.panel}>
+      <ProgressBar
+        label="Export progress"
+        fraction={progress ? progress.stepNumber / progress.stepCount : 0}
+      />
+      <View style={styles.step}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={commonStyles.fill}
+        >
+          {progress?.label ?? 'Getting ready'}
+        </AppText>
+        {progress && (
+          <AppText variant="caption" color="textSecondary">
+            {`${progress.stepNumber} of ${progress.stepCount}`}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        isDisabled={!cancelExport}
+        onPress={() => cancelExport?.()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md },
+  step: { flexDirection: 'row', gap: spacing.md },
+});

@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { IncidentPackage } from '../../export/incidentPackage';
+import { useAppDispatch } from '../../redux/hooks';
+import { readIncidentPackage } from '../../redux/share/readThunks';
+
+interface IncidentPackageState {
+  /** Null until it is loaded. */
+  incidentPackage: IncidentPackage | null;
+  hasFailed: boolean;
+  loadPackage: () => void;
+}
+
+export function useIncidentPackage(incidentId: string): IncidentPackageState {
+  const dispatch = useAppDispatch();
+  const [incidentPackage, setIncidentPackage] = useState<IncidentPackage | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const loadPackage = useCallback(() => {
+    setHasFailed(false);
+    dispatch(readIncidentPackage(incidentId)).then(setIncidentPackage, () => setHasFailed(true));
+  }, [dispatch, incidentId]);
+
+  useEffect(loadPackage, [loadPackage]);
+
+  return { incidentPackage, hasFailed, loadPackage };
+}

@@ -1,0 +1,36 @@
+import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
+import type { ChecklistRun } from '../domain/checklist';
+import type { Incident, OperationalPeriod } from '../domain/incident';
+import type { ChecklistRole, WorksheetCode } from '../domain/template';
+import type { WorksheetEntry } from '../domain/worksheet';
+import { getFormSummary } from '../templates/formSummaries';
+
+/** What the header of every form prints. */
+export interface FormHeader {
+  incident: Incident;
+  period: OperationalPeriod;
+}
+
+export interface WorksheetForm extends FormHeader, Pick<WorksheetEntry, 'values' | 'drawings'> {
+  kind: 'worksheet';
+  code: WorksheetCode;
+}
+
+export interface ChecklistForm extends FormHeader {
+  /** `activityLog` is the log of a checklist without its form. */
+  kind: 'checklist' | 'activityLog' | 'ics214';
+  code: ChecklistRole;
+  run: ChecklistRun | undefined;
+}
+
+/** One form of one operational period, with everything that it prints. */
+export type ExportForm = WorksheetForm | ChecklistForm;
+
+export function getFormTitle({ kind, code }: ExportForm): string {
+  const { title, shortTitle } = getFormSummary(code);
+  return kind === 'worksheet' || kind === 'checklist' ? title : `${shortTitle} Activity Log`;
+}
+
+export function getFormLogLines({ run }: Pick<ChecklistForm, 'run'>): LogLine[] {
+  return getLogLines(run?.log ?? []);
+}

@@ -1,0 +1,38 @@
+import { LOG_KIND_LABELS } from '../domain/activityLog/logLines';
+import { getOfficerName } from '../domain/activityLog/officer';
+import { getTaskText } from '../domain/activityLog/taskText';
+import { formatDateTime } from '../domain/timestamp';
+import { getChecklistTemplate } from '../templates/catalog';
+import { getFormLogLines, type ChecklistForm } from './exportForm';
+
+const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+
+/** Returns a header, then `YYYY-MM-DD HH:mm | ROLE | action | task text | note` for each entry. */
+export function buildLogText(form: ChecklistForm): string {
+  const { incident, period, code, run } = form;
+  const template = getChecklistTemplate(code);
+
+  const periodRange = `${formatDateTime(period.start)} to ${formatDateTime(period.end)}`;
+  const headerLines = [
+    'ICS 214 activity log',
+    `Incident: ${incident.name}`,
+    `Incident number: ${incident.number ?? ''}`,
+    `Operational period: OP ${period.index}, ${periodRange}`,
+    `Position: ${template.shortTitle}`,
+    `Completed by: ${getOfficerName(run, period)}`,
+    `Home agency: ${run?.homeAgency ?? ''}`,
+  ].map(line => removeSeparators(line).trimEnd());
+
+  const entryLines = getFormLogLines(form).map(line => {
+    const note = line.kind === 'noteRemoval' ? LOG_KIND_LABELS.noteRemoval : line.text;
+    return [formatDateTime(line.at), code, line.action, getTaskText(template, line.taskId), note]
+      .map(removeSeparators)
+      .join(' | ');
+  });
+
+  return [...headerLines, '', ...entryLines, ''].join('\n');
+}
+
+function removeSeparators(text: string): string {
+  return text.replace(LINE_BREAK_PATTERN, ' ').replace(/\|/g, '/');
+}

@@ -1,0 +1,41 @@
+import { isCorrection, LOG_KIND_LABELS, type LogLine } from '../../../domain/activityLog/logLines';
+import { getTaskText } from '../../../domain/activityLog/taskText';
+import { PAPER_COLORS } from '../../../domain/paper';
+import type { ChecklistTemplate } from '../../../domain/template';
+import { formatDateTime } from '../../../domain/timestamp';
+import { getChecklistTemplate } from '../../../templates/catalog';
+import { getFormLogLines, type ChecklistForm } from '../../exportForm';
+import type { PageLayout } from '../pageLayout';
+import { createBodyRow, type Column, type Table } from '../tables/table';
+import { layoutAttachment } from './attachmentPages';
+
+const LOG_COLUMNS: Column[] = [
+  { heading: 'Date/Time', weight: 1 },
+  { heading: 'Notable Activities', weight: 5 },
+];
+
+export function layoutActivityLog(form: ChecklistForm): PageLayout[] {
+  const table = createLogTable(form, 'Checks, notes and entries, in the order logged');
+  return layoutAttachment(form, 'Activity log', [table]);
+}
+
+export function createLogTable(form: ChecklistForm, title: string): Table {
+  const template = getChecklistTemplate(form.code);
+  const rows = getFormLogLines(form).map(line =>
+    createBodyRow(LOG_COLUMNS, [formatDateTime(line.at), formatActivity(template, line)], {
+      color: isCorrection(line) ? PAPER_COLORS.warning : PAPER_COLORS.entry,
+    }),
+  );
+  return { title, columns: LOG_COLUMNS, rows };
+}
+
+/** Words mark a correction and the line that it corrects, so both show in black and white. */
+function formatActivity(template: ChecklistTemplate, line: LogLine): string {
+  if (line.kind === 'freeText') {
+    return line.text;
+  }
+  const prefix = isCorrection(line) ? 'Correction. ' : '';
+  const suffix = line.isSuperseded ? ' (corrected later)' : '';
+  const taskText = getTaskText(template, line.taskId);
+  return `${prefix}${LOG_KIND_LABELS[line.kind]}: ${taskText}${suffix}\n${line.text}`;
+}

@@ -1,0 +1,37 @@
+import { getPrefillText } from '../../../domain/fields/prefill';
+import type { PrefillKey } from '../../../domain/template';
+import { getFormSummary } from '../../../templates/formSummaries';
+import type { ExportForm } from '../../exportForm';
+import type { PageLayout } from '../pageLayout';
+import type { Table } from '../tables/table';
+import { createRow, type Cell } from '../tables/tableRow';
+import { layoutReport } from './reportPages';
+
+/** Returns the pages that follow a form, under the form's code and header; none without tables. */
+export function layoutAttachment(form: ExportForm, name: string, tables: Table[]): PageLayout[] {
+  if (tables.length === 0) {
+    return [];
+  }
+  const createCell = (label: string, prefillKey: PrefillKey, weight: number): Cell => ({
+    label,
+    text: getPrefillText(prefillKey, form.incident, form.period),
+    weight,
+  });
+  const headerRows = [
+    createRow('shaded', [
+      createCell('Incident name', 'incidentName', 2),
+      createCell('Incident number', 'incidentNumber', 1),
+    ]),
+    createRow('shaded', [
+      createCell('Operational period start', 'opStart', 1),
+      createCell('Operational period end', 'opEnd', 1),
+      createCell('Completed by', 'completedBy', 1),
+    ]),
+  ];
+  return layoutReport({
+    badge: form.code,
+    title: `${name}: ${getFormSummary(form.code).shortTitle}`,
+    getHeaderRows: () => headerRows,
+    tables,
+  });
+}

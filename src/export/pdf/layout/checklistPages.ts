@@ -1,0 +1,27 @@
+import { formatCheckTime } from '../../../domain/activityLog/checkTime';
+import { getChecklistTemplate } from '../../../templates/catalog';
+import { getFormLogLines, type ChecklistForm } from '../../exportForm';
+import type { PageLayout } from '../pageLayout';
+import { layoutActivityLog } from './activityLogPages';
+import { layoutAttachment } from './attachmentPages';
+import { FormOverlay } from './formOverlay';
+
+export function layoutChecklist(form: ChecklistForm): PageLayout[] {
+  const template = getChecklistTemplate(form.code);
+  const overlay = new FormOverlay(template, form);
+
+  for (const task of template.tasks) {
+    const checkTime = formatCheckTime(form.run, task.id);
+    if (checkTime) {
+      overlay.addElement(task.page, { type: 'checkMark', rect: task });
+      overlay.addText({ ...task.timeBox, page: task.page }, checkTime);
+    }
+  }
+
+  const hasUnprintedLogLines = getFormLogLines(form).some(line => line.kind !== 'check');
+  return [
+    ...overlay.pages,
+    ...layoutAttachment(form, 'Continuation', overlay.getRemainderTables()),
+    ...(hasUnprintedLogLines ? layoutActivityLog(form) : []),
+  ];
+}

@@ -1,0 +1,74 @@
+import { getOfficerName } from '../../../domain/activityLog/officer';
+import { formatDate, formatDateTime, formatTime, type Timestamp } from '../../../domain/timestamp';
+import { getFormSummary } from '../../../templates/formSummaries';
+import type { ChecklistForm, FormHeader } from '../../exportForm';
+import type { PageLayout } from '../pageLayout';
+import { createBandRow, createBodyRow, createTableHeader, GAP_ROW } from '../tables/table';
+import { createRow, type TableRow } from '../tables/tableRow';
+import { createLogTable } from './activityLogPages';
+import { layoutReport } from './reportPages';
+
+const PERSON_COLUMNS = ['Name', 'ICS Position', 'Home Agency (and Unit)'].map(heading => ({
+  heading,
+  weight: 1,
+}));
+const RESOURCE_ROW_COUNT = 8;
+
+/** Further pages repeat blocks 1, 2, 7 and 8. Block 6 and the signature are filled in by hand. */
+export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLayout[] {
+  const name = getOfficerName(form.run, form.period);
+  const position = getFormSummary(form.code).shortTitle;
+  const incidentBlocks = createIncidentBlocks(form);
+  const firstPageBlocks = [
+    ...incidentBlocks,
+    ...createOfficerBlocks([name, position, form.run?.homeAgency ?? '']),
+    ...createTableHeader('6. Resources Assigned', PERSON_COLUMNS),
+    ...Array.from({ length: RESOURCE_ROW_COUNT }, () => createBodyRow(PERSON_COLUMNS, [])),
+  ];
+  const logTable = createLogTable(form, '7. Activity Log');
+  const blankRow = createBodyRow(logTable.columns, []);
+
+  return layoutReport({
+    badge: 'ICS 214',
+    title: 'Activity Log',
+    getHeaderRows: pageIndex => (pageIndex === 0 ? firstPageBlocks : incidentBlocks),
+    tables: [logTable.rows.length > 0 ? logTable : { ...logTable, rows: [blankRow] }],
+    blankRow,
+    footerRows: [
+      GAP_ROW,
+      createBandRow('8. Prepared by'),
+      createRow('labeled', [
+        { label: 'Name', text: name, weight: 3 },
+        { label: 'Position/Title', text: position, weight: 3 },
+        { label: 'Signature', text: '', weight: 3 },
+        { label: 'Date/Time', text: formatDateTime(preparedAt), weight: 2 },
+      ]),
+    ],
+  });
+}
+
+function createIncidentBlocks({ incident, period }: FormHeader): TableRow[] {
+  return [
+    createRow('band', [
+      { text: '1. INCIDENT NAME', weight: 18 },
+      { text: `2. OPERATIONAL PERIOD (OP ${period.index})`, weight: 14 },
+    ]),
+    createRow('labeled', [
+      { label: 'Name', text: incident.name, weight: 12 },
+      { label: 'Number', text: incident.number ?? '', weight: 6 },
+      { label: 'Date From', text: formatDate(period.start), weight: 4 },
+      { label: 'Time From', text: formatTime(period.start), weight: 3 },
+      { label: 'Date To', text: formatDate(period.end), weight: 4 },
+      { label: 'Time To', text: formatTime(period.end), weight: 3 },
+    ]),
+  ];
+}
+
+function createOfficerBlocks(texts: string[]): TableRow[] {
+  const firstBlockNumber = 3;
+  const titleCells = PERSON_COLUMNS.map(({ heading, weight }, index) => ({
+    text: `${firstBlockNumber + index}. ${heading.toUpperCase()}`,
+    weight,
+  }));
+  return [GAP_ROW, createRow('band', titleCells), createBodyRow(PERSON_COLUMNS, texts)];
+}

@@ -1,0 +1,45 @@
+import {
+  getContinuationTables,
+  getOverflowNote,
+  type ContinuationTable,
+} from '../../../domain/fields/continuationTables';
+import { getDisplayText, getFormulaWarning } from '../../../domain/fields/displayText';
+import { PAPER_COLORS } from '../../../domain/paper';
+import { getWorksheetTemplate } from '../../../templates/catalog';
+import type { WorksheetForm } from '../../exportForm';
+import type { PageLayout } from '../pageLayout';
+import { createBodyRow, type Table } from '../tables/table';
+import { layoutAttachment } from './attachmentPages';
+import { FormOverlay } from './formOverlay';
+
+export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
+  const { values, drawings } = form;
+  const template = getWorksheetTemplate(form.code);
+  const overlay = new FormOverlay(template, form);
+
+  for (const field of template.fields) {
+    const text = getDisplayText(template, field, values);
+    const drawing = drawings[field.id];
+    if (text) {
+      const hasWarning = getFormulaWarning(template, field, values) !== null;
+      overlay.addFieldText(field, text, hasWarning ? PAPER_COLORS.warning : PAPER_COLORS.entry);
+    } else if (values[field.id] === true) {
+      overlay.addElement(field.page, { type: 'checkMark', rect: field });
+    } else if (drawing && drawing.strokes.length > 0) {
+      overlay.addElement(field.page, { type: 'sketch', rect: field, drawing });
+    }
+  }
+
+  for (const table of template.tables) {
+    overlay.addText(table.overflowNote, getOverflowNote(table, values) ?? '');
+  }
+
+  const addedRowTables = getContinuationTables(template, values).map(createAddedRowTable);
+  const tables = [...overlay.getRemainderTables(), ...addedRowTables];
+  return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
+}
+
+function createAddedRowTable({ title, headings, columnWeights, rows }: ContinuationTable): Table {
+  const columns = headings.map((heading, index) => ({ heading, weight: columnWeights[index]! }));
+  return { title, columns, rows: rows.map(texts => createBodyRow(columns, texts)) };
+}

@@ -1,0 +1,53 @@
+import type { Rect } from '../../domain/geometry';
+import type { TextLine } from '../../domain/text/fitText';
+import type { Drawing } from '../../domain/worksheet';
+
+export type FontWeight = 'regular' | 'bold' | 'black';
+
+export interface TextStyle {
+  fontWeight: FontWeight;
+  fontSize: number;
+  /** `#RRGGBB`. */
+  color: string;
+  /** Which part of the text lies at `x`. The default is its left edge. */
+  align?: 'center' | 'right';
+}
+
+export interface TextElement {
+  type: 'text';
+  /** Holds only characters that Lato has. */
+  line: TextLine;
+  style: TextStyle;
+}
+
+/** A ruled cell. */
+export interface RectElement {
+  type: 'rect';
+  rect: Rect;
+  fillColor?: string;
+}
+
+/** Coordinates are PDF points from the top left corner of the page. */
+export type PageElement =
+  | TextElement
+  | RectElement
+  | { type: 'badge'; rect: Rect }
+  | { type: 'checkMark'; rect: Rect }
+  | { type: 'sketch'; rect: Rect; drawing: Drawing };
+
+/** What one page shows, independent of the PDF syntax. */
+export interface PageLayout {
+  /** The bundled form page beneath the elements. */
+  template?: { pdfAsset: string; pageIndex: number };
+  /** In drawing order. */
+  elements: PageElement[];
+}
+
+export function createText(
+  text: string,
+  x: number,
+  baseline: number,
+  style: TextStyle,
+): TextElement {
+  return { type: 'text', line: { text, x, baseline }, style };
+}

@@ -1,0 +1,87 @@
+import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
+import { toPrintableText } from '../../../domain/text/printableText';
+import { wrapText } from '../../../domain/text/wrapText';
+import { FONT_METRICS } from '../../../templates/fontMetrics';
+import { createText, type PageElement, type TextStyle } from '../pageLayout';
+import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';
+
+/** Text is wrapped with the widths of Lato Regular, and the heavier weights are up to this much wider. */
+const BOLD_WIDTH_RATIO = 1.08;
+
+export interface Cell {
+  /** As entered; it is made printable and wrapped here. */
+  text: string;
+  /** The width relative to the other cells of the row. */
+  weight: number;
+  /** Printed above the text, in a `labeled` or `shaded` row. */
+  label?: string;
+  style?: Partial<TextStyle>;
+}
+
+interface WrappedCell extends Pick<Cell, 'label'> {
+  lines: string[];
+  width: number;
+  style: TextStyle;
+}
+
+/** Ruled cells across the width of the page. It is as high as its longest text needs. */
+export interface TableRow {
+  cells: WrappedCell[];
+  style: RowStyle;
+}
+
+export function createRow(styleName: keyof typeof ROW_STYLES, cells: Cell[]): TableRow {
+  const rowStyle: RowStyle = ROW_STYLES[styleName];
+  const totalWeight = cells.reduce((sum, cell) => sum + cell.weight, 0);
+
+  const wrappedCells = cells.map(cell => {
+    const style = { ...rowStyle.textStyle, ...cell.style };
+    const width = (PAGE_BODY.w * cell.weight) / totalWeight;
+    const wrapSize = style.fontSize * (style.fontWeight === 'regular' ? 1 : BOLD_WIDTH_RATIO);
+    const text = toPrintableText(cell.text, FONT_METRICS).trim();
+    const lines = wrapText(text, width - 2 * CELL_PADDING, wrapSize, FONT_METRICS);
+    return { label: cell.label, lines, width, style };
+  });
+  return { cells: wrappedCells, style: rowStyle };
+}
+
+export function getRowHeight({ cells, style }: TableRow): number {
+  const lineCount = Math.max(1, ...cells.map(cell => cell.lines.length));
+  return style.height + (lineCount - 1) * style.lineHeight;
+}
+
+export function getTotalHeight(rows: TableRow[]): number {
+  return rows.reduce((sum, row) => sum + getRowHeight(row), 0);
+}
+
+/** Stacks the rows downward from `top`. */
+export function layoutRows(rows: TableRow[], top: number): PageElement[] {
+  let rowTop = top;
+  return rows.flatMap(row => {
+    const elements = layoutRow(row, rowTop);
+    rowTop += getRowHeight(row);
+    return elements;
+  });
+}
+
+function layoutRow(row: TableRow, top: number): PageElement[] {
+  const { fillColor, baseline, lineHeight } = row.style;
+  const height = getRowHeight(row);
+  const elements: PageElement[] = [];
+  let left = PAGE_BODY.x;
+
+  for (const { label, lines, width, style } of row.cells) {
+    elements.push({ type: 'rect', rect: { x: left, y: top, w: width, h: height }, fillColor });
+    if (label) {
+      const labelBaseline = top + ROW_STYLES.headings.baseline;
+      elements.push(createText(label, left + CELL_PADDING, labelBaseline, TEXT_STYLES.label));
+    }
+    const anchors = { left: CELL_PADDING, center: width / 2, right: width - CELL_PADDING };
+    const x = left + anchors[style.align ?? 'left'];
+    lines.forEach((text, lineIndex) => {
+      elements.push(createText(text, x, top + baseline + lineIndex * lineHeight, style));
+    });
+    left += width;
+  }
+  return elements;
+}

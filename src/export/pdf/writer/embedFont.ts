@@ -1,0 +1,43 @@
+import { decodeFromBase64, type PDFDocument, type PDFFont, type PDFRef } from 'pdf-lib';
+import type { FileService } from '../../../services/deviceServices';
+import type { FontWeight } from '../pageLayout';
+import { memoize } from './memoize';
+
+const FONT_ASSETS: Record<FontWeight, string> = {
+  regular: 'fonts/Lato-Regular.ttf',
+  bold: 'fonts/Lato-Bold.ttf',
+  black: 'fonts/Lato-Black.ttf',
+};
+
+/** Without these features a character has one glyph and one width, whatever its neighbors. */
+export const FONT_FEATURES = { liga: false, clig: false, calt: false, kern: false };
+
+export interface EmbeddedFont {
+  ref: PDFRef;
+  /** Returns the hexadecimal glyph ids. */
+  encodeText(text: string): string;
+  measureText(text: string, fontSize: number): number;
+}
+
+export async function embedFontSubset(
+  document: PDFDocument,
+  files: FileService,
+  fontWeight: FontWeight,
+): Promise<PDFFont> {
+  const fontBytes = decodeFromBase64(await files.readAsset(FONT_ASSETS[fontWeight]));
+  // fontkit adds its defaults to the features object, so it gets a copy.
+  return document.embedFont(fontBytes, { subset: true, features: { ...FONT_FEATURES } });
+}
+
+export function createEmbeddedFont(font: PDFFont): EmbeddedFont {
+  // pdf-lib shapes the text on every call, so each character is passed to it once.
+  const encodeCharacter = memoize((character: string) => font.encodeText(character).asString());
+  const measureCharacter = memoize((character: string) => font.widthOfTextAtSize(character, 1));
+
+  return {
+    ref: font.ref,
+    encodeText: text => Array.from(text, encodeCharacter).join(''),
+    measureText: (text, fontSize) =>
+      Array.from(text, measureCharacter).reduce((sum, width) => sum + width, 0) * fontSize,
+  };
+}

@@ -1,0 +1,93 @@
+/**
+ * Content stream operators (ISO 32000-1, annex A), formatted as text. A package holds tens of
+ * thousands of values, and pdf-lib's drawing methods allocate dozens of objects for each.
+ */
+import { drawSvgPath } from 'pdf-lib';
+import { PAGE_SIZE, type Rect } from '../../../domain/geometry';
+import {
+  CHECK_MARK_WIDTH,
+  getCheckMarkPoints,
+  PAPER_COLORS,
+  RULE_WIDTH,
+} from '../../../domain/paper';
+import { mergeStrokes } from '../../../domain/sketch/mergeStrokes';
+import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
+import type { RectElement, TextElement } from '../pageLayout';
+import type { EmbeddedFont } from './embedFont';
+import { memoize } from './memoize';
+import { parseColor } from './parseColor';
+
+/** The fraction of the text's width that lies left of its anchor. */
+export const ALIGN_FRACTIONS = { center: 0.5, right: 1 };
+const BADGE_RADIUS = 3;
+
+const formatColor = memoize((hexColor: string) => {
+  const { red, green, blue } = parseColor(hexColor);
+  return [red, green, blue].map(roundNumber).join(' ');
+});
+
+function roundNumber(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
+/** PDF coordinates start at the bottom left corner of the page. */
+function formatPoint(x: number, y: number): string {
+  return `${roundNumber(x)} ${roundNumber(PAGE_SIZE.height - y)}`;
+}
+
+function formatRectPath({ x, y, w, h }: Rect): string {
+  return `${formatPoint(x, y + h)} ${roundNumber(w)} ${roundNumber(h)} re`;
+}
+
+/** The font's resource name is its weight. */
+export function formatText({ line, style }: TextElement, font: EmbeddedFont): string {
+  const { fontWeight, fontSize, color, align } = style;
+  const shift = align ? font.measureText(line.text, fontSize) * ALIGN_FRACTIONS[align] : 0;
+  const position = formatPoint(line.x - shift, line.baseline);
+  const glyphIds = font.encodeText(line.text);
+  return `BT /${fontWeight} ${fontSize} Tf ${formatColor(color)} rg ${position} Td <${glyphIds}> Tj ET`;
+}
+
+export function formatRect({ rect, fillColor }: RectElement): string {
+  const outline = `${formatColor(PAPER_COLORS.rule)} RG ${RULE_WIDTH} w ${formatRectPath(rect)}`;
+  return fillColor ? `${formatColor(fillColor)} rg ${outline} B` : `${outline} S`;
+}
+
+/** The round joins of a thick outline round the corners. */
+export function formatBadge({ x, y, w, h }: Rect): string {
+  const color = formatColor(PAPER_COLORS.heading);
+  const lineWidth = 2 * BADGE_RADIUS;
+  const inner = { x: x + BADGE_RADIUS, y: y + BADGE_RADIUS, w: w - lineWidth, h: h - lineWidth };
+  return `q ${color} rg ${color} RG ${lineWidth} w 1 j ${formatRectPath(inner)} B Q`;
+}
+
+export function formatCheckMark(box: Rect): string {
+  const path = getCheckMarkPoints(box)
+    .map(({ x, y }, index) => `${formatPoint(x, y)} ${index === 0 ? 'm' : 'l'}`)
+    .join(' ');
+  return `q ${formatColor(PAPER_COLORS.entry)} RG ${CHECK_MARK_WIDTH} w 1 J 1 j ${path} S Q`;
+}
+
+export function formatTemplate(resourceName: string): string {
+  return `/${resourceName} Do`;
+}
+
+export function formatImage(resourceName: string, { x, y, w, h }: Rect): string {
+  return `q ${w} 0 0 ${h} ${formatPoint(x, y + h)} cm /${resourceName} Do Q`;
+}
+
+/** Draws the strokes as vector paths, clipped to `area` as their image would be. */
+export function formatStrokes(strokes: Stroke[], area: Rect): string {
+  const paths = mergeStrokes(strokes, { width: area.w, height: area.h }).map(
+    ({ path, color, width }) =>
+      drawSvgPath(path, {
+        x: area.x,
+        y: PAGE_SIZE.height - area.y,
+        scale: 1,
+        color: undefined,
+        borderColor: parseColor(PEN_COLORS[color]),
+        borderWidth: width,
+      }).join('\n'),
+  );
+  return `q ${formatRectPath(area)} W n 1 J 1 j\n${paths.join('\n')}\nQ`;
+}

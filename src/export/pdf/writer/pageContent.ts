@@ -1,0 +1,76 @@
+import type { PDFRef } from 'pdf-lib';
+import type { FontWeight, PageLayout } from '../pageLayout';
+import type { EmbeddedFont } from './embedFont';
+import {
+  formatBadge,
+  formatCheckMark,
+  formatImage,
+  formatRect,
+  formatStrokes,
+  formatTemplate,
+  formatText,
+} from './operators';
+
+/** Embeds each resource in the document on its first use. */
+export interface ResourceLoader {
+  loadFont(fontWeight: FontWeight): Promise<EmbeddedFont>;
+  loadTemplatePages(pdfAsset: string): Promise<PDFRef[]>;
+  /** Resolves with null when the cached PNG is missing or damaged. */
+  loadImage(pngPath: string): Promise<PDFRef | null>;
+}
+
+interface PageContent {
+  operators: string;
+  /** The resources that the operators name, by type and name. */
+  resources: Record<'Font' | 'XObject', Record<string, PDFRef>>;
+}
+
+export async function createPageContent(
+  { template, elements }: PageLayout,
+  loader: ResourceLoader,
+): Promise<PageContent> {
+  const operators: string[] = [];
+  const resources: PageContent['resources'] = { Font: {}, XObject: {} };
+
+  const addXObject = (ref: PDFRef): string => {
+    const resourceName = `X${ref.objectNumber}`;
+    resources.XObject[resourceName] = ref;
+    return resourceName;
+  };
+
+  if (template) {
+    const pageRefs = await loader.loadTemplatePages(template.pdfAsset);
+    operators.push(formatTemplate(addXObject(pageRefs[template.pageIndex]!)));
+  }
+
+  const fonts: Partial<Record<FontWeight, EmbeddedFont>> = {};
+  for (const element of elements) {
+    switch (element.type) {
+      case 'text': {
+        const { fontWeight } = element.style;
+        const font = (fonts[fontWeight] ??= await loader.loadFont(fontWeight));
+        resources.Font[fontWeight] = font.ref;
+        operators.push(formatText(element, font));
+        break;
+      }
+      case 'rect':
+        operators.push(formatRect(element));
+        break;
+      case 'badge':
+        operators.push(formatBadge(element.rect));
+        break;
+      case 'checkMark':
+        operators.push(formatCheckMark(element.rect));
+        break;
+      case 'sketch': {
+        const { rect, drawing } = element;
+        const imageRef = drawing.pngCache && (await loader.loadImage(drawing.pngCache));
+        operators.push(
+          imageRef ? formatImage(addXObject(imageRef), rect) : formatStrokes(drawing.strokes, rect),
+        );
+        break;
+      }
+    }
+  }
+  return { operators: operators.join('\n'), resources };
+}
