@@ -6,11 +6,12 @@ const CORRUPTION_MESSAGE =
   /disk image is malformed|malformed database schema|not a database|unsupported file format/;
 const NO_TRANSACTION_MESSAGE = /no transaction is active/;
 
-type Task<Result> = (connection: SqliteConnection) => Promise<Result>;
+export type Task<Result> = (connection: SqliteConnection) => Promise<Result>;
 
 export interface Database {
-  /** Runs `task` outside a transaction. */
   runTask<Result>(task: Task<Result>): Promise<Result>;
+  /** For statements that cannot run in a transaction. Rejects once corruption has been found. */
+  runWriteTask<Result>(task: Task<Result>): Promise<Result>;
   runTransaction<Result>(task: Task<Result>): Promise<Result>;
   addDamageListener(listener: () => void): void;
 }
@@ -61,12 +62,13 @@ export function createDatabase(connection: SqliteConnection): Database {
     return result;
   }
 
+  function runWriteTask<Result>(task: Task<Result>): Promise<Result> {
+    // A write to a corrupt file can overwrite pages that are still recoverable.
+    return runTask(() => (damageError ? Promise.reject(damageError) : task(connection)));
+  }
+
   function runTransaction<Result>(task: Task<Result>): Promise<Result> {
-    return runTask(async () => {
-      // A write to a corrupt file can overwrite pages that are still recoverable.
-      if (damageError) {
-        throw damageError;
-      }
+    return runWriteTask(async () => {
       try {
         await connection.execAsync('BEGIN IMMEDIATE');
         const result = await task(connection);
@@ -85,5 +87,5 @@ export function createDatabase(connection: SqliteConnection): Database {
     damageListeners.push(listener);
   }
 
-  return { runTask, runTransaction, addDamageListener };
+  return { runTask, runWriteTask, runTransaction, addDamageListener };
 }

@@ -5,11 +5,13 @@ import { createDatabase, type Database } from './database';
 /** `quick_check` reads every page, so a larger file would delay each launch. 16 MB at 4 KB. */
 const MAX_CHECKED_PAGE_COUNT = 4096;
 
+/** `temp_store` keeps rows out of temporary files; `cell_size_check` finds corruption sooner. */
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cell_size_check = ON;
 `;
 
@@ -20,7 +22,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const database = createDatabase(stripNulFromParams(connection));
   const storedVersion = await database.runTask(() => validateFile(connection, migrations.length));
-  await database.runTask(() => connection.execAsync(PRAGMAS));
+  await database.runWriteTask(() => connection.execAsync(PRAGMAS));
   for (let version = storedVersion; version < migrations.length; version++) {
     const script = `${migrations[version]} PRAGMA user_version = ${version + 1};`;
     await database.runTransaction(() => connection.execAsync(script));

@@ -59,8 +59,12 @@ export async function setCurrentPeriod(
   connection: SqliteConnection,
   period: PeriodKey,
 ): Promise<void> {
-  await connection.runAsync('UPDATE incidents SET current_period_id = ? WHERE id = ?', [
-    period.id,
-    period.incidentId,
-  ]);
+  const updatedRows = await connection.getAllAsync(
+    `UPDATE incidents SET current_period_id = ?1
+     WHERE id = (SELECT incident_id FROM operational_periods WHERE id = ?1) RETURNING id`,
+    [period.id],
+  );
+  if (updatedRows.length === 0) {
+    throw new Error(`Unknown periodId "${period.id}"`);
+  }
 }

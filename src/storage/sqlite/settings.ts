@@ -1,11 +1,12 @@
 import type { Settings } from '../../domain/settings';
 import type { SqliteConnection } from './connection';
 import { parseStoredJson } from './json';
+import { VACUUM_PENDING_KEY } from './vacuum';
 
 export async function readSettings(connection: SqliteConnection): Promise<Partial<Settings>> {
   const rows = await connection.getAllAsync<{ key: string; value: string }>(
-    'SELECT key, value FROM settings',
-    [],
+    'SELECT key, value FROM settings WHERE key != ?',
+    [VACUUM_PENDING_KEY],
   );
   return Object.fromEntries(
     rows.map(({ key, value }) => [key, parseStoredJson(value, 'settings.value')]),

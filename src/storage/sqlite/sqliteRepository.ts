@@ -1,16 +1,15 @@
 import { isUserEdit, type Change } from '../../domain/change';
-import type { IncidentRecord } from '../../domain/incident';
 import type { Repository } from '../repository';
 import { writeChecklistChange } from './checklistWrites';
 import type { SqliteConnection } from './connection';
-import { readIncident, readIncidentSummaries, readPeriod } from './incidentReads';
-import { deleteIncident, insertIncident, updateIncident } from './incidentWrites';
+import { readPeriod } from './incidentReads';
+import { createIncidentRepository } from './incidentRepository';
 import { touchPeriod } from './lastEditWrites';
 import { MIGRATIONS } from './migrations';
 import { openDatabase } from './openDatabase';
 import { readPeriodRecord, readPeriodText, readWorksheetText } from './periodRecordReads';
-import { deletePeriod, insertPeriod, setCurrentPeriod, updatePeriod } from './periodWrites';
 import { readSettings, writeSettings } from './settings';
+import { runPendingVacuum } from './vacuum';
 import { writeWorksheetChange } from './worksheetWrites';
 
 /**
@@ -21,57 +20,11 @@ export async function openSqliteRepository(
   sqliteConnection: SqliteConnection,
 ): Promise<Repository> {
   const database = await openDatabase(sqliteConnection, MIGRATIONS);
+  await runPendingVacuum(database);
   const { runTask, runTransaction, addDamageListener } = database;
 
-  /** Reads the result inside the transaction, so a rejection always means that nothing changed. */
-  function changeIncident(
-    incidentId: string,
-    writeRows: (connection: SqliteConnection) => Promise<void>,
-  ): Promise<IncidentRecord> {
-    return runTransaction(async connection => {
-      await writeRows(connection);
-      const record = await readIncident(connection, incidentId);
-      if (!record) {
-        throw new Error(`Unknown incidentId "${incidentId}"`);
-      }
-      return record;
-    });
-  }
-
-  async function eraseDeletedRows(): Promise<void> {
-    await runTask(connection => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch(
-      () => {},
-    );
-  }
-
   return {
-    listIncidents: () => runTask(readIncidentSummaries),
-    getIncident: incidentId => runTask(connection => readIncident(connection, incidentId)),
-    createIncident: (incident, firstPeriod, changedAt) =>
-      changeIncident(incident.id, connection =>
-        insertIncident(connection, incident, firstPeriod, changedAt),
-      ),
-    updateIncident: (incident, firstPeriod, changedAt) =>
-      changeIncident(incident.id, connection =>
-        updateIncident(connection, incident, firstPeriod, changedAt),
-      ),
-    deleteIncident: async incidentId => {
-      await runTransaction(connection => deleteIncident(connection, incidentId));
-      await eraseDeletedRows();
-    },
-    addPeriod: (period, changedAt) =>
-      changeIncident(period.incidentId, connection => insertPeriod(connection, period, changedAt)),
-    updatePeriod: (period, changedAt) =>
-      changeIncident(period.incidentId, connection => updatePeriod(connection, period, changedAt)),
-    deletePeriod: async (period, changedAt) => {
-      const record = await changeIncident(period.incidentId, connection =>
-        deletePeriod(connection, period, changedAt),
-      );
-      await eraseDeletedRows();
-      return record;
-    },
-    setCurrentPeriod: period =>
-      changeIncident(period.incidentId, connection => setCurrentPeriod(connection, period)),
+    ...createIncidentRepository(database),
     getPeriod: periodId => runTask(connection => readPeriod(connection, periodId)),
     getPeriodRecord: periodId => runTask(connection => readPeriodRecord(connection, periodId)),
     listPeriodText: incidentId => runTask(connection => readPeriodText(connection, incidentId)),

@@ -1,0 +1,68 @@
+import {
+  selectIncident,
+  selectIncidentSummaries,
+  selectLastEditedIncidentId,
+  selectLatestPeriod,
+  selectPeriod,
+} from '../../../src/redux/incidents/selectors';
+import { createIncident, startNextPeriod, switchPeriod } from '../../../src/redux/incidents/thunks';
+import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { openWorksheet, setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
+
+let services, store, incidentId, periodId;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ services, store, incidentId, periodId } = await createIncidentFixture());
+  await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
+  jest.advanceTimersByTime(60_000);
+  await store.dispatch(createIncident('flood', { name: 'Flood', number: null }, NIGHT_PERIOD));
+  jest.advanceTimersByTime(60_000);
+});
+
+afterEach(() => jest.useRealTimers());
+
+async function saveAddress() {
+  store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
+  await store.dispatch(flushChanges());
+}
+
+it('lists the last edited incident first', async () => {
+  await saveAddress();
+
+  const summaries = selectIncidentSummaries(store.getState());
+  expect(summaries.map(summary => summary.id)).toEqual([incidentId, 'flood']);
+});
+
+it('keeps the order after a restart', async () => {
+  await saveAddress();
+
+  const restartedStore = await launchStore(services);
+
+  expect(selectLastEditedIncidentId(restartedStore.getState())).toBe(incidentId);
+});
+
+it('keeps the order when a worksheet is opened or the period is switched', async () => {
+  store.dispatch(openWorksheet(periodId, 'CW-F'));
+  await store.dispatch(switchPeriod(periodId));
+
+  expect(selectLastEditedIncidentId(store.getState())).toBe('flood');
+});
+
+it('selects the latest period while an earlier one is current', async () => {
+  await store.dispatch(switchPeriod(periodId));
+
+  expect(selectLatestPeriod(store.getState(), incidentId).id).toBe('op2');
+});
+
+it('keeps the identity of the incident and the period when a field is saved', async () => {
+  const incident = selectIncident(store.getState(), incidentId);
+  const period = selectPeriod(store.getState(), periodId);
+
+  await saveAddress();
+
+  expect(selectIncident(store.getState(), incidentId)).toBe(incident);
+  expect(selectPeriod(store.getState(), periodId)).toBe(period);
+});

@@ -1,0 +1,113 @@
+import { selectPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
+import { startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { selectFieldValue, selectIsPeriodLoaded } from '../../../src/redux/periodContent/selectors';
+import {
+  flushChanges,
+  openPeriod,
+  readEnteredText,
+  readPeriodContent,
+  readWorksheetHistory,
+} from '../../../src/redux/periodContent/thunks';
+import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
+import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
+
+const values = { address: '400 Elm St' };
+let services, store, incidentId, periodId;
+
+beforeEach(async () => {
+  ({ services, incidentId, periodId } = await createIncidentFixture());
+  store = await launchStore(services);
+});
+
+function getAddress(appStore) {
+  return selectFieldValue(appStore.getState(), periodId, 'CW-F', 'address');
+}
+
+it("opens an earlier period with its values and its incident's periods after a restart", async () => {
+  store.dispatch(setFieldValues(periodId, 'CW-F', values));
+  await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
+  const restartedStore = await launchStore(services);
+
+  await restartedStore.dispatch(openPeriod(periodId));
+
+  expect(getAddress(restartedStore)).toBe('400 Elm St');
+  expect(selectPeriods(restartedStore.getState(), incidentId)).toHaveLength(2);
+});
+
+it('loads nothing for a deleted period', async () => {
+  await store.dispatch(openPeriod('deleted'));
+
+  expect(selectPeriod(store.getState(), 'deleted')).toBeUndefined();
+  expect(selectIsPeriodLoaded(store.getState(), 'deleted')).toBe(false);
+});
+
+it('leaves a period unloaded, not empty, when it cannot be read', async () => {
+  services.repository.failReads();
+
+  await expect(store.dispatch(openPeriod(periodId))).rejects.toThrow('I/O');
+
+  expect(selectIsPeriodLoaded(store.getState(), periodId)).toBe(false);
+});
+
+it('keeps an edit that is saved at any moment while the period loads', async () => {
+  for (let delayTickCount = 0; delayTickCount < 60; delayTickCount++) {
+    const restartedStore = await launchStore(services);
+    const opening = restartedStore.dispatch(openPeriod(periodId));
+    for (let tickIndex = 0; tickIndex < delayTickCount; tickIndex++) {
+      await Promise.resolve();
+    }
+
+    restartedStore.dispatch(setFieldValues(periodId, 'CW-F', { address: `${delayTickCount}` }));
+    await Promise.all([opening, restartedStore.dispatch(flushChanges())]);
+
+    expect(getAddress(restartedStore)).toBe(`${delayTickCount}`);
+  }
+});
+
+it('flushes before a period is read for export', async () => {
+  store.dispatch(setFieldValues(periodId, 'CW-F', values));
+
+  await store.dispatch(readPeriodContent(periodId));
+
+  expect(selectSaveStatus(store.getState())).toBe('saved');
+});
+
+it('keeps a period that is read for export out of the store', async () => {
+  await store.dispatch(readPeriodContent(periodId));
+
+  expect(selectIsPeriodLoaded(store.getState(), periodId)).toBe(false);
+});
+
+describe('a value that cannot be written', () => {
+  beforeEach(async () => {
+    services.repository.failWrites();
+    store.dispatch(setFieldValues(periodId, 'CW-F', values));
+    await store.dispatch(flushChanges());
+  });
+
+  it('is shown when its period opens', async () => {
+    await store.dispatch(openPeriod(periodId));
+
+    expect(getAddress(store)).toBe('400 Elm St');
+  });
+
+  it('is read for export', async () => {
+    const content = await store.dispatch(readPeriodContent(periodId));
+
+    expect(content.worksheets['CW-F'].values).toEqual(values);
+  });
+
+  it('is read for search', async () => {
+    const [{ content }] = await store.dispatch(readEnteredText(null));
+
+    expect(content.worksheets['CW-F'].values).toEqual(values);
+  });
+
+  it("is in the worksheet's history", async () => {
+    const history = await store.dispatch(readWorksheetHistory(incidentId, 'CW-F'));
+
+    expect(history).toMatchObject([{ period: { id: periodId }, status: 'inProgress', values }]);
+  });
+});

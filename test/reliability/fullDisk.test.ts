@@ -1,0 +1,66 @@
+import { deleteIncident } from '../../src/redux/incidents/thunks';
+import { flushChanges, readPeriodContent } from '../../src/redux/periodContent/thunks';
+import { selectIsDatabaseDamaged, selectSaveStatus } from '../../src/redux/saveStatus/selectors';
+import { setFieldValues } from '../../src/redux/worksheets/thunks';
+import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
+import { openLibsqlConnection } from '../fakes/libsqlConnection';
+import { launchStore } from '../redux/support/storeFixture';
+import { buildValuesChange, insertIncident } from '../storage/support/builders';
+import { createDatabasePath } from '../storage/support/databaseFiles';
+import { readEntry } from '../storage/support/repositories';
+
+const LONG_TEXT = 'Crews withdrawn. '.repeat(1000);
+const expectedValues = { notes: LONG_TEXT, address: '400 Elm St' };
+let connection, repository, store;
+
+beforeEach(async () => {
+  connection = openLibsqlConnection(createDatabasePath());
+  repository = await openSqliteRepository(connection);
+  await insertIncident(repository);
+  await insertIncident(repository, 'flood');
+  await repository.saveChanges([buildValuesChange(expectedValues, { periodId: 'flood-op1' })]);
+  store = await launchStore({ repository });
+  // SQLite raises a limit below the current size to the current size.
+  await connection.execAsync('PRAGMA max_page_count = 1');
+
+  store.dispatch(setFieldValues('fire-op1', 'CW-F', { notes: LONG_TEXT }));
+  store.dispatch(setFieldValues('fire-op1', 'CW-F', { address: '400 Elm St' }));
+  await store.dispatch(flushChanges());
+});
+
+it('reports "notSaved", not damage', () => {
+  expect(selectSaveStatus(store.getState())).toBe('notSaved');
+  expect(selectIsDatabaseDamaged(store.getState())).toBe(false);
+});
+
+it("rejects with SQLite's own error, not that of the redundant rollback", async () => {
+  const write = repository.saveChanges([buildValuesChange(expectedValues)]);
+
+  await expect(write).rejects.toMatchObject({ message: 'database or disk is full' });
+});
+
+it('stores the change that fits', async () => {
+  expect((await readEntry(repository)).values).toEqual({ address: '400 Elm St' });
+});
+
+it('exports the change that does not fit', async () => {
+  const content = await store.dispatch(readPeriodContent('fire-op1'));
+
+  expect(content.worksheets['CW-F'].values).toEqual(expectedValues);
+});
+
+it('stores everything once space is available', async () => {
+  await connection.execAsync('PRAGMA max_page_count = 100000');
+
+  await store.dispatch(flushChanges());
+
+  expect((await readEntry(repository)).values).toEqual(expectedValues);
+});
+
+it('stores everything once an old incident is deleted', async () => {
+  await store.dispatch(deleteIncident('flood'));
+
+  await store.dispatch(flushChanges());
+
+  expect((await readEntry(repository)).values).toEqual(expectedValues);
+});

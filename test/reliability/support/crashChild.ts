@@ -1,0 +1,45 @@
+import { writeSync } from 'node:fs';
+import { selectLatestPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
+import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { flushChanges, saveEdit } from '../../../src/redux/periodContent/thunks';
+import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
+import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
+import { openLibsqlConnection } from '../../fakes/libsqlConnection';
+import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
+import { generateSteps, INCIDENT_ID } from './crashSteps';
+
+/** Synchronous, so that the line is in the pipe before the next step starts. */
+function reportSavedStepCount(stepCount) {
+  writeSync(process.stdout.fd, `${stepCount}\n`);
+}
+
+async function runStep({ dispatch, getState }, step, stepIndex) {
+  switch (step.type) {
+    case 'createIncident':
+      return dispatch(createIncident(INCIDENT_ID, { name: 'Fire', number: null }, NIGHT_PERIOD));
+    case 'startNextPeriod':
+      return dispatch(startNextPeriod(INCIDENT_ID, `period-${stepIndex}`, NIGHT_PERIOD));
+    case 'deleteFirstPeriod':
+      return dispatch(deletePeriod(selectPeriods(getState(), INCIDENT_ID)[0].id));
+    case 'edit':
+      dispatch(saveEdit(selectLatestPeriod(getState(), INCIDENT_ID).id, step.edit));
+      return step.awaitsFlush && dispatch(flushChanges());
+  }
+}
+
+async function runUntilKilled(databasePath, seed) {
+  const steps = generateSteps(seed);
+  reportSavedStepCount(0);
+  const repository = await openSqliteRepository(openLibsqlConnection(databasePath));
+  const store = await launchStore({ repository });
+  for (const [stepIndex, step] of steps.entries()) {
+    await runStep(store, step, stepIndex);
+    if (selectSaveStatus(store.getState()) === 'saved') {
+      reportSavedStepCount(stepIndex + 1);
+    }
+  }
+  // An open stdin prevents a clean exit, and closes if the test process dies.
+  process.stdin.resume();
+}
+
+runUntilKilled(process.argv[2], Number(process.argv[3]));

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
+import { injectFaults } from '../../fakes/faultyConnection';
+import { openLibsqlConnection } from '../../fakes/libsqlConnection';
+import {
+  buildCheckChange,
+  buildNoteChange,
+  buildPeriod,
+  buildStrokesChange,
+  buildTimestamp,
+  buildValuesChange,
+  insertIncident,
+  STROKE,
+} from '../support/builders';
+import { countRows, createDatabasePath, findFilesContaining } from '../support/databaseFiles';
+
+const PRIVATE_TEXT = 'Marisol Quintero';
+
+async function createFixture() {
+  const databasePath = createDatabasePath();
+  const shouldFail = jest.fn(_sql => false);
+  const connection = injectFaults(openLibsqlConnection(databasePath), shouldFail);
+  const repository = await openSqliteRepository(connection);
+  await insertIncident(repository);
+  await repository.addPeriod(buildPeriod('fire-op2'), buildTimestamp('09:00'));
+  await repository.saveChanges([
+    buildValuesChange({ patient: PRIVATE_TEXT, notes: PRIVATE_TEXT.repeat(1000) }),
+    buildStrokesChange([STROKE]),
+    buildCheckChange(1, true),
+    buildNoteChange(2, PRIVATE_TEXT),
+  ]);
+  return { databasePath, connection, repository, shouldFail };
+}
+
+it('leaves zero rows in every table after the only incident is deleted', async () => {
+  const { connection, repository } = await createFixture();
+
+  await repository.deleteIncident('fire');
+
+  expect(new Set(Object.values(await countRows(connection)))).toEqual(new Set([0]));
+});
+
+it("leaves a deleted incident's name and text in no database file", async () => {
+  const { databasePath, repository } = await createFixture();
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual(['tailboard.db-wal']);
+
+  await repository.deleteIncident('fire');
+
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
+  expect(findFilesContaining(databasePath, 'Warehouse Fire')).toEqual([]);
+});
+
+it("leaves a deleted period's text in no database file", async () => {
+  const { databasePath, repository } = await createFixture();
+
+  await repository.deletePeriod(buildPeriod('fire-op1'), buildTimestamp('10:00'));
+
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
+});
+
+it("leaves no copy of deleted text that shared pages with another incident's", async () => {
+  const { databasePath, repository } = await createFixture();
+  await insertIncident(repository, 'flood');
+  // Notes that grow and shrink make SQLite move rows between pages.
+  const revisions = fc.tuple(fc.integer({ min: 10, max: 3000 }), fc.integer({ min: 1, max: 17 }));
+  const changes = fc
+    .sample(revisions, { seed: 1, numRuns: 10_000, unbiased: true })
+    .map(([sequence, repeatCount]) =>
+      sequence % 4 === 0
+        ? buildNoteChange(sequence, PRIVATE_TEXT.repeat(repeatCount))
+        : buildNoteChange(sequence, 'River gauge read'.repeat(repeatCount), {
+            periodId: 'flood-op1',
+          }),
+    );
+  await repository.saveChanges(changes);
+
+  await repository.deleteIncident('fire');
+
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
+});
+
+it('finishes an interrupted erasure at the next launch', async () => {
+  const { databasePath, connection, repository, shouldFail } = await createFixture();
+  shouldFail.mockImplementation(sql => /VACUUM|wal_checkpoint/.test(sql));
+  await repository.deleteIncident('fire');
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).not.toEqual([]);
+
+  shouldFail.mockReturnValue(false);
+  await openSqliteRepository(connection);
+
+  expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
+});

@@ -1,0 +1,58 @@
+import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
+import { injectFaults } from '../../fakes/faultyConnection';
+import { openLibsqlConnection } from '../../fakes/libsqlConnection';
+import { buildCheckChange, buildValuesChange, insertIncident } from '../support/builders';
+import { readEntry, readRun } from '../support/repositories';
+
+async function createFixture() {
+  const shouldFail = jest.fn(_sql => false);
+  const repository = await openSqliteRepository(injectFaults(openLibsqlConnection(), shouldFail));
+  await insertIncident(repository);
+  return { repository, shouldFail };
+}
+
+it('stores no log entry when its check cannot be written', async () => {
+  const { repository, shouldFail } = await createFixture();
+  shouldFail.mockImplementation(sql => sql.includes('INTO task_checks'));
+
+  await expect(repository.saveChanges([buildCheckChange(1, true)])).rejects.toThrow('I/O');
+
+  expect(await readRun(repository)).toBeUndefined();
+});
+
+it('reads no uncommitted row after both the commit and the rollback have failed', async () => {
+  const { repository, shouldFail } = await createFixture();
+  shouldFail.mockImplementation(sql => sql === 'COMMIT' || sql === 'ROLLBACK');
+  await expect(repository.saveChanges([buildValuesChange({ unit: 'E1' })])).rejects.toThrow('I/O');
+
+  shouldFail.mockReturnValue(false);
+
+  expect(await readEntry(repository)).toBeUndefined();
+});
+
+it('commits a transaction that overlaps a failing one', async () => {
+  const { repository } = await createFixture();
+
+  await Promise.allSettled([
+    repository.saveChanges([buildValuesChange({ unit: 'E1' })]),
+    repository.saveChanges([buildValuesChange({ unit: 'E2' }, { periodId: 'unknown' })]),
+  ]);
+
+  expect((await readEntry(repository)).values).toEqual({ unit: 'E1' });
+});
+
+it('keeps the text after a pasted NUL character', async () => {
+  const { repository } = await createFixture();
+
+  await repository.saveChanges([buildValuesChange({ address: '400\0 Elm\0 St' })]);
+
+  expect((await readEntry(repository)).values).toEqual({ address: '400 Elm St' });
+});
+
+it('lists incidents without reading their content', async () => {
+  const { repository, shouldFail } = await createFixture();
+
+  shouldFail.mockImplementation(sql => /field_values|drawings|_entries|_checks/.test(sql));
+
+  expect(await repository.listIncidents()).toHaveLength(1);
+});
