@@ -19,7 +19,7 @@ interface Props {
 function Cell({ cell, activeField, isHighlighted }: Props): ReactElement {
   const { item, height, isFirst, isLast } = cell;
   return (
-    <View style={[{ height }, isLast && styles.cardGap]}>
+    <View testID="field-list-cell" style={[{ height }, isLast && styles.cardGap]}>
       {item.kind === 'addRow' ? (
         <AddRowButton table={item.table} rowNumber={item.rowNumber} />
       ) : (

@@ -3,8 +3,8 @@ import type { ListItem, ListItemOf } from '../model/listItem';
 import type { ActiveField } from '../useActiveField';
 import Choices from './Choices';
 import InputField from './InputField';
-import MatrixRowTitle from './MatrixRowTitle';
 import PrefillHeader from './PrefillHeader';
+import RowTitle from './RowTitle';
 import SectionTitle from './SectionTitle';
 import SketchField from './SketchField';
 import TableRowTitle from './TableRowTitle';
@@ -23,7 +23,7 @@ export default function ItemContent({ item, activeField }: Props): ReactElement 
     case 'sectionTitle':
       return <SectionTitle title={item.title} prompt={item.prompt} />;
     case 'matrixRowTitle':
-      return <MatrixRowTitle title={item.title} />;
+      return <RowTitle title={item.title} />;
     case 'tableRowTitle':
       return <TableRowTitle item={item} />;
     case 'choices':

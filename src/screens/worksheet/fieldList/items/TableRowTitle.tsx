@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/ui/AppText';
 import ConfirmDialog from '../../../../components/ui/ConfirmDialog';
 import IconButton from '../../../../components/ui/IconButton';
 import { getUsedRowNumbers } from '../../../../domain/fields/tableRows';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectFieldValues } from '../../../../redux/periodContent/selectors';
-import { commonStyles } from '../../../../theme/commonStyles';
 import { useFieldListContext } from '../FieldListContext';
 import { ROW_BUTTON_OVERHANG } from '../model/itemHeight';
 import type { ListItemOf } from '../model/listItem';
+import RowTitle from './RowTitle';
 
 interface Props {
   item: ListItemOf<'tableRowTitle'>;
@@ -36,9 +35,7 @@ export default function TableRowTitle({ item }: Props): ReactElement {
 
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="subheading" color="accent" style={commonStyles.fill}>
-        {title}
-      </AppText>
+      <RowTitle title={title} />
       {isUsed && (
         <IconButton icon="trash" variant="plain" label={`Clear ${title}`} onPress={requestClear} />
       )}

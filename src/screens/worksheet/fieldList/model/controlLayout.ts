@@ -64,7 +64,10 @@ export function getInputLayout(field: Field, inputKind: InputKind, frame: TextFr
   return { controlWidth: null, inputHeight, height };
 }
 
-/** Uses the most columns in which every option fits on one line, or on two lines in two columns. */
+/**
+ * Uses the most columns in which every option fits on one line. Independent boxes, which come in
+ * long lists, may also take two lines in two columns.
+ */
 export function getChoicesLayout(label: string, fields: Field[], frame: TextFrame): ChoicesLayout {
   const getOptionFrame = (columnCount: number): TextFrame => ({
     ...frame,
@@ -72,7 +75,8 @@ export function getChoicesLayout(label: string, fields: Field[], frame: TextFram
   });
   const canFitOption = (field: Field, columnCount: number): boolean =>
     !hasSplitWord(field.label, 'body', getOptionFrame(columnCount)) &&
-    getLineCount(field.label, 'body', getOptionFrame(columnCount)) <= (columnCount === 2 ? 2 : 1);
+    getLineCount(field.label, 'body', getOptionFrame(columnCount)) <=
+      (columnCount === 2 && !field.choiceGroup?.isExclusive ? 2 : 1);
 
   const columnCount =
     CHOICE_COLUMN_COUNTS.find(

@@ -6,18 +6,12 @@ import type { InputKind, ListItem } from './listItem';
 /** In PDF points. */
 const MAX_SHORT_TEXT_WIDTH = 64;
 
-/** Groups consecutive check boxes, and puts a title above each row of a fixed matrix. */
+/** Returns an item for each field, or for each run of check boxes in one group. */
 export function createFieldItems(template: WorksheetTemplate, fields: Field[]): ListItem[] {
   const items: ListItem[] = [];
   fields.forEach((field, index) => {
-    const previousField = fields[index - 1];
-    const isSameRow = field.row?.id === previousField?.row?.id;
-    if (field.row && !field.row.tableId && !isSameRow) {
-      items.push({ kind: 'matrixRowTitle', key: `title:${field.id}`, title: field.row.label });
-    }
-
     const lastItem = items[items.length - 1];
-    const isSameGroup = isSameRow && field.choiceGroup?.id === previousField?.choiceGroup?.id;
+    const isSameGroup = field.choiceGroup?.id === fields[index - 1]?.choiceGroup?.id;
     if (field.type === 'checkbox' && lastItem?.kind === 'choices' && isSameGroup) {
       lastItem.fields.push(field);
     } else {

@@ -39,7 +39,7 @@ export function getItemHeight(item: ListItem, frame: TextFrame): number {
       return getTextHeight(item.title, 'heading', frame) + promptHeight;
     }
     case 'matrixRowTitle':
-      return spacing.xl + getTextHeight(item.title, 'subheading', frame);
+      return spacing.xs + getTextHeight(item.title, 'subheading', frame);
     case 'tableRowTitle': {
       const titleFrame = narrowFrame(frame, sizes.touchTarget);
       return Math.max(

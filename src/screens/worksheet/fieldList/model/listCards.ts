@@ -20,7 +20,7 @@ export interface ListStructure {
   unitNames: FieldValues;
 }
 
-/** Returns a card for each section and for each table row, in form order, without the prefill. */
+/** Returns a card for each section, table row and matrix row, in form order, without the prefill. */
 export function createListCards(structure: ListStructure): ListCard[] {
   return structure.template.sections.flatMap(section => createSectionCards(structure, section));
 }
@@ -31,20 +31,28 @@ function createSectionCards(structure: ListStructure, section: TemplateSection):
   const titleItem: ListItem = { kind: 'sectionTitle', key: `section:${id}`, title, prompt };
   const fields = template.fields.filter(field => field.section === id && field.type !== 'prefill');
 
-  return splitAtTables(fields)
+  return splitIntoRuns(fields)
     .flatMap(fieldRun => {
-      const table = template.tables.find(candidate => candidate.id === fieldRun[0]?.row?.tableId);
-      return table ? createTableItems(structure, table) : [createFieldItems(template, fieldRun)];
+      const row = fieldRun[0]?.row;
+      const table = template.tables.find(candidate => candidate.id === row?.tableId);
+      if (table) {
+        return createTableItems(structure, table);
+      }
+      const rowTitles: ListItem[] = row
+        ? [{ kind: 'matrixRowTitle', key: `title:${row.id}`, title: row.label }]
+        : [];
+      return [[...rowTitles, ...createFieldItems(template, fieldRun)]];
     })
     .map((items, index) => ({ sectionId: id, items: index === 0 ? [titleItem, ...items] : items }));
 }
 
-/** Splits `fields` into runs that each belong to one table or to none. */
-function splitAtTables(fields: Field[]): Field[][] {
+/** Splits `fields` into runs that each belong to one table, to one matrix row or to neither. */
+function splitIntoRuns(fields: Field[]): Field[][] {
+  const getRunId = (field?: Field): string | undefined => field?.row?.tableId ?? field?.row?.id;
   const fieldRuns: Field[][] = [];
   for (const field of fields) {
     const lastRun = fieldRuns[fieldRuns.length - 1];
-    if (lastRun && lastRun[0]?.row?.tableId === field.row?.tableId) {
+    if (lastRun && getRunId(lastRun[0]) === getRunId(field)) {
       lastRun.push(field);
     } else {
       fieldRuns.push([field]);

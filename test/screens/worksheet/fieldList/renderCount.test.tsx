@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { focusInput, renderFieldList, typeText } from './renderFieldList';
+
+beforeEach(() => jest.useFakeTimers());
+
+function getHostElements() {
+  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
+}
+
+/** A host element gets a new props object each time that its component renders. */
+async function getRerenderedNames(action) {
+  const oldProps = new Set(getHostElements().map(element => element.props));
+  await action();
+  return getHostElements()
+    .filter(element => !oldProps.has(element.props))
+    .flatMap(({ props }) => props['aria-label'] ?? props.accessibilityLabel ?? props.testID ?? []);
+}
+
+it('re-renders only the typed field', async () => {
+  await renderFieldList('CW-F', 'sizeUp.address');
+  await focusInput('Address');
+
+  const names = await getRerenderedNames(() => typeText('Address', '4'));
+
+  expect(names).toEqual(['Address']);
+});
+
+it('re-renders only the typed count and the total that depends on it', async () => {
+  await renderFieldList('CW-M', 'hospitals.1.name', { 'hospitals.1.redCapacity': '5' });
+  await focusInput('Hospital 1, Red sent');
+
+  const names = await getRerenderedNames(() => typeText('Hospital 1, Red sent', '2'));
+
+  expect(names).toEqual([
+    'Decrease Hospital 1, Red sent',
+    'Hospital 1, Red sent',
+    'Increase Hospital 1, Red sent',
+    'Hospital 1, Red open, 3',
+  ]);
+});

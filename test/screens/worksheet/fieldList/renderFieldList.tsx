@@ -1,0 +1,47 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import OverlayHost from '../../../../src/components/ui/OverlayHost';
+import { selectFieldValues } from '../../../../src/redux/periodContent/selectors';
+import { flushChanges } from '../../../../src/redux/periodContent/thunks';
+import { setFieldValues } from '../../../../src/redux/worksheets/thunks';
+import FieldList from '../../../../src/screens/worksheet/fieldList/FieldList';
+import { createIncidentFixture } from '../../../support/incidentFixture';
+import { renderWithStore } from '../../../support/renderApp';
+
+/** Without layout events the list renders only ten items, starting at `fieldId`. */
+export async function renderFieldList(templateCode, fieldId, values = {}) {
+  const fixture = await createIncidentFixture();
+  const { store, periodId } = fixture;
+  store.dispatch(setFieldValues(periodId, templateCode, values));
+  await store.dispatch(flushChanges());
+  const callbacks = {
+    onPositionChange: jest.fn(),
+    onEditingChange: jest.fn(),
+    onEditPeriod: jest.fn(),
+    onOpenSketch: jest.fn(),
+  };
+  const target = fieldId && { fieldId, isHighlighted: false };
+  renderWithStore(
+    <NavigationContainer>
+      <OverlayHost>
+        <FieldList periodId={periodId} templateCode={templateCode} target={target} {...callbacks} />
+      </OverlayHost>
+    </NavigationContainer>,
+    fixture,
+  );
+  await screen.findByTestId('field-list');
+  const getValues = () => selectFieldValues(store.getState(), periodId, templateCode);
+  return { ...fixture, ...callbacks, getValues };
+}
+
+export async function focusInput(name) {
+  await act(async () => fireEvent(screen.getByLabelText(name), 'focus'));
+}
+
+export async function blurInput(name) {
+  await act(async () => fireEvent(screen.getByLabelText(name), 'blur'));
+}
+
+export async function typeText(name, text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(name), text));
+}

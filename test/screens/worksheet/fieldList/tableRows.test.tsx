@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressControl } from '../../../support/renderApp';
+import { focusInput, renderFieldList, typeText } from './renderFieldList';
+
+beforeEach(() => jest.useFakeTimers());
+
+it('moves to the first field of a row added past the printed ones', async () => {
+  await renderFieldList('CW-F', 'assignments.14.out', { 'assignments.14.unit': 'Engine 4' });
+
+  await pressControl('Add row, Assignment');
+
+  expect(screen.getByText('Assignment 15, Unit')).toBeOnTheScreen();
+});
+
+it('refuses row 501 with a message that names the limit', async () => {
+  await renderFieldList('CW-F', 'assignments.500.out', { 'assignments.500.unit': 'Engine 4' });
+
+  await pressControl('Add row, Assignment');
+
+  expect(screen.queryByText('Assignment 501')).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'A table can have at most 500 rows',
+  );
+});
+
+it('starts another row with Next at the end of a used last row', async () => {
+  await renderFieldList('CW-F', 'search.1.victims', { 'search.1.unit': 'Ladder 7' });
+  await focusInput('Search area 1, Victims found');
+
+  await pressControl('Next');
+
+  expect(screen.getByText('Search area 2, Floor/area')).toBeOnTheScreen();
+});
+
+it('leaves the table with Next at the end of a blank last row', async () => {
+  await renderFieldList('CW-F', 'search.1.victims');
+  await focusInput('Search area 1, Victims found');
+
+  await pressControl('Next');
+
+  expect(screen.getByText('Requests · Second alarm')).toBeOnTheScreen();
+});
+
+it('keeps the edited row listed when its only value is deleted', async () => {
+  await renderFieldList('CW-F', 'assignments.1.out', { 'assignments.2.unit': 'E' });
+  await focusInput('Assignment 2, Unit');
+
+  await typeText('Assignment 2, Unit', '');
+
+  expect(screen.getByLabelText('Assignment 2, Unit')).toBeOnTheScreen();
+});
+
+it('removes a blank last row without asking', async () => {
+  await renderFieldList('CW-F', 'assignments.1.out');
+  await pressControl('Add row, Assignment');
+
+  await pressControl('Remove Assignment 2');
+
+  expect(screen.queryByLabelText('Assignment 2, Unit')).toBeNull();
+});
+
+it('clears one row after confirmation and shifts no other', async () => {
+  const otherValues = { 'assignments.1.unit': 'Engine 4', 'assignments.21.unit': 'Rescue 1' };
+  const { getValues } = await renderFieldList('CW-F', 'assignments.1.out', {
+    ...otherValues,
+    'assignments.2.unit': 'Ladder 7',
+    'assignments.2.rehab': true,
+  });
+
+  await pressControl('Clear Assignment 2');
+  await pressControl('Clear');
+
+  expect(getValues()).toEqual(otherValues);
+});
+
+it('counts every listed unit in a PAR round added past the printed ones', async () => {
+  const { getValues } = await renderFieldList('PAR', 'rounds.5.result', {
+    'units.2.unit': 'Ladder 7',
+    'rounds.5.trigger': 'Interval',
+  });
+
+  await pressControl('Add row, Round');
+  await typeText('Round 6, Ladder 7 counted', '4');
+
+  expect(getValues()['rounds.6.units.2.countedCount']).toBe('4');
+});
+
+it('opens at a PAR count whose unit is not listed', async () => {
+  await renderFieldList('PAR', 'rounds.3.units.7.countedCount');
+
+  expect(screen.getByLabelText('Round 3, Unit 7 counted')).toBeOnTheScreen();
+});
