@@ -21,15 +21,20 @@ export function startAutosave(
     retryTimer = undefined;
   }
 
-  // Android freezes timers in the background, so the flush starts from the event itself.
-  const unsubscribeFromActivity = systemEvents.subscribeToAppActivity(flushStore);
-  const unsubscribeFromStore = store.subscribe(() => {
+  function updateRetryTimer(): void {
     if (selectSaveStatus(store.getState()) === 'notSaved') {
       retryTimer ??= setInterval(flushStore, RETRY_INTERVAL_MS);
     } else {
       stopRetrying();
     }
-  });
+  }
+
+  // Android freezes timers in the background, so the flush starts from the event itself.
+  const unsubscribeFromActivity = systemEvents.subscribeToAppActivity(flushStore);
+  const unsubscribeFromStore = store.subscribe(updateRetryTimer);
+  // The store can already hold unsaved changes when Android remounts the app.
+  updateRetryTimer();
+  flushStore();
 
   return () => {
     unsubscribeFromActivity();

@@ -8,7 +8,7 @@ import {
 import type { FileService } from '../services/deviceServices';
 import type { Repository } from '../storage/repository';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
-import { recordLastEdits } from './incidents/thunks';
+import { recordLastEdits } from './incidents/recordLastEdits';
 import { rootReducer } from './rootReducer';
 import { damageDetected, saveStatusChanged } from './saveStatus/slice';
 

@@ -59,6 +59,6 @@ export interface Repository extends IncidentRepository {
   saveChanges(changes: Change[]): Promise<void>;
   getSettings(): Promise<Partial<Settings>>;
   saveSettings(settings: Partial<Settings>): Promise<void>;
-  /** `listener` runs when a call first finds the database corrupt. Writes reject from then on. */
+  /** `listener` runs once a call has found the database corrupt. Writes reject from then on. */
   addDamageListener(listener: () => void): void;
 }

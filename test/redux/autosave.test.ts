@@ -11,6 +11,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   ({ services, store, periodId } = await createIncidentFixture());
   stopAutosave = startAutosave(store, services.systemEvents);
+  await store.dispatch(flushChanges());
   store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
 });
 
@@ -56,6 +57,17 @@ it('retries every 5 seconds while writes fail', async () => {
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(saveChanges).toHaveBeenCalledTimes(3);
+});
+
+it('resumes retrying when it is started again', async () => {
+  await failPendingWrite();
+  stopAutosave();
+  services.repository.failNextWrite();
+
+  startAutosave(store, services.systemEvents);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(selectSaveStatus(store.getState())).toBe('saved');
 });
 
 it('leaves no timer running after a successful retry', async () => {

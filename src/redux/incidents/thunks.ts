@@ -3,7 +3,6 @@ import {
   getIncidentSketchesDirectory,
   getPeriodSketchesDirectory,
 } from '../../domain/cachePaths';
-import { isUserEdit, type Change } from '../../domain/change';
 import { createId } from '../../domain/id';
 import type { Incident, IncidentInput, PeriodInput } from '../../domain/incident';
 import { getCurrentTimestamp } from '../../domain/timestamp';
@@ -12,13 +11,7 @@ import type { PeriodKey } from '../../storage/repository';
 import { contentDeleted } from '../periodContent/slice';
 import type { AppThunk, RootState } from '../store';
 import { selectPeriod, selectPeriods } from './selectors';
-import {
-  incidentDeleted,
-  incidentEdited,
-  incidentSaved,
-  incidentsLoaded,
-  periodsLoaded,
-} from './slice';
+import { incidentDeleted, incidentSaved, incidentsLoaded, periodsLoaded } from './slice';
 
 export function loadIncidents(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository }) => {
@@ -126,18 +119,6 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
     dispatch(incidentSaved(await repository.deletePeriod(period, getCurrentTimestamp())));
     dispatch(contentDeleted([periodId]));
     writeQueue.discardChanges([periodId]);
-  };
-}
-
-/** Mirrors the effect of committed changes on their incidents' `updatedAt`. */
-export function recordLastEdits(changes: Change[]): AppThunk {
-  return (dispatch, getState) => {
-    for (const { periodId, changedAt } of changes.filter(isUserEdit)) {
-      const period = selectPeriod(getState(), periodId);
-      if (period) {
-        dispatch(incidentEdited({ incidentId: period.incidentId, changedAt }));
-      }
-    }
   };
 }
 

@@ -85,6 +85,9 @@ export function createDatabase(connection: SqliteConnection): Database {
 
   function addDamageListener(listener: () => void): void {
     damageListeners.push(listener);
+    if (damageError) {
+      listener();
+    }
   }
 
   return { runTask, runWriteTask, runTransaction, addDamageListener };

@@ -14,7 +14,7 @@ import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
 let services, store, incidentId, periodId;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.parse('2027-01-09T14:00:00Z') });
   ({ services, store, incidentId, periodId } = await createIncidentFixture());
   await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
   jest.advanceTimersByTime(60_000);
@@ -34,6 +34,25 @@ it('lists the last edited incident first', async () => {
 
   const summaries = selectIncidentSummaries(store.getState());
   expect(summaries.map(summary => summary.id)).toEqual([incidentId, 'flood']);
+});
+
+it('keeps the identity of the list through further saves in the same minute', async () => {
+  await saveAddress();
+  const summaries = selectIncidentSummaries(store.getState());
+
+  jest.advanceTimersByTime(59_000);
+  await saveAddress();
+
+  expect(selectIncidentSummaries(store.getState())).toBe(summaries);
+});
+
+it('shows the time of a save in the next minute', async () => {
+  await saveAddress();
+
+  jest.advanceTimersByTime(60_000);
+  await saveAddress();
+
+  expect(Date.parse(selectIncidentSummaries(store.getState())[0].updatedAt)).toBe(Date.now());
 });
 
 it('keeps the order after a restart', async () => {

@@ -104,6 +104,15 @@ describe.each([
     expect(onDamage).toHaveBeenCalledTimes(1);
   });
 
+  it('is reported to a listener that is added afterwards', async () => {
+    await repository.getPeriodRecord('fire-op1').catch(() => {});
+    const onDamage = jest.fn();
+
+    repository.addDamageListener(onDamage);
+
+    expect(onDamage).toHaveBeenCalledTimes(1);
+  });
+
   it('stops all writes once it is found', async () => {
     await repository.getPeriodRecord('fire-op1').catch(() => {});
 
