@@ -1,0 +1,152 @@
+import {
+  checkTask,
+  saveNote,
+  saveOfficer,
+  uncheckTask,
+} from '../../../src/redux/checklists/thunks';
+import { createIncident, startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { readEntryDocuments } from '../../../src/redux/search/thunks';
+import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { getChecklistTemplate } from '../../../src/templates/catalog';
+import { createIncidentFixture } from '../../support/incidentFixture';
+
+const [task] = getChecklistTemplate('SOFR').tasks;
+const NIGHT_PERIOD = {
+  start: '2027-01-09T20:00:00.000-06:00',
+  end: '2027-01-10T08:00:00.000-06:00',
+  completedBy: null,
+};
+
+async function createSearchFixture() {
+  const fixture = await createIncidentFixture();
+  const { dispatch } = fixture.store;
+  return {
+    ...fixture,
+    dispatch,
+    runKey: { periodId: fixture.periodId, role: 'SOFR' },
+    readDocuments: (incidentId = fixture.incidentId) => dispatch(readEntryDocuments(incidentId)),
+    setAddress: (text, periodId = fixture.periodId) =>
+      dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': text })),
+  };
+}
+
+async function createNoteFixture() {
+  const fixture = await createSearchFixture();
+  fixture.dispatch(checkTask(fixture.runKey, task.id));
+  fixture.dispatch(
+    saveNote(fixture.runKey, { entryId: 'note-1', taskId: task.id, text: 'Side B' }),
+  );
+  return fixture;
+}
+
+async function createTwoIncidentFixture() {
+  const fixture = await createSearchFixture();
+  const flood = await fixture.dispatch(
+    createIncident('flood', { name: 'Flood', number: null }, NIGHT_PERIOD),
+  );
+  fixture.setAddress('River Road', flood.currentPeriodId);
+  fixture.setAddress('Dock Street');
+  return fixture;
+}
+
+describe('worksheet values', () => {
+  it('names the period, form and field of a value typed a moment ago', async () => {
+    const { setAddress, readDocuments } = await createSearchFixture();
+
+    setAddress('Dock Street');
+
+    expect(await readDocuments()).toMatchObject([
+      { text: 'Dock Street', location: 'CW-F · Address', period: { index: 1 } },
+    ]);
+  });
+
+  it('includes a value that could not be saved', async () => {
+    const { services, setAddress, readDocuments } = await createSearchFixture();
+    services.repository.failWrites();
+
+    setAddress('Dock Street');
+
+    expect(await readDocuments()).toMatchObject([{ text: 'Dock Street' }]);
+  });
+
+  it('includes a row added past the printed ones', async () => {
+    const { dispatch, periodId, readDocuments } = await createSearchFixture();
+
+    dispatch(setFieldValues(periodId, 'CW-F', { 'assignments.40.unit': 'Engine 40' }));
+
+    expect(await readDocuments()).toMatchObject([{ location: 'CW-F · Assignment 40, Unit' }]);
+  });
+
+  it('indexes a stored timestamp as the time that the worksheet shows', async () => {
+    const { dispatch, periodId, readDocuments } = await createSearchFixture();
+
+    dispatch(setFieldValues(periodId, 'PAR', { 'rounds.7.calledAt': NIGHT_PERIOD.start }));
+
+    expect(await readDocuments()).toMatchObject([{ text: '20:00', foldedText: '20:00' }]);
+  });
+
+  it('indexes no text for a check box', async () => {
+    const { dispatch, periodId, readDocuments } = await createSearchFixture();
+
+    dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.basement.yes': true }));
+
+    expect(await readDocuments()).toEqual([]);
+  });
+});
+
+describe('checklist text', () => {
+  it('targets the task for the note that it shows', async () => {
+    const { readDocuments } = await createNoteFixture();
+
+    expect(await readDocuments()).toMatchObject([{ target: { targetTaskId: task.id } }]);
+  });
+
+  it('targets the log for the note of an unchecked task', async () => {
+    const { dispatch, runKey, readDocuments } = await createNoteFixture();
+
+    dispatch(uncheckTask(runKey, task.id));
+
+    expect(await readDocuments()).toMatchObject([{ target: { targetLogEntryId: 'note-1' } }]);
+  });
+
+  it('says that an edited note was later changed', async () => {
+    const { dispatch, runKey, readDocuments } = await createNoteFixture();
+
+    dispatch(saveNote(runKey, { entryId: 'note-2', taskId: task.id, text: 'Side C' }));
+
+    const [originalNote] = await readDocuments();
+    expect(originalNote.location).toContain('later changed');
+  });
+
+  it('includes the name and home agency of the officer', async () => {
+    const { dispatch, runKey, readDocuments } = await createSearchFixture();
+
+    dispatch(saveOfficer(runKey, { officerName: 'M. Peña', homeAgency: 'Harbor Fire' }));
+
+    expect(await readDocuments()).toMatchObject([{ text: 'M. Peña, Harbor Fire' }]);
+  });
+});
+
+describe('scope', () => {
+  it('covers every period of the incident, latest first', async () => {
+    const { dispatch, incidentId, setAddress, readDocuments } = await createSearchFixture();
+    await dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
+
+    setAddress('Dock Street');
+    setAddress('Pier 4', 'period-2');
+
+    expect(await readDocuments()).toMatchObject([{ text: 'Pier 4' }, { text: 'Dock Street' }]);
+  });
+
+  it('excludes other incidents', async () => {
+    const { readDocuments } = await createTwoIncidentFixture();
+
+    expect(await readDocuments()).toMatchObject([{ text: 'Dock Street' }]);
+  });
+
+  it('covers every incident when incidentId is null', async () => {
+    const { readDocuments } = await createTwoIncidentFixture();
+
+    expect(await readDocuments(null)).toHaveLength(2);
+  });
+});
