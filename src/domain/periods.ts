@@ -94,10 +94,14 @@ export function getOverlapWarning(
   );
 }
 
-/** Omits the end's date when both bounds are on one day. */
-export function formatPeriodRange({ start, end }: PeriodRange): string {
+/** The two parts that a line may break between. A one-day period prints its date once. */
+export function formatPeriodRangeParts({ start, end }: PeriodRange): [string, string] {
   const isOneDay = formatDate(start) === formatDate(end);
-  return `${formatDateTime(start)} – ${isOneDay ? formatTime(end) : formatDateTime(end)}`;
+  return [`${formatDateTime(start)} –`, isOneDay ? formatTime(end) : formatDateTime(end)];
+}
+
+export function formatPeriodRange(range: PeriodRange): string {
+  return formatPeriodRangeParts(range).join(' ');
 }
 
 /** "45 min", "6 h 32 min", "36 h"; whole days from 72 hours on. */

@@ -6,7 +6,7 @@ import { selectIsDatabaseDamaged, selectSaveStatus } from '../redux/saveStatus/s
 import { useServices } from '../services/ServicesContext';
 
 const SAVE_FAILURE_MESSAGE =
-  'Could not save. Your entries are still here, and Tailboard keeps trying. Check free space.';
+  'Could not save. Your entries are still here, and Tailboard keeps trying.';
 
 /** Runs autosave, with one toast for each run of failed writes. */
 export function useAutosave(): void {

@@ -41,7 +41,7 @@ export default function Button(props: Props): ReactElement {
   const { isDisabled, isBusy, accessibleName, maxFontScale, style } = props;
   const { colors } = useTheme();
   const { text, fill } = VARIANT_COLORS[variant];
-  const textColor = isDisabled ? 'controlBorder' : text;
+  const textColor = isDisabled ? 'textDisabled' : text;
   const iconSize = isCompact ? 18 : 20;
   return (
     <Touchable

@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
 import BarCaption from './BarCaption';
 import IconButton from './IconButton';
+
+/** A narrower window gets a smaller title. */
+const MIN_REGULAR_WIDTH = 360;
 
 const BACK_BUTTONS = {
   back: { icon: 'chevronLeft', label: 'Back' },
@@ -23,13 +27,14 @@ interface Props {
 
 export default function TopBar(props: Props): ReactElement {
   const { title, subtitle, onBack, backKind = 'back', children } = props;
+  const isRegular = useLayout().width >= MIN_REGULAR_WIDTH;
   return (
     <View style={commonStyles.topBar}>
       <IconButton {...BACK_BUTTONS[backKind]} onPress={onBack} />
-      <View style={styles.titles}>
+      <View style={[commonStyles.fill, isRegular && styles.indented]}>
         <AppText
           role="heading"
-          variant="title"
+          variant={isRegular ? 'title' : 'heading'}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
@@ -43,5 +48,5 @@ export default function TopBar(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1, paddingLeft: spacing.xs },
+  indented: { paddingLeft: spacing.xs },
 });

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import IncidentList from './components/IncidentList';
 import NewIncidentButton from './components/NewIncidentButton';
 
@@ -23,13 +24,14 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
   );
 
   return (
-    <Screen>
+    <Screen isFullWidth>
       <View style={commonStyles.topBar}>
         <AppText
           role="heading"
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={commonStyles.fill}
         >
           Incidents

@@ -1,5 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../../App';
+import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { openStore } from '../../../src/screens/recovery/openStore';
 import { DamagedDatabaseError, NewerDatabaseError } from '../../../src/storage/errors';
 import { createFakeServices } from '../../support/fakeServices';
 import { createIncidentFixture } from '../../support/incidentFixture';
@@ -29,6 +32,21 @@ it('deletes old exports but no cached sketch at launch', async () => {
   await renderApp(services);
 
   expect([...services.files.cacheFiles.keys()]).toEqual(['sketches/incident-1/sketch.png']);
+});
+
+it('keeps unsaved changes when the app is remounted in the same runtime', async () => {
+  const { services, periodId } = await createIncidentFixture();
+  services.database.openRepository.mockResolvedValue(services.repository);
+  const store = await openStore(services);
+  services.repository.failWrites();
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '410 Dock Street' }));
+  await store.dispatch(flushChanges());
+  services.repository.stopFailing();
+
+  await renderApp(services);
+
+  const { content } = await services.repository.getPeriodRecord(periodId);
+  expect(content.worksheets['CW-F'].values).toEqual({ 'sizeUp.address': '410 Dock Street' });
 });
 
 it('opens the app on retry after a failed open', async () => {

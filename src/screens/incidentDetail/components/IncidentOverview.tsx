@@ -75,6 +75,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
         />
         <IconButton icon="more" label="More actions" onPress={() => setOverlayName('menu')} />
       </TopBar>
+      <EarlierPeriodBanner periodId={currentPeriod.id} />
       <ParClockBanner incidentId={incidentId} />
       <ScrollView contentContainerStyle={styles.content}>
         <StorageBanner />
@@ -84,7 +85,6 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
           onSwitch={() => setOverlayName('switchPeriod')}
           onNext={() => setOverlayName('nextPeriod')}
         />
-        <EarlierPeriodBanner periodId={currentPeriod.id} />
         <FormTabs period={currentPeriod} load={load} nowMs={nowMs} />
         {!isDisclaimerPinned && disclaimer}
       </ScrollView>

@@ -23,7 +23,7 @@ export default function NextPeriodSheet({ latestPeriod, onClose }: Props): React
   return (
     <PeriodSheet
       title={title}
-      description={`OP ${periodIndex} starts with empty worksheets and checklists. Patient counts, rosters and open issues stay on file in OP ${previousIndex}.`}
+      description={`OP ${periodIndex} starts with empty worksheets and checklists. Patient counts, rosters and open issues stay on file in the previous period, OP ${previousIndex}.`}
       saveLabel={title}
       incidentId={incidentId}
       periodIndex={periodIndex}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
+import PeriodRangeText from '../../../components/period/PeriodRangeText';
 import AccentGradient from '../../../components/ui/AccentGradient';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
@@ -23,13 +24,12 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
   const styles = useStyles();
   const { fraction, elapsedText, remainingText } = getPeriodProgress(period, nowMs);
   const title = `OP ${period.index}`;
-  const rangeText = formatPeriodRange(period);
   return (
     <View style={styles.card}>
       <AccentGradient />
       <View style={styles.row}>
         <Touchable
-          aria-label={`${title}, ${rangeText}, switch period`}
+          aria-label={`${title}, ${formatPeriodRange(period)}, switch period`}
           onPress={onSwitch}
           style={styles.switcher}
         >
@@ -39,7 +39,7 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
             </AppText>
             <Icon name="chevronDown" color="onFill" strokeWidth={2.4} />
           </View>
-          <AppText color="onFill">{rangeText}</AppText>
+          <PeriodRangeText range={period} color="onFill" />
         </Touchable>
         <Button label="Next OP" variant="inverse" isCompact onPress={onNext} style={styles.next} />
       </View>

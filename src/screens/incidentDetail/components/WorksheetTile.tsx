@@ -44,20 +44,22 @@ export default function WorksheetTile(props: Props): ReactElement {
     >
       <View style={styles.row}>
         <FormIcon formCode={templateCode} />
-        <AppText variant="badge" color="textSecondary">
-          {templateCode}
-        </AppText>
+        <View style={styles.captions}>
+          <AppText variant="badge" color="textSecondary">
+            {templateCode}
+          </AppText>{' '}
+          {editTime !== null && (
+            <AppText variant="footnote" color="textSecondary">
+              {editTime}
+            </AppText>
+          )}
+        </View>
       </View>
       <AppText variant="subheading" style={styles.title}>
         {shortTitle.replace('/', `/${ZERO_WIDTH_SPACE}`)}
       </AppText>
       <View style={styles.row}>
         <Badge label={status} tone={editTime === null ? 'neutral' : 'accent'} />
-        {editTime !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {editTime}
-          </AppText>
-        )}
       </View>
     </Touchable>
   );
@@ -71,12 +73,7 @@ const useStyles = createThemedStyles(theme => ({
     minHeight: 136,
     padding: spacing.md,
   },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  captions: { alignItems: 'flex-end' },
   title: { flexGrow: 1 },
 }));

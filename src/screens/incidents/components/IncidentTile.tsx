@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import PeriodRangeText from '../../../components/period/PeriodRangeText';
 import AppText from '../../../components/ui/AppText';
 import Badge from '../../../components/ui/Badge';
 import Divider from '../../../components/ui/Divider';
 import Touchable from '../../../components/ui/Touchable';
 import type { IncidentSummary } from '../../../domain/incident';
 import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
-import { formatPeriodRange } from '../../../domain/periods';
 import { formatCount } from '../../../domain/plural';
 import { formatRecentTime } from '../../../domain/timestamp';
 import { getCardStyle } from '../../../theme/cardStyle';
@@ -57,13 +57,13 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
           <AppText variant="caption" color="textSecondary">
             Current period
           </AppText>
-          <AppText style={styles.fact}>{formatPeriodRange(currentPeriod)}</AppText>
+          <PeriodRangeText range={currentPeriod} />
         </View>
         <View style={styles.periodCount}>
           <AppText variant="caption" color="textSecondary">
             On file
           </AppText>
-          <AppText style={styles.fact}>{formatCount(incident.periodCount, 'OP')}</AppText>
+          <AppText>{formatCount(incident.periodCount, 'OP')}</AppText>
         </View>
       </View>
     </Touchable>
@@ -82,5 +82,4 @@ const useStyles = createThemedStyles(theme => ({
   name: { flexGrow: 1, flexBasis: '50%' },
   facts: { flexDirection: 'row', gap: spacing.md },
   periodCount: { alignItems: 'flex-end' },
-  fact: { letterSpacing: -0.2 },
 }));
