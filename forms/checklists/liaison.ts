@@ -2,7 +2,7 @@ import { defineTaskSection, type ChecklistDefinition } from '../schema';
 import { definePositionSection, defineTermsSection } from './referenceSections';
 
 const position = definePositionSection(
-  'Is Command’s point of contact for assisting and cooperating agencies and for officials.',
+  'Serves as Command’s point of contact for assisting and cooperating agencies and for officials.',
 );
 
 const start = defineTaskSection('start', 'Start', [

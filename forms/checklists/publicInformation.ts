@@ -56,7 +56,7 @@ const close = defineTaskSection('close', 'Close', [
   { id: 'submitRecords', text: 'Archive the releases and turn in your ICS 214' },
 ]);
 
-const terms = defineTermsSection(['EOC', 'ICS 214', 'JIC', 'JIS', 'Unified Command']);
+const terms = defineTermsSection(['EOC', 'ICS 214', 'JIC', 'JIS']);
 
 export const publicInformationChecklist: ChecklistDefinition = {
   role: 'PIO',

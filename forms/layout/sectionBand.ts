@@ -12,8 +12,16 @@ const OVERFLOW_NOTE_WIDTH = 108;
 const OVERFLOW_NOTE_HEIGHT = 9;
 const TOTAL_BOX_WIDTH = 40;
 
-function findTable({ blocks }: SectionDefinition): TableDefinition | undefined {
-  return blocks.map(block => ('table' in block ? block.table : undefined)).find(Boolean);
+const BAND_COLORS = { fill: PAPER_COLORS.band, title: PAPER_COLORS.heading };
+const EMERGENCY_BAND_COLORS = { fill: '#FDE3E1', title: PAPER_COLORS.warning };
+
+/** The band has room for the overflow note of one table. */
+function findTable({ id, blocks }: SectionDefinition): TableDefinition | undefined {
+  const tables = blocks.flatMap(block => ('table' in block && block.table ? [block.table] : []));
+  if (tables.length > 1) {
+    throw new Error(`Section "${id}" has ${tables.length} tables; the limit is 1`);
+  }
+  return tables[0];
 }
 
 function measureTotal({ label }: TextCell): number {
@@ -48,6 +56,7 @@ function layOutPromptRow(prompt: string): LayoutBox {
 export function layOutSectionBand(section: SectionDefinition, printedTitle: string): LayoutBox {
   const { prompt = '', totals = [] } = section;
   const table = findTable(section);
+  const colors = section.isEmergency ? EMERGENCY_BAND_COLORS : BAND_COLORS;
   const titleWidth = measureLabel(printedTitle, TEXT_STYLES.sectionTitle) + 3 * CELL_PADDING;
   const noteWidth = table ? OVERFLOW_NOTE_WIDTH : 0;
   const totalWidths = totals.map(measureTotal);
@@ -67,8 +76,8 @@ export function layOutSectionBand(section: SectionDefinition, printedTitle: stri
     );
     const promptRect = insetRect(getColumnRect(rect, widths, 2), CELL_PADDING);
     return [
-      ...drawShadedCell(rect, PAPER_COLORS.band),
-      ...drawLabel(printedTitle, titleRect, TEXT_STYLES.sectionTitle),
+      ...drawShadedCell(rect, colors.fill),
+      ...drawLabel(printedTitle, titleRect, { ...TEXT_STYLES.sectionTitle, color: colors.title }),
       ...(table
         ? [{ kind: 'table', table: { ...table, section: section.id }, overflowNote } as const]
         : []),

@@ -10,7 +10,7 @@ import type { TextStyle } from './textStyles';
 const MIN_HEIGHT = 200;
 
 /** Far more than a row's, so that a sketch takes most of the free height of its page. */
-const MAX_STRETCH = 1000;
+const MAX_STRETCH = 500;
 
 function drawBackground(rect: Rect, guide: SketchGuide): PageElement[] {
   const { gridPath, guidePath, labels } = getSketchBackground(

@@ -33,6 +33,7 @@ function collectFormTemplate(
   return {
     title: form.title,
     shortTitle: form.shortTitle,
+    notice: form.notice,
     pdfAsset: `forms/${formCode}.pdf`,
     pageAssets: form.pages.map((_, index) => getPageAsset(formCode, index + 1)),
     pages: form.pages.length,

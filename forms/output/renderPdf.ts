@@ -7,27 +7,18 @@ import {
   PDFName,
   popGraphicsState,
   pushGraphicsState,
-  rgb,
   setCharacterSpacing,
   setFillingColor,
   setFontAndSize,
   showText,
-  type Color,
   type PDFFont,
   type PDFPage,
 } from 'pdf-lib';
 import { PAGE_SIZE } from '../../src/domain/geometry';
+import { FONT_FEATURES } from '../../src/export/pdf/writer/embedFont';
+import { parseColor } from '../../src/export/pdf/writer/parseColor';
 import { readFontFile, type FontWeight } from '../fonts';
 import type { PageElement, PathElement, TextElement } from '../layout/elements';
-
-/** Labels are measured by adding advance widths, so nothing may substitute or move a glyph. */
-const FONT_FEATURES = { liga: false, clig: false, calt: false, kern: false };
-
-function parseColor(hexColor: string): Color {
-  const readChannel = (index: number): number =>
-    parseInt(hexColor.slice(index, index + 2), 16) / 255;
-  return rgb(readChannel(1), readChannel(3), readChannel(5));
-}
 
 function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * 100) / 100;

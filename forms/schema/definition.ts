@@ -2,6 +2,7 @@ import type {
   ChecklistRole,
   Field,
   FieldRow,
+  FormTemplate,
   SketchGuide,
   TemplateTable,
   WorksheetCode,
@@ -114,16 +115,14 @@ export interface SectionDefinition {
   carriesOver?: boolean;
   /** A section of printed text alone. It has no number and is not listed in the template. */
   isReference?: boolean;
+  /** Prints the title band in red, so that the section is found at a glance. */
+  isEmergency?: boolean;
   blocks: Block[];
   /** Formulas printed in the title band. */
   totals?: TextCell[];
 }
 
-export interface FormDefinition {
-  title: string;
-  shortTitle: string;
-  /** Printed beside the title of every page. */
-  notice?: string;
+export interface FormDefinition extends Pick<FormTemplate, 'title' | 'shortTitle' | 'notice'> {
   /** The sections of each page. */
   pages: SectionDefinition[][];
 }

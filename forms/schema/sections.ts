@@ -2,6 +2,8 @@ import type { SketchGuide } from '../../src/domain/template';
 import { defineText, defineTime } from './cells';
 import type { RowBlock, SectionDefinition, TaskDefinition } from './definition';
 
+const SIGN_OFF_TIME_SPAN = 1.25;
+
 export function defineSketchSection(
   title: string,
   guide: SketchGuide,
@@ -12,10 +14,10 @@ export function defineSketchSection(
 
 /** A name and a time for each reviewer. `titles` is keyed by the reviewer's id. */
 export function defineSignOffRow(titles: Record<string, string>): RowBlock {
-  const nameSpan = 12 / Object.keys(titles).length - 1.25;
+  const nameSpan = 12 / Object.keys(titles).length - SIGN_OFF_TIME_SPAN;
   return Object.entries(titles).flatMap(([id, title]) => [
-    defineText(`${id}Name`, title, { span: nameSpan }),
-    defineTime(`${id}Time`, `${title} time`, { span: 1.25, heading: 'Time' }),
+    defineText(`${id}Name`, `${title} name`, { span: nameSpan, heading: title }),
+    defineTime(`${id}Time`, `${title} time`, { span: SIGN_OFF_TIME_SPAN, heading: 'Time' }),
   ]);
 }
 

@@ -74,7 +74,10 @@ const instructions: SectionDefinition = {
   title: 'Public instructions',
   carriesOver: true,
   blocks: [
-    [defineAnyOf('action', 'Action', PUBLIC_ACTIONS), defineText('area', 'Area')],
+    [
+      defineAnyOf('action', 'Action', PUBLIC_ACTIONS, { carriesOver: false }),
+      defineText('area', 'Area'),
+    ],
     [
       defineText('closures', 'Closures'),
       defineText('shelterSite', 'Shelter/reunification site'),
@@ -215,7 +218,7 @@ const rumors: SectionDefinition = {
 
 const partners: SectionDefinition = {
   id: 'partners',
-  title: 'Partner PIOs',
+  title: 'Partner PIO contacts',
   carriesOver: true,
   blocks: [
     defineTable({

@@ -115,6 +115,8 @@ export interface FormTemplate {
   title: string;
   /** "Fire/Structural". */
   shortTitle: string;
+  /** A handling notice, printed beside the title of every page. */
+  notice?: string;
   /** Asset path of the whole form, for export. */
   pdfAsset: string;
   /** Asset path of each page, for display. */

@@ -53,7 +53,7 @@ const unitsTable = defineTable({
   rowLabel: 'Unit',
   printedRowCount: PRINTED_UNIT_COUNT,
   columns: [
-    defineText('unit', 'Name', { heading: 'Unit' }),
+    defineText('unit', 'Name', { span: 1.1, heading: 'Unit' }),
     defineText('leader', 'Leader'),
     defineText('assignment', 'Assignment/location', { span: 1.5 }),
     defineCount('crewCount', 'Crew', { carriesOver: true }),

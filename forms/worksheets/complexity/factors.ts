@@ -6,6 +6,8 @@ import {
   type SectionDefinition,
 } from '../../schema';
 
+const ANSWERS = { yes: 'Yes', no: 'No', notApplicable: 'N/A' };
+
 /** Factor labels by id, under the name of their group. */
 const FACTOR_GROUPS = {
   Public: {
@@ -51,7 +53,7 @@ function defineFactorRow(groupName: string, id: string, label: string): GridCell
   return [
     { kind: 'caption', style: 'rowHeading', label: groupName, heading: 'Group' },
     { kind: 'caption', style: 'body', label, heading: 'Factor', span: 3 },
-    { ...defineOneOf('answer', 'Applies', { yes: 'Yes', no: 'No', notApplicable: 'N/A' }), row },
+    { ...defineOneOf('answer', '', ANSWERS, { heading: 'Applies' }), row },
     { ...defineText('note', 'Note', { span: 4 }), row },
   ];
 }

@@ -12,6 +12,7 @@ export const mayday: SectionDefinition = {
   id: 'mayday',
   title: 'Mayday',
   prompt: 'LUNAR: location, unit, name, assignment and air, resources needed',
+  isEmergency: true,
   blocks: [
     defineTable({
       id: 'mayday',
@@ -32,7 +33,7 @@ export const mayday: SectionDefinition = {
 
 export const maydayActions: SectionDefinition = {
   id: 'maydayActions',
-  title: 'Command actions',
+  title: 'Mayday command actions',
   prompt: 'Keep the caller on the original channel. Enter the time of each action.',
   blocks: defineRows(defineTime, 2, {
     acknowledged: 'Mayday acknowledged',
@@ -59,11 +60,11 @@ export const rescueCrews: SectionDefinition = {
       rowLabel: 'Rescue crew',
       printedRowCount: 4,
       columns: [
-        defineText('unit', 'Unit'),
-        defineCount('crewCount', 'Crew'),
-        defineText('entrySide', 'Entry side'),
-        defineTime('in', 'In'),
-        defineTime('out', 'Out'),
+        defineText('unit', 'Unit', { span: 3 }),
+        defineCount('crewCount', 'Crew', { span: 1 }),
+        defineText('entrySide', 'Entry side', { span: 2 }),
+        defineTime('in', 'In', { span: 1 }),
+        defineTime('out', 'Out', { span: 1 }),
       ],
       unitColumns: { name: ['unit'], crewCount: ['crewCount'] },
     }),
@@ -72,7 +73,7 @@ export const rescueCrews: SectionDefinition = {
 
 export const maydayOutcome: SectionDefinition = {
   id: 'maydayOutcome',
-  title: 'Outcome',
+  title: 'Mayday outcome',
   prompt: 'Enter the time reached.',
   blocks: defineRows(defineTime, 3, {
     located: 'Located',

@@ -26,6 +26,7 @@ export const threat: SectionDefinition = {
   id: 'threat',
   title: 'Threat',
   prompt: 'Stop the threat, treat and evacuate the injured, then search.',
+  carriesOver: true,
   blocks: [
     [
       defineText('location', 'Location', { span: 7 }),
@@ -33,7 +34,7 @@ export const threat: SectionDefinition = {
       defineTime('firstCall', 'First call'),
     ],
     [
-      defineOneOf('status', 'Status', THREAT_STATES, { span: 10 }),
+      defineOneOf('status', 'Status', THREAT_STATES, { span: 10, carriesOver: false }),
       defineTime('statusAsOf', 'As of'),
     ],
     [
@@ -41,6 +42,7 @@ export const threat: SectionDefinition = {
       defineCount('suspectsConfirmed', 'Suspects confirmed', { span: 1.75 }),
       defineOneOf('accessToVictims', 'Suspect has access to victims', YES_NO_UNKNOWN, {
         span: 3.5,
+        carriesOver: false,
       }),
       defineAnyOf('hazards', 'Hazards', THREAT_HAZARDS, { span: 5 }),
     ],
@@ -49,9 +51,9 @@ export const threat: SectionDefinition = {
       rowLabel: 'Suspect',
       printedRowCount: 2,
       columns: [
-        defineText('description', 'Description', { span: 1.8 }),
+        defineText('description', 'Description', { span: 1.8, heading: 'Suspect description' }),
         defineText('weapons', 'Weapons'),
-        defineText('lastLocation', 'Last location'),
+        defineText('lastLocation', 'Last location', { carriesOver: false }),
         defineTime('seen', 'Seen'),
         defineText('vehicle', 'Vehicle/direction'),
       ],

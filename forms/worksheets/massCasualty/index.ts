@@ -9,8 +9,8 @@ export const massCasualtyWorksheet: WorksheetDefinition = {
   shortTitle: 'Mass Casualty',
   pages: [
     [declaration, positions, patients, hospitals],
-    [benchmarks, locations, sketch],
-    [transportResources, notifications],
+    [benchmarks, locations, sketch, notifications],
+    [transportResources],
     [transportLog],
   ],
 };

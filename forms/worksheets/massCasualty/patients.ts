@@ -54,6 +54,7 @@ function defineCapacityColumns(category: string, headingGroup: string): TextCell
     label: `${headingGroup} ${column.label.toLowerCase()}`,
     heading: column.label,
     headingGroup,
+    stripeColor: TRIAGE_COLUMNS.find(({ id }) => id === category)?.stripeColor,
   }));
 }
 

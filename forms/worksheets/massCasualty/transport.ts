@@ -15,6 +15,7 @@ const CATEGORIES = { red: 'Red', yellow: 'Yellow', green: 'Green', gray: 'Gray' 
 export const transportResources: SectionDefinition = {
   id: 'transportResources',
   title: 'Transport resources',
+  prompt: 'Available means staged and not yet committed.',
   blocks: [
     Object.entries(VEHICLE_KINDS).map(([id, label]) =>
       defineCount(`${id}Requested`, `${label} requested`),
@@ -24,10 +25,10 @@ export const transportResources: SectionDefinition = {
       rowLabel: 'Vehicle',
       printedRowCount: 20,
       columns: [
-        defineText('unit', 'Unit'),
-        defineOneOf('kind', 'Kind', VEHICLE_KINDS, { span: 1 }),
-        defineTime('staged', 'Staged'),
-        defineTime('committed', 'Committed'),
+        defineText('unit', 'Unit', { span: 2 }),
+        defineOneOf('kind', 'Kind', VEHICLE_KINDS, { span: 2 }),
+        defineTime('staged', 'Staged', { span: 1 }),
+        defineTime('committed', 'Committed', { span: 1 }),
       ],
       unitColumns: { name: ['unit'] },
     }),
@@ -42,7 +43,7 @@ export const transportResources: SectionDefinition = {
 };
 
 function defineDepartureCount(id: string, label: string, filled: string[]): TextCell {
-  return defineFormula(`${id}Departed`, `${label} departed`, {
+  return defineFormula(`${id}Departed`, `${label} departures`, {
     kind: 'rowCount',
     tableId: 'transportLog',
     where: { filled },
@@ -52,7 +53,7 @@ function defineDepartureCount(id: string, label: string, filled: string[]): Text
 export const transportLog: SectionDefinition = {
   id: 'transportLog',
   title: 'Transport log',
-  prompt: 'No patient names. Totals count rows with a departure time; compare them with page 1.',
+  prompt: 'One patient per row, no names. Compare the totals with the patient counts.',
   blocks: [
     defineTable({
       id: 'transportLog',
@@ -71,9 +72,9 @@ export const transportLog: SectionDefinition = {
     }),
     [
       ...Object.entries(CATEGORIES).map(([id, label]) =>
-        defineDepartureCount(id, label, ['departed', `category.${id}`]),
+        defineDepartureCount(id, label, [`category.${id}`]),
       ),
-      defineDepartureCount('total', 'Total', ['departed']),
+      defineDepartureCount('total', 'Total', []),
     ],
   ],
 };

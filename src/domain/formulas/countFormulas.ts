@@ -50,20 +50,23 @@ function selectRowIds(
 }
 
 function sumColumns(formula: FormulaOfKind<'columnSum'>, context: FormulaContext): Quantity {
+  const { tableId, columnIds, where } = formula;
   const { template, values } = context;
-  const rowIds = selectRowIds(formula.tableId, values, formula.where);
-  if (!rowIds) {
-    return null;
+  const rowIds = selectRowIds(tableId, values, where);
+  if (!rowIds?.length) {
+    return rowIds && toQuantity(0);
   }
-  const cells = formula.columnIds.flatMap(columnId => {
-    const cellFormula = findPrintedField(template, `${formula.tableId}.1.${columnId}`)?.formula;
-    return rowIds.map(id =>
+  const cellReaders = columnIds.map(columnId => {
+    const cellFormula = findPrintedField(template, `${tableId}.1.${columnId}`)?.formula;
+    return (id: string): Quantity =>
       cellFormula
         ? evaluateCount(cellFormula, { template, values, row: { id } })
-        : parseQuantity(getText(values, `${id}.${columnId}`)),
-    );
+        : parseQuantity(getText(values, `${id}.${columnId}`));
   });
-  return rowIds.length === 0 ? toQuantity(0) : sumQuantities(cells);
+  const rowTotals = rowIds.map(id => sumQuantities(cellReaders.map(readCell => readCell(id))));
+  const total = sumQuantities(rowTotals);
+  // A row that a filter selects (a team that is inside) has a size, even if none was entered.
+  return total && where && rowTotals.includes(null) ? { ...total, isPartial: true } : total;
 }
 
 function countAnswers(formula: FormulaOfKind<'answerCount'>, context: FormulaContext): Quantity {

@@ -15,8 +15,8 @@ export const BASELINE_OFFSET = 0.92;
 const FONT_SIZES = [10, 9.5, 9, 8.5, 8, 7.5, MIN_FONT_SIZE];
 const CONTINUATION_MARK = '(cont.)';
 
-/** A `multiline` box is filled from the top; any other centers its text vertically. */
-export type TextBox = Rect & Partial<Pick<TemplateField, 'align' | 'type'>>;
+/** A `multiline` box outside a table is filled from the top; any other is centered vertically. */
+export type TextBox = Rect & Partial<Pick<TemplateField, 'align' | 'type' | 'row'>>;
 
 /** Positioned in page coordinates. */
 export interface TextLine {
@@ -73,7 +73,7 @@ function positionLines(
   metrics: FontMetrics,
 ): TextLine[] {
   const freeHeight = box.h - lines.length * fontSize * LINE_HEIGHT;
-  const top = box.y + (box.type === 'multiline' ? 0 : freeHeight / 2);
+  const top = box.y + (box.type === 'multiline' && !box.row ? 0 : freeHeight / 2);
   return lines.map((text, index) => ({
     text,
     x: box.x + (box.align === 'center' ? (box.w - measureText(text, fontSize, metrics)) / 2 : 0),

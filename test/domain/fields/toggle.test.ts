@@ -1,0 +1,37 @@
+import { getField } from '../../../src/domain/fields/fieldLookup';
+import { getToggledValues } from '../../../src/domain/fields/toggle';
+import { getWorksheetTemplate } from '../../../src/templates/catalog';
+
+function toggleField(code, fieldId, values) {
+  const template = getWorksheetTemplate(code);
+  return getToggledValues(template, getField(template, fieldId), values);
+}
+
+it('clears the other box of a one-of group', () => {
+  const patch = toggleField('CW-F', 'sizeUp.basement.no', { 'sizeUp.basement.yes': true });
+
+  expect(patch).toEqual({ 'sizeUp.basement.yes': false, 'sizeUp.basement.no': true });
+});
+
+it('clears a one-of group on a second tap', () => {
+  const patch = toggleField('CW-F', 'sizeUp.basement.yes', { 'sizeUp.basement.yes': true });
+
+  expect(patch).toEqual({ 'sizeUp.basement.yes': false });
+});
+
+it('leaves independent boxes checked', () => {
+  const patch = toggleField('CW-F', 'sizeUp.hazards.vacant', { 'sizeUp.hazards.truss': true });
+
+  expect(patch).toEqual({ 'sizeUp.hazards.vacant': true });
+});
+
+it('keeps the group of an added row apart from other rows', () => {
+  const values = { 'transportLog.1.category.red': true, 'transportLog.40.category.red': true };
+
+  const patch = toggleField('CW-M', 'transportLog.40.category.green', values);
+
+  expect(patch).toEqual({
+    'transportLog.40.category.red': false,
+    'transportLog.40.category.green': true,
+  });
+});

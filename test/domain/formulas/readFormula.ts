@@ -1,0 +1,13 @@
+import { getDisplayText, getFormulaWarning } from '../../../src/domain/fields/displayText';
+import { getField } from '../../../src/domain/fields/fieldLookup';
+import { getWorksheetTemplate } from '../../../src/templates/catalog';
+
+export function readText(code, fieldId, values) {
+  const template = getWorksheetTemplate(code);
+  return getDisplayText(template, getField(template, fieldId), values);
+}
+
+export function readWarning(code, fieldId, values) {
+  const template = getWorksheetTemplate(code);
+  return getFormulaWarning(template, getField(template, fieldId), values);
+}

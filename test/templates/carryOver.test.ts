@@ -1,0 +1,39 @@
+import { getField } from '../../src/domain/fields/fieldLookup';
+import { isTimeField } from '../../src/domain/fields/input';
+import { WORKSHEET_CODES } from '../../src/domain/template';
+import { getWorksheetTemplate } from '../../src/templates/catalog';
+
+it('carries no time or total over to the next period', () => {
+  const carriedFields = WORKSHEET_CODES.flatMap(code => getWorksheetTemplate(code).fields).filter(
+    field => field.carriesOver,
+  );
+
+  expect(carriedFields.filter(field => isTimeField(field) || field.formula)).toEqual([]);
+});
+
+it.each([
+  ['CW-A', 'objectives.1.objective'],
+  ['CW-A', 'objectives.9.objective'],
+  ['CW-A', 'organization.safetyOfficer'],
+  ['CW-F', 'sizeUp.stories'],
+  ['CW-F', 'sketch.drawing'],
+  ['CS-L', 'agencies.1.phone'],
+  ['CS-S', 'hazards.present.collapse'],
+  ['PAR', 'units.1.unit'],
+])('carries the standing fact %s %s over', (code, fieldId) => {
+  expect(getField(getWorksheetTemplate(code), fieldId).carriesOver).toBe(true);
+});
+
+it.each([
+  ['CW-A', 'sizeUp.windFrom'],
+  ['CW-F', 'sizeUp.showing.fire'],
+  ['CW-F', 'eventLog.1.event'],
+  ['CW-H', 'protectiveActions.decontaminated'],
+  ['CW-H', 'ppe.runoffContained'],
+  ['CW-L', 'threat.status.active'],
+  ['CW-M', 'hospitals.1.redSent'],
+  ['PAR', 'rounds.1.trigger'],
+  ['PAR', 'rounds.1.units.1.countedCount'],
+])('does not carry the event or reading %s %s over', (code, fieldId) => {
+  expect(getField(getWorksheetTemplate(code), fieldId).carriesOver).toBeUndefined();
+});
