@@ -16,7 +16,13 @@ export default function ButtonRail({ corner, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rail: { position: 'absolute', gap: spacing.sm, margin: spacing.sm },
+  rail: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.sm,
+    margin: spacing.sm,
+  },
   topLeft: { top: 0, left: 0 },
   topRight: { top: 0, right: 0 },
   bottomLeft: { bottom: 0, left: 0 },

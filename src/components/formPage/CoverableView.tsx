@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CoveredContext } from './CoveredContext';
 
 interface Props {
   isCovered: boolean;
@@ -22,7 +23,7 @@ export default function CoverableView({ isCovered, children }: Props): ReactElem
       aria-hidden={isCovered}
       style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
     >
-      {hasBeenShown && children}
+      <CoveredContext value={isCovered}>{hasBeenShown && children}</CoveredContext>
     </View>
   );
 }

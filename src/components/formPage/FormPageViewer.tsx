@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { PageRect } from '../../domain/geometry';
 import type { FormTemplate } from '../../domain/template';
 import { commonStyles } from '../../theme/commonStyles';
+import { CoveredContext } from './CoveredContext';
 import PageControls from './PageControls';
 import PageDocument from './PageDocument';
 import PageFocusMarks from './PageFocusMarks';
@@ -38,8 +39,10 @@ interface Props {
 export default function FormPageViewer(props: Props): ReactElement {
   const { template, appearanceCount, focus = null, onViewChange, onOpenList } = props;
   const isFloating = props.controls === 'floating';
-  const hasControls = focus?.mode !== 'follow';
-  const { viewport, handleLayout } = useViewport(isFloating);
+  // An invisible button could still take keyboard focus, so a covered viewer has none.
+  const isCovered = useContext(CoveredContext);
+  const hasControls = !isCovered && focus?.mode !== 'follow';
+  const { viewport, handleLayout } = useViewport(isFloating, isCovered);
   const viewState = usePageView(viewport, focus);
   const { view, setView, liveTransform } = viewState;
   const { pendingTarget, tapHandlers } = usePageTaps(viewState, props.findTapTarget);
@@ -53,6 +56,7 @@ export default function FormPageViewer(props: Props): ReactElement {
     assetPath,
     appearanceCount,
   );
+  const isPageHidden = status === 'failed' || viewport.height === 0;
   useFlushBeforeRemoval();
 
   useEffect(() => {
@@ -69,7 +73,7 @@ export default function FormPageViewer(props: Props): ReactElement {
             collapsable={false}
             testID="page-viewport"
             onLayout={handleLayout}
-            style={[styles.viewport, status === 'failed' && styles.hidden]}
+            style={[styles.viewport, isPageHidden && styles.hidden]}
           >
             <PageSurface
               label={`${template.title}, page ${view.page} of ${template.pages}`}
@@ -95,7 +99,7 @@ export default function FormPageViewer(props: Props): ReactElement {
             </PageSurface>
           </View>
         </GestureDetector>
-        <PageStatus status={status} onRetry={retryLoad} onOpenList={onOpenList} />
+        {!isCovered && <PageStatus status={status} onRetry={retryLoad} onOpenList={onOpenList} />}
       </View>
       {hasControls && !isFloating && props.caption}
       {hasControls && (

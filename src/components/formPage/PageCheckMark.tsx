@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Polyline } from 'react-native-svg';
 import type { Rect } from '../../domain/geometry';
-import { PAPER_COLORS } from '../../domain/paper';
+import { CHECK_MARK_WIDTH, getCheckMarkPoints, PAPER_COLORS } from '../../domain/paper';
 import PageBox from './PageBox';
 
 interface Props {
@@ -11,12 +11,14 @@ interface Props {
 export default function PageCheckMark({ box }: Props): ReactElement {
   return (
     <PageBox rect={box} testID="page-check-mark">
-      <Svg width="100%" height="100%" viewBox="0 0 10 10">
-        <Path
-          d="M2 5.2L4.2 7.6L8.2 2.4"
+      <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.w} ${box.h}`}>
+        <Polyline
+          points={getCheckMarkPoints(box)
+            .map(({ x, y }) => `${x},${y}`)
+            .join(' ')}
           fill="none"
           stroke={PAPER_COLORS.entry}
-          strokeWidth={1.6}
+          strokeWidth={CHECK_MARK_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

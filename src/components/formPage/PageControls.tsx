@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PAPER_COLORS } from '../../domain/paper';
 import { commonStyles } from '../../theme/commonStyles';
-import { spacing } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import ButtonRail from './ButtonRail';
@@ -68,6 +69,14 @@ export default function PageControls({
         </ButtonRail>
         <ButtonRail corner="bottomRight">
           {previousButton}
+          <AppText
+            aria-hidden
+            variant="caption"
+            allowFontScaling={false}
+            style={styles.floatingPageNumber}
+          >
+            {view.page}/{pageCount}
+          </AppText>
           {nextButton}
         </ButtonRail>
       </>
@@ -96,4 +105,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pageNumber: { flexShrink: 1, textAlign: 'center' },
+  floatingPageNumber: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    color: PAPER_COLORS.label,
+    backgroundColor: PAPER_COLORS.page,
+  },
 });

@@ -1,17 +1,21 @@
 import type { Rect } from '../../domain/geometry';
-import { clampOffset, clampScale } from './pageTransform';
+import { clampOffset, clampScale, getFitScale } from './pageTransform';
 import type { PageTransform, Viewport } from './pageTypes';
 
 /** In dp per PDF point. It shows a 7 pt label at 12 dp. */
 const READABLE_SCALE = 12 / 7;
+
+/** A page that is at least this large at 1×, as on a tablet, is legible without zooming. */
+const PRINTED_SIZE_SCALE = 1;
 
 /** In dp, between a focused rectangle and the viewport's edges. */
 const FOCUS_PADDING = 8;
 
 /** At least `preferredScale` and readable, unless `rect` would then not fit in the viewport. */
 export function getFocusScale(rect: Rect, preferredScale: number, viewport: Viewport): number {
+  const needsZoom = getFitScale(viewport) < PRINTED_SIZE_SCALE;
   const scale = Math.min(
-    Math.max(preferredScale, READABLE_SCALE),
+    needsZoom ? Math.max(preferredScale, READABLE_SCALE) : preferredScale,
     (viewport.width - 2 * FOCUS_PADDING) / rect.w,
     (viewport.height - 2 * FOCUS_PADDING) / rect.h,
   );

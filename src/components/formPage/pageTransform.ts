@@ -18,20 +18,24 @@ export function clampScale(scale: number, viewport: Viewport): number {
   return Math.min(Math.max(scale, fitScale), fitScale * MAX_ZOOM);
 }
 
-/** Bounds the pan to the page's margins. A page shorter than the viewport stays at its top. */
+/** Bounds the pan to the page's margins. A page shorter than the viewport is centered. */
 export function clampOffset({ x, y, scale }: PageTransform, viewport: Viewport): PageTransform {
   'worklet';
   const { width, height, margin } = viewport;
+  const spareWidth = width - PAGE_SIZE.width * scale;
+  const spareHeight = height - PAGE_SIZE.height * scale;
+  const verticalMargin = Math.max(margin, spareHeight / 2);
   return {
     scale,
-    x: Math.min(margin, Math.max(x, width - margin - PAGE_SIZE.width * scale)),
-    y: Math.min(margin, Math.max(y, height - margin - PAGE_SIZE.height * scale)),
+    x: Math.min(margin, Math.max(x, spareWidth - margin)),
+    y: Math.min(verticalMargin, Math.max(y, spareHeight - verticalMargin)),
   };
 }
 
 export function getFitTransform(viewport: Viewport): PageTransform {
   'worklet';
-  return { scale: getFitScale(viewport), x: viewport.margin, y: viewport.margin };
+  const { margin } = viewport;
+  return clampOffset({ scale: getFitScale(viewport), x: margin, y: margin }, viewport);
 }
 
 export function toPagePoint(viewportPoint: Point, { x, y, scale }: PageTransform): Point {

@@ -74,8 +74,8 @@ export function usePageGesture(
         const start = liveTransform.get();
         const delta = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
         const { x, y, scale } = panPage(start, delta, viewport);
-        liveTransform.set(withTiming({ x, y, scale }, FLING_TIMING, () => isFlinging.set(false)));
         isFlinging.set(Math.hypot(x - start.x, y - start.y) > TAP_SLOP);
+        liveTransform.set(withTiming({ x, y, scale }, FLING_TIMING, () => isFlinging.set(false)));
         scheduleOnRN(commitTransform, { x, y, scale });
       });
 

@@ -34,7 +34,9 @@ export function usePageView(viewport: Viewport, focus: PageFocus | null): PageVi
       return;
     }
     const isContinuous =
-      view.page === previousView.page && view.viewport.width === previousView.viewport.width;
+      view.page === previousView.page &&
+      view.viewport.width === previousView.viewport.width &&
+      previousView.viewport.height > 0;
     liveTransform.set(
       isContinuous ? withTiming({ ...view.transform }, MOVE_TIMING) : view.transform,
     );

@@ -13,20 +13,24 @@ function getRailClearance(viewportWidth: number): number {
   return Math.max(0, BUTTON_RAIL_WIDTH - viewportWidth * PRINTED_MARGIN_FRACTION);
 }
 
-/** Measures the viewport. Until its first layout, the window's size stands in for it. */
-export function useViewport(isFullScreen: boolean): {
+/** Measures the viewport. Until its first layout, it has the window's width and no height. */
+export function useViewport(
+  isFullScreen: boolean,
+  isCovered: boolean,
+): {
   viewport: Viewport;
   handleLayout: (event: LayoutChangeEvent) => void;
 } {
-  const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
+  const windowWidth = useWindowDimensions().width;
+  const [{ width, height }, setSize] = useState<Size>({ width: windowWidth, height: 0 });
   const viewport = useMemo(
     () => ({ width, height, margin: isFullScreen ? getRailClearance(width) : spacing.sm }),
     [width, height, isFullScreen],
   );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that another one covers can report an empty layout.
-    if (layout.width > 0) {
+    // A hidden viewer keeps its position. Beneath another screen, its layout can be empty.
+    if (!isCovered && layout.width > 0) {
       setSize(layout);
     }
   }

@@ -3,7 +3,7 @@ import Icon from '../../components/icons/Icon';
 import AppText from '../../components/ui/AppText';
 import Touchable from '../../components/ui/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, sizes } from '../../theme/metrics';
 
 interface Props {
   onPress: () => void;
@@ -29,7 +29,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs + 2,
+    width: sizes.mainButton,
     borderRadius: radius.button,
     backgroundColor: colors.dangerFill,
   },

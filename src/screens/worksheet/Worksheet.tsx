@@ -93,7 +93,7 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
         <CoverableView isCovered={mode !== 'form'}>
           <Canvas
             {...viewProps}
-            target={mode === 'form' ? target : null}
+
             appearanceCount={appearanceCount}
             isFullScreen={isFullScreen}
             onOpenList={fieldId => showView('fieldList', fieldId)}

@@ -31,6 +31,12 @@ describe('applyFocus', () => {
     expect(view.transform.scale * 540).toBeCloseTo(374);
   });
 
+  it('does not zoom on a tablet', () => {
+    const tabletView = createPageView({ width: 820, height: 900, margin: 8 });
+
+    expect(getZoom(applyFocus(tabletView, { rect, mode: 'zoom' }))).toBe(1);
+  });
+
   it('turns to the page of the box', () => {
     expect(applyFocus(fitView, { rect: { ...rect, page: 3 }, mode: 'scroll' }).page).toBe(3);
   });

@@ -22,20 +22,15 @@ interface Props extends WorksheetViewProps {
 
 /** The worksheet's Form view: the page, its entries and the docked editor. */
 export default function Canvas(props: Props): ReactElement {
-  const { periodId, onPositionChange, onEditingChange, onEditPeriod } = props;
+  const { periodId, onPositionChange, onEditingChange, onEditPeriod, onOpenList } = props;
   const template = getWorksheetTemplate(props.templateCode);
   const insets = useSafeAreaInsets();
   const { focus, editedField, editField, closeEditor } = useCanvasFocus(template, props.target);
 
-  function openList(fieldId?: string): void {
-    closeEditor();
-    props.onOpenList(fieldId);
-  }
-
   const findTapTarget = useCanvasTaps(periodId, template, {
     onEditField: editField,
     onEditPeriod,
-    onOpenList: openList,
+    onOpenList,
     onOpenSketch: fieldId => {
       closeEditor();
       props.onOpenSketch(fieldId);
@@ -68,8 +63,8 @@ export default function Canvas(props: Props): ReactElement {
         findTapTarget={findTapTarget}
         controls={props.isFullScreen ? 'floating' : 'bar'}
         caption={<PrefillCaption onEditPeriod={onEditPeriod} />}
-        onViewChange={reportPosition}
-        onOpenList={() => openList()}
+        onViewChange={editedField ? undefined : reportPosition}
+        onOpenList={() => onOpenList()}
         renderOverlay={page => (
           <CanvasOverlay periodId={periodId} template={template} page={page} />
         )}

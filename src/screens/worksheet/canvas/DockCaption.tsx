@@ -24,13 +24,14 @@ export default function DockCaption({
   const section = field.row?.tableId
     ? undefined
     : template.sections.find(({ id }) => id === field.section);
+  const fieldName = getFieldName(field);
   const textProps = { color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
   return (
     <View style={styles.caption}>
       <AppText {...textProps} variant="label" aria-live="polite" style={commonStyles.fill}>
-        {section && `${section.title} · `}
-        {getFieldName(field)}
+        {section && section.title !== fieldName && `${section.title} · `}
+        {fieldName}
       </AppText>
       <AppText {...textProps} variant="caption">
         {fieldNumber} of {fieldCount}

@@ -12,15 +12,16 @@ export default function SectionWarning(props: FieldOverlayProps): ReactElement |
     () =>
       template.fields.filter(
         ({ formula, section, row }) =>
-          formula && section === field.section && (!row || row.id === field.row?.id),
+          formula && section === field.section && (!row?.tableId || row.id === field.row?.id),
       ),
     [template, field],
   );
   const warning = useAppSelector(state => {
     const values = selectFieldValues(state, periodId, template.code);
-    return formulaFields
-      .map(formulaField => getFormulaWarning(template, formulaField, values))
-      .find(Boolean);
+    return formulaFields.flatMap(formulaField => {
+      const message = getFormulaWarning(template, formulaField, values);
+      return message ? [`${formulaField.label}: ${message}`] : [];
+    })[0];
   });
   return warning ? <FieldMessage message={warning} tone="warning" /> : null;
 }

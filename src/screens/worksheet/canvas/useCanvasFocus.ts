@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
+import { CoveredContext } from '../../../components/formPage/CoveredContext';
 import { getCellRect } from '../../../components/formPage/hitTest';
 import type { PageFocus } from '../../../components/formPage/pageTypes';
 import { findPrintedField } from '../../../domain/fields/fieldLookup';
@@ -18,6 +19,7 @@ export function useCanvasFocus(
   template: WorksheetTemplate,
   target: FieldTarget | null,
 ): CanvasFocus {
+  const isCovered = useContext(CoveredContext);
   const [focus, setFocus] = useState<PageFocus | null>(null);
   const [editedField, setEditedField] = useState<TemplateField | null>(null);
   const [appliedTarget, setAppliedTarget] = useState<FieldTarget | null>(null);
@@ -32,7 +34,11 @@ export function useCanvasFocus(
     setFocus(null);
   }
 
-  if (target && target !== appliedTarget) {
+  if (isCovered) {
+    if (editedField) {
+      closeEditor();
+    }
+  } else if (target && target !== appliedTarget) {
     const { fieldId, isHighlighted } = target;
     const field = findPrintedField(template, fieldId);
     const rect = findFieldRect(template, fieldId);

@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import { captureSharedFile, getButton, getInput, openApp, selectTab } from './support/app';
+import { getFormPage, waitForFormPage } from './support/formPage';
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('a row shares its blank PDF', async ({ page }) => {
+  await getButton(page, 'Blank library').click();
+
+  const { bytes } = await captureSharedFile(page, 'Share Fire/Structural');
+
+  expect(bytes.equals(await readFile('src/assets/forms/CW-F.pdf'))).toBe(true);
+});
+
+test('a checklist has a preview that zooms', async ({ page }) => {
+  await getButton(page, 'Blank library').click();
+  await selectTab(page, 'Checklists');
+  await getButton(page, /^Safety Officer, SOFR/).click();
+  const fitBox = await waitForFormPage(page);
+
+  await getButton(page, 'Zoom in').click();
+
+  expect((await waitForFormPage(page)).width / fitBox.width).toBeCloseTo(2);
+});
+
+test('with no incident, a search result is highlighted in the blank preview', async ({ page }) => {
+  await getButton(page, 'Search').click();
+  await getInput(page, 'Search').fill('backup ric');
+
+  await getButton(page, /Backup RIC/)
+    .first()
+    .click();
+
+  await expect(getFormPage(page)).toHaveAccessibleName(/^Fire\/Structural.*page 3 of/);
+  await expect(page.getByTestId('highlight')).toBeInViewport({ ratio: 0.99 });
+});

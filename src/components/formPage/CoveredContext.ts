@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Whether the nearest CoverableView is covered. */
+export const CoveredContext = createContext(false);
