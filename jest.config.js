@@ -1,3 +1,6 @@
+// A zone with daylight saving time. A test cannot set it from inside Jest's sandbox.
+process.env.TZ = 'America/Chicago';
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
@@ -11,7 +14,11 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/test'],
   // Metro loads gesture-handler from its source, whose worklets the Babel plugin can compile.
-  moduleNameMapper: { '^react-native-gesture-handler$': 'react-native-gesture-handler/src' },
+  moduleNameMapper: {
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

@@ -4,6 +4,9 @@ import type { SqlValue } from '../../src/storage/sqlite/connection';
 
 const DATABASE_PATH = '/tailboard.db';
 
+// SQLite warns at start that its other OPFS VFS, which the preview does not use, is unavailable.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 let pool: SAHPoolUtil;
 let database: Database | undefined;
 
