@@ -2,9 +2,17 @@ import { DamagedDatabaseError } from '../errors';
 import type { SqliteConnection } from './connection';
 
 // Errors are matched by message because expo-sqlite garbles the result code on Android.
-const CORRUPTION_MESSAGE =
-  /disk image is malformed|malformed database schema|not a database|unsupported file format/;
-const NO_TRANSACTION_MESSAGE = /no transaction is active/;
+const NO_TRANSACTION_MESSAGE = 'no transaction is active';
+const CORRUPTION_MESSAGES = [
+  'disk image is malformed',
+  'malformed database schema',
+  'not a database',
+  'unsupported file format',
+  // A corrupt name in the stored schema still parses, and passes `quick_check`.
+  'no such table',
+  'no such column',
+  'has no column named',
+];
 
 export type Task<Result> = (connection: SqliteConnection) => Promise<Result>;
 
@@ -31,7 +39,7 @@ export function createDatabase(connection: SqliteConnection): Database {
       await connection.execAsync('ROLLBACK');
     } catch (error) {
       // SQLite rolls back by itself after some errors, such as a full disk.
-      if (!NO_TRANSACTION_MESSAGE.test(String(error))) {
+      if (!String(error).includes(NO_TRANSACTION_MESSAGE)) {
         throw error;
       }
     }
@@ -39,7 +47,7 @@ export function createDatabase(connection: SqliteConnection): Database {
   }
 
   function handleError(error: unknown): never {
-    const isCorruption = CORRUPTION_MESSAGE.test(String(error));
+    const isCorruption = CORRUPTION_MESSAGES.some(message => String(error).includes(message));
     const typedError = isCorruption ? new DamagedDatabaseError(String(error)) : error;
     if (typedError instanceof DamagedDatabaseError && !damageError) {
       damageError = typedError;

@@ -37,7 +37,7 @@ function overwritePage(bytes, pageContent) {
 }
 
 function overwriteText(bytes, text) {
-  return bytes.fill('#', bytes.indexOf(text), bytes.indexOf(text) + text.length);
+  return bytes.fill('x', bytes.indexOf(text), bytes.indexOf(text) + text.length);
 }
 
 function setVersion(bytes, version) {
@@ -68,6 +68,13 @@ describe.each([
     expect(readFileSync(databasePath).equals(bytes)).toBe(true);
     expect(existsSync(`${databasePath}-wal`)).toBe(false);
   });
+});
+
+it('reports a corrupt column name, which passes the check at launch, as damage', async () => {
+  const databasePath = writeDatabaseFile(overwriteText(await createDatabaseBytes(), 'start_at'));
+  const repository = await openSqliteRepository(openLibsqlConnection(databasePath));
+
+  await expect(repository.listIncidents()).rejects.toBeInstanceOf(DamagedDatabaseError);
 });
 
 it('does not report an I/O error at launch as damage', async () => {
