@@ -5,6 +5,9 @@ import { formatPeriodRangeParts } from '../../domain/periods';
 import type { ColorName } from '../../theme/themes';
 import AppText from '../ui/AppText';
 
+/** The largest text size at which a date, a time and the dash fit one line on a small phone. */
+const MAX_FONT_SCALE = 1.8;
+
 interface Props {
   range: PeriodRange;
   color?: ColorName;
@@ -15,7 +18,12 @@ export default function PeriodRangeText({ range, color }: Props): ReactElement {
   return (
     <View style={styles.parts}>
       {formatPeriodRangeParts(range).map(part => (
-        <AppText key={part} color={color} style={styles.part}>
+        <AppText
+          key={part}
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.part}
+        >
           {part}
         </AppText>
       ))}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
 import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
@@ -20,13 +21,19 @@ export default function Sheet({ title, onClose, children, footer }: Props): Reac
   return (
     <Overlay role="dialog" label={title} isCentered={isTablet} onClose={onClose}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
       </View>
       <FormScrollView contentStyle={styles.section}>{children}</FormScrollView>
-      {footer ? <View style={styles.section}>{footer}</View> : null}
+      {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
     </Overlay>
   );
 }
@@ -39,5 +46,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   title: { flex: 1, marginLeft: sizes.touchTarget, textAlign: 'center' },
-  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });

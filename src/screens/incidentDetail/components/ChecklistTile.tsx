@@ -35,13 +35,13 @@ export default function ChecklistTile({ periodId, checklistRole, onPress }: Prop
     >
       <FormIcon formCode={checklistRole} size={48} />
       <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <AppText variant="heading" style={commonStyles.fill}>
-            {shortTitle}
+        <AppText variant="heading">{shortTitle}</AppText>
+        <View style={styles.progress}>
+          <ProgressBar fraction={checkedCount / tasks.length} style={commonStyles.fill} />
+          <AppText color="textSecondary" style={styles.count}>
+            {countText}
           </AppText>
-          <AppText color="textSecondary">{countText}</AppText>
         </View>
-        <ProgressBar fraction={checkedCount / tasks.length} />
       </View>
     </Touchable>
   );
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles(theme => ({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  details: { flex: 1, gap: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1, gap: spacing.xs },
+  count: { minWidth: 44, textAlign: 'right' },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

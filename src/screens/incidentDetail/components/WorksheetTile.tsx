@@ -47,7 +47,7 @@ export default function WorksheetTile(props: Props): ReactElement {
         <View style={styles.captions}>
           <AppText variant="badge" color="textSecondary">
             {templateCode}
-          </AppText>{' '}
+          </AppText>
           {editTime !== null && (
             <AppText variant="footnote" color="textSecondary">
               {editTime}

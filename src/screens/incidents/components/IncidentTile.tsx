@@ -10,7 +10,6 @@ import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgr
 import { formatCount } from '../../../domain/plural';
 import { formatRecentTime } from '../../../domain/timestamp';
 import { getCardStyle } from '../../../theme/cardStyle';
-import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
@@ -53,7 +52,7 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
       </View>
       <Divider />
       <View style={styles.facts}>
-        <View style={commonStyles.fill}>
+        <View style={styles.currentPeriod}>
           <AppText variant="caption" color="textSecondary">
             Current period
           </AppText>
@@ -80,6 +79,7 @@ const useStyles = createThemedStyles(theme => ({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: '50%' },
-  facts: { flexDirection: 'row', gap: spacing.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  currentPeriod: { flexGrow: 1, flexBasis: '72%' },
   periodCount: { alignItems: 'flex-end' },
 }));
