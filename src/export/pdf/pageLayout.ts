@@ -7,6 +7,7 @@ export type FontWeight = 'regular' | 'bold' | 'black';
 export interface TextStyle {
   fontWeight: FontWeight;
   fontSize: number;
+  letterSpacing?: number;
   /** `#RRGGBB`. */
   color: string;
   /** Which part of the text lies at `x`. The default is its left edge. */
@@ -27,10 +28,18 @@ export interface RectElement {
   fillColor?: string;
 }
 
+/** An invisible area that opens another page of the document. */
+export interface LinkElement {
+  type: 'link';
+  rect: Rect;
+  pageNumber: number;
+}
+
 /** Coordinates are PDF points from the top left corner of the page. */
 export type PageElement =
   | TextElement
   | RectElement
+  | LinkElement
   | { type: 'badge'; rect: Rect }
   | { type: 'checkMark'; rect: Rect }
   | { type: 'sketch'; rect: Rect; drawing: Drawing };

@@ -1,4 +1,5 @@
 import { isCorrection, LOG_KIND_LABELS, type LogLine } from '../../../domain/activityLog/logLines';
+import { getOfficerName } from '../../../domain/activityLog/officer';
 import { getTaskText } from '../../../domain/activityLog/taskText';
 import { PAPER_COLORS } from '../../../domain/paper';
 import type { ChecklistTemplate } from '../../../domain/template';
@@ -7,6 +8,7 @@ import { getChecklistTemplate } from '../../../templates/catalog';
 import { getFormLogLines, type ChecklistForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import { createBodyRow, type Column, type Table } from '../tables/table';
+import type { TableRow } from '../tables/tableRow';
 import { layoutAttachment } from './attachmentPages';
 
 const LOG_COLUMNS: Column[] = [
@@ -14,9 +16,26 @@ const LOG_COLUMNS: Column[] = [
   { heading: 'Notable Activities', weight: 5 },
 ];
 
+export const OFFICER_COLUMNS: Column[] = [
+  { heading: 'Name', weight: 1 },
+  { heading: 'ICS Position', weight: 1 },
+  { heading: 'Home Agency (and Unit)', weight: 1 },
+];
+
 export function layoutActivityLog(form: ChecklistForm): PageLayout[] {
-  const table = createLogTable(form, 'Checks, notes and entries, in the order logged');
-  return layoutAttachment(form, 'Activity log', [table]);
+  return layoutAttachment(form, 'Activity log', [
+    { title: 'Kept by', columns: OFFICER_COLUMNS, rows: [createOfficerRow(form)] },
+    createLogTable(form, 'Entries in the order logged'),
+  ]);
+}
+
+export function createOfficerRow({ code, period, run }: ChecklistForm): TableRow {
+  const position = getChecklistTemplate(code).shortTitle;
+  return createBodyRow(OFFICER_COLUMNS, [
+    getOfficerName(run, period),
+    position,
+    run?.homeAgency ?? '',
+  ]);
 }
 
 export function createLogTable(form: ChecklistForm, title: string): Table {
@@ -37,5 +56,6 @@ function formatActivity(template: ChecklistTemplate, line: LogLine): string {
   const prefix = isCorrection(line) ? 'Correction. ' : '';
   const suffix = line.isSuperseded ? ' (corrected later)' : '';
   const taskText = getTaskText(template, line.taskId);
-  return `${prefix}${LOG_KIND_LABELS[line.kind]}: ${taskText}${suffix}\n${line.text}`;
+  const details = line.text ? ` on “${taskText}”: ${line.text}` : `: ${taskText}`;
+  return `${prefix}${LOG_KIND_LABELS[line.kind]}${details}${suffix}`;
 }

@@ -1,6 +1,6 @@
 import { getPrefillText } from '../../../domain/fields/prefill';
 import type { PrefillKey } from '../../../domain/template';
-import { getFormSummary } from '../../../templates/formSummaries';
+import { getFormTemplate } from '../../../templates/catalog';
 import type { ExportForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import type { Table } from '../tables/table';
@@ -28,9 +28,11 @@ export function layoutAttachment(form: ExportForm, name: string, tables: Table[]
       createCell('Completed by', 'completedBy', 1),
     ]),
   ];
+  const { shortTitle, notice } = getFormTemplate(form.code);
   return layoutReport({
     badge: form.code,
-    title: `${name}: ${getFormSummary(form.code).shortTitle}`,
+    title: `${name}: ${shortTitle}`,
+    notice,
     getHeaderRows: () => headerRows,
     tables,
   });

@@ -9,17 +9,15 @@ import { createBodyRow, type Column, type Table } from '../tables/table';
 import { createRow } from '../tables/tableRow';
 import { layoutReport } from './reportPages';
 
-const CODE_STYLE = { ...TEXT_STYLES.band, fontSize: TEXT_STYLES.entry.fontSize };
-
 const PERIOD_COLUMNS: Column[] = [
-  { heading: 'Period', weight: 1, style: CODE_STYLE },
+  { heading: 'Period', weight: 1, style: TEXT_STYLES.rowHeading },
   { heading: 'Start', weight: 2 },
   { heading: 'End', weight: 2 },
   { heading: 'Completed by', weight: 5 },
 ];
 
 const CONTENTS_COLUMNS: Column[] = [
-  { heading: 'Code', weight: 1, style: CODE_STYLE },
+  { heading: 'Code', weight: 1, style: TEXT_STYLES.rowHeading },
   { heading: 'Form', weight: 8, style: { color: PAPER_COLORS.text } },
   { heading: 'Page', weight: 1, style: { color: PAPER_COLORS.text, align: 'right' } },
 ];
@@ -72,9 +70,11 @@ function createContentsTable(
   getPageNumber: PageNumberLookup,
 ): Table {
   const rows = periods.flatMap(period => {
-    const formRows = getPeriodForms(forms, period).map(form =>
-      createBodyRow(CONTENTS_COLUMNS, [form.code, getFormTitle(form), `${getPageNumber(form)}`]),
-    );
+    const formRows = getPeriodForms(forms, period).map(form => {
+      const linkedPageNumber = getPageNumber(form);
+      const texts = [form.code, getFormTitle(form), String(linkedPageNumber)];
+      return { ...createBodyRow(CONTENTS_COLUMNS, texts), linkedPageNumber };
+    });
     const groupCell = { text: `OP ${period.index} · ${formatPeriodRange(period)}`, weight: 1 };
     return formRows.length > 0 ? [createRow('group', [groupCell]), ...formRows] : [];
   });

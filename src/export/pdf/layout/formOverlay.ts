@@ -11,7 +11,7 @@ import { TEXT_STYLES } from '../tables/styles';
 import { createBodyRow, type Column, type Table } from '../tables/table';
 
 const REMAINDER_COLUMNS: Column[] = [
-  { heading: 'Field', weight: 1, style: { ...TEXT_STYLES.label, fontSize: 8 } },
+  { heading: 'Field', weight: 1, style: TEXT_STYLES.rowHeading },
   { heading: 'Text continued from the box marked “(cont.)”', weight: 3.5 },
 ];
 

@@ -5,13 +5,9 @@ import type { ChecklistForm, FormHeader } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import { createBandRow, createBodyRow, createTableHeader, GAP_ROW } from '../tables/table';
 import { createRow, type TableRow } from '../tables/tableRow';
-import { createLogTable } from './activityLogPages';
+import { createLogTable, createOfficerRow, OFFICER_COLUMNS } from './activityLogPages';
 import { layoutReport } from './reportPages';
 
-const PERSON_COLUMNS = ['Name', 'ICS Position', 'Home Agency (and Unit)'].map(heading => ({
-  heading,
-  weight: 1,
-}));
 const RESOURCE_ROW_COUNT = 8;
 
 /** Further pages repeat blocks 1, 2, 7 and 8. Block 6 and the signature are filled in by hand. */
@@ -21,9 +17,9 @@ export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLa
   const incidentBlocks = createIncidentBlocks(form);
   const firstPageBlocks = [
     ...incidentBlocks,
-    ...createOfficerBlocks([name, position, form.run?.homeAgency ?? '']),
-    ...createTableHeader('6. Resources Assigned', PERSON_COLUMNS),
-    ...Array.from({ length: RESOURCE_ROW_COUNT }, () => createBodyRow(PERSON_COLUMNS, [])),
+    ...createOfficerBlocks(form),
+    ...createTableHeader('6. Resources Assigned', OFFICER_COLUMNS),
+    ...Array.from({ length: RESOURCE_ROW_COUNT }, () => createBodyRow(OFFICER_COLUMNS, [])),
   ];
   const logTable = createLogTable(form, '7. Activity Log');
   const blankRow = createBodyRow(logTable.columns, []);
@@ -64,11 +60,11 @@ function createIncidentBlocks({ incident, period }: FormHeader): TableRow[] {
   ];
 }
 
-function createOfficerBlocks(texts: string[]): TableRow[] {
+function createOfficerBlocks(form: ChecklistForm): TableRow[] {
   const firstBlockNumber = 3;
-  const titleCells = PERSON_COLUMNS.map(({ heading, weight }, index) => ({
+  const titleCells = OFFICER_COLUMNS.map(({ heading, weight }, index) => ({
     text: `${firstBlockNumber + index}. ${heading.toUpperCase()}`,
     weight,
   }));
-  return [GAP_ROW, createRow('band', titleCells), createBodyRow(PERSON_COLUMNS, texts)];
+  return [GAP_ROW, createRow('band', titleCells), createOfficerRow(form)];
 }

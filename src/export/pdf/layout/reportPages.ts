@@ -10,13 +10,17 @@ import { getRowHeight, getTotalHeight, layoutRows, type TableRow } from '../tabl
 
 const BADGE = { top: 30, height: 22, padding: 9 };
 const TITLE_BASELINE = 45.5;
+const NOTICE_OFFSET = 5;
 const ROWS_TOP = 58;
 const ROWS_BOTTOM = PAGE_BODY.y + PAGE_BODY.h;
+const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;
 
 /** Pages that have no bundled template, because their length depends on what was entered. */
 interface Report {
   badge: string;
   title: string;
+  /** A handling notice, printed under the page number. */
+  notice?: string;
   getHeaderRows: (pageIndex: number) => TableRow[];
   tables: Table[];
   /** Repeated down to the footer, so that a printed page can be continued by hand. */
@@ -47,15 +51,18 @@ function repeatRow(row: TableRow, maxHeight: number): TableRow[] {
   return Array.from({ length: Math.floor(maxHeight / getRowHeight(row)) }, () => row);
 }
 
-function layoutFrame({ badge, title }: Report, pageNumberText: string): PageElement[] {
-  const { x } = PAGE_BODY;
+function layoutFrame({ badge, title, notice }: Report, pageNumberText: string): PageElement[] {
+  const { x, w } = PAGE_BODY;
   const badgeWidth =
     measureText(badge, TEXT_STYLES.badge.fontSize, FONT_METRICS) + 2 * BADGE.padding;
   return [
     { type: 'badge', rect: { x, y: BADGE.top, w: badgeWidth, h: BADGE.height } },
     createText(badge, x + badgeWidth / 2, TITLE_BASELINE, TEXT_STYLES.badge),
     createText(title, x + badgeWidth + BADGE.padding, TITLE_BASELINE, TEXT_STYLES.title),
-    layoutPageNumber(pageNumberText, TITLE_BASELINE),
-    createText(SHORT_DISCLAIMER, x, FOOTER_BASELINE, TEXT_STYLES.footer),
+    layoutPageNumber(pageNumberText, TITLE_BASELINE - (notice ? NOTICE_OFFSET : 0)),
+    ...(notice
+      ? [createText(notice, x + w, TITLE_BASELINE + NOTICE_OFFSET, TEXT_STYLES.notice)]
+      : []),
+    createText(FOOTER_TEXT, x, FOOTER_BASELINE, TEXT_STYLES.footer),
   ];
 }

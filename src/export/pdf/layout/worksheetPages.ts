@@ -8,7 +8,7 @@ import { PAPER_COLORS } from '../../../domain/paper';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import type { WorksheetForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
-import { createBodyRow, type Table } from '../tables/table';
+import { createBodyRow, createColumns, type Table } from '../tables/table';
 import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
 
@@ -40,6 +40,6 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
 }
 
 function createAddedRowTable({ title, headings, columnWeights, rows }: ContinuationTable): Table {
-  const columns = headings.map((heading, index) => ({ heading, weight: columnWeights[index]! }));
+  const columns = createColumns(headings, columnWeights);
   return { title, columns, rows: rows.map(texts => createBodyRow(columns, texts)) };
 }

@@ -1,11 +1,9 @@
 import { decodePDFRawStream, mergeIntoTypedArray, PDFContext } from 'pdf-lib';
 import type { Size } from '../../../domain/geometry';
 import { readPngChunks } from './pngChunks';
-
-export const CHANNEL_COUNT = 4;
+import { CHANNEL_COUNT, unfilterRow } from './pngFilters';
 
 const RGBA_COLOR_TYPE = 6;
-const FILTER_TYPES = { sub: 1, up: 2, average: 3, paeth: 4 };
 
 export interface RgbaImage extends Size {
   /** Eight bits per channel, row by row. */
@@ -45,55 +43,31 @@ function parseHeader(data: Uint8Array): PngHeader {
   };
 }
 
-/** PNG filters work on each byte separately, so the low byte of a 16-bit sample is never read. */
 function unfilterScanlines(scanlines: Uint8Array, header: PngHeader): Uint8Array {
   const { width, height, bytesPerSample } = header;
   const rowLength = width * CHANNEL_COUNT;
+  const scanlineLength = 1 + rowLength * bytesPerSample;
   const pixels = new Uint8Array(rowLength * height);
-  // Each row starts with one empty pixel, which is the left neighbor of its first real pixel.
-  const paddedLength = CHANNEL_COUNT + rowLength;
-  let previousRow = new Uint8Array(paddedLength);
-  let offset = 0;
+  let previousRow = new Uint8Array(CHANNEL_COUNT + rowLength);
 
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
-    const filterType = scanlines[offset++]!;
-    const row = new Uint8Array(paddedLength);
-    for (let index = CHANNEL_COUNT; index < paddedLength; index++) {
-      const left = row[index - CHANNEL_COUNT]!;
-      const up = previousRow[index]!;
-      const upLeft = previousRow[index - CHANNEL_COUNT]!;
-      // Most of a sketch is transparent, where every filter predicts zero.
-      const prediction = left + up + upLeft === 0 ? 0 : predictByte(filterType, left, up, upLeft);
-      row[index] = scanlines[offset]! + prediction;
-      offset += bytesPerSample;
-    }
+    const start = rowIndex * scanlineLength;
+    const filterType = scanlines[start]!;
+    const samples = scanlines.subarray(start + 1, start + scanlineLength);
+    const row = new Uint8Array(previousRow.length);
+    row.set(bytesPerSample === 1 ? samples : getHighBytes(samples), CHANNEL_COUNT);
+    unfilterRow(filterType, row, previousRow);
     pixels.set(row.subarray(CHANNEL_COUNT), rowIndex * rowLength);
     previousRow = row;
   }
   return pixels;
 }
 
-function predictByte(filterType: number, left: number, up: number, upLeft: number): number {
-  switch (filterType) {
-    case FILTER_TYPES.sub:
-      return left;
-    case FILTER_TYPES.up:
-      return up;
-    case FILTER_TYPES.average:
-      return Math.floor((left + up) / 2);
-    case FILTER_TYPES.paeth:
-      return predictPaeth(left, up, upLeft);
-    default:
-      return 0;
+/** PNG filters treat each byte separately, so the low bytes can be dropped before unfiltering. */
+function getHighBytes(samples: Uint8Array): Uint8Array {
+  const highBytes = new Uint8Array(samples.length / 2);
+  for (let index = 0; index < highBytes.length; index++) {
+    highBytes[index] = samples[2 * index]!;
   }
-}
-
-function predictPaeth(left: number, up: number, upLeft: number): number {
-  const leftDistance = Math.abs(up - upLeft);
-  const upDistance = Math.abs(left - upLeft);
-  const upLeftDistance = Math.abs(left + up - 2 * upLeft);
-  if (leftDistance <= upDistance && leftDistance <= upLeftDistance) {
-    return left;
-  }
-  return upDistance <= upLeftDistance ? up : upLeft;
+  return highBytes;
 }

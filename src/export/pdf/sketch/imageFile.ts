@@ -1,6 +1,9 @@
 import { computeCrc32 } from './crc32';
 import type { EncodedImage } from './encodeImage';
 
+/** Cached files outlive an app update, so a change to their content needs a new version here. */
+export const IMAGE_FILE_SUFFIX = '.v1.encoded';
+
 /** Byte offsets of the 32-bit header fields. The checksum covers everything after itself. */
 const OFFSETS = { checksum: 0, width: 4, height: 8, colorLength: 12 };
 const HEADER_LENGTH = 16;

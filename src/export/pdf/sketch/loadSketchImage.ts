@@ -1,9 +1,8 @@
-import { decodeFromBase64 } from 'pdf-lib';
 import type { FileService } from '../../../services/deviceServices';
-import { encodeBase64 } from '../encodeBase64';
+import { decodeBase64, encodeBase64 } from '../base64';
 import { decodePng } from './decodePng';
 import { encodeImage, type EncodedImage } from './encodeImage';
-import { deserializeImage, serializeImage } from './imageFile';
+import { deserializeImage, IMAGE_FILE_SUFFIX, serializeImage } from './imageFile';
 
 /**
  * Resolves with the PNG at `pngPath` encoded for a PDF, or with null when the cache is missing or
@@ -13,17 +12,17 @@ export async function loadSketchImage(
   files: FileService,
   pngPath: string,
 ): Promise<EncodedImage | null> {
-  const encodedPath = `${pngPath}.encoded`;
+  const encodedPath = pngPath + IMAGE_FILE_SUFFIX;
   try {
     const encodedFile = await files.readCacheFile(encodedPath);
     if (encodedFile !== null) {
-      return deserializeImage(decodeFromBase64(encodedFile));
+      return deserializeImage(decodeBase64(encodedFile));
     }
     const png = await files.readCacheFile(pngPath);
     if (png === null) {
       return null;
     }
-    const image = encodeImage(decodePng(decodeFromBase64(png)));
+    const image = encodeImage(decodePng(decodeBase64(png)));
     await files
       .writeCacheFile(encodedPath, encodeBase64(serializeImage(image)), 'base64')
       .catch(() => {

@@ -1,8 +1,10 @@
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
+import { measureText } from '../../../domain/text/fontMetrics';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { wrapText } from '../../../domain/text/wrapText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type TextStyle } from '../pageLayout';
+import { sumNumbers } from '../sumNumbers';
 import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';
 
 /** Text is wrapped with the widths of Lato Regular, and the heavier weights are up to this much wider. */
@@ -13,7 +15,7 @@ export interface Cell {
   text: string;
   /** The width relative to the other cells of the row. */
   weight: number;
-  /** Printed above the text, in a `labeled` or `shaded` row. */
+  /** Printed above the text, in a row style that has room for it. */
   label?: string;
   style?: Partial<TextStyle>;
 }
@@ -28,18 +30,31 @@ interface WrappedCell extends Pick<Cell, 'label'> {
 export interface TableRow {
   cells: WrappedCell[];
   style: RowStyle;
+  /** The page that a tap on the row opens. */
+  linkedPageNumber?: number;
+}
+
+function getWrapFontSize({ fontSize, fontWeight }: TextStyle): number {
+  return fontWeight === 'regular' ? fontSize : fontSize * BOLD_WIDTH_RATIO;
+}
+
+/** Returns the width at which no word of `text` is split. */
+export function getMinCellWidth(text: string, style: TextStyle): number {
+  const widths = text
+    .split(' ')
+    .map(word => measureText(word, getWrapFontSize(style), FONT_METRICS));
+  return Math.max(...widths) + 2 * CELL_PADDING;
 }
 
 export function createRow(styleName: keyof typeof ROW_STYLES, cells: Cell[]): TableRow {
   const rowStyle: RowStyle = ROW_STYLES[styleName];
-  const totalWeight = cells.reduce((sum, cell) => sum + cell.weight, 0);
+  const totalWeight = sumNumbers(cells.map(cell => cell.weight));
 
   const wrappedCells = cells.map(cell => {
     const style = { ...rowStyle.textStyle, ...cell.style };
     const width = (PAGE_BODY.w * cell.weight) / totalWeight;
-    const wrapSize = style.fontSize * (style.fontWeight === 'regular' ? 1 : BOLD_WIDTH_RATIO);
     const text = toPrintableText(cell.text, FONT_METRICS).trim();
-    const lines = wrapText(text, width - 2 * CELL_PADDING, wrapSize, FONT_METRICS);
+    const lines = wrapText(text, width - 2 * CELL_PADDING, getWrapFontSize(style), FONT_METRICS);
     return { label: cell.label, lines, width, style };
   });
   return { cells: wrappedCells, style: rowStyle };
@@ -51,7 +66,7 @@ export function getRowHeight({ cells, style }: TableRow): number {
 }
 
 export function getTotalHeight(rows: TableRow[]): number {
-  return rows.reduce((sum, row) => sum + getRowHeight(row), 0);
+  return sumNumbers(rows.map(getRowHeight));
 }
 
 /** Stacks the rows downward from `top`. */
@@ -82,6 +97,10 @@ function layoutRow(row: TableRow, top: number): PageElement[] {
       elements.push(createText(text, x, top + baseline + lineIndex * lineHeight, style));
     });
     left += width;
+  }
+  if (row.linkedPageNumber) {
+    const rect = { ...PAGE_BODY, y: top, h: height };
+    elements.push({ type: 'link', rect, pageNumber: row.linkedPageNumber });
   }
   return elements;
 }

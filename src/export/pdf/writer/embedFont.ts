@@ -1,6 +1,8 @@
-import { decodeFromBase64, type PDFDocument, type PDFFont, type PDFRef } from 'pdf-lib';
+import type { PDFDocument, PDFFont, PDFRef } from 'pdf-lib';
 import type { FileService } from '../../../services/deviceServices';
+import { decodeBase64 } from '../base64';
 import type { FontWeight } from '../pageLayout';
+import { sumNumbers } from '../sumNumbers';
 import { memoize } from './memoize';
 
 const FONT_ASSETS: Record<FontWeight, string> = {
@@ -24,7 +26,7 @@ export async function embedFontSubset(
   files: FileService,
   fontWeight: FontWeight,
 ): Promise<PDFFont> {
-  const fontBytes = decodeFromBase64(await files.readAsset(FONT_ASSETS[fontWeight]));
+  const fontBytes = decodeBase64(await files.readAsset(FONT_ASSETS[fontWeight]));
   // fontkit adds its defaults to the features object, so it gets a copy.
   return document.embedFont(fontBytes, { subset: true, features: { ...FONT_FEATURES } });
 }
@@ -37,7 +39,6 @@ export function createEmbeddedFont(font: PDFFont): EmbeddedFont {
   return {
     ref: font.ref,
     encodeText: text => Array.from(text, encodeCharacter).join(''),
-    measureText: (text, fontSize) =>
-      Array.from(text, measureCharacter).reduce((sum, width) => sum + width, 0) * fontSize,
+    measureText: (text, fontSize) => sumNumbers(Array.from(text, measureCharacter)) * fontSize,
   };
 }

@@ -1,5 +1,5 @@
-import type { PDFContext, PDFRef } from 'pdf-lib';
-import { IMAGE_FILTERS, type EncodedImage } from '../sketch/encodeImage';
+import { PDFHexString, type PDFContext, type PDFRef } from 'pdf-lib';
+import { IMAGE_FILTERS, PALETTE, type EncodedImage } from '../sketch/encodeImage';
 
 export function embedImage(context: PDFContext, image: EncodedImage): PDFRef {
   const sharedEntries = {
@@ -13,10 +13,11 @@ export function embedImage(context: PDFContext, image: EncodedImage): PDFRef {
   const maskRef = context.register(
     context.stream(image.alphaStream, { ...sharedEntries, ColorSpace: 'DeviceGray' }),
   );
+  const paletteBytes = PDFHexString.of(PALETTE.map(hexColor => hexColor.slice(1)).join(''));
   return context.register(
     context.stream(image.colorStream, {
       ...sharedEntries,
-      ColorSpace: 'DeviceRGB',
+      ColorSpace: ['Indexed', 'DeviceRGB', PALETTE.length - 1, paletteBytes],
       SMask: maskRef,
     }),
   );

@@ -1,5 +1,4 @@
 import {
-  decodeFromBase64,
   ParseSpeeds,
   PDFArray,
   PDFDict,
@@ -11,6 +10,7 @@ import {
   type PDFRef,
 } from 'pdf-lib';
 import type { FileService } from '../../../services/deviceServices';
+import { decodeBase64 } from '../base64';
 
 /**
  * Registers each page of a bundled form as a form XObject, which any number of pages can draw.
@@ -21,7 +21,7 @@ export async function embedTemplate(
   files: FileService,
   pdfAsset: string,
 ): Promise<PDFRef[]> {
-  const template = await PDFDocument.load(decodeFromBase64(await files.readAsset(pdfAsset)), {
+  const template = await PDFDocument.load(decodeBase64(await files.readAsset(pdfAsset)), {
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });

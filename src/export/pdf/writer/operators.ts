@@ -12,7 +12,7 @@ import {
 } from '../../../domain/paper';
 import { mergeStrokes } from '../../../domain/sketch/mergeStrokes';
 import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
-import type { RectElement, TextElement } from '../pageLayout';
+import type { RectElement, TextElement, TextStyle } from '../pageLayout';
 import type { EmbeddedFont } from './embedFont';
 import { memoize } from './memoize';
 import { parseColor } from './parseColor';
@@ -27,7 +27,7 @@ const formatColor = memoize((hexColor: string) => {
 });
 
 function roundNumber(value: number): number {
-  return Math.round(value * 1000) / 1000;
+  return Math.round(value * 100) / 100;
 }
 
 /** PDF coordinates start at the bottom left corner of the page. */
@@ -39,18 +39,26 @@ function formatRectPath({ x, y, w, h }: Rect): string {
   return `${formatPoint(x, y + h)} ${roundNumber(w)} ${roundNumber(h)} re`;
 }
 
-/** The font's resource name is its weight. */
+/** Starts each page. Only text styles change the graphics state after it. */
+export function formatRuleStyle(): string {
+  return `${formatColor(PAPER_COLORS.rule)} RG ${RULE_WIDTH} w`;
+}
+
+/** Applies to all later text. The font's resource name is its weight. */
+export function formatTextStyle(style: TextStyle): string {
+  const { fontWeight, fontSize, letterSpacing = 0, color } = style;
+  return `/${fontWeight} ${fontSize} Tf ${letterSpacing} Tc ${formatColor(color)} rg`;
+}
+
 export function formatText({ line, style }: TextElement, font: EmbeddedFont): string {
-  const { fontWeight, fontSize, color, align } = style;
+  const { fontSize, align } = style;
   const shift = align ? font.measureText(line.text, fontSize) * ALIGN_FRACTIONS[align] : 0;
-  const position = formatPoint(line.x - shift, line.baseline);
-  const glyphIds = font.encodeText(line.text);
-  return `BT /${fontWeight} ${fontSize} Tf ${formatColor(color)} rg ${position} Td <${glyphIds}> Tj ET`;
+  return `BT ${formatPoint(line.x - shift, line.baseline)} Td <${font.encodeText(line.text)}> Tj ET`;
 }
 
 export function formatRect({ rect, fillColor }: RectElement): string {
-  const outline = `${formatColor(PAPER_COLORS.rule)} RG ${RULE_WIDTH} w ${formatRectPath(rect)}`;
-  return fillColor ? `${formatColor(fillColor)} rg ${outline} B` : `${outline} S`;
+  const path = formatRectPath(rect);
+  return fillColor ? `q ${formatColor(fillColor)} rg ${path} B Q` : `${path} S`;
 }
 
 /** The round joins of a thick outline round the corners. */

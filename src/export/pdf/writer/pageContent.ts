@@ -6,9 +6,11 @@ import {
   formatCheckMark,
   formatImage,
   formatRect,
+  formatRuleStyle,
   formatStrokes,
   formatTemplate,
   formatText,
+  formatTextStyle,
 } from './operators';
 
 /** Embeds each resource in the document on its first use. */
@@ -44,12 +46,20 @@ export async function createPageContent(
   }
 
   const fonts: Partial<Record<FontWeight, EmbeddedFont>> = {};
+  let currentTextStyle = '';
+  operators.push(formatRuleStyle());
+
   for (const element of elements) {
     switch (element.type) {
       case 'text': {
         const { fontWeight } = element.style;
         const font = (fonts[fontWeight] ??= await loader.loadFont(fontWeight));
         resources.Font[fontWeight] = font.ref;
+        const textStyle = formatTextStyle(element.style);
+        if (textStyle !== currentTextStyle) {
+          operators.push(textStyle);
+          currentTextStyle = textStyle;
+        }
         operators.push(formatText(element, font));
         break;
       }

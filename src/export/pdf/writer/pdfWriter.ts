@@ -1,10 +1,11 @@
 import fontkit from '@pdf-lib/fontkit';
-import { PDFDocument, PDFName } from 'pdf-lib';
+import { PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
 import { PAGE_SIZE } from '../../../domain/geometry';
 import type { FileService } from '../../../services/deviceServices';
-import { encodeBase64 } from '../encodeBase64';
-import type { PageLayout } from '../pageLayout';
+import { encodeBase64 } from '../base64';
+import type { LinkElement, PageLayout } from '../pageLayout';
 import { loadSketchImage } from '../sketch/loadSketchImage';
+import { addPageLink } from './addPageLink';
 import { createEmbeddedFont, embedFontSubset } from './embedFont';
 import { embedImage } from './embedImage';
 import { embedTemplate } from './embedTemplate';
@@ -36,14 +37,22 @@ export async function createPdfWriter(files: FileService, title: string): Promis
     },
   };
 
+  const linksByPage = new Map<PDFPage, LinkElement[]>();
+
   return {
     async addPage(layout) {
       const { operators, resources } = await createPageContent(layout, loader);
-      const { node } = document.addPage([PAGE_SIZE.width, PAGE_SIZE.height]);
-      node.set(PDFName.Resources, context.obj(resources));
-      node.set(PDFName.Contents, context.register(context.stream(operators)));
+      const page = document.addPage([PAGE_SIZE.width, PAGE_SIZE.height]);
+      page.node.set(PDFName.Resources, context.obj(resources));
+      // The operators stay uncompressed, because deflate is slow without a JIT.
+      page.node.set(PDFName.Contents, context.register(context.stream(operators)));
+      linksByPage.set(
+        page,
+        layout.elements.filter(element => element.type === 'link'),
+      );
     },
     async saveAsBase64() {
+      linksByPage.forEach((links, page) => links.forEach(link => addPageLink(page, link)));
       // By default pdf-lib waits for a timer every 50 objects and compresses the objects together.
       return encodeBase64(
         await document.save({ objectsPerTick: Infinity, useObjectStreams: false }),

@@ -1,10 +1,17 @@
-/** Hermes provides `btoa`, which React Native's type definitions omit. */
+import { typedArrayFor } from 'pdf-lib';
+
+// Hermes implements both natively, but React Native's type definitions omit them.
+declare function atob(base64: string): string;
 declare function btoa(binary: string): string;
 
 /** Each byte of a chunk is one function argument, and engines limit the argument count. */
 const CHUNK_LENGTH = 8192;
 
-/** pdf-lib's encoder appends one character at a time, which takes many times the file's size. */
+export function decodeBase64(base64: string): Uint8Array {
+  return typedArrayFor(atob(base64));
+}
+
+/** pdf-lib's encoder appends single characters, which needs many times the file's size in memory. */
 export function encodeBase64(bytes: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {

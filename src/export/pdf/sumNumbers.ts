@@ -1,0 +1,3 @@
+export function sumNumbers(numbers: number[]): number {
+  return numbers.reduce((sum, number) => sum + number, 0);
+}

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
+import { readPdfText } from '../../export/support/readPdf';
+import { pressControl } from '../../support/renderApp';
+import { EXPORT_TIMEOUT, openIncident, waitForSharedFile } from './shareFixture';
+
+async function openShareSheet(address = '410 Dock Street') {
+  const services = await openIncident({ 'CW-F': { 'sizeUp.address': address } });
+  await pressControl(/, CW-F,/);
+  await pressControl('Share');
+  return services;
+}
+
+it('shares the completed worksheet as a PDF file', async () => {
+  const services = await openShareSheet();
+
+  await pressControl('Completed PDF');
+
+  const { bytes, mimeType } = await waitForSharedFile(services);
+  expect(mimeType).toBe('application/pdf');
+  expect(await readPdfText(bytes)).toContain('410 Dock Street');
+});
+
+it('shares the blank worksheet without any entry', async () => {
+  const services = await openShareSheet();
+
+  await pressControl('Blank PDF');
+
+  const text = await readPdfText((await waitForSharedFile(services)).bytes);
+  expect(text).toContain('Fire/Structural');
+  expect(text).not.toMatch(/Warehouse|Dock Street/);
+});
+
+it('closes although the system share sheet never reports back', async () => {
+  const services = await openShareSheet();
+  services.shareFile.mockReturnValue(new Promise(() => {}));
+
+  await pressControl('Blank PDF');
+
+  await waitForSharedFile(services);
+  expect(screen.queryByText('Share worksheet')).toBeNull();
+});
+
+it.each([
+  [
+    'Could not create PDF — free up space and retry',
+    ({ files }) => files.writeCacheFile.mockRejectedValue(new Error('ENOENT')),
+  ],
+  [
+    'Could not build the PDF — your entries are safe, try again',
+    ({ files }) => files.readAsset.mockRejectedValue(new Error('ENOENT')),
+  ],
+  [
+    'Could not open the share sheet — try again',
+    ({ shareFile }) => shareFile.mockRejectedValue(new Error('No activity')),
+  ],
+])('shows "%s" for its own failure', async (expectedMessage, injectFailure) => {
+  injectFailure(await openShareSheet());
+
+  await pressControl('Completed PDF');
+
+  expect(await screen.findByText(expectedMessage, {}, EXPORT_TIMEOUT)).toBeTruthy();
+});
+
+it('says once that the font lacks a character', async () => {
+  const showSpy = jest.spyOn(Toast, 'show');
+  const services = await openShareSheet('火災 🔥');
+
+  await pressControl('Completed PDF');
+  await waitForSharedFile(services);
+  await pressControl('Share');
+  await pressControl('Completed PDF');
+  await waitForSharedFile(services, 2);
+
+  expect(showSpy.mock.calls.map(([toast]) => toast.text1)).toEqual([
+    'Characters that the PDF font lacks print as codes: 火 is [U+706B]',
+  ]);
+});

@@ -1,0 +1,58 @@
+import { getChecklistTemplate } from '../../../src/templates/catalog';
+import { buildFormPages } from '../support/buildSamplePdf';
+import { createChecklistForm } from '../support/sampleForms';
+
+const EVENTS = Array.from({ length: 70 }, (_, index) => ({ text: `Event ${index + 1}` }));
+
+function buildIcs214Pages(entries, officer = {}) {
+  const form = createChecklistForm('SOFR', entries);
+  return buildFormPages({ ...form, kind: 'ics214', run: { ...form.run, ...officer } });
+}
+
+function getBlockNumbers({ items }) {
+  return items.flatMap(({ text }) => /^(\d)\. [A-Z]{3}/.exec(text)?.[1] ?? []).join('');
+}
+
+it('prints the eight blocks for an empty log', async () => {
+  const pages = await buildIcs214Pages([]);
+
+  expect(pages.map(getBlockNumbers)).toEqual(['12345678']);
+});
+
+it('repeats blocks 1, 2, 7 and 8 on continuation pages', async () => {
+  const pages = await buildIcs214Pages(EVENTS);
+
+  expect(pages.map(getBlockNumbers)).toEqual(['12345678', '1278', '1278']);
+});
+
+it('prints every entry once, in order', async () => {
+  const pages = await buildIcs214Pages(EVENTS);
+
+  const printedEvents = pages.flatMap(page => page.text.match(/Event \d+/g));
+  expect(printedEvents).toEqual(EVENTS.map(event => event.text));
+});
+
+it('defaults the name to who completed the period', async () => {
+  const [page] = await buildIcs214Pages([]);
+
+  expect(page.text).toContain('Name Battalion 2 Position/Title Safety Officer');
+});
+
+it("prints the officer's own name and home agency", async () => {
+  const [page] = await buildIcs214Pages([], { officerName: 'R. Okafor', homeAgency: 'Cedar FD' });
+
+  expect(page.text).toContain('R. Okafor Safety Officer Cedar FD');
+});
+
+it('keeps an undone check above its correction', async () => {
+  const [{ id: taskId, text }] = getChecklistTemplate('SOFR').tasks;
+
+  const [page] = await buildIcs214Pages([
+    { taskId, action: 'checked' },
+    { taskId, action: 'unchecked' },
+  ]);
+
+  expect(page.text).toContain(
+    `Checked: ${text} (corrected later) 2027-01-09 08:02 Correction. Unchecked: ${text}`,
+  );
+});
