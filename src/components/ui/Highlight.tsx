@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { lightColors } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius } from '../../theme/metrics';
 
@@ -15,10 +16,12 @@ const FADE_CONFIG = { duration: 2500, easing: Easing.exp, reduceMotion: ReduceMo
 
 interface Props {
   borderRadius?: number;
+  /** Paper is white in both themes. */
+  isOnPaper?: boolean;
 }
 
 /** Tints its parent on mount, then fades out. */
-export default function Highlight({ borderRadius = radius.field }: Props): ReactElement {
+export default function Highlight({ borderRadius = radius.field, isOnPaper }: Props): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(0.5);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -28,11 +31,18 @@ export default function Highlight({ borderRadius = radius.field }: Props): React
   return (
     <Animated.View
       testID="highlight"
-      style={[StyleSheet.absoluteFill, styles.highlight, { borderRadius }, fadeStyle]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.highlight,
+        isOnPaper && styles.onPaper,
+        { borderRadius },
+        fadeStyle,
+      ]}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   highlight: { backgroundColor: colors.highlight, pointerEvents: 'none' },
+  onPaper: { backgroundColor: lightColors.highlight },
 }));
