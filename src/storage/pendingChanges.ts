@@ -13,7 +13,7 @@ export interface PendingChange {
  */
 export function appendChange(pendingChanges: PendingChange[], change: Change): PendingChange[] {
   const next: PendingChange = { change, rowKeys: getRowKeys(change), hasFailed: false };
-  const previous = pendingChanges.filter(pending => hasSharedRow(next, pending)).pop();
+  const previous = pendingChanges.filter(pending => writesAnyRow(next, pending.rowKeys)).pop();
   if (!previous || !isSuperseded(previous, next)) {
     return [...pendingChanges, next];
   }
@@ -21,8 +21,8 @@ export function appendChange(pendingChanges: PendingChange[], change: Change): P
   return [...remainingChanges, { ...next, hasFailed: previous.hasFailed }];
 }
 
-export function hasSharedRow(first: PendingChange, second: PendingChange): boolean {
-  return [...first.rowKeys].some(rowKey => second.rowKeys.has(rowKey));
+export function writesAnyRow(pending: PendingChange, rowKeys: Set<string>): boolean {
+  return [...pending.rowKeys].some(rowKey => rowKeys.has(rowKey));
 }
 
 function isSuperseded(previous: PendingChange, next: PendingChange): boolean {

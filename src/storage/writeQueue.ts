@@ -1,7 +1,7 @@
 import type { Change } from '../domain/change';
 import type { SaveStatus } from '../domain/saveStatus';
 import { createFlushTimer, isDebouncedEdit } from './flushTimer';
-import { appendChange, hasSharedRow, type PendingChange } from './pendingChanges';
+import { appendChange, writesAnyRow, type PendingChange } from './pendingChanges';
 import type { Repository } from './repository';
 
 export interface WriteQueue {
@@ -60,16 +60,16 @@ export function createWriteQueue(
   }
 
   async function commitSeparately(batch: PendingChange[]): Promise<void> {
-    const failedChanges: PendingChange[] = [];
+    const failedRowKeys = new Set<string>();
     for (const pending of batch) {
       if (!pendingChanges.includes(pending)) {
         continue;
       }
       // Stored now, this change would be overwritten by the retry of the older, failed one.
-      const isBlocked = failedChanges.some(failed => hasSharedRow(pending, failed));
+      const isBlocked = writesAnyRow(pending, failedRowKeys);
       if (isBlocked || !(await commitBatch([pending]))) {
         pending.hasFailed = true;
-        failedChanges.push(pending);
+        pending.rowKeys.forEach(rowKey => failedRowKeys.add(rowKey));
       }
     }
   }

@@ -8,7 +8,7 @@ export interface LibsqlConnection extends SqliteConnection {
 /** Real SQLite for Node, with the defaults and the method names of expo-sqlite. */
 export function openLibsqlConnection(databasePath = ':memory:'): LibsqlConnection {
   const database = new Database(databasePath);
-  // libsql enables foreign keys by default and the phone does not, which would hide a missing pragma.
+  // Unlike the phone, libsql enables foreign keys by default, which would hide a missing pragma.
   database.exec('PRAGMA foreign_keys = OFF');
 
   return {

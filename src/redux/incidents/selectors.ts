@@ -25,7 +25,7 @@ const selectSortedSummaries = createSelector(
   summaries => Object.values(summaries).map(toSortableSummary).sort(compareByLastEdit),
 );
 
-/** Last edited first. Only this selector's `updatedAt` includes content edits since launch. */
+/** Last edited first. Only this selector's `updatedAt` follows content edits, to the minute. */
 export const selectIncidentSummaries = createSelector(
   [selectSortedSummaries, (state: RootState) => state.incidents.lastEditTimes],
   (sortedSummaries, lastEditTimes): IncidentSummary[] =>

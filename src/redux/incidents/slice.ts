@@ -8,7 +8,7 @@ interface IncidentsState {
   summaries: Record<string, IncidentSummary>;
   /** Only for incidents that have been opened. */
   periods: Record<string, OperationalPeriod[]>;
-  /** Content edits since launch. Kept apart from `summaries` so that typing re-renders no header. */
+  /** Content edits since launch. Separate from `summaries`, so typing re-renders no header. */
   lastEditTimes: Record<string, Timestamp>;
 }
 

@@ -11,7 +11,7 @@ interface EntryRow extends Pick<WorksheetEntry, 'status' | 'updatedAt'> {
   valuesJson: string;
 }
 
-export interface DrawingRow {
+interface DrawingRow {
   entryId: string;
   fieldId: string;
   pngCache: string | null;
@@ -35,7 +35,7 @@ export function readDrawingRows(
   );
 }
 
-/** Values arrive as one JSON object per entry: each result row is converted natively for JS. */
+/** SQLite aggregates each entry's values as JSON, so one row per entry crosses into JavaScript. */
 export async function readWorksheets(
   connection: SqliteConnection,
   filter: Filter,
