@@ -25,7 +25,7 @@ export interface TextElement {
   style: TextStyle;
 }
 
-/** One list holds both the ink and the template entries of a page, so the two cannot drift apart. */
+/** One list holds the graphics and the template entries of a page, so they cannot drift apart. */
 export type PageElement =
   | PathElement
   | TextElement

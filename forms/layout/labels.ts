@@ -9,7 +9,7 @@ import type { TextStyle } from './textStyles';
 
 const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
-export type Alignment = keyof typeof ALIGNMENT_RATIOS;
+type Alignment = keyof typeof ALIGNMENT_RATIOS;
 
 /** Rounds up to a whole point. */
 export function measureLabel(text: string, style: TextStyle): number {

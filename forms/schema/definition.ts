@@ -111,7 +111,7 @@ export interface SectionDefinition {
   id: string;
   title: string;
   prompt?: string;
-  /** Whether "Copy from OP n" offers the section. See `isCarriedOver` for which fields it copies. */
+  /** Whether "Copy from OP n" offers the section. `isCarriedOver` selects its fields. */
   carriesOver?: boolean;
   /** A section of printed text alone. It has no number and is not listed in the template. */
   isReference?: boolean;

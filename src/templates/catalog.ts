@@ -21,7 +21,7 @@ import type {
   WorksheetTemplate,
 } from '../domain/template';
 
-/** Each import is read in a function, so that a form is evaluated on first use (babel.config.js). */
+/** Each import is read in a function, so a form is evaluated on first use (babel.config.js). */
 const TEMPLATE_LOADERS: Record<FormCode, () => unknown> = {
   'CW-A': () => allHazardsWorksheet,
   'CW-F': () => fireWorksheet,

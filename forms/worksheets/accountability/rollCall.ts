@@ -74,7 +74,8 @@ const unitsTable = defineTable({
 export const units: SectionDefinition = {
   id: UNITS_TABLE_ID,
   title: 'Units',
-  prompt: 'A unit that is expected but not counted is unaccounted for.',
+  prompt:
+    'A unit that is expected but not counted is unaccounted for. Expect 0 of a unit that is away.',
   carriesOver: true,
   blocks: [
     {

@@ -1,6 +1,7 @@
 import type { FieldRow, TemplateTable } from '../template';
 import type { FieldValues } from '../worksheet';
 import { hasValue } from './fieldValue';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 export const MAX_TABLE_ROW_COUNT = 500;
 
@@ -13,9 +14,6 @@ const ROW_ID_PATTERN = /^(\w+)\.([1-9]\d*)\./;
 
 /** Every keystroke scans all ids of a worksheet, and a lookup is far cheaper than a match. */
 const rowReferenceCache = new Map<string, RowReference | null>();
-
-/** The totals of one worksheet share one scan of each immutable `values` object. */
-const usedRowsCache = new WeakMap<FieldValues, Map<string, number[]>>();
 
 /** Returns null unless `fieldId` has the form `<table id>.<row number>.<column id>`. */
 export function parseRowReference(fieldId: string): RowReference | null {
@@ -56,11 +54,12 @@ function collectUsedRows(values: FieldValues): Map<string, number[]> {
   );
 }
 
+/** All tables and totals of a worksheet share one scan of its values. */
+const getUsedRows = memoizeByIdentity(collectUsedRows);
+
 /** Returns the numbers of the rows that have a value, ascending. */
 export function getUsedRowNumbers(tableId: string, values: FieldValues): readonly number[] {
-  const usedRows = usedRowsCache.get(values) ?? collectUsedRows(values);
-  usedRowsCache.set(values, usedRows);
-  return usedRows.get(tableId) ?? [];
+  return getUsedRows(values).get(tableId) ?? [];
 }
 
 /** Returns the highest row number that has a value; a cleared row keeps its number. */

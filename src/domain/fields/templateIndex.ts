@@ -5,6 +5,7 @@ import type {
   TemplateTable,
   WorksheetTemplate,
 } from '../template';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 interface TemplateIndex {
   printedFields: Map<string, TemplateField>;
@@ -12,8 +13,6 @@ interface TemplateIndex {
   /** Keyed by row id and filled on demand, so that the fields of a row keep their identity. */
   rowFields: Map<string, Field[]>;
 }
-
-const indexCache = new WeakMap<FormTemplate, TemplateIndex>();
 
 function createIndex(template: FormTemplate | WorksheetTemplate): TemplateIndex {
   const tables = 'tables' in template ? template.tables : [];
@@ -24,8 +23,4 @@ function createIndex(template: FormTemplate | WorksheetTemplate): TemplateIndex 
   };
 }
 
-export function getTemplateIndex(template: FormTemplate): TemplateIndex {
-  const index = indexCache.get(template) ?? createIndex(template);
-  indexCache.set(template, index);
-  return index;
-}
+export const getTemplateIndex = memoizeByIdentity(createIndex);

@@ -6,7 +6,7 @@ import { formatQuantity } from './quantity';
 import { getRoundResultText, getRoundTally } from './roundTally';
 import { getMinutesBetween, getTimeAfter } from './timeFormulas';
 
-interface FormulaResult {
+export interface FormulaResult {
   text: string;
   warning?: string;
 }

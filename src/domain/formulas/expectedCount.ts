@@ -1,3 +1,4 @@
+import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
 import type { FieldValues } from '../worksheet';
 import { getCountFieldId, getUnitFieldId, parseCountFieldId } from './parFields';
@@ -15,8 +16,9 @@ export function getSuggestedCount(fieldId: string, values: FieldValues): string 
   const previousIds = Array.from({ length: roundNumber - 1 }, (_, index) =>
     getCountFieldId(roundNumber - 1 - index, unitNumber, 'expectedCount'),
   );
-  const sourceId = [...previousIds, getUnitFieldId(unitNumber, 'crewCount')].find(id =>
-    hasValue(values[id]),
+  // Expected 0 marks a unit as away for one round, so it is not offered again.
+  const sourceId = [...previousIds, getUnitFieldId(unitNumber, 'crewCount')].find(
+    id => hasValue(values[id]) && parseCount(getText(values, id)) !== 0,
   );
   return sourceId ? getText(values, sourceId).trim() : null;
 }

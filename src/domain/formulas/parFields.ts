@@ -1,4 +1,5 @@
 import { getText, hasValue } from '../fields/fieldValue';
+import { memoizeByIdentity } from '../fields/memoizeByIdentity';
 import { createTableRow, getUsedRowNumbers } from '../fields/tableRows';
 import type { Field } from '../template';
 import type { FieldValues } from '../worksheet';
@@ -29,8 +30,6 @@ interface CountReference {
 }
 
 const COUNT_ID_PATTERN = /^rounds\.([1-9]\d*)\.units\.([1-9]\d*)\.(\w+)$/;
-
-const unitNumbersCache = new WeakMap<FieldValues, number[]>();
 
 export function getUnitFieldId(unitNumber: number, columnId: UnitColumnId): string {
   return `${UNITS_TABLE_ID}.${unitNumber}.${columnId}`;
@@ -74,7 +73,7 @@ export function createCountField(reference: CountReference, values: FieldValues 
   };
 }
 
-function collectUnitNumbers(values: FieldValues): number[] {
+function collectUnitNumbers(values: FieldValues): readonly number[] {
   const unitNumbers = new Set(getUsedRowNumbers(UNITS_TABLE_ID, values));
   const unitPrefix = `.${UNITS_TABLE_ID}.`;
   // This runs on every keystroke, over every count, so it avoids COUNT_ID_PATTERN.
@@ -88,8 +87,4 @@ function collectUnitNumbers(values: FieldValues): number[] {
 }
 
 /** Returns the rows that list a unit or hold a count, so clearing a name hides no shortfall. */
-export function getUnitNumbers(values: FieldValues): readonly number[] {
-  const unitNumbers = unitNumbersCache.get(values) ?? collectUnitNumbers(values);
-  unitNumbersCache.set(values, unitNumbers);
-  return unitNumbers;
-}
+export const getUnitNumbers = memoizeByIdentity(collectUnitNumbers);

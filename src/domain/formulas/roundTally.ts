@@ -1,5 +1,6 @@
 import { getText, hasValue } from '../fields/fieldValue';
-import { getUsedRowCount } from '../fields/tableRows';
+import { memoizeByIdentity } from '../fields/memoizeByIdentity';
+import { getUsedRowCount, getUsedRowNumbers } from '../fields/tableRows';
 import { formatCount } from '../plural';
 import type { FieldValues } from '../worksheet';
 import {
@@ -37,8 +38,8 @@ export interface RoundTally extends HeadCounts {
   isAllAccountedFor: boolean;
 }
 
-/** The four derived fields of a round share one tally of each immutable `values` object. */
-const tallyCache = new WeakMap<FieldValues, Map<number, RoundTally>>();
+/** The four derived fields of a round share one tally. */
+const getTallyCache = memoizeByIdentity<FieldValues, Map<number, RoundTally>>(() => new Map());
 
 function getUnitStatus({ counted, unaccounted }: HeadCounts): UnitStatus {
   if (!counted) {
@@ -63,18 +64,36 @@ function tallyUnit(values: FieldValues, roundNumber: number, unitNumber: number)
   return { unitNumber, status, expected, counted, unaccounted };
 }
 
-function tallyRound(values: FieldValues, roundNumber: number): RoundTally {
-  const isInProgress =
-    roundNumber === getUsedRowCount(ROUNDS_TABLE, values) &&
-    !hasValue(values[getRoundFieldId(roundNumber, 'completedAt')]);
-  const isAwaited = (unitNumber: number): boolean =>
-    isInProgress &&
-    hasValue(values[getUnitFieldId(unitNumber, 'unit')]) &&
-    !hasValue(values[getUnitFieldId(unitNumber, 'released')]);
+/** Whether a unit that has no count in the round should have been called in it. */
+function isUnitAwaited(values: FieldValues, roundNumber: number, unitNumber: number): boolean {
+  const isEntered = (fieldId: string): boolean => hasValue(values[fieldId]);
+  const isOnScene =
+    isEntered(getUnitFieldId(unitNumber, 'unit')) &&
+    !isEntered(getUnitFieldId(unitNumber, 'released'));
+  if (!isOnScene || !getUsedRowNumbers(ROUNDS_TABLE.id, values).includes(roundNumber)) {
+    return false;
+  }
+  for (let earlierRound = roundNumber - 1; earlierRound > 0; earlierRound -= 1) {
+    if (isEntered(getCountFieldId(earlierRound, unitNumber, 'expectedCount'))) {
+      return true;
+    }
+  }
+  const isLatestRound = roundNumber === getUsedRowCount(ROUNDS_TABLE, values);
+  return isLatestRound && !isEntered(getRoundFieldId(roundNumber, 'completedAt'));
+}
 
+function tallyRound(values: FieldValues, roundNumber: number): RoundTally {
+  const isInRound = ({ unitNumber, expected, counted }: UnitTally): boolean => {
+    if (counted) {
+      return true;
+    }
+    return expected
+      ? expected.amount > 0 || expected.isPartial
+      : isUnitAwaited(values, roundNumber, unitNumber);
+  };
   const units = getUnitNumbers(values)
     .map(unitNumber => tallyUnit(values, roundNumber, unitNumber))
-    .filter(unit => unit.expected || unit.counted || isAwaited(unit.unitNumber));
+    .filter(isInRound);
 
   return {
     units,
@@ -87,12 +106,13 @@ function tallyRound(values: FieldValues, roundNumber: number): RoundTally {
 
 /**
  * A round holds the units that have a count in it, so a late arrival or a released unit does not
- * change an earlier round. Until it is completed, the latest round also awaits every listed unit.
+ * change an earlier round. A listed unit with no count is silent, unless it is released or may have
+ * arrived after the round. Expected 0 marks a unit as away.
  */
 export function getRoundTally(values: FieldValues, roundNumber: number): RoundTally {
-  const tallies = tallyCache.get(values) ?? new Map<number, RoundTally>();
+  const tallies = getTallyCache(values);
   const tally = tallies.get(roundNumber) ?? tallyRound(values, roundNumber);
-  tallyCache.set(values, tallies.set(roundNumber, tally));
+  tallies.set(roundNumber, tally);
   return tally;
 }
 

@@ -4,7 +4,7 @@ import { measureText, type FontMetrics } from './fontMetrics';
 import { toPrintableText } from './printableText';
 import { readLine } from './wrapText';
 
-export const MIN_FONT_SIZE = 7;
+const MIN_FONT_SIZE = 7;
 
 /** A multiple of the font size. */
 export const LINE_HEIGHT = 1.14;

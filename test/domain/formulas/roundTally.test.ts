@@ -54,6 +54,29 @@ it('keeps a completed round unchanged by a late arrival', () => {
   expect(readResult({ ...round, 'units.2.unit': 'Medic 2' })).toBe('All accounted for');
 });
 
+describe('a completed round that skips a unit of the round before', () => {
+  const values = {
+    ...createRound(['4', '4'], ['3', '3']),
+    'rounds.2.units.1.expectedCount': '4',
+    'rounds.2.units.1.countedCount': '4',
+    'rounds.2.completedAt': '08:30',
+  };
+
+  it('shows the unit as not answered', () => {
+    expect(readText('PAR', 'rounds.2.result', values)).toBe('1 unit not answered');
+  });
+
+  it('leaves the unit out when 0 is expected of it', () => {
+    const awayValues = { ...values, 'rounds.2.units.2.expectedCount': '0' };
+
+    expect(readText('PAR', 'rounds.2.result', awayValues)).toBe('All accounted for');
+  });
+});
+
+it('leaves the result of a round that has not started blank', () => {
+  expect(readText('PAR', 'rounds.2.result', createRound(['4', '4']))).toBe('');
+});
+
 it('keeps the shortfall of a unit that is released later', () => {
   expect(readResult({ ...createRound(['4', '3']), 'units.1.released': true })).toBe('1 missing');
 });
