@@ -65,7 +65,8 @@ export function createFakeServices(repository = createMemoryRepository()) {
   return {
     repository,
     database: {
-      openRepository: jest.fn(async () => repository),
+      // A new object, because the app keeps its store for as long as the repository is the same.
+      openRepository: jest.fn(async () => ({ ...repository })),
       archiveDatabase: jest.fn(async () => {}),
     },
     files: createFakeFiles(),
