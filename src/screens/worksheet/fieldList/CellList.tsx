@@ -43,7 +43,7 @@ export default function CellList({ cells, target, activeField, scroll }: Props):
         <Cell
           cell={cell}
           activeField={hasField(cell.item, activeField?.field.id) ? activeField : null}
-          isHighlighted={hasField(cell.item, highlightedId)}
+          highlightedId={hasField(cell.item, highlightedId) ? highlightedId : undefined}
         />
       )}
       getItemLayout={(_, index) => ({

@@ -4,14 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '../../../domain/geometry';
 import { spacing } from '../../../theme/metrics';
 import type { FieldTarget } from '../worksheetView';
-import {
-  findCellAtOffset,
-  findFieldCell,
-  findFieldFrom,
-  findSectionCell,
-} from './model/cellLookup';
+import { findCellAtOffset, findFieldFrom, findSectionCell } from './model/cellLookup';
 import type { ListCell, ListLayout } from './model/listLayout';
-import { getJumpOffset, getRevealOffset } from './model/scrollOffsets';
+import { findFieldBounds, getJumpOffset, getRevealOffset } from './model/scrollOffsets';
 
 /** A cell with less than this in view shows only padding, and does not count as the topmost. */
 const TOP_CELL_MARGIN = spacing.xxxl;
@@ -43,6 +38,7 @@ export function useListScroll(options: Options): ListScroll {
   const positionRef = useRef({ offset: 0, topCell: cells[0], isProgrammatic: false });
   /** The latest target, until the user scrolls or edits. */
   const heldTargetRef = useRef(target);
+  const lastRevealRef = useRef({ activeFieldId, viewportHeight });
 
   const lastSectionOffset = findSectionCell(cells, cells[cells.length - 1]?.sectionId)?.offset ?? 0;
   const footerHeight = Math.max(
@@ -71,26 +67,33 @@ export function useListScroll(options: Options): ListScroll {
     setPosition(offset, true);
   }
 
-  const updateOffset = useEffectEvent((): void => {
+  /** Keeps the held target, or else the topmost cell, in place when the layout changes. */
+  const restorePosition = useEffectEvent((): void => {
     const { offset, topCell } = positionRef.current;
+    const targetBounds = findFieldBounds(layout, heldTargetRef.current?.fieldId);
     const movedTopCell = cells.find(cell => cell.item.key === topCell?.item.key);
-    const anchoredOffset =
-      topCell && movedTopCell ? offset + movedTopCell.offset - topCell.offset : offset;
-    const activeCell = findFieldCell(cells, activeFieldId);
-    const targetCell = findFieldCell(cells, heldTargetRef.current?.fieldId);
-    if (activeCell) {
+    const shift = topCell && movedTopCell ? movedTopCell.offset - topCell.offset : 0;
+    scrollTo(targetBounds ? getJumpOffset(targetBounds, viewportHeight) : offset + shift);
+  });
+
+  const revealActiveField = useEffectEvent((): void => {
+    const bounds = findFieldBounds(layout, activeFieldId);
+    const lastReveal = lastRevealRef.current;
+    lastRevealRef.current = { activeFieldId, viewportHeight };
+    // Closing the keyboard must not bring back a field that the user has scrolled away from.
+    const hasMoreRoom =
+      activeFieldId === lastReveal.activeFieldId && viewportHeight > lastReveal.viewportHeight;
+    if (bounds && !hasMoreRoom) {
       heldTargetRef.current = null;
-      scrollTo(getRevealOffset(activeCell, viewportHeight, anchoredOffset));
-    } else {
-      scrollTo(targetCell ? getJumpOffset(targetCell, viewportHeight) : anchoredOffset);
+      scrollTo(getRevealOffset(bounds, viewportHeight, positionRef.current.offset));
     }
   });
 
   useLayoutEffect(() => {
     heldTargetRef.current = target;
   }, [target]);
-
-  useLayoutEffect(() => updateOffset(), [target, activeFieldId, layout, viewportHeight]);
+  useLayoutEffect(() => restorePosition(), [target, layout, viewportHeight]);
+  useLayoutEffect(() => revealActiveField(), [activeFieldId, viewportHeight]);
 
   return {
     listRef,

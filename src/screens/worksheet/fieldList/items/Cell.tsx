@@ -1,22 +1,23 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CardSegment from '../../../../components/ui/CardSegment';
-import Highlight from '../../../../components/ui/Highlight';
 import { commonStyles } from '../../../../theme/commonStyles';
-import { radius, spacing } from '../../../../theme/metrics';
 import { CARD_GAP, CARD_PADDING, ITEM_PADDING, type ListCell } from '../model/listLayout';
 import type { ActiveField } from '../useActiveField';
 import AddRowButton from './AddRowButton';
+import FieldHighlight from './FieldHighlight';
 import ItemContent from './ItemContent';
+import TriageStripe from './TriageStripe';
 
 interface Props {
   cell: ListCell;
   /** Null unless the active field is in this cell. */
   activeField: ActiveField | null;
-  isHighlighted: boolean;
+  /** Undefined unless the highlighted field is in this cell. */
+  highlightedId: string | undefined;
 }
 
-function Cell({ cell, activeField, isHighlighted }: Props): ReactElement {
+function Cell({ cell, activeField, highlightedId }: Props): ReactElement {
   const { item, height, isFirst, isLast } = cell;
   return (
     <View testID="field-list-cell" style={[{ height }, isLast && styles.cardGap]}>
@@ -29,12 +30,9 @@ function Cell({ cell, activeField, isHighlighted }: Props): ReactElement {
           style={[styles.segment, isFirst && styles.first, isLast && styles.last]}
         >
           <View style={commonStyles.fill}>
-            {isHighlighted && (
-              <View style={styles.highlight}>
-                <Highlight borderRadius={radius.button} />
-              </View>
-            )}
-            <ItemContent item={item} activeField={activeField} />
+            {'field' in item && highlightedId !== undefined && <FieldHighlight />}
+            {'field' in item && <TriageStripe fieldId={item.field.id} />}
+            <ItemContent item={item} activeField={activeField} highlightedId={highlightedId} />
           </View>
         </CardSegment>
       )}
@@ -49,11 +47,4 @@ const styles = StyleSheet.create({
   segment: { flex: 1, paddingVertical: ITEM_PADDING },
   first: { paddingTop: CARD_PADDING - 1 },
   last: { paddingBottom: CARD_PADDING - 1 },
-  highlight: {
-    position: 'absolute',
-    top: -ITEM_PADDING,
-    bottom: -ITEM_PADDING,
-    left: -spacing.sm,
-    right: -spacing.sm,
-  },
 });

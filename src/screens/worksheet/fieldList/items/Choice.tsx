@@ -9,15 +9,17 @@ import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import { useCheckbox } from '../../editing/useCheckbox';
 import { useFieldListContext } from '../FieldListContext';
+import FieldHighlight from './FieldHighlight';
 
 interface Props {
   field: Field;
   width: DimensionValue;
   height: number;
   isActive: boolean;
+  isHighlighted: boolean;
 }
 
-function Choice({ field, width, height, isActive }: Props): ReactElement {
+function Choice({ field, width, height, isActive, isHighlighted }: Props): ReactElement {
   const styles = useStyles();
   const { periodId, template } = useFieldListContext();
   const { isChecked, toggleCheckbox } = useCheckbox(periodId, template.code, field);
@@ -29,6 +31,7 @@ function Choice({ field, width, height, isActive }: Props): ReactElement {
       onPress={toggleCheckbox}
       style={[styles.choice, { width, height }]}
     >
+      {isHighlighted && <FieldHighlight />}
       {isActive && <View style={styles.outline} />}
       <CheckboxMark isChecked={isChecked} />
       <AppText style={styles.label}>{field.label}</AppText>

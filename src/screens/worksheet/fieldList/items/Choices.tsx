@@ -9,10 +9,11 @@ import StackedLabel from './StackedLabel';
 interface Props {
   label: string;
   fields: Field[];
-  activeFieldId: string | undefined;
+  activeId: string | undefined;
+  highlightedId: string | undefined;
 }
 
-export default function Choices({ label, fields, activeFieldId }: Props): ReactElement {
+export default function Choices({ label, fields, activeId, highlightedId }: Props): ReactElement {
   const { frame } = useFieldListContext();
   const { columnCount, choiceHeight } = getChoicesLayout(label, fields, frame);
   // At exactly 100%, rounding can push the last column onto the next line.
@@ -27,7 +28,8 @@ export default function Choices({ label, fields, activeFieldId }: Props): ReactE
             field={field}
             width={choiceWidth}
             height={choiceHeight}
-            isActive={field.id === activeFieldId}
+            isActive={field.id === activeId}
+            isHighlighted={field.id === highlightedId}
           />
         ))}
       </View>

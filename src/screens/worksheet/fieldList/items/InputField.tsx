@@ -7,7 +7,7 @@ import { commonStyles } from '../../../../theme/commonStyles';
 import { spacing } from '../../../../theme/metrics';
 import { useFieldInput } from '../../editing/useFieldInput';
 import { useFieldListContext } from '../FieldListContext';
-import { getInputLayout } from '../model/controlLayout';
+import { getInputLayout, getInputLineCount } from '../model/controlLayout';
 import type { InputKind } from '../model/listItem';
 import type { ActiveField } from '../useActiveField';
 import NowButton from './NowButton';
@@ -54,6 +54,7 @@ function InputField({ field, inputKind, activeField }: Props): ReactElement {
           ref={inputRef}
           label={field.label}
           isLabelHidden
+          multiline={getInputLineCount(inputKind) > 1}
           onFocus={() => onFieldFocus(field)}
           onSubmitEditing={activeField?.goToNext}
           style={commonStyles.fill}

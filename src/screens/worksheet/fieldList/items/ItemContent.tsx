@@ -13,10 +13,11 @@ import Total from './Total';
 interface Props {
   item: Exclude<ListItem, ListItemOf<'addRow'>>;
   activeField: ActiveField | null;
+  highlightedId: string | undefined;
 }
 
 /** Each component must fit the height that `getItemHeight` computes for its kind. */
-export default function ItemContent({ item, activeField }: Props): ReactElement {
+export default function ItemContent({ item, activeField, highlightedId }: Props): ReactElement {
   switch (item.kind) {
     case 'header':
       return <PrefillHeader title={item.title} prompt={item.prompt} />;
@@ -28,7 +29,12 @@ export default function ItemContent({ item, activeField }: Props): ReactElement 
       return <TableRowTitle item={item} />;
     case 'choices':
       return (
-        <Choices label={item.label} fields={item.fields} activeFieldId={activeField?.field.id} />
+        <Choices
+          label={item.label}
+          fields={item.fields}
+          activeId={activeField?.field.id}
+          highlightedId={highlightedId}
+        />
       );
     case 'input':
       return <InputField field={item.field} inputKind={item.inputKind} activeField={activeField} />;

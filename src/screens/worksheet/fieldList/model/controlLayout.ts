@@ -15,10 +15,14 @@ export const LABEL_MARGIN = 6;
 
 /** The widths of a control that sits beside its label, at the default text size. */
 const CONTROL_WIDTH = 168;
-const MIN_CONTROL_WIDTHS = { shortText: 136, time: 136, count: 160 };
+const MIN_CONTROL_WIDTHS: Partial<Record<InputKind, number>> = {
+  shortText: 136,
+  time: 136,
+  count: 160,
+};
 const MIN_LABEL_WIDTH = 110;
 
-const MULTILINE_LINE_COUNT = 4;
+const LINE_COUNTS: Partial<Record<InputKind, number>> = { longText: 3, multiline: 4 };
 const INPUT_PADDING_AND_BORDER = 2 * (spacing.md + 1);
 
 /** A check box mark and the gap on each side of its label. */
@@ -42,18 +46,22 @@ function getStackedLabelHeight(label: string, frame: TextFrame): number {
   return label === '' ? 0 : getTextHeight(label, 'label', frame) + 2 * LABEL_MARGIN;
 }
 
+export function getInputLineCount(inputKind: InputKind): number {
+  return LINE_COUNTS[inputKind] ?? 1;
+}
+
 export function getInputLayout(field: Field, inputKind: InputKind, frame: TextFrame): InputLayout {
   const { width, fontScale } = frame;
-  const lineCount = field.type === 'multiline' ? MULTILINE_LINE_COUNT : 1;
-  const textHeight = lineCount * getLineHeight('bodyStrong', fontScale);
+  const textHeight = getInputLineCount(inputKind) * getLineHeight('bodyStrong', fontScale);
   const inputHeight = Math.max(sizes.touchTarget, textHeight + INPUT_PADDING_AND_BORDER);
 
   const freeWidth = width - spacing.sm - MIN_LABEL_WIDTH * fontScale;
   const controlWidth = Math.min(CONTROL_WIDTH * Math.max(fontScale, 1), freeWidth);
   const labelFrame = narrowFrame(frame, controlWidth + spacing.sm);
+  const minControlWidth = MIN_CONTROL_WIDTHS[inputKind];
   const isInline =
-    inputKind !== 'text' &&
-    controlWidth >= MIN_CONTROL_WIDTHS[inputKind] * Math.max(fontScale, 1) &&
+    minControlWidth !== undefined &&
+    controlWidth >= minControlWidth * Math.max(fontScale, 1) &&
     !hasSplitWord(field.label, 'body', labelFrame);
 
   if (isInline) {

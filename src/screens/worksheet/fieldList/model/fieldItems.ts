@@ -4,7 +4,9 @@ import type { Field, WorksheetTemplate } from '../../../../domain/template';
 import type { InputKind, ListItem } from './listItem';
 
 /** In PDF points. */
-const MAX_SHORT_TEXT_WIDTH = 64;
+const MAX_SHORT_COLUMN_WIDTH = 64;
+const MIN_LONG_COLUMN_WIDTH = 300;
+const MIN_LONG_FIELD_WIDTH = 500;
 
 /** Returns an item for each field, or for each run of check boxes in one group. */
 export function createFieldItems(template: WorksheetTemplate, fields: Field[]): ListItem[] {
@@ -42,12 +44,15 @@ function getInputKind(template: WorksheetTemplate, field: Field): InputKind {
   if (field.format === 'count') {
     return 'count';
   }
-  const { row } = field;
-  if (!row || field.format || field.type === 'multiline') {
-    return 'text';
+  if (field.type === 'multiline') {
+    return 'multiline';
   }
+  const { row } = field;
   // An added row has no position, so a column's width is read from row 1.
-  const printedId = row.tableId ? field.id.replace(row.id, `${row.tableId}.1`) : field.id;
-  const printedField = findPrintedField(template, printedId);
-  return printedField && printedField.w <= MAX_SHORT_TEXT_WIDTH ? 'shortText' : 'text';
+  const printedId = row?.tableId ? field.id.replace(row.id, `${row.tableId}.1`) : field.id;
+  const width = findPrintedField(template, printedId)?.w ?? 0;
+  if (width >= (row ? MIN_LONG_COLUMN_WIDTH : MIN_LONG_FIELD_WIDTH)) {
+    return 'longText';
+  }
+  return row && !field.format && width <= MAX_SHORT_COLUMN_WIDTH ? 'shortText' : 'text';
 }

@@ -1,7 +1,7 @@
 import type { Field, TemplateField, TemplateTable } from '../../../../domain/template';
 
-/** `shortText` is a table column that is narrow on the form; it sits beside its label. */
-export type InputKind = 'text' | 'shortText' | 'time' | 'count';
+/** `shortText` and `longText` are text fields whose boxes on the form are narrow or wide. */
+export type InputKind = 'shortText' | 'text' | 'longText' | 'multiline' | 'time' | 'count';
 
 /** One row of the virtualized list. */
 export type ListItem = { key: string } & (

@@ -10,6 +10,7 @@ import {
   getCardFrame,
 } from '../../../../../src/screens/worksheet/fieldList/model/listLayout';
 import {
+  findFieldBounds,
   getJumpOffset,
   getRevealOffset,
 } from '../../../../../src/screens/worksheet/fieldList/model/scrollOffsets';
@@ -17,7 +18,7 @@ import { getWorksheetTemplate } from '../../../../../src/templates/catalog';
 
 const VIEWPORT_HEIGHT = 150;
 
-function createPrintedCells(templateCode) {
+function createPrintedLayout(templateCode) {
   const template = getWorksheetTemplate(templateCode);
   const rowCounts = Object.fromEntries(
     template.tables.map(table => [table.id, table.printedRowCount]),
@@ -26,21 +27,24 @@ function createPrintedCells(templateCode) {
     .map(field => field.id)
     .filter(id => /^units\.\d+\.unit$/.test(id));
   const unitNames = Object.fromEntries(unitIds.map(id => [id, 'Engine']));
-  return createListLayout(createListCards({ template, rowCounts, unitNames }), getCardFrame(320, 1))
-    .cells;
+  return createListLayout(
+    createListCards({ template, rowCounts, unitNames }),
+    getCardFrame(320, 1),
+  );
 }
 
 function getIds(fields) {
   return fields.map(field => field.id);
 }
 
-function getHiddenInputKeys(getOffset) {
-  return createPrintedCells('CW-F')
-    .filter(cell => cell.item.kind === 'input')
-    .filter(
-      cell => cell.offset < getOffset(cell) || cell.contentEnd > getOffset(cell) + VIEWPORT_HEIGHT,
-    )
-    .map(cell => cell.item.key);
+function getHiddenFieldIds(getOffset) {
+  const layout = createPrintedLayout('CS-S');
+  const fields = getFieldOrder(layout.cells).filter(field => field.type !== 'drawing');
+  return getIds(fields).filter(fieldId => {
+    const bounds = findFieldBounds(layout, fieldId);
+    const offset = getOffset(bounds);
+    return bounds.offset < offset || bounds.contentEnd > offset + VIEWPORT_HEIGHT;
+  });
 }
 
 it.each(WORKSHEET_CODES.filter(code => code !== 'PAR'))(
@@ -48,7 +52,7 @@ it.each(WORKSHEET_CODES.filter(code => code !== 'PAR'))(
   templateCode => {
     const expectedIds = getIds(getEditableFields(getWorksheetTemplate(templateCode)));
 
-    expect(getIds(getFieldOrder(createPrintedCells(templateCode)))).toEqual(expectedIds);
+    expect(getIds(getFieldOrder(createPrintedLayout(templateCode).cells))).toEqual(expectedIds);
   },
 );
 
@@ -56,11 +60,13 @@ it.each(WORKSHEET_CODES.filter(code => code !== 'PAR'))(
 it('lists every editable field of PAR once', () => {
   const expectedIds = getIds(getEditableFields(getWorksheetTemplate('PAR')));
 
-  expect(getIds(getFieldOrder(createPrintedCells('PAR'))).sort()).toEqual(expectedIds.sort());
+  expect(getIds(getFieldOrder(createPrintedLayout('PAR').cells)).sort()).toEqual(
+    expectedIds.sort(),
+  );
 });
 
 it('finds each cell by its first and last offset', () => {
-  const cells = createPrintedCells('CW-A');
+  const cells = createPrintedLayout('CW-A').cells;
 
   for (const cell of cells) {
     expect(findCellAtOffset(cells, cell.offset)).toBe(cell);
@@ -68,18 +74,18 @@ it('finds each cell by its first and last offset', () => {
   }
 });
 
-it('shows the whole input after a jump in a short viewport', () => {
-  expect(getHiddenInputKeys(cell => getJumpOffset(cell, VIEWPORT_HEIGHT))).toEqual([]);
+it('shows the whole field after a jump in a short viewport', () => {
+  expect(getHiddenFieldIds(bounds => getJumpOffset(bounds, VIEWPORT_HEIGHT))).toEqual([]);
 });
 
-it.each([0, 100_000])('reveals the whole input from offset %i', currentOffset => {
-  expect(getHiddenInputKeys(cell => getRevealOffset(cell, VIEWPORT_HEIGHT, currentOffset))).toEqual(
-    [],
-  );
+it.each([0, 100_000])('reveals the whole field from offset %i', currentOffset => {
+  expect(
+    getHiddenFieldIds(bounds => getRevealOffset(bounds, VIEWPORT_HEIGHT, currentOffset)),
+  ).toEqual([]);
 });
 
 it('does not scroll to an input that is already in view', () => {
-  const cell = createPrintedCells('CW-F')[3];
+  const cell = createPrintedLayout('CW-F').cells[3];
 
   expect(getRevealOffset(cell, 600, 40)).toBe(40);
 });
