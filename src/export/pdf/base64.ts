@@ -4,8 +4,8 @@ import { typedArrayFor } from 'pdf-lib';
 declare function atob(base64: string): string;
 declare function btoa(binary: string): string;
 
-/** Each byte of a chunk is one function argument, and engines limit the argument count. */
-const CHUNK_LENGTH = 8192;
+/** Within every engine's argument limit, and a multiple of 3, so only the last chunk is padded. */
+const CHUNK_LENGTH = 3 * 2048;
 
 export function decodeBase64(base64: string): Uint8Array {
   return typedArrayFor(atob(base64));
@@ -16,7 +16,7 @@ export function encodeBase64(bytes: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
     const chunk = bytes.subarray(offset, offset + CHUNK_LENGTH);
-    chunks.push(Reflect.apply(String.fromCharCode, null, chunk));
+    chunks.push(btoa(Reflect.apply(String.fromCharCode, null, chunk)));
   }
-  return btoa(chunks.join(''));
+  return chunks.join('');
 }

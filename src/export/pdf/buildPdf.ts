@@ -6,7 +6,7 @@ import { getFormTitle, type ExportForm } from '../exportForm';
 import type { IncidentPackage } from '../incidentPackage';
 import { createProgressReporter, type ExportMonitor } from '../progress';
 import { layoutForm } from './layout/layoutForm';
-import { layoutPackage, type PackagePart } from './layout/layoutPackage';
+import { layoutPackageCover, layoutPackageFooter } from './layout/layoutPackage';
 import { createPdfWriter } from './writer/pdfWriter';
 
 export interface PdfOptions extends ExportMonitor {
@@ -37,25 +37,28 @@ export async function buildPackagePdf(
   const { incident, forms } = incidentPackage;
   const reportProgress = createProgressReporter(options);
   const stepCount = forms.length + 1;
-
-  // The cover lists page numbers, so every form is laid out before the first page is written.
-  const formParts: PackagePart[] = [];
-  for (const form of forms) {
-    await reportProgress({ label: getStepLabel(), stepNumber: 1, stepCount });
-    formParts.push({ form, pages: layoutForm(form, options.generatedAt) });
-  }
-
   const writer = await createPdfWriter(options.files, `${incident.name}: Incident Package`);
-  const parts = layoutPackage(incidentPackage, options.generatedAt, formParts);
-  for (const [partIndex, { form, pages }] of parts.entries()) {
+
+  const formPageCounts: number[] = [];
+  for (const [formIndex, form] of forms.entries()) {
+    const pages = layoutForm(form, options.generatedAt);
     for (const page of pages) {
-      await reportProgress({ label: getStepLabel(form), stepNumber: partIndex + 1, stepCount });
+      await reportProgress({ label: getStepLabel(form), stepNumber: formIndex + 1, stepCount });
       await writer.addPage(page);
     }
+    formPageCounts.push(pages.length);
   }
+
+  // The cover lists page numbers, so it is written last and inserted at the front.
+  const coverPages = layoutPackageCover(incidentPackage, options.generatedAt, formPageCounts);
+  for (const [pageIndex, page] of coverPages.entries()) {
+    await reportProgress({ label: 'Cover', stepNumber: stepCount, stepCount });
+    await writer.addPage(page, pageIndex);
+  }
+  await writer.drawOnEveryPage(layoutPackageFooter);
   return writer.saveAsBase64();
 }
 
-function getStepLabel(form?: ExportForm): string {
-  return form ? `OP ${form.period.index} · ${getFormSummary(form.code).shortTitle}` : 'Cover';
+function getStepLabel({ period, code }: ExportForm): string {
+  return `OP ${period.index} · ${getFormSummary(code).shortTitle}`;
 }

@@ -67,7 +67,7 @@ it('writes and shares nothing for a canceled export', async () => {
 });
 
 it('reads the incident again after a failed read', async () => {
-  const { repository } = await openIncident(WORKSHEETS);
+  const { repository } = await openIncident(WORKSHEETS, { hasSecondPeriod: true });
   repository.failReads();
   await pressControl('Share package');
   await screen.findByText('Could not read the saved entries');

@@ -6,33 +6,23 @@ import type { PageLayout } from '../pageLayout';
 import { layoutCover } from './coverPages';
 import { layoutPageNumber } from './reportPages';
 
-export interface PackagePart {
-  /** Absent for the cover. */
-  form?: ExportForm;
-  pages: PageLayout[];
-}
-
-/** Puts the cover before `formParts`, and adds the package page number to every page. */
-export function layoutPackage(
+/** `formPageCounts` has one page count for each form of the package, in the same order. */
+export function layoutPackageCover(
   incidentPackage: IncidentPackage,
   generatedAt: Timestamp,
-  formParts: PackagePart[],
-): PackagePart[] {
+  formPageCounts: number[],
+): PageLayout[] {
   // The page numbers depend on the length of the cover, but its length does not depend on them.
-  let pageCount = layoutCover(incidentPackage, generatedAt, () => 0).length;
-  const firstPageNumbers = new Map<PackagePart['form'], number>();
-  for (const { form, pages } of formParts) {
-    firstPageNumbers.set(form, pageCount + 1);
-    pageCount += pages.length;
-  }
+  let nextPageNumber = layoutCover(incidentPackage, generatedAt, () => 0).length + 1;
+  const firstPageNumbers = new Map<ExportForm, number>();
+  incidentPackage.forms.forEach((form, formIndex) => {
+    firstPageNumbers.set(form, nextPageNumber);
+    nextPageNumber += formPageCounts[formIndex]!;
+  });
+  return layoutCover(incidentPackage, generatedAt, form => firstPageNumbers.get(form)!);
+}
 
-  const cover = layoutCover(incidentPackage, generatedAt, form => firstPageNumbers.get(form)!);
-  const parts = [{ pages: cover }, ...formParts];
-  parts
-    .flatMap(part => part.pages)
-    .forEach((page, pageIndex) => {
-      const text = `Package page ${pageIndex + 1} of ${pageCount}`;
-      page.elements.push(layoutPageNumber(text, FOOTER_BASELINE));
-    });
-  return parts;
+export function layoutPackageFooter(pageIndex: number, pageCount: number): PageLayout {
+  const text = `Package page ${pageIndex + 1} of ${pageCount}`;
+  return { elements: [layoutPageNumber(text, FOOTER_BASELINE)] };
 }

@@ -1,5 +1,5 @@
 import type { PDFRef } from 'pdf-lib';
-import type { FontWeight, PageLayout } from '../pageLayout';
+import type { FontWeight, LinkElement, PageLayout } from '../pageLayout';
 import type { EmbeddedFont } from './embedFont';
 import {
   formatBadge,
@@ -23,8 +23,10 @@ export interface ResourceLoader {
 
 interface PageContent {
   operators: string;
-  /** The resources that the operators name, by type and name. */
-  resources: Record<'Font' | 'XObject', Record<string, PDFRef>>;
+  /** Keyed by the resource name that the operators use, as is `xObjectRefs`. */
+  fontRefs: Map<string, PDFRef>;
+  xObjectRefs: Map<string, PDFRef>;
+  links: LinkElement[];
 }
 
 export async function createPageContent(
@@ -32,11 +34,13 @@ export async function createPageContent(
   loader: ResourceLoader,
 ): Promise<PageContent> {
   const operators: string[] = [];
-  const resources: PageContent['resources'] = { Font: {}, XObject: {} };
+  const fontRefs = new Map<string, PDFRef>();
+  const xObjectRefs = new Map<string, PDFRef>();
+  const links: LinkElement[] = [];
 
   const addXObject = (ref: PDFRef): string => {
     const resourceName = `X${ref.objectNumber}`;
-    resources.XObject[resourceName] = ref;
+    xObjectRefs.set(resourceName, ref);
     return resourceName;
   };
 
@@ -54,9 +58,9 @@ export async function createPageContent(
       case 'text': {
         const { fontWeight } = element.style;
         const font = (fonts[fontWeight] ??= await loader.loadFont(fontWeight));
-        resources.Font[fontWeight] = font.ref;
         const textStyle = formatTextStyle(element.style);
         if (textStyle !== currentTextStyle) {
+          fontRefs.set(fontWeight, font.ref);
           operators.push(textStyle);
           currentTextStyle = textStyle;
         }
@@ -65,6 +69,9 @@ export async function createPageContent(
       }
       case 'rect':
         operators.push(formatRect(element));
+        break;
+      case 'link':
+        links.push(element);
         break;
       case 'badge':
         operators.push(formatBadge(element.rect));
@@ -82,5 +89,5 @@ export async function createPageContent(
       }
     }
   }
-  return { operators: operators.join('\n'), resources };
+  return { operators: `${operators.join('\n')}\n`, fontRefs, xObjectRefs, links };
 }

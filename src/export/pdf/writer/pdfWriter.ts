@@ -13,7 +13,9 @@ import { memoize } from './memoize';
 import { createPageContent, type ResourceLoader } from './pageContent';
 
 interface PdfWriter {
-  addPage(layout: PageLayout): Promise<void>;
+  /** Appends the page, unless `pageIndex` is given. */
+  addPage(layout: PageLayout, pageIndex?: number): Promise<void>;
+  drawOnEveryPage(getLayout: (pageIndex: number, pageCount: number) => PageLayout): Promise<void>;
   saveAsBase64(): Promise<string>;
 }
 
@@ -37,22 +39,31 @@ export async function createPdfWriter(files: FileService, title: string): Promis
     },
   };
 
-  const linksByPage = new Map<PDFPage, LinkElement[]>();
+  const pendingLinks: { page: PDFPage; link: LinkElement }[] = [];
+
+  async function drawLayout(page: PDFPage, layout: PageLayout): Promise<void> {
+    const { operators, fontRefs, xObjectRefs, links } = await createPageContent(layout, loader);
+    fontRefs.forEach((ref, name) => page.node.setFontDictionary(PDFName.of(name), ref));
+    xObjectRefs.forEach((ref, name) => page.node.setXObject(PDFName.of(name), ref));
+    // The operators stay uncompressed, because deflate is slow without a JIT.
+    page.node.addContentStream(context.register(context.stream(operators)));
+    pendingLinks.push(...links.map(link => ({ page, link })));
+  }
 
   return {
-    async addPage(layout) {
-      const { operators, resources } = await createPageContent(layout, loader);
-      const page = document.addPage([PAGE_SIZE.width, PAGE_SIZE.height]);
-      page.node.set(PDFName.Resources, context.obj(resources));
-      // The operators stay uncompressed, because deflate is slow without a JIT.
-      page.node.set(PDFName.Contents, context.register(context.stream(operators)));
-      linksByPage.set(
-        page,
-        layout.elements.filter(element => element.type === 'link'),
+    addPage(layout, pageIndex = document.getPageCount()) {
+      return drawLayout(
+        document.insertPage(pageIndex, [PAGE_SIZE.width, PAGE_SIZE.height]),
+        layout,
       );
     },
+    async drawOnEveryPage(getLayout) {
+      for (const [pageIndex, page] of document.getPages().entries()) {
+        await drawLayout(page, getLayout(pageIndex, document.getPageCount()));
+      }
+    },
     async saveAsBase64() {
-      linksByPage.forEach((links, page) => links.forEach(link => addPageLink(page, link)));
+      pendingLinks.forEach(({ page, link }) => addPageLink(page, link));
       // By default pdf-lib waits for a timer every 50 objects and compresses the objects together.
       return encodeBase64(
         await document.save({ objectsPerTick: Infinity, useObjectStreams: false }),

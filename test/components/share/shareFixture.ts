@@ -1,16 +1,21 @@
 import { waitFor } from '@testing-library/react-native';
+import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { createPeriod } from '../../export/support/sampleForms';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
 
 export const EXPORT_TIMEOUT = { timeout: 30_000 };
 
-/** Opens Incident Detail. `worksheets` holds the stored values by template code. */
-export async function openIncident(worksheets = {}) {
-  const { store, services, periodId } = await createIncidentFixture();
+/** Opens Incident Detail. `worksheets` holds the values of OP 1 by template code. */
+export async function openIncident(worksheets = {}, { hasSecondPeriod = false } = {}) {
+  const { store, services, incidentId, periodId } = await createIncidentFixture();
   for (const [templateCode, values] of Object.entries(worksheets)) {
     store.dispatch(setFieldValues(periodId, templateCode, values));
+  }
+  if (hasSecondPeriod) {
+    await store.dispatch(startNextPeriod(incidentId, 'period-2', createPeriod(2)));
   }
   await store.dispatch(flushChanges());
   await renderApp(services);
