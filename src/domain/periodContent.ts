@@ -13,5 +13,3 @@ export interface PeriodRecord {
   period: OperationalPeriod;
   content: PeriodContent;
 }
-
-export const EMPTY_PERIOD_CONTENT: PeriodContent = { worksheets: {}, checklists: {} };

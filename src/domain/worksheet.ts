@@ -14,7 +14,7 @@ export interface Drawing {
   pngCache: string | null;
 }
 
-export type EntryStatus = 'notStarted' | 'inProgress';
+type EntryStatus = 'notStarted' | 'inProgress';
 
 /** One worksheet in one operational period. */
 export interface WorksheetEntry {

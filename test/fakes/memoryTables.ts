@@ -7,7 +7,7 @@ import type {
   PeriodInput,
 } from '../../src/domain/incident';
 import { getLaterTimestamp } from '../../src/domain/lastEdit';
-import { EMPTY_PERIOD_CONTENT, type PeriodRecord } from '../../src/domain/periodContent';
+import type { PeriodRecord } from '../../src/domain/periodContent';
 import type { Timestamp } from '../../src/domain/timestamp';
 import type { IncidentFields, PeriodFields, PeriodKey } from '../../src/storage/repository';
 
@@ -77,7 +77,7 @@ export class MemoryTables {
     const index = (this.listPeriodRecords(incidentId).at(-1)?.period.index ?? 0) + 1;
     const times = { createdAt: changedAt, updatedAt: changedAt };
     const period = { id, incidentId, index, start, end, completedBy, ...times };
-    this.periodRecords.set(id, { period, content: EMPTY_PERIOD_CONTENT });
+    this.periodRecords.set(id, { period, content: { worksheets: {}, checklists: {} } });
   }
 
   updatePeriod({ id, start, end, completedBy }: PeriodFields, changedAt: Timestamp): void {
