@@ -1,14 +1,13 @@
 import { getText, hasValue } from '../fields/fieldValue';
 import { memoizeByIdentity } from '../fields/memoizeByIdentity';
-import { getUsedRowCount, getUsedRowNumbers } from '../fields/tableRows';
 import { formatCount } from '../plural';
 import type { FieldValues } from '../worksheet';
 import {
   getCountFieldId,
-  getRoundFieldId,
+  getOpenRoundNumber,
+  getRoundNumbers,
   getUnitFieldId,
   getUnitNumbers,
-  ROUNDS_TABLE,
 } from './parFields';
 import {
   parseQuantity,
@@ -70,7 +69,7 @@ function isUnitAwaited(values: FieldValues, roundNumber: number, unitNumber: num
   const isOnScene =
     isEntered(getUnitFieldId(unitNumber, 'unit')) &&
     !isEntered(getUnitFieldId(unitNumber, 'released'));
-  if (!isOnScene || !getUsedRowNumbers(ROUNDS_TABLE.id, values).includes(roundNumber)) {
+  if (!isOnScene || !getRoundNumbers(values).includes(roundNumber)) {
     return false;
   }
   for (let earlierRound = roundNumber - 1; earlierRound > 0; earlierRound -= 1) {
@@ -78,22 +77,31 @@ function isUnitAwaited(values: FieldValues, roundNumber: number, unitNumber: num
       return true;
     }
   }
-  const isLatestRound = roundNumber === getUsedRowCount(ROUNDS_TABLE, values);
-  return isLatestRound && !isEntered(getRoundFieldId(roundNumber, 'completedAt'));
+  return roundNumber === getOpenRoundNumber(values);
+}
+
+function isTallyInRound(values: FieldValues, roundNumber: number, unit: UnitTally): boolean {
+  const { unitNumber, expected, counted } = unit;
+  if (counted) {
+    return true;
+  }
+  return expected
+    ? expected.amount > 0 || expected.isPartial
+    : isUnitAwaited(values, roundNumber, unitNumber);
+}
+
+export function isUnitInRound(
+  values: FieldValues,
+  roundNumber: number,
+  unitNumber: number,
+): boolean {
+  return isTallyInRound(values, roundNumber, tallyUnit(values, roundNumber, unitNumber));
 }
 
 function tallyRound(values: FieldValues, roundNumber: number): RoundTally {
-  const isInRound = ({ unitNumber, expected, counted }: UnitTally): boolean => {
-    if (counted) {
-      return true;
-    }
-    return expected
-      ? expected.amount > 0 || expected.isPartial
-      : isUnitAwaited(values, roundNumber, unitNumber);
-  };
   const units = getUnitNumbers(values)
     .map(unitNumber => tallyUnit(values, roundNumber, unitNumber))
-    .filter(isInRound);
+    .filter(unit => isTallyInRound(values, roundNumber, unit));
 
   return {
     units,

@@ -1,0 +1,106 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../../../components/icons/Icon';
+import AppText from '../../../../components/ui/AppText';
+import Touchable from '../../../../components/ui/Touchable';
+import type { RoundUnit } from '../../../../domain/rollCall/rounds';
+import { getHeadCountText, getUnitStatusText } from '../../../../domain/rollCall/roundText';
+import { useLayout } from '../../../../hooks/useLayout';
+import { commonStyles } from '../../../../theme/commonStyles';
+import { radius, spacing } from '../../../../theme/metrics';
+import { STATUS_ICONS, STATUS_TEXT_COLORS, useStatusStyles } from '../statusAppearance';
+import CountStepper from './CountStepper';
+
+/** React Native provides this monotonic clock but does not declare its type. */
+declare const performance: { now(): number };
+
+/** Longer than the system's double tap, because a gloved thumb is slower. */
+const REPEAT_TAP_INTERVAL_MS = 800;
+
+/** The stepper wraps to its own line when the name would be narrower than this. */
+const MIN_NAME_WIDTH = 130;
+
+interface Props {
+  unit: RoundUnit;
+  onPress: () => void;
+  onCountChange: (countedCount: number) => void;
+}
+
+/** The height depends only on the name and assignment, never on the status or the count. */
+export default function RoundUnitRow({ unit, onPress, onCountChange }: Props): ReactElement {
+  const statusStyles = useStatusStyles();
+  const { fontScale } = useLayout();
+  const lastPressMsRef = useRef(-Infinity);
+  const { name, status } = unit;
+  const color = STATUS_TEXT_COLORS[status];
+  const isFilled = status === 'short';
+  const statusText = getUnitStatusText(unit);
+  const detail = unit.isReleased ? 'Released' : unit.assignment;
+
+  function handlePress(): void {
+    const nowMs = performance.now();
+    if (nowMs - lastPressMsRef.current >= REPEAT_TAP_INTERVAL_MS) {
+      lastPressMsRef.current = nowMs;
+      onPress();
+    }
+  }
+
+  return (
+    <View style={[styles.row, statusStyles[status]]}>
+      <Touchable
+        aria-label={[name, statusText, getHeadCountText(unit), detail].filter(Boolean).join(', ')}
+        accessibilityHint={status === 'silent' ? 'Confirms the full crew' : 'Changes the answer'}
+        onPress={handlePress}
+        style={[styles.target, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+      >
+        <View style={styles.names}>
+          <AppText
+            variant="title"
+            color={isFilled ? color : 'text'}
+            numberOfLines={5}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          {detail !== '' && (
+            <AppText
+              variant="caption"
+              color={isFilled ? color : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.status}>
+          <Icon name={STATUS_ICONS[status]} size={18} color={color} strokeWidth={2.4} />
+          <AppText variant="subheading" color={color} numberOfLines={1} style={commonStyles.fill}>
+            {statusText}
+          </AppText>
+        </View>
+      </Touchable>
+      <CountStepper unit={unit} onChange={onCountChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    borderRadius: radius.button,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { maxWidth: '100%' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

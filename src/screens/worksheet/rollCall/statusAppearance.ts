@@ -1,0 +1,44 @@
+import type { IconName } from '../../../components/icons/iconPaths';
+import type { UnitStatus } from '../../../domain/formulas/roundTally';
+import type { Round } from '../../../domain/rollCall/rounds';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import type { ColorName } from '../../../theme/themes';
+
+export const STATUS_ICONS: Record<UnitStatus, IconName> = {
+  accounted: 'check',
+  short: 'alert',
+  silent: 'radio',
+  unconfirmed: 'info',
+};
+
+/** For text and icons on the surfaces of `useStatusStyles`. */
+export const STATUS_TEXT_COLORS: Record<UnitStatus, ColorName> = {
+  accounted: 'success',
+  short: 'onFill',
+  silent: 'warning',
+  unconfirmed: 'warning',
+};
+
+/** Every status has the same border width, so a change of status moves nothing. */
+const borderWidth = 2;
+
+export const useStatusStyles = createThemedStyles(({ colors, tones }) => ({
+  accounted: {
+    borderWidth,
+    borderColor: tones.success.border,
+    backgroundColor: colors.successTint,
+  },
+  short: { borderWidth, borderColor: colors.dangerFill, backgroundColor: colors.dangerFill },
+  silent: { borderWidth, borderColor: colors.warning, backgroundColor: colors.warningTint },
+  unconfirmed: { borderWidth, borderColor: colors.warning, backgroundColor: colors.warningTint },
+}));
+
+/** Once a round is finished, a silent unit is as serious as a short one. */
+export function getResultAppearance({ tally }: Round): {
+  tone: 'success' | 'danger';
+  icon: IconName;
+} {
+  return tally.isAllAccountedFor
+    ? { tone: 'success', icon: 'check' }
+    : { tone: 'danger', icon: 'alert' };
+}
