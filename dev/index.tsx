@@ -19,7 +19,7 @@ function showApp(): void {
 async function loadSampleIncidents(): Promise<void> {
   showNotice('Loading sample incidents…');
   const { storeSampleIncidents } = await import('./samples/storeSampleIncidents');
-  await storeSampleIncidents(previewServices);
+  await storeSampleIncidents(await previewServices.database.openRepository());
   showApp();
 }
 

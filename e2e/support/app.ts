@@ -92,3 +92,8 @@ export async function captureSharedFile(page: Page, buttonName: string | RegExp)
   const download = await downloadEvent;
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+export async function loadSampleIncidents(page: Page) {
+  await page.evaluate(() => window.previewControls.loadSampleIncidents());
+  await getButton(page, /^Dock Street Fire/).waitFor();
+}

@@ -1,0 +1,53 @@
+import type { Officer } from '../../src/domain/checklist';
+import type { Stroke } from '../../src/domain/sketch/stroke';
+import type { ChecklistRole, WorksheetCode } from '../../src/domain/template';
+import type { FieldValue, FieldValues } from '../../src/domain/worksheet';
+
+/** Checks `taskId` and adds `text` as its note; with a null `taskId`, logs `text` alone. */
+export type SampleEvent = [time: string, taskId: string | null, text?: string];
+
+export interface SampleChecklist extends Officer {
+  events: SampleEvent[];
+}
+
+/** Every time is `HH:mm` and means its first occurrence from the period's start. */
+export interface SamplePeriod {
+  completedBy: string;
+  lastEditTime: string;
+  worksheets: Partial<Record<WorksheetCode, FieldValues>>;
+  sketches?: Partial<Record<WorksheetCode, Stroke[]>>;
+  checklists?: Partial<Record<ChecklistRole, SampleChecklist>>;
+}
+
+/** All names, places and numbers in the samples are invented. */
+export interface SampleIncident {
+  id: string;
+  name: string;
+  number: string;
+  daysAgo: number;
+  startTime: string;
+  periodHours: number;
+  periods: SamplePeriod[];
+}
+
+/** Prefixes each key of `values` with `prefix` and a dot. */
+export function prefixValues(prefix: string, values: FieldValues): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).map(([id, value]) => [`${prefix}.${id}`, value]),
+  );
+}
+
+export function createTableValues(
+  tableId: string,
+  columnIds: string[],
+  rows: FieldValue[][],
+): FieldValues {
+  return Object.fromEntries(
+    rows.flatMap((row, rowIndex) =>
+      row.map((value, columnIndex) => [
+        `${tableId}.${rowIndex + 1}.${columnIds[columnIndex]}`,
+        value,
+      ]),
+    ),
+  );
+}
