@@ -2,15 +2,20 @@ import { type Dispatch, type ReactElement, type SetStateAction, useState } from 
 import { StyleSheet, View } from 'react-native';
 import SketchGrid from '../../../components/sketch/SketchGrid';
 import StrokeLayer from '../../../components/sketch/StrokeLayer';
+import AppText from '../../../components/ui/AppText';
 import type { Size } from '../../../domain/geometry';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { formatCount } from '../../../domain/plural';
 import type { Stroke } from '../../../domain/sketch/stroke';
 import type { SketchGuide } from '../../../domain/template';
-import { radius } from '../../../theme/metrics';
-import { applyPinch, getPadViewport, type PadZoom } from '../padViewport';
+import { useLayout } from '../../../hooks/useLayout';
+import { radius, spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { applyPinch, getPadViewport, MIN_ZOOM, type PadZoom } from '../padViewport';
 import type { SketchTools } from '../useSketchTools';
 import DrawingSurface from './DrawingSurface';
+
+const HINT_HEIGHT = 56;
 
 interface Props {
   areaSize: Size;
@@ -24,6 +29,8 @@ interface Props {
 
 export default function SketchPad(props: Props): ReactElement {
   const { areaSize, guide, strokes, tools, zoom, onZoomChange, onStroke } = props;
+  const { isTablet, isLandscape } = useLayout();
+  const isPhonePortrait = !isTablet && !isLandscape;
   const [measuredSize, setMeasuredSize] = useState<Size>({ width: 0, height: 0 });
 
   function renderLayers(padSize: Size): ReactElement {
@@ -36,8 +43,20 @@ export default function SketchPad(props: Props): ReactElement {
       height: areaSize.height * scale,
     };
     const label = `Sketch pad, ${formatCount(strokes.length, 'stroke')}`;
+    const hasSpareHeight =
+      isPhonePortrait && zoom.factor === MIN_ZOOM && areaFrame.top >= HINT_HEIGHT;
     return (
       <>
+        {hasSpareHeight && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={[styles.hint, { top: areaFrame.top + areaFrame.height }]}
+          >
+            Zoom in or turn the phone for more room
+          </AppText>
+        )}
         <View accessible role="img" aria-label={label} style={[styles.area, areaFrame]} />
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <SketchGrid areaSize={areaSize} guide={guide} visibleRect={visibleRect} {...padSize} />
@@ -80,5 +99,6 @@ export default function SketchPad(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pad: { flex: 1, overflow: 'hidden', borderRadius: radius.field },
+  hint: { position: 'absolute', left: 0, right: 0, marginTop: spacing.md, textAlign: 'center' },
   area: { position: 'absolute', borderRadius: radius.field, backgroundColor: PAPER_COLORS.page },
 });
