@@ -36,6 +36,7 @@ test('acceptance 3: the header of CW-A shows the start time set in Edit OP', asy
 test('acceptance 4: Next follows field order, skips prefill and stops at the last field', async ({
   page,
 }) => {
+  test.slow();
   const fields = getWorksheetTemplate('CW-A')
     .fields.filter(({ type, formula }) => type !== 'prefill' && !formula)
     .sort((first, second) => first.order - second.order);

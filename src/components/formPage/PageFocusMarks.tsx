@@ -23,7 +23,7 @@ export default function PageFocusMarks({ focus, pendingTarget }: Props): ReactEl
     <>
       {focus?.isHighlighted && (
         <PageBox key={request.count} rect={focus.rect}>
-          <Highlight borderRadius={0} />
+          <Highlight isOnPaper borderRadius={0} />
         </PageBox>
       )}
       {focus?.mode === 'follow' && (

@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type Point, type Rect } from '../../domain/geometry';
-import type { PageTransform, Viewport } from './pageTypes';
+import type { PageTransform, Viewport, ZoomAnchor } from './pageTypes';
 
 // Gestures call these functions on the UI thread, so each is a worklet. A worklet captures its
 // callees when it is defined: keep every function below the ones that it calls.
@@ -55,18 +55,22 @@ export function panPage(transform: PageTransform, delta: Point, viewport: Viewpo
   return clampOffset({ scale, x: x + delta.x, y: y + delta.y }, viewport);
 }
 
-/** Multiplies the scale by `factor`, keeping the page point under `focalPoint` in position. */
+export function createAnchor(viewportPoint: Point, transform: PageTransform): ZoomAnchor {
+  'worklet';
+  return { viewportPoint, pagePoint: toPagePoint(viewportPoint, transform) };
+}
+
+/** Scales the page about `anchor`, as far as the zoom limits and the pan bounds allow. */
 export function zoomPage(
-  transform: PageTransform,
-  factor: number,
-  focalPoint: Point,
+  anchor: ZoomAnchor,
+  requestedScale: number,
   viewport: Viewport,
 ): PageTransform {
   'worklet';
-  const scale = clampScale(transform.scale * factor, viewport);
-  const pagePoint = toPagePoint(focalPoint, transform);
+  const { viewportPoint, pagePoint } = anchor;
+  const scale = clampScale(requestedScale, viewport);
   return clampOffset(
-    { scale, x: focalPoint.x - pagePoint.x * scale, y: focalPoint.y - pagePoint.y * scale },
+    { scale, x: viewportPoint.x - pagePoint.x * scale, y: viewportPoint.y - pagePoint.y * scale },
     viewport,
   );
 }

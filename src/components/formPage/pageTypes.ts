@@ -10,6 +10,12 @@ export interface PageTransform extends Point {
   scale: number;
 }
 
+/** A point of the page, and the position in the viewport that a zoom holds it at. */
+export interface ZoomAnchor {
+  pagePoint: Point;
+  viewportPoint: Point;
+}
+
 /** A tap on the page, in PDF points. */
 export interface PageTap extends Point {
   page: number;

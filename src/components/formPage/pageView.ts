@@ -1,6 +1,13 @@
 import type { Point } from '../../domain/geometry';
 import { centerRect, getFocusScale, isRectVisible } from './focusTransform';
-import { clampOffset, clampScale, getFitScale, getFitTransform, zoomPage } from './pageTransform';
+import {
+  clampOffset,
+  clampScale,
+  createAnchor,
+  getFitScale,
+  getFitTransform,
+  zoomPage,
+} from './pageTransform';
 import type { PageFocus, PageTransform, Viewport } from './pageTypes';
 
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -90,8 +97,8 @@ export function turnPage(view: PageView, page: number): PageView {
 
 function setZoom(view: PageView, zoom: number, focalPoint: Point): PageView {
   const { transform, viewport } = view;
-  const factor = toScale(zoom, viewport) / transform.scale;
-  return moveView(view, zoomPage(transform, factor, focalPoint, viewport), 'control');
+  const anchor = createAnchor(focalPoint, transform);
+  return moveView(view, zoomPage(anchor, toScale(zoom, viewport), viewport), 'control');
 }
 
 /** Goes to the next whole zoom, about the viewport's center. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  createAnchor,
   getFitTransform,
   getVisibleRect,
   panPage,
@@ -10,7 +11,7 @@ import {
 // At this width, 1× is 0.5 dp per point and the page measures 306 by 396 dp.
 const viewport = { width: 322, height: 300, margin: 8 };
 const fitTransform = getFitTransform(viewport);
-const center = { x: 161, y: 150 };
+const centerAnchor = createAnchor({ x: 161, y: 150 }, fitTransform);
 
 it('fits the page between the margins at 1×', () => {
   expect(fitTransform).toEqual({ scale: 0.5, x: 8, y: 8 });
@@ -36,17 +37,17 @@ describe('zoomPage', () => {
   it('keeps the page point under the fingers in position', () => {
     const focalPoint = { x: 208, y: 108 };
 
-    const transform = zoomPage(fitTransform, 3, focalPoint, viewport);
+    const transform = zoomPage(createAnchor(focalPoint, fitTransform), 1.5, viewport);
 
     expect(toPagePoint(focalPoint, transform)).toEqual({ x: 400, y: 200 });
   });
 
   it('stops at 4×', () => {
-    expect(zoomPage(fitTransform, 10, center, viewport).scale).toBe(2);
+    expect(zoomPage(centerAnchor, 10, viewport).scale).toBe(2);
   });
 
   it('stops at 1×', () => {
-    expect(zoomPage(fitTransform, 0.2, center, viewport)).toEqual(fitTransform);
+    expect(zoomPage(centerAnchor, 0.1, viewport)).toEqual(fitTransform);
   });
 });
 
@@ -93,7 +94,11 @@ it('never shows more than the margin beside the page after any gestures', () => 
     fc.property(fc.array(gesture), gestures => {
       const { x, y, scale } = gestures.reduce(
         (transform, { factor, focalPoint, delta }) =>
-          zoomPage(panPage(transform, delta, viewport), factor, focalPoint, viewport),
+          zoomPage(
+            createAnchor(focalPoint, panPage(transform, delta, viewport)),
+            transform.scale * factor,
+            viewport,
+          ),
         fitTransform,
       );
 
