@@ -1,20 +1,13 @@
-import { foldText } from './foldText';
+import {
+  findBestMatchRange,
+  findMatchRanges,
+  foldSegments,
+  type SegmentRange,
+} from './matchRanges';
 
-export interface ExcerptSpan {
+interface ExcerptSpan {
   text: string;
   isMatch: boolean;
-}
-
-/** `end` is exclusive. */
-interface Range {
-  start: number;
-  end: number;
-}
-
-interface FoldedCharacters {
-  foldedText: string;
-  /** For each code unit of `foldedText`, the index of the character that produced it. */
-  sourceIndexes: number[];
 }
 
 const EXCERPT_LENGTH = 80;
@@ -24,75 +17,61 @@ const ELLIPSIS: ExcerptSpan = { text: '…', isMatch: false };
 /** A code point with its combining marks, so that a highlight never splits an accented letter. */
 const CHARACTER_PATTERN = /.\p{M}*/gu;
 
-function foldCharacters(characters: readonly string[]): FoldedCharacters {
-  let foldedText = '';
-  const sourceIndexes: number[] = [];
-  characters.forEach((character, index) => {
-    foldedText += foldText(character);
-    while (sourceIndexes.length < foldedText.length) {
-      sourceIndexes.push(index);
-    }
-  });
-  return { foldedText, sourceIndexes };
+/** A chunk is longer than an excerpt, so an excerpt never reaches past a neighboring chunk. */
+const CHUNK_PATTERN = /.{1,200}/gu;
+
+/** Drops all but the chunks around the best match: a long value is slow to fold by character. */
+function narrowText(text: string, terms: readonly string[]): string {
+  const chunks = text.match(CHUNK_PATTERN) ?? [];
+  const { start, end } = findBestMatchRange(foldSegments(chunks), terms);
+  return chunks.slice(Math.max(0, start - 1), end + 1).join('');
 }
 
-function findRanges({ foldedText, sourceIndexes }: FoldedCharacters, term: string): Range[] {
-  const ranges: Range[] = [];
-  let offset = foldedText.indexOf(term);
-  while (offset !== -1) {
-    const start = sourceIndexes[offset] ?? 0;
-    const lastIndex = sourceIndexes[offset + term.length - 1] ?? start;
-    ranges.push({ start, end: lastIndex + 1 });
-    offset = foldedText.indexOf(term, offset + term.length);
-  }
-  return ranges;
-}
-
-/** Prefers the terms as one phrase, then the longest term, which is the most specific. */
-function findAnchorRange(folded: FoldedCharacters, terms: readonly string[]): Range {
-  const candidates = [terms.join(' '), ...terms].sort((a, b) => b.length - a.length);
-  const anchorTerm = candidates.find(candidate => folded.foldedText.includes(candidate));
-  const [anchorRange] = anchorTerm ? findRanges(folded, anchorTerm) : [];
-  return anchorRange ?? { start: 0, end: 0 };
-}
-
-/** Returns about EXCERPT_LENGTH characters around `anchor`, cut at spaces where there are any. */
-function getExcerptRange(characters: readonly string[], anchor: Range): Range {
+/** Returns about EXCERPT_LENGTH characters around `match`, cut at spaces where there are any. */
+function getExcerptRange(characters: readonly string[], match: SegmentRange): SegmentRange {
   const latestStart = characters.length - EXCERPT_LENGTH;
-  const start = Math.max(0, Math.min(anchor.start - LEADING_CONTEXT_LENGTH, latestStart));
-  const end = Math.min(characters.length, Math.max(start + EXCERPT_LENGTH, anchor.end));
+  const start = Math.max(0, Math.min(match.start - LEADING_CONTEXT_LENGTH, latestStart));
+  const end = Math.min(characters.length, Math.max(start + EXCERPT_LENGTH, match.end));
 
   const wordStart = characters.indexOf(' ', start - 1) + 1;
   const wordEnd = characters.lastIndexOf(' ', end);
   return {
-    start: start > 0 && wordStart > 0 && wordStart <= anchor.start ? wordStart : start,
-    end: end < characters.length && wordEnd >= anchor.end ? wordEnd : end,
+    start: start > 0 && wordStart > 0 && wordStart <= match.start ? wordStart : start,
+    end: end < characters.length && wordEnd >= match.end ? wordEnd : end,
   };
 }
 
-/** Returns the part of `text` around its best match, on one line, split into matches and the rest. */
-export function getExcerpt(text: string, terms: readonly string[]): ExcerptSpan[] {
-  const characters = text.trim().replace(/\s+/g, ' ').match(CHARACTER_PATTERN) ?? [];
-  const folded = foldCharacters(characters);
-  const { start, end } = getExcerptRange(characters, findAnchorRange(folded, terms));
-  const matchRanges = terms
-    .flatMap(term => findRanges(folded, term))
-    .filter(range => range.start < end && range.end > start);
+function splitIntoSpans(characters: readonly string[], terms: readonly string[]): ExcerptSpan[] {
+  const folded = foldSegments(characters);
+  const matchFlags = characters.map(() => false);
+  for (const { start, end } of terms.flatMap(term => findMatchRanges(folded, term))) {
+    matchFlags.fill(true, start, end);
+  }
 
   const spans: ExcerptSpan[] = [];
-  characters.slice(start, end).forEach((character, offset) => {
-    const index = start + offset;
-    const isMatch = matchRanges.some(range => range.start <= index && index < range.end);
-    const lastSpan = spans.at(-1);
-    if (lastSpan?.isMatch === isMatch) {
-      lastSpan.text += character;
-    } else {
-      spans.push({ text: character, isMatch });
+  let spanStart = 0;
+  matchFlags.forEach((isMatch, index) => {
+    if (isMatch !== matchFlags[index + 1]) {
+      spans.push({ text: characters.slice(spanStart, index + 1).join(''), isMatch });
+      spanStart = index + 1;
     }
   });
+  return spans;
+}
+
+/** Returns the part of `text` around its best match, on one line, with every match marked. */
+export function getExcerpt(text: string, terms: readonly string[]): ExcerptSpan[] {
+  const line = text.trim().replace(/\s+/g, ' ');
+  if (line.length <= EXCERPT_LENGTH) {
+    return splitIntoSpans(line.match(CHARACTER_PATTERN) ?? [], terms);
+  }
+
+  const characters = narrowText(line, terms).match(CHARACTER_PATTERN) ?? [];
+  const bestMatch = findBestMatchRange(foldSegments(characters), terms);
+  const { start, end } = getExcerptRange(characters, bestMatch);
   return [
     ...(start > 0 ? [ELLIPSIS] : []),
-    ...spans,
+    ...splitIntoSpans(characters.slice(start, end), terms),
     ...(end < characters.length ? [ELLIPSIS] : []),
   ];
 }

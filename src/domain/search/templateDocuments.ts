@@ -1,3 +1,4 @@
+import { formatCount } from '../plural';
 import type { ChecklistTemplate, Field, TemplateSection, WorksheetTemplate } from '../template';
 import { createDocument, type SearchDocument } from './searchDocument';
 
@@ -30,8 +31,8 @@ function getSectionDocuments(
 }
 
 export function getWorksheetDocuments(templates: readonly WorksheetTemplate[]): SearchDocument[] {
-  const titleDocuments = templates.map(({ code, title }) =>
-    createDocument(`${title} (${code})`, 'Worksheet', { templateCode: code }),
+  const titleDocuments = templates.map(({ code, title, pages }) =>
+    createDocument(`${title} (${code})`, formatCount(pages, 'page'), { templateCode: code }),
   );
   const labelDocuments = templates.flatMap(template =>
     template.sections.flatMap(section => getSectionDocuments(template, section)),
@@ -39,8 +40,8 @@ export function getWorksheetDocuments(templates: readonly WorksheetTemplate[]): 
   return [...titleDocuments, ...labelDocuments];
 }
 
-export function getChecklistDocument({ role, title }: ChecklistTemplate): SearchDocument {
-  return createDocument(`${title} (${role})`, 'Checklist', { role });
+export function getChecklistDocument({ role, title, tasks }: ChecklistTemplate): SearchDocument {
+  return createDocument(`${title} (${role})`, formatCount(tasks.length, 'task'), { role });
 }
 
 export function getTaskDocuments(template: ChecklistTemplate): SearchDocument[] {

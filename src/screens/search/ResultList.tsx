@@ -1,11 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import {
-  Keyboard,
-  SectionList,
-  StyleSheet,
-  View,
-  type SectionListRenderItemInfo,
-} from 'react-native';
+import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/ui/Button';
 import CardSegment from '../../components/ui/CardSegment';
@@ -85,7 +79,7 @@ function ResultList({ sections, ...rowProps }: Props): ReactElement {
       windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[
         commonStyles.column,
         styles.content,

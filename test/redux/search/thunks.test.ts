@@ -4,7 +4,7 @@ import {
   saveOfficer,
   uncheckTask,
 } from '../../../src/redux/checklists/thunks';
-import { createIncident, startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { readEntryDocuments } from '../../../src/redux/search/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
@@ -109,13 +109,13 @@ describe('checklist text', () => {
     expect(await readDocuments()).toMatchObject([{ target: { targetLogEntryId: 'note-1' } }]);
   });
 
-  it('says that an edited note was later changed', async () => {
+  it('says that an edited note was later corrected', async () => {
     const { dispatch, runKey, readDocuments } = await createNoteFixture();
 
     dispatch(saveNote(runKey, { entryId: 'note-2', taskId: task.id, text: 'Side C' }));
 
     const [originalNote] = await readDocuments();
-    expect(originalNote.location).toContain('later changed');
+    expect(originalNote.location).toContain('later corrected');
   });
 
   it('includes the name and home agency of the officer', async () => {
@@ -136,6 +136,16 @@ describe('scope', () => {
     setAddress('Pier 4', 'period-2');
 
     expect(await readDocuments()).toMatchObject([{ text: 'Pier 4' }, { text: 'Dock Street' }]);
+  });
+
+  it('excludes a deleted period', async () => {
+    const { dispatch, incidentId, setAddress, readDocuments } = await createSearchFixture();
+    await dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
+    setAddress('Pier 4', 'period-2');
+
+    await dispatch(deletePeriod('period-2'));
+
+    expect(await readDocuments()).toEqual([]);
   });
 
   it('excludes other incidents', async () => {

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import FieldMessage from '../../../components/ui/FieldMessage';
 import TextField from '../../../components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '../../../domain/activityLog/taskNote';
 import type { TaskCheck } from '../../../domain/checklist';
 import { countCharacters } from '../../../domain/incidentValidation';
+import { useLayout } from '../../../hooks/useLayout';
 import type { RunKey } from '../../../redux/checklists/selectors';
 import { useNoteDraft } from '../useNoteDraft';
 
@@ -15,8 +15,13 @@ interface Props {
 
 const LIMIT_MESSAGE = `A note holds ${MAX_NOTE_LENGTH} characters. The rest is kept only in the log.`;
 
+/** Leaves room for the keyboard, the counter and Done. */
+const INPUT_HEIGHT_FRACTION = 0.14;
+
 export default function NoteInput({ runKey, check }: Props): ReactElement {
   const { text, changeText, finishEntry } = useNoteDraft(runKey, check.taskId, check.note ?? '');
+  const { height } = useLayout();
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
 
   return (
     <>
@@ -24,11 +29,14 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
         label="Note"
         value={text}
         onChangeText={changeText}
+        // Starts the caret after an existing note; from then on the user controls it.
+        selection={hasBeenFocused ? undefined : { start: text.length, end: text.length }}
+        onFocus={() => setHasBeenFocused(true)}
         onBlur={() => finishEntry(text)}
         counterLimit={MAX_NOTE_LENGTH}
         multiline
         autoFocus
-        inputStyle={styles.input}
+        inputStyle={{ height: height * INPUT_HEIGHT_FRACTION }}
       />
       {countCharacters(text.trim()) > MAX_NOTE_LENGTH && (
         <FieldMessage tone="warning" message={LIMIT_MESSAGE} />
@@ -36,7 +44,3 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { maxHeight: 132 },
-});

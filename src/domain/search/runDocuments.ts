@@ -1,31 +1,9 @@
 import { getLogLines, type LogLine } from '../activityLog/logLines';
 import { getTaskText } from '../activityLog/taskText';
 import type { ChecklistRun } from '../checklist';
-import { getDisplayText } from '../fields/displayText';
-import { findField } from '../fields/fieldLookup';
-import { getFieldName } from '../fields/fieldName';
 import type { PeriodRecord } from '../periodContent';
-import type { ChecklistRole, ChecklistTemplate, WorksheetTemplate } from '../template';
+import type { ChecklistRole, ChecklistTemplate } from '../template';
 import { createDocument, type ChecklistTarget, type SearchDocument } from './searchDocument';
-
-/** Indexes each value as the worksheet displays it, so a stored timestamp is only its time. */
-export function getValueDocuments(
-  template: WorksheetTemplate,
-  { period, content }: PeriodRecord,
-): SearchDocument[] {
-  const values = content.worksheets[template.code]?.values ?? {};
-  const documents: SearchDocument[] = [];
-  for (const fieldId of Object.keys(values)) {
-    const field = findField(template, fieldId);
-    const text = field && getDisplayText(template, field, values);
-    if (text) {
-      const location = `${template.code} · ${getFieldName(field)}`;
-      const target = { templateCode: template.code, targetFieldId: fieldId };
-      documents.push(createDocument(text, location, target, period));
-    }
-  }
-  return documents;
-}
 
 /** A note that its task still shows opens at the task; any other line opens in the log. */
 function getLineTarget(role: ChecklistRole, run: ChecklistRun, line: LogLine): ChecklistTarget {
@@ -38,8 +16,8 @@ function getLineLocation(template: ChecklistTemplate, line: LogLine): string {
   if (line.taskId === null) {
     return `${template.shortTitle} log`;
   }
-  const noteLabel = line.isSuperseded ? 'note, later changed' : 'note';
-  return `${template.shortTitle} ${noteLabel} · ${getTaskText(template, line.taskId)}`;
+  const noteLabel = line.isSuperseded ? 'note, later corrected' : 'note';
+  return `${template.role} ${noteLabel} · ${getTaskText(template, line.taskId)}`;
 }
 
 export function getRunDocuments(
