@@ -9,7 +9,7 @@ export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 /** Values for the `boxShadow` style. */
 type Shadows = Record<'card' | 'raised' | 'dock' | 'accent', string>;
 
-type ToneColors = Record<'text' | 'tint' | 'border', string>;
+type ToneColors = Record<'tint' | 'border', string>;
 
 export interface Theme {
   isDark: boolean;
@@ -23,7 +23,7 @@ export function getToneColorName(tone: Tone): ColorName {
 }
 
 function createToneColors(text: string, tint: string): ToneColors {
-  return { text, tint, border: `${text}${BORDER_ALPHA_HEX}` };
+  return { tint, border: `${text}${BORDER_ALPHA_HEX}` };
 }
 
 function createTones(colors: Colors): Theme['tones'] {

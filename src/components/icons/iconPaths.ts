@@ -26,7 +26,6 @@ export const iconPaths = {
   copy: 'M11 9h8a2 2 0 0 1 2 2v8a2 2 0 0 1 -2 2h-8a2 2 0 0 1 -2 -2v-8a2 2 0 0 1 2 -2zM5 15a2 2 0 0 1 -2 -2V5a2 2 0 0 1 2 -2h8a2 2 0 0 1 2 2',
   document: PAGE,
   eraser: 'M8.5 20L3.5 15L14 4.5l7 7l-8.5 8.5M8.5 20H20M8.5 10l7 7',
-  fit: 'M4 9V4h5M15 4h5v5M20 15v5h-5M9 20H4v-5',
   flame:
     'M12 2.8c0.8 3.8 6 6.6 6 12.2a6 6 0 0 1 -12 0c0-2.2 0.9-3.8 2.2-5.2c0.3 1.4 1 2.3 2 2.7C9.8 9 10.3 5.6 12 2.8z',
   gauge: 'M5 19a9.2 9.2 0 1 1 14 0zM12 14l4-5M6.5 13h0.1M8.2 9h0.1M12 7.4h0.1',
@@ -42,7 +41,6 @@ export const iconPaths = {
   minus: 'M5 12h14',
   more: [5, 12, 19].map(centerY => getCirclePath(12, centerY, 0.7)).join(''),
   pencil: 'M4 20l1-4.5L16 4.5a2.4 2.4 0 0 1 3.5 3.5L8.5 19zM14 6.5l3.5 3.5',
-  play: 'M7 4.5v15L19.5 12z',
   plus: 'M12 5v14M5 12h14',
   printer:
     'M7 8V3h10v5M7 17H5a2 2 0 0 1 -2 -2v-5a2 2 0 0 1 2 -2h14a2 2 0 0 1 2 2v5a2 2 0 0 1 -2 2h-2M7 13.5h10V21H7z',

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { PeriodInput } from '../../domain/incident';
 import { toPeriodDraft } from '../../domain/incidentValidation';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
@@ -16,14 +18,23 @@ export default function EditPeriodSheet({ periodId, onClose }: Props): ReactElem
   if (!period) {
     return null;
   }
+  const initialDraft = toPeriodDraft(period);
+
+  async function savePeriod(input: PeriodInput): Promise<void> {
+    // Saving unchanged values is not an edit, so it must not reorder the incident list.
+    if (!shallowEqual(toPeriodDraft(input), initialDraft)) {
+      await dispatch(updatePeriod(periodId, input));
+    }
+  }
+
   return (
     <PeriodSheet
       title={`Edit OP ${period.index}`}
       saveLabel="Save"
       incidentId={period.incidentId}
       periodIndex={period.index}
-      initialDraft={toPeriodDraft(period)}
-      onSave={input => dispatch(updatePeriod(periodId, input))}
+      initialDraft={initialDraft}
+      onSave={savePeriod}
       onClose={onClose}
     />
   );

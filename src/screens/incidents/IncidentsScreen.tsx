@@ -10,7 +10,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import IncidentList from './components/IncidentList';
 import NewIncidentButton from './components/NewIncidentButton';
 
@@ -26,12 +25,11 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
   return (
     <Screen isFullWidth>
       <View style={commonStyles.topBar}>
+        {/* Already larger than any other bar's title at its maximum scale. */}
         <AppText
           role="heading"
           variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          allowFontScaling={false}
           style={commonStyles.fill}
         >
           Incidents

@@ -57,10 +57,15 @@ export function useIncidentForm(
     number: useRef<TextInput>(null),
     completedBy: useRef<TextInput>(null),
   };
+  const hasChanges = !shallowEqual(draft, initialDraft);
   const errors = { ...validateIncident(draft), ...validatePeriod(draft) };
   const { runAction, isRunning, hasFailed } = useAsyncAction(async () => {
     const args = [incidentId, toIncidentInput(draft), toPeriodInput(draft)] as const;
-    await (incident ? dispatch(updateIncident(...args)) : dispatch(createIncident(...args)));
+    if (!incident) {
+      await dispatch(createIncident(...args));
+    } else if (hasChanges) {
+      await dispatch(updateIncident(...args));
+    }
     setIsSaved(true);
   });
 
@@ -80,7 +85,7 @@ export function useIncidentForm(
     // An empty name is not an error until the user tries to save.
     errors: draft.name === '' && !wasSubmitted ? { ...errors, name: undefined } : errors,
     inputRefs,
-    hasUnsavedChanges: !isSaved && !shallowEqual(draft, initialDraft),
+    hasUnsavedChanges: !isSaved && hasChanges,
     submitForm,
     isSaving: isRunning,
     hasFailed,

@@ -94,6 +94,17 @@ it('asks before closing a period sheet that has typed text', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+it.each(['Edit OP', 'Edit incident'])('keeps updatedAt when %s saves no change', async action => {
+  const { repository } = await openIncidentDetail();
+  const expectedIncidents = await repository.listIncidents();
+  await pressControl('More actions');
+  await pressControl(action);
+
+  await pressControl('Save');
+
+  expect(await repository.listIncidents()).toEqual(expectedIncidents);
+});
+
 it('disables Delete OP for the only period', async () => {
   await openIncidentDetail();
 

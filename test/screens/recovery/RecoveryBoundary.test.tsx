@@ -8,55 +8,60 @@ import { pressControl, renderWithStore } from '../../support/renderApp';
 
 const values = { 'sizeUp.address': '410 Dock Street' };
 
-function throwRenderError() {
-  throw new Error('Simulated render error');
+function Content({ throwsError }) {
+  if (throwsError) {
+    throw new Error('Simulated render error');
+  }
+  return <Text>Incidents</Text>;
 }
 
-/** The store has one pending change, whose debounce timer never fires. */
-async function renderBoundary(Content) {
-  const fixture = await createIncidentFixture();
-  fixture.store.dispatch(setFieldValues(fixture.periodId, 'CW-F', values));
-  renderWithStore(
+function TestApp({ throwsError = false }) {
+  return (
     <RecoveryBoundary onRestart={jest.fn()}>
-      <Content />
-    </RecoveryBoundary>,
-    fixture,
+      <Content throwsError={throwsError} />
+    </RecoveryBoundary>
   );
-  await act(async () => {});
+}
+
+/** The change stays pending because the fake debounce timer never fires. */
+async function renderWithPendingChange() {
+  const fixture = await createIncidentFixture();
+  renderWithStore(<TestApp />, fixture);
+  await act(() => fixture.store.dispatch(flushChanges()));
+  act(() => fixture.store.dispatch(setFieldValues(fixture.periodId, 'CW-F', values)));
   return fixture;
+}
+
+async function triggerRenderError() {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await act(async () => screen.rerender(<TestApp throwsError />));
+  consoleError.mockRestore();
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-describe('after a render error', () => {
-  let consoleError;
-  beforeEach(() => {
-    consoleError = jest.spyOn(console, 'error').mockImplementation();
-  });
-  afterEach(() => consoleError.mockRestore());
+it('flushes pending changes after a render error', async () => {
+  const { services, periodId } = await renderWithPendingChange();
 
-  it('flushes pending changes', async () => {
-    const { services, periodId } = await renderBoundary(throwRenderError);
+  await triggerRenderError();
 
-    const { content } = await services.repository.getPeriodRecord(periodId);
+  const { content } = await services.repository.getPeriodRecord(periodId);
+  expect(content.worksheets['CW-F']?.values).toEqual(values);
+});
 
-    expect(content.worksheets['CW-F'].values).toEqual(values);
-  });
+it('mounts the app again on request after a render error', async () => {
+  await renderWithPendingChange();
+  await triggerRenderError();
+  screen.rerender(<TestApp />);
 
-  it('mounts the app again on request', async () => {
-    const Content = jest.fn(throwRenderError);
-    await renderBoundary(Content);
-    Content.mockImplementation(() => <Text>Incidents</Text>);
+  await pressControl('Back to incidents');
 
-    await pressControl('Back to incidents');
-
-    expect(screen.getByText('Incidents')).toBeOnTheScreen();
-  });
+  expect(screen.getByText('Incidents')).toBeOnTheScreen();
 });
 
 it('announces consecutive failed saves once', async () => {
-  const { services, store } = await renderBoundary(() => null);
+  const { services, store } = await renderWithPendingChange();
   services.repository.failWrites();
 
   await act(() => store.dispatch(flushChanges()));
