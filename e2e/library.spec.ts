@@ -35,3 +35,12 @@ test('with no incident, a search result is highlighted in the blank preview', as
   await expect(getFormPage(page)).toHaveAccessibleName(/^Fire\/Structural.*page 3 of/);
   await expect(page.getByTestId('highlight')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('a preview shares its blank PDF', async ({ page }) => {
+  await getButton(page, 'Blank library').click();
+  await getButton(page, /^Mass Casualty, CW-M/).click();
+
+  const { bytes } = await captureSharedFile(page, 'Share blank PDF');
+
+  expect(bytes.equals(await readFile('src/assets/forms/CW-M.pdf'))).toBe(true);
+});

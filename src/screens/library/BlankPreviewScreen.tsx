@@ -4,9 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../components/formPage/FormPageViewer';
 import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
 import { useShareBlankForm } from '../../components/share/useShareBlankForm';
+import BottomBar from '../../components/ui/BottomBar';
+import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import TopBar from '../../components/ui/TopBar';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFormTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
@@ -20,8 +23,10 @@ export default function BlankPreviewScreen({
   const template = getFormTemplate(formCode);
   const focus = useMemo(() => getPreviewFocus(template, targetId), [template, targetId]);
   const appearanceCount = useAppearanceCount();
+  const { isLandscape } = useLayout();
+  const insets = useSafeAreaInsets();
   const shareBlankForm = useShareBlankForm();
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const shareForm = (): void => shareBlankForm(formCode);
 
   return (
     <Screen>
@@ -30,16 +35,22 @@ export default function BlankPreviewScreen({
         subtitle={`${formCode} · Blank form`}
         onBack={navigation.goBack}
       >
-        <IconButton icon="share" label="Share" onPress={() => shareBlankForm(formCode)} />
+        {isLandscape && <IconButton icon="share" label="Share" onPress={shareForm} />}
       </TopBar>
-      <View style={[commonStyles.fill, { paddingBottom }]}>
+      <View style={[commonStyles.fill, isLandscape && { marginBottom: insets.bottom }]}>
         <FormPageViewer
           key={formCode}
           template={template}
           appearanceCount={appearanceCount}
           focus={focus}
+          controls={isLandscape ? 'floating' : 'bar'}
         />
       </View>
+      {!isLandscape && (
+        <BottomBar>
+          <Button label="Share blank PDF" icon="share" onPress={shareForm} />
+        </BottomBar>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import FormPageViewer from '../../../src/components/formPage/FormPageViewer';
 import { DOCUMENT_RELEASE_DELAY_MS } from '../../../src/components/formPage/usePageDocuments';
@@ -54,6 +54,12 @@ it('mounts no PDF before the screen has appeared', async () => {
   await renderViewer(0);
 
   expect(getMountedAssets()).toEqual([]);
+});
+
+it('lays the page out at no more than 2,300 physical pixels wide', async () => {
+  await renderViewer();
+
+  expect(getPdfProps()[0].width * PixelRatio.get()).toBeLessThanOrEqual(2300);
 });
 
 it('renders the PDF view once through loading and zooming', async () => {

@@ -7,11 +7,21 @@ import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
+const MAX_SHORT_NAME_LENGTH = 24;
+
 interface Props {
   template: WorksheetTemplate;
   field: Field;
   fieldNumber: number;
   fieldCount: number;
+}
+
+/** Adds the section's title to a name that is too short to tell where the field is. */
+function getCaption(template: WorksheetTemplate, field: Field): string {
+  const name = getFieldName(field);
+  const title = template.sections.find(({ id }) => id === field.section)?.title;
+  const needsTitle = !field.row?.tableId && name.length <= MAX_SHORT_NAME_LENGTH && name !== title;
+  return needsTitle ? `${title} · ${name}` : name;
 }
 
 export default function DockCaption({
@@ -20,18 +30,18 @@ export default function DockCaption({
   fieldNumber,
   fieldCount,
 }: Props): ReactElement {
-  // A table row's name, such as "Assignment 3", already tells which section it is in.
-  const section = field.row?.tableId
-    ? undefined
-    : template.sections.find(({ id }) => id === field.section);
-  const fieldName = getFieldName(field);
   const textProps = { color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
   return (
     <View style={styles.caption}>
-      <AppText {...textProps} variant="label" aria-live="polite" style={commonStyles.fill}>
-        {section && section.title !== fieldName && `${section.title} · `}
-        {fieldName}
+      <AppText
+        {...textProps}
+        variant="label"
+        numberOfLines={2}
+        aria-live="polite"
+        style={commonStyles.fill}
+      >
+        {getCaption(template, field)}
       </AppText>
       <AppText {...textProps} variant="caption">
         {fieldNumber} of {fieldCount}
