@@ -19,7 +19,7 @@ import { getFormTemplate } from '../../templates/catalog';
 import type { AppThunk } from '../store';
 import { readChecklistForm, readWorksheetForm } from './readThunks';
 
-export interface ExportResult {
+interface ExportResult {
   file: SharedFile;
   /** An entered character that the PDF prints as its code point. */
   missingCharacter?: string;

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
-import { readPdfText } from '../../export/support/readPdf';
 import { pressControl } from '../../support/renderApp';
 import { EXPORT_TIMEOUT, openIncident, waitForSharedFile } from './shareFixture';
 
@@ -16,9 +15,9 @@ it('shares the completed worksheet as a PDF file', async () => {
 
   await pressControl('Completed PDF');
 
-  const { bytes, mimeType } = await waitForSharedFile(services);
+  const { text, mimeType } = await waitForSharedFile(services);
   expect(mimeType).toBe('application/pdf');
-  expect(await readPdfText(bytes)).toContain('410 Dock Street');
+  expect(text).toContain('410 Dock Street');
 });
 
 it('shares the blank worksheet without any entry', async () => {
@@ -26,9 +25,22 @@ it('shares the blank worksheet without any entry', async () => {
 
   await pressControl('Blank PDF');
 
-  const text = await readPdfText((await waitForSharedFile(services)).bytes);
+  const { text } = await waitForSharedFile(services);
   expect(text).toContain('Fire/Structural');
   expect(text).not.toMatch(/Warehouse|Dock Street/);
+});
+
+it('exports once for a double tap', async () => {
+  const services = await openShareSheet();
+  const button = await screen.findByRole('button', { name: 'Completed PDF' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await waitForSharedFile(services);
+  expect(services.files.writeCacheFile).toHaveBeenCalledTimes(1);
 });
 
 it('closes although the system share sheet never reports back', async () => {

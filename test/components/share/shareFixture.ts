@@ -1,7 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { readPdfText } from '../../export/support/readPdf';
 import { createPeriod } from '../../export/support/sampleForms';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
@@ -26,5 +27,7 @@ export async function openIncident(worksheets = {}, { hasSecondPeriod = false } 
 export async function waitForSharedFile({ shareFile, files }, shareCount = 1) {
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(shareCount), EXPORT_TIMEOUT);
   const [file] = shareFile.mock.lastCall;
-  return { ...file, bytes: files.cacheFiles.get(file.cachePath) };
+  // The app's timers keep firing while pdf.js reads the file.
+  const text = await act(() => readPdfText(files.cacheFiles.get(file.cachePath)));
+  return { ...file, text };
 }

@@ -1,6 +1,6 @@
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { buildFormPages } from '../support/buildSamplePdf';
-import { createChecklistForm } from '../support/sampleForms';
+import { createChecklistForm, INCIDENT } from '../support/sampleForms';
 
 const EVENTS = Array.from({ length: 70 }, (_, index) => ({ text: `Event ${index + 1}` }));
 
@@ -42,6 +42,16 @@ it("prints the officer's own name and home agency", async () => {
   const [page] = await buildIcs214Pages([], { officerName: 'R. Okafor', homeAgency: 'Cedar FD' });
 
   expect(page.text).toContain('R. Okafor Safety Officer Cedar FD');
+});
+
+it('prints the log when the longest names consist of emoji', async () => {
+  const form = createChecklistForm('SOFR', [{ text: 'Collapse zone taped' }]);
+  const incident = { ...INCIDENT, name: '🔥'.repeat(120) };
+  const period = { ...form.period, completedBy: '🚒'.repeat(80) };
+
+  const pages = await buildFormPages({ ...form, kind: 'ics214', incident, period });
+
+  expect(pages.at(-1).text).toContain('Collapse zone taped');
 });
 
 it('keeps an undone check above its correction', async () => {

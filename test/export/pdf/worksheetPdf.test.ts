@@ -1,9 +1,12 @@
-import { getField } from '../../../src/domain/fields/fieldLookup';
+import { getField, isEditableField } from '../../../src/domain/fields/fieldLookup';
+import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { WORKSHEET_CODES } from '../../../src/domain/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { buildFormBytes, buildFormPages } from '../support/buildSamplePdf';
 import { getTextInBox, renderInk } from '../support/readPdf';
 import { createFilledWorksheet, createWorksheetForm, INCIDENT } from '../support/sampleForms';
+
+const CODES_WITH_TABLES = WORKSHEET_CODES.filter(code => getWorksheetTemplate(code).tables.length);
 
 const template = getWorksheetTemplate('CW-F');
 const addressField = getField(template, 'sizeUp.address');
@@ -108,6 +111,19 @@ describe('a transport log of 100 patients', () => {
 
     expect(pages.at(-1).text).toMatch(/\(CONTINUED\) No\. Tag/);
   });
+});
+
+it.each(CODES_WITH_TABLES)('prints every text field of an added row of %s', async code => {
+  const worksheet = getWorksheetTemplate(code);
+  const entries = worksheet.tables
+    .flatMap(table => getTableRowFields(worksheet, table.id, table.printedRowCount + 1))
+    .filter(field => isEditableField(field) && field.type !== 'checkbox')
+    .map((field, index) => [field.id, `v${index}`]);
+
+  const pages = await buildFormPages(createWorksheetForm(code, Object.fromEntries(entries)));
+
+  const printedValues = pages.flatMap(page => page.text.match(/\bv\d+/g) ?? []);
+  expect(printedValues.sort()).toEqual(entries.map(([, value]) => value).sort());
 });
 
 it('prints the widest incident name whole', async () => {

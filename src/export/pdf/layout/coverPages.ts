@@ -6,8 +6,11 @@ import { formatFormCounts, getPeriodForms, type IncidentPackage } from '../../in
 import type { PageLayout } from '../pageLayout';
 import { TEXT_STYLES } from '../tables/styles';
 import { createBodyRow, type Column, type Table } from '../tables/table';
-import { createRow } from '../tables/tableRow';
+import { createRow, getRowHeight } from '../tables/tableRow';
 import { layoutReport } from './reportPages';
+
+/** A name that needs more room prints at the size of other entries. */
+const MAX_HEADLINE_HEIGHT = 170;
 
 const PERIOD_COLUMNS: Column[] = [
   { heading: 'Period', weight: 1, style: TEXT_STYLES.rowHeading },
@@ -32,8 +35,9 @@ export function layoutCover(
   const { incident, forms } = incidentPackage;
   const nameCell = { label: 'Incident name', text: incident.name, weight: 7 };
   const numberCell = { label: 'Incident number', text: incident.number ?? '', weight: 3 };
+  const headlineRow = createRow('headline', [nameCell]);
   const firstPageRows = [
-    createRow('headline', [nameCell]),
+    getRowHeight(headlineRow) > MAX_HEADLINE_HEIGHT ? createRow('shaded', [nameCell]) : headlineRow,
     createRow('shaded', [
       numberCell,
       { label: 'Generated', text: formatDateTime(generatedAt), weight: 2 },

@@ -15,6 +15,9 @@ const ROWS_TOP = 58;
 const ROWS_BOTTOM = PAGE_BODY.y + PAGE_BODY.h;
 const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;
 
+/** Pagination must advance even when names that print as code points fill the page. */
+const MIN_TABLE_HEIGHT = 150;
+
 /** Pages that have no bundled template, because their length depends on what was entered. */
 interface Report {
   badge: string;
@@ -31,8 +34,10 @@ interface Report {
 
 export function layoutReport(report: Report): PageLayout[] {
   const { getHeaderRows, tables, blankRow, footerRows = [] } = report;
-  const getPageHeight = (pageIndex: number): number =>
-    ROWS_BOTTOM - ROWS_TOP - getTotalHeight([...getHeaderRows(pageIndex), ...footerRows]);
+  const getPageHeight = (pageIndex: number): number => {
+    const frameHeight = getTotalHeight([...getHeaderRows(pageIndex), ...footerRows]);
+    return Math.max(ROWS_BOTTOM - ROWS_TOP - frameHeight, pageIndex > 0 ? MIN_TABLE_HEIGHT : 0);
+  };
 
   return paginateTables(tables, getPageHeight).map((tableRows, pageIndex, pages) => {
     const freeHeight = getPageHeight(pageIndex) - getTotalHeight(tableRows);

@@ -1,14 +1,10 @@
-import {
-  getContinuationTables,
-  getOverflowNote,
-  type ContinuationTable,
-} from '../../../domain/fields/continuationTables';
+import { getContinuationTables, getOverflowNote } from '../../../domain/fields/continuationTables';
 import { getDisplayText, getFormulaWarning } from '../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import type { WorksheetForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
-import { createBodyRow, createColumns, type Table } from '../tables/table';
+import { createAddedRowTable } from './addedRowTable';
 import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
 
@@ -37,9 +33,4 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
   const addedRowTables = getContinuationTables(template, values).map(createAddedRowTable);
   const tables = [...overlay.getRemainderTables(), ...addedRowTables];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
-}
-
-function createAddedRowTable({ title, headings, columnWeights, rows }: ContinuationTable): Table {
-  const columns = createColumns(headings, columnWeights);
-  return { title, columns, rows: rows.map(texts => createBodyRow(columns, texts)) };
 }

@@ -1,7 +1,4 @@
-import { PAGE_BODY } from '../../../domain/paper';
-import { sumNumbers } from '../sumNumbers';
-import { TEXT_STYLES } from './styles';
-import { createRow, getMinCellWidth, type Cell, type TableRow } from './tableRow';
+import { createRow, type Cell, type TableRow } from './tableRow';
 
 export interface Column extends Pick<Cell, 'weight' | 'style'> {
   heading: string;
@@ -16,16 +13,6 @@ export interface Table {
 
 /** The space between two sections. */
 export const GAP_ROW = createRow('gap', []);
-
-/** Gives each column room for the longest word of its heading, and shares the rest by weight. */
-export function createColumns(headings: string[], weights: number[]): Column[] {
-  const minWidths = headings.map(heading => getMinCellWidth(heading, TEXT_STYLES.label));
-  const widthPerWeight = (PAGE_BODY.w - sumNumbers(minWidths)) / sumNumbers(weights);
-  return headings.map((heading, index) => ({
-    heading,
-    weight: minWidths[index]! + weights[index]! * widthPerWeight,
-  }));
-}
 
 export function createBandRow(title: string): TableRow {
   return createRow('band', [{ text: title.toUpperCase(), weight: 1 }]);

@@ -1,5 +1,4 @@
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
-import { measureText } from '../../../domain/text/fontMetrics';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { wrapText } from '../../../domain/text/wrapText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
@@ -34,16 +33,8 @@ export interface TableRow {
   linkedPageNumber?: number;
 }
 
-function getWrapFontSize({ fontSize, fontWeight }: TextStyle): number {
+export function getWrapFontSize({ fontSize, fontWeight }: TextStyle): number {
   return fontWeight === 'regular' ? fontSize : fontSize * BOLD_WIDTH_RATIO;
-}
-
-/** Returns the width at which no word of `text` is split. */
-export function getMinCellWidth(text: string, style: TextStyle): number {
-  const widths = text
-    .split(' ')
-    .map(word => measureText(word, getWrapFontSize(style), FONT_METRICS));
-  return Math.max(...widths) + 2 * CELL_PADDING;
 }
 
 export function createRow(styleName: keyof typeof ROW_STYLES, cells: Cell[]): TableRow {
