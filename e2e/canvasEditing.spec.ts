@@ -72,6 +72,18 @@ test('typing continues after the text that a box already holds', async ({ page }
   await expect(getFormPage(page)).toContainText('410 Dock Street');
 });
 
+test('typing continues after the text of a multiline box', async ({ page }) => {
+  await openCanvas(page, 'CW-A');
+  await tapPageRect(page, getFieldCell('situation.summary', 'CW-A'));
+  await getInput(page, 'Summary').fill('Levee overtopped\nWater');
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Prev').click();
+
+  await page.keyboard.type(' rising');
+
+  await expect(getInput(page, 'Summary')).toHaveValue('Levee overtopped\nWater rising');
+});
+
 for (const [width, height, keyboardHeight] of [
   [320, 568, 253],
   [390, 844, 336],

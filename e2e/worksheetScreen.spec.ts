@@ -12,6 +12,7 @@ import {
 import { getFieldCell, openCanvas } from './support/canvas';
 import { setFault } from './support/device';
 import { getFormPage, tapPageRect } from './support/formPage';
+import { openRollCall, setParInterval } from './support/rollCall';
 
 const addressCell = getFieldCell('sizeUp.address');
 
@@ -56,6 +57,18 @@ test('a page that failed to load shows after "Try again"', async ({ page }) => {
   await getButton(page, 'Try again').click();
 
   await expect(getFormPage(page)).toContainText('Warehouse Fire');
+});
+
+test('the PAR clock closes an open editor and shows Roll call', async ({ page }) => {
+  await openRollCall(page, []);
+  await setParInterval(page, '30 min');
+  await selectTab(page, 'Form');
+  await tapPageRect(page, getFieldCell('units.1.unit', 'PAR'));
+  await getButton(page, 'Done').waitFor();
+
+  await getButton(page, /^PAR due/).click();
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Roll call');
 });
 
 test.describe('Mayday', () => {

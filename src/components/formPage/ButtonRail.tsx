@@ -7,12 +7,15 @@ export const BUTTON_RAIL_WIDTH = sizes.touchTarget + 2 * spacing.sm;
 
 interface Props {
   corner: 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
+  isHorizontal?: boolean;
   children: ReactNode;
 }
 
-/** A column of icon buttons that floats over the page's margin. */
-export default function ButtonRail({ corner, children }: Props): ReactElement {
-  return <View style={[styles.rail, styles[corner]]}>{children}</View>;
+/** Icon buttons that float over the page's margin. */
+export default function ButtonRail({ corner, isHorizontal, children }: Props): ReactElement {
+  return (
+    <View style={[styles.rail, styles[corner], isHorizontal && styles.horizontal]}>{children}</View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -23,6 +26,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     margin: spacing.sm,
   },
+  horizontal: { width: 'auto', flexDirection: 'row' },
   topLeft: { top: 0, left: 0 },
   topRight: { top: 0, right: 0 },
   bottomLeft: { bottom: 0, left: 0 },

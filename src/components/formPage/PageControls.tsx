@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAPER_COLORS } from '../../domain/paper';
+import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { radius, spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import ButtonRail from './ButtonRail';
@@ -22,6 +24,8 @@ export default function PageControls({
   isFloating,
   onChange,
 }: Props): ReactElement {
+  // A phone in landscape is too short for a second column of buttons on each side.
+  const { isTablet } = useLayout();
   const variant = isFloating ? 'secondary' : 'card';
   const previousButton = (
     <IconButton
@@ -63,11 +67,11 @@ export default function PageControls({
   if (isFloating) {
     return (
       <>
-        <ButtonRail corner="bottomLeft">
+        <ButtonRail corner="bottomLeft" isHorizontal={!isTablet}>
           {zoomInButton}
           {zoomOutButton}
         </ButtonRail>
-        <ButtonRail corner="bottomRight">
+        <ButtonRail corner="bottomRight" isHorizontal={!isTablet}>
           {previousButton}
           <AppText
             aria-hidden
@@ -87,8 +91,12 @@ export default function PageControls({
     <View style={[commonStyles.column, styles.bar]}>
       {previousButton}
       {zoomOutButton}
-      <AppText aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.pageNumber}>
-        Page {view.page} of {pageCount}
+      <AppText
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.pageNumber}
+      >
+        Page {view.page}&nbsp;of&nbsp;{pageCount}
       </AppText>
       {zoomInButton}
       {nextButton}

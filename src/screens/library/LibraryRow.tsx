@@ -16,13 +16,18 @@ interface Props {
 }
 
 export default function LibraryRow({ formCode, onPreview, onShare }: Props): ReactElement {
-  const { shortTitle, pages } = getFormSummary(formCode);
+  const { shortTitle, pages, taskCount } = getFormSummary(formCode);
+  const details = [
+    formCode,
+    ...(taskCount > 0 ? [formatCount(taskCount, 'task')] : []),
+    formatCount(pages, 'page'),
+  ];
   return (
     <View style={styles.row}>
       <ListRow
         title={shortTitle}
-        subtitle={`${formCode} · ${formatCount(pages, 'page')}`}
-        accessibleName={`${shortTitle}, ${formCode}, ${formatCount(pages, 'page')}`}
+        subtitle={details.join(' · ')}
+        accessibleName={[shortTitle, ...details].join(', ')}
         leading={<FormIcon formCode={formCode} />}
         onPress={onPreview}
         style={commonStyles.fill}

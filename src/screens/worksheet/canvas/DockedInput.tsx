@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TextField from '../../../components/ui/TextField';
 import type { Field, WorksheetCode } from '../../../domain/template';
@@ -24,6 +24,15 @@ export default function DockedInput(props: Props): ReactElement {
   const inputProps = useFieldInput(props.periodId, props.templateCode, field);
   const height = Math.max(sizes.touchTarget, useLayout().height * MULTILINE_HEIGHT_FRACTION);
 
+  // Without a selection, a multiline input can take focus with its caret before the text.
+  const [hasHadFocus, setHasHadFocus] = useState(false);
+  const textEnd = inputProps.value.length;
+
+  function handleFocus(): void {
+    setHasHadFocus(true);
+    props.onFocus();
+  }
+
   return (
     <View collapsable={false} aria-hidden={isHidden} style={isHidden && styles.hidden}>
       <TextField
@@ -32,7 +41,8 @@ export default function DockedInput(props: Props): ReactElement {
         label={field.label}
         isLabelHidden
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        onFocus={props.onFocus}
+        selection={hasHadFocus ? undefined : { start: textEnd, end: textEnd }}
+        onFocus={handleFocus}
         onSubmitEditing={props.onSubmit}
         inputStyle={inputProps.multiline && { height, minHeight: height }}
       />
