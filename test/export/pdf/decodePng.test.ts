@@ -2,7 +2,8 @@ import { crc32, deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { decodePDFRawStream, PDFDocument, PDFName } from 'pdf-lib';
 import { decodePng } from '../../../src/export/pdf/sketch/decodePng';
-import { createSampleStrokes, renderSketchPng } from '../support/sampleSketch';
+import { renderSketchPng } from '../support/sampleSketch';
+import { createSampleStrokes } from '../support/sampleStrokes';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const SKETCH_PNG = renderSketchPng(createSampleStrokes(1), { x: 0, y: 0, w: 200, h: 100 });

@@ -43,11 +43,11 @@ function parseHeader(data: Uint8Array): PngHeader {
   };
 }
 
+/** Writes the pixels over the scanlines already read, which saves a copy of several megabytes. */
 function unfilterScanlines(scanlines: Uint8Array, header: PngHeader): Uint8Array {
   const { width, height, bytesPerSample } = header;
   const rowLength = width * CHANNEL_COUNT;
   const scanlineLength = 1 + rowLength * bytesPerSample;
-  const pixels = new Uint8Array(rowLength * height);
   let previousRow = new Uint8Array(CHANNEL_COUNT + rowLength);
 
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
@@ -57,10 +57,10 @@ function unfilterScanlines(scanlines: Uint8Array, header: PngHeader): Uint8Array
     const row = new Uint8Array(previousRow.length);
     row.set(bytesPerSample === 1 ? samples : getHighBytes(samples), CHANNEL_COUNT);
     unfilterRow(filterType, row, previousRow);
-    pixels.set(row.subarray(CHANNEL_COUNT), rowIndex * rowLength);
+    scanlines.set(row.subarray(CHANNEL_COUNT), rowIndex * rowLength);
     previousRow = row;
   }
-  return pixels;
+  return scanlines.subarray(0, rowLength * height);
 }
 
 /** PNG filters treat each byte separately, so the low bytes can be dropped before unfiltering. */

@@ -26,8 +26,8 @@ export interface EncodedImage extends Size {
  * stroke only by rounding, which would double the size. Throws on a capture that came out blank.
  */
 export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage {
-  const packedPixels = new Int32Array(pixels.buffer);
   const pixelCount = width * height;
+  const packedPixels = new Int32Array(pixels.buffer, pixels.byteOffset, pixelCount);
   const paletteIndexes = new Uint8Array(pixelCount);
   const alphas = new Uint8Array(pixelCount);
   const getPaletteIndex = memoize(findNearestPaletteIndex);
