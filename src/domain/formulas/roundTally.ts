@@ -27,7 +27,7 @@ interface HeadCounts {
   unaccounted: Quantity;
 }
 
-export interface UnitTally extends HeadCounts {
+interface UnitTally extends HeadCounts {
   unitNumber: number;
   status: UnitStatus;
 }

@@ -42,7 +42,7 @@ export function startRound(periodId: string, trigger: string): AppThunk {
     if (!period || getOpenRoundNumber(selectParValues(getState(), periodId)) !== null) {
       return;
     }
-    // An interval from an earlier period is recorded here too, so it prints and outlives that period.
+    // An inherited interval is stored here too, so it prints and survives a deleted period.
     const intervalId = PAR_SETUP_IDS.intervalMinutes;
     const intervalText = String(
       selectParClock(getState(), period.incidentId)?.intervalMinutes ?? '',
