@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './themes';
+import { createContext, useContext } from 'react';
+import { lightTheme, type Theme } from './themes';
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
