@@ -7,7 +7,8 @@ import { readAssetBytes } from './assets';
 
 let sharedWorker: PDFWorker | undefined;
 
-async function renderPage(assetPath: string, pixelWidth: number): Promise<HTMLCanvasElement> {
+/** Returns an image, because Chromium loses thin rules when it scales a canvas down. */
+async function renderPage(assetPath: string, pixelWidth: number): Promise<HTMLImageElement> {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   pdfjs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
   sharedWorker ??= new pdfjs.PDFWorker();
@@ -19,18 +20,21 @@ async function renderPage(assetPath: string, pixelWidth: number): Promise<HTMLCa
   const canvas = document.createElement('canvas');
   canvas.width = Math.round(viewport.width);
   canvas.height = Math.round(viewport.height);
-  canvas.style.cssText = 'display: block; width: 100%; height: 100%';
   await page.render({ canvas, viewport }).promise;
   await pdfDocument.destroy();
-  return canvas;
+
+  const image = Object.assign(new Image(), { alt: '', src: canvas.toDataURL() });
+  image.style.cssText = 'display: block; width: 100%; height: 100%';
+  await image.decode();
+  return image;
 }
 
 export default function PdfPageView(props: PdfPageViewProps): ReactElement {
   const { assetPath, width, height, onLoad, onError } = props;
   const containerRef = useRef<HTMLDivElement>(null);
 
-  const showCanvas = useEffectEvent((canvas: HTMLCanvasElement) => {
-    containerRef.current?.replaceChildren(canvas);
+  const showImage = useEffectEvent((image: HTMLImageElement) => {
+    containerRef.current?.replaceChildren(image);
     onLoad();
   });
   const reportError = useEffectEvent(onError);
@@ -38,7 +42,7 @@ export default function PdfPageView(props: PdfPageViewProps): ReactElement {
   useEffect(() => {
     let isCurrent = true;
     renderPage(assetPath, width * window.devicePixelRatio).then(
-      canvas => isCurrent && showCanvas(canvas),
+      image => isCurrent && showImage(image),
       () => isCurrent && reportError(),
     );
     return () => {
