@@ -1,14 +1,23 @@
+import licenseTexts from './licenseTexts.json';
+
 interface LicenseNotice {
   license: string;
+  /** The license's own text, which both licenses require in every copy of the app. */
+  paragraphs: string[];
   /** Package or typeface names, by their authors. */
   works: Record<string, string[]>;
 }
 
 /** A test compares the MIT list with the dependencies in package.json. */
 export const LICENSE_NOTICES: LicenseNotice[] = [
-  { license: 'SIL Open Font License 1.1', works: { 'Łukasz Dziedzic': ['Lato'] } },
+  {
+    license: 'SIL Open Font License 1.1',
+    paragraphs: licenseTexts.ofl,
+    works: { 'Łukasz Dziedzic': ['Lato'] },
+  },
   {
     license: 'MIT License',
+    paragraphs: licenseTexts.mit,
     works: {
       '650 Industries, Inc.': ['expo', 'expo-sqlite'],
       'Andrew Dillon': ['pdf-lib'],

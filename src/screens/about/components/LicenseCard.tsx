@@ -26,7 +26,7 @@ export default function LicenseCard(): ReactElement {
         <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={20} />
       </Touchable>
       {isExpanded &&
-        LICENSE_NOTICES.map(({ license, works }) => (
+        LICENSE_NOTICES.map(({ license, paragraphs, works }) => (
           <Fragment key={license}>
             <Divider />
             <AppText role="heading" variant="label" color="textSecondary">
@@ -40,6 +40,9 @@ export default function LicenseCard(): ReactElement {
                 <AppText variant="caption" color="textSecondary">{`© ${authors}`}</AppText>
               </View>
             ))}
+            <AppText variant="footnote" color="textSecondary">
+              {paragraphs.join('\n\n')}
+            </AppText>
           </Fragment>
         ))}
     </Card>
