@@ -5,6 +5,9 @@ import EditingBar from '../editing/EditingBar';
 import { useFieldListContext } from './FieldListContext';
 import type { ActiveField } from './useActiveField';
 
+/** In dp. In a shorter window the input needs the room above the keyboard. */
+const MIN_HEIGHT_WITH_CAPTION = 600;
+
 interface Props {
   activeField: ActiveField;
 }
@@ -12,9 +15,7 @@ interface Props {
 export default function ListEditingBar({ activeField }: Props): ReactElement {
   const { field, fieldNumber, fieldCount, goToPrevious, goToNext } = activeField;
   const { periodId, template, onStopEditing, onOpenSketch } = useFieldListContext();
-  const { isTablet, isLandscape } = useLayout();
-  // On a phone in landscape, the caption would leave no room for the input above the keyboard.
-  const hasCaption = isTablet || !isLandscape;
+  const hasCaption = useLayout().height >= MIN_HEIGHT_WITH_CAPTION;
   return (
     <EditingBar
       periodId={periodId}

@@ -43,7 +43,7 @@ export default memo(Choice);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   choice: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1, marginHorizontal: spacing.sm },
+  label: { flex: 1, minWidth: 0, marginHorizontal: spacing.sm },
   outline: {
     position: 'absolute',
     top: 0,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/ui/AppText';
 import Button from '../../../../components/ui/Button';
-import { commonStyles } from '../../../../theme/commonStyles';
 import { spacing } from '../../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
 import { useFieldListContext } from '../FieldListContext';
@@ -24,7 +23,7 @@ export default function PrefillHeader({ title, prompt }: Props): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <AppText variant="heading" style={commonStyles.fill}>
+        <AppText variant="heading" style={styles.title}>
           {title}
         </AppText>
         <Button
@@ -45,5 +44,6 @@ export default function PrefillHeader({ title, prompt }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  title: { flex: 1, minWidth: 0 },
   button: { width: EDIT_BUTTON_WIDTH, alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

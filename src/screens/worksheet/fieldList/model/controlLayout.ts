@@ -1,3 +1,4 @@
+import { clamp } from '../../../../domain/geometry';
 import type { Field } from '../../../../domain/template';
 import { sizes, spacing } from '../../../../theme/metrics';
 import type { InputKind } from './listItem';
@@ -55,13 +56,14 @@ export function getInputLayout(field: Field, inputKind: InputKind, frame: TextFr
   const textHeight = getInputLineCount(inputKind) * getLineHeight('bodyStrong', fontScale);
   const inputHeight = Math.max(sizes.touchTarget, textHeight + INPUT_PADDING_AND_BORDER);
 
+  const controlScale = Math.max(fontScale, 1);
   const freeWidth = width - spacing.sm - MIN_LABEL_WIDTH * fontScale;
-  const controlWidth = Math.min(CONTROL_WIDTH * Math.max(fontScale, 1), freeWidth);
+  const controlWidth = clamp(width / 2, CONTROL_WIDTH * controlScale, freeWidth);
   const labelFrame = narrowFrame(frame, controlWidth + spacing.sm);
   const minControlWidth = MIN_CONTROL_WIDTHS[inputKind];
   const isInline =
     minControlWidth !== undefined &&
-    controlWidth >= minControlWidth * Math.max(fontScale, 1) &&
+    controlWidth >= minControlWidth * controlScale &&
     !hasSplitWord(field.label, 'body', labelFrame);
 
   if (isInline) {

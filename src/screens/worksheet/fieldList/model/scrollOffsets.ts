@@ -1,20 +1,24 @@
 import { clamp } from '../../../../domain/geometry';
 import { sizes, spacing } from '../../../../theme/metrics';
 import { findFieldCell } from './cellLookup';
-import { getChoicesLayout, getInputLineCount } from './controlLayout';
+import { getChoicesLayout, getInputLayout } from './controlLayout';
 import type { ListCell, ListLayout } from './listLayout';
 
 /** How far down the viewport a jump may place its field in order to show the card's title. */
 const CONTEXT_FRACTION = 0.35;
 
-type FieldBounds = Pick<ListCell, 'item' | 'offset' | 'contentEnd' | 'titleOffset' | 'cardOffset'>;
+type FieldBounds = Pick<ListCell, 'offset' | 'contentEnd' | 'titleOffset' | 'cardOffset'>;
 
-/** A group of check boxes can be taller than the viewport, so a box's bounds are its own line. */
+/** An item can be taller than the viewport, so the bounds are those of the input or the one box. */
 export function findFieldBounds(
   layout: ListLayout,
   fieldId: string | undefined,
 ): FieldBounds | undefined {
   const cell = findFieldCell(layout.cells, fieldId);
+  if (cell?.item.kind === 'input') {
+    const { inputHeight } = getInputLayout(cell.item.field, cell.item.inputKind, layout.frame);
+    return { ...cell, offset: cell.contentEnd - inputHeight };
+  }
   if (cell?.item.kind !== 'choices') {
     return cell;
   }
@@ -27,13 +31,10 @@ export function findFieldBounds(
   return { ...cell, offset, titleOffset, contentEnd: offset + choiceHeight };
 }
 
-/** Where a title and the field do not both fit, the field wins. */
+/** Where its titles and the field do not both fit, the field wins. */
 function keepFieldVisible(offset: number, bounds: FieldBounds, viewportHeight: number): number {
-  const { item } = bounds;
   const endOffset = bounds.contentEnd + spacing.xs - viewportHeight;
-  const isSingleLine = item.kind === 'input' && getInputLineCount(item.inputKind) === 1;
-  // In a viewport shorter than the item, a single-line input matters more than its label.
-  return Math.max(offset, isSingleLine ? endOffset : Math.min(endOffset, bounds.offset));
+  return Math.max(offset, Math.min(endOffset, bounds.offset));
 }
 
 /** Returns the scroll offset that shows a field near the top, under its card's title if that fits. */
