@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+import { createIncident, getButton, openApp, openWorksheet, waitUntilSaved } from './app';
+import { queryRows } from './device';
+
+export function getFieldList(page: Page) {
+  return page.getByTestId('field-list');
+}
+
+export function getSectionChip(page: Page, title: string) {
+  return getButton(page.getByRole('toolbar', { name: 'Sections' }), title);
+}
+
+/** `name` is the total's label and value: "Total departures, 60". */
+export function getTotal(page: Page, name: string) {
+  return page.getByRole('group', { name, exact: true });
+}
+
+/** Goes from a fresh install to the Field list of a new incident's worksheet. */
+export async function openNewFieldList(page: Page, templateCode: string) {
+  await openApp(page);
+  await createIncident(page);
+  await openWorksheet(page, templateCode, 'Field list');
+}
+
+/** Stores a full CW-M transport log, with tags T1 and up, and restarts on Incident Detail. */
+export async function seedTransportLog(page: Page, patientCount: number) {
+  await openNewFieldList(page, 'CW-M');
+  await page.getByRole('textbox').first().fill('Route 9');
+  await waitUntilSaved(page);
+  await queryRows(
+    page,
+    `WITH RECURSIVE patients (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM patients WHERE n < ${patientCount}),
+       columns (id, text) AS (VALUES ('tagNumber', 'T%d'), ('category.green', NULL), ('age', '34'), ('sex', 'F'),
+         ('injury', 'Fracture'), ('unit', 'Medic 3'), ('destination', 'Ward%d'), ('departed', '14:30'))
+     INSERT INTO field_values (entry_id, field_id, text, checked, updated_at)
+     SELECT entries.id, 'transportLog.' || n || '.' || columns.id, format(text, n), iif(text IS NULL, 1, NULL), updated_at
+     FROM worksheet_entries AS entries, patients, columns`,
+  );
+  await openApp(page);
+  await getButton(page, /^Warehouse Fire/).click();
+}
