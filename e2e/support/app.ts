@@ -48,8 +48,9 @@ export function getWorksheetTile(page: Page, templateCode: string) {
   return getButton(page, new RegExp(`, ${templateCode},`));
 }
 
+/** In landscape, the Form view has buttons in place of its tabs. */
 export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name, exact: true }).or(getButton(page, name)).click();
 }
 
 export async function openWorksheet(page: Page, templateCode: string, tabName?: string) {

@@ -1,4 +1,4 @@
-import { chromium, type Page, type TestInfo } from '@playwright/test';
+import { chromium, type Page, type Route, type TestInfo } from '@playwright/test';
 import type { Fault } from '../../dev/standIns/faults';
 import { launchOptions } from './chromium';
 
@@ -47,4 +47,14 @@ export async function launchPersistentBrowser(testInfo: TestInfo) {
   }
 
   return { page: await context.newPage(), killBrowser, closeBrowser: () => context.close() };
+}
+
+/** Holds the app's reads of forms and fonts until the returned function is called. */
+export async function pauseAssetReads(page: Page) {
+  const pausedRoutes: Route[] = [];
+  await page.route(/\.(pdf|ttf)$/, route => pausedRoutes.push(route));
+  return async () => {
+    await page.route(/\.(pdf|ttf)$/, route => route.continue());
+    await Promise.all(pausedRoutes.map(route => route.continue()));
+  };
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const STEP_COUNT = 12;
+export const PINCH_STEP_COUNT = 12;
 
 /** `points` are fractions of the sketch pad's width and height. */
 export async function drawStroke(page: Page, points: number[][]) {
@@ -25,8 +25,8 @@ export async function pinchScreen(
   endDistance: number,
 ) {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= STEP_COUNT; step++) {
-    const radius = (startDistance + ((endDistance - startDistance) * step) / STEP_COUNT) / 2;
+  for (let step = 0; step <= PINCH_STEP_COUNT; step++) {
+    const radius = (startDistance + ((endDistance - startDistance) * step) / PINCH_STEP_COUNT) / 2;
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [

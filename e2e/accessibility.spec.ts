@@ -1,0 +1,23 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { SCENARIOS } from './states/allScenarios';
+import { DEVICES, runScenario } from './states/scenario';
+
+for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
+  test(`the ${scenarioName} states have no serious accessibility violation`, async ({ page }) => {
+    test.slow();
+    await runScenario(page, scenario, DEVICES['390x844'], async (stateName, colorScheme) => {
+      // Legacy mode skips the extra page that only cross-origin frames need.
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+
+      const seriousViolations = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+
+      expect.soft(seriousViolations, `${stateName}, ${colorScheme}`).toEqual([]);
+    });
+  });
+}

@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+import { SCENARIOS } from './states/allScenarios';
+import { DEVICES, runScenario } from './states/scenario';
+
+const devices = { ...DEVICES, '390x844-large-text': { ...DEVICES['390x844'], fontScale: 2 } };
+
+for (const [deviceName, device] of Object.entries(devices)) {
+  for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
+    test(`captures ${scenarioName} at ${deviceName} with a silent console`, async ({ page }) => {
+      test.slow();
+      const messages: string[] = [];
+      page.on('pageerror', error => messages.push(error.message));
+      page.on('console', message => {
+        if (['warning', 'error'].includes(message.type())) {
+          messages.push(message.text());
+        }
+      });
+
+      await runScenario(page, scenario, device, (stateName, colorScheme) =>
+        page.screenshot({
+          path: `build/screenshots/${deviceName}-${colorScheme}/${scenarioName}-${stateName}.png`,
+        }),
+      );
+
+      // React logs the render error that the recovery scenario causes.
+      expect(messages.filter(message => !message.includes('RenderErrorBoundary'))).toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,24 @@
+import { visitChecklist } from './checklistScenarios';
+import { visitIncidentDetail, visitIncidentList, visitLongestText } from './incidentScenarios';
+import { visitRecovery } from './recoveryScenarios';
+import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
+import { visitRollCall } from './rollCallScenarios';
+import { visitShareSheets } from './shareScenarios';
+import { visitCanvas, visitCopyForward, visitFieldList, visitSketch } from './worksheetScenarios';
+
+/** The screenshots and the accessibility test both cover every state that these reach. */
+export const SCENARIOS = {
+  incidents: visitIncidentList,
+  detail: visitIncidentDetail,
+  'longest-text': visitLongestText,
+  canvas: visitCanvas,
+  'field-list': visitFieldList,
+  copy: visitCopyForward,
+  sketch: visitSketch,
+  'roll-call': visitRollCall,
+  checklist: visitChecklist,
+  search: visitSearch,
+  library: visitLibraryAndAbout,
+  share: visitShareSheets,
+  recovery: visitRecovery,
+};

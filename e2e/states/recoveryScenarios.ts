@@ -1,0 +1,32 @@
+import { getButton, getVisibleText, loadSampleIncidents, openWorksheet } from '../support/app';
+import { queryRows, setFault } from '../support/device';
+import type { Scenario } from './scenario';
+
+export const visitRecovery: Scenario = async (page, inspectState) => {
+  await loadSampleIncidents(page);
+  // A stroke without points makes the page that shows it throw while rendering.
+  await queryRows(page, `UPDATE drawings SET strokes = '[{}]'`);
+  await setFault(page, 'databaseRead', true);
+  await getButton(page, /^Dock Street/).click();
+  await inspectState('period-read-failure');
+  await setFault(page, 'databaseRead', false);
+  await getButton(page, 'Try again').click();
+  await openWorksheet(page, 'CW-F');
+  await getButton(page, 'Next page').click();
+  await getButton(page, 'Back to incidents').waitFor();
+  await inspectState('render-error');
+
+  await queryRows(page, `PRAGMA writable_schema = ON; UPDATE sqlite_master SET sql = 'damaged'`);
+  await page.reload();
+  await getVisibleText(page, 'Saved records are damaged').waitFor();
+  await inspectState('damaged-database');
+  await getButton(page, 'Set aside and start empty').click();
+  await inspectState('damaged-database-confirmation');
+  await getButton(page, 'Start empty').click();
+  await getButton(page, 'New incident').waitFor();
+
+  await queryRows(page, 'PRAGMA user_version = 9999');
+  await page.reload();
+  await getVisibleText(page, 'Update Tailboard').waitFor();
+  await inspectState('newer-database');
+};

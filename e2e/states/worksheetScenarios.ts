@@ -1,0 +1,99 @@
+import { MAX_STROKE_COUNT } from '../../src/domain/sketch/stroke';
+import {
+  getButton,
+  getInput,
+  getVisibleText,
+  goBack,
+  openWorksheet,
+  selectTab,
+  startNextPeriod,
+  switchPeriod,
+} from '../support/app';
+import { getFieldCell } from '../support/canvas';
+import { pauseAssetReads, setFault } from '../support/device';
+import { getSectionChip } from '../support/fieldList';
+import { tapPageRect, waitForFormPage } from '../support/formPage';
+import { openSketch, openTacticalSketch, replaceSketchStrokes } from '../support/sketch';
+import { openSampleIncident, type Scenario } from './scenario';
+
+export const visitCanvas: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Dock Street');
+  await setFault(page, 'assetRead', true);
+  await openWorksheet(page, 'CW-F');
+  await getButton(page, 'Try again').waitFor();
+  await inspectState('failure');
+  await setFault(page, 'assetRead', false);
+  const resumeAssetReads = await pauseAssetReads(page);
+  await getButton(page, 'Try again').click();
+  await inspectState('loading');
+  await resumeAssetReads();
+  await waitForFormPage(page);
+  await inspectState('filled');
+  await tapPageRect(page, getFieldCell('sizeUp.dimensions'));
+  await getInput(page, 'Dimensions').waitFor();
+  await inspectState('keyboard');
+  await getButton(page, 'Next').click();
+  await inspectState('check-box');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Next page').click();
+  await waitForFormPage(page);
+  await inspectState('sketch-page');
+  await setFault(page, 'databaseWrite', true);
+  await getButton(page, 'Mayday').click();
+  await waitForFormPage(page);
+  await inspectState('mayday');
+  await tapPageRect(page, getFieldCell('mayday.1.received'));
+  await getButton(page, 'Now').click();
+  await getVisibleText(page, 'Not saved').waitFor();
+  await waitForFormPage(page);
+  await inspectState('not-saved');
+};
+
+export const visitFieldList: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Route 9');
+  await openWorksheet(page, 'CW-M', 'Field list');
+  await inspectState('filled');
+  await getInput(page, 'Location').click();
+  await inspectState('keyboard');
+  await getButton(page, 'Done').click();
+  for (const title of ['Patient counts', 'Hospitals', 'Benchmarks', 'Site plan', 'Transport log']) {
+    await getSectionChip(page, title).click();
+    await inspectState(title.toLowerCase().replace(' ', '-'));
+  }
+};
+
+export const visitCopyForward: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Cedar Creek');
+  await startNextPeriod(page);
+  await openWorksheet(page, 'CW-A', 'Field list');
+  await inspectState('empty');
+  await getButton(page, 'Copy from OP 6').click();
+  await inspectState('sections');
+  await getButton(page, /^Copy \d+ sections/).click();
+  await inspectState('copied');
+  await goBack(page);
+  await switchPeriod(page, 2);
+  await openWorksheet(page, 'CW-A');
+  await selectTab(page, 'Form');
+  await waitForFormPage(page);
+  await inspectState('earlier-period');
+};
+
+export const visitSketch: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Dock Street');
+  await openTacticalSketch(page);
+  await inspectState('filled');
+  await getButton(page, 'Zoom in').click();
+  await inspectState('zoomed');
+  await getButton(page, 'Clear').click();
+  await inspectState('clear-confirmation');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Done').click();
+  await goBack(page);
+  await goBack(page);
+
+  await replaceSketchStrokes(page, MAX_STROKE_COUNT);
+  await getButton(page, /^Route 9/).click();
+  await openSketch(page, 'CW-M', 'Site plan');
+  await inspectState('stroke-limit');
+};

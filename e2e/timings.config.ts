@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from './playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testMatch: 'timings.ts',
+  workers: 1,
+  timeout: 600_000,
+});
