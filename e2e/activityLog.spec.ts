@@ -84,10 +84,11 @@ test('the input and the latest entry stay above the keyboard', async ({ page }) 
   await startCommanderChecklist(page);
   await simulateKeyboard(page, 336);
   const logRows = await openLogRows(page);
-
   for (let eventNumber = 1; eventNumber <= 8; eventNumber++) {
     await addLogEntry(page, `Event ${eventNumber}`);
   }
+
+  await getInput(page, LOG_INPUT).fill('Second alarm');
 
   const { y, height } = (await getInput(page, LOG_INPUT).boundingBox())!;
   expect(y + height).toBeLessThanOrEqual(page.viewportSize()!.height - 336);

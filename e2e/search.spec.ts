@@ -44,6 +44,7 @@ async function fillPeriod(page: Page) {
     [0.8, 0.2],
   ]);
   await getButton(page, 'Done').click();
+  await getButton(page, 'Share').waitFor();
   await goBack(page);
   await openChecklist(page, 'Incident Commander');
   await getTaskCheckbox(page, lastTask).click();

@@ -2,7 +2,7 @@ import type { OperationalPeriod } from '../incident';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../template';
 import { foldText } from './foldText';
 
-export interface WorksheetTarget {
+interface WorksheetTarget {
   templateCode: WorksheetCode;
   targetFieldId?: string;
 }

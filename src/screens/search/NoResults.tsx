@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import LoadingState from '../../components/ui/LoadingState';
 import { MIN_QUERY_LENGTH } from '../../domain/search/query';
@@ -8,13 +7,12 @@ import type { IndexStatus } from './useEntryDocuments';
 interface Props {
   hasQuery: boolean;
   indexStatus: IndexStatus;
-  /** Absent when the scope already covers every incident. */
-  onSearchAllIncidents?: () => void;
+  canWidenScope: boolean;
 }
 
 /** Says "No matches" only once the entered text has really been searched. */
 export default function NoResults(props: Props): ReactElement | null {
-  const { hasQuery, indexStatus, onSearchAllIncidents } = props;
+  const { hasQuery, indexStatus, canWidenScope } = props;
   if (!hasQuery) {
     return (
       <EmptyState
@@ -35,16 +33,7 @@ export default function NoResults(props: Props): ReactElement | null {
       icon="search"
       tone="neutral"
       title="No matches"
-      message="Check the spelling, or try fewer words."
-    >
-      {onSearchAllIncidents && (
-        <Button
-          label="Search all incidents"
-          variant="tinted"
-          isCompact
-          onPress={onSearchAllIncidents}
-        />
-      )}
-    </EmptyState>
+      message={`Check the spelling, or try ${canWidenScope ? '“All incidents”' : 'fewer words'}.`}
+    />
   );
 }

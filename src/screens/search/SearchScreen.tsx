@@ -78,7 +78,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
           <NoResults
             hasQuery={terms.length > 0}
             indexStatus={status}
-            onSearchAllIncidents={scopeId === null ? undefined : () => setIsAllIncidents(true)}
+            canWidenScope={scopeId !== null}
           />
         )}
       </View>

@@ -27,6 +27,8 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
     <>
       <TextField
         label="Note"
+        isLabelHidden
+        placeholder="Note"
         value={text}
         onChangeText={changeText}
         // Starts the caret after an existing note; from then on the user controls it.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import BottomBar from '../../../components/ui/BottomBar';
 import IconButton from '../../../components/ui/IconButton';
@@ -19,7 +19,11 @@ const LABEL = 'Log an event or decision';
 
 export default function LogInput({ runKey, draft }: Props): ReactElement {
   const startedAt = useAppSelector(state => selectLogEntry(state, runKey, draft.entryId)?.at);
-  const submitEntry = (): void => draft.finishEntry('');
+
+  function submitEntry(): void {
+    draft.finishEntry('');
+    Keyboard.dismiss();
+  }
 
   function changeText(text: string): void {
     draft.changeText(text);
@@ -42,10 +46,9 @@ export default function LogInput({ runKey, draft }: Props): ReactElement {
         placeholder={LABEL}
         value={draft.text}
         onChangeText={changeText}
-        onBlur={submitEntry}
-        onSubmitEditing={submitEntry}
+        onBlur={() => draft.finishEntry('')}
         multiline
-        submitBehavior="submit"
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         inputStyle={styles.input}
         trailing={

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
-import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Highlight from '../../../components/ui/Highlight';
@@ -66,11 +65,8 @@ export default function OfficerCard({ runKey, isHighlighted }: Props): ReactElem
             property="homeAgency"
             label="Home agency"
             initialText={agency}
-            placeholder="Agency and unit"
+            placeholder="Agency and unit, for the ICS 214"
           />
-          <AppText variant="footnote" color="textSecondary">
-            Both print on this position’s ICS 214 for this operational period.
-          </AppText>
         </Sheet>
       )}
     </View>
