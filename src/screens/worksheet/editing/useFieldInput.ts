@@ -15,6 +15,7 @@ import { getKeyboardProps } from './keyboardProps';
 
 interface Draft {
   text: string;
+  /** The stored value when typing began; it gives a retyped timestamp its date. */
   initialValue: FieldValue | undefined;
 }
 
@@ -31,6 +32,7 @@ export function useFieldInput(
   const value = useAppSelector(state => selectFieldValue(state, periodId, templateCode, field.id));
   // The store drops a value of only whitespace, which the input must still show.
   const [whitespace, setWhitespace] = useState('');
+  const inputText = getInputText(field, value) || whitespace;
   const draftRef = useRef<Draft | null>(null);
 
   const commitDraft = useCallback((): void => {
@@ -59,7 +61,11 @@ export function useFieldInput(
       showToast(`${lengthError}. The new text was not added.`, 'warning');
       return;
     }
-    draftRef.current = { initialValue: value, ...draftRef.current, text };
+    const draft = draftRef.current;
+    draftRef.current = {
+      text,
+      initialValue: draft?.text === inputText ? draft.initialValue : value,
+    };
     setWhitespace(isEmptyValue(text) ? text : '');
     store.dispatch(setFieldValues(periodId, templateCode, { [field.id]: text }));
   }
@@ -67,7 +73,7 @@ export function useFieldInput(
   return {
     ...getKeyboardProps(field),
     'aria-label': getFieldName(field),
-    value: getInputText(field, value) || whitespace,
+    value: inputText,
     onChangeText: changeText,
     onBlur: commitDraft,
   };
