@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/metrics';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../theme/metrics';
 
 /** The width that a rail covers, with the gaps on both sides of its buttons. */
 export const BUTTON_RAIL_WIDTH = sizes.touchTarget + 2 * spacing.sm;
@@ -13,12 +14,13 @@ interface Props {
 
 /** Icon buttons that float over the page's margin. */
 export default function ButtonRail({ corner, isHorizontal, children }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.rail, styles[corner], isHorizontal && styles.horizontal]}>{children}</View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   rail: {
     position: 'absolute',
     width: sizes.touchTarget,
@@ -26,9 +28,17 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     margin: spacing.sm,
   },
-  horizontal: { width: 'auto', flexDirection: 'row' },
+  // A row reaches past the margin, so it needs its own ground over the form's text.
+  horizontal: {
+    width: 'auto',
+    flexDirection: 'row',
+    gap: 0,
+    borderRadius: radius.button,
+    backgroundColor: colors.neutralTint,
+    boxShadow: shadows.card,
+  },
   topLeft: { top: 0, left: 0 },
   topRight: { top: 0, right: 0 },
   bottomLeft: { bottom: 0, left: 0 },
   bottomRight: { bottom: 0, right: 0 },
-});
+}));

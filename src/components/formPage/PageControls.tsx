@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PAPER_COLORS } from '../../domain/paper';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from '../ui/AppText';
@@ -24,6 +24,7 @@ export default function PageControls({
   isFloating,
   onChange,
 }: Props): ReactElement {
+  const styles = useStyles();
   // A phone in landscape is too short for a second column of buttons on each side.
   const { isTablet } = useLayout();
   const variant = isFloating ? 'secondary' : 'card';
@@ -104,7 +105,7 @@ export default function PageControls({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -114,9 +115,8 @@ const styles = StyleSheet.create({
   },
   pageNumber: { flexShrink: 1, textAlign: 'center' },
   floatingPageNumber: {
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
-    color: PAPER_COLORS.label,
-    backgroundColor: PAPER_COLORS.page,
+    backgroundColor: colors.neutralTint,
   },
-});
+}));
