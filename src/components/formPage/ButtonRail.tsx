@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: spacing.sm,
     margin: spacing.sm,
   },
-  // A row reaches past the margin, so it needs its own ground over the form's text.
+  // A row reaches past the margin, so it needs an opaque background over the form's text.
   horizontal: {
     width: 'auto',
     flexDirection: 'row',
