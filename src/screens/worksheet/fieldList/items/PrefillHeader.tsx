@@ -23,7 +23,7 @@ export default function PrefillHeader({ title, prompt }: Props): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <AppText variant="heading" style={styles.title}>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
           {title}
         </AppText>
         <Button

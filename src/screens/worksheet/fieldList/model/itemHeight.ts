@@ -1,5 +1,6 @@
 import type { Field } from '../../../../domain/template';
 import { sizes, spacing } from '../../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
 import { getChoicesLayout, getInputLayout } from './controlLayout';
 import type { ListItem } from './listItem';
 import { getLineHeight, getTextHeight, narrowFrame, type TextFrame } from './textSize';
@@ -21,11 +22,10 @@ const LONGEST_ROUND_RESULT = '10 missing, 10 units not answered, 10 units unconf
 export function getItemHeight(item: ListItem, frame: TextFrame): number {
   switch (item.kind) {
     case 'header': {
-      const titleHeight = getTextHeight(
-        item.title,
-        'heading',
-        narrowFrame(frame, EDIT_BUTTON_WIDTH + spacing.sm),
-      );
+      const titleHeight = getTextHeight(item.title, 'heading', {
+        width: frame.width - EDIT_BUTTON_WIDTH - spacing.sm,
+        fontScale: Math.min(frame.fontScale, MAX_BAR_FONT_SCALE),
+      });
       return (
         Math.max(sizes.touchTarget, titleHeight) +
         spacing.xs +
