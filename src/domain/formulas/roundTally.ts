@@ -3,6 +3,7 @@ import { memoizeByIdentity } from '../fields/memoizeByIdentity';
 import { formatCount } from '../plural';
 import type { FieldValues } from '../worksheet';
 import {
+  COUNT_COLUMN_IDS,
   getCountFieldId,
   getOpenRoundNumber,
   getRoundNumbers,
@@ -63,17 +64,31 @@ function tallyUnit(values: FieldValues, roundNumber: number, unitNumber: number)
   return { unitNumber, status, expected, counted, unaccounted };
 }
 
+export function isUnitOnScene(values: FieldValues, unitNumber: number): boolean {
+  return (
+    hasValue(values[getUnitFieldId(unitNumber, 'unit')]) &&
+    !hasValue(values[getUnitFieldId(unitNumber, 'released')])
+  );
+}
+
+/** Whether the unit has Expected or Counted in the round. */
+export function hasUnitCount(
+  values: FieldValues,
+  roundNumber: number,
+  unitNumber: number,
+): boolean {
+  return COUNT_COLUMN_IDS.some(columnId =>
+    hasValue(values[getCountFieldId(roundNumber, unitNumber, columnId)]),
+  );
+}
+
 /** Whether a unit that has no count in the round should have been called in it. */
 function isUnitAwaited(values: FieldValues, roundNumber: number, unitNumber: number): boolean {
-  const isEntered = (fieldId: string): boolean => hasValue(values[fieldId]);
-  const isOnScene =
-    isEntered(getUnitFieldId(unitNumber, 'unit')) &&
-    !isEntered(getUnitFieldId(unitNumber, 'released'));
-  if (!isOnScene || !getRoundNumbers(values).includes(roundNumber)) {
+  if (!isUnitOnScene(values, unitNumber) || !getRoundNumbers(values).includes(roundNumber)) {
     return false;
   }
   for (let earlierRound = roundNumber - 1; earlierRound > 0; earlierRound -= 1) {
-    if (isEntered(getCountFieldId(earlierRound, unitNumber, 'expectedCount'))) {
+    if (hasUnitCount(values, earlierRound, unitNumber)) {
       return true;
     }
   }

@@ -10,16 +10,18 @@ import { getRollCallUnit, getRollCallUnits } from './units';
 /** The Expected value that leaves a unit out of a round. */
 export const AWAY_TEXT = '0';
 
+export type ExpectedEntry = [fieldId: string, text: string];
+
 /** Never blank, because Expected is the record that the unit was called in the round. */
 export function getExpectedText(values: FieldValues, unitNumber: number): string {
   return String(getRollCallUnit(values, unitNumber).crewCount ?? UNKNOWN_TEXT);
 }
 
-function getExpectedEntry(
+export function getExpectedEntry(
   values: FieldValues,
   roundNumber: number,
   unitNumber: number,
-): [fieldId: string, text: string] {
+): ExpectedEntry {
   const fieldId = getCountFieldId(roundNumber, unitNumber, 'expectedCount');
   return [fieldId, getText(values, fieldId) || getExpectedText(values, unitNumber)];
 }

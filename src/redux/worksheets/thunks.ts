@@ -1,7 +1,8 @@
+import { addRoundMembership } from '../../domain/rollCall/roundMembership';
 import type { Stroke } from '../../domain/sketch/stroke';
 import type { WorksheetCode } from '../../domain/template';
 import type { FieldValues } from '../../domain/worksheet';
-import { selectDrawing, selectWorksheetEntry } from '../periodContent/selectors';
+import { selectDrawing, selectFieldValues, selectWorksheetEntry } from '../periodContent/selectors';
 import { saveEdit } from '../periodContent/thunks';
 import type { AppThunk } from '../store';
 
@@ -14,13 +15,17 @@ export function openWorksheet(periodId: string, templateCode: WorksheetCode): Ap
   };
 }
 
-/** `values` is a patch that is stored atomically. An empty value clears its field. */
+/** `patch` is stored atomically. An empty value clears its field. */
 export function setFieldValues(
   periodId: string,
   templateCode: WorksheetCode,
-  values: FieldValues,
+  patch: FieldValues,
 ): AppThunk {
-  return saveEdit(periodId, { kind: 'fieldValues', templateCode, values });
+  return (dispatch, getState) => {
+    const currentValues = selectFieldValues(getState(), periodId, templateCode);
+    const values = templateCode === 'PAR' ? addRoundMembership(currentValues, patch) : patch;
+    dispatch(saveEdit(periodId, { kind: 'fieldValues', templateCode, values }));
+  };
 }
 
 export function setStrokes(

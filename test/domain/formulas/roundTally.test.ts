@@ -66,6 +66,12 @@ describe('a completed round that skips a unit of the round before', () => {
     expect(readText('PAR', 'rounds.2.result', values)).toBe('1 unit not answered');
   });
 
+  it('shows the unit as not answered when it had only Counted before', () => {
+    const countedValues = { ...values, 'rounds.1.units.2.expectedCount': '' };
+
+    expect(readText('PAR', 'rounds.2.result', countedValues)).toBe('1 unit not answered');
+  });
+
   it('leaves the unit out when 0 is expected of it', () => {
     const awayValues = { ...values, 'rounds.2.units.2.expectedCount': '0' };
 
