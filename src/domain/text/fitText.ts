@@ -13,7 +13,7 @@ export const LINE_HEIGHT = 1.14;
 export const BASELINE_OFFSET = 0.92;
 
 const FONT_SIZES = [10, 9.5, 9, 8.5, 8, 7.5, MIN_FONT_SIZE];
-const CONTINUATION_MARK = '(cont.)';
+export const CONTINUATION_MARK = '(cont.)';
 
 /** A `multiline` box outside a table is filled from the top; any other is centered vertically. */
 export type TextBox = Rect & Partial<Pick<TemplateField, 'align' | 'type' | 'row'>>;

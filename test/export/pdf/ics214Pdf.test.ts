@@ -1,3 +1,4 @@
+import { FOOTER_BASELINE, PAGE_BODY } from '../../../src/domain/paper';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { buildFormPages } from '../support/buildSamplePdf';
 import { createChecklistForm, INCIDENT } from '../support/sampleForms';
@@ -44,14 +45,44 @@ it("prints the officer's own name and home agency", async () => {
   expect(page.text).toContain('R. Okafor Safety Officer Cedar FD');
 });
 
-it('prints the log when the longest names consist of emoji', async () => {
-  const form = createChecklistForm('SOFR', [{ text: 'Collapse zone taped' }]);
-  const incident = { ...INCIDENT, name: '🔥'.repeat(120) };
-  const period = { ...form.period, completedBy: '🚒'.repeat(80) };
+describe.each([
+  ['a character that Lato lacks', '🔥', '[U+1F525]'],
+  ['the widest letter', 'W', 'W'],
+])('with maximum-length names of %s', (_description, character, printedCharacter) => {
+  let pages;
 
-  const pages = await buildFormPages({ ...form, kind: 'ics214', incident, period });
+  beforeAll(async () => {
+    const form = createChecklistForm('SOFR', [{ text: 'Collapse zone taped' }]);
+    const incident = { ...INCIDENT, name: character.repeat(120), number: character.repeat(40) };
+    const run = {
+      ...form.run,
+      officerName: character.repeat(80),
+      homeAgency: character.repeat(80),
+    };
+    pages = await buildFormPages({ ...form, kind: 'ics214', incident, run });
+  });
 
-  expect(pages.at(-1).text).toContain('Collapse zone taped');
+  it('prints nothing but the footer below the page body', () => {
+    const baselines = pages.flatMap(page => page.items.map(item => item.baseline));
+
+    expect(baselines.filter(baseline => baseline > PAGE_BODY.y + PAGE_BODY.h)).toEqual(
+      pages.map(() => FOOTER_BASELINE),
+    );
+  });
+
+  it('prints block 8 on every page', () => {
+    expect(pages.filter(page => !page.text.includes('Signature'))).toEqual([]);
+  });
+
+  it('prints the whole incident name', () => {
+    const text = pages.map(page => page.text).join('');
+
+    expect(text.replaceAll(' ', '')).toContain(printedCharacter.repeat(120));
+  });
+
+  it('prints the log', () => {
+    expect(pages.at(-1).text).toContain('Collapse zone taped');
+  });
 });
 
 it('keeps an undone check above its correction', async () => {

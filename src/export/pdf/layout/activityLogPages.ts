@@ -29,7 +29,7 @@ export function layoutActivityLog(form: ChecklistForm): PageLayout[] {
   ]);
 }
 
-export function createOfficerRow({ code, period, run }: ChecklistForm): TableRow {
+function createOfficerRow({ code, period, run }: ChecklistForm): TableRow {
   const position = getChecklistTemplate(code).shortTitle;
   return createBodyRow(OFFICER_COLUMNS, [
     getOfficerName(run, period),

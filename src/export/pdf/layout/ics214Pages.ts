@@ -5,7 +5,8 @@ import type { ChecklistForm, FormHeader } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import { createBandRow, createBodyRow, createTableHeader, GAP_ROW } from '../tables/table';
 import { createRow, type TableRow } from '../tables/tableRow';
-import { createLogTable, createOfficerRow, OFFICER_COLUMNS } from './activityLogPages';
+import { createLogTable, OFFICER_COLUMNS } from './activityLogPages';
+import { createLongNameTable, truncateName } from './longNames';
 import { layoutReport } from './reportPages';
 
 const RESOURCE_ROW_COUNT = 8;
@@ -14,10 +15,17 @@ const RESOURCE_ROW_COUNT = 8;
 export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLayout[] {
   const name = getOfficerName(form.run, form.period);
   const position = getFormSummary(form.code).shortTitle;
+  const homeAgency = form.run?.homeAgency ?? '';
+  const longNameTable = createLongNameTable({
+    'Incident name': form.incident.name,
+    'Incident number': form.incident.number ?? '',
+    Name: name,
+    'Home agency': homeAgency,
+  });
   const incidentBlocks = createIncidentBlocks(form);
   const firstPageBlocks = [
     ...incidentBlocks,
-    ...createOfficerBlocks(form),
+    ...createOfficerBlocks([truncateName(name), position, truncateName(homeAgency)]),
     ...createTableHeader('6. Resources Assigned', OFFICER_COLUMNS),
     ...Array.from({ length: RESOURCE_ROW_COUNT }, () => createBodyRow(OFFICER_COLUMNS, [])),
   ];
@@ -28,13 +36,16 @@ export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLa
     badge: 'ICS 214',
     title: 'Activity Log',
     getHeaderRows: pageIndex => (pageIndex === 0 ? firstPageBlocks : incidentBlocks),
-    tables: [logTable.rows.length > 0 ? logTable : { ...logTable, rows: [blankRow] }],
+    tables: [
+      longNameTable,
+      logTable.rows.length > 0 ? logTable : { ...logTable, rows: [blankRow] },
+    ],
     blankRow,
     footerRows: [
       GAP_ROW,
       createBandRow('8. Prepared by'),
       createRow('labeled', [
-        { label: 'Name', text: name, weight: 3 },
+        { label: 'Name', text: truncateName(name), weight: 3 },
         { label: 'Position/Title', text: position, weight: 3 },
         { label: 'Signature', text: '', weight: 3 },
         { label: 'Date/Time', text: formatDateTime(preparedAt), weight: 2 },
@@ -50,8 +61,8 @@ function createIncidentBlocks({ incident, period }: FormHeader): TableRow[] {
       { text: `2. OPERATIONAL PERIOD (OP ${period.index})`, weight: 14 },
     ]),
     createRow('labeled', [
-      { label: 'Name', text: incident.name, weight: 12 },
-      { label: 'Number', text: incident.number ?? '', weight: 6 },
+      { label: 'Name', text: truncateName(incident.name), weight: 12 },
+      { label: 'Number', text: truncateName(incident.number ?? ''), weight: 6 },
       { label: 'Date From', text: formatDate(period.start), weight: 4 },
       { label: 'Time From', text: formatTime(period.start), weight: 3 },
       { label: 'Date To', text: formatDate(period.end), weight: 4 },
@@ -60,11 +71,11 @@ function createIncidentBlocks({ incident, period }: FormHeader): TableRow[] {
   ];
 }
 
-function createOfficerBlocks(form: ChecklistForm): TableRow[] {
+function createOfficerBlocks(texts: string[]): TableRow[] {
   const firstBlockNumber = 3;
   const titleCells = OFFICER_COLUMNS.map(({ heading, weight }, index) => ({
     text: `${firstBlockNumber + index}. ${heading.toUpperCase()}`,
     weight,
   }));
-  return [GAP_ROW, createRow('band', titleCells), createOfficerRow(form)];
+  return [GAP_ROW, createRow('band', titleCells), createBodyRow(OFFICER_COLUMNS, texts)];
 }
