@@ -51,8 +51,8 @@ export interface Repository extends IncidentRepository {
   getPeriod(periodId: string): Promise<OperationalPeriod | null>;
   /** The period with all of its content, or null for an unknown id. */
   getPeriodRecord(periodId: string): Promise<PeriodRecord | null>;
-  /** Every period of one incident, or of all for null, ordered by index. Omits drawings. */
-  listPeriodText(incidentId: string | null): Promise<PeriodRecord[]>;
+  /** Every period of the incidents, ordered by incident id and then by index. Omits drawings. */
+  listPeriodText(incidentIds: string[]): Promise<PeriodRecord[]>;
   /** Like `listPeriodText`, but each period's content is limited to one worksheet. */
   listWorksheetText(incidentId: string, templateCode: WorksheetCode): Promise<PeriodRecord[]>;
   /** Stores all of `changes`, in order, or none. Repeating a call has no further effect. */

@@ -6,7 +6,8 @@ import { createMemoryRepository } from '../fakes/memoryRepository';
 async function readSampleContents() {
   const repository = createMemoryRepository();
   await storeSampleIncidents(repository);
-  return (await repository.listPeriodText(null)).map(({ content }) => content);
+  const incidentIds = (await repository.listIncidents()).map(incident => incident.id);
+  return (await repository.listPeriodText(incidentIds)).map(({ content }) => content);
 }
 
 it('uses only field ids that the worksheets have', async () => {

@@ -69,9 +69,11 @@ export function createMemoryRepository(): MemoryRepository {
     });
   }
 
-  function listPeriodText(incidentId: string | null): PeriodRecord[] {
-    const incidentIds = incidentId === null ? tables.listIncidentIds() : [incidentId];
-    return incidentIds.flatMap(id => tables.listPeriodRecords(id)).map(omitDrawings);
+  function listPeriodText(incidentIds: string[]): PeriodRecord[] {
+    return [...incidentIds]
+      .sort()
+      .flatMap(id => tables.listPeriodRecords(id))
+      .map(omitDrawings);
   }
 
   return {
@@ -93,9 +95,11 @@ export function createMemoryRepository(): MemoryRepository {
       changeIncident(period.incidentId, () => tables.setCurrentPeriod(period)),
     getPeriod: periodId => runRead(() => tables.findPeriodRecord(periodId)?.period ?? null),
     getPeriodRecord: periodId => runRead(() => tables.findPeriodRecord(periodId)),
-    listPeriodText: incidentId => runRead(() => listPeriodText(incidentId)),
+    listPeriodText: incidentIds => runRead(() => listPeriodText(incidentIds)),
     listWorksheetText: (incidentId, templateCode) =>
-      runRead(() => listPeriodText(incidentId).map(record => pickWorksheet(record, templateCode))),
+      runRead(() =>
+        listPeriodText([incidentId]).map(record => pickWorksheet(record, templateCode)),
+      ),
     saveChanges: changes =>
       runWrite(() => {
         if (faults.isFailingChange && changes.some(faults.isFailingChange)) {

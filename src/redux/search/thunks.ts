@@ -1,3 +1,4 @@
+import type { IncidentSummary } from '../../domain/incident';
 import type { PeriodRecord } from '../../domain/periodContent';
 import { getRunDocuments } from '../../domain/search/runDocuments';
 import type { SearchDocument } from '../../domain/search/searchDocument';
@@ -5,8 +6,11 @@ import { getValueDocuments } from '../../domain/search/valueDocuments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
 import { selectIncidentSummaries } from '../incidents/selectors';
-import { readEnteredText } from '../periodContent/thunks';
+import { flushChanges, readEnteredText } from '../periodContent/thunks';
 import type { AppThunk } from '../store';
+
+/** The JavaScript thread is blocked while it indexes a batch, and idle while the next is read. */
+const MAX_BATCH_PERIOD_COUNT = 20;
 
 function getPeriodDocuments(record: PeriodRecord): SearchDocument[] {
   return [
@@ -15,18 +19,47 @@ function getPeriodDocuments(record: PeriodRecord): SearchDocument[] {
   ];
 }
 
+/** Returns incident ids. An incident above MAX_BATCH_PERIOD_COUNT is a batch of its own. */
+function splitIntoBatches(incidents: IncidentSummary[]): string[][] {
+  const batches: { incidentIds: string[]; periodCount: number }[] = [];
+  for (const { id, periodCount } of incidents) {
+    const lastBatch = batches.at(-1);
+    if (lastBatch && lastBatch.periodCount + periodCount <= MAX_BATCH_PERIOD_COUNT) {
+      lastBatch.incidentIds.push(id);
+      lastBatch.periodCount += periodCount;
+    } else {
+      batches.push({ incidentIds: [id], periodCount });
+    }
+  }
+  return batches.map(batch => batch.incidentIds);
+}
+
+function readBatchDocuments(incidentIds: string[]): AppThunk<Promise<SearchDocument[]>> {
+  return async dispatch => {
+    const records = await dispatch(readEnteredText(incidentIds));
+    const getRank = ({ period }: PeriodRecord): number => incidentIds.indexOf(period.incidentId);
+
+    return records
+      .sort((a, b) => getRank(a) - getRank(b) || b.period.index - a.period.index)
+      .flatMap(getPeriodDocuments);
+  };
+}
+
 /**
  * Indexes everything entered in one incident, or in all when `incidentId` is null. The last edited
  * incident comes first, and within an incident the latest period.
  */
 export function readEntryDocuments(incidentId: string | null): AppThunk<Promise<SearchDocument[]>> {
   return async (dispatch, getState) => {
-    const records = await dispatch(readEnteredText(incidentId));
-    const ranks = new Map(selectIncidentSummaries(getState()).map(({ id }, rank) => [id, rank]));
-    const getRank = ({ period }: PeriodRecord): number => ranks.get(period.incidentId) ?? 0;
-
-    return [...records]
-      .sort((a, b) => getRank(a) - getRank(b) || b.period.index - a.period.index)
-      .flatMap(getPeriodDocuments);
+    if (incidentId !== null) {
+      return dispatch(readBatchDocuments([incidentId]));
+    }
+    // A pending edit changes the order of the incidents when it commits.
+    await dispatch(flushChanges());
+    const batchDocuments: SearchDocument[][] = [];
+    for (const incidentIds of splitIntoBatches(selectIncidentSummaries(getState()))) {
+      batchDocuments.push(await dispatch(readBatchDocuments(incidentIds)));
+    }
+    return batchDocuments.flat();
   };
 }

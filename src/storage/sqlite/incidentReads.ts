@@ -16,10 +16,11 @@ const SELECT_INCIDENTS = `
     (SELECT count(*) FROM operational_periods WHERE incident_id = incidents.id) AS periodCount
   FROM incidents`;
 
-export function getIncidentFilter(incidentId: string | null): Filter {
-  return incidentId === null
-    ? { sql: 'TRUE', params: [] }
-    : { sql: 'period.incident_id = ?', params: [incidentId] };
+export function getIncidentFilter(incidentIds: string[]): Filter {
+  return {
+    sql: 'period.incident_id IN (SELECT value FROM json_each(?))',
+    params: [JSON.stringify(incidentIds)],
+  };
 }
 
 export function getPeriodFilter(periodId: string): Filter {
@@ -71,7 +72,7 @@ export async function readIncident(
   if (!row) {
     return null;
   }
-  const periods = await readPeriods(connection, getIncidentFilter(incidentId));
+  const periods = await readPeriods(connection, getIncidentFilter([incidentId]));
   const currentPeriod = periods.find(period => period.id === row.currentPeriodId);
   return { incident: toSummary(row, currentPeriod), periods };
 }

@@ -22,9 +22,9 @@ export async function readPeriodRecord(
 
 export async function readPeriodText(
   connection: SqliteConnection,
-  incidentId: string | null,
+  incidentIds: string[],
 ): Promise<PeriodRecord[]> {
-  const filter = getIncidentFilter(incidentId);
+  const filter = getIncidentFilter(incidentIds);
   return groupByPeriod(
     await readPeriods(connection, filter),
     await readWorksheets(connection, filter),
@@ -37,7 +37,7 @@ export async function readWorksheetText(
   incidentId: string,
   templateCode: WorksheetCode,
 ): Promise<PeriodRecord[]> {
-  const periods = await readPeriods(connection, getIncidentFilter(incidentId));
+  const periods = await readPeriods(connection, getIncidentFilter([incidentId]));
   const worksheets = await readWorksheets(connection, {
     sql: 'period.incident_id = ? AND entry.template_code = ?',
     params: [incidentId, templateCode],

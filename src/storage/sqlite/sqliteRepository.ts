@@ -27,7 +27,7 @@ export async function openSqliteRepository(
     ...createIncidentRepository(database),
     getPeriod: periodId => runTask(connection => readPeriod(connection, periodId)),
     getPeriodRecord: periodId => runTask(connection => readPeriodRecord(connection, periodId)),
-    listPeriodText: incidentId => runTask(connection => readPeriodText(connection, incidentId)),
+    listPeriodText: incidentIds => runTask(connection => readPeriodText(connection, incidentIds)),
     listWorksheetText: (incidentId, templateCode) =>
       runTask(connection => readWorksheetText(connection, incidentId, templateCode)),
     saveChanges: changes => runTransaction(connection => writeChanges(connection, changes)),

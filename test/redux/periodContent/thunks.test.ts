@@ -100,7 +100,7 @@ describe('a value that cannot be written', () => {
   });
 
   it('is read for search', async () => {
-    const [{ content }] = await store.dispatch(readEnteredText(null));
+    const [{ content }] = await store.dispatch(readEnteredText([incidentId]));
 
     expect(content.worksheets['CW-F'].values).toEqual(values);
   });

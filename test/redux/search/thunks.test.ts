@@ -4,18 +4,16 @@ import {
   saveOfficer,
   uncheckTask,
 } from '../../../src/redux/checklists/thunks';
+import { selectIncidentSummaries } from '../../../src/redux/incidents/selectors';
 import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { readEntryDocuments } from '../../../src/redux/search/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
+import { NIGHT_PERIOD } from '../support/storeFixture';
 
 const [task] = getChecklistTemplate('SOFR').tasks;
-const NIGHT_PERIOD = {
-  start: '2027-01-09T20:00:00.000-06:00',
-  end: '2027-01-10T08:00:00.000-06:00',
-  completedBy: null,
-};
 
 async function createSearchFixture() {
   const fixture = await createIncidentFixture();
@@ -158,5 +156,39 @@ describe('scope', () => {
     const { readDocuments } = await createTwoIncidentFixture();
 
     expect(await readDocuments(null)).toHaveLength(2);
+  });
+});
+
+describe('all of 45 incidents', () => {
+  let fixture;
+
+  beforeEach(async () => {
+    fixture = await createSearchFixture();
+    fixture.setAddress(fixture.incidentId);
+    for (let index = 1; index < 45; index++) {
+      const incident = await fixture.dispatch(
+        createIncident(`flood-${index}`, { name: 'Flood', number: null }, NIGHT_PERIOD),
+      );
+      fixture.setAddress(incident.id, incident.currentPeriodId);
+    }
+    await fixture.dispatch(flushChanges());
+  });
+
+  it('are read in batches of at most 20 periods', async () => {
+    const listPeriodText = jest.spyOn(fixture.services.repository, 'listPeriodText');
+
+    await fixture.readDocuments(null);
+
+    expect(listPeriodText.mock.calls.map(([incidentIds]) => incidentIds.length)).toEqual([
+      20, 20, 5,
+    ]);
+  });
+
+  it('are indexed in the order of the incident list', async () => {
+    const expectedIds = selectIncidentSummaries(fixture.store.getState()).map(({ id }) => id);
+
+    const documents = await fixture.readDocuments(null);
+
+    expect(documents.map(document => document.text)).toEqual(expectedIds);
   });
 });

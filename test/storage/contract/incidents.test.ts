@@ -78,7 +78,7 @@ describe.each(REPOSITORY_FACTORIES)('%s: incidents', (_name, openRepository) => 
 
     expect(await repository.getIncident('fire')).toBeNull();
     expect(await repository.getPeriodRecord('fire-op1')).toBeNull();
-    expect(await repository.listPeriodText(null)).toEqual([]);
+    expect(await repository.listPeriodText(['fire'])).toEqual([]);
   });
 
   it('keeps other incidents when a delete is repeated', async () => {

@@ -32,23 +32,23 @@ describe.each(REPOSITORY_FACTORIES)('%s: reads across periods', (_name, openRepo
   }
 
   it("lists one incident's text in period order", async () => {
-    expect(getUnits(await repository.listPeriodText('fire'))).toEqual(['Engine 1', 'Engine 2']);
+    expect(getUnits(await repository.listPeriodText(['fire']))).toEqual(['Engine 1', 'Engine 2']);
   });
 
-  it("lists every incident's text", async () => {
-    const records = await repository.listPeriodText(null);
+  it('lists the text of several incidents in id order', async () => {
+    const records = await repository.listPeriodText(['flood', 'fire']);
 
     expect(getUnits(records)).toEqual(['Engine 1', 'Engine 2', 'Boat 1']);
   });
 
   it('includes log entries', async () => {
-    const [{ content }] = await repository.listPeriodText('fire');
+    const [{ content }] = await repository.listPeriodText(['fire']);
 
     expect(content.checklists.IC.log).toMatchObject([{ text: 'Roof collapse' }]);
   });
 
   it('omits drawings', async () => {
-    const [{ content }] = await repository.listPeriodText('fire');
+    const [{ content }] = await repository.listPeriodText(['fire']);
 
     expect(content.worksheets['CW-F'].drawings).toEqual({});
   });

@@ -30,7 +30,8 @@ it('has rows in each of the nine tables', async () => {
 it('is read back in full', async () => {
   const repository = await openSqliteRepository(openFixtureCopy());
 
-  const periodIds = (await repository.listPeriodText(null)).map(record => record.period.id);
+  const incidentIds = expected.incidents.map(incident => incident.id);
+  const periodIds = (await repository.listPeriodText(incidentIds)).map(record => record.period.id);
   expect({
     settings: await repository.getSettings(),
     incidents: await repository.listIncidents(),
