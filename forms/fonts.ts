@@ -1,13 +1,12 @@
 import fontkit from '@pdf-lib/fontkit';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { memoize } from '../src/domain/memoize';
 import type { FontMetrics } from '../src/domain/text/fontMetrics';
 
 export type FontWeight = 'Regular' | 'Bold' | 'Black';
 
 const FONTS_DIRECTORY = path.join(__dirname, '../src/assets/fonts');
-
-const metricsCache = new Map<FontWeight, FontMetrics>();
 
 export function readFontFile(weight: FontWeight): Uint8Array {
   return new Uint8Array(readFileSync(path.join(FONTS_DIRECTORY, `Lato-${weight}.ttf`)));
@@ -26,8 +25,4 @@ function readFontMetrics(weight: FontWeight): FontMetrics {
   return metrics;
 }
 
-export function getFontMetrics(weight: FontWeight): FontMetrics {
-  const metrics = metricsCache.get(weight) ?? readFontMetrics(weight);
-  metricsCache.set(weight, metrics);
-  return metrics;
-}
+export const getFontMetrics = memoize(readFontMetrics);

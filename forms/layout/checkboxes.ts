@@ -1,11 +1,12 @@
 import type { Rect } from '../../src/domain/geometry';
 import { CELL_PADDING, PAPER_COLORS } from '../../src/domain/paper';
+import { sumNumbers } from '../../src/domain/sumNumbers';
 import type { ChoiceGroup } from '../../src/domain/template';
 import type { CheckboxCell, ChoiceCell } from '../schema';
 import { strokeRect, type PageElement, type PathElement } from './elements';
 import { getFieldIdentity, type SectionScope } from './fieldIdentity';
 import { drawLabel, measureLabel } from './labels';
-import { getColumnRect, getRowRect, sumLengths } from './rects';
+import { getColumnRect, getRowRect } from './rects';
 import { TEXT_STYLES } from './textStyles';
 
 const BOX_SIZE = 9;
@@ -56,24 +57,24 @@ function measureOptions(cell: ChoiceCell): number[] {
 
 /** The width of all options on one line. */
 export function measureChoiceWidth(cell: ChoiceCell): number {
-  return sumLengths(measureOptions(cell));
+  return sumNumbers(measureOptions(cell));
 }
 
 /** Options that do not fit one line are set in equal columns. */
 export function countChoiceLines(cell: ChoiceCell, width: number): number {
   const optionWidths = measureOptions(cell);
   const columnCount = Math.max(Math.floor(width / Math.max(...optionWidths)), 1);
-  return sumLengths(optionWidths) <= width ? 1 : Math.ceil(optionWidths.length / columnCount);
+  return sumNumbers(optionWidths) <= width ? 1 : Math.ceil(optionWidths.length / columnCount);
 }
 
 function getOptionRect(cell: ChoiceCell, rect: Rect, index: number): Rect {
   const optionWidths = measureOptions(cell);
   const lineCount = countChoiceLines(cell, rect.w);
   if (lineCount === 1) {
-    const freeWidth = rect.w - sumLengths(optionWidths);
+    const freeWidth = rect.w - sumNumbers(optionWidths);
     const extraGap = Math.min(Math.floor(freeWidth / optionWidths.length), MAX_EXTRA_OPTION_GAP);
     const widths = optionWidths.map(width => width + extraGap);
-    return getColumnRect({ ...rect, w: sumLengths(widths) }, widths, index);
+    return getColumnRect({ ...rect, w: sumNumbers(widths) }, widths, index);
   }
   const columnCount = Math.ceil(optionWidths.length / lineCount);
   const lineRect = getRowRect(rect, Array(lineCount).fill(1), Math.floor(index / columnCount));

@@ -1,13 +1,14 @@
 import type { Rect } from '../../src/domain/geometry';
 import { CELL_PADDING } from '../../src/domain/paper';
+import { sumNumbers } from '../../src/domain/sumNumbers';
 import type { CaptionCell, GridBlock, GridCell, GridFooter } from '../schema';
 import { drawCheckbox, drawChoice } from './checkboxes';
 import { drawShadedCell, strokeRect, type PageElement } from './elements';
 import type { SectionScope } from './fieldIdentity';
 import { getColumnWidths, getHeading, isCentered } from './gridColumns';
-import { layOutGridHeading } from './gridHeading';
+import { layoutGridHeading } from './gridHeading';
 import { drawLabel, measureLabelHeight } from './labels';
-import { getColumnRect, insetRect, sumLengths } from './rects';
+import { getColumnRect, insetRect } from './rects';
 import { stackBoxes, type LayoutBox } from './stack';
 import { drawTextField } from './textField';
 import { TEXT_STYLES } from './textStyles';
@@ -58,7 +59,7 @@ function measureCellHeight(cell: GridCell, width: number): number {
   }
 }
 
-function layOutGridRow(cells: GridCell[], widths: number[], section: SectionScope): LayoutBox {
+function layoutGridRow(cells: GridCell[], widths: number[], section: SectionScope): LayoutBox {
   const cellHeights = cells.map((cell, index) => measureCellHeight(cell, widths[index] ?? 0));
   const minHeight = Math.max(ROW_HEIGHT, ...cellHeights);
   return {
@@ -71,26 +72,26 @@ function layOutGridRow(cells: GridCell[], widths: number[], section: SectionScop
   };
 }
 
-function layOutFooter(footer: GridFooter, widths: number[], section: SectionScope): LayoutBox {
+function layoutFooter(footer: GridFooter, widths: number[], section: SectionScope): LayoutBox {
   const { caption, cells, columnsPerCell = 1 } = footer;
   const captionColumnCount = widths.length - cells.length * columnsPerCell;
   const cellWidths = cells.map((_, index) => {
     const columnIndex = captionColumnCount + index * columnsPerCell;
-    return sumLengths(widths.slice(columnIndex, columnIndex + columnsPerCell));
+    return sumNumbers(widths.slice(columnIndex, columnIndex + columnsPerCell));
   });
-  return layOutGridRow(
+  return layoutGridRow(
     [{ kind: 'caption', style: 'rowHeading', label: caption }, ...cells],
-    [sumLengths(widths.slice(0, captionColumnCount)), ...cellWidths],
+    [sumNumbers(widths.slice(0, captionColumnCount)), ...cellWidths],
     section,
   );
 }
 
-export function layOutGrid({ rows, footers = [] }: GridBlock, section: SectionScope): LayoutBox {
+export function layoutGrid({ rows, footers = [] }: GridBlock, section: SectionScope): LayoutBox {
   const [firstRow = []] = rows;
   const widths = getColumnWidths(rows);
   return stackBoxes([
-    ...(firstRow.some(getHeading) ? [layOutGridHeading(firstRow, widths)] : []),
-    ...rows.map(cells => layOutGridRow(cells, widths, section)),
-    ...footers.map(footer => layOutFooter(footer, widths, section)),
+    ...(firstRow.some(getHeading) ? [layoutGridHeading(firstRow, widths)] : []),
+    ...rows.map(cells => layoutGridRow(cells, widths, section)),
+    ...footers.map(footer => layoutFooter(footer, widths, section)),
   ]);
 }

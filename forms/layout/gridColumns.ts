@@ -1,8 +1,8 @@
 import { CELL_PADDING, PAGE_BODY } from '../../src/domain/paper';
+import { sumNumbers } from '../../src/domain/sumNumbers';
 import type { GridCell } from '../schema';
 import { measureChoiceWidth } from './checkboxes';
 import { measureLabel, measureLongestWord } from './labels';
-import { sumLengths } from './rects';
 import { TEXT_STYLES } from './textStyles';
 
 export const ROW_NUMBER_WIDTH = 14;
@@ -63,7 +63,7 @@ export function getColumnWidths(rows: GridCell[][]): number[] {
       .map(other => getContentWidth(other) ?? 0);
     return { fittedWidth: Math.max(headingWidth + 2 * HEADING_PADDING, ...contentWidths), span: 0 };
   });
-  const freeWidth = PAGE_BODY.w - sumLengths(columns.map(column => column.fittedWidth));
-  const spanTotal = sumLengths(columns.map(column => column.span));
+  const freeWidth = PAGE_BODY.w - sumNumbers(columns.map(column => column.fittedWidth));
+  const spanTotal = sumNumbers(columns.map(column => column.span));
   return columns.map(({ fittedWidth, span }) => fittedWidth || (freeWidth * span) / spanTotal);
 }

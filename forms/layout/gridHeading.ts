@@ -49,7 +49,7 @@ function drawGroupHeadings(cells: GridCell[], widths: number[], rect: Rect): Pag
   });
 }
 
-export function layOutGridHeading(cells: GridCell[], widths: number[]): LayoutBox {
+export function layoutGridHeading(cells: GridCell[], widths: number[]): LayoutBox {
   return {
     minHeight: Math.max(...cells.map((cell, index) => measureHeading(cell, widths[index] ?? 0))),
     maxStretch: 0,

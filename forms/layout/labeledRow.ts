@@ -44,7 +44,7 @@ function drawLabeledCell(cell: FieldCell, section: SectionScope, cellRect: Rect)
     : [...label, ...drawTextField(cell, section, { cellRect, valueRect })];
 }
 
-export function layOutLabeledRow(
+export function layoutLabeledRow(
   cells: RowBlock,
   section: SectionScope,
   width = PAGE_BODY.w,

@@ -1,10 +1,10 @@
-import { SHORT_DISCLAIMER } from '../../src/domain/disclaimer';
+import { FOOTER_TEXT } from '../../src/domain/disclaimer';
 import type { Rect } from '../../src/domain/geometry';
 import { FOOTER_BASELINE, PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
 import type { FormCode, PrefillKey } from '../../src/domain/template';
 import { defineText, type FormDefinition, type TextCell } from '../schema';
 import { fillRoundedRect, type PageElement } from './elements';
-import { layOutLabeledRow } from './labeledRow';
+import { layoutLabeledRow } from './labeledRow';
 import { drawLabel, measureLabel } from './labels';
 import { getColumnRect, getRowRect, insetRect } from './rects';
 import { stackBoxes } from './stack';
@@ -15,7 +15,6 @@ export const HEADER_SECTION = { id: 'header', title: 'Incident', page: 1 };
 const TITLE_RECT: Rect = { ...PAGE_BODY, y: 30, h: 22 };
 const PREFILL_RECT: Rect = { ...PAGE_BODY, y: 58, h: 52 };
 const TITLE_PADDING = 9;
-const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;
 
 function drawTitle(form: FormDefinition, formCode: FormCode, pageNumber: number): PageElement[] {
   const pageText = `Page ${pageNumber} of ${form.pages.length}`;
@@ -54,7 +53,7 @@ function drawPrefillHeader(pageNumber: number): PageElement[] {
       definePrefill('completedBy', 'Completed by', 4),
     ],
   ];
-  return stackBoxes(rows.map(row => layOutLabeledRow(row, HEADER_SECTION))).draw(PREFILL_RECT);
+  return stackBoxes(rows.map(row => layoutLabeledRow(row, HEADER_SECTION))).draw(PREFILL_RECT);
 }
 
 /** Draws what every page has: the title, the prefill header and the footer. */

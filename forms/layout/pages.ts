@@ -3,7 +3,7 @@ import type { FormCode } from '../../src/domain/template';
 import type { FormDefinition } from '../schema';
 import type { PageElement } from './elements';
 import { drawPageFrame } from './pageFrame';
-import { layOutSection } from './section';
+import { layoutSection } from './section';
 import { stackBoxes, type LayoutBox } from './stack';
 
 const GAP: LayoutBox = { minHeight: SECTION_GAP, maxStretch: 0, draw: () => [] };
@@ -19,11 +19,11 @@ function assertBodyFillsPage({ minHeight, maxStretch }: LayoutBox, pageName: str
 }
 
 /** Returns the elements of each page, with fields in reading order. */
-export function layOutPages(form: FormDefinition, formCode: FormCode): PageElement[][] {
+export function layoutPages(form: FormDefinition, formCode: FormCode): PageElement[][] {
   const numberedSections = form.pages.flat().filter(section => !section.isReference);
   return form.pages.map((sections, pageIndex) => {
     const sectionBoxes = sections.map(section =>
-      layOutSection(section, numberedSections.indexOf(section) + 1),
+      layoutSection(section, numberedSections.indexOf(section) + 1),
     );
     const body = stackBoxes(
       sectionBoxes.flatMap((box, index) => (index === 0 ? [box] : [GAP, box])),

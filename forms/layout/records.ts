@@ -4,7 +4,7 @@ import { strokeRect } from './elements';
 import type { SectionScope } from './fieldIdentity';
 import { drawCaption } from './grid';
 import { ROW_NUMBER_WIDTH } from './gridColumns';
-import { layOutLabeledRow } from './labeledRow';
+import { layoutLabeledRow } from './labeledRow';
 import { stackBoxes, type LayoutBox } from './stack';
 
 const LINES_WIDTH = PAGE_BODY.w - ROW_NUMBER_WIDTH;
@@ -12,8 +12,8 @@ const LINES_WIDTH = PAGE_BODY.w - ROW_NUMBER_WIDTH;
 /** A heavier rule shows which lines belong to one record. */
 const RECORD_RULE_WIDTH = 1.1;
 
-function layOutRecord(lines: RowBlock[], rowNumber: number, section: SectionScope): LayoutBox {
-  const linesBox = stackBoxes(lines.map(line => layOutLabeledRow(line, section, LINES_WIDTH)));
+function layoutRecord(lines: RowBlock[], rowNumber: number, section: SectionScope): LayoutBox {
+  const linesBox = stackBoxes(lines.map(line => layoutLabeledRow(line, section, LINES_WIDTH)));
   return {
     ...linesBox,
     draw: rect => [
@@ -27,6 +27,6 @@ function layOutRecord(lines: RowBlock[], rowNumber: number, section: SectionScop
   };
 }
 
-export function layOutRecords({ records }: RecordsBlock, section: SectionScope): LayoutBox {
-  return stackBoxes(records.map((lines, index) => layOutRecord(lines, index + 1, section)));
+export function layoutRecords({ records }: RecordsBlock, section: SectionScope): LayoutBox {
+  return stackBoxes(records.map((lines, index) => layoutRecord(lines, index + 1, section)));
 }

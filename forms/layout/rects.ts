@@ -1,8 +1,5 @@
 import type { Rect } from '../../src/domain/geometry';
-
-export function sumLengths(lengths: number[]): number {
-  return lengths.reduce((total, length) => total + length, 0);
-}
+import { sumNumbers } from '../../src/domain/sumNumbers';
 
 export function insetRect({ x, y, w, h }: Rect, insetX: number, insetY = 0): Rect {
   return { x: x + insetX, y: y + insetY, w: w - 2 * insetX, h: h - 2 * insetY };
@@ -11,7 +8,7 @@ export function insetRect({ x, y, w, h }: Rect, insetX: number, insetY = 0): Rec
 /** Rounds both edges to quarter points, which floating point and JSON both hold exactly. */
 function getSlice(length: number, weights: number[], index: number): [start: number, size: number] {
   const getEdge = (edgeIndex: number): number =>
-    Math.round((4 * length * sumLengths(weights.slice(0, edgeIndex))) / sumLengths(weights)) / 4;
+    Math.round((4 * length * sumNumbers(weights.slice(0, edgeIndex))) / sumNumbers(weights)) / 4;
   return [getEdge(index), getEdge(index + 1) - getEdge(index)];
 }
 

@@ -1,34 +1,34 @@
 import type { Block, SectionDefinition } from '../schema';
 import type { PageElement } from './elements';
-import { layOutGrid } from './grid';
-import { layOutLabeledRow } from './labeledRow';
-import { layOutRecords } from './records';
-import { layOutSectionBand } from './sectionBand';
-import { layOutSketch } from './sketch';
+import { layoutGrid } from './grid';
+import { layoutLabeledRow } from './labeledRow';
+import { layoutRecords } from './records';
+import { layoutSectionBand } from './sectionBand';
+import { layoutSketch } from './sketch';
 import { stackBoxes, type LayoutBox } from './stack';
-import { layOutTasks } from './tasks';
+import { layoutTasks } from './tasks';
 
-function layOutBlock(block: Block, section: SectionDefinition): LayoutBox {
+function layoutBlock(block: Block, section: SectionDefinition): LayoutBox {
   if (Array.isArray(block)) {
-    return layOutLabeledRow(block, section);
+    return layoutLabeledRow(block, section);
   }
   switch (block.kind) {
     case 'grid':
-      return layOutGrid(block, section);
+      return layoutGrid(block, section);
     case 'records':
-      return layOutRecords(block, section);
+      return layoutRecords(block, section);
     case 'sketch':
-      return layOutSketch(block, section);
+      return layoutSketch(block, section);
     case 'tasks':
-      return layOutTasks(block, section);
+      return layoutTasks(block, section);
   }
 }
 
-export function layOutSection(section: SectionDefinition, sectionNumber: number): LayoutBox {
+export function layoutSection(section: SectionDefinition, sectionNumber: number): LayoutBox {
   const { id, title, prompt, isReference } = section;
   const printedTitle = isReference ? title : `${sectionNumber}  ${title}`;
-  const band = layOutSectionBand(section, printedTitle.toUpperCase());
-  const body = stackBoxes(section.blocks.map(block => layOutBlock(block, section)));
+  const band = layoutSectionBand(section, printedTitle.toUpperCase());
+  const body = stackBoxes(section.blocks.map(block => layoutBlock(block, section)));
   const entries: PageElement[] = isReference
     ? []
     : [{ kind: 'section', section: { id, title, prompt } }];

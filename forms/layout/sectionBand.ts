@@ -1,9 +1,10 @@
 import type { Rect } from '../../src/domain/geometry';
 import { BAND_HEIGHT, CELL_PADDING, PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
+import { sumNumbers } from '../../src/domain/sumNumbers';
 import type { SectionDefinition, TableDefinition, TextCell } from '../schema';
 import { drawShadedCell, strokeRect, type PageElement } from './elements';
 import { drawLabel, measureLabel, measureLabelHeight } from './labels';
-import { getColumnRect, insetRect, sumLengths } from './rects';
+import { getColumnRect, insetRect } from './rects';
 import { stackBoxes, type LayoutBox } from './stack';
 import { drawTextField } from './textField';
 import { TEXT_STYLES } from './textStyles';
@@ -37,7 +38,7 @@ function drawTotal(total: TextCell, section: SectionDefinition, rect: Rect): Pag
   ];
 }
 
-function layOutPromptRow(prompt: string): LayoutBox {
+function layoutPromptRow(prompt: string): LayoutBox {
   const textWidth = PAGE_BODY.w - 2 * CELL_PADDING;
   return {
     minHeight: measureLabelHeight(prompt, textWidth, TEXT_STYLES.prompt) + CELL_PADDING,
@@ -53,14 +54,14 @@ function layOutPromptRow(prompt: string): LayoutBox {
  * From left to right, the band holds the title, a table's overflow note, the prompt and the totals.
  * A prompt that does not fit gets a row of its own.
  */
-export function layOutSectionBand(section: SectionDefinition, printedTitle: string): LayoutBox {
+export function layoutSectionBand(section: SectionDefinition, printedTitle: string): LayoutBox {
   const { prompt = '', totals = [] } = section;
   const table = findTable(section);
   const colors = section.isEmergency ? EMERGENCY_BAND_COLORS : BAND_COLORS;
   const titleWidth = measureLabel(printedTitle, TEXT_STYLES.sectionTitle) + 3 * CELL_PADDING;
   const noteWidth = table ? OVERFLOW_NOTE_WIDTH : 0;
   const totalWidths = totals.map(measureTotal);
-  const promptWidth = PAGE_BODY.w - sumLengths([titleWidth, noteWidth, ...totalWidths]);
+  const promptWidth = PAGE_BODY.w - sumNumbers([titleWidth, noteWidth, ...totalWidths]);
   if (promptWidth < 0) {
     throw new Error(`The title and totals of section "${section.id}" do not fit its band`);
   }
@@ -89,5 +90,5 @@ export function layOutSectionBand(section: SectionDefinition, printedTitle: stri
   };
 
   const band = { minHeight: BAND_HEIGHT, maxStretch: 0, draw: drawBand };
-  return prompt && !isPromptInBand ? stackBoxes([band, layOutPromptRow(prompt)]) : band;
+  return prompt && !isPromptInBand ? stackBoxes([band, layoutPromptRow(prompt)]) : band;
 }

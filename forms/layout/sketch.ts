@@ -38,7 +38,7 @@ function drawBackground(rect: Rect, guide: SketchGuide): PageElement[] {
   ];
 }
 
-export function layOutSketch({ guide }: SketchBlock, section: SectionDefinition): LayoutBox {
+export function layoutSketch({ guide }: SketchBlock, section: SectionDefinition): LayoutBox {
   const { id, title, carriesOver } = section;
   const identity = { id: `${id}.drawing`, section: id, label: title, carriesOver };
   return {

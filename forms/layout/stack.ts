@@ -1,6 +1,7 @@
 import type { Rect } from '../../src/domain/geometry';
+import { sumNumbers } from '../../src/domain/sumNumbers';
 import type { PageElement } from './elements';
-import { getRowRect, sumLengths } from './rects';
+import { getRowRect } from './rects';
 
 /** A part of a page whose height is known only once the whole page has been measured. */
 export interface LayoutBox {
@@ -12,8 +13,8 @@ export interface LayoutBox {
 
 /** Stacks `boxes` from top to bottom. Each takes the same fraction of its `maxStretch`. */
 export function stackBoxes(boxes: LayoutBox[]): LayoutBox {
-  const minHeight = sumLengths(boxes.map(box => box.minHeight));
-  const maxStretch = sumLengths(boxes.map(box => box.maxStretch));
+  const minHeight = sumNumbers(boxes.map(box => box.minHeight));
+  const maxStretch = sumNumbers(boxes.map(box => box.maxStretch));
   return {
     minHeight,
     maxStretch,

@@ -49,7 +49,7 @@ function drawTask(task: TaskDefinition, section: SectionScope, cell: Rect): Page
   ];
 }
 
-export function layOutTasks({ tasks }: TasksBlock, section: SectionScope): LayoutBox {
+export function layoutTasks({ tasks }: TasksBlock, section: SectionScope): LayoutBox {
   const heading: LayoutBox = {
     minHeight: HEADING_HEIGHT,
     maxStretch: 0,

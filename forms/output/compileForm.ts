@@ -6,7 +6,7 @@ import type {
 } from '../../src/domain/template';
 import type { PageElement } from '../layout/elements';
 import { HEADER_SECTION } from '../layout/pageFrame';
-import { layOutPages } from '../layout/pages';
+import { layoutPages } from '../layout/pages';
 import type { ChecklistDefinition, FormDefinition, WorksheetDefinition } from '../schema';
 import { validateTemplate } from './validateTemplate';
 
@@ -62,7 +62,7 @@ function collectTasks(elements: NumberedElement[]): ChecklistTemplate['tasks'] {
 /** Lays `form` out once. Throws when the layout or the resulting template is invalid. */
 export function compileForm(form: WorksheetDefinition | ChecklistDefinition): CompiledForm {
   const formCode = 'code' in form ? form.code : form.role;
-  const pages = layOutPages(form, formCode);
+  const pages = layoutPages(form, formCode);
   const elements = pages.flatMap((page, index) =>
     page.map(element => ({ ...element, page: index + 1 })),
   );

@@ -14,15 +14,11 @@ import {
   type PDFFont,
   type PDFPage,
 } from 'pdf-lib';
-import { PAGE_SIZE } from '../../src/domain/geometry';
+import { PAGE_SIZE, roundToHundredths } from '../../src/domain/geometry';
 import { FONT_FEATURES } from '../../src/export/pdf/writer/embedFont';
 import { parseColor } from '../../src/export/pdf/writer/parseColor';
 import { readFontFile, type FontWeight } from '../fonts';
 import type { PageElement, PathElement, TextElement } from '../layout/elements';
-
-function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 100) / 100;
-}
 
 function renderPath(page: PDFPage, { path, origin, fillColor, stroke }: PathElement): void {
   page.drawSvgPath(path, {
@@ -43,7 +39,7 @@ function renderText(page: PDFPage, { text, x, baseline, style }: TextElement, fo
     setFillingColor(parseColor(style.color)),
     setFontAndSize(style.weight, style.size),
     setCharacterSpacing(style.letterSpacing ?? 0),
-    moveText(roundCoordinate(x), roundCoordinate(PAGE_SIZE.height - baseline)),
+    moveText(roundToHundredths(x), roundToHundredths(PAGE_SIZE.height - baseline)),
     showText(font.encodeText(text)),
     endText(),
     popGraphicsState(),

@@ -1,8 +1,9 @@
 import { isUserEdit, type Change, type ChecklistChange, type WorksheetChange } from './change';
 import type { ActivityLogEntry, ChecklistRun } from './checklist';
+import { hasValue } from './fields/fieldValue';
 import { getLaterTimestamp } from './lastEdit';
 import type { PeriodContent } from './periodContent';
-import { isEmptyValue, type Drawing, type WorksheetEntry } from './worksheet';
+import type { Drawing, WorksheetEntry } from './worksheet';
 
 /**
  * Returns `content` with `change` applied. Untouched objects keep their identity, and applying
@@ -35,13 +36,13 @@ function applyWorksheetChange(entry: WorksheetEntry, change: WorksheetChange): W
   }
   let { values, drawings } = entry;
   if (change.kind === 'fieldValues') {
-    values = applyPatch(values, change.values, isEmptyValue);
+    values = applyPatch(values, change.values, hasValue);
   } else {
     const drawing: Drawing =
       change.kind === 'strokes'
         ? { strokes: change.strokes, pngCache: null }
         : { strokes: drawings[change.fieldId]?.strokes ?? [], pngCache: change.pngCache };
-    drawings = applyPatch(drawings, { [change.fieldId]: drawing }, isEmptyDrawing);
+    drawings = applyPatch(drawings, { [change.fieldId]: drawing }, hasStrokes);
   }
   const hasContent = Object.keys(drawings).length > 0 || Object.keys(values).length > 0;
   const updatedAt = isUserEdit(change)
@@ -50,18 +51,18 @@ function applyWorksheetChange(entry: WorksheetEntry, change: WorksheetChange): W
   return { status: hasContent ? 'inProgress' : 'notStarted', updatedAt, values, drawings };
 }
 
-function isEmptyDrawing(drawing: Drawing): boolean {
-  return drawing.strokes.length === 0;
+function hasStrokes(drawing: Drawing): boolean {
+  return drawing.strokes.length > 0;
 }
 
 function applyPatch<Value>(
   record: Readonly<Record<string, Value>>,
   patch: Readonly<Record<string, Value>>,
-  isEmpty: (value: Value) => boolean,
+  isFilled: (value: Value) => boolean,
 ): Record<string, Value> {
   const patchedRecord = { ...record, ...patch };
   for (const [key, value] of Object.entries(patch)) {
-    if (isEmpty(value)) {
+    if (!isFilled(value)) {
       delete patchedRecord[key];
     }
   }

@@ -5,3 +5,6 @@ export const DISCLAIMER =
 export const SHORT_DISCLAIMER =
   "Reference aid. Does not replace agency plans, SOPs, training or the Incident Commander's " +
   'direction.';
+
+/** Printed at the foot of every page. */
+export const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;

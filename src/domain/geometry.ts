@@ -25,3 +25,8 @@ export const PAGE_SIZE: Size = { width: 612, height: 792 };
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
+
+/** Two decimals are finer than any display or printer, and keep path data short. */
+export function roundToHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}

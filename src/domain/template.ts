@@ -26,7 +26,7 @@ export type FieldType = 'text' | 'multiline' | 'checkbox' | 'drawing' | 'prefill
 export type PrefillKey = 'incidentName' | 'incidentNumber' | 'opStart' | 'opEnd' | 'completedBy';
 
 /** `timestamp` is entered and shown like `time`, but stores a full Timestamp. */
-export type InputFormat = 'time' | 'timestamp' | 'count' | 'phone';
+type InputFormat = 'time' | 'timestamp' | 'count' | 'phone';
 
 /** What a drawing area prints over its grid. */
 export type SketchGuide = 'none' | 'northArrow' | 'buildingSides';

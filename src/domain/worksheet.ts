@@ -29,8 +29,3 @@ export interface WorksheetEntry {
 export interface WorksheetHistoryItem extends Pick<WorksheetEntry, 'status' | 'values'> {
   period: OperationalPeriod;
 }
-
-/** An unchecked box and text that is only whitespace are empty. */
-export function isEmptyValue(value: FieldValue | undefined): boolean {
-  return typeof value === 'string' ? value.trim() === '' : !value;
-}

@@ -1,11 +1,10 @@
 import { LOG_KIND_LABELS } from '../domain/activityLog/logLines';
 import { getOfficerName } from '../domain/activityLog/officer';
 import { getTaskText } from '../domain/activityLog/taskText';
+import { LINE_BREAK_PATTERN } from '../domain/text/printableText';
 import { formatDateTime } from '../domain/timestamp';
 import { getChecklistTemplate } from '../templates/catalog';
 import { getFormLogLines, type ChecklistForm } from './exportForm';
-
-const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 
 /** Returns a header, then `YYYY-MM-DD HH:mm | ROLE | action | task text | note` for each entry. */
 export function buildLogText(form: ChecklistForm): string {

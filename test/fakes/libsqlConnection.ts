@@ -1,7 +1,7 @@
 import Database from 'libsql';
 import type { SqliteConnection, SqlValue } from '../../src/storage/sqlite/connection';
 
-export interface LibsqlConnection extends SqliteConnection {
+interface LibsqlConnection extends SqliteConnection {
   closeAsync(): Promise<void>;
 }
 

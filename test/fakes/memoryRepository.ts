@@ -7,7 +7,7 @@ import { DamagedDatabaseError } from '../../src/storage/errors';
 import type { Repository } from '../../src/storage/repository';
 import { MemoryTables } from './memoryTables';
 
-export interface MemoryRepository extends Repository {
+interface MemoryRepository extends Repository {
   failNextWrite(): void;
   failWrites(): void;
   failReads(): void;

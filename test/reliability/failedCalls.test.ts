@@ -32,7 +32,7 @@ const SECOND_PERIOD_EDITS = [
   { action: 'type', templateCode: 'PAR', values: { unit: '' } },
 ];
 
-/** Works an incident. When an action is rejected, the user ends the fault and repeats it. */
+/** Runs a fixed sequence of actions. A rejected action is retried once, after `endFault`. */
 async function runScenario(openConnection, endFault) {
   const runAction = action =>
     action().catch(() => {

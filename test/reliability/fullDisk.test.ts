@@ -28,8 +28,11 @@ beforeEach(async () => {
   await store.dispatch(flushChanges());
 });
 
-it('reports "notSaved", not damage', () => {
+it('reports "notSaved"', () => {
   expect(selectSaveStatus(store.getState())).toBe('notSaved');
+});
+
+it('does not report damage', () => {
   expect(selectIsDatabaseDamaged(store.getState())).toBe(false);
 });
 

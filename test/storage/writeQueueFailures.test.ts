@@ -50,6 +50,13 @@ it('stores the other changes of a batch in which one change fails', async () => 
   await flushWithFailure(fixture, buildStrokesChange([STROKE]), addressChange);
 
   expect((await readEntry(fixture.repository)).values).toEqual(addressChange.values);
+});
+
+it('reports "notSaved" when one change of a batch fails', async () => {
+  const fixture = await createQueueFixture();
+
+  await flushWithFailure(fixture, buildStrokesChange([STROKE]), addressChange);
+
   expect(fixture.statuses.at(-1)).toBe('notSaved');
 });
 

@@ -1,7 +1,7 @@
-import { getField } from '../../src/domain/fields/fieldLookup';
 import { isTimeField } from '../../src/domain/fields/input';
 import { WORKSHEET_CODES } from '../../src/domain/template';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
+import { getField } from './getField';
 
 it('carries no time or total over to the next period', () => {
   const carriedFields = WORKSHEET_CODES.flatMap(code => getWorksheetTemplate(code).fields).filter(
@@ -20,7 +20,7 @@ it.each([
   ['CS-L', 'agencies.1.phone'],
   ['CS-S', 'hazards.present.collapse'],
   ['PAR', 'units.1.unit'],
-])('carries the standing fact %s %s over', (code, fieldId) => {
+])('carries %s %s over', (code, fieldId) => {
   expect(getField(getWorksheetTemplate(code), fieldId).carriesOver).toBe(true);
 });
 

@@ -48,20 +48,20 @@ describe.each(WORKSHEET_CODES)('worksheet %s', code => {
   });
 
   it('has room for 10 pt text in every text box', () => {
-    const crampedFields = template.fields.filter(
+    const undersizedFields = template.fields.filter(
       field => field.type !== 'checkbox' && fitText('120', field, FONT_METRICS).fontSize < 10,
     );
 
-    expect(crampedFields).toEqual([]);
+    expect(undersizedFields).toEqual([]);
   });
 
   it('has room for the longest overflow note of every table', () => {
-    const crampedTables = template.tables.filter(
+    const undersizedTables = template.tables.filter(
       table =>
         fitText('+498 rows on Continuation page', table.overflowNote, FONT_METRICS).remainder,
     );
 
-    expect(crampedTables).toEqual([]);
+    expect(undersizedTables).toEqual([]);
   });
 });
 

@@ -1,8 +1,8 @@
 import { evaluateFormula, type FormulaResult } from '../formulas/evaluateFormula';
+import { memoizeByIdentity } from '../memoize';
 import type { Field, FormTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
 import { getInputText } from './input';
-import { memoizeByIdentity } from './memoizeByIdentity';
 
 /** Selectors run after every action, and most actions leave the values as they are. */
 const getResultCache = memoizeByIdentity<FieldValues, Map<Field, FormulaResult>>(() => new Map());

@@ -36,11 +36,3 @@ function findAddedField(template: FormTemplate, fieldId: string): Field | undefi
 export function findField(template: FormTemplate, fieldId: string): Field | undefined {
   return findPrintedField(template, fieldId) ?? findAddedField(template, fieldId);
 }
-
-export function getField(template: FormTemplate, fieldId: string): Field {
-  const field = findField(template, fieldId);
-  if (!field) {
-    throw new Error(`Unknown fieldId "${fieldId}" in template "${template.title}"`);
-  }
-  return field;
-}

@@ -3,7 +3,7 @@ import type { Field } from '../template';
 import { formatTime, getCurrentTimestamp, toTimestamp, type Timestamp } from '../timestamp';
 import type { FieldValue } from '../worksheet';
 import { parseCount } from './count';
-import { formatTimeOfDay, parseTimeOfDay, wrapToDay } from './timeOfDay';
+import { formatMinuteOfDay, parseMinuteOfDay, wrapToDay } from './timeOfDay';
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 
@@ -54,11 +54,11 @@ export function normalizeInput(field: Field, text: string, valueAtFocus?: FieldV
   if (field.format === 'count') {
     return String(parseCount(text) ?? text);
   }
-  const minuteOfDay = isTimeField(field) ? parseTimeOfDay(text) : null;
+  const minuteOfDay = isTimeField(field) ? parseMinuteOfDay(text) : null;
   if (minuteOfDay === null) {
     return text;
   }
   return field.format === 'timestamp'
     ? resolveTimestamp(minuteOfDay, parseTimestamp(valueAtFocus))
-    : formatTimeOfDay(minuteOfDay);
+    : formatMinuteOfDay(minuteOfDay);
 }

@@ -1,7 +1,7 @@
+import { memoize, memoizeByIdentity } from '../memoize';
 import type { FieldRow, TemplateTable } from '../template';
 import type { FieldValues } from '../worksheet';
 import { hasValue } from './fieldValue';
-import { memoizeByIdentity } from './memoizeByIdentity';
 
 export const MAX_TABLE_ROW_COUNT = 500;
 
@@ -12,19 +12,14 @@ interface RowReference {
 
 const ROW_ID_PATTERN = /^(\w+)\.([1-9]\d*)\./;
 
-/** Every keystroke scans all ids of a worksheet, and a lookup is far cheaper than a match. */
-const rowReferenceCache = new Map<string, RowReference | null>();
-
-/** Returns null unless `fieldId` has the form `<table id>.<row number>.<column id>`. */
-export function parseRowReference(fieldId: string): RowReference | null {
-  let reference = rowReferenceCache.get(fieldId);
-  if (reference === undefined) {
-    const [, tableId, rowNumber] = ROW_ID_PATTERN.exec(fieldId) ?? [];
-    reference = tableId ? { tableId, rowNumber: Number(rowNumber) } : null;
-    rowReferenceCache.set(fieldId, reference);
-  }
-  return reference;
-}
+/**
+ * Returns null unless `fieldId` has the form `<table id>.<row number>.<column id>`. Memoized,
+ * because every keystroke scans all ids of a worksheet.
+ */
+export const parseRowReference = memoize((fieldId: string): RowReference | null => {
+  const [, tableId, rowNumber] = ROW_ID_PATTERN.exec(fieldId) ?? [];
+  return tableId ? { tableId, rowNumber: Number(rowNumber) } : null;
+});
 
 export function createTableRow(
   table: Pick<TemplateTable, 'id' | 'rowLabel'>,
@@ -64,6 +59,5 @@ export function getUsedRowNumbers(tableId: string, values: FieldValues): readonl
 
 /** Returns the highest row number that has a value; a cleared row keeps its number. */
 export function getUsedRowCount(table: Pick<TemplateTable, 'id'>, values: FieldValues): number {
-  const rowNumbers = getUsedRowNumbers(table.id, values);
-  return rowNumbers[rowNumbers.length - 1] ?? 0;
+  return getUsedRowNumbers(table.id, values).at(-1) ?? 0;
 }

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../memoize';
 import type {
   Field,
   FormTemplate,
@@ -5,7 +6,6 @@ import type {
   TemplateTable,
   WorksheetTemplate,
 } from '../template';
-import { memoizeByIdentity } from './memoizeByIdentity';
 
 interface TemplateIndex {
   printedFields: Map<string, TemplateField>;

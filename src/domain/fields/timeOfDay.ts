@@ -4,7 +4,7 @@ const TIME_PATTERN =
   /^(\d{1,2})(?: ?[:.,;h]? ?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?\.?|hours)?$/;
 
 /** Returns minutes since midnight, or null when `text` is not a time. A bare `14` is not. */
-export function parseTimeOfDay(text: string): number | null {
+export function parseMinuteOfDay(text: string): number | null {
   const [, hourText, minuteText, meridiem] =
     TIME_PATTERN.exec(text.normalize('NFKC').trim().toLowerCase()) ?? [];
   if (!minuteText && !meridiem) {
@@ -31,7 +31,7 @@ export function wrapToDay(minutes: number): number {
 }
 
 /** Returns `HH:mm`. `minutes` wraps past midnight. */
-export function formatTimeOfDay(minutes: number): string {
+export function formatMinuteOfDay(minutes: number): string {
   const minuteOfDay = wrapToDay(minutes);
   return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
     .map(part => String(part).padStart(2, '0'))

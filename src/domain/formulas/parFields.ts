@@ -1,6 +1,6 @@
 import { getText, hasValue } from '../fields/fieldValue';
-import { memoizeByIdentity } from '../fields/memoizeByIdentity';
 import { createTableRow, getUsedRowCount, getUsedRowNumbers } from '../fields/tableRows';
+import { memoizeByIdentity } from '../memoize';
 import type { Field } from '../template';
 import type { FieldValues } from '../worksheet';
 

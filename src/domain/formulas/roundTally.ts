@@ -1,5 +1,5 @@
 import { getText, hasValue } from '../fields/fieldValue';
-import { memoizeByIdentity } from '../fields/memoizeByIdentity';
+import { memoize, memoizeByIdentity } from '../memoize';
 import { formatCount } from '../plural';
 import type { FieldValues } from '../worksheet';
 import {
@@ -39,7 +39,9 @@ export interface RoundTally extends HeadCounts {
 }
 
 /** The four derived fields of a round share one tally. */
-const getTallyCache = memoizeByIdentity<FieldValues, Map<number, RoundTally>>(() => new Map());
+const getTallyLookup = memoizeByIdentity((values: FieldValues) =>
+  memoize((roundNumber: number) => tallyRound(values, roundNumber)),
+);
 
 function getUnitStatus({ counted, unaccounted }: HeadCounts): UnitStatus {
   if (!counted) {
@@ -133,10 +135,7 @@ function tallyRound(values: FieldValues, roundNumber: number): RoundTally {
  * arrived after the round. Expected 0 marks a unit as away.
  */
 export function getRoundTally(values: FieldValues, roundNumber: number): RoundTally {
-  const tallies = getTallyCache(values);
-  const tally = tallies.get(roundNumber) ?? tallyRound(values, roundNumber);
-  tallies.set(roundNumber, tally);
-  return tally;
+  return getTallyLookup(values)(roundNumber);
 }
 
 /** Returns "All accounted for", "2 missing, 1 unit not answered", or blank for an unused round. */

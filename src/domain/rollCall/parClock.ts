@@ -1,9 +1,9 @@
 import { parseCount } from '../fields/count';
 import { getText } from '../fields/fieldValue';
 import { parseTimestamp } from '../fields/input';
-import { memoizeByIdentity } from '../fields/memoizeByIdentity';
 import { getRoundFieldId, getRoundNumbers, PAR_SETUP_IDS } from '../formulas/parFields';
 import { getLaterTimestamp } from '../lastEdit';
+import { memoizeByIdentity } from '../memoize';
 import { getCurrentTimestamp, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 

@@ -3,6 +3,7 @@ import { UNKNOWN_TEXT } from '../formulas/quantity';
 import { getRoundResultText } from '../formulas/roundTally';
 import { formatDuration } from '../periods';
 import { formatCount } from '../plural';
+import { sumNumbers } from '../sumNumbers';
 import { formatTime, getEpochMs, MS_PER_MINUTE } from '../timestamp';
 import { STATUSES_BY_SEVERITY, type Round, type RoundUnit } from './rounds';
 
@@ -48,7 +49,7 @@ export function getRoundHeadline({ status, units }: Round): string {
     case 'accounted':
       return 'All accounted for';
     case 'short':
-      return `${matchingUnits.reduce((total, unit) => total + getShortfall(unit), 0)} missing`;
+      return `${sumNumbers(matchingUnits.map(getShortfall))} missing`;
     case 'silent':
       return `${matchingUnits.length} not answered`;
     case 'unconfirmed':

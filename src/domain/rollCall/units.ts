@@ -1,7 +1,6 @@
 import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
 import type { ListedUnit } from '../fields/listedUnits';
-import { memoizeByIdentity } from '../fields/memoizeByIdentity';
 import { getUsedRowNumbers, MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
 import { getSuggestedCount } from '../formulas/expectedCount';
 import {
@@ -13,6 +12,7 @@ import {
   UNITS_TABLE_ID,
 } from '../formulas/parFields';
 import { formatQuantity, sumQuantities, toQuantity, UNKNOWN_QUANTITY } from '../formulas/quantity';
+import { memoizeByIdentity } from '../memoize';
 import { foldText } from '../search/foldText';
 import type { FieldValues } from '../worksheet';
 

@@ -4,7 +4,7 @@ import { getStrokePath, type Stroke } from './stroke';
 /** Bounds the path data that the native view parses again when one stroke is added. */
 const MAX_STROKES_PER_PATH = 100;
 
-export interface MergedPath extends Pick<Stroke, 'color' | 'width'> {
+interface MergedPath extends Pick<Stroke, 'color' | 'width'> {
   path: string;
   strokeCount: number;
 }

@@ -25,7 +25,7 @@ export interface TextLine {
   baseline: number;
 }
 
-export interface FittedText {
+interface FittedText {
   fontSize: number;
   lines: TextLine[];
   /** The printable text that does not fit at MIN_FONT_SIZE. */

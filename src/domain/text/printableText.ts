@@ -1,17 +1,17 @@
 import type { FontMetrics } from './fontMetrics';
 
-const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+export const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 
 /** Soft hyphens, zero-width marks, direction marks, byte order marks and variation selectors. */
-const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
+const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
 
-const NON_ASCII_CHARACTER = /[^\n -~]/gu;
+const NON_ASCII_CHARACTER_PATTERN = /[^\n -~]/gu;
 
 function normalizeText(text: string): string {
   return text
-    .replace(INVISIBLE_CHARACTER, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .normalize('NFC')
-    .replace(LINE_BREAK, '\n')
+    .replace(LINE_BREAK_PATTERN, '\n')
     .replace(/[^\S\n ]/g, ' ');
 }
 
@@ -22,12 +22,12 @@ function formatCodePoint(character: string): string {
 
 /** Returns text that holds only `\n` and characters that the font has a glyph for. */
 export function toPrintableText(text: string, metrics: FontMetrics): string {
-  return normalizeText(text).replace(NON_ASCII_CHARACTER, character =>
+  return normalizeText(text).replace(NON_ASCII_CHARACTER_PATTERN, character =>
     metrics.has(character) ? character : formatCodePoint(character),
   );
 }
 
 export function hasMissingGlyph(text: string, metrics: FontMetrics): boolean {
-  const characters = normalizeText(text).match(NON_ASCII_CHARACTER) ?? [];
+  const characters = normalizeText(text).match(NON_ASCII_CHARACTER_PATTERN) ?? [];
   return characters.some(character => !metrics.has(character));
 }

@@ -1,20 +1,12 @@
+import { memoizeByIdentity } from '../../domain/memoize';
 import type { Stroke } from '../../domain/sketch/stroke';
 import { DamagedDatabaseError } from '../errors';
 
-const jsonByStroke = new WeakMap<Stroke, string>();
+const serializeStroke = memoizeByIdentity((stroke: Stroke) => JSON.stringify(stroke));
 
 /** Strokes are immutable, so an autosave serializes only those drawn since the previous one. */
 export function serializeStrokes(strokes: Stroke[]): string {
   return `[${strokes.map(serializeStroke).join(',')}]`;
-}
-
-function serializeStroke(stroke: Stroke): string {
-  let json = jsonByStroke.get(stroke);
-  if (json === undefined) {
-    json = JSON.stringify(stroke);
-    jsonByStroke.set(stroke, json);
-  }
-  return json;
 }
 
 /** SQLite does not checksum column content, so invalid JSON is the only sign of its corruption. */

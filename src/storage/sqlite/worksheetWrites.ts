@@ -1,6 +1,6 @@
 import type { WorksheetChange } from '../../domain/change';
+import { hasValue } from '../../domain/fields/fieldValue';
 import { createId } from '../../domain/id';
-import { isEmptyValue } from '../../domain/worksheet';
 import { getRow, type SqliteConnection } from './connection';
 import { serializeStrokes } from './json';
 import { getUpdatedAtClause } from './lastEditWrites';
@@ -40,8 +40,8 @@ async function writeFieldValues(
 ): Promise<void> {
   const entryId = await upsertEditedEntry(connection, change);
   const fields = Object.entries(change.values);
-  const filledFields = fields.filter(([, value]) => !isEmptyValue(value));
-  const clearedFieldIds = fields.filter(([, value]) => isEmptyValue(value)).map(([id]) => id);
+  const filledFields = fields.filter(([, value]) => hasValue(value));
+  const clearedFieldIds = fields.filter(([, value]) => !hasValue(value)).map(([id]) => id);
 
   for (let offset = 0; offset < filledFields.length; offset += MAX_INSERT_ROW_COUNT) {
     const rows = filledFields.slice(offset, offset + MAX_INSERT_ROW_COUNT).map(([id, value]) => {

@@ -82,7 +82,7 @@ it('prints the counts of an added unit in a printed PAR round', () => {
   expect(rollCall.rows).toEqual([['Medic 2', '2', ...Array(9).fill('')]]);
 });
 
-it('notes how many rows continue', () => {
+it('gives the count of added rows in the overflow note', () => {
   const values = { 'assignments.15.unit': 'Engine 4', 'assignments.18.unit': 'Ladder 7' };
 
   expect(getOverflowNote(assignmentsTable, values)).toBe('+2 rows on Continuation page');

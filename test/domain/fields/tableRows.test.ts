@@ -1,9 +1,10 @@
-import { findField, getField } from '../../../src/domain/fields/fieldLookup';
+import { findField } from '../../../src/domain/fields/fieldLookup';
 import { getFieldName } from '../../../src/domain/fields/fieldName';
 import { getListedUnits } from '../../../src/domain/fields/listedUnits';
 import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { getUsedRowCount } from '../../../src/domain/fields/tableRows';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { getField } from '../../templates/getField';
 
 const fireTemplate = getWorksheetTemplate('CW-F');
 const parTemplate = getWorksheetTemplate('PAR');

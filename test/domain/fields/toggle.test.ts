@@ -1,6 +1,6 @@
-import { getField } from '../../../src/domain/fields/fieldLookup';
 import { getToggledValues } from '../../../src/domain/fields/toggle';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { getField } from '../../templates/getField';
 
 function toggleField(code, fieldId, values) {
   const template = getWorksheetTemplate(code);

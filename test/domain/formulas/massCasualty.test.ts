@@ -51,9 +51,9 @@ describe('patients on scene', () => {
   });
 
   it('is flagged when negative', () => {
-    const overdrawn = { ...values, 'patients.released.red': '4' };
+    const negativeValues = { ...values, 'patients.released.red': '4' };
 
-    expect(readWarning('CW-M', 'patients.onScene.red', overdrawn)).toBe(
+    expect(readWarning('CW-M', 'patients.onScene.red', negativeValues)).toBe(
       'More patients have left than were counted',
     );
   });

@@ -1,6 +1,6 @@
 import { getDisplayText, getFormulaWarning } from '../../../src/domain/fields/displayText';
-import { getField } from '../../../src/domain/fields/fieldLookup';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { getField } from '../../templates/getField';
 
 export function readText(code, fieldId, values) {
   const template = getWorksheetTemplate(code);

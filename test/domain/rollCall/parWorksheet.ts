@@ -1,3 +1,4 @@
+import { hasValue } from '../../../src/domain/fields/fieldValue';
 import {
   getCountPatch,
   getFinishRoundPatch,
@@ -6,7 +7,7 @@ import {
 import { EMPTY_UNIT_DRAFT } from '../../../src/domain/rollCall/unitDraft';
 import { getAddUnitPatch } from '../../../src/domain/rollCall/unitPatches';
 import { getLatestRoundNumber } from '../../../src/domain/formulas/parFields';
-import { isEmptyValue, type FieldValues } from '../../../src/domain/worksheet';
+import type { FieldValues } from '../../../src/domain/worksheet';
 import { readText } from '../formulas/readFormula';
 
 /** A PAR worksheet that lists Engine 1, Engine 2 and so on, with the given crew texts. */
@@ -16,7 +17,7 @@ export function createParWorksheet(...crews: string[]) {
     /** Stands for an edit on the form. */
     setValues(patch: FieldValues) {
       const entries = Object.entries({ ...par.values, ...patch });
-      par.values = Object.fromEntries(entries.filter(([, value]) => !isEmptyValue(value)));
+      par.values = Object.fromEntries(entries.filter(([, value]) => hasValue(value)));
     },
     applyPatch<Args extends unknown[]>(
       getPatch: (values: FieldValues, ...args: Args) => FieldValues,

@@ -40,7 +40,7 @@ describe('starting a round', () => {
 });
 
 describe('completion', () => {
-  it('is stamped by the last confirmation', () => {
+  it('is recorded by the last confirmation', () => {
     const par = createOpenRound('4');
     jest.advanceTimersByTime(120_000);
 
@@ -68,7 +68,7 @@ describe('completion', () => {
     expect(par.readField('rounds.1.completedAt')).toBe('');
   });
 
-  it('is not stamped when a surplus equals a shortfall', () => {
+  it('is not recorded when a surplus equals a shortfall', () => {
     const par = createOpenRound('4', '4');
 
     par.countUnit(1, 5);

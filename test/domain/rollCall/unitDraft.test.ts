@@ -34,14 +34,14 @@ it('rejects a unit past row 500', () => {
   expect(getNameError('Medic 2', { 'units.500.unit': 'Engine 4' })).toContain('500 units');
 });
 
-it('stores untidy input as it would store clean input', () => {
-  const cleanDraft = { name: 'Engine 4', crew: '4', assignment: 'Roof', leader: 'Peña' };
-  const untidyDraft = {
+it('normalizes whitespace and full-width digits', () => {
+  const normalizedDraft = { name: 'Engine 4', crew: '4', assignment: 'Roof', leader: 'Peña' };
+  const rawDraft = {
     name: ' Engine   4 ',
     crew: ' ０４ ',
     assignment: 'Roof ',
     leader: ' Peña',
   };
 
-  expect(toUnitValues(untidyDraft, 1)).toEqual(toUnitValues(cleanDraft, 1));
+  expect(toUnitValues(rawDraft, 1)).toEqual(toUnitValues(normalizedDraft, 1));
 });

@@ -25,12 +25,17 @@ it('gives a cover alone when nothing is filled', async () => {
   expect(await buildPackagePages(createPackage([]))).toHaveLength(1);
 });
 
-it('lists the incident, the generation time and each period on the cover', async () => {
+it('lists the incident and the generation time on the cover', async () => {
   const [cover] = await buildPackagePages(createPackage([], []));
 
   expect(cover.text).toContain(
     'Warehouse Fire Incident number 27-000412 Generated 2027-01-09 18:00',
   );
+});
+
+it('lists each period on the cover', async () => {
+  const [cover] = await buildPackagePages(createPackage([], []));
+
   expect(cover.text).toContain('OP 1 2027-01-09 08:00 2027-01-09 20:00 Battalion 2');
   expect(cover.text).toContain('OP 2 2027-01-09 20:00 2027-01-10 08:00 Battalion 2');
 });

@@ -1,9 +1,14 @@
-import { getField } from '../../../src/domain/fields/fieldLookup';
 import { IMAGE_FILE_SUFFIX } from '../../../src/export/pdf/sketch/imageFile';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createFakeFiles } from '../../support/fakeServices';
+import { getField } from '../../templates/getField';
 import { buildFormBytes } from '../support/buildSamplePdf';
-import { countImages, findHorizontalStrokes, renderInk, renderPixels } from '../support/readPdf';
+import {
+  countImages,
+  findHorizontalStrokes,
+  renderDarkMask,
+  renderPixels,
+} from '../support/readPdf';
 import { createWorksheetForm } from '../support/sampleForms';
 import { renderSketchPng } from '../support/sampleSketch';
 
@@ -109,6 +114,6 @@ describe('prints vector strokes', () => {
 
     const bytes = await buildSketchBytes(createFakeFiles(), { strokes: [dot], pngCache: null });
 
-    expect((await renderInk(bytes, AREA)).flat()).toContain(true);
+    expect((await renderDarkMask(bytes, AREA)).flat()).toContain(true);
   });
 });

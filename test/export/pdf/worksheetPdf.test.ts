@@ -1,9 +1,10 @@
-import { getField, isEditableField } from '../../../src/domain/fields/fieldLookup';
+import { isEditableField } from '../../../src/domain/fields/fieldLookup';
 import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { WORKSHEET_CODES } from '../../../src/domain/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { getField } from '../../templates/getField';
 import { buildFormBytes, buildFormPages } from '../support/buildSamplePdf';
-import { getTextInBox, renderInk } from '../support/readPdf';
+import { getTextInBox, renderDarkMask } from '../support/readPdf';
 import { createFilledWorksheet, createWorksheetForm, INCIDENT } from '../support/sampleForms';
 
 const CODES_WITH_TABLES = WORKSHEET_CODES.filter(code => getWorksheetTemplate(code).tables.length);
@@ -15,9 +16,9 @@ function createFireForm(values) {
   return createWorksheetForm('CW-F', values);
 }
 
-async function countInkPixels(values, box) {
-  const ink = await renderInk(await buildFormBytes(createFireForm(values)), box);
-  return ink.flat().filter(Boolean).length;
+async function countDarkPixels(values, box) {
+  const darkMask = await renderDarkMask(await buildFormBytes(createFireForm(values)), box);
+  return darkMask.flat().filter(Boolean).length;
 }
 
 it.each(WORKSHEET_CODES)('prints %s on its template, with the header on every page', async code => {
@@ -53,18 +54,20 @@ it('draws a glyph for each non-ASCII character', async () => {
     createFireForm({ [addressField.id]: characters.join('    ') }),
   );
 
-  const ink = await renderInk(bytes, addressField);
+  const darkMask = await renderDarkMask(bytes, addressField);
 
-  const columns = ink[0].map((_, index) => (ink.some(row => row[index]) ? '#' : ' ')).join('');
+  const columns = darkMask[0]
+    .map((_, index) => (darkMask.some(row => row[index]) ? '#' : ' '))
+    .join('');
   expect(columns.trim().split(/ {10,}/)).toHaveLength(characters.length);
 });
 
 it('draws a mark in a checked box', async () => {
   const field = getField(template, 'sizeUp.basement.yes');
 
-  const checkedPixelCount = await countInkPixels({ [field.id]: true }, field);
+  const checkedPixelCount = await countDarkPixels({ [field.id]: true }, field);
 
-  expect(checkedPixelCount).toBeGreaterThan((await countInkPixels({}, field)) + 20);
+  expect(checkedPixelCount).toBeGreaterThan((await countDarkPixels({}, field)) + 20);
 });
 
 it('prints a total that includes added rows', async () => {

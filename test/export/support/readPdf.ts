@@ -92,14 +92,14 @@ export async function renderPixels(bytes: Uint8Array, box) {
 }
 
 /** A pixel is true where it is as dark as a pen; the grid, guides and rules are lighter. */
-export async function renderInk(bytes: Uint8Array, box) {
+export async function renderDarkMask(bytes: Uint8Array, box) {
   return (await renderPixels(bytes, box)).map(row => row.map(([, green]) => green < 100));
 }
 
 /** Returns the top edge of each horizontal stroke, as a fraction of the area's height. */
 export async function findHorizontalStrokes(bytes: Uint8Array, area) {
-  const inkedRows = (await renderInk(bytes, area)).map(row => row.includes(true));
-  return inkedRows.flatMap((hasInk, rowIndex) =>
-    hasInk && !inkedRows[rowIndex - 1] ? [rowIndex / inkedRows.length] : [],
+  const darkRowFlags = (await renderDarkMask(bytes, area)).map(row => row.includes(true));
+  return darkRowFlags.flatMap((isDarkRow, rowIndex) =>
+    isDarkRow && !darkRowFlags[rowIndex - 1] ? [rowIndex / darkRowFlags.length] : [],
   );
 }

@@ -11,6 +11,7 @@ import {
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges, openPeriod } from '../../../src/redux/periodContent/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
+import { NIGHT_PERIOD } from '../support/storeFixture';
 
 const taskId = 'manage.par';
 
@@ -102,9 +103,8 @@ describe('checks', () => {
     const { dispatch, incidentId, runKey, readStoredRun } = await createRunFixture();
     dispatch(checkTask(runKey, taskId));
     const earlierRun = await readStoredRun();
-    const range = { start: '2027-01-09T20:00:00.000-06:00', end: '2027-01-10T08:00:00.000-06:00' };
 
-    await dispatch(startNextPeriod(incidentId, 'period-2', { ...range, completedBy: null }));
+    await dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
     await dispatch(openPeriod('period-2'));
     dispatch(checkTask({ ...runKey, periodId: 'period-2' }, 'manage.rehab'));
 
@@ -137,15 +137,22 @@ describe('notes', () => {
     expect(await readStoredRun()).toBeUndefined();
   });
 
-  it('keeps 280 characters on the task and the whole text in the log', async () => {
+  it('keeps 280 characters of a longer note on the task', async () => {
     const { dispatch, runKey, readStoredRun } = await createRunFixture();
     dispatch(checkTask(runKey, taskId));
 
     dispatch(saveNote(runKey, { entryId: 'entry-1', taskId, text: 'x'.repeat(400) }));
 
-    const run = await readStoredRun();
-    expect(run.checks[taskId].note).toHaveLength(280);
-    expect(run.log[1].text).toHaveLength(400);
+    expect((await readStoredRun()).checks[taskId].note).toHaveLength(280);
+  });
+
+  it('keeps the whole of a longer note in the log', async () => {
+    const { dispatch, runKey, readStoredRun } = await createRunFixture();
+    dispatch(checkTask(runKey, taskId));
+
+    dispatch(saveNote(runKey, { entryId: 'entry-1', taskId, text: 'x'.repeat(400) }));
+
+    expect((await readStoredRun()).log[1].text).toHaveLength(400);
   });
 
   it('restores the note when an unchecked task is checked again', async () => {

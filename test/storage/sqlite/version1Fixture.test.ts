@@ -1,9 +1,9 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { getField } from '../../../src/domain/fields/fieldLookup';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../../src/templates/catalog';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
+import { getField } from '../../templates/getField';
 import expected from '../fixtures/version1.json';
 import { countRows, createDatabasePath } from '../support/databaseFiles';
 

@@ -1,9 +1,9 @@
 import type { ContinuationTable } from '../../../domain/fields/continuationTables';
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
+import { sumNumbers } from '../../../domain/sumNumbers';
 import { measureText } from '../../../domain/text/fontMetrics';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import type { TextStyle } from '../pageLayout';
-import { sumNumbers } from '../sumNumbers';
 import { TEXT_STYLES } from '../tables/styles';
 import { createBodyRow, type Table } from '../tables/table';
 import { getWrapFontSize } from '../tables/tableRow';

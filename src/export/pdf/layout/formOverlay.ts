@@ -3,7 +3,7 @@ import { getPrefillText } from '../../../domain/fields/prefill';
 import type { PageRect } from '../../../domain/geometry';
 import { PAPER_COLORS } from '../../../domain/paper';
 import type { FormTemplate, TemplateField } from '../../../domain/template';
-import { fitText, type TextBox } from '../../../domain/text/fitText';
+import { CONTINUATION_MARK, fitText, type TextBox } from '../../../domain/text/fitText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import type { FormHeader } from '../../exportForm';
 import type { PageElement, PageLayout, TextStyle } from '../pageLayout';
@@ -12,7 +12,7 @@ import { createBodyRow, type Column, type Table } from '../tables/table';
 
 const REMAINDER_COLUMNS: Column[] = [
   { heading: 'Field', weight: 1, style: TEXT_STYLES.rowHeading },
-  { heading: 'Text continued from the box marked “(cont.)”', weight: 3.5 },
+  { heading: `Text continued from the box marked “${CONTINUATION_MARK}”`, weight: 3.5 },
 ];
 
 /** Collects what prints over the pages of one bundled form, starting with its prefill header. */

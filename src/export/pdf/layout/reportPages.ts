@@ -1,4 +1,4 @@
-import { SHORT_DISCLAIMER } from '../../../domain/disclaimer';
+import { FOOTER_TEXT } from '../../../domain/disclaimer';
 import { FOOTER_BASELINE, PAGE_BODY } from '../../../domain/paper';
 import { measureText } from '../../../domain/text/fontMetrics';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
@@ -13,7 +13,6 @@ const TITLE_BASELINE = 45.5;
 const NOTICE_OFFSET = 5;
 const ROWS_TOP = 58;
 const ROWS_BOTTOM = PAGE_BODY.y + PAGE_BODY.h;
-const FOOTER_TEXT = `${SHORT_DISCLAIMER} Not an official ICS form.`;
 
 /** Pagination must advance even when names that print as code points fill the page. */
 const MIN_TABLE_HEIGHT = 150;

@@ -1,7 +1,7 @@
 import { PDFContext } from 'pdf-lib';
 import type { Size } from '../../../domain/geometry';
+import { memoize } from '../../../domain/memoize';
 import { PEN_COLORS } from '../../../domain/sketch/stroke';
-import { memoize } from '../writer/memoize';
 import { parseColor } from '../writer/parseColor';
 import type { RgbaImage } from './decodePng';
 import { CHANNEL_COUNT } from './pngFilters';

@@ -1,9 +1,9 @@
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
+import { sumNumbers } from '../../../domain/sumNumbers';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { wrapText } from '../../../domain/text/wrapText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type TextStyle } from '../pageLayout';
-import { sumNumbers } from '../sumNumbers';
 import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';
 
 /** Text is wrapped with the widths of Lato Regular, and the heavier weights are up to this much wider. */

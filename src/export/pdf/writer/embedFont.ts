@@ -1,9 +1,9 @@
 import type { PDFDocument, PDFFont, PDFRef } from 'pdf-lib';
+import { memoize } from '../../../domain/memoize';
+import { sumNumbers } from '../../../domain/sumNumbers';
 import type { FileService } from '../../../services/deviceServices';
 import { decodeBase64 } from '../base64';
 import type { FontWeight } from '../pageLayout';
-import { sumNumbers } from '../sumNumbers';
-import { memoize } from './memoize';
 
 const FONT_ASSETS: Record<FontWeight, string> = {
   regular: 'fonts/Lato-Regular.ttf',

@@ -3,7 +3,8 @@
  * thousands of values, and pdf-lib's drawing methods allocate dozens of objects for each.
  */
 import { drawSvgPath } from 'pdf-lib';
-import { PAGE_SIZE, type Rect } from '../../../domain/geometry';
+import { PAGE_SIZE, roundToHundredths, type Rect } from '../../../domain/geometry';
+import { memoize } from '../../../domain/memoize';
 import {
   CHECK_MARK_WIDTH,
   getCheckMarkPoints,
@@ -14,7 +15,6 @@ import { mergeStrokes } from '../../../domain/sketch/mergeStrokes';
 import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
 import type { RectElement, TextElement, TextStyle } from '../pageLayout';
 import type { EmbeddedFont } from './embedFont';
-import { memoize } from './memoize';
 import { parseColor } from './parseColor';
 
 /** The fraction of the text's width that lies left of its anchor. */
@@ -23,20 +23,16 @@ const BADGE_RADIUS = 3;
 
 const formatColor = memoize((hexColor: string) => {
   const { red, green, blue } = parseColor(hexColor);
-  return [red, green, blue].map(roundNumber).join(' ');
+  return [red, green, blue].map(roundToHundredths).join(' ');
 });
-
-function roundNumber(value: number): number {
-  return Math.round(value * 100) / 100;
-}
 
 /** PDF coordinates start at the bottom left corner of the page. */
 function formatPoint(x: number, y: number): string {
-  return `${roundNumber(x)} ${roundNumber(PAGE_SIZE.height - y)}`;
+  return `${roundToHundredths(x)} ${roundToHundredths(PAGE_SIZE.height - y)}`;
 }
 
 function formatRectPath({ x, y, w, h }: Rect): string {
-  return `${formatPoint(x, y + h)} ${roundNumber(w)} ${roundNumber(h)} re`;
+  return `${formatPoint(x, y + h)} ${roundToHundredths(w)} ${roundToHundredths(h)} re`;
 }
 
 /** Starts each page. Only text styles change the graphics state after it. */

@@ -1,6 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
 import { PAGE_SIZE } from '../../../domain/geometry';
+import { memoize } from '../../../domain/memoize';
 import type { FileService } from '../../../services/deviceServices';
 import { encodeBase64 } from '../base64';
 import type { LinkElement, PageLayout } from '../pageLayout';
@@ -9,7 +10,6 @@ import { addPageLink } from './addPageLink';
 import { createEmbeddedFont, embedFontSubset } from './embedFont';
 import { embedImage } from './embedImage';
 import { embedTemplate } from './embedTemplate';
-import { memoize } from './memoize';
 import { createPageContent, type ResourceLoader } from './pageContent';
 
 interface PdfWriter {

@@ -2,11 +2,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import { showToast } from '../../../components/ui/toast';
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { MAX_VALUE_LENGTH } from '../../../domain/fields/fieldValue';
+import { hasValue, MAX_VALUE_LENGTH } from '../../../domain/fields/fieldValue';
 import { getInputText, normalizeInput } from '../../../domain/fields/input';
 import { getLengthError } from '../../../domain/incidentValidation';
 import type { Field, WorksheetCode } from '../../../domain/template';
-import { isEmptyValue, type FieldValue } from '../../../domain/worksheet';
+import type { FieldValue } from '../../../domain/worksheet';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectFieldValue } from '../../../redux/periodContent/selectors';
 import { flushChanges } from '../../../redux/periodContent/thunks';
@@ -66,7 +66,7 @@ export function useFieldInput(
       text,
       initialValue: draft?.text === inputText ? draft.initialValue : value,
     };
-    setWhitespace(isEmptyValue(text) ? text : '');
+    setWhitespace(hasValue(text) ? '' : text);
     store.dispatch(setFieldValues(periodId, templateCode, { [field.id]: text }));
   }
 

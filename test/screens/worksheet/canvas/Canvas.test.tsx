@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getFormulaWarning } from '../../../../src/domain/fields/displayText';
-import { getField } from '../../../../src/domain/fields/fieldLookup';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 import { pressControl } from '../../../support/renderApp';
+import { getField } from '../../../templates/getField';
 import { renderWorksheet, tapField, tapPage } from '../renderWorksheet';
 
 function typeText(inputLabel, text) {
