@@ -1,6 +1,6 @@
 import type { FontMetrics } from './fontMetrics';
 
-export const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+export const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u0085\u2028\u2029]/g;
 
 /** Soft hyphens, zero-width marks, direction marks, byte order marks and variation selectors. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
