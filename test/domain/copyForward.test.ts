@@ -29,6 +29,12 @@ describe('copying', () => {
     expect(copyValues('PAR', values)).toEqual({ 'units.1.unit': 'Engine 4' });
   });
 
+  it('keeps a released PAR unit released', () => {
+    const values = { 'units.1.unit': 'Engine 4', 'units.1.released': true };
+
+    expect(copyValues('PAR', values)).toEqual(values);
+  });
+
   it('copies a row added past the printed ones', () => {
     expect(copyValues('CW-F', { 'divisions.40.name': 'Roof' })).toEqual({
       'divisions.40.name': 'Roof',

@@ -57,7 +57,7 @@ const unitsTable = defineTable({
     defineText('leader', 'Leader'),
     defineText('assignment', 'Assignment/location', { span: 1.5 }),
     defineCount('crewCount', 'Crew', { carriesOver: true }),
-    defineCheckbox('released', 'Released'),
+    defineCheckbox('released', 'Released', { carriesOver: true }),
   ],
   footers: [
     { caption: 'Total expected and counted', cells: defineRoundTotals(['expected', 'counted']) },
