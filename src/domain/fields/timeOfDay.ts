@@ -12,6 +12,10 @@ export function parseMinuteOfDay(text: string): number | null {
   }
   const hour = toHourOfDay(Number(hourText), meridiem);
   const minute = Number(minuteText ?? 0);
+  // Military time writes the midnight that ends a day as 2400.
+  if (hour === 24 && minute === 0) {
+    return 0;
+  }
   return hour !== null && hour < 24 && minute < 60 ? hour * 60 + minute : null;
 }
 

@@ -12,6 +12,7 @@ describe('a time', () => {
     ['14 30', '14:30'],
     [' 9:05 ', '09:05'],
     ['0005', '00:05'],
+    ['2400', '00:00'],
     ['1430 hrs', '14:30'],
     ['2:30 pm', '14:30'],
     ['2:30\u202FPM', '14:30'],
@@ -24,7 +25,7 @@ describe('a time', () => {
     expect(normalizeInput(field, text)).toBe(expected);
   });
 
-  it.each(['', '14', '2560', '9:5', '14:30 am', 'about 1430', '14300'])(
+  it.each(['', '14', '2401', '2560', '9:5', '14:30 am', 'about 1430', '14300'])(
     'typed as "%s" stays as typed',
     text => {
       expect(normalizeInput(field, text)).toBe(text);
