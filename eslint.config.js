@@ -24,7 +24,10 @@ const NATIVE_IMPORTS = {
   message: 'Use DeviceServices. Only index.js imports src/services/native.',
 };
 
-const REACT_IMPORTS = { regex: '^@?(react(?!-native-uuid)|redux)', message: 'src/domain holds pure rules.' };
+const REACT_IMPORTS = {
+  regex: '^@?(react(?!-native-uuid)|redux)',
+  message: 'src/domain holds pure rules.',
+};
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
 const OFFLINE_MESSAGE = 'The app makes no network calls.';

@@ -32,6 +32,7 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 8000,
     rolldownOptions: {
+      checks: { bundlerTimings: false },
       input: ['index.html', 'app.html'].map(page => `${import.meta.dirname}/${page}`),
     },
   },

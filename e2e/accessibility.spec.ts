@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { SCENARIOS } from './states/allScenarios';
-import { DEVICES, runScenario } from './states/scenario';
+import { SCENARIOS } from './scenarios/allScenarios';
+import { DEVICES, runScenario } from './scenarios/scenario';
 
 for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
   test(`the ${scenarioName} states have no serious accessibility violation`, async ({ page }) => {

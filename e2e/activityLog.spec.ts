@@ -7,11 +7,10 @@ import {
   IC_TASKS,
   LOG_INPUT,
   openLogRows,
-  setDeviceClock,
   shareLogLines,
   startCommanderChecklist,
 } from './support/checklist';
-import { launchPersistentBrowser, simulateKeyboard } from './support/device';
+import { launchPersistentBrowser, setDeviceClock, simulateKeyboard } from './support/device';
 
 const firstTask = IC_TASKS[0]!;
 
@@ -63,15 +62,15 @@ test('text typed after erasing everything takes a new time', async ({ page }) =>
   await expect(logRows).toHaveText([/^09:30.*Second alarm$/]);
 });
 
-test('text being typed survives a force-quit', async ({ baseURL: _baseURL }, testInfo) => {
-  const firstLaunch = await launchPersistentBrowser(testInfo);
+test('text being typed survives a force-quit', async () => {
+  const firstLaunch = await launchPersistentBrowser(test.info());
   await startCommanderChecklist(firstLaunch.page);
   await openLogRows(firstLaunch.page);
   await getInput(firstLaunch.page, LOG_INPUT).fill('Command transferred to Batt');
   await waitUntilSaved(firstLaunch.page);
 
   await firstLaunch.killBrowser();
-  const { page, closeBrowser } = await launchPersistentBrowser(testInfo);
+  const { page, closeBrowser } = await launchPersistentBrowser(test.info());
   await openApp(page);
   await getButton(page, /^Warehouse Fire/).click();
   await openChecklist(page, 'Incident Commander');

@@ -12,7 +12,7 @@ import {
 import { getFieldCell, openCanvas } from './support/canvas';
 import { pressAndroidBack, simulateKeyboard } from './support/device';
 import { getFormPage, tapPageRect } from './support/formPage';
-import { drawStroke } from './support/gestures';
+import { drawStroke } from './support/sketch';
 
 const addressCell = getFieldCell('sizeUp.address');
 

@@ -13,13 +13,12 @@ import {
   getTaskCheckbox,
   IC_TASKS,
   openLogRows,
-  setDeviceClock,
   shareLogLines,
   startCommanderChecklist,
   uncheckTask,
   waitForDoubleTapInterval,
 } from './support/checklist';
-import { simulateKeyboard } from './support/device';
+import { setDeviceClock, simulateKeyboard } from './support/device';
 import { getScreenCenter, tapPageRect } from './support/formPage';
 
 const firstTask = IC_TASKS[0]!;
@@ -46,7 +45,9 @@ test('acceptance 6: check, uncheck and check show the latest time and log three 
   ]);
 });
 
-test('acceptance 7: the Form view mirrors the list', async ({ page }) => {
+test('acceptance 7: the Form view marks the box of a task checked in the list', async ({
+  page,
+}) => {
   await getTaskCheckbox(page, firstTask).click();
 
   await selectTab(page, 'Form');
@@ -54,9 +55,15 @@ test('acceptance 7: the Form view mirrors the list', async ({ page }) => {
   const mark = (await page.getByTestId('page-check-mark').boundingBox())!;
   expect(mark.x + mark.width / 2).toBeCloseTo(boxCenter.x, 0);
   expect(mark.y + mark.height / 2).toBeCloseTo(boxCenter.y, 0);
+});
+
+test('acceptance 7: a tap in the Form view updates the count in the list', async ({ page }) => {
+  await getTaskCheckbox(page, firstTask).click();
+  await selectTab(page, 'Form');
 
   await tapPageRect(page, secondTask);
   await selectTab(page, 'List');
+
   await expect(getTaskCheckbox(page, secondTask)).toBeChecked();
   await expect(page.getByRole('progressbar')).toHaveText(`2/${IC_TASKS.length}`);
 });

@@ -11,7 +11,7 @@ import {
   waitUntilSaved,
 } from './support/app';
 import { getFieldList, getSectionChip, openNewFieldList } from './support/fieldList';
-import { drawStroke } from './support/gestures';
+import { drawStroke } from './support/sketch';
 
 async function addStroke(page: Page) {
   await getSectionChip(page, 'Tactical sketch').click();

@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
   await goBack(page);
 });
 
-test('the clock is right after Next OP, a restart and midnight', async ({ page }) => {
+test('the countdown is correct after Next OP, a restart and midnight', async ({ page }) => {
   await startNextPeriod(page);
   await page.clock.setFixedTime('2027-01-10T00:08:00-06:00');
 

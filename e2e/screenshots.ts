@@ -1,8 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { SCENARIOS } from './states/allScenarios';
-import { DEVICES, runScenario } from './states/scenario';
+import { SCENARIOS } from './scenarios/allScenarios';
+import { DEVICES, runScenario } from './scenarios/scenario';
 
-const devices = { ...DEVICES, '390x844-large-text': { ...DEVICES['390x844'], fontScale: 2 } };
+const devices = {
+  ...DEVICES,
+  '844x390': {
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+    keyboardHeight: 209,
+  },
+  '390x844-large-text': { ...DEVICES['390x844'], fontScale: 2 },
+};
 
 for (const [deviceName, device] of Object.entries(devices)) {
   for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {

@@ -1,28 +1,14 @@
 import { expect, type Page, test } from '@playwright/test';
-import {
-  createIncident,
-  getButton,
-  getWorksheetTile,
-  goBack,
-  openApp,
-  waitUntilSaved,
-} from './support/app';
+import { getButton, getWorksheetTile, goBack, openApp, waitUntilSaved } from './support/app';
 import { launchPersistentBrowser, listCachePaths, setFault } from './support/device';
-import { drawStroke, pinchScreen } from './support/gestures';
-import { getSketchPad, openTacticalSketch } from './support/sketch';
-
-async function openNewSketch(page: Page) {
-  await openApp(page);
-  await createIncident(page);
-  await openTacticalSketch(page);
-}
-
-function drawHorizontalLine(page: Page, y: number) {
-  return drawStroke(page, [
-    [0.1, y],
-    [0.9, y],
-  ]);
-}
+import { pinchScreen } from './support/gestures';
+import {
+  drawHorizontalLine,
+  drawStroke,
+  getSketchPad,
+  openNewSketch,
+  openTacticalSketch,
+} from './support/sketch';
 
 async function drawWithStylus(page: Page) {
   const pad = (await getSketchPad(page).boundingBox())!;

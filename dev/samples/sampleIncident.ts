@@ -4,9 +4,9 @@ import type { ChecklistRole, WorksheetCode } from '../../src/domain/template';
 import type { FieldValue, FieldValues } from '../../src/domain/worksheet';
 
 /** Checks `taskId` and adds `text` as its note; with a null `taskId`, logs `text` alone. */
-export type SampleEvent = [time: string, taskId: string | null, text?: string];
+type SampleEvent = [time: string, taskId: string | null, text?: string];
 
-export interface SampleChecklist extends Officer {
+interface SampleChecklist extends Officer {
   events: SampleEvent[];
 }
 

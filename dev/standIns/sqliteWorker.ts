@@ -12,8 +12,12 @@ let database: Database | undefined;
 
 /** Only one worker can open the pool's files. The lock is held until this worker ends. */
 function acquireLock(): Promise<void> {
+  const neverSettled = new Promise(() => {});
   return new Promise(resolve => {
-    navigator.locks.request(DATABASE_PATH, () => new Promise(() => resolve()));
+    navigator.locks.request(DATABASE_PATH, () => {
+      resolve();
+      return neverSettled;
+    });
   });
 }
 

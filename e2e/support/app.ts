@@ -66,8 +66,11 @@ export async function openChecklist(page: Page, positionTitle: string) {
   await getButton(page, new RegExp(`^${positionTitle},`)).click();
 }
 
+/** Waits until the screen has closed, which it does only after its last write or capture. */
 export async function goBack(page: Page) {
-  await getButton(page, 'Back').click();
+  const backButton = (await getButton(page, 'Back').elementHandle())!;
+  await backButton.click();
+  await backButton.waitForElementState('hidden');
 }
 
 export async function startNextPeriod(page: Page) {

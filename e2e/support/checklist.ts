@@ -10,6 +10,7 @@ import {
   openChecklist,
   selectTab,
 } from './app';
+import { setDeviceClock } from './device';
 
 export const IC_TASKS = getChecklistTemplate('IC').tasks;
 
@@ -21,11 +22,6 @@ export async function startCommanderChecklist(page: Page) {
   await openApp(page);
   await createIncident(page);
   await openChecklist(page, 'Incident Commander');
-}
-
-/** `localTime` is `YYYY-MM-DD HH:mm` in the browser's zone. The clock keeps running. */
-export function setDeviceClock(page: Page, localTime: string) {
-  return page.clock.setSystemTime(`${localTime.replace(' ', 'T')}:00-06:00`);
 }
 
 export function getTaskCheckbox(page: Page, task: ChecklistTask) {

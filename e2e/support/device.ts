@@ -58,3 +58,8 @@ export async function pauseAssetReads(page: Page) {
     await Promise.all(pausedRoutes.map(route => route.continue()));
   };
 }
+
+/** `localTime` is `YYYY-MM-DD HH:mm` in the browser's zone. The clock keeps running. */
+export function setDeviceClock(page: Page, localTime: string) {
+  return page.clock.setSystemTime(`${localTime.replace(' ', 'T')}:00-06:00`);
+}

@@ -14,7 +14,7 @@ export async function waitForFormPage(page: Page) {
 }
 
 /** Converts a rectangle in PDF points to window coordinates. */
-export async function getScreenRect(page: Page, rect: Rect) {
+async function getScreenRect(page: Page, rect: Rect) {
   const { x, y, width } = await waitForFormPage(page);
   const scale = width / PAGE_SIZE.width;
   return {

@@ -2,21 +2,6 @@ import type { Page } from '@playwright/test';
 
 export const PINCH_STEP_COUNT = 12;
 
-/** `points` are fractions of the sketch pad's width and height. */
-export async function drawStroke(page: Page, points: number[][]) {
-  const pad = (await page.getByRole('img', { name: /^Sketch pad/ }).boundingBox())!;
-  const [firstPoint, ...laterPoints] = points.map(([x, y]) => ({
-    x: pad.x + x * pad.width,
-    y: pad.y + y * pad.height,
-  }));
-  await page.mouse.move(firstPoint.x, firstPoint.y);
-  await page.mouse.down();
-  for (const { x, y } of laterPoints) {
-    await page.mouse.move(x, y, { steps: 4 });
-  }
-  await page.mouse.up();
-}
-
 /** Moves two fingers apart, or together, about `center`. Distances are in CSS pixels. */
 export async function pinchScreen(
   page: Page,

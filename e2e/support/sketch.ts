@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, openWorksheet } from './app';
+import { createIncident, getButton, openApp, openWorksheet } from './app';
 import { queryRows } from './device';
 import { getSectionChip } from './fieldList';
 
@@ -30,4 +30,37 @@ export function replaceSketchStrokes(page: Page, strokeCount: number) {
     ]),
   }));
   return queryRows(page, `UPDATE drawings SET strokes = '${JSON.stringify(strokes)}'`);
+}
+
+/** `points` are fractions of the sketch pad's width and height. */
+export async function drawStroke(page: Page, points: number[][]) {
+  const pad = (await getSketchPad(page).boundingBox())!;
+  const [firstPoint, ...laterPoints] = points.map(([x, y]) => ({
+    x: pad.x + x * pad.width,
+    y: pad.y + y * pad.height,
+  }));
+  await page.mouse.move(firstPoint.x, firstPoint.y);
+  await page.mouse.down();
+  for (const { x, y } of laterPoints) {
+    await page.mouse.move(x, y, { steps: 4 });
+  }
+  await page.mouse.up();
+}
+
+export function drawHorizontalLine(page: Page, y: number) {
+  return drawStroke(page, [
+    [0.2, y],
+    [0.8, y],
+  ]);
+}
+
+export async function openNewSketch(page: Page) {
+  await openApp(page);
+  await createIncident(page);
+  await openTacticalSketch(page);
+}
+
+export async function closeSketch(page: Page) {
+  await getButton(page, 'Done').click();
+  await getSketchPad(page).waitFor({ state: 'hidden' });
 }

@@ -63,7 +63,7 @@ const hazards: SectionDefinition = {
         heatCold: 'Heat/cold',
         lightning: 'Lightning',
         darkness: 'Darkness',
-        machinery: 'Aircraft/machinery',
+        machinery: 'Aircraft or machinery',
         fatigue: 'Fatigue',
       }),
     ],

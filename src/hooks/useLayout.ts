@@ -8,15 +8,20 @@ interface Layout {
   fontScale: number;
   isTablet: boolean;
   isLandscape: boolean;
+  /** The keyboard leaves about 140 dp of such a window. */
+  isLandscapePhone: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_SIDE;
+  const isLandscape = width > height;
   return {
     width,
     height,
     fontScale,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SHORT_SIDE,
-    isLandscape: width > height,
+    isTablet,
+    isLandscape,
+    isLandscapePhone: isLandscape && !isTablet,
   };
 }

@@ -13,13 +13,13 @@ export const commonStyles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  // On Android, gesture-handler's hit test passes through a view that has no background.
+  opaqueToGestures: { backgroundColor: '#00000001' },
   screenRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  // Inputs draw their own focus border. A `lineHeight` would shift single-line text on iOS.
+  // A `lineHeight` would shift single-line text on iOS.
   bareInput: {
     minWidth: 0,
     fontFamily: fonts.bold,
     fontSize: typography.bodyStrong.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -40,7 +40,6 @@ export function createFakeSystemEvents() {
     subscribeToKeyboardHeight: createSubscriber(keyboardListeners),
     subscribeToBackPress: createSubscriber(backListeners),
     emitAppActivity: isActive => activityListeners.forEach(listener => listener(isActive)),
-    emitKeyboardHeight: height => keyboardListeners.forEach(listener => listener(height)),
     emitBackPress: () => [...backListeners].reverse().some(listener => listener()),
   };
 }

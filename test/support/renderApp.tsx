@@ -26,3 +26,15 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
+
+/** Fires one change event for each of `texts`, as a run of keystrokes does. */
+export async function typeText(label: string, ...texts: string[]) {
+  for (const text of texts) {
+    const input = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(input, text));
+  }
+}
+
+export async function blurInput(label: string) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+}

@@ -7,7 +7,7 @@ import {
   ROUNDS_TABLE,
   ROUNDS_TABLE_ID,
   UNITS_TABLE_ID,
-} from '../../../src/domain/formulas/parFields';
+} from '../../../src/domain/rollCall/parFields';
 import {
   defineCheckbox,
   defineCount,

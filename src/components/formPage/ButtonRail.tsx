@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
 
@@ -16,7 +17,16 @@ interface Props {
 export default function ButtonRail({ corner, isHorizontal, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.rail, styles[corner], isHorizontal && styles.horizontal]}>{children}</View>
+    <View
+      style={[
+        commonStyles.opaqueToGestures,
+        styles.rail,
+        styles[corner],
+        isHorizontal && styles.horizontal,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 

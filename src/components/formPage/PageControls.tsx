@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -27,6 +28,7 @@ export default function PageControls({
   const styles = useStyles();
   // A phone in landscape is too short for a second column of buttons on each side.
   const { isTablet } = useLayout();
+  useAnnouncement(`Page ${view.page} of ${pageCount}`);
   const variant = isFloating ? 'secondary' : 'card';
   const previousButton = (
     <IconButton
@@ -92,11 +94,7 @@ export default function PageControls({
     <View style={[commonStyles.column, styles.bar]}>
       {previousButton}
       {zoomOutButton}
-      <AppText
-        aria-live="polite"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.pageNumber}
-      >
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.pageNumber}>
         Page {view.page}&nbsp;of&nbsp;{pageCount}
       </AppText>
       {zoomInButton}

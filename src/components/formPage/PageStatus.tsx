@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PAPER_COLORS } from '../../domain/paper';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
+import LoadingState from '../ui/LoadingState';
 import type { DocumentStatus } from './usePageDocuments';
 
 interface Props {
@@ -20,7 +21,7 @@ export default function PageStatus({ status, onRetry, onOpenList }: Props): Reac
   if (status === 'loading') {
     return (
       <View style={[StyleSheet.absoluteFill, styles.loading]}>
-        <ActivityIndicator aria-label="Loading page" color={PAPER_COLORS.heading} />
+        <LoadingState label="Loading page" color={PAPER_COLORS.heading} />
       </View>
     );
   }
@@ -45,5 +46,5 @@ export default function PageStatus({ status, onRetry, onOpenList }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  loading: { justifyContent: 'center', pointerEvents: 'none' },
+  loading: { pointerEvents: 'none' },
 });

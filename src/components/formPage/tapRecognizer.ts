@@ -1,8 +1,6 @@
 import type { Point } from '../../domain/geometry';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/doubleTap';
 import type { TapTarget } from './pageTypes';
-
-/** From the first tap's release to the second touch; the value of Android's own timeout. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Covers the gap of most double taps. A slower one selects a field, which changes no value. */
 export const SELECTION_DELAY_MS = 180;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIncident, selectPeriod } from '../../redux/incidents/selectors';
+import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
 import TopBar from '../ui/TopBar';
 import SaveStatusLine from './SaveStatusLine';
 
@@ -14,7 +14,7 @@ interface Props {
 
 export default function FormTopBar({ periodId, title, onBack, children }: Props): ReactElement {
   const period = useAppSelector(state => selectPeriod(state, periodId));
-  const incident = useAppSelector(state => period && selectIncident(state, period.incidentId));
+  const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
   const subtitle = period && incident && (
     <SaveStatusLine context={incident.name} periodIndex={period.index} />
   );

@@ -12,9 +12,9 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectPeriods } from '../../redux/incidents/selectors';
 import AppText from '../ui/AppText';
 import Sheet from '../ui/Sheet';
-import DiscardDialog from './DiscardDialog';
+import DiscardDialog from '../ui/DiscardDialog';
 import PeriodSheetFields from './PeriodSheetFields';
-import SaveButton from './SaveButton';
+import SaveButton from '../ui/SaveButton';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ExportMonitor, ExportProgress } from '../../export/progress';
 import type { ExportThunk } from '../../redux/share/exportThunks';
-import { waitForDoubleTapTimeout } from './doubleTap';
+import { waitForDoubleTapTimeout } from '../ui/doubleTap';
 import { useShareExport } from './useShareExport';
 
 export type ExportFactory = (monitor: ExportMonitor) => ExportThunk;

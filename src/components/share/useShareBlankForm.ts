@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 import type { FormCode } from '../../domain/template';
 import { exportBlankForm } from '../../redux/share/exportThunks';
-import { waitForDoubleTapTimeout } from './doubleTap';
+import { waitForDoubleTapTimeout } from '../ui/doubleTap';
 import { useShareExport } from './useShareExport';
 
 /** Returns a function that shares a form's empty PDF and shows any failure. */

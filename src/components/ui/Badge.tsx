@@ -3,22 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { getToneColorName, type Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
-import Icon from '../icons/Icon';
-import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
 
 interface Props {
   label: string;
   tone?: Tone;
-  icon?: IconName;
 }
 
-export default function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
+export default function Badge({ label, tone = 'neutral' }: Props): ReactElement {
   const { tones } = useTheme();
   const color = getToneColorName(tone);
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
-      {icon && <Icon name={icon} size={14} color={color} strokeWidth={2.4} />}
       <AppText variant="badge" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -30,7 +26,6 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { sizes } from '../../theme/metrics';
 import Icon from '../icons/Icon';
 
 interface Props {
@@ -19,8 +20,8 @@ export default function CheckboxMark({ isChecked }: Props): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   box: {
-    width: 30,
-    height: 30,
+    width: sizes.checkbox,
+    height: sizes.checkbox,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 9,

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
-import Icon from '../icons/Icon';
-import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -11,17 +9,15 @@ interface Props {
   label: string;
   isSelected?: boolean;
   onPress: () => void;
-  icon?: IconName;
   isOnCard?: boolean;
 }
 
-export default function Chip({ label, isSelected, onPress, icon, isOnCard }: Props): ReactElement {
+export default function Chip({ label, isSelected, onPress, isOnCard }: Props): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'textSecondary';
   return (
     <Touchable isSelected={isSelected} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
         <AppText color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -36,7 +32,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     minHeight: sizes.touchTarget - spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

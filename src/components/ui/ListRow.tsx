@@ -7,9 +7,8 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 interface Props {
-  /** A string or inline text spans, as is `subtitle`. */
-  title: ReactNode;
-  subtitle?: ReactNode;
+  title: string;
+  subtitle?: string;
   leading?: ReactNode;
   /** Not interactive: the whole row is one button. */
   trailing?: ReactNode;

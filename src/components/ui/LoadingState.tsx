@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 import { useTheme } from '../../theme/useTheme';
 
 interface Props {
   /** The accessible name, such as "Loading incidents". */
   label: string;
+  color?: string;
 }
 
-export default function LoadingState({ label }: Props): ReactElement {
+export default function LoadingState({ label, color }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label={label}
-      size="large"
-      color={colors.accent}
-      style={commonStyles.fill}
-    />
+    <View accessible role="progressbar" aria-label={label} style={commonStyles.fill}>
+      <ActivityIndicator
+        aria-hidden
+        size="large"
+        color={color ?? colors.accent}
+        style={commonStyles.fill}
+      />
+    </View>
   );
 }

@@ -17,6 +17,7 @@ interface Props {
 export default function OverlayHost({ children }: Props): ReactElement {
   const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
   const topOverlayId = [...overlays.keys()].at(-1);
+  const hasOpenedOverlay = overlays !== INITIAL_OVERLAYS;
   const registry = useMemo<OverlayRegistry>(
     () => ({
       setOverlay: (id, content) => setOverlays(current => new Map(current).set(id, content)),
@@ -42,7 +43,8 @@ export default function OverlayHost({ children }: Props): ReactElement {
           {content}
         </View>
       ))}
-      {overlays !== INITIAL_OVERLAYS && <TouchBlocker key={topOverlayId} />}
+      {/* The key restarts the blocker whenever an overlay opens or closes. */}
+      {hasOpenedOverlay && <TouchBlocker key={topOverlayId} />}
     </OverlayContext>
   );
 }

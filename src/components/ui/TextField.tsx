@@ -15,8 +15,6 @@ import { useFieldBoxStyles } from './useFieldBoxStyles';
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   isLabelHidden?: boolean;
-  /** Defaults to `label`. */
-  accessibleName?: string;
   value: string;
   error?: string | null;
   /** Shows a character counter. Unlike `maxLength`, it never truncates a paste. */
@@ -29,7 +27,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export default function TextField(props: Props): ReactElement {
-  const { label, isLabelHidden, accessibleName = label, error, counterLimit, ...rest } = props;
+  const { label, isLabelHidden, error, counterLimit, ...rest } = props;
   const { trailing, style, inputStyle, ...inputProps } = rest;
   const { colors } = useTheme();
   const styles = useStyles();
@@ -42,7 +40,7 @@ export default function TextField(props: Props): ReactElement {
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View style={styles.row}>
         <TextInput
-          aria-label={accessibleName}
+          aria-label={label}
           placeholderTextColor={colors.textSecondary}
           disableFullscreenUI
           {...inputProps}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { commonStyles } from '../../theme/commonStyles';
+import { DOUBLE_TAP_TIMEOUT_MS } from './doubleTap';
 
 /** Absorbs touches just after it mounts, so a double tap cannot hit a control that just appeared. */
 export default function TouchBlocker(): ReactElement | null {
@@ -12,7 +12,9 @@ export default function TouchBlocker(): ReactElement | null {
     return () => clearTimeout(timeout);
   }, []);
 
-  return isBlocking ? <View collapsable={false} style={styles.blocker} /> : null;
+  return isBlocking ? (
+    <View collapsable={false} style={[commonStyles.opaqueToGestures, styles.blocker]} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { ROUNDS_TABLE_ID } from '../formulas/parFields';
+import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
 import { formatCount } from '../plural';
 import type { Field, TemplateTable, WorksheetTemplate } from '../template';
 import type { FieldValues } from '../worksheet';

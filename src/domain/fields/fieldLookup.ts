@@ -1,4 +1,4 @@
-import { createCountField, parseCountFieldId } from '../formulas/parFields';
+import { createCountField, parseCountFieldId } from '../rollCall/parFields';
 import type { Field, FormTemplate, TemplateField } from '../template';
 import { getTableRowFields } from './tableRowFields';
 import { MAX_TABLE_ROW_COUNT, parseRowReference } from './tableRows';

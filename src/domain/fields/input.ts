@@ -20,6 +20,10 @@ export function parseTimestamp(value: FieldValue | undefined): Timestamp | null 
   return isTimestamp ? value : null;
 }
 
+export function isTextField({ type }: Field): boolean {
+  return type === 'text' || type === 'multiline';
+}
+
 export function isTimeField(field: Field): boolean {
   return !field.formula && (field.format === 'time' || field.format === 'timestamp');
 }

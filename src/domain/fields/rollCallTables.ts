@@ -6,7 +6,7 @@ import {
   PRINTED_ROUND_COUNT,
   PRINTED_UNIT_COUNT,
   ROUNDS_TABLE_ID,
-} from '../formulas/parFields';
+} from '../rollCall/parFields';
 import type { FieldValues } from '../worksheet';
 import type { ContinuationTable } from './continuationTables';
 import { getText, hasValue } from './fieldValue';

@@ -4,7 +4,7 @@ import {
   getUnitNumbers,
   parseCountFieldId,
   ROUNDS_TABLE_ID,
-} from '../formulas/parFields';
+} from '../rollCall/parFields';
 import type { Field, FieldRow, FormTemplate, TemplateTable } from '../template';
 import type { FieldValues } from '../worksheet';
 import { createTableRow } from './tableRows';

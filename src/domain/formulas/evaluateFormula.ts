@@ -1,9 +1,9 @@
 import { getText } from '../fields/fieldValue';
 import { evaluateCount } from './countFormulas';
 import { resolveOperand, type Formula, type FormulaContext, type Operand } from './formula';
-import { getNextParDueText } from './nextParDue';
+import { getNextParDueText } from '../rollCall/nextParDue';
 import { formatQuantity } from './quantity';
-import { getRoundResultText, getRoundTally } from './roundTally';
+import { getRoundResultText, getRoundTally } from '../rollCall/roundTally';
 import { getMinutesBetween, getTimeAfter } from './timeFormulas';
 
 export interface FormulaResult {

@@ -1,7 +1,7 @@
 import { parseCount } from '../fields/count';
 import { getText } from '../fields/fieldValue';
 import { parseTimestamp } from '../fields/input';
-import { getRoundFieldId, getRoundNumbers, PAR_SETUP_IDS } from '../formulas/parFields';
+import { getRoundFieldId, getRoundNumbers, PAR_SETUP_IDS } from './parFields';
 import { getLaterTimestamp } from '../lastEdit';
 import { memoizeByIdentity } from '../memoize';
 import { getCurrentTimestamp, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';

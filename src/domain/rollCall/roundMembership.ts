@@ -6,8 +6,8 @@ import {
   getUnitNumbers,
   parseCountFieldId,
   ROUNDS_TABLE_ID,
-} from '../formulas/parFields';
-import { getRoundTally, hasUnitCount, isUnitInRound, isUnitOnScene } from '../formulas/roundTally';
+} from './parFields';
+import { getRoundTally, hasUnitCount, isUnitInRound, isUnitOnScene } from './roundTally';
 import type { FieldValues } from '../worksheet';
 import { AWAY_TEXT, getExpectedEntry, type ExpectedEntry } from './roundPatches';
 

@@ -1,7 +1,7 @@
 import { getText } from '../fields/fieldValue';
-import { getCountFieldId, getLatestRoundNumber, getRoundFieldId } from '../formulas/parFields';
+import { getCountFieldId, getLatestRoundNumber, getRoundFieldId } from './parFields';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { getRoundTally } from '../formulas/roundTally';
+import { getRoundTally } from './roundTally';
 import { getCurrentTimestamp } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import type { RoundUnit } from './rounds';

@@ -1,6 +1,6 @@
 import { parseTimestamp } from '../fields/input';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { getRoundResultText } from '../formulas/roundTally';
+import { getRoundResultText } from './roundTally';
 import { formatDuration } from '../periods';
 import { formatCount } from '../plural';
 import { sumNumbers } from '../sumNumbers';

@@ -1,8 +1,8 @@
 import { getText } from '../fields/fieldValue';
 import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
-import { getLatestRoundNumber, getOpenRoundNumber, getRoundFieldId } from '../formulas/parFields';
+import { getLatestRoundNumber, getOpenRoundNumber, getRoundFieldId } from './parFields';
 import type { Quantity } from '../formulas/quantity';
-import { getRoundTally, type RoundTally, type UnitStatus } from '../formulas/roundTally';
+import { getRoundTally, type RoundTally, type UnitStatus } from './roundTally';
 import type { FieldValues } from '../worksheet';
 import { getRollCallUnit, type RollCallUnit } from './units';
 

@@ -1,7 +1,7 @@
 import { parseCount } from '../fields/count';
 import { getText, MAX_VALUE_LENGTH } from '../fields/fieldValue';
 import type { ListedUnit } from '../fields/listedUnits';
-import { getUnitFieldId } from '../formulas/parFields';
+import { getUnitFieldId } from './parFields';
 import { getLengthError, type DraftErrors } from '../incidentValidation';
 import type { FieldValues } from '../worksheet';
 import { getRollCallUnits, getUnitKey, getUnitLimitError, type RollCallUnit } from './units';

@@ -1,12 +1,7 @@
 import { getText } from '../fields/fieldValue';
-import {
-  getCountFieldId,
-  getOpenRoundNumber,
-  getRoundNumbers,
-  getUnitFieldId,
-} from '../formulas/parFields';
+import { getCountFieldId, getOpenRoundNumber, getRoundNumbers, getUnitFieldId } from './parFields';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { isUnitInRound } from '../formulas/roundTally';
+import { isUnitInRound } from './roundTally';
 import type { FieldValues } from '../worksheet';
 import { addCompletion, AWAY_TEXT, getExpectedText } from './roundPatches';
 import { EMPTY_UNIT_DRAFT, toUnitValues, type UnitDraft } from './unitDraft';

@@ -2,7 +2,7 @@ import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
 import type { ListedUnit } from '../fields/listedUnits';
 import { getUsedRowNumbers, MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
-import { getSuggestedCount } from '../formulas/expectedCount';
+import { getSuggestedCount } from './expectedCount';
 import {
   getCountFieldId,
   getLatestRoundNumber,
@@ -10,7 +10,7 @@ import {
   getUnitName,
   getUnitNumbers,
   UNITS_TABLE_ID,
-} from '../formulas/parFields';
+} from './parFields';
 import { formatQuantity, sumQuantities, toQuantity, UNKNOWN_QUANTITY } from '../formulas/quantity';
 import { memoizeByIdentity } from '../memoize';
 import { foldText } from '../search/foldText';

@@ -1,6 +1,6 @@
 import type { ActivityLogEntry, ChecklistRun, TaskCheck } from '../../domain/checklist';
 import type { ChecklistRole } from '../../domain/template';
-import { selectChecklistRun } from '../periodContent/selectors';
+import { selectPeriodContent } from '../periodContent/selectors';
 import type { RootState } from '../store';
 
 /** Identifies one position's checklist in one operational period. */
@@ -12,7 +12,7 @@ export interface RunKey {
 const EMPTY_LOG: readonly ActivityLogEntry[] = [];
 
 export function selectRun(state: RootState, runKey: RunKey): ChecklistRun | undefined {
-  return selectChecklistRun(state, runKey.periodId, runKey.role);
+  return selectPeriodContent(state, runKey.periodId)?.checklists[runKey.role];
 }
 
 export function selectTaskCheck(

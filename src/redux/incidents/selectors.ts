@@ -50,6 +50,14 @@ export function selectIncident(state: RootState, incidentId: string): IncidentSu
   return state.incidents.summaries[incidentId];
 }
 
+export function selectPeriodIncident(
+  state: RootState,
+  periodId: string,
+): IncidentSummary | undefined {
+  const period = selectPeriod(state, periodId);
+  return period && selectIncident(state, period.incidentId);
+}
+
 /** Ordered by index. Empty until the incident's periods are loaded. */
 export function selectPeriods(state: RootState, incidentId: string): OperationalPeriod[] {
   return state.incidents.periods[incidentId] ?? NO_PERIODS;

@@ -1,6 +1,5 @@
-import type { ChecklistRun } from '../../domain/checklist';
 import type { PeriodContent } from '../../domain/periodContent';
-import type { ChecklistRole, WorksheetCode } from '../../domain/template';
+import type { WorksheetCode } from '../../domain/template';
 import type { Drawing, FieldValue, FieldValues, WorksheetEntry } from '../../domain/worksheet';
 import type { RootState } from '../store';
 
@@ -47,12 +46,4 @@ export function selectDrawing(
   fieldId: string,
 ): Drawing {
   return selectWorksheetEntry(state, periodId, templateCode)?.drawings[fieldId] ?? EMPTY_DRAWING;
-}
-
-export function selectChecklistRun(
-  state: RootState,
-  periodId: string,
-  role: ChecklistRole,
-): ChecklistRun | undefined {
-  return selectPeriodContent(state, periodId)?.checklists[role];
 }

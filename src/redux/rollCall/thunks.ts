@@ -1,4 +1,4 @@
-import { getOpenRoundNumber, PAR_SETUP_IDS } from '../../domain/formulas/parFields';
+import { getOpenRoundNumber, PAR_SETUP_IDS } from '../../domain/rollCall/parFields';
 import { getWorksheetClock } from '../../domain/rollCall/parClock';
 import { getStartRoundPatch } from '../../domain/rollCall/roundPatches';
 import { toUnitDraft } from '../../domain/rollCall/unitDraft';

@@ -3,7 +3,12 @@ import type { ChecklistRole, WorksheetCode } from '../../domain/template';
 import { runStage } from '../../export/exportError';
 import type { ChecklistForm, FormHeader, WorksheetForm } from '../../export/exportForm';
 import { createIncidentPackage, type IncidentPackage } from '../../export/incidentPackage';
-import { selectIncident, selectPeriod, selectPeriods } from '../incidents/selectors';
+import {
+  selectIncident,
+  selectPeriod,
+  selectPeriodIncident,
+  selectPeriods,
+} from '../incidents/selectors';
 import { loadPeriods } from '../incidents/thunks';
 import { readPeriodContent } from '../periodContent/thunks';
 import type { AppThunk } from '../store';
@@ -12,8 +17,8 @@ function readPeriod(periodId: string): AppThunk<Promise<FormHeader & { content: 
   return async (dispatch, getState) => {
     const content = await runStage('read', () => dispatch(readPeriodContent(periodId)));
     const period = selectPeriod(getState(), periodId);
-    const incident = period && selectIncident(getState(), period.incidentId);
-    if (!incident) {
+    const incident = selectPeriodIncident(getState(), periodId);
+    if (!period || !incident) {
       throw new Error(`Unknown periodId "${periodId}"`);
     }
     return { incident, period, content };

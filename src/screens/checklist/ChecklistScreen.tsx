@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
 import ParClockBanner from '../../components/parClock/ParClockBanner';
 import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
@@ -33,9 +33,6 @@ export default function ChecklistScreen({
   // The route's target applies only until the user selects a view.
   const [selectedView, setSelectedView] = useState<ChecklistView>();
   const view = selectedView ?? (targetLogEntryId || targetsOfficer ? 'log' : 'list');
-
-  // The iOS back swipe covers the whole screen and would take over panning the page.
-  useEffect(() => navigation.setOptions({ gestureEnabled: view !== 'form' }), [navigation, view]);
 
   return (
     <Screen>

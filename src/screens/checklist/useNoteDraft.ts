@@ -1,8 +1,6 @@
 import { useEffect, useState } from 'react';
-import { showToast } from '../../components/ui/toast';
-import { MAX_VALUE_LENGTH } from '../../domain/fields/fieldValue';
+import { warnIfTooLong } from '../../components/warnIfTooLong';
 import { createId } from '../../domain/id';
-import { getLengthError } from '../../domain/incidentValidation';
 import type { RunKey } from '../../redux/checklists/selectors';
 import { saveNote } from '../../redux/checklists/thunks';
 import { useAppDispatch } from '../../redux/hooks';
@@ -32,9 +30,7 @@ export function useNoteDraft(runKey: RunKey, taskId: string | null, initialText 
   );
 
   function changeText(typedText: string): void {
-    const lengthError = getLengthError('A log entry', typedText, MAX_VALUE_LENGTH);
-    if (lengthError) {
-      showToast(`${lengthError}. The new text was not added.`, 'warning');
+    if (warnIfTooLong('A log entry', typedText)) {
       return;
     }
     setText(typedText);

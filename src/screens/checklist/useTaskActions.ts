@@ -1,11 +1,9 @@
 import { useMemo, useRef } from 'react';
+import { getMonotonicMs } from '../../components/ui/doubleTap';
 import type { ChecklistTask } from '../../domain/template';
 import { selectTaskCheck, type RunKey } from '../../redux/checklists/selectors';
 import { checkTask } from '../../redux/checklists/thunks';
 import { useAppStore } from '../../redux/hooks';
-
-/** React Native provides this monotonic clock but does not declare its type. */
-declare const performance: { now(): number };
 
 /** Longer than the platforms' 300 ms, because a gloved double tap is slower. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -25,17 +23,16 @@ export function useTaskActions(
   const lastCheckRef = useRef<{ taskId: string; timeMs: number }>(null);
 
   return useMemo(() => {
-    // The stored check time cannot serve here: the device clock can be changed between two taps.
     function isDoubleTap(task: ChecklistTask): boolean {
       const lastCheck = lastCheckRef.current;
       return (
         lastCheck?.taskId === task.id &&
-        performance.now() - lastCheck.timeMs < DOUBLE_TAP_INTERVAL_MS
+        getMonotonicMs() - lastCheck.timeMs < DOUBLE_TAP_INTERVAL_MS
       );
     }
 
     function logCheck(task: ChecklistTask): void {
-      lastCheckRef.current = { taskId: task.id, timeMs: performance.now() };
+      lastCheckRef.current = { taskId: task.id, timeMs: getMonotonicMs() };
       store.dispatch(checkTask(runKey, task.id));
     }
 

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import DiscardDialog from '../../components/period/DiscardDialog';
+import DiscardDialog from '../../components/ui/DiscardDialog';
 import PeriodFields from '../../components/period/PeriodFields';
-import SaveButton from '../../components/period/SaveButton';
+import SaveButton from '../../components/ui/SaveButton';
 import BottomBar from '../../components/ui/BottomBar';
 import Card from '../../components/ui/Card';
 import FormScrollView from '../../components/ui/FormScrollView';

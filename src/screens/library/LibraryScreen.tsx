@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FORM_TYPE_TABS } from '../../components/formTypeTabs';
 import { useShareBlankForm } from '../../components/share/useShareBlankForm';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
@@ -14,11 +15,6 @@ import { spacing } from '../../theme/metrics';
 import { LIBRARY_GROUPS, type LibraryTab } from './libraryGroups';
 import LibraryRow from './LibraryRow';
 
-const TABS = [
-  { value: 'worksheets', label: 'Worksheets' },
-  { value: 'checklists', label: 'Checklists' },
-] as const;
-
 export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const [tab, setTab] = useState<LibraryTab>('worksheets');
   const shareBlankForm = useShareBlankForm();
@@ -31,7 +27,7 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): R
         subtitle="Preview, print or send an empty form"
         onBack={navigation.goBack}
       />
-      <Segments label="Form type" options={TABS} value={tab} onChange={setTab} />
+      <Segments label="Form type" options={FORM_TYPE_TABS} value={tab} onChange={setTab} />
       <ScrollView
         key={tab}
         contentContainerStyle={[commonStyles.column, styles.groups, { paddingBottom }]}

@@ -3,6 +3,11 @@ import type { Point } from '../../domain/geometry';
 /** In dp. A finger that moved less before a second one landed was the start of a pinch. */
 const MIN_STROKE_TRAVEL = 24;
 
+/** In dp. A presumed stylus that moved less was another part of the palm. */
+const MIN_PRESUMED_STYLUS_TRAVEL = 6;
+
+const MAX_PINCH_DELAY_MS = 150;
+
 export interface TouchPoint extends Point {
   id: number;
 }
@@ -18,8 +23,10 @@ export interface TouchListener {
 
 export type TouchSource = 'stylus' | 'finger' | 'nonDrawingFinger';
 
+type StrokeSource = 'stylus' | 'presumedStylus' | 'finger';
+
 export interface TouchTracker {
-  addTouch(touch: TouchPoint, source: TouchSource): void;
+  addTouch(touch: TouchPoint, source: TouchSource, timeMs: number): void;
   moveTouches(touches: TouchPoint[]): void;
   removeTouch(touchId: number): void;
   removeAllTouches(): void;
@@ -28,10 +35,12 @@ export interface TouchTracker {
 /** Turns raw touches into at most one stroke, or else into a pinch of exactly two touches. */
 export function createTouchTracker(getListener: () => TouchListener): TouchTracker {
   const touchesById = new Map<number, Point>();
-  let stroke: { touchId: number; isStylus: boolean; travel: number } | null = null;
+  let stroke: { touchId: number; source: StrokeSource; travel: number } | null = null;
+  let isPinching = false;
+  let lastTouchDownMs = 0;
 
   function getPinchPoints(): PointPair | null {
-    return !stroke && touchesById.size === 2 ? ([...touchesById.values()] as PointPair) : null;
+    return isPinching ? ([...touchesById.values()] as PointPair) : null;
   }
 
   function finishStroke(isKept: boolean): void {
@@ -43,21 +52,34 @@ export function createTouchTracker(getListener: () => TouchListener): TouchTrack
     }
   }
 
-  function addTouch(touch: TouchPoint, source: TouchSource): void {
+  /**
+   * The platforms report one pointer type for all contacts, so a stylus that joins a resting palm
+   * can arrive as a finger. It differs from the second finger of a pinch by landing later.
+   */
+  function getStrokeSource(source: TouchSource, timeMs: number): StrokeSource | null {
+    const isFirstTouch = touchesById.size === 0;
+    if (source === 'nonDrawingFinger') {
+      return !isFirstTouch && timeMs - lastTouchDownMs > MAX_PINCH_DELAY_MS
+        ? 'presumedStylus'
+        : null;
+    }
+    return source === 'stylus' || isFirstTouch ? source : null;
+  }
+
+  function addTouch(touch: TouchPoint, source: TouchSource, timeMs: number): void {
+    const strokeSource = getStrokeSource(source, timeMs);
+    touchesById.set(touch.id, touch);
+    lastTouchDownMs = timeMs;
     // Whatever else touches the screen during a stylus stroke is the palm.
-    if (stroke?.isStylus) {
+    if (stroke?.source === 'stylus') {
       return;
     }
-    const isStylus = source === 'stylus';
     if (stroke) {
-      finishStroke(!isStylus && stroke.travel >= MIN_STROKE_TRAVEL);
+      finishStroke(source !== 'stylus' && stroke.travel >= MIN_STROKE_TRAVEL);
     }
-    if (isStylus) {
-      touchesById.clear();
-    }
-    touchesById.set(touch.id, touch);
-    if (touchesById.size === 1 && source !== 'nonDrawingFinger') {
-      stroke = { touchId: touch.id, isStylus, travel: 0 };
+    isPinching = !strokeSource && touchesById.size === 2;
+    if (strokeSource) {
+      stroke = { touchId: touch.id, source: strokeSource, travel: 0 };
       getListener().onStrokePoint(touch);
     }
   }
@@ -85,8 +107,11 @@ export function createTouchTracker(getListener: () => TouchListener): TouchTrack
 
   function removeTouch(touchId: number): void {
     touchesById.delete(touchId);
+    isPinching = false;
     if (stroke?.touchId === touchId) {
-      finishStroke(true);
+      finishStroke(
+        stroke.source !== 'presumedStylus' || stroke.travel >= MIN_PRESUMED_STYLUS_TRAVEL,
+      );
     }
   }
 

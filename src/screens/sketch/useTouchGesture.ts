@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
+import { getMonotonicMs } from '../../components/ui/doubleTap';
 import { createTouchTracker, type TouchListener } from './touchTracker';
 
 interface Options extends TouchListener {
@@ -23,7 +24,7 @@ export function useTouchGesture(options: Options): PanGesture {
         const isStylus = pointerType === PointerType.STYLUS;
         const fingerSource = optionsRef.current.isStylusOnly ? 'nonDrawingFinger' : 'finger';
         changedTouches.forEach(touch =>
-          tracker.addTouch(touch, isStylus ? 'stylus' : fingerSource),
+          tracker.addTouch(touch, isStylus ? 'stylus' : fingerSource, getMonotonicMs()),
         );
         if (isStylus) {
           optionsRef.current.onStylusDetected();

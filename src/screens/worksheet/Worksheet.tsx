@@ -37,7 +37,8 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'editPeriod' | null>(null);
-  const isFullScreen = useLayout().isLandscape && mode === 'form';
+  const { isLandscape, isLandscapePhone } = useLayout();
+  const isFullScreen = (isLandscape && mode === 'form') || (isLandscapePhone && isEditing);
   const maydayField = getEditableFields(template).find(
     field => field.section === MAYDAY_SECTION_ID,
   );

@@ -30,7 +30,7 @@ export default function WorksheetBanners(props: Props): ReactElement {
   const { height, isTablet } = useLayout();
   const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
   const hasSaveFailed = useAppSelector(state => selectSaveStatus(state) === 'notSaved');
-  const hasRoom = !isEditing || isTablet || height >= MIN_HEIGHT_WHILE_EDITING;
+  const showsPeriodBanners = !isEditing || isTablet || height >= MIN_HEIGHT_WHILE_EDITING;
 
   return (
     <View style={isFullScreen && styles.fullScreen}>
@@ -42,7 +42,7 @@ export default function WorksheetBanners(props: Props): ReactElement {
           message="Keep the app open. It keeps trying to save."
         />
       )}
-      <View style={!hasRoom && styles.hidden}>
+      <View style={!showsPeriodBanners && styles.hidden}>
         <EarlierPeriodBanner
           periodId={periodId}
           onOpenLatest={latestPeriodId =>

@@ -13,7 +13,7 @@ export interface WorksheetViewProps {
   target: FieldTarget | null;
   /** Reports the edited or topmost visible field, so that the other view can open at it. */
   onPositionChange: (fieldId: string) => void;
-  /** The screen hides its tabs and banners while a field is being edited. */
+  /** Reports whether a field is being edited. */
   onEditingChange: (isEditing: boolean) => void;
   onEditPeriod: () => void;
   onOpenSketch: (fieldId: string) => void;

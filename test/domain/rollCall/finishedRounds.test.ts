@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getOpenRoundNumber, getRoundNumbers } from '../../../src/domain/formulas/parFields';
-import { getRoundTally } from '../../../src/domain/formulas/roundTally';
+import { getOpenRoundNumber, getRoundNumbers } from '../../../src/domain/rollCall/parFields';
+import { getRoundTally } from '../../../src/domain/rollCall/roundTally';
 import { EMPTY_UNIT_DRAFT } from '../../../src/domain/rollCall/unitDraft';
 import {
   getEditUnitPatch,

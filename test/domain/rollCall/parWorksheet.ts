@@ -6,7 +6,7 @@ import {
 } from '../../../src/domain/rollCall/roundPatches';
 import { EMPTY_UNIT_DRAFT } from '../../../src/domain/rollCall/unitDraft';
 import { getAddUnitPatch } from '../../../src/domain/rollCall/unitPatches';
-import { getLatestRoundNumber } from '../../../src/domain/formulas/parFields';
+import { getLatestRoundNumber } from '../../../src/domain/rollCall/parFields';
 import type { FieldValues } from '../../../src/domain/worksheet';
 import { readText } from '../formulas/readFormula';
 

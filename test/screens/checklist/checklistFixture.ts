@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
@@ -22,14 +21,4 @@ export async function renderChecklist(getSeedThunks = _runKey => []) {
   }
 
   return { readStoredRun };
-}
-
-export async function enterTexts(label, ...texts) {
-  for (const text of texts) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-}
-
-export async function blurInput(label) {
-  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
 }

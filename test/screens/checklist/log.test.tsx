@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { checkTask, saveNote, uncheckTask } from '../../../src/redux/checklists/thunks';
-import { pressControl } from '../../support/renderApp';
-import { blurInput, enterTexts, FIRST_TASK, renderChecklist } from './checklistFixture';
+import { blurInput, pressControl, typeText } from '../../support/renderApp';
+import { FIRST_TASK, renderChecklist } from './checklistFixture';
 
 const LOG_INPUT = 'Log an event or decision';
 
@@ -23,11 +23,22 @@ describe('entries', () => {
     expect(uncheckRow).toHaveTextContent(/Correction/);
   });
 
-  it('moves the typed text from the input to the list when it is added', async () => {
+  it('logs one entry when autocorrect changes the text as it is added', async () => {
     await renderLog();
 
-    await enterTexts(LOG_INPUT, 'Second', 'Second alarm');
+    await typeText(LOG_INPUT, 'Second alram');
     await pressControl('Add to log');
+    await typeText(LOG_INPUT, 'Second alarm');
+    await blurInput(LOG_INPUT);
+
+    expect(screen.getAllByRole('listitem')).toHaveLength(1);
+  });
+
+  it('moves the typed text from the input to the list on blur', async () => {
+    await renderLog();
+
+    await typeText(LOG_INPUT, 'Second', 'Second alarm');
+    await blurInput(LOG_INPUT);
 
     expect(screen.getByRole('listitem')).toHaveTextContent(/Second alarm/);
     expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('');
@@ -36,7 +47,7 @@ describe('entries', () => {
   it('shows nothing for text that was typed and erased', async () => {
     await renderLog();
 
-    await enterTexts(LOG_INPUT, 'Second', '');
+    await typeText(LOG_INPUT, 'Second', '');
     await blurInput(LOG_INPUT);
 
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
@@ -45,7 +56,7 @@ describe('entries', () => {
   it('refuses a paste past 20,000 characters with a message and keeps the earlier text', async () => {
     await renderLog();
 
-    await enterTexts(LOG_INPUT, 'Second alarm', 'x'.repeat(20_001));
+    await typeText(LOG_INPUT, 'Second alarm', 'x'.repeat(20_001));
 
     expect(await screen.findByText(/at most 20,000 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('Second alarm');
@@ -72,11 +83,11 @@ describe('officer', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Battalion 2');
   });
 
-  it('stores the home agency without fixing the default name', async () => {
+  it('stores the home agency and leaves officerName null', async () => {
     const { readStoredRun } = await renderLog();
 
     await pressControl(/^Name and home agency/);
-    await enterTexts('Home agency', ' Harbor Fire ');
+    await typeText('Home agency', ' Harbor Fire ');
     await blurInput('Home agency');
 
     expect(await readStoredRun()).toMatchObject({ officerName: null, homeAgency: 'Harbor Fire' });
@@ -86,7 +97,7 @@ describe('officer', () => {
     await renderLog();
 
     await pressControl(/^Name and home agency/);
-    await enterTexts('Name', 'x'.repeat(81));
+    await typeText('Name', 'x'.repeat(81));
 
     expect(screen.getByText(/Name can have at most 80 characters/)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { checkTask, saveNote } from '../../../src/redux/checklists/thunks';
-import { pressControl } from '../../support/renderApp';
-import { blurInput, enterTexts, FIRST_TASK, renderChecklist } from './checklistFixture';
+import { blurInput, pressControl, typeText } from '../../support/renderApp';
+import { FIRST_TASK, renderChecklist } from './checklistFixture';
 
 function renderTaskWithNote(text) {
   return renderChecklist(runKey => [
@@ -14,7 +14,7 @@ it('stores a typed note as one entry on blur', async () => {
   const { readStoredRun } = await renderTaskWithNote('');
 
   await pressControl('Add note');
-  await enterTexts('Note', 'S', 'Side', 'Side B');
+  await typeText('Note', 'S', 'Side', 'Side B');
   await blurInput('Note');
 
   expect((await readStoredRun()).log).toMatchObject([{ action: 'checked' }, { text: 'Side B' }]);
@@ -24,7 +24,7 @@ it('adds a new entry when a note is edited later', async () => {
   const { readStoredRun } = await renderTaskWithNote('Side B');
 
   await pressControl('Edit note');
-  await enterTexts('Note', '', 'Side C');
+  await typeText('Note', '', 'Side C');
   await pressControl('Done');
 
   expect((await readStoredRun()).log.map(entry => entry.text)).toEqual(['', 'Side B', 'Side C']);
@@ -34,7 +34,7 @@ it('names the limit when a paste exceeds it', async () => {
   await renderTaskWithNote('');
 
   await pressControl('Add note');
-  await enterTexts('Note', 'x'.repeat(300));
+  await typeText('Note', 'x'.repeat(300));
 
   expect(screen.getByText('300/280')).toBeOnTheScreen();
   expect(screen.getByText(/A note holds 280 characters/)).toBeOnTheScreen();

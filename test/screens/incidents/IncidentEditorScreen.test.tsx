@@ -40,7 +40,7 @@ it('returns to the list when the discard confirmation is accepted', async () => 
   expect(screen.getByText('No incidents yet')).toBeOnTheScreen();
 });
 
-it('closes only the topmost dialog on Android Back', async () => {
+it('closes the discard dialog and keeps the editor open on Android Back', async () => {
   const { systemEvents } = await openEditor('Elm St');
   await pressControl('Close');
 

@@ -49,7 +49,7 @@ it('counts hundreds of results but renders only the first rows', async () => {
   expect(screen.getAllByText('Zeppelin').length).toBeLessThan(40);
 });
 
-it('collapses a long group so that the next one stays in reach', async () => {
+it('collapses a long group so that the next one is rendered', async () => {
   await renderWithAssignments('Basement', 400);
 
   await searchText('basement');

@@ -16,7 +16,7 @@ const secondTouch = { id: 2, x: 200, y: 200 };
 it('reports a tap as a stroke of one point', () => {
   const { listener, tracker } = createTrackerFixture();
 
-  tracker.addTouch(firstTouch, 'finger');
+  tracker.addTouch(firstTouch, 'finger', 0);
   tracker.removeTouch(firstTouch.id);
 
   expect(listener.onStrokePoint.mock.calls).toEqual([[firstTouch]]);
@@ -26,8 +26,8 @@ it('reports a tap as a stroke of one point', () => {
 it('discards the dot of the first finger of a pinch', () => {
   const { listener, tracker } = createTrackerFixture();
 
-  tracker.addTouch(firstTouch, 'finger');
-  tracker.addTouch(secondTouch, 'finger');
+  tracker.addTouch(firstTouch, 'finger', 0);
+  tracker.addTouch(secondTouch, 'finger', 0);
   tracker.removeAllTouches();
 
   expect(listener.onStrokeEnd).not.toHaveBeenCalled();
@@ -36,9 +36,9 @@ it('discards the dot of the first finger of a pinch', () => {
 it('keeps a line that a second finger interrupts', () => {
   const { listener, tracker } = createTrackerFixture();
 
-  tracker.addTouch(firstTouch, 'finger');
+  tracker.addTouch(firstTouch, 'finger', 0);
   tracker.moveTouches([{ ...firstTouch, x: 100 }]);
-  tracker.addTouch(secondTouch, 'finger');
+  tracker.addTouch(secondTouch, 'finger', 0);
 
   expect(listener.onStrokeEnd).toHaveBeenCalledTimes(1);
 });
@@ -46,7 +46,7 @@ it('keeps a line that a second finger interrupts', () => {
 it('keeps a stroke that the system cancels', () => {
   const { listener, tracker } = createTrackerFixture();
 
-  tracker.addTouch(firstTouch, 'finger');
+  tracker.addTouch(firstTouch, 'finger', 0);
   tracker.removeAllTouches();
 
   expect(listener.onStrokeEnd).toHaveBeenCalledTimes(1);
@@ -54,8 +54,8 @@ it('keeps a stroke that the system cancels', () => {
 
 it('draws nothing with the finger that remains after a pinch', () => {
   const { listener, tracker } = createTrackerFixture();
-  tracker.addTouch(firstTouch, 'finger');
-  tracker.addTouch(secondTouch, 'finger');
+  tracker.addTouch(firstTouch, 'finger', 0);
+  tracker.addTouch(secondTouch, 'finger', 0);
   listener.onStrokePoint.mockClear();
 
   tracker.removeTouch(secondTouch.id);
@@ -68,8 +68,8 @@ it('ignores a palm that lands during a stylus stroke', () => {
   const { listener, tracker } = createTrackerFixture();
   const movedStylus = { ...firstTouch, x: 50 };
 
-  tracker.addTouch(firstTouch, 'stylus');
-  tracker.addTouch(secondTouch, 'nonDrawingFinger');
+  tracker.addTouch(firstTouch, 'stylus', 0);
+  tracker.addTouch(secondTouch, 'nonDrawingFinger', 0);
   tracker.moveTouches([movedStylus, { ...secondTouch, x: 220 }]);
 
   expect(listener.onStrokePoint.mock.calls).toEqual([[firstTouch], [movedStylus]]);
@@ -79,8 +79,8 @@ it('ignores a palm that lands during a stylus stroke', () => {
 it('draws with a stylus that lands after the palm', () => {
   const { listener, tracker } = createTrackerFixture();
 
-  tracker.addTouch(firstTouch, 'nonDrawingFinger');
-  tracker.addTouch(secondTouch, 'stylus');
+  tracker.addTouch(firstTouch, 'nonDrawingFinger', 0);
+  tracker.addTouch(secondTouch, 'stylus', 0);
 
   expect(listener.onStrokePoint.mock.calls).toEqual([[secondTouch]]);
 });
@@ -89,12 +89,33 @@ it('pinches with two fingers while only the stylus draws', () => {
   const { listener, tracker } = createTrackerFixture();
   const movedTouch = { ...secondTouch, x: 260 };
 
-  tracker.addTouch(firstTouch, 'nonDrawingFinger');
-  tracker.addTouch(secondTouch, 'nonDrawingFinger');
+  tracker.addTouch(firstTouch, 'nonDrawingFinger', 0);
+  tracker.addTouch(secondTouch, 'nonDrawingFinger', 0);
   tracker.moveTouches([movedTouch]);
 
   expect(listener.onPinch).toHaveBeenCalledWith(
     [firstTouch, secondTouch],
     [firstTouch, movedTouch],
   );
+});
+
+it('draws with a stylus that is reported as a finger beside a resting palm', () => {
+  const { listener, tracker } = createTrackerFixture();
+
+  tracker.addTouch(firstTouch, 'nonDrawingFinger', 0);
+  tracker.addTouch(secondTouch, 'nonDrawingFinger', 400);
+  tracker.moveTouches([{ ...secondTouch, x: 260 }]);
+  tracker.removeTouch(secondTouch.id);
+
+  expect(listener.onStrokeEnd).toHaveBeenCalledTimes(1);
+});
+
+it('leaves no dot where a second part of the palm rests', () => {
+  const { listener, tracker } = createTrackerFixture();
+
+  tracker.addTouch(firstTouch, 'nonDrawingFinger', 0);
+  tracker.addTouch(secondTouch, 'nonDrawingFinger', 400);
+  tracker.removeAllTouches();
+
+  expect(listener.onStrokeEnd).not.toHaveBeenCalled();
 });

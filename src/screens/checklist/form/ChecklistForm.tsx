@@ -5,7 +5,7 @@ import FormPageViewer from '../../../components/formPage/FormPageViewer';
 import { findDirectHit } from '../../../components/formPage/hitTest';
 import type { PageTap, TapTarget } from '../../../components/formPage/pageTypes';
 import PrefillCaption from '../../../components/formPage/PrefillCaption';
-import PrefillHeader from '../../../components/formPage/PrefillHeader';
+import PrefillOverlay from '../../../components/formPage/PrefillOverlay';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import { useLayout } from '../../../hooks/useLayout';
 import type { RunKey } from '../../../redux/checklists/selectors';
@@ -49,7 +49,7 @@ export default function ChecklistForm(props: Props): ReactElement {
   function renderOverlay(page: number): ReactElement {
     return (
       <>
-        <PrefillHeader template={template} page={page} periodId={runKey.periodId} />
+        <PrefillOverlay template={template} page={page} periodId={runKey.periodId} />
         {template.tasks
           .filter(task => task.page === page)
           .map(task => (

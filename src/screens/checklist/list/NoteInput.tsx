@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import FieldMessage from '../../../components/ui/FieldMessage';
 import TextField from '../../../components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '../../../domain/activityLog/taskNote';
 import type { TaskCheck } from '../../../domain/checklist';
 import { countCharacters } from '../../../domain/incidentValidation';
+import { useInitialCaret } from '../../../hooks/useInitialCaret';
 import { useLayout } from '../../../hooks/useLayout';
 import type { RunKey } from '../../../redux/checklists/selectors';
 import { useNoteDraft } from '../useNoteDraft';
@@ -13,7 +14,7 @@ interface Props {
   check: TaskCheck;
 }
 
-const LIMIT_MESSAGE = `A note holds ${MAX_NOTE_LENGTH} characters. The rest is kept only in the log.`;
+const NOTE_LENGTH_WARNING = `A note holds ${MAX_NOTE_LENGTH} characters. The rest is kept only in the log.`;
 
 /** Leaves room for the keyboard, the counter and Done. */
 const INPUT_HEIGHT_FRACTION = 0.14;
@@ -21,7 +22,7 @@ const INPUT_HEIGHT_FRACTION = 0.14;
 export default function NoteInput({ runKey, check }: Props): ReactElement {
   const { text, changeText, finishEntry } = useNoteDraft(runKey, check.taskId, check.note ?? '');
   const { height } = useLayout();
-  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const caretProps = useInitialCaret(text);
 
   return (
     <>
@@ -31,9 +32,7 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
         placeholder="Note"
         value={text}
         onChangeText={changeText}
-        // Starts the caret after an existing note; from then on the user controls it.
-        selection={hasBeenFocused ? undefined : { start: text.length, end: text.length }}
-        onFocus={() => setHasBeenFocused(true)}
+        {...caretProps}
         onBlur={() => finishEntry(text)}
         counterLimit={MAX_NOTE_LENGTH}
         multiline
@@ -41,7 +40,7 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
         inputStyle={{ height: height * INPUT_HEIGHT_FRACTION }}
       />
       {countCharacters(text.trim()) > MAX_NOTE_LENGTH && (
-        <FieldMessage tone="warning" message={LIMIT_MESSAGE} />
+        <FieldMessage tone="warning" message={NOTE_LENGTH_WARNING} />
       )}
     </>
   );

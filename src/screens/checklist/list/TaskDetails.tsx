@@ -8,9 +8,10 @@ import { getOccurrenceCount } from '../../../domain/activityLog/checkTime';
 import type { TaskCheck } from '../../../domain/checklist';
 import type { ChecklistTask } from '../../../domain/template';
 import { formatDateTime } from '../../../domain/timestamp';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { spacing } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import NoteBubble from '../NoteBubble';
 import NoteInput from './NoteInput';
 import TaskLink from './TaskLink';
@@ -28,6 +29,8 @@ export default function TaskDetails({ runKey, task, check, onRepeat }: Props): R
   const occurrenceCount = useAppSelector(state =>
     task.isRecurring ? getOccurrenceCount(selectRun(state, runKey), task.id) : 1,
   );
+  const occurrenceText = occurrenceCount > 1 ? `Logged ${occurrenceCount} times` : 'Logged once';
+  useAnnouncement(occurrenceText);
   const closeNote = (): void => setIsEditingNote(false);
 
   return (
@@ -49,8 +52,8 @@ export default function TaskDetails({ runKey, task, check, onRepeat }: Props): R
       {task.isRecurring && (
         <View style={[styles.row, styles.block]}>
           <Button label="Log again" icon="repeat" variant="tinted" isCompact onPress={onRepeat} />
-          <AppText variant="caption" color="textSecondary" aria-live="polite">
-            {occurrenceCount > 1 ? `Logged ${occurrenceCount} times` : 'Logged once'}
+          <AppText variant="caption" color="textSecondary">
+            {occurrenceText}
           </AppText>
         </View>
       )}
@@ -67,11 +70,8 @@ export default function TaskDetails({ runKey, task, check, onRepeat }: Props): R
   );
 }
 
-/** The width of the check box and the gap after it. */
-const TEXT_INDENT = 30 + spacing.md;
-
 const styles = StyleSheet.create({
-  details: { marginLeft: TEXT_INDENT, marginTop: -spacing.lg },
+  details: { marginLeft: sizes.checkbox + spacing.md, marginTop: -spacing.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   block: { marginBottom: spacing.md },
 });

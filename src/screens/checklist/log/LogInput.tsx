@@ -20,11 +20,6 @@ const LABEL = 'Log an event or decision';
 export default function LogInput({ runKey, draft }: Props): ReactElement {
   const startedAt = useAppSelector(state => selectLogEntry(state, runKey, draft.entryId)?.at);
 
-  function submitEntry(): void {
-    draft.finishEntry('');
-    Keyboard.dismiss();
-  }
-
   function changeText(text: string): void {
     draft.changeText(text);
     // Whatever is typed after erasing everything is a new event, with its own time.
@@ -57,7 +52,8 @@ export default function LogInput({ runKey, draft }: Props): ReactElement {
             label="Add to log"
             variant="primary"
             isDisabled={!startedAt}
-            onPress={submitEntry}
+            // The blur finishes the entry, after iOS has applied any pending autocorrection.
+            onPress={() => Keyboard.dismiss()}
           />
         }
       />

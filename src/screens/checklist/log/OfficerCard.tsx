@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Highlight from '../../../components/ui/Highlight';
 import IconTile from '../../../components/ui/IconTile';
 import ListRow from '../../../components/ui/ListRow';
+import ScreenRow from '../../../components/ui/ScreenRow';
 import Sheet from '../../../components/ui/Sheet';
 import { getOfficerName } from '../../../domain/activityLog/officer';
 import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';
-import { commonStyles } from '../../../theme/commonStyles';
-import { radius, spacing } from '../../../theme/metrics';
+import { radius } from '../../../theme/metrics';
 import OfficerField from './OfficerField';
 
 interface Props {
@@ -35,7 +35,7 @@ export default function OfficerCard({ runKey, isHighlighted }: Props): ReactElem
   const subtitle = agency || 'Add your home agency';
 
   return (
-    <View style={[commonStyles.column, styles.container]}>
+    <ScreenRow>
       <Card style={styles.card}>
         {isHighlighted && <Highlight borderRadius={radius.card} />}
         <ListRow
@@ -69,11 +69,10 @@ export default function OfficerCard({ runKey, isHighlighted }: Props): ReactElem
           />
         </Sheet>
       )}
-    </View>
+    </ScreenRow>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: { paddingVertical: 0 },
 });

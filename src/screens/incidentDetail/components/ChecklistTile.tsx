@@ -6,8 +6,8 @@ import ProgressBar from '../../../components/ui/ProgressBar';
 import Touchable from '../../../components/ui/Touchable';
 import { getCheckedCount } from '../../../domain/activityLog/progress';
 import type { ChecklistRole } from '../../../domain/template';
+import { selectRun } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectChecklistRun } from '../../../redux/periodContent/selectors';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { getCardStyle } from '../../../theme/cardStyle';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -24,7 +24,7 @@ export default function ChecklistTile({ periodId, checklistRole, onPress }: Prop
   const styles = useStyles();
   const { shortTitle, tasks } = getChecklistTemplate(checklistRole);
   const checkedCount = useAppSelector(state =>
-    getCheckedCount(tasks, selectChecklistRun(state, periodId, checklistRole)),
+    getCheckedCount(tasks, selectRun(state, { periodId, role: checklistRole })),
   );
   const countText = `${checkedCount}/${tasks.length}`;
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { FORM_TYPE_TABS } from '../../../components/formTypeTabs';
 import PeriodLoadState from '../../../components/period/PeriodLoadState';
 import type { PeriodLoad } from '../../../components/period/useOpenPeriod';
 import Segments from '../../../components/ui/Segments';
@@ -14,11 +15,6 @@ import { selectLatestPeriod } from '../../../redux/incidents/selectors';
 import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
 import ChecklistTile from './ChecklistTile';
 import WorksheetTile from './WorksheetTile';
-
-const TABS = [
-  { value: 'worksheets', label: 'Worksheets' },
-  { value: 'checklists', label: 'Checklists' },
-] as const;
 
 const MIN_WORKSHEET_WIDTH = { phone: 156, tablet: 200 };
 const MAX_WORKSHEET_COLUMN_COUNT = 5;
@@ -34,7 +30,7 @@ interface Props {
 export default function FormTabs({ period, load, nowMs }: Props): ReactElement {
   const { id: periodId, incidentId } = period;
   const navigation = useNavigation<AppNavigation>();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('worksheets');
+  const [tab, setTab] = useState<(typeof FORM_TYPE_TABS)[number]['value']>('worksheets');
   const isLatest = useAppSelector(state => selectLatestPeriod(state, incidentId)?.id === periodId);
   const minWorksheetWidth = MIN_WORKSHEET_WIDTH[useLayout().isTablet ? 'tablet' : 'phone'];
   const worksheetColumnCount = useColumnCount(minWorksheetWidth, MAX_WORKSHEET_COLUMN_COUNT);
@@ -63,7 +59,7 @@ export default function FormTabs({ period, load, nowMs }: Props): ReactElement {
 
   return (
     <>
-      <Segments label="Forms" options={TABS} value={tab} onChange={setTab} />
+      <Segments label="Forms" options={FORM_TYPE_TABS} value={tab} onChange={setTab} />
       {load.status === 'loaded' ? (
         <View style={[gridStyles.gutters, gridStyles.rows]}>
           {tab === 'worksheets' ? worksheetTiles : checklistTiles}

@@ -22,11 +22,11 @@ export default function PeriodSwitcherSheet({ incident, onClose }: Props): React
   return (
     <Sheet title="Operational periods" onClose={onClose}>
       <View>
-        {[...periods].reverse().map((period, position) => {
+        {[...periods].reverse().map((period, rowIndex) => {
           const isCurrent = period.id === incident.currentPeriodId;
           return (
             <Fragment key={period.id}>
-              {position > 0 && <Divider />}
+              {rowIndex > 0 && <Divider />}
               <ListRow
                 title={[`OP ${period.index}`, period.completedBy].filter(Boolean).join(' · ')}
                 titleColor={isCurrent ? 'accent' : 'text'}

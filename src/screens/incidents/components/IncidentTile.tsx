@@ -51,7 +51,7 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
         </AppText>
       </View>
       <Divider />
-      <View style={styles.facts}>
+      <View style={styles.periodSummary}>
         <View style={styles.currentPeriod}>
           <AppText variant="caption" color="textSecondary">
             Current period
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(theme => ({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: '50%' },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  periodSummary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   currentPeriod: { flexGrow: 1, flexBasis: '72%' },
   periodCount: { alignItems: 'flex-end' },
 }));

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { getEditableFields } from '../../../domain/fields/fieldLookup';
+import { isTextField } from '../../../domain/fields/input';
 import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
 import EditingBar from '../editing/EditingBar';
-import { isTextField } from '../editing/keyboardProps';
-import DockCaption from './DockCaption';
+import FieldCaption from '../editing/FieldCaption';
 import DockedInput from './DockedInput';
 import SectionWarning from './SectionWarning';
 
@@ -44,7 +44,7 @@ export default function CanvasDock(props: Props): ReactElement {
       onDone={onClose}
       onOpenSketch={props.onOpenSketch}
     >
-      <DockCaption
+      <FieldCaption
         template={template}
         field={field}
         fieldNumber={fieldIndex + 1}

@@ -1,5 +1,5 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
-import PrefillHeader from '../../../components/formPage/PrefillHeader';
+import PrefillOverlay from '../../../components/formPage/PrefillOverlay';
 import type { FieldType, WorksheetTemplate } from '../../../domain/template';
 import CheckboxOverlay from './CheckboxOverlay';
 import type { FieldOverlayProps } from './fieldOverlayProps';
@@ -24,7 +24,7 @@ interface Props {
 function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
   return (
     <>
-      <PrefillHeader template={template} page={page} periodId={periodId} />
+      <PrefillOverlay template={template} page={page} periodId={periodId} />
       {template.fields
         .filter(field => field.page === page)
         .map(field => {

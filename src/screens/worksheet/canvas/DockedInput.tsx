@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TextField from '../../../components/ui/TextField';
 import type { Field, WorksheetCode } from '../../../domain/template';
+import { useInitialCaret } from '../../../hooks/useInitialCaret';
 import { useLayout } from '../../../hooks/useLayout';
 import { sizes } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -23,13 +24,10 @@ export default function DockedInput(props: Props): ReactElement {
   const { field, isHidden } = props;
   const inputProps = useFieldInput(props.periodId, props.templateCode, field);
   const height = Math.max(sizes.touchTarget, useLayout().height * MULTILINE_HEIGHT_FRACTION);
-
-  // Without a selection, a multiline input can take focus with its caret before the text.
-  const [hasHadFocus, setHasHadFocus] = useState(false);
-  const textEnd = inputProps.value.length;
+  const caretProps = useInitialCaret(inputProps.value);
 
   function handleFocus(): void {
-    setHasHadFocus(true);
+    caretProps.onFocus();
     props.onFocus();
   }
 
@@ -41,7 +39,7 @@ export default function DockedInput(props: Props): ReactElement {
         label={field.label}
         isLabelHidden
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        selection={hasHadFocus ? undefined : { start: textEnd, end: textEnd }}
+        selection={caretProps.selection}
         onFocus={handleFocus}
         onSubmitEditing={props.onSubmit}
         inputStyle={inputProps.multiline && { height, minHeight: height }}

@@ -13,7 +13,7 @@ import { toggleField } from '../editing/fieldThunks';
 import { findFieldHit, type FieldAction } from './fieldHit';
 import { getTableNote } from './tableNote';
 
-interface TapListeners {
+interface CanvasTapHandlers {
   onEditField: (field: TemplateField) => void;
   onOpenSketch: (fieldId: string) => void;
   onEditPeriod: () => void;
@@ -24,7 +24,7 @@ interface TapListeners {
 export function useCanvasTaps(
   periodId: string,
   template: WorksheetTemplate,
-  listeners: TapListeners,
+  listeners: CanvasTapHandlers,
 ): (tap: PageTap) => TapTarget | null {
   const store = useAppStore();
   const getValues = (): FieldValues => selectFieldValues(store.getState(), periodId, template.code);

@@ -18,7 +18,7 @@ interface Props {
   templateCode: WorksheetCode;
 }
 
-/** Renders nothing unless there is something to copy or undo. */
+/** Renders nothing unless there is something to copy or undo, or a failed read to retry. */
 export default function CopyForwardBanner({ periodId, templateCode }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const { source, retryRead } = useCopySource(periodId, templateCode);

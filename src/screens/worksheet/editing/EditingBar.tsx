@@ -3,16 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import BottomBar from '../../../components/ui/BottomBar';
 import Button from '../../../components/ui/Button';
-import { isTimeField } from '../../../domain/fields/input';
+import { isTextField, isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { useBackPress } from '../../../hooks/useBackPress';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../redux/hooks';
+import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import CheckboxToggle from './CheckboxToggle';
 import { enterCurrentTime } from './fieldThunks';
-import { isTextField } from './keyboardProps';
 
 interface Props {
   periodId: string;
@@ -32,7 +32,8 @@ interface Props {
 export default function EditingBar(props: Props): ReactElement {
   const { periodId, templateCode, field, onPrevious, onNext, onDone, onOpenSketch } = props;
   const dispatch = useAppDispatch();
-  const hasIcons = useLayout().fontScale <= 1;
+  const { fontScale, isLandscapePhone } = useLayout();
+  const hasIcons = fontScale <= 1;
   const acceptsTime = isTimeField(field) || (isTextField(field) && !field.format);
 
   function finishEditing(): void {
@@ -43,20 +44,22 @@ export default function EditingBar(props: Props): ReactElement {
   useBackPress(useIsFocused(), finishEditing);
 
   return (
-    <BottomBar style={styles.bar}>
-      {props.children}
-      {field.type === 'checkbox' && (
-        <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
-      )}
-      {field.type === 'drawing' && (
-        <Button
-          label="Open sketch"
-          icon="pencil"
-          variant="tinted"
-          onPress={() => onOpenSketch(field.id)}
-        />
-      )}
-      <View style={styles.buttons}>
+    <BottomBar style={[styles.bar, isLandscapePhone && styles.sideBySide]}>
+      <View style={[styles.controls, isLandscapePhone && commonStyles.fill]}>
+        {props.children}
+        {field.type === 'checkbox' && (
+          <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
+        )}
+        {field.type === 'drawing' && (
+          <Button
+            label="Open sketch"
+            icon="pencil"
+            variant="tinted"
+            onPress={() => onOpenSketch(field.id)}
+          />
+        )}
+      </View>
+      <View style={[styles.buttons, isLandscapePhone && commonStyles.fill]}>
         <Button
           {...buttonProps}
           label="Prev"
@@ -86,6 +89,8 @@ export default function EditingBar(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  controls: { gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: 0 },
 });

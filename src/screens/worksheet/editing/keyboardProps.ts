@@ -1,10 +1,6 @@
 import { Platform, type TextInputProps } from 'react-native';
 import type { Field } from '../../../domain/template';
 
-export function isTextField({ type }: Field): boolean {
-  return type === 'text' || type === 'multiline';
-}
-
 export function getKeyboardProps(field: Field): TextInputProps {
   const isMultiline = field.type === 'multiline';
   return {

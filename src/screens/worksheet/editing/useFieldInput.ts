@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
-import { showToast } from '../../../components/ui/toast';
+import { warnIfTooLong } from '../../../components/warnIfTooLong';
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { hasValue, MAX_VALUE_LENGTH } from '../../../domain/fields/fieldValue';
+import { hasValue } from '../../../domain/fields/fieldValue';
 import { getInputText, normalizeInput } from '../../../domain/fields/input';
-import { getLengthError } from '../../../domain/incidentValidation';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import type { FieldValue } from '../../../domain/worksheet';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
@@ -56,9 +55,7 @@ export function useFieldInput(
   useEffect(() => commitDraft, [commitDraft]);
 
   function changeText(text: string): void {
-    const lengthError = getLengthError('A field', text, MAX_VALUE_LENGTH);
-    if (lengthError) {
-      showToast(`${lengthError}. The new text was not added.`, 'warning');
+    if (warnIfTooLong('A field', text)) {
       return;
     }
     const draft = draftRef.current;

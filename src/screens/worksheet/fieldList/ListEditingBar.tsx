@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLayout } from '../../../hooks/useLayout';
-import DockCaption from '../canvas/DockCaption';
+import FieldCaption from '../editing/FieldCaption';
 import EditingBar from '../editing/EditingBar';
 import { useFieldListContext } from './FieldListContext';
 import type { ActiveField } from './useActiveField';
@@ -15,7 +15,9 @@ interface Props {
 export default function ListEditingBar({ activeField }: Props): ReactElement {
   const { field, fieldNumber, fieldCount, goToPrevious, goToNext } = activeField;
   const { periodId, template, onStopEditing, onOpenSketch } = useFieldListContext();
-  const hasCaption = useLayout().height >= MIN_HEIGHT_WITH_CAPTION;
+  const { height, isLandscapePhone } = useLayout();
+  // In landscape the caption sits beside the buttons and takes no height.
+  const hasCaption = height >= MIN_HEIGHT_WITH_CAPTION || isLandscapePhone;
   return (
     <EditingBar
       periodId={periodId}
@@ -27,7 +29,7 @@ export default function ListEditingBar({ activeField }: Props): ReactElement {
       onOpenSketch={onOpenSketch}
     >
       {hasCaption && (
-        <DockCaption
+        <FieldCaption
           template={template}
           field={field}
           fieldNumber={fieldNumber}

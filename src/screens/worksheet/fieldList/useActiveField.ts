@@ -2,12 +2,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../../components/ui/toast';
 import { isEditableField } from '../../../domain/fields/fieldLookup';
+import { isTextField } from '../../../domain/fields/input';
 import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import { getUsedRowCount, MAX_TABLE_ROW_COUNT } from '../../../domain/fields/tableRows';
 import type { Field } from '../../../domain/template';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
-import { isTextField } from '../editing/keyboardProps';
 import { getFieldOrder } from './model/cellLookup';
 import type { ListCell } from './model/listLayout';
 import type { TableRows } from './useTableRows';
@@ -75,14 +75,14 @@ export function useActiveField(
 
   // At the end of a used last row, Next starts another row; a blank one leads out of the table.
   const { tableId, number: rowNumber = 0 } = field?.row ?? {};
-  const growingTableId = useAppSelector(state => {
+  const extendableTableId = useAppSelector(state => {
     const isTableEnd = tableId !== undefined && nextField?.row?.tableId !== tableId;
     const values = selectFieldValues(state, periodId, template.code);
-    const canGrow =
+    const canAppendRow =
       isTableEnd &&
       rowNumber < MAX_TABLE_ROW_COUNT &&
       getUsedRowCount({ id: tableId }, values) === rowNumber;
-    return canGrow ? tableId : null;
+    return canAppendRow ? tableId : null;
   });
 
   const activeField = useMemo((): ActiveField | null => {
@@ -95,8 +95,8 @@ export function useActiveField(
       fieldCount: fieldOrder.length,
       needsFocus: selection.needsFocus,
       goToPrevious: previousField && (() => activateField(previousField)),
-      goToNext: growingTableId
-        ? () => addRow(growingTableId, rowNumber + 1)
+      goToNext: extendableTableId
+        ? () => addRow(extendableTableId, rowNumber + 1)
         : nextField && (() => activateField(nextField)),
     };
   }, [
@@ -106,7 +106,7 @@ export function useActiveField(
     previousField,
     field,
     nextField,
-    growingTableId,
+    extendableTableId,
     rowNumber,
     activateField,
     addRow,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectIncident, selectPeriod } from '../../../redux/incidents/selectors';
+import { selectPeriod, selectPeriodIncident } from '../../../redux/incidents/selectors';
 import { createHeaderCard } from './model/headerCard';
 import { createListCards, type ListStructure } from './model/listCards';
 import { createListLayout, getCardFrame, type ListLayout } from './model/listLayout';
@@ -13,7 +13,7 @@ export function useListLayout(
 ): ListLayout {
   const { fontScale } = useLayout();
   const period = useAppSelector(state => selectPeriod(state, periodId));
-  const incident = useAppSelector(state => period && selectIncident(state, period.incidentId));
+  const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
   const frame = useMemo(() => getCardFrame(listWidth, fontScale), [listWidth, fontScale]);
   const cards = useMemo(() => createListCards(structure), [structure]);
 

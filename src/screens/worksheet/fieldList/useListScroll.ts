@@ -37,7 +37,7 @@ export function useListScroll(options: Options): ListScroll {
   const [topSectionId, setTopSectionId] = useState(cells[0]?.sectionId);
   const positionRef = useRef({ offset: 0, topCell: cells[0], isProgrammatic: false });
   /** The latest target, until the user scrolls or edits. */
-  const heldTargetRef = useRef(target);
+  const pinnedTargetRef = useRef(target);
   const lastRevealRef = useRef({ activeFieldId, viewportHeight });
 
   const lastSectionOffset = findSectionCell(cells, cells[cells.length - 1]?.sectionId)?.offset ?? 0;
@@ -52,7 +52,7 @@ export function useListScroll(options: Options): ListScroll {
     setTopSectionId(topCell?.sectionId);
     const fieldId =
       activeFieldId ??
-      heldTargetRef.current?.fieldId ??
+      pinnedTargetRef.current?.fieldId ??
       findFieldFrom(cells, topCell?.index ?? 0)?.id;
     if (fieldId) {
       onPositionChange(fieldId);
@@ -70,7 +70,7 @@ export function useListScroll(options: Options): ListScroll {
   /** Keeps the held target, or else the topmost cell, in place when the layout changes. */
   const restorePosition = useEffectEvent((): void => {
     const { offset, topCell } = positionRef.current;
-    const targetBounds = findFieldBounds(layout, heldTargetRef.current?.fieldId);
+    const targetBounds = findFieldBounds(layout, pinnedTargetRef.current?.fieldId);
     const movedTopCell = cells.find(cell => cell.item.key === topCell?.item.key);
     const shift = topCell && movedTopCell ? movedTopCell.offset - topCell.offset : 0;
     scrollTo(targetBounds ? getJumpOffset(targetBounds, viewportHeight) : offset + shift);
@@ -81,16 +81,16 @@ export function useListScroll(options: Options): ListScroll {
     const lastReveal = lastRevealRef.current;
     lastRevealRef.current = { activeFieldId, viewportHeight };
     // Closing the keyboard must not bring back a field that the user has scrolled away from.
-    const hasMoreRoom =
+    const hasViewportGrown =
       activeFieldId === lastReveal.activeFieldId && viewportHeight > lastReveal.viewportHeight;
-    if (bounds && !hasMoreRoom) {
-      heldTargetRef.current = null;
+    if (bounds && !hasViewportGrown) {
+      pinnedTargetRef.current = null;
       scrollTo(getRevealOffset(bounds, viewportHeight, positionRef.current.offset));
     }
   });
 
   useLayoutEffect(() => {
-    heldTargetRef.current = target;
+    pinnedTargetRef.current = target;
   }, [target]);
   useLayoutEffect(() => restorePosition(), [target, layout, viewportHeight]);
   useLayoutEffect(() => revealActiveField(), [activeFieldId, viewportHeight]);
@@ -100,13 +100,13 @@ export function useListScroll(options: Options): ListScroll {
     footerHeight,
     topSectionId,
     scrollToSection: sectionId => {
-      heldTargetRef.current = null;
+      pinnedTargetRef.current = null;
       scrollTo(findSectionCell(cells, sectionId)?.offset ?? 0);
     },
     handleScroll: ({ nativeEvent: { contentOffset } }) => {
       // The native view rounds a requested offset to whole pixels.
       if (Math.abs(contentOffset.y - positionRef.current.offset) >= 1) {
-        heldTargetRef.current = null;
+        pinnedTargetRef.current = null;
         setPosition(contentOffset.y, false);
       }
     },

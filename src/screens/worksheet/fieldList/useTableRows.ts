@@ -6,7 +6,7 @@ import {
   getUnitName,
   getUnitNumbers,
   parseCountFieldId,
-} from '../../../domain/formulas/parFields';
+} from '../../../domain/rollCall/parFields';
 import type { WorksheetTemplate } from '../../../domain/template';
 import type { FieldValues } from '../../../domain/worksheet';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import TouchBlocker from '../../../components/ui/TouchBlocker';
-import { getOpenRoundNumber } from '../../../domain/formulas/parFields';
+import { getOpenRoundNumber } from '../../../domain/rollCall/parFields';
 import { getFinishRoundPatch } from '../../../domain/rollCall/roundPatches';
 import { getRound } from '../../../domain/rollCall/rounds';
 import { useAppSelector } from '../../../redux/hooks';

@@ -1,5 +1,5 @@
 import type { IconName } from '../../../components/icons/iconPaths';
-import type { UnitStatus } from '../../../domain/formulas/roundTally';
+import type { UnitStatus } from '../../../domain/rollCall/roundTally';
 import type { Round } from '../../../domain/rollCall/rounds';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { ColorName } from '../../../theme/themes';

@@ -1,13 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getFormulaWarning } from '../../../../src/domain/fields/displayText';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
-import { pressControl } from '../../../support/renderApp';
+import { pressControl, typeText } from '../../../support/renderApp';
 import { getField } from '../../../templates/getField';
 import { renderWorksheet, tapField, tapPage } from '../renderWorksheet';
-
-function typeText(inputLabel, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(inputLabel), text));
-}
 
 it('marks text that continues past its box', async () => {
   await renderWorksheet('CW-F', { 'sizeUp.address': 'Dock Street '.repeat(40) });

@@ -15,7 +15,7 @@ it.each([
   ['sketch.drawing', 'openSketch'],
   ['header.1.opStart', 'editPeriod'],
   ['assignments.personnelTotal', 'explainFormula'],
-])('answers a direct hit on %s with %s', (fieldId, action) => {
+])('maps a direct hit on %s to %s', (fieldId, action) => {
   const field = findPrintedField(fireTemplate, fieldId)!;
 
   expect(findFieldHit(fireTemplate, createCenterTap(field))).toEqual({ field, action });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressControl } from '../../../support/renderApp';
-import { blurInput, renderFieldList, typeText } from '../fieldList/renderFieldList';
+import { blurInput, pressControl, typeText } from '../../../support/renderApp';
+import { renderFieldList } from '../fieldList/renderFieldList';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 8, 6) }));
 

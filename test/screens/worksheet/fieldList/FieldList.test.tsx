@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { updatePeriod } from '../../../../src/redux/incidents/thunks';
-import { pressControl } from '../../../support/renderApp';
-import { renderFieldList, typeText } from './renderFieldList';
+import { pressControl, typeText } from '../../../support/renderApp';
+import { renderFieldList } from './renderFieldList';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { focusInput, renderFieldList, typeText } from './renderFieldList';
+import { typeText } from '../../../support/renderApp';
+import { focusInput, renderFieldList } from './renderFieldList';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -37,11 +37,3 @@ export async function renderFieldList(templateCode, fieldId, values = {}) {
 export async function focusInput(name) {
   await act(async () => fireEvent(screen.getByLabelText(name), 'focus'));
 }
-
-export async function blurInput(name) {
-  await act(async () => fireEvent(screen.getByLabelText(name), 'blur'));
-}
-
-export async function typeText(name, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(name), text));
-}

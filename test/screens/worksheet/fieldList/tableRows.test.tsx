@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressControl } from '../../../support/renderApp';
-import { focusInput, renderFieldList, typeText } from './renderFieldList';
+import { pressControl, typeText } from '../../../support/renderApp';
+import { focusInput, renderFieldList } from './renderFieldList';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -3,7 +3,7 @@ import type { ListItem, ListItemOf } from '../model/listItem';
 import type { ActiveField } from '../useActiveField';
 import Choices from './Choices';
 import InputField from './InputField';
-import PrefillHeader from './PrefillHeader';
+import HeaderItem from './HeaderItem';
 import RowTitle from './RowTitle';
 import SectionTitle from './SectionTitle';
 import SketchField from './SketchField';
@@ -20,7 +20,7 @@ interface Props {
 export default function ItemContent({ item, activeField, highlightedId }: Props): ReactElement {
   switch (item.kind) {
     case 'header':
-      return <PrefillHeader title={item.title} prompt={item.prompt} />;
+      return <HeaderItem title={item.title} prompt={item.prompt} />;
     case 'sectionTitle':
       return <SectionTitle title={item.title} prompt={item.prompt} />;
     case 'matrixRowTitle':

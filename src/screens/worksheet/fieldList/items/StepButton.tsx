@@ -4,7 +4,7 @@ import Button from '../../../../components/ui/Button';
 import IconButton from '../../../../components/ui/IconButton';
 import { getFieldName } from '../../../../domain/fields/fieldName';
 import { getText } from '../../../../domain/fields/fieldValue';
-import { getSuggestedCount } from '../../../../domain/formulas/expectedCount';
+import { getSuggestedCount } from '../../../../domain/rollCall/expectedCount';
 import type { Field } from '../../../../domain/template';
 import type { FieldValues } from '../../../../domain/worksheet';
 import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';

@@ -40,8 +40,8 @@ export function findCellAtOffset(cells: ListCell[], offset: number): ListCell | 
 
 /** Returns the first field in or after the cell at `startIndex`. */
 export function findFieldFrom(cells: ListCell[], startIndex: number): Field | undefined {
-  const cell = cells[startIndex];
-  return cell && (getItemFields(cell.item)[0] ?? findFieldFrom(cells, startIndex + 1));
+  const cell = cells.slice(startIndex).find(({ item }) => getItemFields(item).length > 0);
+  return cell && getItemFields(cell.item)[0];
 }
 
 /** Returns the fields that Prev and Next visit, in list order. */

@@ -27,7 +27,7 @@ const LINE_COUNTS: Partial<Record<InputKind, number>> = { longText: 3, multiline
 const INPUT_PADDING_AND_BORDER = 2 * (spacing.md + 1);
 
 /** A check box mark and the gap on each side of its label. */
-const CHOICE_MARK_WIDTH = 30 + 2 * spacing.sm;
+const CHOICE_MARK_WIDTH = sizes.checkbox + 2 * spacing.sm;
 const CHOICE_COLUMN_COUNTS = [5, 4, 3, 2];
 
 interface InputLayout {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { getRoundNumbers } from '../../../../domain/formulas/parFields';
+import { getRoundNumbers } from '../../../../domain/rollCall/parFields';
 import { getRound, type Round } from '../../../../domain/rollCall/rounds';
 import { getRollCallUnits } from '../../../../domain/rollCall/units';
 import type { FieldValues } from '../../../../domain/worksheet';

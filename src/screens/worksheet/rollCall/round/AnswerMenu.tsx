@@ -9,7 +9,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** An answer changes only through this menu, so a stray tap cannot undo it or clear a shortfall. */
+/** A tap on an answered row opens this menu, so a stray tap cannot change the answer. */
 export default function AnswerMenu({ unit, onCountChange, onEdit, onClose }: Props): ReactElement {
   const { name, status, expectedCount } = unit;
   const actions: MenuAction[] = [

@@ -4,13 +4,14 @@ import AppText from '../../../../components/ui/AppText';
 import BottomBar from '../../../../components/ui/BottomBar';
 import Button from '../../../../components/ui/Button';
 import ConfirmDialog from '../../../../components/ui/ConfirmDialog';
-import { getRoundResultText, type UnitStatus } from '../../../../domain/formulas/roundTally';
+import { getRoundResultText, type UnitStatus } from '../../../../domain/rollCall/roundTally';
 import type { Round } from '../../../../domain/rollCall/rounds';
 import {
   getAnsweredText,
   getRoundHeadline,
   getUnaccountedText,
 } from '../../../../domain/rollCall/roundText';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { commonStyles } from '../../../../theme/commonStyles';
 import type { ColorName } from '../../../../theme/themes';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
@@ -33,9 +34,10 @@ interface Props {
 export default function RoundBar({ round, onFinish }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { isAllAccountedFor } = round.tally;
+  useAnnouncement(`${getRoundHeadline(round)}, ${getAnsweredText(round)}`);
   return (
     <BottomBar style={styles.bar}>
-      <View accessible role="status" aria-live="polite" style={commonStyles.fill}>
+      <View accessible role="status" style={commonStyles.fill}>
         <AppText variant="title" color={HEADLINE_COLORS[round.status]} {...SINGLE_LINE_PROPS}>
           {getRoundHeadline(round)}
         </AppText>

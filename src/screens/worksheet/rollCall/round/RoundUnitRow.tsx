@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../../components/icons/Icon';
 import AppText from '../../../../components/ui/AppText';
+import { getMonotonicMs } from '../../../../components/ui/doubleTap';
 import Touchable from '../../../../components/ui/Touchable';
 import type { RoundUnit } from '../../../../domain/rollCall/rounds';
 import { getHeadCountText, getUnitStatusText } from '../../../../domain/rollCall/roundText';
@@ -10,9 +11,6 @@ import { commonStyles } from '../../../../theme/commonStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import { STATUS_ICONS, STATUS_TEXT_COLORS, useStatusStyles } from '../statusAppearance';
 import CountStepper from './CountStepper';
-
-/** React Native provides this monotonic clock but does not declare its type. */
-declare const performance: { now(): number };
 
 /** Longer than the system's double tap, because a gloved thumb is slower. */
 const REPEAT_TAP_INTERVAL_MS = 800;
@@ -38,7 +36,7 @@ export default function RoundUnitRow({ unit, onPress, onCountChange }: Props): R
   const detail = unit.isReleased ? 'Released' : unit.assignment;
 
   function handlePress(): void {
-    const nowMs = performance.now();
+    const nowMs = getMonotonicMs();
     if (nowMs - lastPressMsRef.current >= REPEAT_TAP_INTERVAL_MS) {
       lastPressMsRef.current = nowMs;
       onPress();

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import DiscardDialog from '../../../../components/period/DiscardDialog';
+import DiscardDialog from '../../../../components/ui/DiscardDialog';
 import Button from '../../../../components/ui/Button';
 import ConfirmDialog from '../../../../components/ui/ConfirmDialog';
 import Sheet from '../../../../components/ui/Sheet';
@@ -43,20 +43,22 @@ export default function UnitSheet({ periodId, unit, onClose }: Props): ReactElem
   const errors = validateUnit(draft, parValues, unit);
   const closeDialog = (): void => setDialog(null);
 
-  const { runAction: saveUnit } = useAsyncAction((togglesReleased: boolean) => {
-    if (hasErrors(errors)) {
-      setAreErrorsShown(true);
-      return;
-    }
-    updatePar(values =>
-      unit ? getEditUnitPatch(values, unit.unitNumber, draft) : getAddUnitPatch(values, draft),
-    );
-    if (unit && togglesReleased) {
-      const getPatch = unit.isReleased ? getReinstateUnitPatch : getReleaseUnitPatch;
-      updatePar(values => getPatch(values, unit.unitNumber));
-    }
-    onClose();
-  });
+  const { runAction: saveUnit } = useAsyncAction(
+    ({ togglesReleased }: { togglesReleased: boolean }) => {
+      if (hasErrors(errors)) {
+        setAreErrorsShown(true);
+        return;
+      }
+      updatePar(values =>
+        unit ? getEditUnitPatch(values, unit.unitNumber, draft) : getAddUnitPatch(values, draft),
+      );
+      if (unit && togglesReleased) {
+        const getPatch = unit.isReleased ? getReinstateUnitPatch : getReleaseUnitPatch;
+        updatePar(values => getPatch(values, unit.unitNumber));
+      }
+      onClose();
+    },
+  );
 
   function removeUnit({ unitNumber }: RollCallUnit): void {
     updatePar(() => getRemoveUnitPatch(unitNumber));
@@ -67,19 +69,19 @@ export default function UnitSheet({ periodId, unit, onClose }: Props): ReactElem
     <>
       <Sheet
         title={unit ? 'Edit unit' : 'Add unit'}
-        footer={<Button label="Save" onPress={() => saveUnit(false)} />}
+        footer={<Button label="Save" onPress={() => saveUnit({ togglesReleased: false })} />}
         onClose={shallowEqual(draft, initialDraft) ? onClose : () => setDialog('discard')}
       >
         <UnitFields
           initialDraft={initialDraft}
           errors={areErrorsShown ? errors : {}}
           onChange={setDraft}
-          onSubmit={() => saveUnit(false)}
+          onSubmit={() => saveUnit({ togglesReleased: false })}
         />
         {unit && (
           <UnitActions
             isReleased={unit.isReleased}
-            onToggleReleased={() => saveUnit(true)}
+            onToggleReleased={() => saveUnit({ togglesReleased: true })}
             onRemove={
               canRemoveUnit(parValues, unit.unitNumber) ? () => setDialog('remove') : undefined
             }

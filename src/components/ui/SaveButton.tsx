@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import Button from '../ui/Button';
-import FieldMessage from '../ui/FieldMessage';
+import Button from './Button';
+import FieldMessage from './FieldMessage';
 
 interface Props {
   label: string;

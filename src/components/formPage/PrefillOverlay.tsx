@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { getPrefillText } from '../../domain/fields/prefill';
 import type { FormTemplate } from '../../domain/template';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIncident, selectPeriod } from '../../redux/incidents/selectors';
+import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
 import PageText from './PageText';
 
 interface Props {
@@ -11,9 +11,9 @@ interface Props {
   periodId: string;
 }
 
-export default function PrefillHeader({ template, page, periodId }: Props): ReactElement | null {
+export default function PrefillOverlay({ template, page, periodId }: Props): ReactElement | null {
   const period = useAppSelector(state => selectPeriod(state, periodId));
-  const incident = useAppSelector(state => period && selectIncident(state, period.incidentId));
+  const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
   if (!period || !incident) {
     return null;
   }

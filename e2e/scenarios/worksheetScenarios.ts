@@ -13,7 +13,12 @@ import { getFieldCell } from '../support/canvas';
 import { pauseAssetReads, setFault } from '../support/device';
 import { getSectionChip } from '../support/fieldList';
 import { tapPageRect, waitForFormPage } from '../support/formPage';
-import { openSketch, openTacticalSketch, replaceSketchStrokes } from '../support/sketch';
+import {
+  closeSketch,
+  openSketch,
+  openTacticalSketch,
+  replaceSketchStrokes,
+} from '../support/sketch';
 import { openSampleIncident, type Scenario } from './scenario';
 
 export const visitCanvas: Scenario = async (page, inspectState) => {
@@ -88,7 +93,7 @@ export const visitSketch: Scenario = async (page, inspectState) => {
   await getButton(page, 'Clear').click();
   await inspectState('clear-confirmation');
   await getButton(page, 'Cancel').click();
-  await getButton(page, 'Done').click();
+  await closeSketch(page);
   await goBack(page);
   await goBack(page);
 

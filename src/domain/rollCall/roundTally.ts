@@ -16,7 +16,7 @@ import {
   sumQuantities,
   UNKNOWN_QUANTITY,
   type Quantity,
-} from './quantity';
+} from '../formulas/quantity';
 
 /** `unconfirmed`: the unit answered, but Expected is blank or either count is not a number. */
 export type UnitStatus = 'accounted' | 'short' | 'silent' | 'unconfirmed';

@@ -1,9 +1,9 @@
 import { getText } from '../fields/fieldValue';
-import { getWorksheetClock, isClockStopped } from '../rollCall/parClock';
+import { getWorksheetClock, isClockStopped } from './parClock';
 import { formatTime } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import { PAR_SETUP_IDS } from './parFields';
-import { getTimeAfter } from './timeFormulas';
+import { getTimeAfter } from '../formulas/timeFormulas';
 
 /** Adds the interval to the latest round or clock start on one worksheet; blank once stopped. */
 export function getNextParDueText(values: FieldValues): string {

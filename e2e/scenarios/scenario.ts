@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getButton, loadSampleIncidents, openApp } from '../support/app';
-import { simulateKeyboard } from '../support/device';
+import { setDeviceClock, simulateKeyboard } from '../support/device';
 import { simulateFontScale } from '../support/fontScale';
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** Long enough for a sheet, a zoom or the keyboard to come to rest. */
 const ANIMATION_DURATION_MS = 500;
@@ -49,7 +49,7 @@ export async function runScenario(
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
-  await page.clock.setSystemTime('2027-01-09T03:00:00-06:00');
+  await setDeviceClock(page, '2027-01-09 03:00');
   await openApp(page);
   await simulateKeyboard(page, keyboardHeight);
   if (fontScale > 1) {

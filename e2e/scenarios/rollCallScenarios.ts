@@ -1,4 +1,5 @@
 import { getButton, goBack, openWorksheet, startNextPeriod } from '../support/app';
+import { setDeviceClock } from '../support/device';
 import { getUnitRow } from '../support/rollCall';
 import { openSampleIncident, type Scenario } from './scenario';
 
@@ -22,7 +23,7 @@ export const visitRollCall: Scenario = async (page, inspectState) => {
   await goBack(page);
 
   await startNextPeriod(page);
-  await page.clock.setSystemTime('2027-01-09T03:36:00-06:00');
+  await setDeviceClock(page, '2027-01-09 03:36');
   await getButton(page, /^PAR overdue/).waitFor();
   await inspectState('overdue');
   await getButton(page, /^PAR overdue/).click();

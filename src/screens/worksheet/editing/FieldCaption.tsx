@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import type { Field, WorksheetTemplate } from '../../../domain/template';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -24,24 +25,20 @@ function getCaption(template: WorksheetTemplate, field: Field): string {
   return needsTitle ? `${title} · ${name}` : name;
 }
 
-export default function DockCaption({
+export default function FieldCaption({
   template,
   field,
   fieldNumber,
   fieldCount,
 }: Props): ReactElement {
+  const caption = getCaption(template, field);
+  useAnnouncement(caption);
   const textProps = { color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
   return (
     <View style={styles.caption}>
-      <AppText
-        {...textProps}
-        variant="label"
-        numberOfLines={2}
-        aria-live="polite"
-        style={commonStyles.fill}
-      >
-        {getCaption(template, field)}
+      <AppText {...textProps} variant="label" numberOfLines={2} style={commonStyles.fill}>
+        {caption}
       </AppText>
       <AppText {...textProps} variant="caption">
         {fieldNumber} of {fieldCount}

@@ -1,5 +1,5 @@
-import { getSuggestedCount } from '../../../src/domain/formulas/expectedCount';
-import { readText } from './readFormula';
+import { getSuggestedCount } from '../../../src/domain/rollCall/expectedCount';
+import { readText } from '../formulas/readFormula';
 
 /** Each pair is one unit's Expected and Counted in round 1. */
 function createRound(...counts) {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import ConfirmDialog from './ConfirmDialog';
 
 interface Props {
   onDiscard: () => void;

@@ -12,7 +12,7 @@ interface Props {
   prompt: string;
 }
 
-export default function PrefillHeader({ title, prompt }: Props): ReactElement {
+export default function HeaderItem({ title, prompt }: Props): ReactElement {
   const { onEditPeriod, onStopEditing } = useFieldListContext();
 
   function editPeriod(): void {

@@ -1,0 +1,4 @@
+export const FORM_TYPE_TABS = [
+  { value: 'worksheets', label: 'Worksheets' },
+  { value: 'checklists', label: 'Checklists' },
+] as const;

@@ -1,0 +1,12 @@
+import { MAX_VALUE_LENGTH } from '../domain/fields/fieldValue';
+import { getLengthError } from '../domain/incidentValidation';
+import { showToast } from './ui/toast';
+
+/** Returns true, after telling the user, when `text` is longer than a stored value may be. */
+export function warnIfTooLong(subject: string, text: string): boolean {
+  const lengthError = getLengthError(subject, text, MAX_VALUE_LENGTH);
+  if (lengthError) {
+    showToast(`${lengthError}. The new text was not added.`, 'warning');
+  }
+  return lengthError !== undefined;
+}
