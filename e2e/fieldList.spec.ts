@@ -21,10 +21,10 @@ test('a 60-patient transport log can be entered and totals correctly', async ({ 
   }
   await getButton(page, 'Done').click();
 
-  await expect(getTotal(page, 'Red departures, 10')).toBeVisible();
-  await expect(getTotal(page, 'Yellow departures, 20')).toBeVisible();
-  await expect(getTotal(page, 'Green departures, 30')).toBeVisible();
-  await expect(getTotal(page, 'Total departures, 60')).toBeVisible();
+  await expect(getTotal(page, 'Red patients, 10')).toBeVisible();
+  await expect(getTotal(page, 'Yellow patients, 20')).toBeVisible();
+  await expect(getTotal(page, 'Green patients, 30')).toBeVisible();
+  await expect(getTotal(page, 'Total patients, 60')).toBeVisible();
 });
 
 test('Next keeps each input above the bar and the keyboard of a small phone', async ({ page }) => {
@@ -96,3 +96,19 @@ for (const templateCode of WORKSHEET_CODES) {
     expect(overflowingTexts).toEqual([]);
   });
 }
+
+test('Next stays where it is when a check box closes the keyboard', async ({ page }) => {
+  await openNewFieldList(page, 'CW-F');
+  await simulateKeyboard(page, 336);
+  await getInput(page, 'Address').click();
+  await page.locator('#keyboard').waitFor();
+  await getButton(page, 'Next').hover();
+  const expectedBox = await getButton(page, 'Next').boundingBox();
+
+  while (await page.getByRole('switch').isHidden()) {
+    await getButton(page, 'Next').click();
+  }
+  await page.locator('#keyboard').waitFor({ state: 'hidden' });
+
+  await expect.poll(() => getButton(page, 'Next').boundingBox()).toEqual(expectedBox);
+});

@@ -174,3 +174,17 @@ test('the next OP lists a unit of the previous PAR in one tap', async ({ page })
 
   await expect(getVisibleText(page, '1 on scene · 4 personnel')).toBeVisible();
 });
+
+test('a missing member stays in view after Next OP, and leads back to the round', async ({
+  page,
+}) => {
+  await openRollCall(page, ['Engine 4']);
+  await startRound(page);
+  await getButton(page, 'Decrease Engine 4').click();
+  await goBack(page);
+  await startNextPeriod(page);
+
+  await getButton(page, 'Last PAR: 1 missing').click();
+
+  await expect(getRoundStatus(page)).toContainText('1 missing');
+});

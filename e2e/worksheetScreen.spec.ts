@@ -126,6 +126,6 @@ test.describe('on a tablet in landscape', () => {
     await openWorksheet(page, 'CW-F');
 
     await expect(getFormPage(page)).toBeVisible();
-    await expect(getVisibleText(page, 'Earlier period')).toBeVisible();
+    await expect(getVisibleText(page, 'Earlier period · OP 1')).toBeVisible();
   });
 });

@@ -10,7 +10,7 @@ export function getSectionChip(page: Page, title: string) {
   return getButton(page.getByRole('toolbar', { name: 'Sections' }), title);
 }
 
-/** `name` is the total's label and value: "Total departures, 60". */
+/** `name` is the total's label and value: "Total patients, 60". */
 export function getTotal(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });
 }

@@ -23,6 +23,14 @@ export function formatDateTime(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('YYYY-MM-DD HH:mm');
 }
 
+/** Names the UTC offset when it differs from that of `reference`, which is printed nearby. */
+export function formatDateTimeBeside(timestamp: Timestamp, reference: Timestamp): string {
+  const [offset, referenceOffset] = [timestamp, reference].map(time =>
+    moment.parseZone(time).format('Z'),
+  );
+  return formatDateTime(timestamp) + (offset === referenceOffset ? '' : ` UTC${offset}`);
+}
+
 export function formatDate(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('YYYY-MM-DD');
 }

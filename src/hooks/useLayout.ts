@@ -1,11 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_TABLET_SHORT_SIDE = 600;
+const MIN_REGULAR_WIDTH = 360;
 
 interface Layout {
   width: number;
   height: number;
   fontScale: number;
+  isNarrow: boolean;
   isTablet: boolean;
   isLandscape: boolean;
   /** The keyboard leaves about 140 dp of such a window. */
@@ -20,6 +22,7 @@ export function useLayout(): Layout {
     width,
     height,
     fontScale,
+    isNarrow: width < MIN_REGULAR_WIDTH,
     isTablet,
     isLandscape,
     isLandscapePhone: isLandscape && !isTablet,

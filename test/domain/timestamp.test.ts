@@ -1,4 +1,4 @@
-import { formatRecentTime } from '../../src/domain/timestamp';
+import { formatDateTimeBeside, formatRecentTime } from '../../src/domain/timestamp';
 
 const timestamp = '2027-01-09T23:56:00.000-06:00';
 
@@ -8,4 +8,13 @@ it('formats an edit of today as its time', () => {
 
 it('formats an edit of an earlier day as its date', () => {
   expect(formatRecentTime(timestamp, Date.parse('2027-01-10T00:05:00-06:00'))).toBe('2027-01-09');
+});
+
+it('names the offset of a time that was recorded in another zone than its reference', () => {
+  const text = formatDateTimeBeside(
+    '2027-01-09T00:55:00.000-08:00',
+    '2027-01-09T02:00:00.000-06:00',
+  );
+
+  expect(text).toBe('2027-01-09 00:55 UTC-08:00');
 });

@@ -42,8 +42,8 @@ export const transportResources: SectionDefinition = {
   ],
 };
 
-function defineDepartureCount(id: string, label: string, filled: string[]): TextCell {
-  return defineFormula(`${id}Departed`, `${label} departures`, {
+function definePatientCount(id: string, label: string, filled: string[]): TextCell {
+  return defineFormula(`${id}Logged`, `${label} patients`, {
     kind: 'rowCount',
     tableId: 'transportLog',
     where: { filled },
@@ -72,9 +72,9 @@ export const transportLog: SectionDefinition = {
     }),
     [
       ...Object.entries(CATEGORIES).map(([id, label]) =>
-        defineDepartureCount(id, label, [`category.${id}`]),
+        definePatientCount(id, label, [`category.${id}`]),
       ),
-      defineDepartureCount('total', 'Total', []),
+      definePatientCount('total', 'Total', []),
     ],
   ],
 };

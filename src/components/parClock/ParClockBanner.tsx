@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { getDueAtMs, isClockStopped } from '../../domain/rollCall/parClock';
+import { isClockStopped } from '../../domain/rollCall/parClock';
+import { useAppSelector } from '../../redux/hooks';
+import { selectLatestPeriod } from '../../redux/incidents/selectors';
 import ScreenBanner from '../ui/ScreenBanner';
-import ClockBar from './ClockBar';
 import CountdownBar from './CountdownBar';
 import { useOpenRollCall } from './useOpenRollCall';
 import { useParClock } from './useParClock';
@@ -13,7 +14,8 @@ interface Props {
 /** Renders nothing without an interval or after a stop. Brings its own margins. */
 export default function ParClockBanner({ incidentId }: Props): ReactElement | null {
   const { clock, hasFailed, retryRead } = useParClock(incidentId);
-  const openRollCall = useOpenRollCall(incidentId);
+  const latestPeriodId = useAppSelector(state => selectLatestPeriod(state, incidentId)?.id);
+  const openRollCall = useOpenRollCall(latestPeriodId);
 
   if (hasFailed) {
     return (
@@ -28,11 +30,6 @@ export default function ParClockBanner({ incidentId }: Props): ReactElement | nu
   if (!clock?.intervalMinutes || isClockStopped(clock)) {
     return null;
   }
-  const dueAtMs = getDueAtMs(clock);
-  if (dueAtMs === null) {
-    // An interval typed on the form has no time to count from yet.
-    return <ClockBar phase="running" text="Call a PAR to start its clock" onPress={openRollCall} />;
-  }
   // The key refreshes the time at once: against the last tick, 20 minutes would round up to 21.
-  return <CountdownBar key={dueAtMs} dueAtMs={dueAtMs} onPress={openRollCall} />;
+  return <CountdownBar key={clock.startedAt} clock={clock} onPress={openRollCall} />;
 }

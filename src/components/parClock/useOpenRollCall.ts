@@ -1,21 +1,19 @@
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import type { AppNavigation, RouteParams } from '../../navigation/routes';
+import type { AppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectLatestPeriod } from '../../redux/incidents/selectors';
 import { flushChanges } from '../../redux/periodContent/thunks';
 import { selectSettings } from '../../redux/settings/selectors';
+import { useShownParPeriodId } from './useShownParPeriodId';
 
-/** Returns a function that opens the latest period's roll call, or undefined while it is shown. */
-export function useOpenRollCall(incidentId: string): (() => void) | undefined {
+/** Returns a function that opens the period's roll call, or undefined while it is shown. */
+export function useOpenRollCall(periodId: string | undefined): (() => void) | undefined {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<AppNavigation>();
-  const { params } = useRoute<RouteProp<RouteParams>>();
-  const periodId = useAppSelector(state => selectLatestPeriod(state, incidentId)?.id);
+  const shownPeriodId = useShownParPeriodId();
   const isRollCallMode = useAppSelector(state => selectSettings(state).isRollCallPreferred);
-  const isOnPar = params !== undefined && 'templateCode' in params && params.templateCode === 'PAR';
 
-  if (!periodId || (isOnPar && isRollCallMode && params.periodId === periodId)) {
+  if (!periodId || (isRollCallMode && shownPeriodId === periodId)) {
     return undefined;
   }
   return async () => {
@@ -27,7 +25,7 @@ export function useOpenRollCall(incidentId: string): (() => void) | undefined {
     if (!navigation.isFocused()) {
       return;
     }
-    if (isOnPar) {
+    if (shownPeriodId) {
       navigation.navigate('Worksheet', rollCallParams);
     } else {
       // Back then returns to the form that the PAR interrupted.

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLatestPeriod, selectPeriod } from '../../redux/incidents/selectors';
 import ScreenBanner from '../ui/ScreenBanner';
@@ -12,10 +13,11 @@ interface Props {
 
 export default function EarlierPeriodBanner(props: Props): ReactElement | null {
   const { periodId, onOpenLatest } = props;
-  const latestPeriod = useAppSelector(state => {
-    const period = selectPeriod(state, periodId);
-    return period && selectLatestPeriod(state, period.incidentId);
-  });
+  const { isLandscape } = useLayout();
+  const period = useAppSelector(state => selectPeriod(state, periodId));
+  const latestPeriod = useAppSelector(
+    state => period && selectLatestPeriod(state, period.incidentId),
+  );
   const switchToPeriod = useSwitchPeriod(onOpenLatest);
 
   if (!latestPeriod || latestPeriod.id === periodId) {
@@ -25,7 +27,8 @@ export default function EarlierPeriodBanner(props: Props): ReactElement | null {
     <ScreenBanner
       tone="warning"
       icon="clock"
-      title="Earlier period"
+      // In landscape the Form view hides the top bar that names the period.
+      title={isLandscape ? `Earlier period · OP ${period?.index}` : 'Earlier period'}
       action={{
         label: `Go to OP ${latestPeriod.index}`,
         onPress: () => switchToPeriod(latestPeriod),

@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/themes';
 import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
 import IconTile from './IconTile';
+
+/** In dp. In a shorter view the text and buttons need the room. */
+const MIN_HEIGHT_WITH_ICON = 320;
 
 interface Props {
   icon: IconName;
@@ -16,9 +20,15 @@ interface Props {
 }
 
 export default function EmptyState({ icon, tone, title, message, children }: Props): ReactElement {
+  const [hasIcon, setHasIcon] = useState(true);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <ScrollView
+      style={commonStyles.fill}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !hasIcon && styles.compact]}
+      onLayout={event => setHasIcon(event.nativeEvent.layout.height >= MIN_HEIGHT_WITH_ICON)}
+    >
+      {hasIcon && <IconTile icon={icon} tone={tone} size={72} />}
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
@@ -44,6 +54,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: sizes.mainButton,
   },
+  compact: { paddingTop: 0, paddingBottom: 0 },
   title: { marginTop: spacing.lg, textAlign: 'center' },
   message: { maxWidth: '100%', marginTop: spacing.sm, textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xxl },

@@ -8,9 +8,6 @@ import AppText from './AppText';
 import BarCaption from './BarCaption';
 import IconButton from './IconButton';
 
-/** A narrower window gets a smaller title. */
-const MIN_REGULAR_WIDTH = 360;
-
 const BACK_BUTTONS = {
   back: { icon: 'chevronLeft', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
@@ -27,7 +24,7 @@ interface Props {
 
 export default function TopBar(props: Props): ReactElement {
   const { title, subtitle, onBack, backKind = 'back', children } = props;
-  const isRegular = useLayout().width >= MIN_REGULAR_WIDTH;
+  const isRegular = !useLayout().isNarrow;
   return (
     <View style={commonStyles.topBar}>
       <IconButton {...BACK_BUTTONS[backKind]} onPress={onBack} />

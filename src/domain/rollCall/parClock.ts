@@ -7,6 +7,9 @@ import { memoizeByIdentity } from '../memoize';
 import { getCurrentTimestamp, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 
+/** A time copied from dispatch can be slightly ahead of the device clock. */
+const CLOCK_SKEW_MS = 5 * MS_PER_MINUTE;
+
 /** The clock of one PAR worksheet or, merged, of a whole incident. */
 export interface ParClock {
   intervalMinutes: number | null;
@@ -20,17 +23,28 @@ export function parseInterval(text: string): number | null {
   return parseCount(text) || null;
 }
 
+export function isInFuture(timestamp: Timestamp, nowMs: number): boolean {
+  return getEpochMs(timestamp) > nowMs + CLOCK_SKEW_MS;
+}
+
+/** A future time was mistyped or predates a change of the device clock, so any other one wins. */
 function findLatestTimestamp(candidates: (Timestamp | null)[]): Timestamp | null {
-  const timestamps = candidates.filter(timestamp => timestamp !== null);
-  return timestamps.length > 0 ? timestamps.reduce(getLaterTimestamp) : null;
+  const timestamps = candidates
+    .filter(timestamp => timestamp !== null)
+    .sort((first, second) => getEpochMs(second) - getEpochMs(first));
+  return timestamps.find(timestamp => !isInFuture(timestamp, Date.now())) ?? timestamps[0] ?? null;
 }
 
 export const getWorksheetClock = memoizeByIdentity((values: FieldValues): ParClock => {
-  const calledAtIds = getRoundNumbers(values).map(round => getRoundFieldId(round, 'calledAt'));
-  const startIds = [PAR_SETUP_IDS.clockStartedAt, ...calledAtIds];
+  const calledAt = getRoundNumbers(values)
+    .flatMap(round => parseTimestamp(values[getRoundFieldId(round, 'calledAt')]) ?? [])
+    .at(-1);
   return {
     intervalMinutes: parseInterval(getText(values, PAR_SETUP_IDS.intervalMinutes)),
-    startedAt: findLatestTimestamp(startIds.map(fieldId => parseTimestamp(values[fieldId]))),
+    startedAt: findLatestTimestamp([
+      parseTimestamp(values[PAR_SETUP_IDS.clockStartedAt]),
+      calledAt ?? null,
+    ]),
     stoppedAt: parseTimestamp(values[PAR_SETUP_IDS.clockStoppedAt]),
   };
 });
@@ -46,7 +60,7 @@ export function mergeClocks(clocks: ParClock[]): ParClock {
 
 /** A round that is called after the stop starts the clock again. */
 export function isClockStopped({ startedAt, stoppedAt }: ParClock): boolean {
-  return stoppedAt !== null && (!startedAt || getEpochMs(stoppedAt) >= getEpochMs(startedAt));
+  return stoppedAt !== null && findLatestTimestamp([stoppedAt, startedAt]) === stoppedAt;
 }
 
 /** Returns null unless the clock is running. */

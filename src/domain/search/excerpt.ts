@@ -4,6 +4,7 @@ import {
   foldSegments,
   type SegmentRange,
 } from './matchRanges';
+import { getSpellings } from './query';
 
 interface ExcerptSpan {
   text: string;
@@ -60,7 +61,8 @@ function splitIntoSpans(characters: readonly string[], terms: readonly string[])
 }
 
 /** Returns the part of `text` around its best match, on one line, with every match marked. */
-export function getExcerpt(text: string, terms: readonly string[]): ExcerptSpan[] {
+export function getExcerpt(text: string, queryTerms: readonly string[]): ExcerptSpan[] {
+  const terms = queryTerms.flatMap(getSpellings);
   const line = text.trim().replace(/\s+/g, ' ');
   if (line.length <= EXCERPT_LENGTH) {
     return splitIntoSpans(line.match(CHARACTER_PATTERN) ?? [], terms);

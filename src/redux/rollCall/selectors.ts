@@ -1,6 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getWorksheetClock, mergeClocks, type ParClock } from '../../domain/rollCall/parClock';
+import { getLatestOutcome, type RoundOutcome } from '../../domain/rollCall/roundOutcome';
 import { getRollCallUnits, type RollCallUnit } from '../../domain/rollCall/units';
 import type { FieldValues } from '../../domain/worksheet';
 import { selectLatestPeriod, selectPeriod, selectPeriods } from '../incidents/selectors';
@@ -46,4 +47,19 @@ export function selectEditableClock(state: RootState, periodId: string): ParCloc
   return incidentId && selectLatestPeriod(state, incidentId)?.id === periodId
     ? selectParClock(state, incidentId)
     : undefined;
+}
+
+/** The outcome of the incident's latest round, in whichever period it was called. */
+export function selectLatestOutcome(
+  state: RootState,
+  incidentId: string,
+): (RoundOutcome & { periodId: string }) | undefined {
+  return selectPeriods(state, incidentId)
+    .flatMap(({ id: periodId }) => {
+      const outcome = selectIsPeriodLoaded(state, periodId)
+        ? getLatestOutcome(selectParValues(state, periodId))
+        : state.rollCall[periodId]?.outcome;
+      return outcome ? { ...outcome, periodId } : [];
+    })
+    .at(-1);
 }

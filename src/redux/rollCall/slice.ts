@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ParClock } from '../../domain/rollCall/parClock';
+import type { RoundOutcome } from '../../domain/rollCall/roundOutcome';
 import type { RollCallUnit } from '../../domain/rollCall/units';
 import { contentDeleted } from '../periodContent/slice';
 
 interface ParSummary {
   clock: ParClock;
+  outcome: RoundOutcome | null;
   units: RollCallUnit[];
 }
 

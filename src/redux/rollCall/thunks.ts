@@ -1,5 +1,6 @@
 import { getOpenRoundNumber, PAR_SETUP_IDS } from '../../domain/rollCall/parFields';
 import { getWorksheetClock } from '../../domain/rollCall/parClock';
+import { getLatestOutcome } from '../../domain/rollCall/roundOutcome';
 import { getStartRoundPatch } from '../../domain/rollCall/roundPatches';
 import { toUnitDraft } from '../../domain/rollCall/unitDraft';
 import { getAddUnitPatch } from '../../domain/rollCall/unitPatches';
@@ -18,7 +19,14 @@ export function loadParSummaries(incidentId: string): AppThunk<Promise<void>> {
     const history = await dispatch(readWorksheetHistory(incidentId, 'PAR'));
     const entries = selectPeriods(getState(), incidentId).map(({ id }) => {
       const values = history.find(item => item.period.id === id)?.values ?? {};
-      return [id, { clock: getWorksheetClock(values), units: getRollCallUnits(values) }] as const;
+      return [
+        id,
+        {
+          clock: getWorksheetClock(values),
+          outcome: getLatestOutcome(values),
+          units: getRollCallUnits(values),
+        },
+      ] as const;
     });
     dispatch(parSummariesLoaded(Object.fromEntries(entries)));
   };

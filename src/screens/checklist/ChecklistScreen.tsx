@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
-import ParClockBanner from '../../components/parClock/ParClockBanner';
+import ParBanners from '../../components/parClock/ParBanners';
 import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
 import FormTopBar from '../../components/period/FormTopBar';
 import PeriodLoader from '../../components/period/PeriodLoader';
@@ -55,7 +55,7 @@ export default function ChecklistScreen({
             periodId={periodId}
             onOpenLatest={latestId => navigation.replace('Checklist', { periodId: latestId, role })}
           />
-          {incidentId && <ParClockBanner incidentId={incidentId} />}
+          {incidentId && <ParBanners incidentId={incidentId} />}
         </KeyboardHiddenView>
         <ChecklistViews
           runKey={runKey}

@@ -1,5 +1,5 @@
 import { useRef, useState, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { createId } from '../../domain/id';
 import type { Incident, OperationalPeriod } from '../../domain/incident';
@@ -75,6 +75,7 @@ export function useIncidentForm(
     if (invalidField) {
       inputRefs[invalidField].current?.focus();
     } else if (errors.end === undefined) {
+      Keyboard.dismiss();
       runAction();
     }
   }

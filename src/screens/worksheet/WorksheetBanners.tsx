@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ParClockBanner from '../../components/parClock/ParClockBanner';
+import ParBanners from '../../components/parClock/ParBanners';
 import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
 import ScreenBanner from '../../components/ui/ScreenBanner';
 import type { WorksheetCode } from '../../domain/template';
@@ -49,7 +49,7 @@ export default function WorksheetBanners(props: Props): ReactElement {
             navigation.replace('Worksheet', { periodId: latestPeriodId, templateCode })
           }
         />
-        {incidentId !== undefined && <ParClockBanner incidentId={incidentId} />}
+        {incidentId !== undefined && <ParBanners incidentId={incidentId} />}
       </View>
       <View style={isEditing && styles.hidden}>
         <CopyForwardBanner periodId={periodId} templateCode={templateCode} />

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import ButtonRail from '../../components/formPage/ButtonRail';
 import IconButton from '../../components/ui/IconButton';
+import { useLayout } from '../../hooks/useLayout';
 import MaydayButton from './MaydayButton';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
 /** Stands in for the top bar and the tabs while the page fills the screen. */
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
   const { isEditing, onMayday } = props;
+  const { isLandscapePhone } = useLayout();
   const otherModes = getModeOptions(props.template.code).filter(
     ({ value }) => value !== props.mode,
   );
@@ -14,7 +16,9 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
   return (
     <>
       <ButtonRail corner="topLeft">
-        <IconButton variant="secondary" icon="chevronLeft" label="Back" onPress={props.onBack} />
+        {!(isEditing && isLandscapePhone) && (
+          <IconButton variant="secondary" icon="chevronLeft" label="Back" onPress={props.onBack} />
+        )}
         {!isEditing && (
           <IconButton
             variant="secondary"

@@ -9,12 +9,10 @@ import { spacing } from '../../theme/metrics';
 import MaydayButton from './MaydayButton';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
-/** In dp. In a narrower window two trailing buttons leave the title no room. */
-const MIN_WIDTH_FOR_TWO_BUTTONS = 360;
-
 export default function WorksheetTopBar(props: WorksheetControlProps): ReactElement {
   const { template, onMayday } = props;
-  const isShareBesideTabs = useLayout().width < MIN_WIDTH_FOR_TWO_BUTTONS && onMayday !== undefined;
+  // In a narrow window two trailing buttons leave the title no room.
+  const isShareBesideTabs = useLayout().isNarrow && onMayday !== undefined;
   const shareButton = <IconButton icon="share" label="Share" onPress={props.onShare} />;
 
   return (

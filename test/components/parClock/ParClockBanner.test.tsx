@@ -55,6 +55,15 @@ it('asks for a PAR when an interval has no time to count from', async () => {
   expect(screen.getByRole('button', { name: 'Call a PAR to start its clock' })).toBeOnTheScreen();
 });
 
+it('asks for a PAR when the device clock goes back past the latest round', async () => {
+  await renderBanner(await createClockFixture(RUNNING_CLOCK));
+
+  jest.setSystemTime(new Date('2027-01-09T22:50:00-06:00'));
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByText('Call a PAR to reset its clock')).toBeOnTheScreen();
+});
+
 it.each([
   { time: '00:09:30', name: 'PAR due in 1 min', colorName: 'warningTint' },
   { time: '00:13:00', name: 'PAR overdue by 3 min', colorName: 'dangerFill' },

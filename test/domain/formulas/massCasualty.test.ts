@@ -6,7 +6,7 @@ it.each([
   ['green', '30'],
   ['gray', '0'],
   ['total', '60'],
-])('counts the %s departures of a 60-patient transport log', (total, expected) => {
+])('counts the %s patients of a 60-patient transport log', (total, expected) => {
   const categories = [
     ...Array(10).fill('red'),
     ...Array(20).fill('yellow'),
@@ -16,7 +16,7 @@ it.each([
     categories.map((category, index) => [`transportLog.${index + 1}.category.${category}`, true]),
   );
 
-  expect(readText('CW-M', `transportLog.${total}Departed`, values)).toBe(expected);
+  expect(readText('CW-M', `transportLog.${total}Logged`, values)).toBe(expected);
 });
 
 describe('patients on scene', () => {

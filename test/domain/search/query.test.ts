@@ -18,6 +18,8 @@ it.each([
   ['Sides A–D', 'a-d'],
   ['roof collapse', '  collapse\u00a0 ROOF '],
   ['50% involved', '50%'],
+  ['05:30', '0530'],
+  ['1200', '1,200'],
   ['Exposure (a side)', '(a'],
   ['C:\\plans', ':\\'],
 ])('finds %j by %j', (text, query) => {

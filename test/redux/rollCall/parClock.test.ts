@@ -72,6 +72,25 @@ describe('with a 20-minute interval set at 14:00', () => {
     expect(getDueAtMs(getClock())).toBe(toEpochMs('14:32'));
   });
 
+  it('counts from a round that is called after the device clock goes back', () => {
+    startRoundAt('13:05');
+
+    expect(getDueAtMs(getClock())).toBe(toEpochMs('13:25'));
+  });
+
+  it('ignores a mistyped time in an earlier round', () => {
+    setTime('15:00');
+
+    fixture.store.dispatch(
+      updatePar(fixture.periodId, () => ({
+        'rounds.1.calledAt': '2027-01-09T14:50:00.000-06:00',
+        'rounds.2.calledAt': '2027-01-09T14:25:00.000-06:00',
+      })),
+    );
+
+    expect(getDueAtMs(getClock())).toBe(toEpochMs('14:45'));
+  });
+
   it('keeps its start when the interval changes', () => {
     setTime('14:25');
 

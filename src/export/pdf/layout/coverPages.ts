@@ -1,6 +1,6 @@
 import { PAPER_COLORS } from '../../../domain/paper';
 import { formatPeriodRange } from '../../../domain/periods';
-import { formatDateTime, type Timestamp } from '../../../domain/timestamp';
+import { formatDateTime, formatDateTimeBeside, type Timestamp } from '../../../domain/timestamp';
 import { getFormTitle, type ExportForm } from '../../exportForm';
 import { formatFormCounts, getPeriodForms, type IncidentPackage } from '../../incidentPackage';
 import type { PageLayout } from '../pageLayout';
@@ -33,6 +33,7 @@ export function layoutCover(
   getPageNumber: PageNumberLookup,
 ): PageLayout[] {
   const { incident, forms } = incidentPackage;
+  const generatedText = formatDateTimeBeside(generatedAt, incidentPackage.periods.at(-1)!.start);
   const nameCell = { label: 'Incident name', text: incident.name, weight: 7 };
   const numberCell = { label: 'Incident number', text: incident.number ?? '', weight: 3 };
   const headlineRow = createRow('headline', [nameCell]);
@@ -40,7 +41,7 @@ export function layoutCover(
     getRowHeight(headlineRow) > MAX_HEADLINE_HEIGHT ? createRow('shaded', [nameCell]) : headlineRow,
     createRow('shaded', [
       numberCell,
-      { label: 'Generated', text: formatDateTime(generatedAt), weight: 2 },
+      { label: 'Generated', text: generatedText, weight: 2 },
       { label: 'Forms', text: formatFormCounts(forms).join(', ') || 'None filled in', weight: 5 },
     ]),
   ];

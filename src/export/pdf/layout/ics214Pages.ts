@@ -1,5 +1,10 @@
 import { getOfficerName } from '../../../domain/activityLog/officer';
-import { formatDate, formatDateTime, formatTime, type Timestamp } from '../../../domain/timestamp';
+import {
+  formatDate,
+  formatDateTimeBeside,
+  formatTime,
+  type Timestamp,
+} from '../../../domain/timestamp';
 import { getFormSummary } from '../../../templates/formSummaries';
 import type { ChecklistForm, FormHeader } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
@@ -48,7 +53,11 @@ export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLa
         { label: 'Name', text: truncateName(name), weight: 3 },
         { label: 'Position/Title', text: position, weight: 3 },
         { label: 'Signature', text: '', weight: 3 },
-        { label: 'Date/Time', text: formatDateTime(preparedAt), weight: 2 },
+        {
+          label: 'Date/Time',
+          text: formatDateTimeBeside(preparedAt, form.period.start),
+          weight: 2,
+        },
       ]),
     ],
   });

@@ -4,7 +4,7 @@ import TextField from '../../../components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '../../../domain/activityLog/taskNote';
 import type { TaskCheck } from '../../../domain/checklist';
 import { countCharacters } from '../../../domain/incidentValidation';
-import { useInitialCaret } from '../../../hooks/useInitialCaret';
+import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { useLayout } from '../../../hooks/useLayout';
 import type { RunKey } from '../../../redux/checklists/selectors';
 import { useNoteDraft } from '../useNoteDraft';
@@ -22,7 +22,7 @@ const INPUT_HEIGHT_FRACTION = 0.14;
 export default function NoteInput({ runKey, check }: Props): ReactElement {
   const { text, changeText, finishEntry } = useNoteDraft(runKey, check.taskId, check.note ?? '');
   const { height } = useLayout();
-  const caretProps = useInitialCaret(text);
+  const selectionProps = useInitialSelection(text.length);
 
   return (
     <>
@@ -32,7 +32,7 @@ export default function NoteInput({ runKey, check }: Props): ReactElement {
         placeholder="Note"
         value={text}
         onChangeText={changeText}
-        {...caretProps}
+        {...selectionProps}
         onBlur={() => finishEntry(text)}
         counterLimit={MAX_NOTE_LENGTH}
         multiline

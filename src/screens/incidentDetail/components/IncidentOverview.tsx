@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import ParClockBanner from '../../../components/parClock/ParClockBanner';
+import ParBanners from '../../../components/parClock/ParBanners';
 import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
 import PeriodLoadState from '../../../components/period/PeriodLoadState';
 import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
@@ -76,7 +76,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
         <IconButton icon="more" label="More actions" onPress={() => setOverlayName('menu')} />
       </TopBar>
       <EarlierPeriodBanner periodId={currentPeriod.id} />
-      <ParClockBanner incidentId={incidentId} />
+      <ParBanners incidentId={incidentId} />
       <ScrollView contentContainerStyle={styles.content}>
         <StorageBanner />
         <PeriodCard

@@ -10,6 +10,7 @@ import Touchable from '../../../components/ui/Touchable';
 import type { OperationalPeriod } from '../../../domain/incident';
 import { getPeriodProgress } from '../../../domain/periodProgress';
 import { formatPeriodRange } from '../../../domain/periods';
+import { useLayout } from '../../../hooks/useLayout';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 
@@ -23,9 +24,10 @@ interface Props {
 export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { fraction, elapsedText, remainingText } = getPeriodProgress(period, nowMs);
+  const { isNarrow } = useLayout();
   const title = `OP ${period.index}`;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isNarrow && styles.narrowCard]}>
       <AccentGradient />
       <View style={styles.row}>
         <Touchable
@@ -41,7 +43,13 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
           </View>
           <PeriodRangeText range={period} color="onFill" />
         </Touchable>
-        <Button label="Next OP" variant="inverse" isCompact onPress={onNext} style={styles.next} />
+        <Button
+          label="Next OP"
+          variant="inverse"
+          isCompact
+          onPress={onNext}
+          style={!isNarrow && styles.next}
+        />
       </View>
       <ProgressBar label="Time elapsed in this period" fraction={fraction} isOnFill />
       <View style={styles.row}>
@@ -67,12 +75,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.accentFill,
     boxShadow: shadows.accent,
   },
+  narrowCard: { paddingHorizontal: spacing.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
   },
   switcher: { flexGrow: 1, flexBasis: '55%' },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,8 +1,9 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TextField from '../../../components/ui/TextField';
+import { isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
-import { useInitialCaret } from '../../../hooks/useInitialCaret';
+import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { useLayout } from '../../../hooks/useLayout';
 import { sizes } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -24,10 +25,13 @@ export default function DockedInput(props: Props): ReactElement {
   const { field, isHidden } = props;
   const inputProps = useFieldInput(props.periodId, props.templateCode, field);
   const height = Math.max(sizes.touchTarget, useLayout().height * MULTILINE_HEIGHT_FRACTION);
-  const caretProps = useInitialCaret(inputProps.value);
+  const textLength = inputProps.value.length;
+  // Typing replaces a time or count. On Android, `selectTextOnFocus` selects again after a layout.
+  const isReplaced = isTimeField(field) || field.format === 'count';
+  const selectionProps = useInitialSelection(isReplaced ? 0 : textLength, textLength);
 
   function handleFocus(): void {
-    caretProps.onFocus();
+    selectionProps.onFocus();
     props.onFocus();
   }
 
@@ -39,7 +43,7 @@ export default function DockedInput(props: Props): ReactElement {
         label={field.label}
         isLabelHidden
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        selection={caretProps.selection}
+        selection={selectionProps.selection}
         onFocus={handleFocus}
         onSubmitEditing={props.onSubmit}
         inputStyle={inputProps.multiline && { height, minHeight: height }}

@@ -29,7 +29,7 @@ export default function CheckboxToggle({ periodId, templateCode, field }: Props)
     >
       <CheckboxMark isChecked={isChecked} />
       <AppText
-        variant="bodyStrong"
+        variant="heading"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={commonStyles.fill}
       >
@@ -44,8 +44,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    flexGrow: 1,
     minHeight: sizes.mainButton,
-    paddingHorizontal: spacing.md,
+    maxHeight: 2 * sizes.mainButton,
+    paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radius.field,
     borderColor: colors.fieldBorder,

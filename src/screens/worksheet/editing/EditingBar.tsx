@@ -6,6 +6,7 @@ import Button from '../../../components/ui/Button';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { useBackPress } from '../../../hooks/useBackPress';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -13,6 +14,10 @@ import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import CheckboxToggle from './CheckboxToggle';
 import { enterCurrentTime } from './fieldThunks';
+import { useReservedKeyboardInset } from './useReservedKeyboardInset';
+
+/** In dp. The shortcut bar of a hardware keyboard is shorter. */
+const MIN_INSET_FOR_CONTROL = 150;
 
 interface Props {
   periodId: string;
@@ -28,12 +33,18 @@ interface Props {
   children?: ReactNode;
 }
 
-/** All four buttons always show, so that none moves between two taps on Next. */
+/**
+ * No button moves between two taps on Next: all four always show, and they stay at the keyboard's
+ * height when a check box or sketch closes it.
+ */
 export default function EditingBar(props: Props): ReactElement {
   const { periodId, templateCode, field, onPrevious, onNext, onDone, onOpenSketch } = props;
   const dispatch = useAppDispatch();
   const { fontScale, isLandscapePhone } = useLayout();
   const hasIcons = fontScale <= 1;
+  const reservedInset = useReservedKeyboardInset(isTextField(field));
+  const vacantHeight = reservedInset - useBottomInset();
+  const isControlBelow = reservedInset >= MIN_INSET_FOR_CONTROL;
   const acceptsTime = isTimeField(field) || (isTextField(field) && !field.format);
 
   function finishEditing(): void {
@@ -43,52 +54,66 @@ export default function EditingBar(props: Props): ReactElement {
 
   useBackPress(useIsFocused(), finishEditing);
 
+  const control = (
+    <>
+      {field.type === 'checkbox' && (
+        <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
+      )}
+      {field.type === 'drawing' && (
+        <Button
+          label="Open sketch"
+          icon="pencil"
+          variant="tinted"
+          onPress={() => onOpenSketch(field.id)}
+        />
+      )}
+    </>
+  );
+
   return (
-    <BottomBar style={[styles.bar, isLandscapePhone && styles.sideBySide]}>
-      <View style={[styles.controls, isLandscapePhone && commonStyles.fill]}>
-        {props.children}
-        {field.type === 'checkbox' && (
-          <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
-        )}
-        {field.type === 'drawing' && (
+    <BottomBar style={styles.bar}>
+      <View style={[styles.controls, isLandscapePhone && styles.sideBySide]}>
+        <View style={[styles.controls, isLandscapePhone && commonStyles.fill]}>
+          {props.children}
+          {!isControlBelow && control}
+        </View>
+        <View style={[styles.buttons, isLandscapePhone && commonStyles.fill]}>
           <Button
-            label="Open sketch"
-            icon="pencil"
-            variant="tinted"
-            onPress={() => onOpenSketch(field.id)}
+            {...buttonProps}
+            label="Prev"
+            icon={hasIcons ? 'chevronLeft' : undefined}
+            isDisabled={!onPrevious}
+            onPress={() => onPrevious?.()}
           />
-        )}
+          <Button
+            {...buttonProps}
+            label="Next"
+            trailingIcon={hasIcons ? 'chevronRight' : undefined}
+            isDisabled={!onNext}
+            onPress={() => onNext?.()}
+          />
+          <Button
+            {...buttonProps}
+            label="Now"
+            icon={hasIcons ? 'clock' : undefined}
+            isDisabled={!acceptsTime}
+            onPress={() => dispatch(enterCurrentTime(periodId, templateCode, field))}
+          />
+          <Button {...buttonProps} label="Done" variant="primary" onPress={finishEditing} />
+        </View>
       </View>
-      <View style={[styles.buttons, isLandscapePhone && commonStyles.fill]}>
-        <Button
-          {...buttonProps}
-          label="Prev"
-          icon={hasIcons ? 'chevronLeft' : undefined}
-          isDisabled={!onPrevious}
-          onPress={() => onPrevious?.()}
-        />
-        <Button
-          {...buttonProps}
-          label="Next"
-          trailingIcon={hasIcons ? 'chevronRight' : undefined}
-          isDisabled={!onNext}
-          onPress={() => onNext?.()}
-        />
-        <Button
-          {...buttonProps}
-          label="Now"
-          icon={hasIcons ? 'clock' : undefined}
-          isDisabled={!acceptsTime}
-          onPress={() => dispatch(enterCurrentTime(periodId, templateCode, field))}
-        />
-        <Button {...buttonProps} label="Done" variant="primary" onPress={finishEditing} />
-      </View>
+      {vacantHeight > 0 && (
+        <View style={[styles.keyboardArea, { height: vacantHeight }]}>
+          {isControlBelow && control}
+        </View>
+      )}
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  keyboardArea: { justifyContent: 'center' },
+  bar: { gap: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
   controls: { gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -4,7 +4,7 @@ import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import { triageColors } from '../../../../theme/triageColors';
 
-const CATEGORY_ID_PATTERN = /\.(red|yellow|green|gray|black)(Capacity|Sent|Open|Departed)?$/;
+const CATEGORY_ID_PATTERN = /\.(red|yellow|green|gray|black)(Capacity|Sent|Open|Logged)?$/;
 
 interface Props {
   fieldId: string;

@@ -58,7 +58,6 @@ export default function UnitFields({
           ref={crewRef}
           label="Crew"
           keyboardType="number-pad"
-          selectTextOnFocus
           onSubmitEditing={() => assignmentRef.current?.focus()}
           style={commonStyles.fill}
         />
