@@ -73,7 +73,7 @@ for (const templateCode of WORKSHEET_CODES) {
     await openNewFieldList(page, templateCode);
     await simulateFontScale(page, 2);
     // Tall enough for the list to render every item.
-    await page.setViewportSize({ width: 320, height: 12_000 });
+    await page.setViewportSize({ width: 320, height: 16_000 });
     const cells = getFieldList(page).getByTestId('field-list-cell');
     const unrenderedRanges = getFieldList(page).locator('> div > div:empty');
     await expect(unrenderedRanges).toHaveCount(0, {

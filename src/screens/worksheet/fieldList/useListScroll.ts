@@ -67,7 +67,7 @@ export function useListScroll(options: Options): ListScroll {
     setPosition(offset, true);
   }
 
-  /** Keeps the held target, or else the topmost cell, in place when the layout changes. */
+  /** Keeps the pinned target, or else the topmost cell, in place when the layout changes. */
   const restorePosition = useEffectEvent((): void => {
     const { offset, topCell } = positionRef.current;
     const targetBounds = findFieldBounds(layout, pinnedTargetRef.current?.fieldId);
