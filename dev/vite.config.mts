@@ -30,6 +30,8 @@ export default defineConfig({
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
+    // Keeps component names readable in warnings and stack traces.
+    minify: false,
     chunkSizeWarningLimit: 8000,
     rolldownOptions: {
       checks: { bundlerTimings: false },

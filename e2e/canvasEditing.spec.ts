@@ -151,3 +151,16 @@ test('clearing every value returns the tile to "Not started"', async ({ page }) 
 
   await expect(getWorksheetTile(page, 'CW-F')).toContainText('Not started');
 });
+
+test('typing replaces a time that the tapped box already holds', async ({ page }) => {
+  await openCanvas(page);
+  await tapPageRect(page, getFieldCell('sizeUp.onScene'));
+  await getButton(page, 'Now').click();
+  await getButton(page, 'Done').click();
+
+  await tapPageRect(page, getFieldCell('sizeUp.onScene'));
+  await expect(getInput(page, 'On scene')).toBeFocused();
+  await page.keyboard.type('930');
+
+  await expect(getInput(page, 'On scene')).toHaveValue('930');
+});

@@ -8,7 +8,7 @@ import {
   switchPeriod,
 } from '../support/app';
 import { LOG_INPUT } from '../support/checklist';
-import { setFault } from '../support/device';
+import { dismissKeyboard, setFault } from '../support/device';
 import { waitForFormPage } from '../support/formPage';
 import { openSampleIncident, type Scenario } from './scenario';
 
@@ -21,12 +21,13 @@ export const visitChecklist: Scenario = async (page, inspectState) => {
   await getButton(page, 'Uncheck').click();
   await getButton(page, 'Edit note').click();
   await inspectState('note-keyboard');
+  await dismissKeyboard(page);
   await getButton(page, 'Done').click();
   await selectTab(page, 'Log');
   await inspectState('log');
   await getInput(page, LOG_INPUT).fill('Command transferred to Battalion 4');
   await inspectState('log-keyboard');
-  await getInput(page, LOG_INPUT).blur();
+  await dismissKeyboard(page);
   await selectTab(page, 'Form');
   await waitForFormPage(page);
   await inspectState('form');

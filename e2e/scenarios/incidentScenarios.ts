@@ -8,7 +8,7 @@ import {
   pickDateTime,
   selectTab,
 } from '../support/app';
-import { pressAndroidBack, setFault } from '../support/device';
+import { dismissKeyboard, pressAndroidBack, setFault } from '../support/device';
 import { openSampleIncident, type Scenario } from './scenario';
 
 const LONGEST_NAME = 'Interstate 95 Northbound Tanker Rollover and Brush Fire '
@@ -20,10 +20,12 @@ export const visitIncidentList: Scenario = async (page, inspectState) => {
   await getButton(page, 'New incident').click();
   await getInput(page, 'Incident name').click();
   await inspectState('editor-keyboard');
+  await dismissKeyboard(page);
   await getButton(page, 'Save').click();
   await inspectState('editor-invalid');
   await getInput(page, 'Incident name').fill('Warehouse Fire');
   await setFault(page, 'databaseWrite', true);
+  await dismissKeyboard(page);
   await getButton(page, 'Save').click();
   await inspectState('editor-failure');
   await setFault(page, 'databaseWrite', false);
@@ -57,6 +59,7 @@ export const visitIncidentDetail: Scenario = async (page, inspectState) => {
   await pickDateTime(page, 'End date', '2027-01-10');
   await getInput(page, 'Completed by').click();
   await inspectState('next-period-keyboard');
+  await dismissKeyboard(page);
   await getButton(page, 'Start OP 2').click();
   await getButton(page, /^OP 2.*switch/i).click();
   await inspectState('period-switcher');

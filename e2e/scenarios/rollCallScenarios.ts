@@ -1,5 +1,5 @@
 import { getButton, goBack, openWorksheet, startNextPeriod } from '../support/app';
-import { setDeviceClock } from '../support/device';
+import { dismissKeyboard, setDeviceClock } from '../support/device';
 import { getUnitRow } from '../support/rollCall';
 import { openSampleIncident, type Scenario } from './scenario';
 
@@ -29,6 +29,7 @@ export const visitRollCall: Scenario = async (page, inspectState) => {
   await getButton(page, /^PAR overdue/).click();
   await inspectState('empty');
   await getButton(page, 'Add unit').click();
+  await dismissKeyboard(page);
   await getButton(page, 'Save').click();
   await inspectState('unit-invalid');
 };

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { dismissKeyboard } from './device';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
@@ -40,6 +41,7 @@ export async function createIncident(
   await pickDateTime(page, 'End date', '2027-01-09');
   await pickDateTime(page, 'End time', '20:00');
   await getInput(page, 'Completed by').fill(completedBy);
+  await dismissKeyboard(page);
   await getButton(page, 'Save').click();
   await getButton(page, 'Next OP').waitFor();
 }

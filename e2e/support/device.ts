@@ -63,3 +63,7 @@ export async function pauseAssetReads(page: Page) {
 export function setDeviceClock(page: Page, localTime: string) {
   return page.clock.setSystemTime(`${localTime.replace(' ', 'T')}:00-06:00`);
 }
+
+export function dismissKeyboard(page: Page) {
+  return page.evaluate(() => (document.activeElement as HTMLElement).blur());
+}

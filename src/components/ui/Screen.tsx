@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { FullWidthContext } from './FullWidthContext';
+import { RowWidthContext } from './RowWidthContext';
 import ScreenGradient from './ScreenGradient';
 
 interface Props {
@@ -20,7 +20,7 @@ export default function Screen({ isFullWidth = false, children }: Props): ReactE
     <View style={styles.screen}>
       <ScreenGradient />
       <View style={[commonStyles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
-        <FullWidthContext value={isFullWidth}>{children}</FullWidthContext>
+        <RowWidthContext value={isFullWidth ? 'full' : 'column'}>{children}</RowWidthContext>
       </View>
     </View>
   );

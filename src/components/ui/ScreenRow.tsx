@@ -1,7 +1,8 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
-import { FullWidthContext } from './FullWidthContext';
+import { spacing } from '../../theme/metrics';
+import { RowWidthContext } from './RowWidthContext';
 
 interface Props {
   children: ReactNode;
@@ -9,8 +10,12 @@ interface Props {
 
 /** A row beneath the top bar, as wide as its screen's content. */
 export default function ScreenRow({ children }: Props): ReactElement {
-  const isFullWidth = useContext(FullWidthContext);
-  return (
-    <View style={[!isFullWidth && commonStyles.column, commonStyles.screenRow]}>{children}</View>
-  );
+  const rowWidth = useContext(RowWidthContext);
+  return <View style={[commonStyles.screenRow, styles[rowWidth]]}>{children}</View>;
 }
+
+const styles = StyleSheet.create({
+  column: commonStyles.column,
+  full: {},
+  shared: { flex: 1, paddingHorizontal: spacing.xs },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -18,6 +19,7 @@ interface Props {
 
 export default function Sheet({ title, onClose, children, footer }: Props): ReactElement {
   const { isTablet } = useLayout();
+  const isFooterShown = useIsFooterShown();
   return (
     <Overlay role="dialog" label={title} isCentered={isTablet} onClose={onClose}>
       <View style={styles.header}>
@@ -33,7 +35,9 @@ export default function Sheet({ title, onClose, children, footer }: Props): Reac
         <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
       </View>
       <FormScrollView contentStyle={styles.section}>{children}</FormScrollView>
-      {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+      {footer && isFooterShown ? (
+        <View style={[styles.section, styles.footer]}>{footer}</View>
+      ) : null}
     </Overlay>
   );
 }

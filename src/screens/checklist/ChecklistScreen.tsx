@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
-import ParBanners from '../../components/parClock/ParBanners';
-import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
+import PeriodBanners from '../../components/period/PeriodBanners';
 import FormTopBar from '../../components/period/FormTopBar';
 import PeriodLoader from '../../components/period/PeriodLoader';
 import ChecklistShareSheet from '../../components/share/ChecklistShareSheet';
@@ -9,8 +8,6 @@ import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
-import { selectPeriod } from '../../redux/incidents/selectors';
 import { getChecklistTemplate } from '../../templates/catalog';
 import ChecklistViews, { type ChecklistView } from './ChecklistViews';
 import KeyboardHiddenView from './KeyboardHiddenView';
@@ -27,7 +24,6 @@ export default function ChecklistScreen({
 }: ScreenProps<'Checklist'>): ReactElement {
   const { periodId, role, targetLogEntryId, targetsOfficer } = route.params;
   const runKey = useMemo(() => ({ periodId, role }), [periodId, role]);
-  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
   const appearanceCount = useAppearanceCount();
   const [isSharing, setIsSharing] = useState(false);
   // The route's target applies only until the user selects a view.
@@ -51,11 +47,10 @@ export default function ChecklistScreen({
             value={view}
             onChange={setSelectedView}
           />
-          <EarlierPeriodBanner
+          <PeriodBanners
             periodId={periodId}
             onOpenLatest={latestId => navigation.replace('Checklist', { periodId: latestId, role })}
           />
-          {incidentId && <ParBanners incidentId={incidentId} />}
         </KeyboardHiddenView>
         <ChecklistViews
           runKey={runKey}

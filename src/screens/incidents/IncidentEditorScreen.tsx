@@ -9,6 +9,7 @@ import FormScrollView from '../../components/ui/FormScrollView';
 import Screen from '../../components/ui/Screen';
 import TopBar from '../../components/ui/TopBar';
 import { getOverlapWarning } from '../../domain/periods';
+import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncident, selectPeriods } from '../../redux/incidents/selectors';
@@ -29,6 +30,7 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
   const periodIndex = firstPeriod?.index ?? 1;
   const form = useIncidentForm(incident, firstPeriod);
   const { draft, errors, inputRefs, savedIncidentId } = form;
+  const isFooterShown = useIsFooterShown();
   const discardPrompt = useDiscardGuard(form.hasUnsavedChanges);
 
   // Leaving waits for the render after the save, in which the discard guard is off.
@@ -67,7 +69,7 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
           />
         </Card>
       </FormScrollView>
-      <BottomBar>
+      <BottomBar style={!isFooterShown && styles.hidden}>
         <SaveButton
           label="Save"
           isDisabled={errors.end !== undefined}
@@ -82,5 +84,6 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   cards: { gap: spacing.md },
 });

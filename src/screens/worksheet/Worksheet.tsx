@@ -88,6 +88,7 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
         periodId={periodId}
         templateCode={templateCode}
         isEditing={isEditing}
+        isRollCall={mode === 'rollCall'}
         isFullScreen={isFullScreen}
       />
       <View style={commonStyles.fill}>

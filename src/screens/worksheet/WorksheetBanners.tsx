@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ParBanners from '../../components/parClock/ParBanners';
-import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
+import PeriodBanners from '../../components/period/PeriodBanners';
 import ScreenBanner from '../../components/ui/ScreenBanner';
 import type { WorksheetCode } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
 import type { AppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
-import { selectPeriod } from '../../redux/incidents/selectors';
 import { selectSaveStatus } from '../../redux/saveStatus/selectors';
 import { spacing } from '../../theme/metrics';
 import CopyForwardBanner from './copyForward/CopyForwardBanner';
@@ -21,14 +19,15 @@ interface Props {
   templateCode: WorksheetCode;
   isEditing: boolean;
   isFullScreen: boolean;
+  /** The roll call suggests the previous period's units itself. */
+  isRollCall: boolean;
 }
 
 /** Banners are hidden, not unmounted, so that they keep their state while a field is edited. */
 export default function WorksheetBanners(props: Props): ReactElement {
-  const { periodId, templateCode, isEditing, isFullScreen } = props;
+  const { periodId, templateCode, isEditing, isFullScreen, isRollCall } = props;
   const navigation = useNavigation<AppNavigation>();
   const { height, isTablet } = useLayout();
-  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
   const hasSaveFailed = useAppSelector(state => selectSaveStatus(state) === 'notSaved');
   const showsPeriodBanners = !isEditing || isTablet || height >= MIN_HEIGHT_WHILE_EDITING;
 
@@ -43,15 +42,14 @@ export default function WorksheetBanners(props: Props): ReactElement {
         />
       )}
       <View style={!showsPeriodBanners && styles.hidden}>
-        <EarlierPeriodBanner
+        <PeriodBanners
           periodId={periodId}
           onOpenLatest={latestPeriodId =>
             navigation.replace('Worksheet', { periodId: latestPeriodId, templateCode })
           }
         />
-        {incidentId !== undefined && <ParBanners incidentId={incidentId} />}
       </View>
-      <View style={isEditing && styles.hidden}>
+      <View style={(isEditing || isRollCall) && styles.hidden}>
         <CopyForwardBanner periodId={periodId} templateCode={templateCode} />
       </View>
     </View>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import ParBanners from '../../../components/parClock/ParBanners';
-import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
+import PeriodBanners from '../../../components/period/PeriodBanners';
 import PeriodLoadState from '../../../components/period/PeriodLoadState';
 import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
 import StorageBanner from '../../../components/StorageBanner';
@@ -75,8 +74,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
         />
         <IconButton icon="more" label="More actions" onPress={() => setOverlayName('menu')} />
       </TopBar>
-      <EarlierPeriodBanner periodId={currentPeriod.id} />
-      <ParBanners incidentId={incidentId} />
+      <PeriodBanners periodId={currentPeriod.id} />
       <ScrollView contentContainerStyle={styles.content}>
         <StorageBanner />
         <PeriodCard

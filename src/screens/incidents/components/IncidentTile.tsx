@@ -9,10 +9,12 @@ import type { IncidentSummary } from '../../../domain/incident';
 import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
 import { formatCount } from '../../../domain/plural';
 import { formatRecentTime } from '../../../domain/timestamp';
+import { useLayout } from '../../../hooks/useLayout';
 import { getCardStyle } from '../../../theme/cardStyle';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
 const PHASE_BADGES: Record<PeriodPhase, { text: string; tone: Tone }> = {
   upcoming: { text: 'upcoming', tone: 'accent' },
@@ -32,6 +34,7 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
   const { currentPeriod } = incident;
   const badge = PHASE_BADGES[getPeriodProgress(currentPeriod, nowMs).phase];
   const editTime = formatRecentTime(incident.updatedAt, nowMs);
+  const hasLargeText = useLayout().fontScale > MAX_BAR_FONT_SCALE;
   return (
     <Touchable
       onPress={onOpen}
@@ -41,7 +44,11 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
     >
       <View style={styles.header}>
         <View style={styles.titleRow}>
-          <AppText variant="heading" numberOfLines={3} style={styles.name}>
+          <AppText
+            variant="heading"
+            numberOfLines={3}
+            style={[styles.name, hasLargeText && styles.fullWidth]}
+          >
             {incident.name}
           </AppText>
           <Badge label={`OP ${currentPeriod.index} ${badge.text}`} tone={badge.tone} />
@@ -52,7 +59,7 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
       </View>
       <Divider />
       <View style={styles.periodSummary}>
-        <View style={styles.currentPeriod}>
+        <View style={[styles.currentPeriod, hasLargeText && styles.fullWidth]}>
           <AppText variant="caption" color="textSecondary">
             Current period
           </AppText>
@@ -81,5 +88,6 @@ const useStyles = createThemedStyles(theme => ({
   name: { flexGrow: 1, flexBasis: '50%' },
   periodSummary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   currentPeriod: { flexGrow: 1, flexBasis: '72%' },
+  fullWidth: { flexBasis: '100%' },
   periodCount: { alignItems: 'flex-end' },
 }));
