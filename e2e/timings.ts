@@ -15,38 +15,49 @@ import { PINCH_STEP_COUNT, pinchScreen } from './support/gestures';
 import { getSketchPad, openTacticalSketch, replaceSketchStrokes } from './support/sketch';
 
 const CPU_THROTTLING_RATE = 4;
+const IDLE_TIMEOUT_MS = 2500;
 const TYPED_TEXT = ' near the overpass, both lanes blocked';
 const POINTER_MOVE_COUNT = 60;
 
-/** Returns the main thread's busy time, in ms, from the start of `action` until it is idle again. */
-async function measureBusyMs(page: Page, action: () => Promise<unknown>) {
+/**
+ * Returns the main thread's time per event, in ms, from the start of `action` until it is idle.
+ * `scriptMs` omits the browser's own layout and painting.
+ */
+async function measureAction(page: Page, action: () => Promise<unknown>, eventCount = 1) {
   const session = await page.context().newCDPSession(page);
-  const readBusyMs = async () => {
-    const { metrics } = await session.send('Performance.getMetrics');
-    return metrics.find(({ name }) => name === 'TaskDuration')!.value * 1000;
-  };
-  await page.waitForTimeout(1500);
+  await page.waitForTimeout(IDLE_TIMEOUT_MS);
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
   await session.send('Performance.enable');
   await action();
-  await page.waitForTimeout(1500);
-  const busyMs = await readBusyMs();
+  await page.waitForTimeout(IDLE_TIMEOUT_MS);
+  const { metrics } = await session.send('Performance.getMetrics');
   await session.detach();
-  return busyMs;
+
+  const getMs = (metricName: string) =>
+    (metrics.find(({ name }) => name === metricName)!.value * 1000) / eventCount;
+  return { totalMs: getMs('TaskDuration'), scriptMs: getMs('ScriptDuration') };
+}
+
+function printTiming(label: string, { totalMs, scriptMs }) {
+  printResult(label, totalMs, ' ms');
+  printResult('  of which script', scriptMs, ' ms');
 }
 
 /** Finds the control first, because a role query would count as the app's own time. */
-async function measureTapMs(page: Page, control) {
+async function measureTap(page: Page, control) {
   await control.hover();
-  return measureBusyMs(page, async () => {
+  return measureAction(page, async () => {
     await page.mouse.down();
     await page.mouse.up();
   });
 }
 
-async function measureKeystrokeMs(page: Page) {
-  const busyMs = await measureBusyMs(page, () => page.keyboard.type(TYPED_TEXT, { delay: 100 }));
-  return busyMs / TYPED_TEXT.length;
+function measureKeystroke(page: Page) {
+  return measureAction(
+    page,
+    () => page.keyboard.type(TYPED_TEXT, { delay: 100 }),
+    TYPED_TEXT.length,
+  );
 }
 
 async function measureSketchMs(page: Page, strokeCount: number) {
@@ -63,8 +74,8 @@ async function measureSketchMs(page: Page, strokeCount: number) {
     await page.mouse.down();
     const movePointer = () =>
       page.mouse.move(pad.x + pad.width - 10, pad.y + offsetY, { steps: POINTER_MOVE_COUNT });
-    moveSamples.push((await measureBusyMs(page, movePointer)) / POINTER_MOVE_COUNT);
-    commitSamples.push(await measureBusyMs(page, () => page.mouse.up()));
+    moveSamples.push((await measureAction(page, movePointer, POINTER_MOVE_COUNT)).totalMs);
+    commitSamples.push((await measureAction(page, () => page.mouse.up())).totalMs);
     await getButton(page, 'Undo').click();
   }
   return { moveMs: getMedian(moveSamples), commitMs: getMedian(commitSamples) };
@@ -76,49 +87,41 @@ benchmark.beforeEach(async ({ page }) => {
 });
 
 benchmark('start', async ({ page }) => {
-  printResult('Start, to the incident list', await measureBusyMs(page, () => page.reload()), ' ms');
+  printTiming('Start, to the incident list', await measureAction(page, () => page.reload()));
 });
 
 benchmark('CW-M with 40 patients', async ({ page }) => {
   await getButton(page, /^Route 9/).click();
-  printResult(
-    'Open the Form view',
-    await measureTapMs(page, getWorksheetTile(page, 'CW-M')),
-    ' ms',
-  );
+  printTiming('Open the Form view', await measureTap(page, getWorksheetTile(page, 'CW-M')));
 
   await getButton(page, 'Next page').click();
   await getButton(page, 'Next page').click();
-  printResult(
-    'Turn to the transport log',
-    await measureTapMs(page, getButton(page, 'Next page')),
-    ' ms',
-  );
+  printTiming('Turn to the transport log', await measureTap(page, getButton(page, 'Next page')));
   await waitForFormPage(page);
-  const pinchMs = await measureBusyMs(page, () => pinchScreen(page, { x: 195, y: 400 }, 80, 100));
-  printResult('One pinch event', pinchMs / PINCH_STEP_COUNT, ' ms');
+  const pinchPage = () => pinchScreen(page, { x: 195, y: 400 }, 80, 240);
+  printTiming('One pinch event', await measureAction(page, pinchPage, PINCH_STEP_COUNT));
+  await pinchScreen(page, { x: 195, y: 400 }, 300, 40);
 
   await tapPageRect(page, getFieldCell('transportLog.12.injury', 'CW-M'));
   await getButton(page, 'Done').waitFor();
-  printResult('Keystroke in the Form view', await measureKeystrokeMs(page), ' ms');
+  printTiming('Keystroke in the Form view', await measureKeystroke(page));
   await getButton(page, 'Done').click();
 
   const fieldListTab = page.getByRole('tab', { name: 'Field list' });
-  printResult('Open the Field list', await measureTapMs(page, fieldListTab), ' ms');
+  printTiming('Open the Field list', await measureTap(page, fieldListTab));
   await getInput(page, 'Patient 12, Main injury').click();
-  printResult('Keystroke in the Field list', await measureKeystrokeMs(page), ' ms');
+  printTiming('Keystroke in the Field list', await measureKeystroke(page));
 });
 
 benchmark('IC checklist', async ({ page }) => {
   await getButton(page, /^Dock Street/).click();
   await selectTab(page, 'Checklists');
-  printResult(
+  printTiming(
     'Open the checklist',
-    await measureTapMs(page, getButton(page, /^Incident Commander,/)),
-    ' ms',
+    await measureTap(page, getButton(page, /^Incident Commander,/)),
   );
   const uncheckedTask = page.getByRole('checkbox', { checked: false }).first();
-  printResult('Check a task', await measureTapMs(page, uncheckedTask), ' ms');
+  printTiming('Check a task', await measureTap(page, uncheckedTask));
 });
 
 benchmark('sketch', async ({ page }) => {

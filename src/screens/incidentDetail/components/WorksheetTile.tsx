@@ -4,6 +4,7 @@ import AppText from '../../../components/ui/AppText';
 import Badge from '../../../components/ui/Badge';
 import FormIcon from '../../../components/ui/FormIcon';
 import Touchable from '../../../components/ui/Touchable';
+import { isSameMinute } from '../../../domain/lastEdit';
 import type { WorksheetCode } from '../../../domain/template';
 import { formatRecentTime } from '../../../domain/timestamp';
 import { useAppSelector } from '../../../redux/hooks';
@@ -27,11 +28,15 @@ export default function WorksheetTile(props: Props): ReactElement {
   const { periodId, templateCode, isLatestPeriod, nowMs, onPress } = props;
   const styles = useStyles();
   const { shortTitle } = getFormSummary(templateCode);
-  // Selecting the formatted time re-renders the tile once a minute, not on each keystroke.
-  const editTime = useAppSelector(state => {
-    const entry = selectWorksheetEntry(state, periodId, templateCode);
-    return entry?.status === 'inProgress' ? formatRecentTime(entry.updatedAt, nowMs) : null;
-  });
+  const updatedAt = useAppSelector(
+    state => {
+      const entry = selectWorksheetEntry(state, periodId, templateCode);
+      return entry?.status === 'inProgress' ? entry.updatedAt : null;
+    },
+    // The tile stays mounted beneath its worksheet, and must not render on each keystroke there.
+    (first, second) => (first && second ? isSameMinute(first, second) : first === second),
+  );
+  const editTime = updatedAt && formatRecentTime(updatedAt, nowMs);
   const startedStatus = isLatestPeriod ? 'In progress' : 'Has entries';
   const status = editTime === null ? 'Not started' : startedStatus;
   const editSuffix = editTime === null ? '' : `, edited ${editTime}`;
