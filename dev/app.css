@@ -14,6 +14,17 @@ body,
   flex-direction: column;
 }
 
+/*
+ * The navigator hides a covered screen with `display: none`, under which a list reads its scroll
+ * offset as 0. react-native-web repeats each scroll event after 100 ms, so a list that was covered
+ * in that time would render the wrong rows. On a phone, a covered screen keeps its layout.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text input, and its scroll indicators take no width. */
 input,
 textarea {

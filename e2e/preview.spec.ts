@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, openApp } from './support/app';
+import { getButton, getVisibleText, openApp } from './support/app';
+import { getFieldList, getSectionChip, openNewFieldList } from './support/fieldList';
+import { getSketchPad } from './support/sketch';
 
 test('shows the app alone at phone width', async ({ page }) => {
   await page.goto('/');
@@ -25,4 +27,17 @@ test('tells a second tab that the database is in use', async ({ page, context })
   await secondPage.goto('/app.html');
 
   await expect(secondPage.getByText('open in another tab')).toBeVisible();
+});
+
+test('a covered list still reports its scroll offset', async ({ page }) => {
+  const getScrollOffset = () => getFieldList(page).evaluate(list => list.scrollTop);
+  await openNewFieldList(page, 'CW-F');
+  await getSectionChip(page, 'Tactical sketch').click();
+  await getButton(page, /^Open sketch/).hover();
+  const expectedOffset = await getScrollOffset();
+
+  await getButton(page, /^Open sketch/).click();
+  await getSketchPad(page).waitFor();
+
+  expect(await getScrollOffset()).toBe(expectedOffset);
 });
