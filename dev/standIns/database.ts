@@ -1,6 +1,6 @@
 import { wrap } from 'comlink';
 import type { DatabaseService } from '../../src/services/deviceServices';
-import type { SqliteConnection, SqlValue } from '../../src/storage/sqlite/connection';
+import type { SqliteDriver, SqlValue } from '../../src/storage/sqlite/connection';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { throwIfFaultActive } from './faults';
 import type { SqliteWorker } from './sqliteWorker';
@@ -9,14 +9,18 @@ export const sqliteWorker = wrap<SqliteWorker>(
   new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
 );
 
-const connection: SqliteConnection = {
+const driver: SqliteDriver = {
   async execAsync(sql) {
     await sqliteWorker.executeSql(sql, []);
   },
 
-  async runAsync(sql, params) {
-    throwIfFaultActive('databaseWrite');
-    await sqliteWorker.executeSql(sql, params);
+  async prepareAsync(sql) {
+    return {
+      async executeAsync(params) {
+        throwIfFaultActive('databaseWrite');
+        await sqliteWorker.executeSql(sql, params);
+      },
+    };
   },
 
   async getAllAsync<Row>(sql: string, params: SqlValue[]) {
@@ -28,7 +32,7 @@ const connection: SqliteConnection = {
 export const database: DatabaseService = {
   async openRepository() {
     await sqliteWorker.openDatabase();
-    return openSqliteRepository(connection);
+    return openSqliteRepository(driver);
   },
 
   archiveDatabase: () => sqliteWorker.archiveDatabase(),

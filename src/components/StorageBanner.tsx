@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
+import { useHasSaveFailed } from '../hooks/useSaveStatus';
+import { selectIsDatabaseDamaged } from '../redux/database/selectors';
 import { useAppSelector } from '../redux/hooks';
-import { selectIsDatabaseDamaged, selectSaveStatus } from '../redux/saveStatus/selectors';
 import { RecoveryContext } from './RecoveryContext';
 import ScreenBanner from './ui/ScreenBanner';
 
@@ -8,7 +9,7 @@ import ScreenBanner from './ui/ScreenBanner';
 export default function StorageBanner(): ReactElement | null {
   const openRecovery = useContext(RecoveryContext);
   const isDamaged = useAppSelector(selectIsDatabaseDamaged);
-  const hasUnsavedChanges = useAppSelector(state => selectSaveStatus(state) === 'notSaved');
+  const hasUnsavedChanges = useHasSaveFailed();
 
   if (isDamaged) {
     return (

@@ -44,7 +44,11 @@ function applyWorksheetChange(entry: WorksheetEntry, change: WorksheetChange): W
         : { strokes: drawings[change.fieldId]?.strokes ?? [], pngCache: change.pngCache };
     drawings = applyPatch(drawings, { [change.fieldId]: drawing }, hasStrokes);
   }
-  const hasContent = Object.keys(drawings).length > 0 || Object.keys(values).length > 0;
+  // The first term spares a keystroke from listing every key of `values`.
+  const hasContent =
+    (change.kind === 'fieldValues' && Object.values(change.values).some(hasValue)) ||
+    Object.keys(drawings).length > 0 ||
+    Object.keys(values).length > 0;
   const updatedAt = isUserEdit(change)
     ? getLaterTimestamp(entry.updatedAt, change.changedAt)
     : entry.updatedAt;

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 export const MS_PER_MINUTE = 60_000;
 
-/** ISO 8601 with milliseconds and the UTC offset in force where it was recorded. */
+/** ISO 8601 with milliseconds. A time that prints has the UTC offset where it was recorded. */
 export type Timestamp = string;
 
 export function toTimestamp(time: moment.Moment): Timestamp {
@@ -11,6 +11,11 @@ export function toTimestamp(time: moment.Moment): Timestamp {
 
 export function getCurrentTimestamp(): Timestamp {
   return toTimestamp(moment());
+}
+
+/** For the time of an autosaved edit, which never prints. Much faster than `moment`. */
+export function getCurrentUtcTimestamp(): Timestamp {
+  return new Date().toISOString();
 }
 
 /** Timestamps with different offsets do not sort as strings; compare this value instead. */
@@ -39,8 +44,8 @@ export function formatTime(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('HH:mm');
 }
 
-/** The time for a timestamp of today, otherwise the date. */
+/** The time for a timestamp of today, otherwise the date. Both are in the device's time zone. */
 export function formatRecentTime(timestamp: Timestamp, nowMs: number): string {
-  const date = formatDate(timestamp);
-  return date === formatDate(toTimestamp(moment(nowMs))) ? formatTime(timestamp) : date;
+  const time = moment(getEpochMs(timestamp));
+  return time.format(time.isSame(nowMs, 'day') ? 'HH:mm' : 'YYYY-MM-DD');
 }

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { showToast } from '../components/ui/toast';
 import { startAutosave } from '../redux/autosave';
+import { selectIsDatabaseDamaged } from '../redux/database/selectors';
 import { useAppSelector, useAppStore } from '../redux/hooks';
-import { selectIsDatabaseDamaged, selectSaveStatus } from '../redux/saveStatus/selectors';
 import { useServices } from '../services/ServicesContext';
+import { useHasSaveFailed } from './useSaveStatus';
 
 const SAVE_FAILURE_MESSAGE =
   'Could not save. Your entries are still here, and Tailboard keeps trying.';
@@ -12,10 +13,9 @@ const SAVE_FAILURE_MESSAGE =
 export function useAutosave(): void {
   const store = useAppStore();
   const { systemEvents } = useServices();
+  const isDamaged = useAppSelector(selectIsDatabaseDamaged);
   // A damaged database gets its own screen.
-  const isFailing = useAppSelector(
-    state => selectSaveStatus(state) === 'notSaved' && !selectIsDatabaseDamaged(state),
-  );
+  const isFailing = useHasSaveFailed() && !isDamaged;
 
   useEffect(() => startAutosave(store, systemEvents), [store, systemEvents]);
 

@@ -1,6 +1,5 @@
 import type { SystemEvents, Unsubscribe } from '../services/deviceServices';
 import { flushChanges } from './periodContent/thunks';
-import { selectSaveStatus } from './saveStatus/selectors';
 import type { AppStore } from './store';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -22,7 +21,7 @@ export function startAutosave(
   }
 
   function updateRetryTimer(): void {
-    if (selectSaveStatus(store.getState()) === 'notSaved') {
+    if (store.getSaveStatus() === 'notSaved') {
       retryTimer ??= setInterval(flushStore, RETRY_INTERVAL_MS);
     } else {
       stopRetrying();
@@ -31,14 +30,14 @@ export function startAutosave(
 
   // Android freezes timers in the background, so the flush starts from the event itself.
   const unsubscribeFromActivity = systemEvents.subscribeToAppActivity(flushStore);
-  const unsubscribeFromStore = store.subscribe(updateRetryTimer);
+  const unsubscribeFromStatus = store.subscribeToSaveStatus(updateRetryTimer);
   // The store can already hold unsaved changes when Android remounts the app.
   updateRetryTimer();
   flushStore();
 
   return () => {
     unsubscribeFromActivity();
-    unsubscribeFromStore();
+    unsubscribeFromStatus();
     stopRetrying();
   };
 }

@@ -8,9 +8,9 @@ import {
 import type { FileService } from '../services/deviceServices';
 import type { Repository } from '../storage/repository';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
+import { damageDetected } from './database/slice';
 import { recordLastEdits } from './incidents/recordLastEdits';
 import { rootReducer } from './rootReducer';
-import { damageDetected, saveStatusChanged } from './saveStatus/slice';
 
 interface StoreDependencies {
   repository: Repository;
@@ -21,9 +21,12 @@ interface ThunkDependencies extends StoreDependencies {
   writeQueue: WriteQueue;
 }
 
+/** Kept out of the Redux state, where each change of it would run every selector on screen. */
+type SaveStatusSource = Pick<WriteQueue, 'getSaveStatus' | 'subscribeToSaveStatus'>;
+
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState> & SaveStatusSource & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,
@@ -32,11 +35,11 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 
 export function createAppStore({ repository, files }: StoreDependencies): AppStore {
-  const writeQueue = createWriteQueue(repository, {
-    onStatusChange: status => store.dispatch(saveStatusChanged(status)),
-    onCommit: changes => store.dispatch(recordLastEdits(changes)),
-  });
-  const store: AppStore = configureStore({
+  const writeQueue: WriteQueue = createWriteQueue(repository, changes =>
+    store.dispatch(recordLastEdits(changes)),
+  );
+  const { getSaveStatus, subscribeToSaveStatus } = writeQueue;
+  const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -47,5 +50,5 @@ export function createAppStore({ repository, files }: StoreDependencies): AppSto
       }),
   });
   repository.addDamageListener(() => store.dispatch(damageDetected()));
-  return store;
+  return { ...store, getSaveStatus, subscribeToSaveStatus };
 }

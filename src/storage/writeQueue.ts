@@ -12,25 +12,24 @@ export interface WriteQueue {
   getPendingChanges(): Change[];
   /** Drops the pending changes of deleted periods. */
   discardChanges(periodIds: string[]): void;
-}
-
-interface WriteQueueListeners {
-  onStatusChange(status: SaveStatus): void;
-  onCommit(changes: Change[]): void;
+  getSaveStatus(): SaveStatus;
+  /** Returns a function that unsubscribes `listener`. */
+  subscribeToSaveStatus(listener: () => void): () => void;
 }
 
 /** Holds each change until its transaction has committed or a newer change has superseded it. */
 export function createWriteQueue(
   repository: Pick<Repository, 'saveChanges'>,
-  listeners: WriteQueueListeners,
+  onCommit: (changes: Change[]) => void,
 ): WriteQueue {
   const flushTimer = createFlushTimer(flushChanges);
+  const statusListeners = new Set<() => void>();
   let pendingChanges: PendingChange[] = [];
   let reportedStatus: SaveStatus = 'saved';
   let lastFlush = Promise.resolve();
   let isFlushQueued = false;
 
-  function getStatus(): SaveStatus {
+  function computeStatus(): SaveStatus {
     if (pendingChanges.length === 0) {
       return 'saved';
     }
@@ -38,10 +37,10 @@ export function createWriteQueue(
   }
 
   function reportStatus(): void {
-    const status = getStatus();
+    const status = computeStatus();
     if (status !== reportedStatus) {
       reportedStatus = status;
-      listeners.onStatusChange(status);
+      statusListeners.forEach(listener => listener());
     }
   }
 
@@ -55,7 +54,7 @@ export function createWriteQueue(
     }
     const committedChanges = new Set(batch);
     pendingChanges = pendingChanges.filter(pending => !committedChanges.has(pending));
-    listeners.onCommit(changes);
+    onCommit(changes);
     return true;
   }
 
@@ -113,5 +112,17 @@ export function createWriteQueue(
     reportStatus();
   }
 
-  return { enqueueChange, flushChanges, getPendingChanges, discardChanges };
+  function subscribeToSaveStatus(listener: () => void): () => void {
+    statusListeners.add(listener);
+    return () => statusListeners.delete(listener);
+  }
+
+  return {
+    enqueueChange,
+    flushChanges,
+    getPendingChanges,
+    discardChanges,
+    getSaveStatus: () => reportedStatus,
+    subscribeToSaveStatus,
+  };
 }

@@ -18,3 +18,9 @@ it('names the offset of a time that was recorded in another zone than its refere
 
   expect(text).toBe('2027-01-09 00:55 UTC-08:00');
 });
+
+it('formats an edit that was stored in UTC in the time zone of the device', () => {
+  const nowMs = Date.parse('2027-01-09T23:59:00-06:00');
+
+  expect(formatRecentTime('2027-01-10T05:56:00.000Z', nowMs)).toBe('23:56');
+});

@@ -5,19 +5,22 @@ type FaultTiming = 'beforeCall' | 'afterCall';
  * takes effect first, like a COMMIT whose result is lost.
  */
 export function injectFaults(connection, shouldFail, timing: FaultTiming = 'beforeCall') {
-  const wrapMethod = methodName => async (sql, params) => {
-    if (!shouldFail(sql, params ?? [])) {
-      return connection[methodName](sql, params);
+  async function runCall(sql, params, call) {
+    if (!shouldFail(sql, params)) {
+      return call();
     }
     if (timing === 'afterCall') {
-      await connection[methodName](sql, params);
+      await call();
     }
     throw new Error('disk I/O error');
-  };
+  }
 
   return {
-    execAsync: wrapMethod('execAsync'),
-    runAsync: wrapMethod('runAsync'),
-    getAllAsync: wrapMethod('getAllAsync'),
+    execAsync: sql => runCall(sql, [], () => connection.execAsync(sql)),
+    getAllAsync: (sql, params) => runCall(sql, params, () => connection.getAllAsync(sql, params)),
+    prepareAsync: async sql => {
+      const statement = await runCall(sql, [], () => connection.prepareAsync(sql));
+      return { executeAsync: params => runCall(sql, params, () => statement.executeAsync(params)) };
+    },
   };
 }

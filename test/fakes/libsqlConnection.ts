@@ -1,7 +1,7 @@
 import Database from 'libsql';
-import type { SqliteConnection, SqlValue } from '../../src/storage/sqlite/connection';
+import type { SqliteDriver, SqlValue } from '../../src/storage/sqlite/connection';
 
-interface LibsqlConnection extends SqliteConnection {
+interface LibsqlConnection extends SqliteDriver {
   closeAsync(): Promise<void>;
 }
 
@@ -15,7 +15,10 @@ export function openLibsqlConnection(databasePath = ':memory:'): LibsqlConnectio
     execAsync: async sql => {
       database.exec(sql);
     },
-    runAsync: async (sql, params) => database.prepare(sql).run(params),
+    prepareAsync: async sql => {
+      const statement = database.prepare(sql);
+      return { executeAsync: async params => statement.run(params) };
+    },
     getAllAsync: async <Row>(sql: string, params: SqlValue[]) =>
       database.prepare(sql).all(params) as Row[],
     closeAsync: async () => {

@@ -1,6 +1,6 @@
 import { startAutosave } from '../../src/redux/autosave';
+import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
 import { flushChanges } from '../../src/redux/periodContent/thunks';
-import { selectIsDatabaseDamaged, selectSaveStatus } from '../../src/redux/saveStatus/selectors';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { readEntry } from '../storage/support/repositories';
 import { createIncidentFixture } from '../support/incidentFixture';
@@ -20,7 +20,7 @@ afterEach(() => jest.useRealTimers());
 async function failPendingWrite() {
   services.repository.failNextWrite();
   await store.dispatch(flushChanges());
-  expect(selectSaveStatus(store.getState())).toBe('notSaved');
+  expect(store.getSaveStatus()).toBe('notSaved');
 }
 
 it('writes pending text as soon as the app leaves the foreground', async () => {
@@ -37,7 +37,7 @@ it('retries a failed write on return to the foreground', async () => {
   services.systemEvents.emitAppActivity(true);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
+  expect(store.getSaveStatus()).toBe('saved');
 });
 
 it('retries a failed write with the next change', async () => {
@@ -46,7 +46,7 @@ it('retries a failed write with the next change', async () => {
   store.dispatch(setFieldValues(periodId, 'CW-A', { isUnified: true }));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
+  expect(store.getSaveStatus()).toBe('saved');
 });
 
 it('retries every 5 seconds while writes fail', async () => {
@@ -67,7 +67,7 @@ it('resumes retrying when it is started again', async () => {
   startAutosave(store, services.systemEvents);
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
+  expect(store.getSaveStatus()).toBe('saved');
 });
 
 it('leaves no timer running after a successful retry', async () => {

@@ -6,7 +6,6 @@ import {
   switchPeriod,
 } from '../../src/redux/incidents/thunks';
 import { flushChanges, openPeriod, saveEdit } from '../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../src/redux/saveStatus/selectors';
 import { openWorksheet } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../fakes/faultyConnection';
@@ -40,7 +39,7 @@ async function runScenario(openConnection, endFault) {
       return action();
     });
   const repository = await runAction(() => openSqliteRepository(openConnection()));
-  const { dispatch, getState } = await runAction(() => launchStore({ repository }));
+  const { dispatch, getState, getSaveStatus } = await runAction(() => launchStore({ repository }));
   const runThunk = thunk => runAction(() => dispatch(thunk));
   let sequence = 0;
 
@@ -70,7 +69,7 @@ async function runScenario(openConnection, endFault) {
   endFault();
   await dispatch(flushChanges());
 
-  expect(selectSaveStatus(getState())).toBe('saved');
+  expect(getSaveStatus()).toBe('saved');
   expect(await readStoredPeriods(repository, 'fire')).toEqual([
     { index: 1, isCurrent: true, model: firstModel },
     { index: 2, isCurrent: false, model: secondModel },

@@ -1,6 +1,6 @@
+import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
 import { flushChanges, readPeriodContent } from '../../src/redux/periodContent/thunks';
-import { selectIsDatabaseDamaged, selectSaveStatus } from '../../src/redux/saveStatus/selectors';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 it('reports "notSaved"', () => {
-  expect(selectSaveStatus(store.getState())).toBe('notSaved');
+  expect(store.getSaveStatus()).toBe('notSaved');
 });
 
 it('does not report damage', () => {

@@ -7,6 +7,7 @@ const failingSql = fc.constantFrom(
   /BEGIN/,
   /COMMIT/,
   /INTO drawings/,
+  /INTO save_field_value/,
   /DELETE FROM field_values/,
   /INTO task_checks/,
 );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppStore } from '../../redux/hooks';
 import { flushChanges } from '../../redux/periodContent/thunks';
-import { selectSaveStatus } from '../../redux/saveStatus/selectors';
 
 /**
  * Delays the screen's removal until pending changes are written, because closing a PDF can crash
@@ -17,7 +16,7 @@ export function useFlushBeforeRemoval(): void {
     return navigation.addListener('beforeRemove', async event => {
       if (phase === 'flushing') {
         event.preventDefault();
-      } else if (phase === 'idle' && selectSaveStatus(store.getState()) !== 'saved') {
+      } else if (phase === 'idle' && store.getSaveStatus() !== 'saved') {
         event.preventDefault();
         phase = 'flushing';
         await store.dispatch(flushChanges());

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SaveStatus } from '../../domain/saveStatus';
-import { useAppSelector } from '../../redux/hooks';
-import { selectSaveStatus } from '../../redux/saveStatus/selectors';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 import type { ColorName } from '../../theme/themes';
 import BarCaption from '../ui/BarCaption';
 
@@ -12,6 +11,6 @@ const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
 };
 
 export default function SaveStatusLabel(): ReactElement {
-  const { text, color } = STATUS_LABELS[useAppSelector(selectSaveStatus)];
+  const { text, color } = STATUS_LABELS[useSaveStatus()];
   return <BarCaption color={color}>{text}</BarCaption>;
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { IncidentSummary, OperationalPeriod } from '../../domain/incident';
 import { getLaterTimestamp } from '../../domain/lastEdit';
+import { memoizeByIdentity } from '../../domain/memoize';
 import { getEpochMs } from '../../domain/timestamp';
 import type { RootState } from '../store';
 
@@ -70,14 +71,12 @@ export function selectLatestPeriod(
   return selectPeriods(state, incidentId).at(-1);
 }
 
-const selectLoadedPeriodsById = createSelector(
-  [(state: RootState) => state.incidents.periods],
-  periods => indexPeriods(Object.values(periods).flat()),
+const indexLoadedPeriods = memoizeByIdentity((periods: Record<string, OperationalPeriod[]>) =>
+  indexPeriods(Object.values(periods).flat()),
 );
 
-const selectCurrentPeriodsById = createSelector(
-  [(state: RootState) => state.incidents.summaries],
-  summaries => indexPeriods(Object.values(summaries).map(summary => summary.currentPeriod)),
+const indexCurrentPeriods = memoizeByIdentity((summaries: Record<string, IncidentSummary>) =>
+  indexPeriods(Object.values(summaries).map(summary => summary.currentPeriod)),
 );
 
 function indexPeriods(periods: OperationalPeriod[]): Map<string, OperationalPeriod> {
@@ -86,7 +85,6 @@ function indexPeriods(periods: OperationalPeriod[]): Map<string, OperationalPeri
 
 /** Finds every incident's current period, and the other periods of opened incidents. */
 export function selectPeriod(state: RootState, periodId: string): OperationalPeriod | undefined {
-  return (
-    selectLoadedPeriodsById(state).get(periodId) ?? selectCurrentPeriodsById(state).get(periodId)
-  );
+  const { periods, summaries } = state.incidents;
+  return indexLoadedPeriods(periods).get(periodId) ?? indexCurrentPeriods(summaries).get(periodId);
 }

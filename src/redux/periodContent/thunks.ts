@@ -2,7 +2,7 @@ import { applyChange } from '../../domain/applyChange';
 import type { Edit } from '../../domain/change';
 import type { PeriodContent, PeriodRecord } from '../../domain/periodContent';
 import type { WorksheetCode } from '../../domain/template';
-import { getCurrentTimestamp } from '../../domain/timestamp';
+import { getCurrentUtcTimestamp } from '../../domain/timestamp';
 import type { WorksheetHistoryItem } from '../../domain/worksheet';
 import type { WriteQueue } from '../../storage/writeQueue';
 import { selectPeriod } from '../incidents/selectors';
@@ -35,7 +35,7 @@ export function saveEdit(periodId: string, edit: Edit): AppThunk {
     if (!selectPeriod(getState(), periodId)) {
       return;
     }
-    const change = { ...edit, periodId, changedAt: getCurrentTimestamp() };
+    const change = { periodId, changedAt: getCurrentUtcTimestamp(), ...edit };
     // Queued first, so that a store subscriber that throws cannot prevent the write.
     writeQueue.enqueueChange(change);
     dispatch(contentChanged(change));

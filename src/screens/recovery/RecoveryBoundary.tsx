@@ -2,9 +2,9 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { RecoveryContext } from '../../components/RecoveryContext';
 import OverlayHost from '../../components/ui/OverlayHost';
 import { useAutosave } from '../../hooks/useAutosave';
+import { selectIsDatabaseDamaged } from '../../redux/database/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { flushChanges } from '../../redux/periodContent/thunks';
-import { selectIsDatabaseDamaged } from '../../redux/saveStatus/selectors';
 import DamagedDatabaseOverlay from './DamagedDatabaseOverlay';
 import RenderErrorBoundary from './RenderErrorBoundary';
 

@@ -3,8 +3,7 @@ import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import type { SaveStatus } from '../../domain/saveStatus';
-import { useAppSelector } from '../../redux/hooks';
-import { selectSaveStatus } from '../../redux/saveStatus/selectors';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 
 const STATUS_MESSAGES: Record<SaveStatus, string> = {
   saving: 'Your latest entries are being saved.',
@@ -17,7 +16,7 @@ interface Props {
 }
 
 export default function RenderErrorScreen({ onContinue }: Props): ReactElement {
-  const saveStatus = useAppSelector(selectSaveStatus);
+  const saveStatus = useSaveStatus();
   return (
     <Screen>
       <EmptyState

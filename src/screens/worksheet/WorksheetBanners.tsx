@@ -5,9 +5,8 @@ import PeriodBanners from '../../components/period/PeriodBanners';
 import ScreenBanner from '../../components/ui/ScreenBanner';
 import type { WorksheetCode } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
+import { useHasSaveFailed } from '../../hooks/useSaveStatus';
 import type { AppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
-import { selectSaveStatus } from '../../redux/saveStatus/selectors';
 import { spacing } from '../../theme/metrics';
 import CopyForwardBanner from './copyForward/CopyForwardBanner';
 
@@ -28,7 +27,7 @@ export default function WorksheetBanners(props: Props): ReactElement {
   const { periodId, templateCode, isEditing, isFullScreen, isRollCall } = props;
   const navigation = useNavigation<AppNavigation>();
   const { height, isTablet } = useLayout();
-  const hasSaveFailed = useAppSelector(state => selectSaveStatus(state) === 'notSaved');
+  const hasSaveFailed = useHasSaveFailed();
   const showsPeriodBanners = !isEditing || isTablet || height >= MIN_HEIGHT_WHILE_EDITING;
 
   return (

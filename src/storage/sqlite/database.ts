@@ -1,5 +1,5 @@
 import { DamagedDatabaseError } from '../errors';
-import type { SqliteConnection } from './connection';
+import type { SqliteConnection, Statement } from './connection';
 
 // Errors are matched by message because expo-sqlite garbles the result code on Android.
 const NO_TRANSACTION_MESSAGE = 'no transaction is active';
@@ -21,6 +21,8 @@ export interface Database {
   /** For statements that cannot run in a transaction. Rejects once corruption has been found. */
   runWriteTask<Result>(task: Task<Result>): Promise<Result>;
   runTransaction<Result>(task: Task<Result>): Promise<Result>;
+  /** Commits all of `statements` or none. */
+  commitStatements(statements: Statement[]): Promise<void>;
   addDamageListener(listener: () => void): void;
 }
 
@@ -91,6 +93,16 @@ export function createDatabase(connection: SqliteConnection): Database {
     });
   }
 
+  function commitStatements(statements: Statement[]): Promise<void> {
+    const runStatements = async (): Promise<void> => {
+      for (const { sql, params } of statements) {
+        await connection.runAsync(sql, params);
+      }
+    };
+    // A single statement is its own transaction, so it is durable after one native call.
+    return statements.length === 1 ? runWriteTask(runStatements) : runTransaction(runStatements);
+  }
+
   function addDamageListener(listener: () => void): void {
     damageListeners.push(listener);
     if (damageError) {
@@ -98,5 +110,5 @@ export function createDatabase(connection: SqliteConnection): Database {
     }
   }
 
-  return { runTask, runWriteTask, runTransaction, addDamageListener };
+  return { runTask, runWriteTask, runTransaction, commitStatements, addDamageListener };
 }

@@ -1,6 +1,7 @@
 import { DamagedDatabaseError, NewerDatabaseError } from '../errors';
-import { getRow, stripNulFromParams, type SqliteConnection } from './connection';
+import { createConnection, getRow, type SqliteConnection, type SqliteDriver } from './connection';
 import { createDatabase, type Database } from './database';
+import { PROCEDURES } from './procedures';
 
 /** `quick_check` reads every page, so a larger file would delay each launch. 16 MB at 4 KB. */
 const MAX_CHECKED_PAGE_COUNT = 4096;
@@ -17,16 +18,18 @@ const PRAGMAS = `
 
 /** Validates, configures and migrates the database. A rejected file receives no write. */
 export async function openDatabase(
-  connection: SqliteConnection,
+  driver: SqliteDriver,
   migrations: readonly string[],
 ): Promise<Database> {
-  const database = createDatabase(stripNulFromParams(connection));
+  const connection = createConnection(driver);
+  const database = createDatabase(connection);
   const storedVersion = await database.runTask(() => validateFile(connection, migrations.length));
   await database.runWriteTask(() => connection.execAsync(PRAGMAS));
   for (let version = storedVersion; version < migrations.length; version++) {
     const script = `${migrations[version]} PRAGMA user_version = ${version + 1};`;
     await database.runTransaction(() => connection.execAsync(script));
   }
+  await database.runTask(() => connection.execAsync(PROCEDURES));
   return database;
 }
 

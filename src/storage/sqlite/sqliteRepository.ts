@@ -1,27 +1,24 @@
-import { isUserEdit, type Change } from '../../domain/change';
+import type { Change } from '../../domain/change';
 import type { Repository } from '../repository';
-import { writeChecklistChange } from './checklistWrites';
-import type { SqliteConnection } from './connection';
+import { getChecklistStatements } from './checklistStatements';
+import type { SqliteDriver, Statement } from './connection';
 import { readPeriod } from './incidentReads';
 import { createIncidentRepository } from './incidentRepository';
-import { touchPeriod } from './lastEditWrites';
 import { MIGRATIONS } from './migrations';
 import { openDatabase } from './openDatabase';
 import { readPeriodRecord, readPeriodText, readWorksheetText } from './periodRecordReads';
 import { readSettings, writeSettings } from './settings';
 import { runPendingVacuum } from './vacuum';
-import { writeWorksheetChange } from './worksheetWrites';
+import { getWorksheetStatements } from './worksheetStatements';
 
 /**
  * Rejects with DamagedDatabaseError or NewerDatabaseError without writing to the file.
- * The caller owns `sqliteConnection` and closes it.
+ * The caller owns `driver` and closes it.
  */
-export async function openSqliteRepository(
-  sqliteConnection: SqliteConnection,
-): Promise<Repository> {
-  const database = await openDatabase(sqliteConnection, MIGRATIONS);
+export async function openSqliteRepository(driver: SqliteDriver): Promise<Repository> {
+  const database = await openDatabase(driver, MIGRATIONS);
   await runPendingVacuum(database);
-  const { runTask, runTransaction, addDamageListener } = database;
+  const { runTask, runTransaction, commitStatements, addDamageListener } = database;
 
   return {
     ...createIncidentRepository(database),
@@ -30,22 +27,13 @@ export async function openSqliteRepository(
     listPeriodText: incidentIds => runTask(connection => readPeriodText(connection, incidentIds)),
     listWorksheetText: (incidentId, templateCode) =>
       runTask(connection => readWorksheetText(connection, incidentId, templateCode)),
-    saveChanges: changes => runTransaction(connection => writeChanges(connection, changes)),
+    saveChanges: changes => commitStatements(changes.flatMap(getChangeStatements)),
     getSettings: () => runTask(readSettings),
     saveSettings: settings => runTransaction(connection => writeSettings(connection, settings)),
     addDamageListener,
   };
 }
 
-async function writeChanges(connection: SqliteConnection, changes: Change[]): Promise<void> {
-  for (const change of changes) {
-    if ('role' in change) {
-      await writeChecklistChange(connection, change);
-    } else {
-      await writeWorksheetChange(connection, change);
-    }
-    if (isUserEdit(change)) {
-      await touchPeriod(connection, change.periodId, change.changedAt);
-    }
-  }
+function getChangeStatements(change: Change): Statement[] {
+  return 'role' in change ? getChecklistStatements(change) : getWorksheetStatements(change);
 }

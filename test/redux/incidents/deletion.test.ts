@@ -4,7 +4,6 @@ import {
 } from '../../../src/domain/cachePaths';
 import { deleteIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readEntry } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';
@@ -59,7 +58,7 @@ describe.each([
 
     await store.dispatch(createThunk());
 
-    expect(selectSaveStatus(store.getState())).toBe('saved');
+    expect(store.getSaveStatus()).toBe('saved');
   });
 
   it('makes a later edit to the period a no-op', async () => {
@@ -67,7 +66,7 @@ describe.each([
 
     store.dispatch(setFieldValues(periodId, 'CW-F', { address: 'Late blur' }));
 
-    expect(selectSaveStatus(store.getState())).toBe('saved');
+    expect(store.getSaveStatus()).toBe('saved');
   });
 
   it('keeps the unsaved changes when it fails', async () => {

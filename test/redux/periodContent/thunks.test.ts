@@ -8,7 +8,6 @@ import {
   readPeriodContent,
   readWorksheetHistory,
 } from '../../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
@@ -71,7 +70,7 @@ it('flushes before a period is read for export', async () => {
 
   await store.dispatch(readPeriodContent(periodId));
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
+  expect(store.getSaveStatus()).toBe('saved');
 });
 
 it('keeps a period that is read for export out of the store', async () => {

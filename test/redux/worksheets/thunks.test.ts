@@ -1,6 +1,5 @@
 import { selectDrawing, selectWorksheetEntry } from '../../../src/redux/periodContent/selectors';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
 import {
   openWorksheet,
   setFieldValues,
@@ -35,7 +34,7 @@ it('writes nothing when a worksheet opens again', async () => {
 
   store.dispatch(openWorksheet(periodId, 'CW-F'));
 
-  expect(selectSaveStatus(store.getState())).toBe('saved');
+  expect(store.getSaveStatus()).toBe('saved');
 });
 
 it('stores the PNG path of the current strokes', () => {

@@ -9,7 +9,6 @@ import {
 } from '../../../src/redux/incidents/thunks';
 import { selectPeriodContent } from '../../../src/redux/periodContent/selectors';
 import { openPeriod, readPeriodContent, saveEdit } from '../../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
@@ -127,7 +126,7 @@ export class ModeledApp {
     )) {
       expect(convertToModel(selectPeriodContent(state, id))).toEqual(model);
     }
-    if (selectSaveStatus(state) !== 'saved') {
+    if (this.store.getSaveStatus() !== 'saved') {
       return;
     }
     for (const incidentId of this.incidentIds) {

@@ -2,7 +2,6 @@ import { writeSync } from 'node:fs';
 import { selectLatestPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
 import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges, saveEdit } from '../../../src/redux/periodContent/thunks';
-import { selectSaveStatus } from '../../../src/redux/saveStatus/selectors';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
@@ -34,7 +33,7 @@ async function runUntilKilled(databasePath, seed) {
   const store = await launchStore({ repository });
   for (const [stepIndex, step] of steps.entries()) {
     await runStep(store, step, stepIndex);
-    if (selectSaveStatus(store.getState()) === 'saved') {
+    if (store.getSaveStatus() === 'saved') {
       reportSavedStepCount(stepIndex + 1);
     }
   }

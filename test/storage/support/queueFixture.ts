@@ -8,9 +8,7 @@ export async function createQueueFixture() {
   const saveChanges = jest.spyOn(repository, 'saveChanges');
   const statuses = [];
   const onCommit = jest.fn();
-  const writeQueue = createWriteQueue(repository, {
-    onStatusChange: status => statuses.push(status),
-    onCommit,
-  });
+  const writeQueue = createWriteQueue(repository, onCommit);
+  writeQueue.subscribeToSaveStatus(() => statuses.push(writeQueue.getSaveStatus()));
   return { repository, writeQueue, saveChanges, statuses, onCommit };
 }

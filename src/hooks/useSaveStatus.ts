@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import type { SaveStatus } from '../domain/saveStatus';
+import { useAppStore } from '../redux/hooks';
+
+export function useSaveStatus(): SaveStatus {
+  const { subscribeToSaveStatus, getSaveStatus } = useAppStore();
+  return useSyncExternalStore(subscribeToSaveStatus, getSaveStatus);
+}
+
+/** Unlike `useSaveStatus`, it renders nothing again during a successful save. */
+export function useHasSaveFailed(): boolean {
+  const { subscribeToSaveStatus, getSaveStatus } = useAppStore();
+  return useSyncExternalStore(subscribeToSaveStatus, () => getSaveStatus() === 'notSaved');
+}
