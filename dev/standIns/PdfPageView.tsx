@@ -1,31 +1,22 @@
-import pdfWorkerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import type { PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { type Remote, wrap } from 'comlink';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { PAGE_SIZE } from '../../src/domain/geometry';
 import type { PdfPageViewProps } from '../../src/services/deviceServices';
 import { readAssetBytes } from './assets';
+import type { PdfPageWorker } from './pdfPageWorker';
 
-let sharedWorker: PDFWorker | undefined;
+let pdfPageWorker: Remote<PdfPageWorker> | undefined;
 
 /** Returns an image, because Chromium loses thin rules when it scales a canvas down. */
 async function renderPage(assetPath: string, pixelWidth: number): Promise<HTMLImageElement> {
-  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  pdfjs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
-  sharedWorker ??= new pdfjs.PDFWorker();
+  pdfPageWorker ??= wrap(
+    new Worker(new URL('./pdfPageWorker.ts', import.meta.url), { type: 'module' }),
+  );
+  const png = await pdfPageWorker.renderPage(await readAssetBytes(assetPath), pixelWidth);
 
-  const data = await readAssetBytes(assetPath);
-  const pdfDocument = await pdfjs.getDocument({ data, worker: sharedWorker }).promise;
-  const page = await pdfDocument.getPage(1);
-  const viewport = page.getViewport({ scale: pixelWidth / PAGE_SIZE.width });
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.round(viewport.width);
-  canvas.height = Math.round(viewport.height);
-  await page.render({ canvas, viewport }).promise;
-  await pdfDocument.destroy();
-
-  const image = Object.assign(new Image(), { alt: '', src: canvas.toDataURL() });
+  const image = Object.assign(new Image(), { alt: '', src: URL.createObjectURL(png) });
   image.style.cssText = 'display: block; width: 100%; height: 100%';
   await image.decode();
+  URL.revokeObjectURL(image.src);
   return image;
 }
 
