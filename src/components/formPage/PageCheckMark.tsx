@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 import type { Rect } from '../../domain/geometry';
 import { CHECK_MARK_WIDTH, getCheckMarkPoints, PAPER_COLORS } from '../../domain/paper';
@@ -8,7 +8,7 @@ interface Props {
   box: Rect;
 }
 
-export default function PageCheckMark({ box }: Props): ReactElement {
+function PageCheckMark({ box }: Props): ReactElement {
   return (
     <PageBox rect={box} testID="page-check-mark">
       <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.w} ${box.h}`}>
@@ -26,3 +26,5 @@ export default function PageCheckMark({ box }: Props): ReactElement {
     </PageBox>
   );
 }
+
+export default memo(PageCheckMark);

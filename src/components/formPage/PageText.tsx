@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { Rect } from '../../domain/geometry';
 import { PAPER_COLORS } from '../../domain/paper';
 import { fitText } from '../../domain/text/fitText';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Text with the size and line breaks that the PDF gives it. */
-export default function PageText({ text, box, color = PAPER_COLORS.entry }: Props): ReactElement {
+function PageText({ text, box, color = PAPER_COLORS.entry }: Props): ReactElement {
   const { fontSize, lines, continuationMark } = useMemo(
     () => fitText(text, box, FONT_METRICS),
     [text, box],
@@ -30,3 +30,5 @@ export default function PageText({ text, box, color = PAPER_COLORS.entry }: Prop
     </>
   );
 }
+
+export default memo(PageText);

@@ -95,7 +95,6 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
         <CoverableView isCovered={mode !== 'form'}>
           <Canvas
             {...viewProps}
-
             appearanceCount={appearanceCount}
             isFullScreen={isFullScreen}
             onOpenList={fieldId => showView('fieldList', fieldId)}

@@ -1,18 +1,12 @@
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import PrefillOverlay from '../../../components/formPage/PrefillOverlay';
-import type { FieldType, WorksheetTemplate } from '../../../domain/template';
-import CheckboxOverlay from './CheckboxOverlay';
-import type { FieldOverlayProps } from './fieldOverlayProps';
+import { isEditableField } from '../../../domain/fields/fieldLookup';
+import type { WorksheetTemplate } from '../../../domain/template';
+import { groupFieldsByRow } from './fieldGroups';
+import FormulaOverlay from './FormulaOverlay';
 import SketchOverlay from './SketchOverlay';
 import TableNoteOverlay from './TableNoteOverlay';
-import TextOverlay from './TextOverlay';
-
-const FIELD_OVERLAYS: Partial<Record<FieldType, ComponentType<FieldOverlayProps>>> = {
-  text: TextOverlay,
-  multiline: TextOverlay,
-  checkbox: CheckboxOverlay,
-  drawing: SketchOverlay,
-};
+import ValuesOverlay from './ValuesOverlay';
 
 interface Props {
   periodId: string;
@@ -20,31 +14,30 @@ interface Props {
   page: number;
 }
 
-/** Everything that has been entered on one page. */
+/** Everything that has been entered on one page. Each part subscribes to its own values. */
 function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
+  const fields = template.fields.filter(field => field.page === page);
+  const valueFields = fields.filter(field => isEditableField(field) && field.type !== 'drawing');
+  const formulaFields = fields.filter(field => field.formula);
+  const sketchFields = fields.filter(field => field.type === 'drawing');
+  const tables = template.tables.filter(table => table.overflowNote.page === page);
+  const worksheetKey = { periodId, templateCode: template.code };
+
   return (
     <>
       <PrefillOverlay template={template} page={page} periodId={periodId} />
-      {template.fields
-        .filter(field => field.page === page)
-        .map(field => {
-          const Overlay = FIELD_OVERLAYS[field.type];
-          return (
-            Overlay && (
-              <Overlay key={field.id} periodId={periodId} template={template} field={field} />
-            )
-          );
-        })}
-      {template.tables
-        .filter(table => table.overflowNote.page === page)
-        .map(table => (
-          <TableNoteOverlay
-            key={table.id}
-            periodId={periodId}
-            templateCode={template.code}
-            table={table}
-          />
-        ))}
+      {Array.from(groupFieldsByRow(valueFields), ([groupId, groupFields]) => (
+        <ValuesOverlay key={groupId} {...worksheetKey} fields={groupFields} />
+      ))}
+      {formulaFields.map(field => (
+        <FormulaOverlay key={field.id} periodId={periodId} template={template} field={field} />
+      ))}
+      {sketchFields.map(field => (
+        <SketchOverlay key={field.id} periodId={periodId} template={template} field={field} />
+      ))}
+      {tables.map(table => (
+        <TableNoteOverlay key={table.id} {...worksheetKey} table={table} />
+      ))}
     </>
   );
 }

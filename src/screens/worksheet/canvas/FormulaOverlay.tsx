@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { FieldOverlayProps } from './fieldOverlayProps';
 
-export default function TextOverlay({
+export default function FormulaOverlay({
   periodId,
   template,
   field,
