@@ -1,14 +1,14 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './themes';
+import { memoize } from '../domain/memoize';
+import type { Theme } from './themes';
 import { useTheme } from './useTheme';
 
-/** Builds a style sheet once per theme and returns the hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet, which is built on first use. */
 export function createThemedStyles<Styles extends Record<string, ViewStyle | TextStyle>>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(createStyles(lightTheme));
-  const darkStyles = StyleSheet.create(createStyles(darkTheme));
+  const getStyles = memoize((theme: Theme) => StyleSheet.create(createStyles(theme)));
   return function useStyles(): Styles {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

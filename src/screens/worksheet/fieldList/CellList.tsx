@@ -11,6 +11,10 @@ import type { ListScroll } from './useListScroll';
 
 const HIGHLIGHT_TIMEOUT_MS = 3000;
 
+/** In viewport heights. Mounting cells is most of the cost of opening the list. */
+const INITIAL_WINDOW_SIZE = 3;
+const WINDOW_SIZE = 5;
+
 interface Props {
   cells: ListCell[];
   target: FieldTarget | null;
@@ -52,7 +56,7 @@ export default function CellList({ cells, target, activeField, scroll }: Props):
         length: cells[index]?.height ?? 0,
       })}
       initialScrollIndex={initialIndex}
-      windowSize={5}
+      windowSize={scroll.hasUserScrolled || activeField ? WINDOW_SIZE : INITIAL_WINDOW_SIZE}
       // Android blurs an input that it detaches.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

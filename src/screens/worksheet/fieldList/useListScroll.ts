@@ -24,6 +24,7 @@ export interface ListScroll {
   /** Lets the last section scroll to the top. */
   footerHeight: number;
   topSectionId: string | undefined;
+  hasUserScrolled: boolean;
   scrollToSection: (sectionId: string) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleContentSizeChange: () => void;
@@ -35,6 +36,7 @@ export function useListScroll(options: Options): ListScroll {
   const { cells } = layout;
   const listRef = useRef<FlatList<ListCell>>(null);
   const [topSectionId, setTopSectionId] = useState(cells[0]?.sectionId);
+  const [hasUserScrolled, setHasUserScrolled] = useState(false);
   const positionRef = useRef({ offset: 0, topCell: cells[0], isProgrammatic: false });
   /** The latest target, until the user scrolls or edits. */
   const pinnedTargetRef = useRef(target);
@@ -99,6 +101,7 @@ export function useListScroll(options: Options): ListScroll {
     listRef,
     footerHeight,
     topSectionId,
+    hasUserScrolled,
     scrollToSection: sectionId => {
       pinnedTargetRef.current = null;
       scrollTo(findSectionCell(cells, sectionId)?.offset ?? 0);
@@ -107,6 +110,7 @@ export function useListScroll(options: Options): ListScroll {
       // The native view rounds a requested offset to whole pixels.
       if (Math.abs(contentOffset.y - positionRef.current.offset) >= 1) {
         pinnedTargetRef.current = null;
+        setHasUserScrolled(true);
         setPosition(contentOffset.y, false);
       }
     },
