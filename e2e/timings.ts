@@ -10,6 +10,7 @@ import {
   selectTab,
 } from './support/app';
 import { getFieldCell } from './support/canvas';
+import { getSectionChip, seedTransportLog } from './support/fieldList';
 import { tapPageRect, waitForFormPage } from './support/formPage';
 import { PINCH_STEP_COUNT, pinchScreen } from './support/gestures';
 import { getSketchPad, openTacticalSketch, replaceSketchStrokes } from './support/sketch';
@@ -81,16 +82,20 @@ async function measureSketchMs(page: Page, strokeCount: number) {
   return { moveMs: getMedian(moveSamples), commitMs: getMedian(commitSamples) };
 }
 
-benchmark.beforeEach(async ({ page }) => {
+async function openAppWithSamples(page: Page) {
   await openApp(page);
   await loadSampleIncidents(page);
-});
+}
 
 benchmark('start', async ({ page }) => {
+  await openAppWithSamples(page);
+  // Chromium writes its code cache during the second start. The phone app ships as bytecode.
+  await openApp(page);
   printTiming('Start, to the incident list', await measureAction(page, () => page.reload()));
 });
 
 benchmark('CW-M with 40 patients', async ({ page }) => {
+  await openAppWithSamples(page);
   await getButton(page, /^Route 9/).click();
   printTiming('Open the Form view', await measureTap(page, getWorksheetTile(page, 'CW-M')));
 
@@ -105,15 +110,32 @@ benchmark('CW-M with 40 patients', async ({ page }) => {
   await tapPageRect(page, getFieldCell('transportLog.12.injury', 'CW-M'));
   await getButton(page, 'Done').waitFor();
   printTiming('Keystroke in the Form view', await measureKeystroke(page));
+  printTiming('Next in the Form view', await measureTap(page, getButton(page, 'Next')));
   await getButton(page, 'Done').click();
 
   const fieldListTab = page.getByRole('tab', { name: 'Field list' });
   printTiming('Open the Field list', await measureTap(page, fieldListTab));
   await getInput(page, 'Patient 12, Main injury').click();
   printTiming('Keystroke in the Field list', await measureKeystroke(page));
+  printTiming('Next in the Field list', await measureTap(page, getButton(page, 'Next')));
+  await getButton(page, 'Done').click();
+
+  const formTab = page.getByRole('tab', { name: 'Form' });
+  printTiming('Return to the Form view', await measureTap(page, formTab));
+});
+
+benchmark('CW-M with 500 patients', async ({ page }) => {
+  await seedTransportLog(page, 500);
+  printTiming('Open a list of 500', await measureTap(page, getWorksheetTile(page, 'CW-M')));
+
+  await getSectionChip(page, 'Transport log').click();
+  await getInput(page, 'Patient 1, Main injury').click();
+  printTiming('Keystroke in a list of 500', await measureKeystroke(page));
+  printTiming('Next in a list of 500', await measureTap(page, getButton(page, 'Next')));
 });
 
 benchmark('IC checklist', async ({ page }) => {
+  await openAppWithSamples(page);
   await getButton(page, /^Dock Street/).click();
   await selectTab(page, 'Checklists');
   printTiming(
@@ -125,6 +147,7 @@ benchmark('IC checklist', async ({ page }) => {
 });
 
 benchmark('sketch', async ({ page }) => {
+  await openAppWithSamples(page);
   // The stroke that is being drawn is the 10th and the 5,000th.
   const small = await measureSketchMs(page, 9);
   const large = await measureSketchMs(page, 4999);
