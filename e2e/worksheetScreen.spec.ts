@@ -90,6 +90,18 @@ test.describe('Mayday', () => {
 
     await expect(getInput(page, 'Mayday 1, Received')).toBeFocused();
   });
+
+  test('moves an open editor past the entries of an earlier Mayday', async ({ page }) => {
+    await openCanvas(page);
+    await tapPageRect(page, addressCell);
+    await expect(getInput(page, 'Address')).toBeFocused();
+    await getButton(page, 'Mayday').click();
+    await getInput(page, 'Mayday 1, Received').fill('02:31');
+
+    await getButton(page, 'Mayday').click();
+
+    await expect(getInput(page, 'Mayday 1, Location')).toBeFocused();
+  });
 });
 
 test.describe('on a tablet in landscape', () => {

@@ -4,10 +4,11 @@ import { Keyboard, View } from 'react-native';
 import CoverableView from '../../components/formPage/CoverableView';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
 import WorksheetShareSheet from '../../components/share/WorksheetShareSheet';
-import { getEditableFields } from '../../domain/fields/fieldLookup';
+import { findNextMaydayField, getMaydayFields } from '../../domain/fields/maydayFields';
 import { useLayout } from '../../hooks/useLayout';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppStore } from '../../redux/hooks';
+import { selectFieldValues } from '../../redux/periodContent/selectors';
 import { flushChanges } from '../../redux/periodContent/thunks';
 import { openWorksheet } from '../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../templates/catalog';
@@ -22,8 +23,6 @@ import WorksheetRails from './WorksheetRails';
 import WorksheetTopBar from './WorksheetTopBar';
 import type { WorksheetViewProps } from './worksheetView';
 
-const MAYDAY_SECTION_ID = 'mayday';
-
 interface Props {
   params: RouteParams['Worksheet'];
   appearanceCount: number;
@@ -33,15 +32,13 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
   const { periodId, templateCode } = params;
   const template = getWorksheetTemplate(templateCode);
   const navigation = useNavigation<AppNavigation>();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'editPeriod' | null>(null);
   const { isLandscape, isLandscapePhone } = useLayout();
   const isFullScreen = (isLandscape && mode === 'form') || (isLandscapePhone && isEditing);
-  const maydayField = getEditableFields(template).find(
-    field => field.section === MAYDAY_SECTION_ID,
-  );
+  const [firstMaydayField] = getMaydayFields(template);
 
   useEffect(
     () => dispatch(openWorksheet(periodId, templateCode)),
@@ -60,6 +57,14 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
     [dispatch, navigation, periodId, templateCode],
   );
 
+  function showMayday(): void {
+    const values = selectFieldValues(getState(), periodId, templateCode);
+    // The Form view's open editor moves to the field, where typing would replace an earlier entry.
+    const movesEditor = mode === 'form' && isEditing;
+    const field = movesEditor ? findNextMaydayField(template, values) : firstMaydayField;
+    showView(mode, field?.id);
+  }
+
   const controlProps: WorksheetControlProps = {
     periodId,
     template,
@@ -69,7 +74,7 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
     onBack: navigation.goBack,
     onShare: () => setSheet('share'),
     onEditPeriod: editPeriod,
-    onMayday: maydayField && (() => showView(mode, maydayField.id)),
+    onMayday: firstMaydayField && showMayday,
   };
   const viewProps: WorksheetViewProps = {
     periodId,

@@ -8,7 +8,14 @@ import EditingBar from '../../../../src/screens/worksheet/editing/EditingBar';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 import { renderWorksheet, tapField } from '../renderWorksheet';
 
-const WATCHED_COMPONENTS = [FormPageViewer, PageSurface, EditingBar, PageText, PageCheckMark];
+/** The rendered tree holds the `type` of a memoized component. */
+const WATCHED_COMPONENTS = [
+  FormPageViewer,
+  PageSurface,
+  EditingBar,
+  PageText.type,
+  PageCheckMark.type,
+];
 
 const filledValues = Object.fromEntries(
   getEditableFields(getWorksheetTemplate('CW-F'))
