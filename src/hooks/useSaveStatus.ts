@@ -7,7 +7,7 @@ export function useSaveStatus(): SaveStatus {
   return useSyncExternalStore(subscribeToSaveStatus, getSaveStatus);
 }
 
-/** Unlike `useSaveStatus`, it renders nothing again during a successful save. */
+/** Unlike `useSaveStatus`, it causes no re-render during a successful save. */
 export function useHasSaveFailed(): boolean {
   const { subscribeToSaveStatus, getSaveStatus } = useAppStore();
   return useSyncExternalStore(subscribeToSaveStatus, () => getSaveStatus() === 'notSaved');

@@ -5,7 +5,7 @@ import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { launchStore } from '../redux/support/storeFixture';
-import { buildValuesChange, insertIncident } from '../storage/support/builders';
+import { buildNoteChange, buildValuesChange, insertIncident } from '../storage/support/builders';
 import { createDatabasePath } from '../storage/support/databaseFiles';
 import { readEntry } from '../storage/support/repositories';
 
@@ -37,7 +37,7 @@ it('does not report damage', () => {
 });
 
 it("rejects with SQLite's own error, not that of the redundant rollback", async () => {
-  const write = repository.saveChanges([buildValuesChange(expectedValues)]);
+  const write = repository.saveChanges([buildNoteChange(1, LONG_TEXT)]);
 
   await expect(write).rejects.toMatchObject({ message: 'database or disk is full' });
 });

@@ -90,9 +90,7 @@ function selectContent(
 
 function savePatch(periodId: string, templateCode: WorksheetCode, patch: WorksheetPatch): AppThunk {
   return dispatch => {
-    if (Object.keys(patch.values).length > 0) {
-      dispatch(setFieldValues(periodId, templateCode, patch.values));
-    }
+    dispatch(setFieldValues(periodId, templateCode, patch.values));
     for (const [fieldId, strokes] of Object.entries(patch.strokes)) {
       dispatch(setStrokes(periodId, templateCode, fieldId, strokes));
     }

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { IncidentSummary, OperationalPeriod } from '../../domain/incident';
 import { getLaterTimestamp } from '../../domain/lastEdit';
 import { memoizeByIdentity } from '../../domain/memoize';
@@ -41,6 +41,8 @@ export const selectIncidentSummaries = createSelector(
       })
       .sort(compareByLastEdit)
       .map(item => item.summary),
+  // The default adds a WeakMap entry for each new state, which is one per keystroke.
+  { argsMemoize: lruMemoize },
 );
 
 export function selectLastEditedIncidentId(state: RootState): string | undefined {

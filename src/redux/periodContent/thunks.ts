@@ -35,7 +35,7 @@ export function saveEdit(periodId: string, edit: Edit): AppThunk {
     if (!selectPeriod(getState(), periodId)) {
       return;
     }
-    const change = { periodId, changedAt: getCurrentUtcTimestamp(), ...edit };
+    const change = { ...edit, periodId, changedAt: getCurrentUtcTimestamp() };
     // Queued first, so that a store subscriber that throws cannot prevent the write.
     writeQueue.enqueueChange(change);
     dispatch(contentChanged(change));

@@ -22,6 +22,9 @@ export function setFieldValues(
   patch: FieldValues,
 ): AppThunk {
   return (dispatch, getState) => {
+    if (Object.keys(patch).length === 0) {
+      return;
+    }
     const currentValues = selectFieldValues(getState(), periodId, templateCode);
     const values = templateCode === 'PAR' ? addRoundMembership(currentValues, patch) : patch;
     dispatch(saveEdit(periodId, { kind: 'fieldValues', templateCode, values }));

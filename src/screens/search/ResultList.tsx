@@ -5,7 +5,7 @@ import Button from '../../components/ui/Button';
 import CardSegment from '../../components/ui/CardSegment';
 import Divider from '../../components/ui/Divider';
 import SectionLabel from '../../components/ui/SectionLabel';
-import { formatCount } from '../../domain/plural';
+import { formatCount, formatNumber } from '../../domain/plural';
 import type { SearchDocument } from '../../domain/search/searchDocument';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
@@ -29,7 +29,7 @@ const COLLAPSED_ROW_COUNT = 8;
 function renderSectionHeader({ section }: { section: ShownSection }): ReactElement {
   return (
     <View style={styles.header}>
-      <SectionLabel>{`${section.key} · ${section.resultCount.toLocaleString('en-US')}`}</SectionLabel>
+      <SectionLabel>{`${section.key} · ${formatNumber(section.resultCount)}`}</SectionLabel>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ChecklistChange } from '../../domain/change';
 import { createId } from '../../domain/id';
 import type { Statement } from './connection';
+import { getTouchPeriodStatement } from './lastEditWrites';
 import { getUpdatedAtClause } from './updatedAtClause';
 
 /** Parameter 1 is the period id, and parameter 2 the role. */
@@ -15,7 +16,7 @@ export function getChecklistStatements(change: ChecklistChange): Statement[] {
       params: [createId(), periodId, role, changedAt],
     },
     ...getContentStatements(change),
-    { sql: 'INSERT INTO touch_period VALUES (?, ?)', params: [periodId, changedAt] },
+    getTouchPeriodStatement(periodId, changedAt),
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { Timestamp } from '../../domain/timestamp';
-import type { SqliteConnection } from './connection';
+import type { SqliteConnection, Statement } from './connection';
 import { getUpdatedAtClause } from './updatedAtClause';
 
 export async function touchIncident(
@@ -13,10 +13,18 @@ export async function touchIncident(
   ]);
 }
 
+export function getTouchPeriodStatement(periodId: string, changedAt: Timestamp): Statement {
+  return {
+    sql: 'INSERT INTO touch_period (period_id, changed_at) VALUES (?, ?)',
+    params: [periodId, changedAt],
+  };
+}
+
 export async function touchPeriod(
   connection: SqliteConnection,
   periodId: string,
   changedAt: Timestamp,
 ): Promise<void> {
-  await connection.runAsync('INSERT INTO touch_period VALUES (?, ?)', [periodId, changedAt]);
+  const { sql, params } = getTouchPeriodStatement(periodId, changedAt);
+  await connection.runAsync(sql, params);
 }

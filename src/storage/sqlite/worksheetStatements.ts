@@ -13,10 +13,12 @@ const ENTRY_ID = '(SELECT id FROM worksheet_entries WHERE period_id = ?1 AND tem
 
 type ChangeOfKind<Kind> = Extract<WorksheetChange, { kind: Kind }>;
 
-/** All rows share the first four parameters. */
+/** All rows share the first four parameters. Each bare `?` takes the next unused number. */
 const getSaveValuesSql = memoize((rowCount: number): string => {
   const rows = Array<string>(rowCount).fill('(?1, ?2, ?3, ?4, ?, ?, ?)');
-  return `INSERT INTO save_field_value VALUES ${rows.join()}`;
+  return `INSERT INTO save_field_value
+            (period_id, template_code, new_entry_id, changed_at, field_id, text, checked)
+          VALUES ${rows.join()}`;
 });
 
 export function getWorksheetStatements(change: WorksheetChange): Statement[] {
@@ -111,7 +113,8 @@ function getClearStatements(
 
 function getTouchStatement({ periodId, templateCode, changedAt }: WorksheetChange): Statement {
   return {
-    sql: 'INSERT INTO touch_entry VALUES (?, ?, ?, ?)',
+    sql: `INSERT INTO touch_entry (period_id, template_code, new_entry_id, changed_at)
+          VALUES (?, ?, ?, ?)`,
     params: [periodId, templateCode, createId(), changedAt],
   };
 }

@@ -37,6 +37,12 @@ it('writes nothing when a worksheet opens again', async () => {
   expect(store.getSaveStatus()).toBe('saved');
 });
 
+it('ignores a patch without fields', () => {
+  store.dispatch(setFieldValues(periodId, 'CW-F', {}));
+
+  expect(selectWorksheetEntry(store.getState(), periodId, 'CW-F')).toBeUndefined();
+});
+
 it('stores the PNG path of the current strokes', () => {
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
 

@@ -59,12 +59,12 @@ it('reads no uncommitted row after both the commit and the rollback have failed'
   expect(await readRun(repository)).toBeUndefined();
 });
 
-it('commits a transaction that overlaps a failing one', async () => {
+it('keeps a field that is saved while a failing transaction is open', async () => {
   const { repository } = await createFixture();
 
   await Promise.allSettled([
+    repository.saveChanges([buildCheckChange(1, true, { periodId: 'unknown' })]),
     repository.saveChanges([buildValuesChange({ unit: 'E1' })]),
-    repository.saveChanges([buildValuesChange({ unit: 'E2' }, { periodId: 'unknown' })]),
   ]);
 
   expect((await readEntry(repository)).values).toEqual({ unit: 'E1' });

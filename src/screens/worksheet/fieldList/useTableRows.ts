@@ -54,9 +54,7 @@ export function useTableRows(periodId: string, template: WorksheetTemplate): Tab
       const blankEntries = Object.keys(selectFieldValues(store.getState(), periodId, template.code))
         .filter(fieldId => fieldId.startsWith(`${tableId}.${rowNumber}.`))
         .map(fieldId => [fieldId, '']);
-      if (blankEntries.length > 0) {
-        store.dispatch(setFieldValues(periodId, template.code, Object.fromEntries(blankEntries)));
-      }
+      store.dispatch(setFieldValues(periodId, template.code, Object.fromEntries(blankEntries)));
       setRevealedRowCounts(counts => ({ ...counts, [tableId]: rowNumber - 1 }));
     },
     [store, periodId, template],
