@@ -11,7 +11,7 @@ import {
 
 export const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
-const DEFAULT_DURATION_MINUTES = 12 * MINUTES_PER_HOUR;
+export const DEFAULT_DURATION_MINUTES = 12 * MINUTES_PER_HOUR;
 
 /** `YYYY-MM-DD HH:mm`, with no UTC offset. */
 type WallClock = string;

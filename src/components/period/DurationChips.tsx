@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PeriodRange } from '../../domain/incident';
-import { getWallClockMinutes, MINUTES_PER_HOUR, setRangeDuration } from '../../domain/periods';
+import { getWallClockMinutes, MINUTES_PER_HOUR } from '../../domain/periods';
 import { spacing } from '../../theme/metrics';
 import Chip from '../ui/Chip';
 
@@ -9,10 +9,10 @@ const DURATION_HOURS = [4, 8, 12, 24];
 
 interface Props {
   range: PeriodRange;
-  onChange: (range: PeriodRange) => void;
+  onSelect: (wallClockMinutes: number) => void;
 }
 
-export default function DurationChips({ range, onChange }: Props): ReactElement {
+export default function DurationChips({ range, onSelect }: Props): ReactElement {
   const currentMinutes = getWallClockMinutes(range);
   return (
     <View role="group" aria-label="Length" style={styles.chips}>
@@ -22,7 +22,7 @@ export default function DurationChips({ range, onChange }: Props): ReactElement 
           label={`${hours} h`}
           isOnCard
           isSelected={currentMinutes === hours * MINUTES_PER_HOUR}
-          onPress={() => onChange(setRangeDuration(range, hours * MINUTES_PER_HOUR))}
+          onPress={() => onSelect(hours * MINUTES_PER_HOUR)}
         />
       ))}
     </View>

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { validatePeriod, type PeriodDraft } from '../../domain/incidentValidation';
 import {
+  DEFAULT_DURATION_MINUTES,
   formatUtcOffset,
-  getWallClockMinutes,
   isInDeviceZone,
   setRangeBound,
   setRangeDuration,
@@ -18,7 +18,7 @@ interface Props {
   draft: PeriodDraft;
   onChange: (draft: PeriodDraft) => void;
   overlapWarning?: string;
-  /** Whether the end moves with the start until the user picks an end. */
+  /** For a draft of the default duration: the end moves with the start until the user picks one. */
   keepsDuration?: boolean;
   completedByRef?: Ref<TextInput>;
 }
@@ -27,18 +27,25 @@ export default function PeriodFields(props: Props): ReactElement {
   const { draft, onChange, overlapWarning, keepsDuration = false, completedByRef } = props;
   const [openPickerLabel, setOpenPickerLabel] = useState<string | null>(null);
   const [isEndLinked, setIsEndLinked] = useState(keepsDuration);
+  // Not read from `draft`, where an end in the hour that DST skips is one hour later.
+  const [linkedMinutes, setLinkedMinutes] = useState(DEFAULT_DURATION_MINUTES);
   const errors = validatePeriod(draft);
   const pickerProps = { openPickerLabel, onOpenPickerChange: setOpenPickerLabel };
 
   function changeStart(wallClock: string): void {
     const range = setRangeBound(draft, 'start', wallClock);
-    const { end } = isEndLinked ? setRangeDuration(range, getWallClockMinutes(draft)) : range;
+    const { end } = isEndLinked ? setRangeDuration(range, linkedMinutes) : range;
     onChange({ ...draft, start: range.start, end });
   }
 
   function changeEnd(wallClock: string): void {
     setIsEndLinked(false);
     onChange({ ...draft, ...setRangeBound(draft, 'end', wallClock) });
+  }
+
+  function changeDuration(wallClockMinutes: number): void {
+    setLinkedMinutes(wallClockMinutes);
+    onChange({ ...draft, ...setRangeDuration(draft, wallClockMinutes) });
   }
 
   return (
@@ -54,7 +61,7 @@ export default function PeriodFields(props: Props): ReactElement {
       {overlapWarning !== undefined && errors.end === undefined && (
         <FieldMessage tone="warning" message={overlapWarning} />
       )}
-      <DurationChips range={draft} onChange={range => onChange({ ...draft, ...range })} />
+      <DurationChips range={draft} onSelect={changeDuration} />
       {!isInDeviceZone(draft) && (
         <AppText variant="caption" color="textSecondary">
           {`Times are those of the scene (UTC${formatUtcOffset(draft.start)}), not of this device.`}

@@ -14,6 +14,8 @@ async function pickValue(label, value) {
   fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
 }
 
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
 it('closes an untouched form without a confirmation', async () => {
   await openEditor('');
 
@@ -59,12 +61,25 @@ it('stays open with its values when the save fails', async () => {
   expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
 });
 
-it('moves the default end with the start', async () => {
+it.each([
+  ['on an ordinary day', '2027-01-09T08:00-06:00'],
+  ['out of the hour that DST skips', '2027-03-13T14:30-06:00'],
+])('moves the default end with the start %s', async (_description, now) => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
   await openEditor('Elm St');
 
   await pickValue('Start time', '06:15');
 
   expect(screen.getByRole('button', { name: 'End time, 18:15' })).toBeOnTheScreen();
+});
+
+it('keeps a chosen length when the start moves', async () => {
+  await openEditor('Elm St');
+  await pressControl('4 h');
+
+  await pickValue('Start time', '06:15');
+
+  expect(screen.getByRole('button', { name: 'End time, 10:15' })).toBeOnTheScreen();
 });
 
 it('does not move an end that the user picked', async () => {
