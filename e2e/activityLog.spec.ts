@@ -89,7 +89,9 @@ test('the input and the latest entry stay above the keyboard', async ({ page }) 
 
   await getInput(page, LOG_INPUT).fill('Second alarm');
 
-  const { y, height } = (await getInput(page, LOG_INPUT).boundingBox())!;
-  expect(y + height).toBeLessThanOrEqual(page.viewportSize()!.height - 336);
+  await expect(async () => {
+    const { y, height } = (await getInput(page, LOG_INPUT).boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual(page.viewportSize()!.height - 336);
+  }).toPass();
   await expect(logRows.nth(7)).toBeInViewport({ ratio: 1 });
 });

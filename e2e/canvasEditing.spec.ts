@@ -78,6 +78,7 @@ test('typing continues after the text of a multiline box', async ({ page }) => {
   await getInput(page, 'Summary').fill('Levee overtopped\nWater');
   await getButton(page, 'Next').click();
   await getButton(page, 'Prev').click();
+  await expect(getInput(page, 'Summary')).toBeFocused();
 
   await page.keyboard.type(' rising');
 

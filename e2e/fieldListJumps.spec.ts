@@ -31,7 +31,8 @@ for (const fontScale of [1, 2]) {
 
     test('a chip puts its section at the top', async ({ page }) => {
       await openWorksheet(page, 'CW-M');
-      await getFieldList(page).evaluate(list => (list.scrollTop = list.scrollHeight));
+      await getFieldList(page).hover();
+      await page.mouse.wheel(0, 10_000_000);
       await expect(getInput(page, 'Patient 500, Departed')).toBeVisible();
 
       for (const title of ['Hospitals', 'Transport log', 'Declaration', 'Notifications']) {

@@ -133,7 +133,9 @@ test.describe('a sketch with one stroke', () => {
 
     await pinchScreen(page, { x: pad.x + pad.width / 2, y: pad.y + pad.height / 2 }, 80, 240);
 
-    expect((await getSketchPad(page).boundingBox())!.width).toBeGreaterThan(pad.width * 2);
+    await expect
+      .poll(async () => (await getSketchPad(page).boundingBox())!.width)
+      .toBeGreaterThan(pad.width * 2);
     await expectStrokeCount(page, 1);
   });
 

@@ -9,7 +9,16 @@ export function getFormPage(page: Page) {
 export async function waitForFormPage(page: Page) {
   const formPage = getFormPage(page);
   await expect(formPage).toHaveAttribute('aria-busy', 'false', { timeout: 30_000 });
-  await (await formPage.elementHandle())!.waitForElementState('stable');
+  // Playwright's "stable" state counts real frames, which an installed clock does not follow.
+  await formPage.evaluate(async element => {
+    const getBoxJson = () => JSON.stringify(element.getBoundingClientRect());
+    let stableFrameCount = 0;
+    while (stableFrameCount < 3) {
+      const previousBoxJson = getBoxJson();
+      await new Promise(requestAnimationFrame);
+      stableFrameCount = getBoxJson() === previousBoxJson ? stableFrameCount + 1 : 0;
+    }
+  });
   return (await formPage.boundingBox())!;
 }
 

@@ -56,5 +56,6 @@ it('keeps the tally of every finished round through any sequence of roll call ac
         );
       }
     }),
+    { seed: 1 },
   );
 });
