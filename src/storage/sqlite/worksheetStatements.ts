@@ -47,10 +47,11 @@ export function getWorksheetStatements(change: WorksheetChange): Statement[] {
 }
 
 function getFieldValueStatements(change: ChangeOfKind<'fieldValues'>): Statement[] {
-  const { periodId, templateCode, changedAt } = change;
+  const { periodId, templateCode, values, changedAt } = change;
   const filledRows: SqlValue[][] = [];
   const clearedFieldIds: string[] = [];
-  for (const [fieldId, value] of Object.entries(change.values)) {
+  for (const fieldId of Object.keys(values)) {
+    const value = values[fieldId];
     if (hasValue(value)) {
       filledRows.push(typeof value === 'string' ? [fieldId, value, null] : [fieldId, null, 1]);
     } else {
@@ -60,12 +61,10 @@ function getFieldValueStatements(change: ChangeOfKind<'fieldValues'>): Statement
 
   const statements =
     clearedFieldIds.length > 0 ? getClearStatements(change, 'field_values', clearedFieldIds) : [];
+  const sharedParams: SqlValue[] = [periodId, templateCode, createId(), changedAt];
   for (let offset = 0; offset < filledRows.length; offset += MAX_INSERT_ROW_COUNT) {
     const rows = filledRows.slice(offset, offset + MAX_INSERT_ROW_COUNT);
-    statements.push({
-      sql: getSaveValuesSql(rows.length),
-      params: [periodId, templateCode, createId(), changedAt, ...rows.flat()],
-    });
+    statements.push({ sql: getSaveValuesSql(rows.length), params: sharedParams.concat(...rows) });
   }
   return statements;
 }
