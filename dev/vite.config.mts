@@ -23,6 +23,8 @@ export default defineConfig({
   root: import.meta.dirname,
   plugins: [rnw({ babel: { plugins: [WORKLETS_PLUGIN] } }), workerSafeGlobal],
   optimizeDeps: {
+    // Vite does not scan workers, and would find this only when the first page opens.
+    include: ['pdfjs-dist/legacy/build/pdf.mjs'],
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { plugins: [libraryWorklets] },
   },
