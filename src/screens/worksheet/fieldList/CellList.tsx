@@ -50,11 +50,7 @@ export default function CellList({ cells, target, activeField, scroll }: Props):
           highlightedId={hasField(cell.item, highlightedId) ? highlightedId : undefined}
         />
       )}
-      getItemLayout={(_, index) => ({
-        index,
-        offset: cells[index]?.offset ?? 0,
-        length: cells[index]?.height ?? 0,
-      })}
+      getItemLayout={scroll.getItemLayout}
       initialScrollIndex={initialIndex}
       windowSize={scroll.hasUserScrolled || activeField ? WINDOW_SIZE : INITIAL_WINDOW_SIZE}
       // Android blurs an input that it detaches.

@@ -99,7 +99,7 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
           onSelect={scroll.scrollToSection}
         />
       )}
-      <View style={commonStyles.fill} onLayout={measureViewport}>
+      <View testID="field-list-viewport" style={commonStyles.fill} onLayout={measureViewport}>
         <CellList cells={cells} target={target} activeField={activeField} scroll={scroll} />
       </View>
       {activeField && <ListEditingBar activeField={activeField} />}

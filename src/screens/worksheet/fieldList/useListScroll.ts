@@ -1,5 +1,10 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type {
+  FlatList,
+  FlatListProps,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '../../../domain/geometry';
 import { spacing } from '../../../theme/metrics';
@@ -26,6 +31,7 @@ export interface ListScroll {
   topSectionId: string | undefined;
   hasUserScrolled: boolean;
   scrollToSection: (sectionId: string) => void;
+  getItemLayout: FlatListProps<ListCell>['getItemLayout'];
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleContentSizeChange: () => void;
 }
@@ -34,10 +40,13 @@ export interface ListScroll {
 export function useListScroll(options: Options): ListScroll {
   const { layout, viewportHeight, target, activeFieldId, onPositionChange } = options;
   const { cells } = layout;
+  const cellsByKey = useMemo(() => new Map(cells.map(cell => [cell.item.key, cell])), [cells]);
   const listRef = useRef<FlatList<ListCell>>(null);
   const [topSectionId, setTopSectionId] = useState(cells[0]?.sectionId);
   const [hasUserScrolled, setHasUserScrolled] = useState(false);
   const positionRef = useRef({ offset: 0, topCell: cells[0], isProgrammatic: false });
+  /** The offset in the last scroll event, which arrives some time after `scrollTo`. */
+  const reportedOffsetRef = useRef<number>(null);
   /** The latest target, until the user scrolls or edits. */
   const pinnedTargetRef = useRef(target);
   const lastRevealRef = useRef({ activeFieldId, viewportHeight });
@@ -69,13 +78,17 @@ export function useListScroll(options: Options): ListScroll {
     setPosition(offset, true);
   }
 
+  /** The scroll offset that keeps the topmost cell in place in the current layout. */
+  function getAnchoredOffset(): number {
+    const { offset, topCell } = positionRef.current;
+    const movedTopCell = topCell && cellsByKey.get(topCell.item.key);
+    return movedTopCell ? offset + (movedTopCell.offset - topCell.offset) : offset;
+  }
+
   /** Keeps the pinned target, or else the topmost cell, in place when the layout changes. */
   const restorePosition = useEffectEvent((): void => {
-    const { offset, topCell } = positionRef.current;
     const targetBounds = findFieldBounds(layout, pinnedTargetRef.current?.fieldId);
-    const movedTopCell = cells.find(cell => cell.item.key === topCell?.item.key);
-    const shift = topCell && movedTopCell ? movedTopCell.offset - topCell.offset : 0;
-    scrollTo(targetBounds ? getJumpOffset(targetBounds, viewportHeight) : offset + shift);
+    scrollTo(targetBounds ? getJumpOffset(targetBounds, viewportHeight) : getAnchoredOffset());
   });
 
   const revealActiveField = useEffectEvent((): void => {
@@ -106,7 +119,16 @@ export function useListScroll(options: Options): ListScroll {
       pinnedTargetRef.current = null;
       scrollTo(findSectionCell(cells, sectionId)?.offset ?? 0);
     },
+    // FlatList mounts the cells around the reported offset. Subtracting the distance scrolled since
+    // then makes those the cells in view, which a rotation would otherwise unmount.
+    getItemLayout: (_, index) => {
+      const offset = getAnchoredOffset();
+      const unreportedDistance = offset - (reportedOffsetRef.current ?? offset);
+      const cell = cells[index];
+      return { index, offset: (cell?.offset ?? 0) - unreportedDistance, length: cell?.height ?? 0 };
+    },
     handleScroll: ({ nativeEvent: { contentOffset } }) => {
+      reportedOffsetRef.current = contentOffset.y;
       // The native view rounds a requested offset to whole pixels.
       if (Math.abs(contentOffset.y - positionRef.current.offset) >= 1) {
         pinnedTargetRef.current = null;
