@@ -1,7 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as setRealTimeout } from 'node:timers';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
@@ -11,18 +13,20 @@ import { applyEditToModel, readStoredPeriods } from './support/contentModel';
 import { generateSteps, INCIDENT_ID, STEP_COUNT } from './support/crashSteps';
 
 const ROUND_COUNT = Number(process.env.CRASH_ROUND_COUNT ?? 20);
-const CHILD_PATH = join(__dirname, '../../build/test/crashChild.cjs');
+/** Inside the project, where Node finds the packages. The pid separates concurrent runs. */
+const CHILD_PATH = join(__dirname, `../../build/test/crashChild-${process.pid}.cjs`);
+
+/** The first calls open and migrate the database. */
+const killCallNumber = fc.oneof(
+  { weight: 1, arbitrary: fc.integer({ min: 1, max: 10 }) },
+  { weight: 9, arbitrary: fc.integer({ min: 1, max: STEP_COUNT }) },
+);
 
 /** Step count 0 is reported before the database is created, so some kills hit the migration. */
 const killStepCount = fc.oneof(
   { weight: 1, arbitrary: fc.constant(0) },
   { weight: 9, arbitrary: fc.nat(STEP_COUNT / 2) },
 );
-const rounds = fc.sample(fc.record({ seed: fc.nat(), killStepCount, killDelayMs: fc.nat(30) }), {
-  seed: 1,
-  numRuns: ROUND_COUNT,
-  unbiased: true,
-});
 
 beforeAll(() => {
   buildSync({
@@ -34,17 +38,25 @@ beforeAll(() => {
   });
 });
 
+afterAll(() => rmSync(CHILD_PATH));
+
+function generateRounds(killArbitraries) {
+  const round = fc.record({ seed: fc.nat(), ...killArbitraries });
+  return fc.sample(round, { seed: 1, numRuns: ROUND_COUNT, unbiased: true });
+}
+
 /** Resolves with the number of steps that the child had reported as saved. */
-async function runAndKillChild(databasePath, round) {
-  const child = spawn(process.execPath, [CHILD_PATH, databasePath, String(round.seed)], {
-    stdio: ['pipe', 'pipe', 'inherit'],
+async function runChildUntilKilled(databasePath, round) {
+  const isKilledByParent = 'killStepCount' in round;
+  const child = spawn(process.execPath, [CHILD_PATH, JSON.stringify({ databasePath, ...round })], {
+    stdio: [isKilledByParent ? 'pipe' : 'ignore', 'pipe', 'inherit'],
   });
   let savedStepCount = 0;
   let killTimer;
   createInterface({ input: child.stdout }).on('line', line => {
     savedStepCount = Number(line);
-    if (savedStepCount >= round.killStepCount) {
-      killTimer ??= setTimeout(() => child.kill('SIGKILL'), round.killDelayMs);
+    if (isKilledByParent && savedStepCount >= round.killStepCount) {
+      killTimer ??= setRealTimeout(() => child.kill('SIGKILL'), round.killDelayMs);
     }
   });
   const [, signal] = await once(child, 'close');
@@ -69,25 +81,35 @@ function getExpectedStates(steps) {
   return states;
 }
 
-// Equality with the model after a whole number of steps also rules out a check without its log
-// entry, half of a patch, and a status that disagrees with the values.
-it.each(rounds)(
-  'keeps every saved step and no partial one after SIGKILL (seed $seed)',
-  async round => {
-    const databasePath = createDatabasePath();
+/**
+ * Equality with the model after a whole number of steps also rules out a check without its log
+ * entry, half of a patch, and a status that disagrees with the values.
+ */
+async function expectRecoveryAfterKill(round) {
+  const databasePath = createDatabasePath();
 
-    const savedStepCount = await runAndKillChild(databasePath, round);
+  const savedStepCount = await runChildUntilKilled(databasePath, round);
 
-    const connection = openLibsqlConnection(databasePath);
-    const storedState = await readStoredPeriods(
-      await openSqliteRepository(connection),
-      INCIDENT_ID,
-    );
-    const integrityRows = await connection.getAllAsync('PRAGMA integrity_check', []);
-    await connection.closeAsync();
-    expect(integrityRows).toEqual([{ integrity_check: 'ok' }]);
-    expect(getExpectedStates(generateSteps(round.seed)).slice(savedStepCount)).toContainEqual(
-      storedState,
-    );
-  },
-);
+  const connection = openLibsqlConnection(databasePath);
+  const storedState = await readStoredPeriods(await openSqliteRepository(connection), INCIDENT_ID);
+  const integrityRows = await connection.getAllAsync('PRAGMA integrity_check', []);
+  await connection.closeAsync();
+  expect(integrityRows).toEqual([{ integrity_check: 'ok' }]);
+  expect(getExpectedStates(generateSteps(round.seed)).slice(savedStepCount)).toContainEqual(
+    storedState,
+  );
+}
+
+describe('keeps every saved step and no partial one after SIGKILL', () => {
+  it.each(generateRounds({ killCallNumber }))(
+    'before database call $killCallNumber (seed $seed)',
+    expectRecoveryAfterKill,
+  );
+
+  // Only a signal from another process can interrupt SQLite itself. Its moment depends on
+  // scheduling, but the assertion must hold at every moment, so any failure is a defect.
+  it.each(generateRounds({ killStepCount, killDelayMs: fc.nat(30) }))(
+    '$killDelayMs ms after step $killStepCount (seed $seed)',
+    expectRecoveryAfterKill,
+  );
+});

@@ -3,6 +3,7 @@ import { selectLatestPeriod, selectPeriods } from '../../../src/redux/incidents/
 import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges, saveEdit } from '../../../src/redux/periodContent/thunks';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
+import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { generateSteps, INCIDENT_ID } from './crashSteps';
@@ -10,6 +11,17 @@ import { generateSteps, INCIDENT_ID } from './crashSteps';
 /** Synchronous, so that the line is in the pipe before the next step starts. */
 function reportSavedStepCount(stepCount) {
   writeSync(process.stdout.fd, `${stepCount}\n`);
+}
+
+/** Kills this process in place of database call number `killCallNumber`. */
+function openConnection(databasePath, killCallNumber) {
+  let callCount = 0;
+  return injectFaults(openLibsqlConnection(databasePath), () => {
+    if (++callCount === killCallNumber) {
+      process.kill(process.pid, 'SIGKILL');
+    }
+    return false;
+  });
 }
 
 async function runStep({ dispatch, getState }, step, stepIndex) {
@@ -26,10 +38,10 @@ async function runStep({ dispatch, getState }, step, stepIndex) {
   }
 }
 
-async function runUntilKilled(databasePath, seed) {
+async function runUntilKilled({ databasePath, seed, killCallNumber }) {
   const steps = generateSteps(seed);
   reportSavedStepCount(0);
-  const repository = await openSqliteRepository(openLibsqlConnection(databasePath));
+  const repository = await openSqliteRepository(openConnection(databasePath, killCallNumber));
   const store = await launchStore({ repository });
   for (const [stepIndex, step] of steps.entries()) {
     await runStep(store, step, stepIndex);
@@ -41,4 +53,4 @@ async function runUntilKilled(databasePath, seed) {
   process.stdin.resume();
 }
 
-runUntilKilled(process.argv[2], Number(process.argv[3]));
+runUntilKilled(JSON.parse(process.argv[2]));
