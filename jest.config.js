@@ -22,5 +22,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  testTimeout: 60_000,
+  // setup.ts installs the fake clock. Microtasks stay real because their order is deterministic.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+  // Only a hang should reach this. With an empty cache, a test also waits for Babel.
+  testTimeout: 180_000,
 };

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { findStaleFiles, writeAssets } from '../../forms/output/assetFiles';
 import { generateAssets } from '../../forms/output/generateAssets';
 import { defineText } from '../../forms/schema';
+import { advanceTimersAutomatically } from '../support/clock';
 import { defineForm } from './formFixture';
 
 let outputDirectory;
@@ -12,6 +13,8 @@ function generateWithLabel(label) {
   return generateAssets([defineForm([defineText('address', label)])]);
 }
 
+beforeAll(advanceTimersAutomatically);
+
 beforeEach(async () => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'tailboard-forms-'));
   writeAssets(await generateWithLabel('Address'), outputDirectory);
@@ -19,7 +22,9 @@ beforeEach(async () => {
 
 afterEach(() => rmSync(outputDirectory, { recursive: true }));
 
-it('generates the same bytes from the same definition', async () => {
+it('generates the same bytes from the same definition at a later time', async () => {
+  jest.setSystemTime(Date.now() + 60_000);
+
   const assets = await generateWithLabel('Address');
 
   expect(findStaleFiles(assets, outputDirectory)).toEqual([]);

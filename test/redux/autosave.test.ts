@@ -8,14 +8,11 @@ import { createIncidentFixture } from '../support/incidentFixture';
 let services, store, periodId, stopAutosave;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({ services, store, periodId } = await createIncidentFixture());
   stopAutosave = startAutosave(store, services.systemEvents);
   await store.dispatch(flushChanges());
   store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function failPendingWrite() {
   services.repository.failNextWrite();

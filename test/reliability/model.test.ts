@@ -34,9 +34,6 @@ const command = fc.oneof(
   defineCommand('setClockBack', 1),
 );
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('matches the model after each command of a random sequence, and after a restart', async () => {
   const commandSequence = fc.array(command, { maxLength: 80, size: 'max' });
 

@@ -9,9 +9,6 @@ import { createQueueFixture } from './support/queueFixture';
 
 const addressChange = buildValuesChange({ address: '400 Elm St' });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it.each([
   ['text', addressChange],
   ['strokes', buildStrokesChange([STROKE])],

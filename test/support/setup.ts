@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { TEST_START_MS } from './clock';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,4 +8,13 @@ jest.mock(
 );
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+// `findBy` and `waitFor` count this on the fake clock, so machine load cannot exhaust it.
+configure({ asyncUtilTimeout: 5000 });
+
+// One fake clock per file, not per test, because fontkit caches `setTimeout` when it loads.
+beforeAll(() => jest.useFakeTimers({ now: TEST_START_MS }));
+
+beforeEach(() => {
+  jest.clearAllTimers();
+  jest.setSystemTime(TEST_START_MS);
+});

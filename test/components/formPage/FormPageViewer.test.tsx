@@ -48,8 +48,6 @@ function waitForRelease() {
   return act(() => jest.advanceTimersByTimeAsync(DOCUMENT_RELEASE_DELAY_MS));
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('mounts no PDF before the screen has appeared', async () => {
   await renderViewer(0);
 

@@ -20,8 +20,6 @@ function createTarget(options = {}) {
   return { rect: { x: 0, y: 0, w: 18, h: 18 }, isToggle: true, activate: jest.fn(), ...options };
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('reports a tapped target at once', () => {
   const { tapTarget, onPendingTargetChange } = createFixture();
   const checkbox = createTarget();

@@ -23,8 +23,6 @@ function renderAppearanceCount() {
   return { result, emitEvents };
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('stays at zero while a transition runs', () => {
   const { result, emitEvents } = renderAppearanceCount();
 

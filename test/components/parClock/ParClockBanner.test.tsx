@@ -15,8 +15,7 @@ const NOW = '2027-01-09T23:50:00.000-06:00';
 const RUNNING_CLOCK = { 'setup.intervalMinutes': '20', 'rounds.1.calledAt': NOW };
 const Stack = createNativeStackNavigator();
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 async function createClockFixture(values) {
   const fixture = await createIncidentFixture();

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/renderApp';
-import { EXPORT_TIMEOUT, openIncident, waitForSharedFile } from './shareFixture';
+import { openIncident, waitForSharedFile } from './shareFixture';
 
 const WORKSHEETS = {
   'CW-F': { 'sizeUp.address': '410 Dock Street' },
@@ -47,7 +47,7 @@ it('shows the step under way', async () => {
 
   await pressControl('Share PDF');
 
-  expect(await screen.findByText('1 of 3', {}, EXPORT_TIMEOUT)).toBeTruthy();
+  expect(await screen.findByText('1 of 3')).toBeTruthy();
 });
 
 it('writes and shares nothing for a canceled export', async () => {
@@ -55,7 +55,7 @@ it('writes and shares nothing for a canceled export', async () => {
   const resumeExport = pauseNextExport(services);
   await pressControl('Share package');
   await pressControl('Share PDF');
-  await screen.findByText('1 of 3', {}, EXPORT_TIMEOUT);
+  await screen.findByText('1 of 3');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel', disabled: false }));
   await act(async () => resumeExport());

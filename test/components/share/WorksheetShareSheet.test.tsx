@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import { pressControl } from '../../support/renderApp';
-import { EXPORT_TIMEOUT, openIncident, waitForSharedFile } from './shareFixture';
+import { openIncident, waitForSharedFile } from './shareFixture';
 
 async function openShareSheet(address = '410 Dock Street') {
   const services = await openIncident({ 'CW-F': { 'sizeUp.address': address } });
@@ -71,7 +71,7 @@ it.each([
 
   await pressControl('Completed PDF');
 
-  expect(await screen.findByText(expectedMessage, {}, EXPORT_TIMEOUT)).toBeTruthy();
+  expect(await screen.findByText(expectedMessage)).toBeTruthy();
 });
 
 it('says once that the font lacks a character', async () => {

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
@@ -6,8 +6,6 @@ import { readPdfText } from '../../export/support/readPdf';
 import { createPeriod } from '../../export/support/sampleForms';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
-
-export const EXPORT_TIMEOUT = { timeout: 30_000 };
 
 /** Opens Incident Detail. `worksheets` holds the values of OP 1 by template code. */
 export async function openIncident(worksheets = {}, { hasSecondPeriod = false } = {}) {
@@ -25,9 +23,8 @@ export async function openIncident(worksheets = {}, { hasSecondPeriod = false } 
 }
 
 export async function waitForSharedFile({ shareFile, files }, shareCount = 1) {
-  await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(shareCount), EXPORT_TIMEOUT);
+  await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(shareCount));
   const [file] = shareFile.mock.lastCall;
-  // The app's timers keep firing while pdf.js reads the file.
-  const text = await act(() => readPdfText(files.cacheFiles.get(file.cachePath)));
+  const text = await readPdfText(files.cacheFiles.get(file.cachePath));
   return { ...file, text };
 }

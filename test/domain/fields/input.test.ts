@@ -58,8 +58,7 @@ describe('a timestamp', () => {
   const field = { format: 'timestamp' };
   const storedValue = '2027-01-09T23:58:41.000-08:00';
 
-  beforeEach(() => jest.useFakeTimers({ now: moment('2027-01-12 00:05').toDate() }));
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => jest.setSystemTime(moment('2027-01-12 00:05').toDate()));
 
   it('shows the time in the offset that it was recorded in', () => {
     expect(getInputText(field, storedValue)).toBe('23:58');

@@ -4,8 +4,7 @@ import { createParWorksheet } from './parWorksheet';
 
 const NOW = '2027-01-09T14:32:10.000-06:00';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 function createOpenRound(...crews: string[]) {
   const par = createParWorksheet(...crews);

@@ -1,7 +1,10 @@
 import { buildFormPdf, buildPackagePdf } from '../../../src/export/pdf/buildPdf';
+import { advanceTimersAutomatically } from '../../support/clock';
 import { createFakeFiles } from '../../support/fakeServices';
 import { readPdfPages } from './readPdf';
 import { getTimestamp } from './sampleForms';
+
+beforeAll(advanceTimersAutomatically);
 
 /** The generation time is 2027-01-09 18:00. */
 export function createPdfOptions(files = createFakeFiles()) {

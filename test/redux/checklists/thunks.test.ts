@@ -30,8 +30,7 @@ function setClock(localTime) {
   jest.setSystemTime(new Date(localTime));
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T14:00') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-09T14:00')));
 
 describe('checks', () => {
   it('gives the check and its log entry the time of the tap', async () => {

@@ -14,15 +14,13 @@ import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
 let services, store, incidentId, periodId;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-09T14:00:00Z') });
+  jest.setSystemTime(Date.parse('2027-01-09T14:00:00Z'));
   ({ services, store, incidentId, periodId } = await createIncidentFixture());
   await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
   jest.advanceTimersByTime(60_000);
   await store.dispatch(createIncident('flood', { name: 'Flood', number: null }, NIGHT_PERIOD));
   jest.advanceTimersByTime(60_000);
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function saveAddress() {
   store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));

@@ -18,7 +18,7 @@ function toEpochMs(time: string) {
 }
 
 function setTime(time: string) {
-  jest.spyOn(Date, 'now').mockReturnValue(toEpochMs(time));
+  jest.setSystemTime(toEpochMs(time));
 }
 
 function getClock(store = fixture.store) {
@@ -42,7 +42,6 @@ beforeEach(async () => {
   setTime('14:00');
   fixture = await createIncidentFixture();
 });
-afterEach(() => jest.restoreAllMocks());
 
 it('does not run after a round while no interval is set', () => {
   startRoundAt('14:05');

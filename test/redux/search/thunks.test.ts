@@ -166,6 +166,7 @@ describe('all of 45 incidents', () => {
     fixture = await createSearchFixture();
     fixture.setAddress(fixture.incidentId);
     for (let index = 1; index < 45; index++) {
+      jest.setSystemTime(Date.now() + 60_000);
       const incident = await fixture.dispatch(
         createIncident(`flood-${index}`, { name: 'Flood', number: null }, NIGHT_PERIOD),
       );

@@ -6,6 +6,7 @@ import {
 } from '../../../src/redux/share/exportThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readPdfText } from '../../export/support/readPdf';
+import { advanceTimersAutomatically } from '../../support/clock';
 import { createIncidentFixture } from '../../support/incidentFixture';
 
 const MONITOR = { signal: new AbortController().signal, onProgress: () => {} };
@@ -14,6 +15,8 @@ async function readExportedText({ store, services }, thunk) {
   const { file } = await store.dispatch(thunk);
   return readPdfText(services.files.cacheFiles.get(file.cachePath));
 }
+
+beforeAll(advanceTimersAutomatically);
 
 it('exports a value that could not be saved', async () => {
   const fixture = await createIncidentFixture();

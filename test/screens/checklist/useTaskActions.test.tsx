@@ -21,9 +21,6 @@ function setClockBackOneHour() {
   jest.setSystemTime(Date.now() - 3_600_000);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it.each([
   ['toggleTask', 'toggleTask'],
   ['toggleTask', 'repeatTask'],

@@ -97,6 +97,7 @@ it('asks before closing a period sheet that has typed text', async () => {
 it.each(['Edit OP', 'Edit incident'])('keeps updatedAt when %s saves no change', async action => {
   const { repository } = await openIncidentDetail();
   const expectedIncidents = await repository.listIncidents();
+  jest.setSystemTime(Date.now() + 60_000);
   await pressControl('More actions');
   await pressControl(action);
 

@@ -14,8 +14,6 @@ async function pickValue(label, value) {
   fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
 }
 
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
 it('closes an untouched form without a confirmation', async () => {
   await openEditor('');
 
@@ -65,7 +63,7 @@ it.each([
   ['on an ordinary day', '2027-01-09T08:00-06:00'],
   ['out of the hour that DST skips', '2027-03-13T14:30-06:00'],
 ])('moves the default end with the start %s', async (_description, now) => {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
+  jest.setSystemTime(Date.parse(now));
   await openEditor('Elm St');
 
   await pickValue('Start time', '06:15');

@@ -38,9 +38,6 @@ async function triggerRenderError() {
   consoleError.mockRestore();
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('flushes pending changes after a render error', async () => {
   const { services, periodId } = await renderWithPendingChange();
 

@@ -17,8 +17,6 @@ const PERIOD_INPUT = {
   completedBy: null,
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Creates one period for each element of `periodValues`, with those values in its CW-F. */
 async function createPeriods(periodValues) {
   const fixture = await createIncidentFixture();

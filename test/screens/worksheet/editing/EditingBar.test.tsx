@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { pressControl } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from '../fieldList/renderFieldList';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 14, 32) }));
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 9, 14, 32)));
 
 it('disables Prev on the first field', async () => {
   await renderFieldList('CW-F', 'sizeUp.address');

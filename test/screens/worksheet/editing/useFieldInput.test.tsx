@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { blurInput, pressControl, typeText } from '../../../support/renderApp';
 import { renderFieldList } from '../fieldList/renderFieldList';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 8, 6) }));
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 9, 8, 6)));
 
 it.each([
   ['1430', '14:30'],

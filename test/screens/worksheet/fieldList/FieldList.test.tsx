@@ -3,8 +3,6 @@ import { updatePeriod } from '../../../../src/redux/incidents/thunks';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { renderFieldList } from './renderFieldList';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('shows the prefill of the period as it is edited', async () => {
   const { store, periodId } = await renderFieldList('CW-A', null);
   const input = {

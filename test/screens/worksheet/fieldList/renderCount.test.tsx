@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { typeText } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from './renderFieldList';
 
-beforeEach(() => jest.useFakeTimers());
-
 function getHostElements() {
   return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
 }

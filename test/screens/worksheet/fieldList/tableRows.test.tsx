@@ -3,8 +3,6 @@ import { AccessibilityInfo } from 'react-native';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from './renderFieldList';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('moves to the first field of a row added past the printed ones', async () => {
   await renderFieldList('CW-F', 'assignments.14.out', { 'assignments.14.unit': 'Engine 4' });
 

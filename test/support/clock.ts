@@ -1,0 +1,7 @@
+/** Inside OP 1 of the incident fixture. */
+export const TEST_START_MS = Date.parse('2027-01-09T14:00:00-06:00');
+
+/** For a file that awaits a PDF build, which yields through timers. Call it in `beforeAll`. */
+export function advanceTimersAutomatically() {
+  jest.useFakeTimers({ now: TEST_START_MS, advanceTimers: 1 });
+}
