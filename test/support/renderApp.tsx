@@ -1,11 +1,23 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { Provider } from 'react-redux';
 import App from '../../App';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { createFakeServices } from './fakeServices';
 
+/**
+ * Jest loads the iOS BackHandler, which drops its listeners. This puts the navigator's listener in
+ * one list with those of the app, as on Android.
+ */
+function connectBackHandler({ systemEvents }) {
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => ({
+    remove: systemEvents.subscribeToBackPress(listener),
+  }));
+}
+
 /** Starts the whole app on the Incidents screen. Passing the same services again is a restart. */
 export async function renderApp(services = createFakeServices()) {
+  connectBackHandler(services);
   render(<App services={services} />);
   await screen.findByRole('button', { name: 'New incident' });
   return services;
@@ -25,6 +37,10 @@ export function renderWithStore(element, { store, services }) {
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+export async function pressSystemBack({ systemEvents }) {
+  await act(async () => systemEvents.emitBackPress());
 }
 
 /** Fires one change event for each of `texts`, as a run of keystrokes does. */

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { pressControl, pressSystemBack, renderApp } from '../../support/renderApp';
 
 async function openEditor(name) {
   const services = await renderApp();
@@ -41,10 +41,10 @@ it('returns to the list when the discard confirmation is accepted', async () => 
 });
 
 it('closes the discard dialog and keeps the editor open on Android Back', async () => {
-  const { systemEvents } = await openEditor('Elm St');
+  const services = await openEditor('Elm St');
   await pressControl('Close');
 
-  await act(async () => systemEvents.emitBackPress());
+  await pressSystemBack(services);
 
   expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
 });

@@ -1,31 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { MAX_STROKE_COUNT } from '../../../src/domain/sketch/stroke';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
-import { setStrokes } from '../../../src/redux/worksheets/thunks';
-import SketchPad from '../../../src/screens/sketch/components/SketchPad';
-import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, renderApp } from '../../support/renderApp';
-import { tapField } from '../worksheet/renderWorksheet';
-
-const DOT = { color: 'red', width: 2, points: [[0.5, 0.5]] };
-
-async function renderSketch(strokeCount: number) {
-  const { services, store, periodId } = await createIncidentFixture();
-  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', Array(strokeCount).fill(DOT)));
-  await store.dispatch(flushChanges());
-  await renderApp(services);
-  await pressControl(/^Warehouse Fire/);
-  await pressControl(/, CW-F,/);
-  await screen.findByRole('img', { busy: false });
-  await tapField('sketch.drawing');
-  await screen.findByRole('button', { name: 'Eraser' });
-  return services;
-}
-
-/** Gestures do not run under Jest, so the tests use the pad's props. */
-function getPadProps() {
-  return screen.UNSAFE_getByType(SketchPad).props;
-}
+import { pressControl } from '../../support/renderApp';
+import { DOT, getPadProps, renderSketch } from './sketchFixture';
 
 it('warns when a stroke reaches the limit', async () => {
   await renderSketch(MAX_STROKE_COUNT - 1);

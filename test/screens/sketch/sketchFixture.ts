@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { setStrokes } from '../../../src/redux/worksheets/thunks';
+import SketchPad from '../../../src/screens/sketch/components/SketchPad';
+import { createIncidentFixture } from '../../support/incidentFixture';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { tapField } from '../worksheet/renderWorksheet';
+
+export const DOT = { color: 'red', width: 2, points: [[0.5, 0.5]] };
+
+/** Starts the app and opens the CW-F sketch, which holds `strokeCount` dots and no PNG. */
+export async function renderSketch(strokeCount: number) {
+  const { services, store, periodId } = await createIncidentFixture();
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', Array(strokeCount).fill(DOT)));
+  await store.dispatch(flushChanges());
+  await renderApp(services);
+  await pressControl(/^Warehouse Fire/);
+  await pressControl(/, CW-F,/);
+  await screen.findByRole('img', { busy: false });
+  await tapField('sketch.drawing');
+  await screen.findByRole('button', { name: 'Eraser' });
+
+  async function readStoredDrawing() {
+    const { content } = await services.repository.getPeriodRecord(periodId);
+    return content.worksheets['CW-F'].drawings['sketch.drawing'];
+  }
+
+  return { ...services, readStoredDrawing };
+}
+
+/** Gestures do not run under Jest, so the tests use the pad's props. */
+export function getPadProps() {
+  return screen.UNSAFE_getByType(SketchPad).props;
+}
