@@ -106,7 +106,7 @@ for (const [width, height, keyboardHeight] of [
       expect(doneButton.y + doneButton.height).toBeLessThanOrEqual(height - keyboardHeight);
       expect(box.y).toBeGreaterThanOrEqual(viewport.y);
       expect(box.y + box.height).toBeLessThanOrEqual(viewport.y + viewport.height);
-    }).toPass({ timeout: 15_000 });
+    }).toPass();
   });
 }
 

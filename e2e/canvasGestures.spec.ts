@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getInput } from './support/app';
 import { getFieldCell, openCanvas } from './support/canvas';
-import { getScreenCenter, tapPageRect, waitForFormPage } from './support/formPage';
+import { expectZoom, getScreenCenter, tapPageRect, waitForFormPage } from './support/formPage';
 import { pinchScreen } from './support/gestures';
 
 const checkboxCell = getFieldCell('strategy.initial.offensive');
@@ -24,7 +24,7 @@ test('a pinch stops at 4×', async ({ page }) => {
   await pinchScreen(page, { x: 195, y: 400 }, 40, 360);
   await pinchScreen(page, { x: 195, y: 400 }, 40, 360);
 
-  expect((await waitForFormPage(page)).width / fitBox.width).toBeCloseTo(4);
+  await expectZoom(page, fitBox.width, 4);
   await expect(getButton(page, 'Zoom in')).toBeDisabled();
 });
 
@@ -57,7 +57,7 @@ test('a double tap on a check box zooms and leaves it unchecked', async ({ page 
   await tapPageRect(page, checkboxCell, 2);
 
   await expect(getButton(page, 'Zoom out')).toBeEnabled();
-  expect((await waitForFormPage(page)).width / fitBox.width).toBeCloseTo(2.5);
+  await expectZoom(page, fitBox.width, 2.5);
   await expect(page.getByTestId('page-tap')).toHaveCount(0);
   await expect(page.getByTestId('page-check-mark')).toHaveCount(0);
 });

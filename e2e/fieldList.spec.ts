@@ -101,8 +101,9 @@ test('Next stays where it is when a check box closes the keyboard', async ({ pag
   await openNewFieldList(page, 'CW-F');
   await simulateKeyboard(page, 336);
   await getInput(page, 'Address').click();
-  await page.locator('#keyboard').waitFor();
-  await getButton(page, 'Next').hover();
+  await expect
+    .poll(async () => (await getButton(page, 'Next').boundingBox())?.y)
+    .toBeLessThan(page.viewportSize()!.height - 336);
   const expectedBox = await getButton(page, 'Next').boundingBox();
 
   while (await page.getByRole('switch').isHidden()) {

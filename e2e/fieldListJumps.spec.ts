@@ -16,10 +16,19 @@ const CARD_PADDING = 16;
 async function expectSectionAtTop(page: Page, title: string) {
   const list = getFieldList(page);
   const heading = list.getByRole('heading', { name: title, exact: true });
-  await expect
-    .poll(async () => (await heading.boundingBox())!.y - (await list.boundingBox())!.y)
-    .toBe(CARD_PADDING);
+  await expect(async () => {
+    expect((await heading.boundingBox())!.y - (await list.boundingBox())!.y).toBe(CARD_PADDING);
+  }).toPass();
   await expect(getSectionChip(page, title)).toHaveAttribute('aria-pressed', 'true');
+}
+
+/** Waits for the new layout, before which the old position would still pass. */
+async function rotateScreen(page: Page) {
+  const getContentHeight = () => getFieldList(page).evaluate(list => list.scrollHeight);
+  const previousHeight = await getContentHeight();
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width: height, height: width });
+  await expect.poll(getContentHeight).not.toBe(previousHeight);
 }
 
 for (const fontScale of [1, 2]) {
@@ -94,7 +103,20 @@ test('rotation keeps the position', async ({ page }) => {
   await openNewFieldList(page, 'CW-F');
   await getSectionChip(page, 'Requests').click();
 
-  await page.setViewportSize({ width: 844, height: 390 });
+  await rotateScreen(page);
 
   await expectSectionAtTop(page, 'Requests');
+});
+
+test('rotation keeps the focus at the end of a long table', async ({ page }) => {
+  await seedTransportLog(page, 60);
+  await openWorksheet(page, 'CW-M');
+  await getFieldList(page).hover();
+  await page.mouse.wheel(0, 10_000_000);
+  await getInput(page, 'Patient 60, Destination').click();
+
+  await rotateScreen(page);
+  await rotateScreen(page);
+
+  await expect(getInput(page, 'Patient 60, Destination')).toBeFocused();
 });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { captureSharedFile, getButton, getInput, openApp, selectTab } from './support/app';
-import { getFormPage, waitForFormPage } from './support/formPage';
+import { expectZoom, getFormPage, waitForFormPage } from './support/formPage';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -21,7 +21,7 @@ test('a checklist has a preview that zooms', async ({ page }) => {
 
   await getButton(page, 'Zoom in').click();
 
-  expect((await waitForFormPage(page)).width / fitBox.width).toBeCloseTo(2);
+  await expectZoom(page, fitBox.width, 2);
 });
 
 test('with no incident, a search result is highlighted in the blank preview', async ({ page }) => {

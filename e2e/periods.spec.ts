@@ -104,6 +104,7 @@ test('the chosen period is still current after a restart', async ({ page }) => {
 
 test('Android Back closes the sheet and stays on Incident Detail', async ({ page }) => {
   await getButton(page, 'Next OP').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
 
   await pressAndroidBack(page);
 

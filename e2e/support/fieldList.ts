@@ -20,6 +20,7 @@ export async function openNewFieldList(page: Page, templateCode: string) {
   await openApp(page);
   await createIncident(page);
   await openWorksheet(page, templateCode, 'Field list');
+  await getFieldList(page).waitFor();
 }
 
 /** Stores a full CW-M transport log, with tags T1 and up, and restarts on Incident Detail. */

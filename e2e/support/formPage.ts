@@ -22,6 +22,13 @@ export async function waitForFormPage(page: Page) {
   return (await formPage.boundingBox())!;
 }
 
+/** Retries, because the page is also at rest before a zoom animation starts. */
+export function expectZoom(page: Page, fitWidth: number, expectedZoom: number) {
+  return expect
+    .poll(async () => (await waitForFormPage(page)).width / fitWidth)
+    .toBeCloseTo(expectedZoom);
+}
+
 /** Converts a rectangle in PDF points to window coordinates. */
 async function getScreenRect(page: Page, rect: Rect) {
   const { x, y, width } = await waitForFormPage(page);
