@@ -6,6 +6,7 @@ import type {
   NativeSyntheticEvent,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isScrolledToEnd } from '../../../components/ui/scrollEvent';
 import { clamp } from '../../../domain/geometry';
 import { spacing } from '../../../theme/metrics';
 import type { FieldTarget } from '../worksheetView';
@@ -85,6 +86,12 @@ export function useListScroll(options: Options): ListScroll {
     return movedTopCell ? offset + (movedTopCell.offset - topCell.offset) : offset;
   }
 
+  /** Zero before the first scroll event, because `initialScrollIndex` needs the real offsets. */
+  function getUnreportedDistance(): number {
+    const reportedOffset = reportedOffsetRef.current;
+    return reportedOffset === null ? 0 : getAnchoredOffset() - reportedOffset;
+  }
+
   /** Keeps the pinned target, or else the topmost cell, in place when the layout changes. */
   const restorePosition = useEffectEvent((): void => {
     const targetBounds = findFieldBounds(layout, pinnedTargetRef.current?.fieldId);
@@ -120,23 +127,26 @@ export function useListScroll(options: Options): ListScroll {
       scrollTo(findSectionCell(cells, sectionId)?.offset ?? 0);
     },
     // FlatList mounts the cells around the reported offset. Subtracting the distance scrolled since
-    // then makes those the cells in view, which a rotation would otherwise unmount.
-    getItemLayout: (_, index) => {
-      const offset = getAnchoredOffset();
-      const unreportedDistance = offset - (reportedOffsetRef.current ?? offset);
-      const cell = cells[index];
-      return { index, offset: (cell?.offset ?? 0) - unreportedDistance, length: cell?.height ?? 0 };
-    },
-    handleScroll: ({ nativeEvent: { contentOffset } }) => {
-      reportedOffsetRef.current = contentOffset.y;
-      // The native view rounds a requested offset to whole pixels.
-      if (Math.abs(contentOffset.y - positionRef.current.offset) >= 1) {
+    // then makes those the cells in view, which a rotation would otherwise unmount. No cell moves,
+    // but `scrollToIndex` would miss by that distance.
+    getItemLayout: (_, index) => ({
+      index,
+      offset: (cells[index]?.offset ?? 0) - getUnreportedDistance(),
+      length: cells[index]?.height ?? 0,
+    }),
+    handleScroll: ({ nativeEvent }) => {
+      const { offset, isProgrammatic } = positionRef.current;
+      const reportedOffset = nativeEvent.contentOffset.y;
+      reportedOffsetRef.current = reportedOffset;
+      // The native view clamps a requested offset to its content, and rounds it to whole pixels.
+      const isClamped = isProgrammatic && reportedOffset < offset && isScrolledToEnd(nativeEvent);
+      if (!isClamped && Math.abs(reportedOffset - offset) >= 1) {
         pinnedTargetRef.current = null;
         setHasUserScrolled(true);
-        setPosition(contentOffset.y, false);
+        setPosition(reportedOffset, false);
       }
     },
-    // The native view clamps an offset that arrives before the content has grown.
+    // Repeats a request that was clamped because it arrived before the content had grown.
     handleContentSizeChange: () => {
       const { offset, isProgrammatic } = positionRef.current;
       if (isProgrammatic) {

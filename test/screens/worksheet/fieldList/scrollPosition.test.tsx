@@ -5,7 +5,7 @@ import { renderFieldList } from './renderFieldList';
 
 const PORTRAIT_SIZE = { width: 390, height: 640 };
 const LANDSCAPE_SIZE = { width: 844, height: 200 };
-const CONTENT_SIZE = { width: 390, height: 30_000 };
+const CONTENT_HEIGHT = 30_000;
 
 const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
 
@@ -24,29 +24,48 @@ function resizeList(layout) {
   return runCellBatches();
 }
 
-/** Sends the scroll event with which the native view answers the last requested offset. */
-function reportScrollOffset() {
-  const [{ offset }] = scrollToOffset.mock.lastCall!;
+function reportScrollOffset(offset, contentHeight = CONTENT_HEIGHT) {
   fireEvent.scroll(getList(), {
     nativeEvent: {
       contentOffset: { x: 0, y: offset },
-      contentSize: CONTENT_SIZE,
+      contentSize: { ...PORTRAIT_SIZE, height: contentHeight },
       layoutMeasurement: PORTRAIT_SIZE,
     },
   });
   return runCellBatches();
 }
 
-it('keeps the cells in view mounted between a rotation and its scroll event', async () => {
-  jest.useFakeTimers();
-  await renderFieldList('CW-F', null);
-  fireEvent(getList(), 'contentSizeChange', CONTENT_SIZE.width, CONTENT_SIZE.height);
-  await resizeList(PORTRAIT_SIZE);
-  await pressControl('Requests');
-  await reportScrollOffset();
-  const heading = screen.getByRole('heading', { name: 'Requests' });
+describe('after a jump to Requests', () => {
+  let requestedOffset;
 
-  await resizeList(LANDSCAPE_SIZE);
+  beforeEach(async () => {
+    await renderFieldList('CW-F', null);
+    fireEvent(getList(), 'contentSizeChange', PORTRAIT_SIZE.width, CONTENT_HEIGHT);
+    await resizeList(PORTRAIT_SIZE);
+    await pressControl('Requests');
+    requestedOffset = scrollToOffset.mock.lastCall![0].offset;
+  });
 
-  expect(heading).toBeOnTheScreen();
+  it('keeps the cells in view mounted between a rotation and its scroll event', async () => {
+    await reportScrollOffset(requestedOffset);
+    const heading = screen.getByRole('heading', { name: 'Requests' });
+
+    await resizeList(LANDSCAPE_SIZE);
+
+    expect(heading).toBeOnTheScreen();
+  });
+
+  it('keeps the position when the native view clamps it to shorter content', async () => {
+    const clampedOffset = requestedOffset - 2000;
+
+    await reportScrollOffset(clampedOffset, clampedOffset + PORTRAIT_SIZE.height);
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent('Requests');
+  });
+
+  it('follows a scroll by the user', async () => {
+    await reportScrollOffset(requestedOffset - 2000);
+
+    expect(screen.getByRole('button', { selected: true })).not.toHaveTextContent('Requests');
+  });
 });
