@@ -1,6 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import Button from '../../../components/ui/Button';
+import { isScrolledToEnd } from '../../../components/ui/scrollEvent';
 import { groupLinesByDay } from '../../../domain/activityLog/logDays';
 import type { LogLine } from '../../../domain/activityLog/logLines';
 import { formatCount } from '../../../domain/plural';
@@ -38,6 +45,10 @@ function LogList({ template, lines, targetEntryId }: Props): ReactElement {
     }
   }
 
+  function handleScrollEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setSuspendedLineCount(isScrolledToEnd(nativeEvent) ? 0 : lines.length);
+  }
+
   function showEarlierLines(): void {
     setSuspendedLineCount(lines.length);
     setHiddenCount(hiddenCount - nextPageCount);
@@ -49,6 +60,8 @@ function LogList({ template, lines, targetEntryId }: Props): ReactElement {
       tabIndex={0}
       onLayout={scrollToLatestLine}
       onContentSizeChange={scrollToLatestLine}
+      onScrollEndDrag={handleScrollEnd}
+      onMomentumScrollEnd={handleScrollEnd}
     >
       <View ref={contentRef} collapsable={false} style={[commonStyles.column, styles.content]}>
         {hiddenCount > 0 && (

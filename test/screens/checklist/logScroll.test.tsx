@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { checkTask } from '../../../src/redux/checklists/thunks';
+import { blurInput, pressControl, typeText } from '../../support/renderApp';
+import { FIRST_TASK, renderChecklist } from './checklistFixture';
+
+const LOG_INPUT = 'Log an event or decision';
+const END_OFFSET = 900;
+
+const { scrollToEnd } = ScrollView.prototype;
+
+/** Events bubble from the row to its scroll view. */
+function dragLogTo(offset) {
+  fireEvent(screen.getByRole('listitem'), 'scrollEndDrag', {
+    nativeEvent: {
+      contentOffset: { y: offset },
+      contentSize: { height: END_OFFSET + 500 },
+      layoutMeasurement: { height: 500 },
+    },
+  });
+}
+
+function resizeLog() {
+  fireEvent(screen.getByRole('listitem'), 'layout');
+}
+
+beforeEach(async () => {
+  await renderChecklist(runKey => [checkTask(runKey, FIRST_TASK.id)]);
+  await pressControl('Log', 'tab');
+  dragLogTo(200);
+  scrollToEnd.mockClear();
+});
+
+it('stays at an earlier entry when the window is resized', () => {
+  resizeLog();
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+it('follows the latest entry again after a drag back to the end', () => {
+  dragLogTo(END_OFFSET);
+
+  resizeLog();
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
+it('leaves an earlier entry to show a new one', async () => {
+  const firstRow = screen.getByRole('listitem');
+
+  await typeText(LOG_INPUT, 'Second alarm');
+  await blurInput(LOG_INPUT);
+  fireEvent(firstRow, 'contentSizeChange');
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+});
