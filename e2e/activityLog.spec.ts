@@ -79,6 +79,18 @@ test('text being typed survives a force-quit', async () => {
   await closeBrowser();
 });
 
+test('an entry typed beside the list continues after a tablet is rotated', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await startCommanderChecklist(page);
+  await getInput(page, LOG_INPUT).fill('Command transferred');
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.keyboard.type(' to Battalion 4');
+  await getButton(page, 'Add to log').click();
+
+  await expect(await openLogRows(page)).toHaveText([/Command transferred to Battalion 4$/]);
+});
+
 test('the input and the latest entry stay above the keyboard', async ({ page }) => {
   await startCommanderChecklist(page);
   await simulateKeyboard(page, 336);

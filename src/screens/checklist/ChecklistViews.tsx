@@ -29,6 +29,9 @@ export default function ChecklistViews(props: Props): ReactElement {
   const { isTablet, isLandscape } = useLayout();
   const [taskToUncheck, setTaskToUncheck] = useState<ChecklistTask | null>(null);
   const actions = useTaskActions(runKey, setTaskToUncheck);
+  const [isTypingLogEntry, setIsTypingLogEntry] = useState(false);
+  // Unmounting the log in a rotation would make a partly typed entry immutable.
+  const isLogBesideList = view === 'list' && ((isTablet && isLandscape) || isTypingLogEntry);
 
   return (
     <View style={commonStyles.fill}>
@@ -38,7 +41,7 @@ export default function ChecklistViews(props: Props): ReactElement {
             <ChecklistProgress runKey={runKey} />
             <TaskList runKey={runKey} actions={actions} targetTaskId={target?.targetTaskId} />
           </View>
-          {isTablet && isLandscape && view === 'list' && <LogView runKey={runKey} />}
+          {isLogBesideList && <LogView runKey={runKey} onTypingChange={setIsTypingLogEntry} />}
         </View>
       </CoverableView>
       <CoverableView isCovered={view !== 'form'}>

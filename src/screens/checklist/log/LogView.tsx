@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import EmptyState from '../../../components/ui/EmptyState';
@@ -17,9 +17,11 @@ interface Props {
   runKey: RunKey;
   targetEntryId?: string;
   targetsOfficer?: boolean;
+  onTypingChange?: (isTyping: boolean) => void;
 }
 
-export default function LogView({ runKey, targetEntryId, targetsOfficer }: Props): ReactElement {
+export default function LogView(props: Props): ReactElement {
+  const { runKey, targetEntryId, targetsOfficer, onTypingChange } = props;
   const draft = useNoteDraft(runKey, null);
   // The entry being typed is already in the log, but shows only in the input.
   const finishedEntries = useAppSelector(
@@ -27,6 +29,12 @@ export default function LogView({ runKey, targetEntryId, targetsOfficer }: Props
     shallowEqual,
   );
   const lines = useMemo(() => getLogLines(finishedEntries), [finishedEntries]);
+  const isTyping = draft.text !== '';
+
+  useEffect(() => {
+    onTypingChange?.(isTyping);
+    return () => onTypingChange?.(false);
+  }, [isTyping, onTypingChange]);
 
   return (
     <View style={commonStyles.fill}>
