@@ -15,6 +15,9 @@ export const visitSearch: Scenario = async (page, inspectState) => {
   await getButton(page, 'All incidents').click();
   await getInput(page, 'Search').fill('er');
   await inspectState('hundreds-of-results');
+  await getInput(page, 'Search').fill('battalion 5');
+  await getInput(page, 'Search').blur();
+  await inspectState('completed-by');
 };
 
 export const visitLibraryAndAbout: Scenario = async (page, inspectState) => {

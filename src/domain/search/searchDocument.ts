@@ -14,6 +14,8 @@ export interface ChecklistTarget {
   targetsOfficer?: boolean;
 }
 
+export type FormTarget = WorksheetTarget | ChecklistTarget;
+
 /** One searchable text: an entered value, or a title, label or task of a blank form. */
 export interface SearchDocument {
   text: string;
@@ -21,7 +23,8 @@ export interface SearchDocument {
   foldedText: string;
   /** Names the form and the field or section: "CW-F · Address". */
   location: string;
-  target: WorksheetTarget | ChecklistTarget;
+  /** Null for "Completed by", which belongs to the period and not to one form. */
+  target: FormTarget | null;
   /** Absent for the text of a blank form. */
   period?: OperationalPeriod;
 }
@@ -35,6 +38,6 @@ export function createDocument(
   return { text, foldedText: foldText(text), location, target, period };
 }
 
-export function getFormCode(target: SearchDocument['target']): FormCode {
+export function getFormCode(target: FormTarget): FormCode {
   return 'role' in target ? target.role : target.templateCode;
 }

@@ -1,7 +1,7 @@
 import type { IncidentSummary } from '../../domain/incident';
 import type { PeriodRecord } from '../../domain/periodContent';
 import { getRunDocuments } from '../../domain/search/runDocuments';
-import type { SearchDocument } from '../../domain/search/searchDocument';
+import { createDocument, type SearchDocument } from '../../domain/search/searchDocument';
 import { getValueDocuments } from '../../domain/search/valueDocuments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
@@ -13,9 +13,13 @@ import type { AppThunk } from '../store';
 const MAX_BATCH_PERIOD_COUNT = 20;
 
 function getPeriodDocuments(record: PeriodRecord): SearchDocument[] {
+  const { period } = record;
   return [
     ...WORKSHEET_CODES.flatMap(code => getValueDocuments(getWorksheetTemplate(code), record)),
     ...CHECKLIST_ROLES.flatMap(role => getRunDocuments(getChecklistTemplate(role), record)),
+    ...(period.completedBy
+      ? [createDocument(period.completedBy, 'Completed by', null, period)]
+      : []),
   ];
 }
 

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import Icon from '../../components/icons/Icon';
 import AppText from '../../components/ui/AppText';
 import FormIcon from '../../components/ui/FormIcon';
+import IconTile from '../../components/ui/IconTile';
 import Touchable from '../../components/ui/Touchable';
 import { getExcerpt } from '../../domain/search/excerpt';
 import { getFormCode, type SearchDocument } from '../../domain/search/searchDocument';
@@ -29,7 +30,7 @@ function ResultRow({ document, terms, showsIncident, onOpen }: Props): ReactElem
 
   return (
     <Touchable onPress={() => onOpen(document)} style={styles.row}>
-      <FormIcon formCode={getFormCode(target)} />
+      {target ? <FormIcon formCode={getFormCode(target)} /> : <IconTile icon="user" />}
       <View style={commonStyles.fill}>
         <AppText variant="bodyStrong">
           {getExcerpt(text, terms).map((span, index) => (

@@ -1,16 +1,19 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import EditPeriodSheet from '../../components/period/EditPeriodSheet';
 import Screen from '../../components/ui/Screen';
 import ScreenBanner from '../../components/ui/ScreenBanner';
+import { showToast } from '../../components/ui/toast';
 import { parseQuery } from '../../domain/search/query';
 import type { SearchDocument } from '../../domain/search/searchDocument';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIncident, selectLastEditedIncidentId } from '../../redux/incidents/selectors';
+import { loadPeriods } from '../../redux/incidents/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import NoResults from './NoResults';
-import { openResult } from './openResult';
+import { openFormTarget } from './openFormTarget';
 import ResultList from './ResultList';
 import { findResultSections } from './resultSections';
 import ScopeChips from './ScopeChips';
@@ -18,6 +21,7 @@ import SearchBar from './SearchBar';
 import { useEntryDocuments } from './useEntryDocuments';
 
 export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const dispatch = useAppDispatch();
   const incident = useAppSelector(state => {
     const incidentId = route.params.incidentId ?? selectLastEditedIncidentId(state);
     return incidentId === undefined ? undefined : selectIncident(state, incidentId);
@@ -25,8 +29,9 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
   const keyboardInset = useKeyboardInset();
   const [query, setQuery] = useState('');
   const [isAllIncidents, setIsAllIncidents] = useState(false);
+  const [editedPeriodId, setEditedPeriodId] = useState<string | null>(null);
   const scopeId = incident && !isAllIncidents ? incident.id : null;
-  const { status, documents, retryLoad } = useEntryDocuments(scopeId);
+  const { status, documents, reloadIndex } = useEntryDocuments(scopeId);
 
   // The input shows a keystroke first; the results follow in an interruptible render.
   const deferredQuery = useDeferredValue(query);
@@ -35,12 +40,24 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
 
   const currentPeriodId = incident?.currentPeriodId;
   const openDocument = useCallback(
-    (document: SearchDocument) => {
+    ({ target, period }: SearchDocument) => {
       Keyboard.dismiss();
-      openResult(navigation, document, currentPeriodId);
+      if (target) {
+        openFormTarget(navigation, target, period?.id ?? currentPeriodId);
+      } else if (period) {
+        dispatch(loadPeriods(period.incidentId)).then(
+          () => setEditedPeriodId(period.id),
+          () => showToast('Could not open this period — try again', 'danger'),
+        );
+      }
     },
-    [navigation, currentPeriodId],
+    [dispatch, navigation, currentPeriodId],
   );
+
+  function closePeriodSheet(): void {
+    setEditedPeriodId(null);
+    reloadIndex();
+  }
 
   return (
     <Screen>
@@ -58,7 +75,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
           icon="alert"
           title="Could not search your entries"
           message="Only form fields and tasks are shown."
-          action={{ label: 'Try again', onPress: retryLoad }}
+          action={{ label: 'Try again', onPress: reloadIndex }}
         />
       )}
       {status === 'loading' && sections.length > 0 && (
@@ -82,6 +99,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
           />
         )}
       </View>
+      {editedPeriodId && <EditPeriodSheet periodId={editedPeriodId} onClose={closePeriodSheet} />}
     </Screen>
   );
 }

@@ -18,10 +18,10 @@ const FAILED_INDEX: EntryIndex = { status: 'failed', documents: [] };
  * Indexes the entered text of one incident, or of all when `incidentId` is null, each time the
  * screen gains focus. The previous index of the same scope stays in use until the new one is ready.
  */
-export function useEntryDocuments(incidentId: string | null): EntryIndex & { retryLoad(): void } {
+export function useEntryDocuments(incidentId: string | null): EntryIndex & { reloadIndex(): void } {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const [retryCount, setRetryCount] = useState(0);
+  const [reloadCount, setReloadCount] = useState(0);
   const [result, setResult] = useState<{ incidentId: string | null; index: EntryIndex }>();
 
   useEffect(() => {
@@ -42,10 +42,10 @@ export function useEntryDocuments(incidentId: string | null): EntryIndex & { ret
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, incidentId, isFocused, retryCount]);
+  }, [dispatch, incidentId, isFocused, reloadCount]);
 
   return {
     ...(result?.incidentId === incidentId ? result.index : LOADING_INDEX),
-    retryLoad: () => setRetryCount(count => count + 1),
+    reloadIndex: () => setReloadCount(count => count + 1),
   };
 }

@@ -4,8 +4,13 @@ import {
   saveOfficer,
   uncheckTask,
 } from '../../../src/redux/checklists/thunks';
-import { selectIncidentSummaries } from '../../../src/redux/incidents/selectors';
-import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
+import { selectIncidentSummaries, selectPeriod } from '../../../src/redux/incidents/selectors';
+import {
+  createIncident,
+  deletePeriod,
+  startNextPeriod,
+  updatePeriod,
+} from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { readEntryDocuments } from '../../../src/redux/search/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
@@ -15,9 +20,12 @@ import { NIGHT_PERIOD } from '../support/storeFixture';
 
 const [task] = getChecklistTemplate('SOFR').tasks;
 
+/** Starts with no entered text, so "Completed by" is cleared. */
 async function createSearchFixture() {
   const fixture = await createIncidentFixture();
-  const { dispatch } = fixture.store;
+  const { dispatch, getState } = fixture.store;
+  const { start, end } = selectPeriod(getState(), fixture.periodId);
+  await dispatch(updatePeriod(fixture.periodId, { start, end, completedBy: null }));
   return {
     ...fixture,
     dispatch,

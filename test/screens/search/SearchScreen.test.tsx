@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 async function renderWithValues(values) {
   const { services, store, periodId } = await createIncidentFixture();
@@ -77,4 +79,40 @@ it('finds the value when a failed read is retried', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Your entries · 1')).toBeOnTheScreen();
+});
+
+describe('the "Completed by" of an earlier period', () => {
+  const RESULT_NAME = /OP 1 · Completed by/;
+  let repository;
+
+  beforeEach(async () => {
+    const { services, store, incidentId } = await createIncidentFixture();
+    await store.dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
+    ({ repository } = await renderApp(services));
+    await searchText('battalion 2');
+  });
+
+  it('opens Edit OP for that period', async () => {
+    await pressControl(RESULT_NAME);
+
+    expect(screen.getByText('Edit OP 1')).toBeOnTheScreen();
+  });
+
+  it('shows its new text after an edit', async () => {
+    await pressControl(RESULT_NAME);
+
+    await typeText('Completed by', 'Battalion 2, Chief Peña');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: /Chief Peña/ })).toBeOnTheScreen();
+  });
+
+  it('reports a period that cannot be read', async () => {
+    await screen.findByRole('button', { name: RESULT_NAME });
+    repository.failReads();
+
+    await pressControl(RESULT_NAME);
+
+    expect(await screen.findByText(/^Could not open this period/)).toBeOnTheScreen();
+  });
 });
