@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
-const PORT = 4817;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4817);
 const VITE_OPTIONS = '--config dev/vite.config.mts';
 
 /** Set PREVIEW_URL to test a running `npm run dev` in place of a fresh build. */
