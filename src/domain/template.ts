@@ -1,4 +1,4 @@
-import type { Formula } from './formulas/formula';
+import type { Formula, Operand } from './formulas/formula';
 import type { PageRect, Rect } from './geometry';
 
 /** In package order. */
@@ -62,6 +62,10 @@ export interface Field {
   type: FieldType;
   prefillKey?: PrefillKey;
   format?: InputFormat;
+  /** A time that lies ahead, such as an ETA. Any other time is an event. */
+  isPlanned?: boolean;
+  /** For a time that ends a span, as Out does: the field at which the span starts. */
+  spanStart?: Operand;
   /** A field with a formula is read-only and never stored. */
   formula?: Formula;
   choiceGroup?: ChoiceGroup;
