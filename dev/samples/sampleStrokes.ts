@@ -1,3 +1,4 @@
+import { createId } from '../../src/domain/id';
 import {
   PEN_WIDTHS,
   type PenColor,
@@ -8,6 +9,7 @@ import {
 /** `points` is written as in an SVG polyline, in percent of the area: "10,20 30,40". */
 export function createCurve(color: PenColor, points: string): Stroke {
   return {
+    id: createId(),
     color,
     width: PEN_WIDTHS.medium,
     points: points

@@ -22,6 +22,7 @@ export function openTacticalSketch(page: Page) {
 /** Gives every stored sketch `strokeCount` wavy strokes of 20 points. */
 export function replaceSketchStrokes(page: Page, strokeCount: number) {
   const strokes = Array.from({ length: strokeCount }, (_stroke, strokeIndex) => ({
+    id: `stroke-${strokeIndex}`,
     color: ['black', 'red', 'blue'][Math.floor(strokeIndex / 25) % 3],
     width: 1,
     points: Array.from({ length: 20 }, (_point, pointIndex) => [

@@ -16,6 +16,7 @@ export type PenColor = keyof typeof PEN_COLORS;
 export type StrokePoint = [x: number, y: number];
 
 export interface Stroke {
+  id: string;
   color: PenColor;
   /** In PDF points. */
   width: number;

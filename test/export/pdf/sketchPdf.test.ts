@@ -15,7 +15,7 @@ import { renderSketchPng } from '../support/sampleSketch';
 const AREA = getField(getWorksheetTemplate('CW-F'), 'sketch.drawing');
 const PNG_PATH = 'sketches/capture.png';
 const ENCODED_PATH = PNG_PATH + IMAGE_FILE_SUFFIX;
-const STROKE = { color: 'red', width: 2, points: [0.1, 0.5, 0.9].map(x => [x, 0.15]) };
+const STROKE = { id: 'line', color: 'red', width: 2, points: [0.1, 0.5, 0.9].map(x => [x, 0.15]) };
 
 const AS_IMAGE = { imageCount: 1, strokeTops: [expect.closeTo(0.15, 1)] };
 const AS_VECTOR = { ...AS_IMAGE, imageCount: 0 };
@@ -110,7 +110,7 @@ describe('prints vector strokes', () => {
   });
 
   it('with a dot for a single point', async () => {
-    const dot = { color: 'black', width: 4, points: [[0.1, 0.1]] };
+    const dot = { id: 'dot', color: 'black', width: 4, points: [[0.1, 0.1]] };
 
     const bytes = await buildSketchBytes(createFakeFiles(), { strokes: [dot], pngCache: null });
 

@@ -7,6 +7,7 @@ export function createSampleStrokes(seed: number): Stroke[] {
   return Array.from({ length: 40 }, (_stroke, strokeIndex) => {
     const phase = seed * 13 + strokeIndex;
     return {
+      id: `stroke-${seed}-${strokeIndex}`,
       color: COLORS[strokeIndex % COLORS.length]!,
       width: strokeIndex % 5 === 0 ? 4 : 2,
       points: Array.from({ length: 40 }, (_point, pointIndex) => [

@@ -28,7 +28,12 @@ export function buildEdit({ action, ...options }, sequence) {
     return { kind: 'fieldValues', ...options };
   }
   if (action === 'draw') {
-    const stroke = { color: 'black', width: 2, points: [[0.5, 1 / sequence]] };
+    const stroke = {
+      id: `stroke-${sequence}`,
+      color: 'black',
+      width: 2,
+      points: [[0.5, 1 / sequence]],
+    };
     const strokes = Array(options.strokeCount).fill(stroke);
     return { kind: 'strokes', templateCode: options.templateCode, fieldId: 'sketch', strokes };
   }

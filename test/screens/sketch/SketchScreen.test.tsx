@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { MAX_STROKE_COUNT } from '../../../src/domain/sketch/stroke';
 import { pressControl } from '../../support/renderApp';
-import { DOT, getPadProps, renderSketch } from './sketchFixture';
+import { createDot, getPadProps, renderSketch } from './sketchFixture';
 
 it('warns when a stroke reaches the limit', async () => {
   await renderSketch(MAX_STROKE_COUNT - 1);
 
-  await act(async () => getPadProps().onStroke(DOT));
+  await act(async () => getPadProps().onStroke(createDot(MAX_STROKE_COUNT)));
 
   expect(screen.getByText('Limit of 5,000 strokes reached')).toBeOnTheScreen();
 });
@@ -14,7 +14,7 @@ it('warns when a stroke reaches the limit', async () => {
 it('adds no stroke past the limit', async () => {
   await renderSketch(MAX_STROKE_COUNT);
 
-  await act(async () => getPadProps().onStroke(DOT));
+  await act(async () => getPadProps().onStroke(createDot(MAX_STROKE_COUNT)));
 
   expect(getPadProps().strokes).toHaveLength(MAX_STROKE_COUNT);
 });

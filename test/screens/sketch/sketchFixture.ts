@@ -6,12 +6,15 @@ import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
 import { tapField } from '../worksheet/renderWorksheet';
 
-export const DOT = { color: 'red', width: 2, points: [[0.5, 0.5]] };
+export function createDot(index: number) {
+  return { id: `dot-${index}`, color: 'red', width: 2, points: [[0.5, 0.5]] };
+}
 
 /** Starts the app and opens the CW-F sketch, which holds `strokeCount` dots and no PNG. */
 export async function renderSketch(strokeCount: number) {
   const { services, store, periodId } = await createIncidentFixture();
-  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', Array(strokeCount).fill(DOT)));
+  const strokes = Array.from({ length: strokeCount }, (_stroke, index) => createDot(index));
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', strokes));
   await store.dispatch(flushChanges());
   await renderApp(services);
   await pressControl(/^Warehouse Fire/);

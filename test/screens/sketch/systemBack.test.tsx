@@ -1,7 +1,7 @@
 import { loadImage } from '@napi-rs/canvas';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressControl, pressSystemBack } from '../../support/renderApp';
-import { DOT, getPadProps, renderSketch } from './sketchFixture';
+import { createDot, getPadProps, renderSketch } from './sketchFixture';
 
 let fixture;
 
@@ -20,14 +20,14 @@ function queryWorksheetScreen() {
 
 beforeEach(async () => {
   fixture = await renderSketch(0);
-  await act(async () => getPadProps().onStroke(DOT));
+  await act(async () => getPadProps().onStroke(createDot(1)));
 });
 
 it('stores a stroke that was drawn just before', async () => {
   await pressSystemBack(fixture);
   await advancePastCaptureDelay();
 
-  expect(await fixture.readStoredDrawing()).toMatchObject({ strokes: [DOT] });
+  expect(await fixture.readStoredDrawing()).toMatchObject({ strokes: [createDot(0)] });
 });
 
 it('stores a PNG of two pixels per PDF point', async () => {
@@ -81,7 +81,7 @@ describe('when the capture fails', () => {
   });
 
   it('stores the strokes without a PNG', async () => {
-    expect(await fixture.readStoredDrawing()).toEqual({ strokes: [DOT], pngCache: null });
+    expect(await fixture.readStoredDrawing()).toEqual({ strokes: [createDot(0)], pngCache: null });
   });
 });
 
@@ -102,6 +102,6 @@ describe('while the Clear confirmation is open', () => {
     await advancePastCaptureDelay();
 
     expect(queryWorksheetScreen()).toBeOnTheScreen();
-    expect(await fixture.readStoredDrawing()).toMatchObject({ strokes: [DOT] });
+    expect(await fixture.readStoredDrawing()).toMatchObject({ strokes: [createDot(0)] });
   });
 });

@@ -1,5 +1,5 @@
-export const STROKE = { color: 'red', width: 2, points: [[0.25, 0.5]] };
-export const OTHER_STROKE = { color: 'blue', width: 4, points: [[0.75, 0.125]] };
+export const STROKE = { id: 'stroke-1', color: 'red', width: 2, points: [[0.25, 0.5]] };
+export const OTHER_STROKE = { id: 'stroke-2', color: 'blue', width: 4, points: [[0.75, 0.125]] };
 
 export function buildTimestamp(time) {
   return `2027-01-09T${time}:00.000-06:00`;

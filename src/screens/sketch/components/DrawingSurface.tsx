@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import StrokeLayer from '../../../components/sketch/StrokeLayer';
 import type { Point, Size } from '../../../domain/geometry';
+import { createId } from '../../../domain/id';
 import type { Stroke, StrokePoint } from '../../../domain/sketch/stroke';
 import { type PadViewport, toAreaPoint } from '../padViewport';
 import { appendSample } from '../strokeSampling';
@@ -33,8 +34,8 @@ export default function DrawingSurface(props: Props): ReactElement {
 
   function createStroke(points: StrokePoint[]): Stroke {
     return tools.tool === 'eraser'
-      ? { color: 'black', width: ERASER_WIDTH / viewport.scale, points }
-      : { ...tools.pen, points };
+      ? { id: createId(), color: 'black', width: ERASER_WIDTH / viewport.scale, points }
+      : { id: createId(), ...tools.pen, points };
   }
 
   function setPoints(points: StrokePoint[]): void {

@@ -75,7 +75,7 @@ it('copies only the chosen sections', async () => {
 
 it('copies a sketch without the PNG cache of the earlier period', async () => {
   const fixture = await createPeriods([{}, {}]);
-  const strokes = [{ color: 'red', width: 2, points: [[0.5, 0.5]] }];
+  const strokes = [{ id: 'stroke-1', color: 'red', width: 2, points: [[0.5, 0.5]] }];
   fixture.store.dispatch(setStrokes(fixture.periodId, 'CW-F', 'sketch.drawing', strokes));
   fixture.store.dispatch(
     setSketchPng(fixture.periodId, 'CW-F', 'sketch.drawing', strokes, 'op1.png'),
