@@ -20,7 +20,7 @@ const TOOLING_IMPORTS = {
 
 const NATIVE_IMPORTS = {
   regex:
-    '^(expo|expo-sqlite|react-native-(pdf|share|view-shot|blob-util)|@dr\\.pogodin/.*|@react-native-community/datetimepicker)$|/native/',
+    '^(expo(-.*)?|react-native-(pdf|share|view-shot|blob-util)|@dr\\.pogodin/.*|@react-native-community/datetimepicker)$|/native/',
   message: 'Use DeviceServices. Only index.js imports src/services/native.',
 };
 

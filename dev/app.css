@@ -52,6 +52,14 @@ textarea {
   text-align: center;
 }
 
+#vibration {
+  position: fixed;
+  inset: 0;
+  border: 4px solid #f5a524;
+  opacity: 0;
+  pointer-events: none;
+}
+
 .date-time-picker {
   box-sizing: border-box;
   width: 100%;

@@ -10,6 +10,7 @@
   <body>
     <div id="root"></div>
     <div id="keyboard" aria-hidden="true" hidden>system keyboard</div>
+    <div id="vibration"></div>
     <script type="module" src="./index.tsx"></script>
   </body>
 </html>

@@ -1,7 +1,9 @@
+import { getVibrationCount, isScreenKeptOn } from './standIns/alerts';
 import { sqliteWorker } from './standIns/database';
 import { setFault } from './standIns/faults';
 import { files, listCachePaths } from './standIns/files';
 import { reportFontScale } from './standIns/fontScale';
+import { receiveFile } from './standIns/incomingFiles';
 import { simulateKeyboard } from './standIns/keyboard';
 
 /** What the preview frame and the end-to-end tests can do to the simulated phone. */
@@ -9,6 +11,9 @@ export const deviceControls = {
   setFault,
   simulateKeyboard,
   reportFontScale,
+  getVibrationCount,
+  isScreenKeptOn,
+  receiveFile: (text: string) => receiveFile(new Blob([text])),
   listCachePaths,
   deleteCachePath: files.deleteCachePath,
   queryRows: (sql: string) => sqliteWorker.executeSql(sql, []),

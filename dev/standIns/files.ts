@@ -37,6 +37,13 @@ export const files: FileService = {
       }
     }
   },
+
+  async listCacheDirectory(cachePath) {
+    const entryNames = (await listCachePaths())
+      .filter(storedPath => storedPath.startsWith(`${cachePath}/`))
+      .map(storedPath => storedPath.slice(cachePath.length + 1).split('/')[0]!);
+    return [...new Set(entryNames)];
+  },
 };
 
 /** Stands in for the share sheet. */

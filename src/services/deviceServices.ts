@@ -24,11 +24,38 @@ export interface FileService {
   writeCacheFile(cachePath: string, content: string, encoding: FileEncoding): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deleteCachePath(cachePath: string): Promise<void>;
+  /** Resolves with the names of a directory's entries, or with [] when it does not exist. */
+  listCacheDirectory(cachePath: string): Promise<string[]>;
 }
+
+/** The type of a `.tailboard` file. Info.plist and AndroidManifest.xml declare it too. */
+export const INCIDENT_FILE_MIME_TYPE = 'application/vnd.tailboard+json';
 
 export interface SharedFile {
   cachePath: string;
-  mimeType: 'application/pdf' | 'text/plain';
+  mimeType: 'application/pdf' | 'text/plain' | 'text/csv' | typeof INCIDENT_FILE_MIME_TYPE;
+}
+
+/** A file from outside the app. Its name and type are not reliable, so neither is exposed. */
+export interface IncomingFile {
+  byteCount: number;
+  /** Resolves with the UTF-8 content, without a byte-order mark. */
+  readText(): Promise<string>;
+  /** Deletes the copy that the system made for the app, never the original. Never rejects. */
+  discard(): Promise<void>;
+}
+
+export interface IncomingFileService {
+  /** Opens the system's file picker. Resolves with null when the user cancels. */
+  pickFile(): Promise<IncomingFile | null>;
+  /**
+   * Reports each file that another app opens in Tailboard, once. A file that arrives while there
+   * is no subscriber, such as the one that launched the app, goes to the next subscriber.
+   */
+  subscribeToReceivedFiles(
+    onFile: (file: IncomingFile) => void,
+    onError: (error: unknown) => void,
+  ): Unsubscribe;
 }
 
 export interface SystemEvents {
@@ -63,7 +90,12 @@ export interface DateTimePickerProps {
 export interface DeviceServices {
   database: DatabaseService;
   files: FileService;
+  incomingFiles: IncomingFileService;
   systemEvents: SystemEvents;
+  /** Plays the alert pattern once. Does nothing on a device without a motor, such as an iPad. */
+  vibrate(): void;
+  /** Keeps the screen on until every caller has called the function that it was returned. */
+  keepScreenOn(): Unsubscribe;
   /** Resolves when the user shares or cancels. It may never settle if iOS cannot present. */
   shareFile(file: SharedFile): Promise<void>;
   /** Resolves with a base64 PNG, with alpha, of a mounted `collapsable={false}` view. */

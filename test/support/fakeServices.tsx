@@ -21,6 +21,43 @@ export function createFakeFiles() {
         .filter(storedPath => storedPath === path || storedPath.startsWith(`${path}/`))
         .forEach(storedPath => cacheFiles.delete(storedPath));
     }),
+    listCacheDirectory: jest.fn(async path => {
+      const entryNames = [...cacheFiles.keys()]
+        .filter(storedPath => storedPath.startsWith(`${path}/`))
+        .map(storedPath => storedPath.slice(path.length + 1).split('/')[0]);
+      return [...new Set(entryNames)];
+    }),
+  };
+}
+
+export function createFakeIncomingFile(text) {
+  const bytes = Buffer.from(text);
+  return {
+    byteCount: bytes.length,
+    readText: jest.fn(async () => new TextDecoder().decode(bytes)),
+    discard: jest.fn(async () => {}),
+  };
+}
+
+function createFakeIncomingFiles() {
+  const pendingFiles = [];
+  let listener = null;
+  return {
+    pickFile: jest.fn(async () => null),
+    subscribeToReceivedFiles: onFile => {
+      listener = onFile;
+      pendingFiles.splice(0).forEach(file => onFile(file));
+      return () => {
+        listener = null;
+      };
+    },
+    emitReceivedFile: file => {
+      if (listener) {
+        listener(file);
+      } else {
+        pendingFiles.push(file);
+      }
+    },
   };
 }
 
@@ -61,6 +98,7 @@ function FakeDateTimePicker({ label, value, onChange, onClose }) {
 }
 
 export function createFakeServices(repository = createMemoryRepository()) {
+  let screenHolderCount = 0;
   return {
     repository,
     database: {
@@ -69,7 +107,16 @@ export function createFakeServices(repository = createMemoryRepository()) {
       archiveDatabase: jest.fn(async () => {}),
     },
     files: createFakeFiles(),
+    incomingFiles: createFakeIncomingFiles(),
     systemEvents: createFakeSystemEvents(),
+    vibrate: jest.fn(),
+    keepScreenOn: () => {
+      screenHolderCount += 1;
+      return () => {
+        screenHolderCount -= 1;
+      };
+    },
+    isScreenKeptOn: () => screenHolderCount > 0,
     shareFile: jest.fn(async _file => {}),
     captureView: jest.fn(async (_view, { width, height }) =>
       createCanvas(width, height).toBuffer('image/png').toString('base64'),

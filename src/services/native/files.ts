@@ -2,6 +2,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   readFile,
   readFileAssets,
   unlink,
@@ -60,4 +61,15 @@ function deleteCachePath(cachePath: string): Promise<void> {
   return deletePath(resolveCachePath(cachePath));
 }
 
-export const files: FileService = { readAsset, readCacheFile, writeCacheFile, deleteCachePath };
+async function listCacheDirectory(cachePath: string): Promise<string[]> {
+  const path = resolveCachePath(cachePath);
+  return (await exists(path)) ? readdir(path) : [];
+}
+
+export const files: FileService = {
+  readAsset,
+  readCacheFile,
+  writeCacheFile,
+  deleteCachePath,
+  listCacheDirectory,
+};

@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
+import { keepScreenOn, vibrate } from './alerts';
 import { captureView } from './captureView';
 import { createDatabaseService } from './database';
 import DateTimeDialog from './DateTimeDialog';
 import DateTimeSpinner from './DateTimeSpinner';
 import { files } from './files';
+import { incomingFiles } from './incomingFiles';
 import PdfPageView from './PdfPageView';
 import { shareFile } from './shareFile';
 import { systemEvents } from './systemEvents';
@@ -13,7 +15,10 @@ export function createNativeServices(): DeviceServices {
   return {
     database: createDatabaseService(),
     files,
+    incomingFiles,
     systemEvents,
+    vibrate,
+    keepScreenOn,
     shareFile,
     captureView,
     PdfPageView,

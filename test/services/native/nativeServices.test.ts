@@ -5,6 +5,8 @@ import { setPlatform } from './support/platform';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-file-system', () => ({}));
+jest.mock('expo-keep-awake', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-share', () => ({}));
