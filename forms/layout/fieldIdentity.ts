@@ -24,10 +24,11 @@ function isCarriedOver(cell: FieldCell, section: SectionScope): boolean {
 export function getFieldIdentity(
   cell: FieldCell,
   section: SectionScope,
-): Pick<Field, 'id' | 'section' | 'label' | 'row' | 'carriesOver'> {
+): Pick<Field, 'id' | 'section' | 'printedSection' | 'label' | 'row' | 'carriesOver'> {
   return {
-    id: `${cell.row?.id ?? section.id}.${cell.id}`,
+    id: `${cell.row?.id ?? cell.idPrefix ?? section.id}.${cell.id}`,
     section: cell.section ?? section.id,
+    printedSection: cell.section && section.id,
     label: cell.label,
     row: cell.row,
     carriesOver: isCarriedOver(cell, section) || undefined,

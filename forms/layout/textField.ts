@@ -29,7 +29,7 @@ export function drawTextField(
   section: SectionScope,
   placement: TextPlacement,
 ): PageElement[] {
-  const { format, formula, prefillKey } = cell;
+  const { format, formula, prefillKey, isPlanned, spanStart, suggests } = cell;
   const { cellRect, valueRect, align } = placement;
   const type = getFieldType(cell);
   const field = {
@@ -37,6 +37,9 @@ export function drawTextField(
     type,
     prefillKey,
     format,
+    isPlanned,
+    spanStart,
+    suggests,
     formula,
     ...insetRect(
       valueRect,

@@ -63,8 +63,10 @@ function getOperands(formula: Formula): string[] {
 
 /** A misspelled operand would otherwise read as a blank value and give a wrong total. */
 function assertReferencesExist({ fields, tables, title }: WorksheetTemplate): void {
-  const operandIds = fields.flatMap(({ formula, row }) =>
-    formula ? getOperands(formula).map(operand => resolveOperand(operand, row)) : [],
+  const operandIds = fields.flatMap(({ formula, spanStart, row }) =>
+    [...(formula ? getOperands(formula) : []), ...(spanStart ? [spanStart] : [])].map(operand =>
+      resolveOperand(operand, row),
+    ),
   );
   const unitColumnIds = tables.flatMap(({ id, unitColumns = {} }) =>
     Object.values(unitColumns)

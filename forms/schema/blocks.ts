@@ -1,4 +1,5 @@
 import { createTableRow } from '../../src/domain/fields/tableRows';
+import { splitIntoChunks } from '../../src/domain/splitIntoChunks';
 import type { FieldRow } from '../../src/domain/template';
 import type {
   FieldCell,
@@ -17,12 +18,6 @@ interface TableOptions extends TableDefinition, Pick<GridBlock, 'footers'> {
 
 interface MatrixRow extends FieldRow {
   cells: FieldCell[];
-}
-
-function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 function createPrintedRows(table: TableDefinition): FieldRow[] {

@@ -1,9 +1,15 @@
 import type { Formula } from '../../src/domain/formulas/formula';
-import type { CellOptions, CheckboxCell, ChoiceCell, TextCell } from './definition';
+import type {
+  CellOptions,
+  CheckboxCell,
+  ChoiceCell,
+  TextCell,
+  TextCellOptions,
+} from './definition';
 
 type Labels = Record<string, string>;
 
-export function defineText(id: string, label: string, options?: CellOptions): TextCell {
+export function defineText(id: string, label: string, options?: TextCellOptions): TextCell {
   return { kind: 'text', id, label, ...options };
 }
 
@@ -11,25 +17,25 @@ export function defineMultiline(
   id: string,
   label: string,
   lineCount: number,
-  options?: CellOptions,
+  options?: TextCellOptions,
 ): TextCell {
   return { ...defineText(id, label, options), lineCount };
 }
 
-export function defineTime(id: string, label: string, options?: CellOptions): TextCell {
+export function defineTime(id: string, label: string, options?: TextCellOptions): TextCell {
   return { ...defineText(id, label, options), format: 'time' };
 }
 
 /** A time that is stored with its date and UTC offset. */
-export function defineTimestamp(id: string, label: string, options?: CellOptions): TextCell {
+export function defineTimestamp(id: string, label: string, options?: TextCellOptions): TextCell {
   return { ...defineText(id, label, options), format: 'timestamp' };
 }
 
-export function defineCount(id: string, label: string, options?: CellOptions): TextCell {
+export function defineCount(id: string, label: string, options?: TextCellOptions): TextCell {
   return { ...defineText(id, label, options), format: 'count' };
 }
 
-export function definePhone(id: string, label: string, options?: CellOptions): TextCell {
+export function definePhone(id: string, label: string, options?: TextCellOptions): TextCell {
   return { ...defineText(id, label, options), format: 'phone' };
 }
 
@@ -37,7 +43,7 @@ export function defineFormula(
   id: string,
   label: string,
   formula: Formula,
-  options?: CellOptions,
+  options?: TextCellOptions,
 ): TextCell {
   return { ...defineText(id, label, options), formula };
 }

@@ -9,6 +9,8 @@ import type {
 } from '../../src/domain/template';
 
 export interface CellOptions {
+  /** The id of the section that a moved cell came from, which stays the prefix of its field id. */
+  idPrefix?: string;
   /** Relative width. The spans of a row of labeled cells add up to 12, so that its rules align. */
   span?: number;
   /** Overrides the default for this kind of cell in a section that carries over. */
@@ -30,7 +32,10 @@ interface InputCell extends CellOptions {
   section?: string;
 }
 
-export interface TextCell extends InputCell, Pick<Field, 'format' | 'formula' | 'prefillKey'> {
+export type TextCellOptions = CellOptions & Pick<Field, 'isPlanned' | 'spanStart' | 'suggests'>;
+
+export interface TextCell
+  extends InputCell, TextCellOptions, Pick<Field, 'format' | 'formula' | 'prefillKey'> {
   kind: 'text';
   /** More than one line makes a `multiline` field. */
   lineCount?: number;

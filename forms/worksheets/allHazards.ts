@@ -59,7 +59,7 @@ const objectives: SectionDefinition = {
       printedRowCount: 4,
       columns: [
         defineText('objective', 'Objective', { span: 3 }),
-        defineText('assignedTo', 'Assigned to'),
+        defineText('assignedTo', 'Assigned to', { suggests: 'division' }),
         defineTime('met', 'Met'),
       ],
     }),
@@ -120,12 +120,12 @@ const resources: SectionDefinition = {
       printedRowCount: 12,
       columns: [
         defineText('resource', 'Resource', { span: 3 }),
-        defineText('identifier', 'Identifier', { span: 2 }),
+        defineText('identifier', 'Identifier', { span: 2, suggests: 'unit' }),
         defineCount('personnel', 'Personnel'),
         defineTime('ordered', 'Ordered'),
-        defineTime('eta', 'ETA'),
+        defineTime('eta', 'ETA', { isPlanned: true }),
         defineCheckbox('arrived', 'Arrived'),
-        defineText('assignment', 'Assignment/status', { span: 4 }),
+        defineText('assignment', 'Assignment/status', { span: 4, suggests: 'division' }),
       ],
       unitColumns: {
         name: ['resource', 'identifier'],

@@ -46,7 +46,7 @@ const agencies: SectionDefinition = {
       printedRowCount: 10,
       lines: [
         [
-          defineText('name', 'Name', { span: 3, heading: 'Agency' }),
+          defineText('name', 'Name', { span: 3, heading: 'Agency', suggests: 'agency' }),
           defineOneOf('kind', 'Kind', AGENCY_KINDS, { span: 3 }),
           defineText('representative', 'Representative', { span: 2.5 }),
           definePhone('phone', 'Phone', { span: 2.2 }),
@@ -92,7 +92,7 @@ const stakeholders: SectionDefinition = {
         definePhone('phone', 'Phone'),
         defineText('concern', 'Concern', { span: 1.5 }),
         defineTime('lastUpdated', 'Last updated'),
-        defineTime('nextDue', 'Next due'),
+        defineTime('nextDue', 'Next due', { isPlanned: true }),
       ],
     }),
   ],
@@ -108,7 +108,7 @@ const requests: SectionDefinition = {
       printedRowCount: 10,
       columns: [
         defineTime('time', 'Time'),
-        defineText('agency', 'Agency'),
+        defineText('agency', 'Agency', { suggests: 'agency' }),
         defineText('request', 'Request/issue', { span: 2.2 }),
         defineText('referredTo', 'Referred to'),
         defineText('outcome', 'Outcome', { span: 1.5 }),
@@ -153,7 +153,7 @@ const agreements: SectionDefinition = {
       rowLabel: 'Agreement',
       printedRowCount: 6,
       columns: [
-        defineText('agency', 'Agency'),
+        defineText('agency', 'Agency', { suggests: 'agency' }),
         defineText('authority', 'Agreement/authority', { span: 1.5 }),
         defineText('terms', 'Cost or reporting terms', { span: 1.5 }),
       ],
@@ -170,8 +170,8 @@ const demobilization: SectionDefinition = {
       rowLabel: 'Release',
       printedRowCount: 10,
       columns: [
-        defineText('agency', 'Agency'),
-        defineTime('neededBack', 'Needed back by'),
+        defineText('agency', 'Agency', { suggests: 'agency' }),
+        defineTime('neededBack', 'Needed back by', { isPlanned: true }),
         defineTime('released', 'Released'),
         defineText('outstanding', 'Outstanding items', { span: 2.4 }),
       ],

@@ -123,7 +123,7 @@ const statement: SectionDefinition = {
     [
       defineText('approvedBy', 'Approved by', { span: 8 }),
       defineTime('approved', 'Approved'),
-      defineTime('nextUpdate', 'Next update'),
+      defineTime('nextUpdate', 'Next update', { isPlanned: true }),
     ],
   ],
 };
@@ -179,7 +179,7 @@ const mediaLog: SectionDefinition = {
         defineText('outlet', 'Outlet/reporter'),
         definePhone('phone', 'Phone'),
         defineText('question', 'Question', { span: 2 }),
-        defineTime('deadline', 'Deadline'),
+        defineTime('deadline', 'Deadline', { isPlanned: true }),
         defineTime('answered', 'Answered'),
       ],
     }),
@@ -226,7 +226,7 @@ const partners: SectionDefinition = {
       rowLabel: 'Partner',
       printedRowCount: 4,
       columns: [
-        defineText('agency', 'Agency'),
+        defineText('agency', 'Agency', { suggests: 'agency' }),
         defineText('name', 'Name'),
         definePhone('phone', 'Phone'),
         defineText('topics', 'Speaks on', { span: 1.5 }),

@@ -28,6 +28,8 @@ export type PrefillKey = 'incidentName' | 'incidentNumber' | 'opStart' | 'opEnd'
 /** `timestamp` is entered and shown like `time`, but stores a full Timestamp. */
 type InputFormat = 'time' | 'timestamp' | 'count' | 'phone';
 
+export type SuggestionKind = 'unit' | 'division' | 'hospital' | 'agency';
+
 /** What a drawing area prints over its grid. */
 export type SketchGuide = 'none' | 'northArrow' | 'buildingSides';
 
@@ -57,6 +59,8 @@ export interface Field {
   id: string;
   /** The id of a TemplateSection. */
   section: string;
+  /** The section that prints the field, where a table row has cells outside its own table. */
+  printedSection?: string;
   /** The column heading in a table; the option in a choice group. */
   label: string;
   type: FieldType;
@@ -66,6 +70,8 @@ export interface Field {
   isPlanned?: boolean;
   /** For a time that ends a span, as Out does: the field at which the span starts. */
   spanStart?: Operand;
+  /** The kind of known names that the input offers. */
+  suggests?: SuggestionKind;
   /** A field with a formula is read-only and never stored. */
   formula?: Formula;
   choiceGroup?: ChoiceGroup;

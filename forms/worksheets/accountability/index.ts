@@ -16,7 +16,8 @@ const setup: SectionDefinition = {
   id: 'setup',
   title: 'Setup',
   prompt:
-    'Agency policy sets the interval, commonly 10–30 minutes. The app does not sound an alarm.',
+    'Agency policy sets the interval, commonly 10–30 minutes. ' +
+    'Alerts work only while the app is open, and make no sound.',
   carriesOver: true,
   blocks: [
     [
@@ -44,12 +45,12 @@ const unaccounted: SectionDefinition = {
       printedRowCount: 6,
       columns: [
         defineText('name', 'Name', { span: 3 }),
-        defineText('unit', 'Unit', { span: 2 }),
-        defineText('lastLocation', 'Last location/task', { span: 4 }),
+        defineText('unit', 'Unit', { span: 2, suggests: 'unit' }),
+        defineText('lastLocation', 'Last location/task', { span: 4, suggests: 'division' }),
         defineTime('lastContact', 'Last contact', { span: 1.3 }),
         defineText('air', 'Air psi'),
         defineTime('commanderTold', 'IC told'),
-        defineTime('found', 'Found'),
+        defineTime('found', 'Found', { spanStart: '.lastContact' }),
       ],
     }),
   ],
@@ -78,11 +79,11 @@ const roster: SectionDefinition = {
       rowLabel: 'Crew',
       printedRowCount: 18,
       columns: [
-        defineText('unit', 'Unit'),
-        defineText('agency', 'Agency', { span: 1.3 }),
+        defineText('unit', 'Unit', { suggests: 'unit' }),
+        defineText('agency', 'Agency', { span: 1.3, suggests: 'agency' }),
         defineText('members', 'Member names', { span: 3.5 }),
         defineTime('arrived', 'Arrived'),
-        defineTime('released', 'Released'),
+        defineTime('released', 'Released', { spanStart: '.arrived' }),
       ],
     }),
   ],

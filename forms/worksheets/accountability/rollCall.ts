@@ -53,9 +53,9 @@ const unitsTable = defineTable({
   rowLabel: 'Unit',
   printedRowCount: PRINTED_UNIT_COUNT,
   columns: [
-    defineText('unit', 'Name', { span: 1.1, heading: 'Unit' }),
+    defineText('unit', 'Name', { span: 1.1, heading: 'Unit', suggests: 'unit' }),
     defineText('leader', 'Leader'),
-    defineText('assignment', 'Assignment/location', { span: 1.5 }),
+    defineText('assignment', 'Assignment/location', { span: 1.5, suggests: 'division' }),
     defineCount('crewCount', 'Crew', { carriesOver: true }),
     defineCheckbox('released', 'Released', { carriesOver: true }),
   ],
@@ -98,7 +98,7 @@ export const rounds: SectionDefinition = {
       columns: [
         defineTimestamp('calledAt', 'Called'),
         defineText('trigger', 'Trigger'),
-        defineTimestamp('completedAt', 'Completed'),
+        defineTimestamp('completedAt', 'Completed', { spanStart: '.calledAt' }),
         defineFormula('result', 'Result', { kind: 'roundResult' }, { span: 1 }),
       ],
     }),

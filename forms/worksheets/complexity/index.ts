@@ -48,7 +48,7 @@ const decision: SectionDefinition = {
     ],
     [
       defineOneOf('recommendation', 'Recommendation', RECOMMENDATIONS, { span: 10 }),
-      defineTime('reassess', 'Reassess at'),
+      defineTime('reassess', 'Reassess at', { isPlanned: true }),
     ],
     [defineMultiline('rationale', 'Rationale', 4)],
   ],

@@ -76,11 +76,15 @@ export const strategy: SectionDefinition = {
   title: 'Strategy',
   blocks: [
     [
-      defineOneOf('initial', 'Initial strategy', STRATEGIES, { span: 3 }),
-      defineTime('declared', 'Declared'),
-      defineOneOf('changedTo', 'Changed to', STRATEGIES, { span: 3 }),
-      defineTime('changed', 'Changed'),
-      defineTime('parAfterChange', 'PAR after change'),
+      defineOneOf('initial', 'Initial strategy', STRATEGIES, { span: 2.6 }),
+      defineTime('declared', 'Declared', { span: 1.4 }),
+      defineOneOf('changedTo', 'Changed to', STRATEGIES, { span: 2.6 }),
+      defineTime('changed', 'Changed', { span: 1.4 }),
+      defineTime('evacuationOrdered', 'Building evacuation ordered', {
+        span: 2.4,
+        idPrefix: 'maydayOutcome',
+      }),
+      defineTime('parAfterChange', 'PAR after change', { span: 1.6 }),
     ],
   ],
 };
@@ -94,12 +98,12 @@ export const assignments: SectionDefinition = {
       rowLabel: 'Assignment',
       printedRowCount: 14,
       columns: [
-        defineText('unit', 'Unit'),
+        defineText('unit', 'Unit', { suggests: 'unit' }),
         defineCount('crewCount', 'Crew'),
-        defineText('division', 'Division/Group'),
+        defineText('division', 'Division/Group', { suggests: 'division' }),
         defineText('task', 'Task and location', { span: 2.5 }),
         defineTime('in', 'In'),
-        defineTime('out', 'Out'),
+        defineTime('out', 'Out', { spanStart: '.in' }),
         defineCheckbox('rehab', 'Rehab'),
       ],
       unitColumns: { name: ['unit'], assignment: ['division', 'task'], crewCount: ['crewCount'] },

@@ -1,27 +1,50 @@
+import { createTableRow } from '../../../src/domain/fields/tableRows';
 import {
   defineCount,
   defineMultiline,
-  defineRows,
   defineTable,
   defineText,
   defineTime,
+  type GridBlock,
   type SectionDefinition,
 } from '../../schema';
 
+const MAYDAY_TABLE = { id: 'mayday', rowLabel: 'Mayday', printedRowCount: 3 };
+
+/**
+ * One line per entry of `labels`. The time under "Mayday n" is a column of row n of the Mayday
+ * table; the time under "All" belongs to the section that prints the grid.
+ */
+function defineMaydayTimes(heading: string, labels: Record<string, string>): GridBlock {
+  const maydayRows = Array.from({ length: MAYDAY_TABLE.printedRowCount }, (_, index) =>
+    createTableRow(MAYDAY_TABLE, index + 1),
+  );
+  return {
+    kind: 'grid',
+    rows: Object.entries(labels).map(([id, label]) => [
+      { kind: 'caption', style: 'rowHeading', label, heading, span: 2 },
+      ...maydayRows.map(row => ({
+        ...defineTime(id, label, { span: 1, heading: row.label }),
+        section: MAYDAY_TABLE.id,
+        row,
+      })),
+      defineTime(id, label, { span: 1, heading: 'All' }),
+    ]),
+  };
+}
+
 export const mayday: SectionDefinition = {
-  id: 'mayday',
+  id: MAYDAY_TABLE.id,
   title: 'Mayday',
   prompt: 'LUNAR: location, unit, name, assignment and air, resources needed',
   isEmergency: true,
   blocks: [
     defineTable({
-      id: 'mayday',
-      rowLabel: 'Mayday',
-      printedRowCount: 3,
+      ...MAYDAY_TABLE,
       columns: [
         defineTime('received', 'Received'),
-        defineText('location', 'Location', { span: 2.5 }),
-        defineText('unit', 'Unit', { span: 1.7 }),
+        defineText('location', 'Location', { span: 2.5, suggests: 'division' }),
+        defineText('unit', 'Unit', { span: 1.7, suggests: 'unit' }),
         defineText('name', 'Name', { span: 2 }),
         defineText('assignment', 'Assignment', { span: 2 }),
         defineText('air', 'Air psi'),
@@ -34,21 +57,24 @@ export const mayday: SectionDefinition = {
 export const maydayActions: SectionDefinition = {
   id: 'maydayActions',
   title: 'Mayday command actions',
-  prompt: 'Keep the caller on the original channel. Enter the time of each action.',
-  blocks: defineRows(defineTime, 2, {
-    acknowledged: 'Mayday acknowledged',
-    channelCleared: 'Channel cleared',
-    passConfirmed: 'PASS activation confirmed',
-    ricDeployed: 'RIC deployed',
-    additionalAlarm: 'Additional alarm',
-    rescueSupervisor: 'Rescue supervisor assigned',
-    attackMaintained: 'Fire attack maintained',
-    parStarted: 'PAR started',
-    backupRic: 'Backup RIC',
-    alsAmbulance: 'ALS ambulance',
-    exitsOpened: 'Additional exits opened',
-    stabilityReassessed: 'Stability reassessed',
-  }),
+  prompt:
+    'Keep the caller on the original channel. “All” is for an action that served every Mayday or names none.',
+  blocks: [
+    defineMaydayTimes('Time of action', {
+      acknowledged: 'Mayday acknowledged',
+      channelCleared: 'Channel cleared',
+      passConfirmed: 'PASS activation confirmed',
+      ricDeployed: 'RIC deployed',
+      additionalAlarm: 'Additional alarm',
+      rescueSupervisor: 'Rescue supervisor assigned',
+      attackMaintained: 'Fire attack maintained',
+      parStarted: 'PAR started',
+      backupRic: 'Backup RIC',
+      alsAmbulance: 'ALS ambulance',
+      exitsOpened: 'Additional exits opened',
+      stabilityReassessed: 'Stability reassessed',
+    }),
+  ],
 };
 
 export const rescueCrews: SectionDefinition = {
@@ -60,11 +86,11 @@ export const rescueCrews: SectionDefinition = {
       rowLabel: 'Rescue crew',
       printedRowCount: 4,
       columns: [
-        defineText('unit', 'Unit', { span: 3 }),
+        defineText('unit', 'Unit', { span: 3, suggests: 'unit' }),
         defineCount('crewCount', 'Crew', { span: 1 }),
         defineText('entrySide', 'Entry side', { span: 2 }),
         defineTime('in', 'In', { span: 1 }),
-        defineTime('out', 'Out', { span: 1 }),
+        defineTime('out', 'Out', { span: 1, spanStart: '.in' }),
       ],
       unitColumns: { name: ['unit'], crewCount: ['crewCount'] },
     }),
@@ -74,13 +100,14 @@ export const rescueCrews: SectionDefinition = {
 export const maydayOutcome: SectionDefinition = {
   id: 'maydayOutcome',
   title: 'Mayday outcome',
-  prompt: 'Enter the time reached.',
-  blocks: defineRows(defineTime, 3, {
-    located: 'Located',
-    airSupplied: 'Air supplied',
-    removed: 'Removed',
-    evacuationOrdered: 'Building evacuation ordered',
-    parComplete: 'PAR complete',
-    cleared: 'Mayday cleared',
-  }),
+  prompt: '“All” is for an outcome that applies to every Mayday or names none.',
+  blocks: [
+    defineMaydayTimes('Time reached', {
+      located: 'Located',
+      airSupplied: 'Air supplied',
+      removed: 'Removed',
+      parComplete: 'PAR complete',
+      cleared: 'Mayday cleared',
+    }),
+  ],
 };

@@ -61,7 +61,7 @@ export const organization: SectionDefinition = {
       printedRowCount: 6,
       rowsPerLine: 2,
       columns: [
-        defineText('name', 'Name', { span: 3, heading: 'Division/Group' }),
+        defineText('name', 'Name', { span: 3, heading: 'Division/Group', suggests: 'division' }),
         defineText('supervisor', 'Supervisor', { span: 3 }),
         defineText('channel', 'Channel', { span: 2 }),
       ],
@@ -78,8 +78,8 @@ export const search: SectionDefinition = {
       rowLabel: 'Search area',
       printedRowCount: 4,
       columns: [
-        defineText('area', 'Floor/area', { span: 4 }),
-        defineText('unit', 'Unit', { span: 2 }),
+        defineText('area', 'Floor/area', { span: 4, suggests: 'division' }),
+        defineText('unit', 'Unit', { span: 2, suggests: 'unit' }),
         defineTime('primary', 'Primary'),
         defineTime('secondary', 'Secondary'),
         defineCount('victims', 'Victims found', { span: 1 }),
@@ -125,7 +125,7 @@ export const eventLog: SectionDefinition = {
       printedRowCount: 20,
       columns: [
         defineTime('time', 'Time'),
-        defineText('from', 'From'),
+        defineText('from', 'From', { suggests: 'unit' }),
         defineText('event', 'Conditions/actions/needs or command transfer', { span: 4 }),
       ],
     }),

@@ -48,8 +48,8 @@ export const entryLog: SectionDefinition = {
           minutes: '.allowedMinutes',
         }),
         defineTime('in', 'In'),
-        defineTime('out', 'Out'),
-        defineTime('offAir', 'Off air'),
+        defineTime('out', 'Out', { spanStart: '.in' }),
+        defineTime('offAir', 'Off air', { spanStart: '.onAir' }),
         defineFormula('minutesOnAir', 'Minutes on air', {
           kind: 'minutesBetween',
           start: '.onAir',

@@ -58,7 +58,7 @@ export const investigation: SectionDefinition = {
   carriesOver: true,
   blocks: [
     [
-      defineText('leadAgency', 'Lead agency'),
+      defineText('leadAgency', 'Lead agency', { suggests: 'agency' }),
       defineText('caseNumber', 'Case number', { span: 2 }),
       defineText('representative', 'Site representative'),
       definePhone('representativePhone', 'Representative phone'),

@@ -29,7 +29,7 @@ export const areas: SectionDefinition = {
       columns: [
         defineText('name', 'Building/floor/room', { span: 2 }),
         defineOneOf('zone', 'Zone', { hot: 'Hot', warm: 'Warm', cold: 'Cold' }),
-        defineText('team', 'Team'),
+        defineText('team', 'Team', { suggests: 'unit' }),
         defineTime('cleared', 'Cleared'),
         defineTime('secured', 'Secured'),
         defineCount('injured', 'Injured'),
@@ -70,7 +70,7 @@ export const perimeter: SectionDefinition = {
       columns: [
         defineText('location', 'Location', { span: 1.8, heading: 'Post' }),
         defineOneOf('ring', 'Perimeter', { inner: 'Inner', outer: 'Outer' }),
-        defineText('unit', 'Unit'),
+        defineText('unit', 'Unit', { suggests: 'unit' }),
       ],
       unitColumns: { name: ['unit'], assignment: ['location'] },
     }),

@@ -79,7 +79,7 @@ export const hospitals: SectionDefinition = {
       rowLabel: 'Hospital',
       printedRowCount: 8,
       columns: [
-        defineText('name', 'Name', { heading: 'Hospital' }),
+        defineText('name', 'Name', { heading: 'Hospital', suggests: 'hospital' }),
         defineText('capability', 'Capability (trauma level, burn, pediatric)'),
         ...capacityColumns,
       ],

@@ -1,12 +1,14 @@
 import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
 import { formatCount } from '../plural';
+import { splitIntoChunks } from '../splitIntoChunks';
 import type { Field, TemplateTable, WorksheetTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
 import { getDisplayText } from './displayText';
 import { findPrintedField } from './fieldLookup';
+import { hasValue } from './fieldValue';
 import { getRollCallTables } from './rollCallTables';
 import { getTableRowFields } from './tableRowFields';
-import { getUsedRowNumbers } from './tableRows';
+import { createTableRow, getUsedRowNumbers } from './tableRows';
 
 export interface ContinuationTable {
   title: string;
@@ -21,12 +23,20 @@ const ROW_NUMBER_WEIGHT = 28;
 const MIN_COLUMN_WEIGHT = 52;
 const MAX_COLUMN_WEIGHT = 240;
 
+const GRID_COLUMN_COUNT = 4;
+
+/** An input of a table row that prints in the grid of another section, one column per row. */
+function isGridInput(field: Field): boolean {
+  return field.printedSection !== undefined && !field.formula;
+}
+
 /** The fields that print as one column: a single field, or the boxes of a choice group. */
 type Column = [Field, ...Field[]];
 
 function getColumns(template: WorksheetTemplate, tableId: string, rowNumber: number): Column[] {
   const columns = new Map<string, Column>();
-  for (const field of getTableRowFields(template, tableId, rowNumber)) {
+  const rowFields = getTableRowFields(template, tableId, rowNumber);
+  for (const field of rowFields.filter(rowField => !isGridInput(rowField))) {
     const columnId = field.choiceGroup?.id ?? field.id;
     const column = columns.get(columnId);
     columns.set(columnId, column ? [...column, field] : [field]);
@@ -72,6 +82,39 @@ function getAddedRowsTable(
   };
 }
 
+/** Continues each grid that prints the rows of `table` as columns, as the Mayday actions do. */
+function getGridTables(
+  template: WorksheetTemplate,
+  table: TemplateTable,
+  values: FieldValues,
+): ContinuationTable[] {
+  const chunks = splitIntoChunks(getAddedRowNumbers(table, values), GRID_COLUMN_COUNT);
+  return template.sections.flatMap(section =>
+    chunks.flatMap(rowNumbers => {
+      const columns = rowNumbers.map(rowNumber =>
+        getTableRowFields(template, table.id, rowNumber).filter(
+          field => isGridInput(field) && field.printedSection === section.id,
+        ),
+      );
+      const fields = columns.flat();
+      if (!fields.some(field => hasValue(values[field.id]))) {
+        return [];
+      }
+      return {
+        title: section.title,
+        headings: ['', ...rowNumbers.map(rowNumber => createTableRow(table, rowNumber).label)],
+        columnWeights: [2, ...rowNumbers.map(() => 1)],
+        rows: (columns[0] ?? []).map(({ label }) => [
+          label,
+          ...fields
+            .filter(field => field.label === label)
+            .map(field => getDisplayText(template, field, values)),
+        ]),
+      };
+    }),
+  );
+}
+
 /** Returns every table value that the printed form has no box for. */
 export function getContinuationTables(
   template: WorksheetTemplate,
@@ -81,6 +124,7 @@ export function getContinuationTables(
     .flatMap(table => [
       ...(table.id === ROUNDS_TABLE_ID ? getRollCallTables(values) : []),
       getAddedRowsTable(template, table, values),
+      ...getGridTables(template, table, values),
     ])
     .filter(({ rows }) => rows.length > 0);
 }

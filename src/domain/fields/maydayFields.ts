@@ -8,11 +8,14 @@ export function getMaydayFields(template: WorksheetTemplate): TemplateField[] {
   return template.fields.filter(field => field.section === MAYDAY_SECTION_ID);
 }
 
-/** Returns the first blank field, or else the last one, where typed text is appended. */
+/** Returns the first blank field, or else the last multiline one, where typed text is appended. */
 export function findNextMaydayField(
   template: WorksheetTemplate,
   values: FieldValues,
 ): TemplateField | undefined {
   const fields = getMaydayFields(template);
-  return fields.find(field => !hasValue(values[field.id])) ?? fields.at(-1);
+  return (
+    fields.find(field => !hasValue(values[field.id])) ??
+    fields.filter(field => field.type === 'multiline').at(-1)
+  );
 }

@@ -12,18 +12,22 @@ import { getTemplateIndex } from './templateIndex';
 
 /** Copies a field of row 1 to `row`, without its position on the page. */
 function copyToRow(field: Field, firstRow: FieldRow, row: FieldRow): Field {
-  const { section, label, type, format, formula, choiceGroup, carriesOver } = field;
+  const { choiceGroup } = field;
   const toRowId = (id: string): string => row.id + id.slice(firstRow.id.length);
   return {
     id: toRowId(field.id),
-    section,
-    label,
-    type,
-    format,
-    formula,
+    section: field.section,
+    printedSection: field.printedSection,
+    label: field.label,
+    type: field.type,
+    format: field.format,
+    isPlanned: field.isPlanned,
+    spanStart: field.spanStart,
+    suggests: field.suggests,
+    formula: field.formula,
     choiceGroup: choiceGroup && { ...choiceGroup, id: toRowId(choiceGroup.id) },
     row,
-    carriesOver,
+    carriesOver: field.carriesOver,
   };
 }
 
