@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ScreenAppearanceProvider } from '../components/formPage/screenLifecycle';
 import AboutScreen from '../screens/about/AboutScreen';
 import ChecklistScreen from '../screens/checklist/ChecklistScreen';
 import IncidentDetailScreen from '../screens/incidentDetail/IncidentDetailScreen';
@@ -16,6 +17,10 @@ import { useTheme } from '../theme/useTheme';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+function renderFormScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenAppearanceProvider>{children}</ScreenAppearanceProvider>;
+}
 
 export default function AppNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
@@ -35,7 +40,10 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
-        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Group
+          screenOptions={{ gestureEnabled: false }}
+          screenLayout={renderFormScreenLayout}
+        >
           <Stack.Screen name="Worksheet" component={WorksheetScreen} />
           <Stack.Screen name="Sketch" component={SketchScreen} />
           <Stack.Screen name="Checklist" component={ChecklistScreen} />

@@ -1,28 +1,26 @@
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { PageRect } from '../../domain/geometry';
 import type { FormTemplate } from '../../domain/template';
 import { commonStyles } from '../../theme/commonStyles';
-import { CoveredContext } from './CoveredContext';
+import { getVisibleRect } from '../zoomTransform';
+import type { PageTap } from './hitTest';
+import { useIsHidden } from './KeepMountedView';
 import PageControls from './PageControls';
-import PageDocument from './PageDocument';
-import PageFocusMarks from './PageFocusMarks';
-import PageStatus from './PageStatus';
+import { PageDocument, PageStatus } from './PageDocument';
+import { PageFocusMarks } from './PageMarks';
 import PageSurface from './PageSurface';
-import { getVisibleRect } from './pageTransform';
-import type { PageFocus, PageTap, TapTarget } from './pageTypes';
-import { useFlushBeforeRemoval } from './useFlushBeforeRemoval';
+import type { PageFocus } from './pageView';
+import { useFlushBeforeRemoval } from './screenLifecycle';
+import type { TapTarget } from './tapRecognizer';
 import { usePageDocuments } from './usePageDocuments';
 import { usePageGesture } from './usePageGesture';
 import { usePageTaps } from './usePageTaps';
-import { usePageView } from './usePageView';
-import { useViewport } from './useViewport';
+import { usePageView, useViewport } from './usePageView';
 
 interface Props {
   template: FormTemplate;
-  /** From `useAppearanceCount` in the screen's root component. */
-  appearanceCount: number;
   renderOverlay?: (page: number) => ReactNode;
   findTapTarget?: (tap: PageTap) => TapTarget | null;
   focus?: PageFocus | null;
@@ -35,29 +33,29 @@ interface Props {
   onOpenList?: () => void;
 }
 
-/** A form's pages with zoom, pan and overlays, for worksheets, checklists and blank previews. */
+/** A form's pages with zoom, pan and overlays. It needs a ScreenAppearanceProvider above it. */
 export default function FormPageViewer(props: Props): ReactElement {
-  const { template, appearanceCount, focus = null, onViewChange, onOpenList } = props;
+  const { template, focus = null, onViewChange, onOpenList } = props;
   const isFloating = props.controls === 'floating';
-  // An invisible button could still take keyboard focus, so a covered viewer has none.
-  const isCovered = useContext(CoveredContext);
-  const hasControls = !isCovered && focus?.mode !== 'follow';
-  const { viewport, handleLayout } = useViewport(isFloating, isCovered);
+  // An invisible button could still take keyboard focus, so a hidden viewer has none.
+  const isHidden = useIsHidden();
+  const hasControls = !isHidden && focus?.mode !== 'follow';
+  const { viewport, handleLayout } = useViewport(isFloating, isHidden);
   const viewState = usePageView(viewport, focus);
   const { view, setView, liveTransform } = viewState;
-  const { pendingTarget, tapHandlers } = usePageTaps(viewState, props.findTapTarget);
+  const { pendingTarget, tapHandlers, settlePendingTarget } = usePageTaps(
+    viewState,
+    props.findTapTarget,
+  );
   const gesture = usePageGesture(viewState, tapHandlers);
 
   const assetPath = template.pageAssets[view.page - 1];
   if (assetPath === undefined) {
     throw new Error(`Unknown page ${view.page} in template "${template.title}"`);
   }
-  const { documents, status, setDocumentStatus, retryLoad } = usePageDocuments(
-    assetPath,
-    appearanceCount,
-  );
+  const { documents, status, setDocumentStatus, retryLoad } = usePageDocuments(assetPath);
   const isPageHidden = status === 'failed' || viewport.height === 0;
-  useFlushBeforeRemoval();
+  useFlushBeforeRemoval(settlePendingTarget);
 
   useEffect(() => {
     if (view.cause === 'gesture' || view.cause === 'control') {
@@ -99,7 +97,7 @@ export default function FormPageViewer(props: Props): ReactElement {
             </PageSurface>
           </View>
         </GestureDetector>
-        {!isCovered && <PageStatus status={status} onRetry={retryLoad} onOpenList={onOpenList} />}
+        {!isHidden && <PageStatus status={status} onRetry={retryLoad} onOpenList={onOpenList} />}
       </View>
       {hasControls && !isFloating && props.caption}
       {hasControls && (

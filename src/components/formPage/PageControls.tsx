@@ -8,9 +8,9 @@ import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
+import { getZoom, MAX_ZOOM } from '../zoomTransform';
 import ButtonRail from './ButtonRail';
-import { MAX_ZOOM } from './pageTransform';
-import { getZoom, stepZoom, turnPage, type PageView } from './pageView';
+import { stepZoom, turnPage, type PageView } from './pageView';
 
 interface Props {
   view: PageView;

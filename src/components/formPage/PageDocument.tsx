@@ -1,10 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PAPER_COLORS } from '../../domain/paper';
 import { useServices } from '../../services/ServicesContext';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import LoadingState from '../ui/LoadingState';
 import { LAYOUT_SIZE } from './pageLayout';
 import type { DocumentStatus } from './usePageDocuments';
 
-interface Props {
+interface PageDocumentProps {
   documentId: string;
   assetPath: string;
   isVisible: boolean;
@@ -12,7 +16,7 @@ interface Props {
   onStatusChange: (documentId: string, status: DocumentStatus) => void;
 }
 
-export default function PageDocument(props: Props): ReactElement {
+export function PageDocument(props: PageDocumentProps): ReactElement {
   const { documentId, assetPath, isVisible, onStatusChange } = props;
   const { PdfPageView } = useServices();
 
@@ -36,7 +40,47 @@ export default function PageDocument(props: Props): ReactElement {
   );
 }
 
+interface PageStatusProps {
+  status: DocumentStatus;
+  onRetry: () => void;
+  onOpenList?: () => void;
+}
+
+/** Covers the viewport while its page is loading or has failed to load. */
+export function PageStatus({ status, onRetry, onOpenList }: PageStatusProps): ReactElement | null {
+  if (status === 'loaded') {
+    return null;
+  }
+
+  if (status === 'loading') {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.loading]}>
+        <LoadingState label="Loading page" color={PAPER_COLORS.heading} />
+      </View>
+    );
+  }
+
+  return (
+    <View role="alert" style={StyleSheet.absoluteFill}>
+      <EmptyState
+        icon="alert"
+        tone="warning"
+        title="Could not show this page"
+        message={
+          onOpenList
+            ? 'Nothing is lost. You can keep working in the list.'
+            : 'You can still share the form and open it in another app.'
+        }
+      >
+        <Button label="Try again" onPress={onRetry} />
+        {onOpenList && <Button label="Open the list" variant="tinted" onPress={onOpenList} />}
+      </EmptyState>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   document: { position: 'absolute', pointerEvents: 'none' },
   hidden: { opacity: 0 },
+  loading: { pointerEvents: 'none' },
 });

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { PAPER_COLORS } from '../../domain/paper';
+import type { ZoomTransform } from '../zoomTransform';
 import { LAYOUT_SCALE, LAYOUT_SIZE } from './pageLayout';
-import type { PageTransform } from './pageTypes';
 
 interface Props {
   label: string;
   isLoading: boolean;
-  transform: SharedValue<PageTransform>;
+  transform: SharedValue<ZoomTransform>;
   onOpenList?: () => void;
   children: ReactNode;
 }

@@ -1,5 +1,11 @@
 import type { PageRect, Point, Rect } from '../../domain/geometry';
-import type { PageTap } from './pageTypes';
+
+/** A tap on the page, in PDF points. */
+export interface PageTap extends Point {
+  page: number;
+  /** The greatest distance that counts as a near miss at the current zoom. */
+  tolerance: number;
+}
 
 /** A field or a task. */
 interface HitItem {

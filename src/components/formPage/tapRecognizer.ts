@@ -1,12 +1,38 @@
-import type { Point } from '../../domain/geometry';
+import type { Point, Rect } from '../../domain/geometry';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/doubleTap';
-import type { TapTarget } from './pageTypes';
 
 /** Covers the gap of most double taps. A slower one selects a field, which changes no value. */
 export const SELECTION_DELAY_MS = 180;
 
-/** In dp. */
+/** In dp. A second tap within this distance of the first completes a double tap. */
 const DOUBLE_TAP_SLOP = 40;
+
+/** In dp. It applies to taps on two different check boxes, which are about 10 dp apart at 1×. */
+const CHECK_BOX_DOUBLE_TAP_SLOP = 6;
+
+/**
+ * A double tap zooms only if its first tap has not activated yet. A target that changes the record
+ * therefore waits for the whole timeout, or else activates at once and ignores the second tap.
+ */
+const ACTIVATION_DELAYS_MS = {
+  selection: SELECTION_DELAY_MS,
+  checkBox: DOUBLE_TAP_TIMEOUT_MS,
+  taskCheckBox: 0,
+  taskText: DOUBLE_TAP_TIMEOUT_MS,
+};
+
+export interface TapTarget {
+  /** Every kind except `selection` changes the record. */
+  kind: keyof typeof ACTIVATION_DELAYS_MS;
+  /** Tinted from the tap until `activate` runs. */
+  rect: Rect;
+  activate: () => void;
+}
+
+interface Tap {
+  point: Point;
+  target: TapTarget | null;
+}
 
 interface TapListeners {
   onPendingTargetChange: (target: TapTarget | null) => void;
@@ -17,14 +43,35 @@ interface TapListeners {
 export interface TapRecognizer {
   handleTouchDown: (point: Point) => void;
   handleTap: (point: Point, target: TapTarget | null) => void;
+  /** Follows every touch: after its tap, or as soon as it becomes a pan or pinch. */
+  handleTouchEnd: () => void;
+  /** For when the page is left. Activates a pending change and cancels a pending selection. */
+  settlePendingTarget: () => void;
 }
 
-/** Reports a tapped target at once, and activates it only if no second touch follows nearby. */
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+function isCheckBox(target: TapTarget | null): target is TapTarget {
+  return target?.kind === 'checkBox' || target?.kind === 'taskCheckBox';
+}
+
+function areOnSeparateCheckBoxes(first: Tap, second: Tap): boolean {
+  return (
+    isCheckBox(first.target) &&
+    isCheckBox(second.target) &&
+    getDistance(first.target.rect, second.target.rect) > 0 &&
+    getDistance(first.point, second.point) > CHECK_BOX_DOUBLE_TAP_SLOP
+  );
+}
+
+/** Reports a tapped target at once, and activates it unless the tap becomes a double tap. */
 export function createTapRecognizer(listeners: TapListeners): TapRecognizer {
-  let firstTapPoint: Point | null = null;
+  /** Set for as long as another tap can complete a double tap with it. */
+  let firstTap: Tap | null = null;
   let pendingTarget: TapTarget | null = null;
-  let isSecondTouch = false;
-  let hasFirstTapActivated = false;
+  let hasTouchTapped = false;
   let activationTimer: ReturnType<typeof setTimeout> | undefined;
   let doubleTapTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,45 +84,65 @@ export function createTapRecognizer(listeners: TapListeners): TapRecognizer {
   function activatePendingTarget(): void {
     const target = pendingTarget;
     setPendingTarget(null);
-    hasFirstTapActivated = target !== null;
     target?.activate();
   }
 
-  function clearFirstTap(): void {
-    clearTimeout(doubleTapTimer);
-    firstTapPoint = null;
+  function finishSingleTap(): void {
+    firstTap = null;
+    activatePendingTarget();
   }
 
+  function startTap(tap: Tap): void {
+    const delayMs = tap.target ? ACTIVATION_DELAYS_MS[tap.target.kind] : 0;
+    firstTap = tap;
+    doubleTapTimer = setTimeout(finishSingleTap, DOUBLE_TAP_TIMEOUT_MS);
+    setPendingTarget(tap.target);
+    if (delayMs === 0) {
+      activatePendingTarget();
+    } else {
+      activationTimer = setTimeout(activatePendingTarget, delayMs);
+    }
+  }
+
+  /** A touch near the first tap suspends its timers until that touch proves to be a tap or not. */
   function handleTouchDown(point: Point): void {
-    isSecondTouch =
-      firstTapPoint !== null &&
-      Math.hypot(point.x - firstTapPoint.x, point.y - firstTapPoint.y) <= DOUBLE_TAP_SLOP;
-    clearFirstTap();
-    if (isSecondTouch) {
+    clearTimeout(activationTimer);
+    clearTimeout(doubleTapTimer);
+    hasTouchTapped = false;
+    if (firstTap && getDistance(firstTap.point, point) > DOUBLE_TAP_SLOP) {
+      finishSingleTap();
+    }
+  }
+
+  function handleTap(point: Point, target: TapTarget | null): void {
+    const tap = { point, target };
+    hasTouchTapped = true;
+    if (!firstTap || areOnSeparateCheckBoxes(firstTap, tap)) {
+      finishSingleTap();
+      startTap(tap);
+      return;
+    }
+    const hasFirstTapActivated = firstTap.target !== pendingTarget;
+    firstTap = null;
+    setPendingTarget(null);
+    if (!hasFirstTapActivated) {
+      listeners.onDoubleTap(point);
+    }
+  }
+
+  function handleTouchEnd(): void {
+    if (!hasTouchTapped) {
+      finishSingleTap();
+    }
+  }
+
+  function settlePendingTarget(): void {
+    if (pendingTarget?.kind === 'selection') {
       setPendingTarget(null);
     } else {
       activatePendingTarget();
     }
   }
 
-  function handleTap(point: Point, target: TapTarget | null): void {
-    if (isSecondTouch) {
-      if (!hasFirstTapActivated) {
-        listeners.onDoubleTap(point);
-      }
-      return;
-    }
-    firstTapPoint = point;
-    doubleTapTimer = setTimeout(clearFirstTap, DOUBLE_TAP_TIMEOUT_MS);
-    hasFirstTapActivated = false;
-    setPendingTarget(target);
-    if (target?.isImmediate) {
-      activatePendingTarget();
-    } else if (target) {
-      const delayMs = target.isToggle ? DOUBLE_TAP_TIMEOUT_MS : SELECTION_DELAY_MS;
-      activationTimer = setTimeout(activatePendingTarget, delayMs);
-    }
-  }
-
-  return { handleTouchDown, handleTap };
+  return { handleTouchDown, handleTap, handleTouchEnd, settlePendingTarget };
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { flushChanges } from '../../redux/periodContent/thunks';
+import { useHasScreenAppeared } from './screenLifecycle';
 
 /** Android reports a load before it has rendered any tile, and reports nothing afterwards. */
 export const DOCUMENT_RELEASE_DELAY_MS = 3000;
@@ -27,14 +28,15 @@ interface PageDocuments {
  * so a page change or a reload mounts a new view and releases the old one only after it is idle
  * and pending changes are written.
  */
-export function usePageDocuments(assetPath: string, appearanceCount: number): PageDocuments {
+export function usePageDocuments(assetPath: string): PageDocuments {
   const dispatch = useAppDispatch();
+  const hasAppeared = useHasScreenAppeared();
   const [documents, setDocuments] = useState<MountedDocument[]>([]);
   const [retryCount, setRetryCount] = useState(0);
 
-  const currentId = `${assetPath}:${appearanceCount}:${retryCount}`;
+  const currentId = `${assetPath}:${retryCount}`;
   const currentDocument = documents.find(({ id }) => id === currentId);
-  if (appearanceCount > 0 && !currentDocument) {
+  if (hasAppeared && !currentDocument) {
     setDocuments([...documents, { id: currentId, assetPath, status: 'loading' }]);
   }
 

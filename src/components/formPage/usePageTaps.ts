@@ -1,9 +1,11 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Point } from '../../domain/geometry';
-import { toPagePoint } from './pageTransform';
-import type { PageTap, PageTransform, TapTarget } from './pageTypes';
+import { toContentPoint, type ZoomTransform } from '../zoomTransform';
+import type { PageTap } from './hitTest';
+import { useIsHidden } from './KeepMountedView';
 import { toggleZoom } from './pageView';
-import { createTapRecognizer } from './tapRecognizer';
+import { createTapRecognizer, type TapTarget } from './tapRecognizer';
 import type { PageViewState } from './usePageView';
 
 /** In dp: half of a touch target. */
@@ -12,36 +14,59 @@ const NEAR_MISS_DISTANCE = 24;
 /** Points are in viewport dp. The functions keep their identity. */
 export interface TapHandlers {
   handleTouchDown: (point: Point) => void;
-  handleTap: (point: Point, transform: PageTransform) => void;
+  handleTap: (point: Point, transform: ZoomTransform) => void;
+  handleTouchEnd: () => void;
+}
+
+interface PageTaps {
+  pendingTarget: TapTarget | null;
+  tapHandlers: TapHandlers;
+  settlePendingTarget: () => void;
 }
 
 export function usePageTaps(
   { view: { page }, setView }: PageViewState,
   findTapTarget?: (tap: PageTap) => TapTarget | null,
-): { pendingTarget: TapTarget | null; tapHandlers: TapHandlers } {
+): PageTaps {
+  const navigation = useNavigation();
+  const isHidden = useIsHidden();
   const [pendingTarget, setPendingTarget] = useState<TapTarget | null>(null);
   const latestRef = useRef({ page, findTapTarget });
   useLayoutEffect(() => {
     latestRef.current = { page, findTapTarget };
   });
 
-  const tapHandlers = useMemo((): TapHandlers => {
-    const recognizer = createTapRecognizer({
+  const [recognizer] = useState(() =>
+    createTapRecognizer({
       onPendingTargetChange: setPendingTarget,
       onDoubleTap: point => setView(view => toggleZoom(view, point)),
-    });
-    return {
+    }),
+  );
+
+  // A tap must not activate after its page has been turned, hidden or covered.
+  useEffect(() => {
+    const removeBlurListener = navigation.addListener('blur', recognizer.settlePendingTarget);
+    return () => {
+      removeBlurListener();
+      recognizer.settlePendingTarget();
+    };
+  }, [navigation, recognizer, page, isHidden]);
+
+  const tapHandlers = useMemo(
+    (): TapHandlers => ({
       handleTouchDown: recognizer.handleTouchDown,
+      handleTouchEnd: recognizer.handleTouchEnd,
       handleTap: (point, transform) => {
         const target = latestRef.current.findTapTarget?.({
-          ...toPagePoint(point, transform),
+          ...toContentPoint(point, transform),
           page: latestRef.current.page,
           tolerance: NEAR_MISS_DISTANCE / transform.scale,
         });
         recognizer.handleTap(point, target ?? null);
       },
-    };
-  }, [setView]);
+    }),
+    [recognizer],
+  );
 
-  return { pendingTarget, tapHandlers };
+  return { pendingTarget, tapHandlers, settlePendingTarget: recognizer.settlePendingTarget };
 }

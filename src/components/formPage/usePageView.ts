@@ -1,7 +1,28 @@
-import { useLayoutEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import type { PageFocus, PageTransform, Viewport } from './pageTypes';
-import { applyFocus, createPageView, resizeView, type PageView } from './pageView';
+import { PAGE_SIZE, type Size } from '../../domain/geometry';
+import { PAGE_MARGIN } from '../../domain/paper';
+import { spacing } from '../../theme/metrics';
+import type { Viewport, ZoomTransform } from '../zoomTransform';
+import { BUTTON_RAIL_WIDTH } from './ButtonRail';
+import {
+  applyFocus,
+  createPageView,
+  createPageViewport,
+  resizeView,
+  type PageFocus,
+  type PageView,
+} from './pageView';
+
+const PRINTED_MARGIN_FRACTION = PAGE_MARGIN / PAGE_SIZE.width;
 
 const MOVE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
@@ -9,7 +30,38 @@ export interface PageViewState {
   view: PageView;
   setView: Dispatch<SetStateAction<PageView>>;
   /** What is on screen in the current frame. */
-  liveTransform: SharedValue<PageTransform>;
+  liveTransform: SharedValue<ZoomTransform>;
+}
+
+/** The part of a button rail's width that the page's printed margin lacks; zero on a tablet. */
+function getFullScreenMargin(viewportWidth: number): number {
+  return Math.max(0, BUTTON_RAIL_WIDTH - viewportWidth * PRINTED_MARGIN_FRACTION);
+}
+
+/** Measures the viewport. Until its first layout, it has the window's width and no height. */
+export function useViewport(
+  isFullScreen: boolean,
+  isHidden: boolean,
+): {
+  viewport: Viewport;
+  handleLayout: (event: LayoutChangeEvent) => void;
+} {
+  const windowWidth = useWindowDimensions().width;
+  const [{ width, height }, setSize] = useState<Size>({ width: windowWidth, height: 0 });
+  const viewport = useMemo(
+    () =>
+      createPageViewport({ width, height }, isFullScreen ? getFullScreenMargin(width) : spacing.sm),
+    [width, height, isFullScreen],
+  );
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden viewer keeps its position. Beneath another screen, its layout can be empty.
+    if (!isHidden && layout.width > 0) {
+      setSize(layout);
+    }
+  }
+
+  return { viewport, handleLayout };
 }
 
 /** Holds the page and its transform, and applies each new `viewport` and `focus` to them. */

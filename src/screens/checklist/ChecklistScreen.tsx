@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
 import PeriodBanners from '../../components/period/PeriodBanners';
 import FormTopBar from '../../components/period/FormTopBar';
 import PeriodLoader from '../../components/period/PeriodLoader';
@@ -24,7 +23,6 @@ export default function ChecklistScreen({
 }: ScreenProps<'Checklist'>): ReactElement {
   const { periodId, role, targetLogEntryId, targetsOfficer } = route.params;
   const runKey = useMemo(() => ({ periodId, role }), [periodId, role]);
-  const appearanceCount = useAppearanceCount();
   const [isSharing, setIsSharing] = useState(false);
   // The route's target applies only until the user selects a view.
   const [selectedView, setSelectedView] = useState<ChecklistView>();
@@ -56,7 +54,6 @@ export default function ChecklistScreen({
           runKey={runKey}
           view={view}
           target={selectedView ? undefined : route.params}
-          appearanceCount={appearanceCount}
           onOpenList={() => setSelectedView('list')}
         />
         {isSharing && (

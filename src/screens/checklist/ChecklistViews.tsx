@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CoverableView from '../../components/formPage/CoverableView';
+import KeepMountedView from '../../components/formPage/KeepMountedView';
 import type { ChecklistTarget } from '../../domain/search/searchDocument';
 import type { ChecklistTask } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
@@ -19,13 +19,12 @@ interface Props {
   runKey: RunKey;
   view: ChecklistView;
   target?: ChecklistTarget;
-  appearanceCount: number;
   onOpenList: () => void;
 }
 
 /** The List and Form views stay mounted when covered, so each keeps its scroll position or zoom. */
 export default function ChecklistViews(props: Props): ReactElement {
-  const { runKey, view, target, appearanceCount, onOpenList } = props;
+  const { runKey, view, target, onOpenList } = props;
   const { isTablet, isLandscape } = useLayout();
   const [taskToUncheck, setTaskToUncheck] = useState<ChecklistTask | null>(null);
   const actions = useTaskActions(runKey, setTaskToUncheck);
@@ -35,7 +34,7 @@ export default function ChecklistViews(props: Props): ReactElement {
 
   return (
     <View style={commonStyles.fill}>
-      <CoverableView isCovered={view !== 'list'}>
+      <KeepMountedView isHidden={view !== 'list'}>
         <View style={styles.columns}>
           <View style={styles.taskColumn}>
             <ChecklistProgress runKey={runKey} />
@@ -43,16 +42,11 @@ export default function ChecklistViews(props: Props): ReactElement {
           </View>
           {isLogBesideList && <LogView runKey={runKey} onTypingChange={setIsTypingLogEntry} />}
         </View>
-      </CoverableView>
-      <CoverableView isCovered={view !== 'form'}>
+      </KeepMountedView>
+      <KeepMountedView isHidden={view !== 'form'}>
         <ChecklistProgress runKey={runKey} />
-        <ChecklistForm
-          runKey={runKey}
-          actions={actions}
-          appearanceCount={appearanceCount}
-          onOpenList={onOpenList}
-        />
-      </CoverableView>
+        <ChecklistForm runKey={runKey} actions={actions} onOpenList={onOpenList} />
+      </KeepMountedView>
       {view === 'log' && (
         <LogView
           runKey={runKey}

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../components/formPage/FormPageViewer';
-import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
 import { useShareBlankForm } from '../../components/share/useShareBlankForm';
 import BottomBar from '../../components/ui/BottomBar';
 import Button from '../../components/ui/Button';
@@ -22,7 +21,6 @@ export default function BlankPreviewScreen({
   const { formCode, targetId } = route.params;
   const template = getFormTemplate(formCode);
   const focus = useMemo(() => getPreviewFocus(template, targetId), [template, targetId]);
-  const appearanceCount = useAppearanceCount();
   const { isLandscape } = useLayout();
   const insets = useSafeAreaInsets();
   const shareBlankForm = useShareBlankForm();
@@ -41,7 +39,6 @@ export default function BlankPreviewScreen({
         <FormPageViewer
           key={formCode}
           template={template}
-          appearanceCount={appearanceCount}
           focus={focus}
           controls={isLandscape ? 'floating' : 'bar'}
         />

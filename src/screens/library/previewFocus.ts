@@ -1,5 +1,5 @@
 import { getCellRect } from '../../components/formPage/hitTest';
-import type { PageFocus } from '../../components/formPage/pageTypes';
+import type { PageFocus } from '../../components/formPage/pageView';
 import type { ChecklistTemplate, FormTemplate } from '../../domain/template';
 
 /** `targetId` is a field or task id. */

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import CoverableView from '../../components/formPage/CoverableView';
+import KeepMountedView from '../../components/formPage/KeepMountedView';
+import { useNavigateAfterFlush } from '../../components/formPage/screenLifecycle';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
 import WorksheetShareSheet from '../../components/share/WorksheetShareSheet';
 import { findNextMaydayField, getMaydayFields } from '../../domain/fields/maydayFields';
@@ -9,7 +10,6 @@ import { useLayout } from '../../hooks/useLayout';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
 import { selectFieldValues } from '../../redux/periodContent/selectors';
-import { flushChanges } from '../../redux/periodContent/thunks';
 import { openWorksheet } from '../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
@@ -25,13 +25,13 @@ import type { WorksheetViewProps } from './worksheetView';
 
 interface Props {
   params: RouteParams['Worksheet'];
-  appearanceCount: number;
 }
 
-export default function Worksheet({ params, appearanceCount }: Props): ReactElement {
+export default function Worksheet({ params }: Props): ReactElement {
   const { periodId, templateCode } = params;
   const template = getWorksheetTemplate(templateCode);
   const navigation = useNavigation<AppNavigation>();
+  const navigateAfterFlush = useNavigateAfterFlush();
   const { dispatch, getState } = useAppStore();
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
@@ -48,13 +48,11 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
   const editPeriod = useCallback(() => setSheet('editPeriod'), []);
   const closeSheet = useCallback(() => setSheet(null), []);
   const openSketch = useCallback(
-    async (fieldId: string): Promise<void> => {
+    (fieldId: string): void => {
       Keyboard.dismiss();
-      // Covering the screen closes its PDF, which can crash Android.
-      await dispatch(flushChanges());
-      navigation.navigate('Sketch', { periodId, templateCode, fieldId });
+      navigateAfterFlush(() => navigation.navigate('Sketch', { periodId, templateCode, fieldId }));
     },
-    [dispatch, navigation, periodId, templateCode],
+    [navigateAfterFlush, navigation, periodId, templateCode],
   );
 
   function showMayday(): void {
@@ -97,14 +95,13 @@ export default function Worksheet({ params, appearanceCount }: Props): ReactElem
         isFullScreen={isFullScreen}
       />
       <View style={commonStyles.fill}>
-        <CoverableView isCovered={mode !== 'form'}>
+        <KeepMountedView isHidden={mode !== 'form'}>
           <Canvas
             {...viewProps}
-            appearanceCount={appearanceCount}
             isFullScreen={isFullScreen}
             onOpenList={fieldId => showView('fieldList', fieldId)}
           />
-        </CoverableView>
+        </KeepMountedView>
         {mode === 'fieldList' && <FieldList {...viewProps} />}
         {mode === 'rollCall' && <RollCall periodId={periodId} />}
         {isFullScreen && <WorksheetRails {...controlProps} />}

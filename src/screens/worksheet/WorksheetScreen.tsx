@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useAppearanceCount } from '../../components/formPage/useAppearanceCount';
 import PeriodLoader from '../../components/period/PeriodLoader';
 import Screen from '../../components/ui/Screen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,16 +9,11 @@ export default function WorksheetScreen({
   route,
 }: ScreenProps<'Worksheet'>): ReactElement {
   const { periodId, templateCode } = route.params;
-  const appearanceCount = useAppearanceCount();
 
   return (
     <Screen>
       <PeriodLoader periodId={periodId} onBack={navigation.goBack}>
-        <Worksheet
-          key={`${periodId}:${templateCode}`}
-          params={route.params}
-          appearanceCount={appearanceCount}
-        />
+        <Worksheet key={`${periodId}:${templateCode}`} params={route.params} />
       </PeriodLoader>
     </Screen>
   );

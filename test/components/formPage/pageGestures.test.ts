@@ -1,19 +1,20 @@
 import { makeMutable } from 'react-native-reanimated';
 import { isWorkletFunction, scheduleOnRN } from 'react-native-worklets';
+import { createPageViewport } from '../../../src/components/formPage/pageView';
 import {
   createPanGesture,
   createPinchGesture,
   createTapGesture,
-} from '../../../src/components/formPage/pageGestures';
-import * as pageTransform from '../../../src/components/formPage/pageTransform';
+} from '../../../src/components/formPage/usePageGesture';
+import * as zoomTransform from '../../../src/components/zoomTransform';
 
-const viewport = { width: 322, height: 600, margin: 8 };
-const tapHandlers = { handleTouchDown: jest.fn(), handleTap: jest.fn() };
+const viewport = createPageViewport({ width: 322, height: 600 }, 8);
+const tapHandlers = { handleTouchDown: jest.fn(), handleTap: jest.fn(), handleTouchEnd: jest.fn() };
 
 function createFixture() {
   const context = {
     viewport,
-    liveTransform: makeMutable(pageTransform.getFitTransform(viewport)),
+    liveTransform: makeMutable(zoomTransform.getFitTransform(viewport)),
     pinchAnchor: makeMutable(null),
     isFlinging: makeMutable(false),
     isTapIgnored: makeMutable(false),
@@ -29,7 +30,7 @@ function createFixture() {
 it('compiles every gesture callback and transform function as a worklet', () => {
   const { tap, pan, pinch } = createFixture();
 
-  const ordinaryFunctions = [tap, pan, pinch, pageTransform]
+  const ordinaryFunctions = [tap, pan, pinch, zoomTransform]
     .flatMap(members => Object.values(members))
     .filter(member => typeof member === 'function' && !isWorkletFunction(member));
 
@@ -38,13 +39,15 @@ it('compiles every gesture callback and transform function as a worklet', () => 
 
 it('keeps the pinched point under fingers that spread and move', () => {
   const { pan, pinch, liveTransform } = createFixture();
-  const pinchedPoint = pageTransform.toPagePoint({ x: 158, y: 402 }, liveTransform.get());
+  const pinchedPoint = zoomTransform.toContentPoint({ x: 158, y: 402 }, liveTransform.get());
 
   pinch.onTouchesDown({ allTouches: [128, 188].map(x => ({ x, y: 402 })) } as never, null);
   [1.25, 1.6, 2].forEach(scaleChange => pinch.onChange({ scaleChange } as never));
   pan.onChange({ changeX: 20, changeY: -30 } as never);
 
-  expect(pageTransform.toPagePoint({ x: 178, y: 372 }, liveTransform.get())).toEqual(pinchedPoint);
+  expect(zoomTransform.toContentPoint({ x: 178, y: 372 }, liveTransform.get())).toEqual(
+    pinchedPoint,
+  );
 });
 
 it('ignores a tap with two fingers', async () => {

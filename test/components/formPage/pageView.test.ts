@@ -1,16 +1,17 @@
-import { isRectVisible } from '../../../src/components/formPage/focusTransform';
 import {
+  isRectVisible,
   applyFocus,
   createPageView,
-  getZoom,
+  createPageViewport,
   moveView,
   resizeView,
   stepZoom,
   toggleZoom,
   turnPage,
 } from '../../../src/components/formPage/pageView';
+import { getZoom } from '../../../src/components/zoomTransform';
 
-const viewport = { width: 390, height: 600, margin: 8 };
+const viewport = createPageViewport({ width: 390, height: 600 }, 8);
 const keyboardViewport = { ...viewport, height: 120 };
 const fitView = createPageView(viewport);
 const center = { x: 195, y: 300 };
@@ -32,7 +33,7 @@ describe('applyFocus', () => {
   });
 
   it('does not zoom on a tablet', () => {
-    const tabletView = createPageView({ width: 820, height: 900, margin: 8 });
+    const tabletView = createPageView(createPageViewport({ width: 820, height: 900 }, 8));
 
     expect(getZoom(applyFocus(tabletView, { rect, mode: 'zoom' }))).toBe(1);
   });
@@ -87,7 +88,10 @@ describe('resizeView', () => {
   });
 
   it('keeps the zoom through a rotation', () => {
-    const view = resizeView(stepZoom(fitView, 1), { width: 844, height: 390, margin: 0 });
+    const view = resizeView(
+      stepZoom(fitView, 1),
+      createPageViewport({ width: 844, height: 390 }, 0),
+    );
 
     expect(getZoom(view)).toBe(2);
   });

@@ -20,7 +20,7 @@ function queryWorksheetScreen() {
 
 beforeEach(async () => {
   fixture = await renderSketch(0);
-  await act(async () => getPadProps().onStroke(createDot(1)));
+  await act(async () => getPadProps().onStroke(createDot(0)));
 });
 
 it('stores a stroke that was drawn just before', async () => {

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../../components/formPage/FormPageViewer';
-import { findDirectHit } from '../../../components/formPage/hitTest';
-import type { PageTap, TapTarget } from '../../../components/formPage/pageTypes';
-import PrefillCaption from '../../../components/formPage/PrefillCaption';
-import PrefillOverlay from '../../../components/formPage/PrefillOverlay';
+import { findDirectHit, type PageTap } from '../../../components/formPage/hitTest';
+import type { TapTarget } from '../../../components/formPage/tapRecognizer';
+import { PrefillCaption, PrefillOverlay } from '../../../components/formPage/Prefill';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import { useLayout } from '../../../hooks/useLayout';
 import type { RunKey } from '../../../redux/checklists/selectors';
@@ -17,7 +16,6 @@ import TaskOverlay from './TaskOverlay';
 interface Props {
   runKey: RunKey;
   actions: TaskActions;
-  appearanceCount: number;
   onOpenList: () => void;
 }
 
@@ -25,7 +23,7 @@ interface Props {
 const CHECK_BOX_MARGIN = 12;
 
 export default function ChecklistForm(props: Props): ReactElement {
-  const { runKey, actions, appearanceCount, onOpenList } = props;
+  const { runKey, actions, onOpenList } = props;
   const template = getChecklistTemplate(runKey.role);
   const { isLandscape } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -39,9 +37,8 @@ export default function ChecklistForm(props: Props): ReactElement {
     // Task rows cover the page, so a double tap on a task's text must still zoom.
     const isOnCheckBox = tap.x <= task.x + task.w + CHECK_BOX_MARGIN;
     return {
+      kind: isOnCheckBox ? 'taskCheckBox' : 'taskText',
       rect: task.cell,
-      isToggle: true,
-      isImmediate: isOnCheckBox,
       activate: () => actions.toggleTask(task),
     };
   }
@@ -63,7 +60,6 @@ export default function ChecklistForm(props: Props): ReactElement {
     <View style={[commonStyles.fill, !isLandscape && { paddingBottom: bottom }]}>
       <FormPageViewer
         template={template}
-        appearanceCount={appearanceCount}
         renderOverlay={renderOverlay}
         findTapTarget={findTapTarget}
         caption={<PrefillCaption onEditPeriod={() => setIsEditingPeriod(true)} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import PageCheckMark from '../../../components/formPage/PageCheckMark';
+import { PageCheckMark } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
 import { formatCheckTime } from '../../../domain/activityLog/checkTime';
 import type { ChecklistTask } from '../../../domain/template';

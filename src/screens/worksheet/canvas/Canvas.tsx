@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../../components/formPage/FormPageViewer';
-import PrefillCaption from '../../../components/formPage/PrefillCaption';
+import { PrefillCaption } from '../../../components/formPage/Prefill';
 import type { PageRect } from '../../../domain/geometry';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -14,7 +14,6 @@ import { useCanvasFocus } from './useCanvasFocus';
 import { useCanvasTaps } from './useCanvasTaps';
 
 interface Props extends WorksheetViewProps {
-  appearanceCount: number;
   isFullScreen: boolean;
   /** Opens the Field list at `fieldId`, or else at the last reported position. */
   onOpenList: (fieldId?: string) => void;
@@ -58,7 +57,6 @@ export default function Canvas(props: Props): ReactElement {
     <View style={[commonStyles.fill, !editedField && { paddingBottom: insets.bottom }]}>
       <FormPageViewer
         template={template}
-        appearanceCount={props.appearanceCount}
         focus={focus}
         findTapTarget={findTapTarget}
         controls={props.isFullScreen ? 'floating' : 'bar'}

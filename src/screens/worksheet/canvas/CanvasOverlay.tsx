@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import PrefillOverlay from '../../../components/formPage/PrefillOverlay';
+import { PrefillOverlay } from '../../../components/formPage/Prefill';
 import { isEditableField } from '../../../domain/fields/fieldLookup';
 import type { WorksheetTemplate } from '../../../domain/template';
 import { groupFieldsByRow } from './fieldGroups';

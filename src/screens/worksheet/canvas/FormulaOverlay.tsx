@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import PageOutline from '../../../components/formPage/PageOutline';
+import { PageOutline } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
 import { getDisplayText, getFormulaWarning } from '../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../domain/paper';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import PageBox from '../../../components/formPage/PageBox';
+import { PageBox } from '../../../components/formPage/PageMarks';
 import { LAYOUT_SCALE } from '../../../components/formPage/pageLayout';
 import StrokeLayer from '../../../components/sketch/StrokeLayer';
 import { useAppSelector } from '../../../redux/hooks';

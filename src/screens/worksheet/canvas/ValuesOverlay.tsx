@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import PageCheckMark from '../../../components/formPage/PageCheckMark';
+import { PageCheckMark } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
 import { getInputText } from '../../../domain/fields/input';
 import type { TemplateField, WorksheetCode } from '../../../domain/template';

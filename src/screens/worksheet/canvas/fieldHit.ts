@@ -1,5 +1,4 @@
-import { findDirectHit, findNearestHit } from '../../../components/formPage/hitTest';
-import type { PageTap } from '../../../components/formPage/pageTypes';
+import { findDirectHit, findNearestHit, type PageTap } from '../../../components/formPage/hitTest';
 import { getEditableFields } from '../../../domain/fields/fieldLookup';
 import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
 

@@ -1,7 +1,7 @@
-import { useContext, useState } from 'react';
-import { CoveredContext } from '../../../components/formPage/CoveredContext';
+import { useState } from 'react';
+import { useIsHidden } from '../../../components/formPage/KeepMountedView';
 import { getCellRect } from '../../../components/formPage/hitTest';
-import type { PageFocus } from '../../../components/formPage/pageTypes';
+import type { PageFocus } from '../../../components/formPage/pageView';
 import { findPrintedField } from '../../../domain/fields/fieldLookup';
 import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
 import type { FieldTarget } from '../worksheetView';
@@ -19,7 +19,7 @@ export function useCanvasFocus(
   template: WorksheetTemplate,
   target: FieldTarget | null,
 ): CanvasFocus {
-  const isCovered = useContext(CoveredContext);
+  const isHidden = useIsHidden();
   const [focus, setFocus] = useState<PageFocus | null>(null);
   const [editedField, setEditedField] = useState<TemplateField | null>(null);
   const [appliedTarget, setAppliedTarget] = useState<FieldTarget | null>(null);
@@ -34,7 +34,7 @@ export function useCanvasFocus(
     setFocus(null);
   }
 
-  if (isCovered) {
+  if (isHidden) {
     if (editedField) {
       closeEditor();
     }

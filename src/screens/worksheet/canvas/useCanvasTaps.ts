@@ -1,5 +1,5 @@
-import { findDirectHit, findNearestHit } from '../../../components/formPage/hitTest';
-import type { PageTap, TapTarget } from '../../../components/formPage/pageTypes';
+import { findDirectHit, findNearestHit, type PageTap } from '../../../components/formPage/hitTest';
+import type { TapTarget } from '../../../components/formPage/tapRecognizer';
 import { showToast } from '../../../components/ui/toast';
 import { getFormulaWarning } from '../../../domain/fields/displayText';
 import { getFieldName } from '../../../domain/fields/fieldName';
@@ -57,15 +57,15 @@ export function useCanvasTaps(
       .map(table => ({ table, page: table.overflowNote.page, cell: table.overflowNote }));
     const note = findDirectHit(template.fields, tap) ? undefined : findNearestHit(notes, tap);
     if (note) {
-      return { rect: note.cell, isToggle: false, activate: () => openLastRow(note.table) };
+      return { kind: 'selection', rect: note.cell, activate: () => openLastRow(note.table) };
     }
     const hit = findFieldHit(template, tap);
     if (!hit) {
       return null;
     }
     return {
+      kind: hit.action === 'toggle' ? 'checkBox' : 'selection',
       rect: hit.field.cell,
-      isToggle: hit.action === 'toggle',
       activate: () => actionHandlers[hit.action](hit.field),
     };
   };

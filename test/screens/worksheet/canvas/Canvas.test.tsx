@@ -68,3 +68,15 @@ it('keeps the page open on Back until pending text is written', async () => {
   await act(async () => resumeWrites());
   expect(await screen.findByRole('button', { name: 'Next OP' })).toBeOnTheScreen();
 });
+
+it('opens no sketch when Back is pressed during the write that precedes it', async () => {
+  const { repository } = await renderWorksheet('CW-F');
+  const resumeWrites = repository.pauseWrites();
+  await tapField('strategy.initial.offensive');
+  await tapField('sketch.drawing');
+
+  await pressControl('Back');
+  await act(async () => resumeWrites());
+
+  expect(await screen.findByRole('button', { name: 'Next OP' })).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import FormPageViewer from '../../../../src/components/formPage/FormPageViewer';
-import PageCheckMark from '../../../../src/components/formPage/PageCheckMark';
+import { PageCheckMark } from '../../../../src/components/formPage/PageMarks';
 import PageSurface from '../../../../src/components/formPage/PageSurface';
 import PageText from '../../../../src/components/formPage/PageText';
 import { getEditableFields } from '../../../../src/domain/fields/fieldLookup';

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
+import { createPageViewport } from '../../src/components/formPage/pageView';
 import {
   createAnchor,
   getFitTransform,
   getVisibleRect,
-  panPage,
-  toPagePoint,
-  zoomPage,
-} from '../../../src/components/formPage/pageTransform';
+  panContent,
+  toContentPoint,
+  zoomContent,
+} from '../../src/components/zoomTransform';
 
 // At this width, 1× is 0.5 dp per point and the page measures 306 by 396 dp.
-const viewport = { width: 322, height: 300, margin: 8 };
+const viewport = createPageViewport({ width: 322, height: 300 }, 8);
 const fitTransform = getFitTransform(viewport);
 const centerAnchor = createAnchor({ x: 161, y: 150 }, fitTransform);
 
@@ -18,7 +19,7 @@ it('fits the page between the margins at 1×', () => {
 });
 
 it('inverts a viewport point to PDF points', () => {
-  expect(toPagePoint({ x: 100, y: 50 }, { scale: 2, x: -300, y: -150 })).toEqual({
+  expect(toContentPoint({ x: 100, y: 50 }, { scale: 2, x: -300, y: -150 })).toEqual({
     x: 200,
     y: 100,
   });
@@ -33,29 +34,29 @@ it('reports the part of the page that the viewport shows', () => {
   });
 });
 
-describe('zoomPage', () => {
+describe('zoomContent', () => {
   it('keeps the page point under the fingers in position', () => {
     const focalPoint = { x: 208, y: 108 };
 
-    const transform = zoomPage(createAnchor(focalPoint, fitTransform), 1.5, viewport);
+    const transform = zoomContent(createAnchor(focalPoint, fitTransform), 1.5, viewport);
 
-    expect(toPagePoint(focalPoint, transform)).toEqual({ x: 400, y: 200 });
+    expect(toContentPoint(focalPoint, transform)).toEqual({ x: 400, y: 200 });
   });
 
   it('stops at 4×', () => {
-    expect(zoomPage(centerAnchor, 10, viewport).scale).toBe(2);
+    expect(zoomContent(centerAnchor, 10, viewport).scale).toBe(2);
   });
 
   it('stops at 1×', () => {
-    expect(zoomPage(centerAnchor, 0.1, viewport)).toEqual(fitTransform);
+    expect(zoomContent(centerAnchor, 0.1, viewport)).toEqual(fitTransform);
   });
 });
 
-describe('panPage', () => {
+describe('panContent', () => {
   const zoomedTransform = { scale: 1, x: -100, y: -100 };
 
   it('moves the page with the finger', () => {
-    expect(panPage(zoomedTransform, { x: 30, y: -40 }, viewport)).toEqual({
+    expect(panContent(zoomedTransform, { x: 30, y: -40 }, viewport)).toEqual({
       scale: 1,
       x: -70,
       y: -140,
@@ -63,7 +64,7 @@ describe('panPage', () => {
   });
 
   it('stops at the bottom right margin', () => {
-    const { x, y } = panPage(zoomedTransform, { x: -5000, y: -5000 }, viewport);
+    const { x, y } = panContent(zoomedTransform, { x: -5000, y: -5000 }, viewport);
 
     expect({ right: x + 612, bottom: y + 792 }).toEqual({ right: 314, bottom: 292 });
   });
@@ -71,7 +72,7 @@ describe('panPage', () => {
   it('keeps a page that fits in the viewport centered', () => {
     const tallViewport = { ...viewport, height: 600 };
 
-    expect(panPage(fitTransform, { x: 50, y: -50 }, tallViewport)).toEqual({
+    expect(panContent(fitTransform, { x: 50, y: -50 }, tallViewport)).toEqual({
       scale: 0.5,
       x: 8,
       y: 102,
@@ -94,8 +95,8 @@ it('never shows more than the margin beside the page after any gestures', () => 
     fc.property(fc.array(gesture), gestures => {
       const { x, y, scale } = gestures.reduce(
         (transform, { factor, focalPoint, delta }) =>
-          zoomPage(
-            createAnchor(focalPoint, panPage(transform, delta, viewport)),
+          zoomContent(
+            createAnchor(focalPoint, panContent(transform, delta, viewport)),
             transform.scale * factor,
             viewport,
           ),

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getPrefillText } from '../../domain/fields/prefill';
+import type { FormTemplate } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
+import PageText from './PageText';
 
 /** In dp, at the default text size. */
 const FULL_TEXT_WIDTH = 360;
 
-interface Props {
+interface PrefillCaptionProps {
   onEditPeriod: () => void;
 }
 
-export default function PrefillCaption({ onEditPeriod }: Props): ReactElement {
+export function PrefillCaption({ onEditPeriod }: PrefillCaptionProps): ReactElement {
   const { width, fontScale } = useLayout();
   const isNarrow = width / fontScale < FULL_TEXT_WIDTH;
   return (
@@ -25,6 +30,40 @@ export default function PrefillCaption({ onEditPeriod }: Props): ReactElement {
         Edit in OP
       </AppText>
     </Touchable>
+  );
+}
+
+interface PrefillOverlayProps {
+  template: FormTemplate;
+  page: number;
+  periodId: string;
+}
+
+export function PrefillOverlay({
+  template,
+  page,
+  periodId,
+}: PrefillOverlayProps): ReactElement | null {
+  const period = useAppSelector(state => selectPeriod(state, periodId));
+  const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
+  if (!period || !incident) {
+    return null;
+  }
+
+  return (
+    <>
+      {template.fields.map(
+        field =>
+          field.page === page &&
+          field.prefillKey && (
+            <PageText
+              key={field.id}
+              text={getPrefillText(field.prefillKey, incident, period)}
+              box={field}
+            />
+          ),
+      )}
+    </>
   );
 }
 
