@@ -96,6 +96,11 @@ module.exports = [
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+        {
+          selector: 'CallExpression[callee.name="moment"]',
+          message:
+            'Hermes caches the local time zone. Use toDeviceTime, parseDeviceTime, moment.parseZone or moment.utc.',
+        },
         { selector: 'Identifier[name=/^(downloadFile|uploadFiles)$/]', message: OFFLINE_MESSAGE },
       ],
     },

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { getDeviceUtcOffset, parseDeviceTime, toDeviceTime } from './deviceZone';
 import type { OperationalPeriod, PeriodRange } from './incident';
 import {
   formatDate,
@@ -19,14 +20,14 @@ type WallClock = string;
 /** False for a period that was recorded in another time zone. */
 export function isInDeviceZone({ start, end }: PeriodRange): boolean {
   return [start, end].every(
-    bound => moment.parseZone(bound).utcOffset() === moment(bound).utcOffset(),
+    bound => moment.parseZone(bound).utcOffset() === getDeviceUtcOffset(getEpochMs(bound)),
   );
 }
 
 /** Only the offset of another time zone is known, so its daylight-saving rules cannot apply. */
 function resolveWallClock(wallClock: WallClock, range: PeriodRange, bound: Timestamp): Timestamp {
   return isInDeviceZone(range)
-    ? toTimestamp(moment(wallClock))
+    ? toTimestamp(parseDeviceTime(wallClock))
     : toTimestamp(moment.parseZone(`${wallClock}${formatUtcOffset(bound)}`));
 }
 
@@ -60,7 +61,7 @@ export function setRangeDuration(range: PeriodRange, wallClockMinutes: number): 
 }
 
 export function getDefaultPeriodRange(nowMs: number): PeriodRange {
-  const start = toTimestamp(moment(nowMs).startOf('minute'));
+  const start = toTimestamp(toDeviceTime(nowMs).startOf('minute'));
   return setRangeDuration({ start, end: start }, DEFAULT_DURATION_MINUTES);
 }
 

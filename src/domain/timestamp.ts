@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { toDeviceTime } from './deviceZone';
 
 export const MS_PER_MINUTE = 60_000;
 
@@ -10,7 +11,7 @@ export function toTimestamp(time: moment.Moment): Timestamp {
 }
 
 export function getCurrentTimestamp(): Timestamp {
-  return toTimestamp(moment());
+  return toTimestamp(toDeviceTime(Date.now()));
 }
 
 /** For the time of an autosaved edit, which never prints. Much faster than `moment`. */
@@ -46,6 +47,7 @@ export function formatTime(timestamp: Timestamp): string {
 
 /** The time for a timestamp of today, otherwise the date. Both are in the device's time zone. */
 export function formatRecentTime(timestamp: Timestamp, nowMs: number): string {
-  const time = moment(getEpochMs(timestamp));
-  return time.format(time.isSame(nowMs, 'day') ? 'HH:mm' : 'YYYY-MM-DD');
+  const time = toDeviceTime(getEpochMs(timestamp));
+  const date = time.format('YYYY-MM-DD');
+  return date === toDeviceTime(nowMs).format('YYYY-MM-DD') ? time.format('HH:mm') : date;
 }

@@ -19,7 +19,7 @@ export const LICENSE_NOTICES: LicenseNotice[] = [
     license: 'MIT License',
     paragraphs: licenseTexts.mit,
     works: {
-      '650 Industries, Inc.': ['expo', 'expo-sqlite'],
+      '650 Industries, Inc.': ['expo', 'expo-file-system', 'expo-keep-awake', 'expo-sqlite'],
       'Andrew Dillon': ['pdf-lib'],
       'Andrew Dillon, Devon Govett': ['@pdf-lib/fontkit'],
       'Calin Tamas': ['react-native-toast-message'],

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import type { DateTimePickerProps } from '../deviceServices';
-import { formatPickerValue, parsePickerValue } from './pickerValue';
+import { formatPickerValue, parsePickerValue, PICKER_TIME_ZONE } from './pickerValue';
 
 /**
  * The Android picker. The library's own component reopens the dialog, and resets the selection,
@@ -31,6 +31,7 @@ export default function DateTimeDialog(props: DateTimePickerProps): null {
     DateTimePickerAndroid.open({
       mode,
       value: getInitialDate(),
+      timeZoneName: PICKER_TIME_ZONE,
       is24Hour: true,
       onValueChange: (_event, date) => handleClose(date),
       onDismiss: () => handleClose(null),

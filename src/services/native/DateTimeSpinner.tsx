@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../deviceServices';
-import { formatPickerValue, parsePickerValue } from './pickerValue';
+import { formatPickerValue, parsePickerValue, PICKER_TIME_ZONE } from './pickerValue';
 
 /** iOS ignores `is24Hour`, and honors `locale` reliably only in the spinner display. */
 const LOCALE_WITH_24_HOUR_CLOCK = 'en_GB';
@@ -17,6 +17,7 @@ export default function DateTimeSpinner(props: DateTimePickerProps): ReactElemen
       mode={mode}
       display="spinner"
       locale={mode === 'time' ? LOCALE_WITH_24_HOUR_CLOCK : undefined}
+      timeZoneName={PICKER_TIME_ZONE}
       value={parsePickerValue(mode, value)}
       onValueChange={(_event, date) => onChange(formatPickerValue(mode, date))}
       style={styles.spinner}

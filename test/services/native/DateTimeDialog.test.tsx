@@ -6,7 +6,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-const PICKED_DATE = new Date(2027, 2, 14, 23, 5, 42);
+const PICKED_DATE = new Date('2027-03-14T23:05:42Z');
 
 /** `calls` records the callbacks in the order in which they run. */
 function createDialog(mode = 'time', value = '08:00') {
@@ -38,8 +38,8 @@ beforeEach(() => jest.clearAllMocks());
 it('opens a 24-hour dialog at the given time', () => {
   renderDialog('time', '20:00');
 
-  expect(getDialogOptions()).toMatchObject({ mode: 'time', is24Hour: true });
-  expect(getDialogOptions().value.toTimeString()).toMatch(/^20:00:00/);
+  expect(getDialogOptions()).toMatchObject({ mode: 'time', is24Hour: true, timeZoneName: 'GMT' });
+  expect(getDialogOptions().value.toUTCString()).toMatch(/20:00:00 GMT$/);
 });
 
 it.each([

@@ -9,16 +9,20 @@ function renderSpinner(mode, value) {
   return { picker: screen.getByLabelText('Start'), ...callbacks };
 }
 
-it('shows a date as that local day', () => {
+function formatShownValue({ props }) {
+  return props.value.toLocaleString('sv-SE', { timeZone: props.timeZoneName });
+}
+
+it('shows the given date', () => {
   const { picker } = renderSpinner('date', '2027-01-09');
 
-  expect(picker.props.value.toDateString()).toBe('Sat Jan 09 2027');
+  expect(formatShownValue(picker)).toMatch(/^2027-01-09/);
 });
 
-it('shows a time as that local time', () => {
+it('shows the given time', () => {
   const { picker } = renderSpinner('time', '02:30');
 
-  expect(picker.props.value.toTimeString()).toMatch(/^02:30:00/);
+  expect(formatShownValue(picker)).toMatch(/02:30:00$/);
 });
 
 it('requests a 24-hour spinner for a time', () => {
@@ -33,7 +37,7 @@ it.each([
 ])('reports a picked %s', (mode, value, expectedValue) => {
   const { picker, onChange } = renderSpinner(mode, value);
 
-  fireEvent(picker, 'valueChange', {}, new Date(2027, 2, 14, 23, 5, 42));
+  fireEvent(picker, 'valueChange', {}, new Date('2027-03-14T23:05:42Z'));
 
   expect(onChange.mock.calls).toEqual([[expectedValue]]);
 });
