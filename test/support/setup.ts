@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
 import { TEST_START_MS } from './clock';
 
 jest.mock(
@@ -7,7 +6,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-setUpTests();
 // `findBy` and `waitFor` count this on the fake clock, so machine load cannot exhaust it.
 configure({ asyncUtilTimeout: 5000 });
 
