@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./app.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="notice" role="status">Starting Tailboard…</p></div>
     <div id="keyboard" aria-hidden="true" hidden>system keyboard</div>
     <div id="vibration"></div>
     <script type="module" src="./index.tsx"></script>

@@ -1,8 +1,6 @@
-import { babel } from '@rollup/plugin-babel';
+import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-
-const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
 
 /** `rnw` defines `global` as `window`, which the SQLite worker does not have. */
 const workerSafeGlobal: Plugin = {
@@ -10,23 +8,43 @@ const workerSafeGlobal: Plugin = {
   config: () => ({ define: { global: 'globalThis' } }),
 };
 
-/** These libraries ship uncompiled worklets, and prebundling bypasses `rnw`'s Babel step. */
-const libraryWorklets = babel({
-  include: /node_modules[\\/]react-native-(gesture-handler|reanimated|worklets)[\\/]/,
-  babelHelpers: 'bundled',
-  configFile: false,
-  parserOpts: { plugins: ['jsx'] },
-  plugins: [WORKLETS_PLUGIN],
-});
+const APP_MODULES = /\.tsx?$/;
+/** Reanimated's own worklets are left uncompiled: in a browser they run as ordinary functions. */
+const LIBRARY_MODULES = /node_modules[\\/]react-native-gesture-handler[\\/]/;
+
+/** Babel is the slowest step by far, so it sees only the modules that can define a worklet. */
+function compileWorklets(idPatterns: RegExp[]): Plugin {
+  return {
+    name: 'compile-worklets',
+    transform: {
+      filter: {
+        id: idPatterns,
+        code: /['"](worklet|react-native-(gesture-handler|reanimated|worklets))['"]/,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
+        });
+        return { code: result!.code!, map: result!.map };
+      },
+    },
+  };
+}
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [rnw({ babel: { plugins: [WORKLETS_PLUGIN] } }), workerSafeGlobal],
+  plugins: [rnw(), compileWorklets([APP_MODULES, LIBRARY_MODULES]), workerSafeGlobal],
   optimizeDeps: {
     // Vite does not scan workers, and would find this only when the first page opens.
     include: ['pdfjs-dist/legacy/build/pdf.mjs'],
     exclude: ['@sqlite.org/sqlite-wasm'],
-    rolldownOptions: { plugins: [libraryWorklets] },
+    rolldownOptions: { plugins: [compileWorklets([LIBRARY_MODULES])] },
   },
   worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
   build: {
