@@ -3,7 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import KeyboardHeightProvider from './src/components/KeyboardHeightProvider';
-import ToastHost from './src/components/ui/ToastHost';
+import { DoubleTapGuard, ToastHost } from './src/components/ui';
 import AppNavigator from './src/navigation/AppNavigator';
 import StoreLoader from './src/screens/recovery/StoreLoader';
 import type { DeviceServices } from './src/services/deviceServices';
@@ -22,14 +22,16 @@ export default function App({ services }: Props): ReactElement {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeContext value={isDark ? darkTheme : lightTheme}>
-          <ServicesContext value={services}>
-            <KeyboardHeightProvider>
-              <StoreLoader>
-                <AppNavigator />
-              </StoreLoader>
-            </KeyboardHeightProvider>
-          </ServicesContext>
-          <ToastHost />
+          <DoubleTapGuard>
+            <ServicesContext value={services}>
+              <KeyboardHeightProvider>
+                <StoreLoader>
+                  <AppNavigator />
+                </StoreLoader>
+              </KeyboardHeightProvider>
+            </ServicesContext>
+            <ToastHost />
+          </DoubleTapGuard>
         </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

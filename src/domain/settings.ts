@@ -5,6 +5,12 @@ export interface Settings {
   worksheetMode: WorksheetMode;
   /** Whether Roll call was the mode last used on the PAR worksheet. */
   isRollCallPreferred: boolean;
+  /** Unsubmitted form input by key. The keys of an incident's drafts start with its id. */
+  drafts: Record<string, unknown>;
 }
 
-export const DEFAULT_SETTINGS: Settings = { worksheetMode: 'form', isRollCallPreferred: false };
+export const DEFAULT_SETTINGS: Settings = {
+  worksheetMode: 'form',
+  isRollCallPreferred: false,
+  drafts: {},
+};

@@ -34,6 +34,7 @@ export default function PageControls({
     <IconButton
       icon="chevronLeft"
       label="Previous page"
+      isRepeatable
       variant={variant}
       isDisabled={view.page === 1}
       onPress={() => onChange(turnPage(view, view.page - 1))}
@@ -43,6 +44,7 @@ export default function PageControls({
     <IconButton
       icon="chevronRight"
       label="Next page"
+      isRepeatable
       variant={variant}
       isDisabled={view.page === pageCount}
       onPress={() => onChange(turnPage(view, view.page + 1))}
@@ -52,6 +54,7 @@ export default function PageControls({
     <IconButton
       icon="zoomOut"
       label="Zoom out"
+      isRepeatable
       variant={isFloating ? variant : 'plain'}
       isDisabled={getZoom(view) === 1}
       onPress={() => onChange(stepZoom(view, -1))}
@@ -61,6 +64,7 @@ export default function PageControls({
     <IconButton
       icon="zoomIn"
       label="Zoom in"
+      isRepeatable
       variant={isFloating ? variant : 'plain'}
       isDisabled={getZoom(view) === MAX_ZOOM}
       onPress={() => onChange(stepZoom(view, 1))}

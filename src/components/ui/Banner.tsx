@@ -47,7 +47,7 @@ export default function Banner(props: Props): ReactElement {
 
   if (onPress) {
     return (
-      <Touchable onPress={() => onPress()} style={bannerStyle}>
+      <Touchable onPress={onPress} style={bannerStyle}>
         {content}
         <Icon name="chevronRight" size={18} color={color} />
       </Touchable>
@@ -57,7 +57,7 @@ export default function Banner(props: Props): ReactElement {
     <View style={bannerStyle}>
       {content}
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <AppText variant="subheading" color={color} style={styles.actionLabel}>
             {action.label}
           </AppText>

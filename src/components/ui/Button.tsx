@@ -29,6 +29,8 @@ interface Props {
   trailingIcon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Counts every tap of a quick series. */
+  isRepeatable?: boolean;
   /** Tells apart buttons that share a `label`. */
   accessibleName?: string;
   /** Caps the system text size where a row of buttons cannot wrap. */
@@ -38,7 +40,7 @@ interface Props {
 
 export default function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'primary', isCompact, icon, trailingIcon } = props;
-  const { isDisabled, isBusy, accessibleName, maxFontScale, style } = props;
+  const { isDisabled, isBusy, isRepeatable, accessibleName, maxFontScale, style } = props;
   const { colors } = useTheme();
   const { text, fill } = VARIANT_COLORS[variant];
   const textColor = isDisabled ? 'textDisabled' : text;
@@ -48,7 +50,8 @@ export default function Button(props: Props): ReactElement {
       aria-label={accessibleName}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[
         styles.button,
         isCompact ? styles.compact : styles.regular,

@@ -16,7 +16,7 @@ export default function Chip({ label, isSelected, onPress, isOnCard }: Props): R
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'textSecondary';
   return (
-    <Touchable isSelected={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable isSelected={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}>
         <AppText color={color} numberOfLines={1} style={styles.label}>
           {label}

@@ -27,8 +27,16 @@ export default function ConfirmDialog(props: Props): ReactElement {
     await onConfirm();
     onClose();
   });
+
+  // A running action cannot be canceled.
+  function closeUnlessRunning(): void {
+    if (!isRunning) {
+      onClose();
+    }
+  }
+
   return (
-    <Overlay role="alertdialog" label={title} isCentered onClose={onClose}>
+    <Overlay role="alertdialog" label={title} isCentered onClose={closeUnlessRunning}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <IconTile icon="alert" tone={tone} size={44} />
         <View style={styles.texts}>
@@ -39,7 +47,13 @@ export default function ConfirmDialog(props: Props): ReactElement {
         </View>
         {hasFailed && <FieldMessage message={failureMessage} />}
         <View style={styles.buttons}>
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} style={styles.button} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isRunning}
+            onPress={onClose}
+            style={styles.button}
+          />
           <Button
             label={confirmLabel}
             variant={tone === 'danger' ? 'danger' : 'primary'}

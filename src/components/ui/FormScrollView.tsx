@@ -1,7 +1,9 @@
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { FocusedFieldContext } from './FocusedFieldContext';
+
+/** Tells the enclosing FormScrollView which field has the focus, or that none has. */
+export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
 interface Props {
   children: ReactNode;

@@ -23,18 +23,30 @@ interface Props {
   variant?: keyof typeof ICON_COLORS;
   isDisabled?: boolean;
   isSelected?: boolean;
+  /** Counts every tap of a quick series. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export default function IconButton(props: Props): ReactElement {
-  const { icon, label, onPress, variant = 'card', isDisabled, isSelected, style } = props;
+  const {
+    icon,
+    label,
+    onPress,
+    variant = 'card',
+    isDisabled,
+    isSelected,
+    isRepeatable,
+    style,
+  } = props;
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       isSelected={isSelected}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[
         styles.button,
         styles[variant],

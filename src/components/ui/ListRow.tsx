@@ -28,7 +28,7 @@ export default function ListRow(props: Props): ReactElement {
       aria-label={accessibleName}
       disabled={isDisabled}
       isSelected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, isDisabled && styles.disabled, style]}
     >
       {leading}

@@ -1,9 +1,31 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress';
-import OverlayPanel from './OverlayPanel';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import Portal from './Portal';
 
-type Props = ComponentProps<typeof OverlayPanel>;
+const ENTRY_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
+const ENTRY_DISTANCE = 32;
+
+interface Props {
+  role: 'dialog' | 'alertdialog';
+  /** The accessible name. */
+  label: string;
+  /** Otherwise the panel is attached to the bottom edge. */
+  isCentered: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
 
 /** A modal panel, shown while it is mounted. */
 export default function Overlay(props: Props): ReactElement {
@@ -15,3 +37,61 @@ export default function Overlay(props: Props): ReactElement {
     </Portal>
   );
 }
+
+function OverlayPanel(props: Props): ReactElement {
+  const { role, label, isCentered, onClose, children } = props;
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const bottomInset = useBottomInset();
+  const guardTap = useDoubleTapGuard();
+  const entryProgress = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
+  }));
+
+  useEffect(() => entryProgress.set(withTiming(1, ENTRY_CONFIG)), [entryProgress]);
+
+  function handleScrimPress(): void {
+    guardTap();
+    onClose();
+  }
+
+  return (
+    <View style={[styles.layer, isCentered && styles.centeredLayer, { paddingTop }]}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Pressable tabIndex={-1} onPress={handleScrimPress} style={styles.scrim} />
+      </Animated.View>
+      <Animated.View
+        role={role}
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          isCentered
+            ? { marginBottom: bottomInset + spacing.sm }
+            : [styles.attachedPanel, { paddingBottom: bottomInset }],
+          slideStyle,
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  centeredLayer: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  attachedPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+}));

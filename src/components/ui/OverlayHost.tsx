@@ -1,10 +1,14 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
-import { OverlayContext, type OverlayRegistry } from './OverlayContext';
-import TouchBlocker from './TouchBlocker';
 
-const INITIAL_OVERLAYS: ReadonlyMap<string, ReactNode> = new Map();
+interface OverlayRegistry {
+  /** Adds an overlay on top, or updates the one with this `id` in its position. */
+  setOverlay(id: string, content: ReactNode): void;
+  removeOverlay(id: string): void;
+}
+
+export const OverlayContext = createContext<OverlayRegistry | null>(null);
 
 interface Props {
   children: ReactNode;
@@ -15,9 +19,8 @@ interface Props {
  * iOS can present neither the share sheet nor another Modal.
  */
 export default function OverlayHost({ children }: Props): ReactElement {
-  const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
+  const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
   const topOverlayId = [...overlays.keys()].at(-1);
-  const hasOpenedOverlay = overlays !== INITIAL_OVERLAYS;
   const registry = useMemo<OverlayRegistry>(
     () => ({
       setOverlay: (id, content) => setOverlays(current => new Map(current).set(id, content)),
@@ -43,8 +46,6 @@ export default function OverlayHost({ children }: Props): ReactElement {
           {content}
         </View>
       ))}
-      {/* The key restarts the blocker whenever an overlay opens or closes. */}
-      {hasOpenedOverlay && <TouchBlocker key={topOverlayId} />}
     </OverlayContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { OverlayContext } from './OverlayContext';
+import { OverlayContext } from './OverlayHost';
 
 interface Props {
   children: ReactNode;

@@ -7,9 +7,10 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
-import { FocusedFieldContext } from './FocusedFieldContext';
+import { FocusedFieldContext } from './FormScrollView';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -35,6 +36,7 @@ export default function TextField(props: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
+  const guardTap = useDoubleTapGuard();
   return (
     <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
@@ -45,6 +47,8 @@ export default function TextField(props: Props): ReactElement {
           disableFullscreenUI
           {...inputProps}
           onFocus={event => {
+            // The keyboard moves the layout, so a second tap would hit another control.
+            guardTap();
             setIsFocused(true);
             setFocusedField?.(fieldRef.current);
             inputProps.onFocus?.(event);

@@ -1,26 +1,85 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import type { ToastTone } from './toast';
-import ToastMessage from './ToastMessage';
-
-const VISIBILITY_MS = 5000;
+import { commonStyles } from '../../theme/commonStyles';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import type { IconName } from '../icons/iconPaths';
+import AppText from './AppText';
+import Button from './Button';
+import IconTile from './IconTile';
+import type { ToastAction, ToastTone } from './toast';
 
 /** Clears the top bar, which shows the save status. */
 const TOP_OFFSET = 64;
 
-function createRenderer(tone: ToastTone): ToastConfig[string] {
-  return ({ isVisible, text1 }) => isVisible && <ToastMessage tone={tone} message={text1} />;
-}
+const TONE_ICONS: Record<ToastTone, IconName> = {
+  accent: 'info',
+  success: 'check',
+  warning: 'alert',
+  danger: 'alert',
+};
 
 const TOAST_CONFIG: ToastConfig = {
-  accent: createRenderer('accent'),
-  success: createRenderer('success'),
-  warning: createRenderer('warning'),
-  danger: createRenderer('danger'),
+  message: ({ isVisible, text1, props }) =>
+    isVisible && <ToastMessage message={text1} {...props} />,
 };
 
 export default function ToastHost(): ReactElement {
   const topOffset = useSafeAreaInsets().top + TOP_OFFSET;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} visibilityTime={VISIBILITY_MS} />;
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={topOffset} />;
 }
+
+interface MessageProps {
+  tone: ToastTone;
+  message: string;
+  action?: ToastAction;
+}
+
+function ToastMessage({ tone, message, action }: MessageProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <View accessible role="alert" style={styles.message}>
+        <IconTile icon={TONE_ICONS[tone]} tone={tone} size={36} />
+        <AppText style={commonStyles.fill}>{message}</AppText>
+      </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="tinted"
+          isCompact
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '92%',
+    maxWidth: sizes.dialog,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+    // Only the action blocks the controls beneath a toast.
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    pointerEvents: 'none',
+  },
+  action: { marginRight: spacing.sm },
+}));

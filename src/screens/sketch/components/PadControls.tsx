@@ -36,12 +36,18 @@ export default function PadControls({ tools, zoom, onZoomChange }: Props): React
             isSelected={tools.tool === 'move'}
             onPress={() => tools.toggleTool('move')}
           />
-          <IconButton icon="zoomOut" label="Zoom out" onPress={() => multiplyZoom(0.5)} />
+          <IconButton
+            icon="zoomOut"
+            label="Zoom out"
+            isRepeatable
+            onPress={() => multiplyZoom(0.5)}
+          />
         </>
       )}
       <IconButton
         icon="zoomIn"
         label="Zoom in"
+        isRepeatable
         isDisabled={zoom.factor === MAX_ZOOM}
         onPress={() => multiplyZoom(2)}
       />

@@ -38,12 +38,14 @@ export default function SketchActions(props: Props): ReactElement {
       <IconButton
         icon="undo"
         label="Undo"
+        isRepeatable
         isDisabled={!history.canUndo}
         onPress={history.undoEdit}
       />
       <IconButton
         icon="redo"
         label="Redo"
+        isRepeatable
         isDisabled={!history.canRedo}
         onPress={history.redoEdit}
       />

@@ -81,6 +81,7 @@ export default function EditingBar(props: Props): ReactElement {
           <Button
             {...buttonProps}
             label="Prev"
+            isRepeatable
             icon={hasIcons ? 'chevronLeft' : undefined}
             isDisabled={!onPrevious}
             onPress={() => onPrevious?.()}
@@ -88,6 +89,7 @@ export default function EditingBar(props: Props): ReactElement {
           <Button
             {...buttonProps}
             label="Next"
+            isRepeatable
             trailingIcon={hasIcons ? 'chevronRight' : undefined}
             isDisabled={!onNext}
             onPress={() => onNext?.()}

@@ -45,6 +45,7 @@ export default function StepButton({ field, step }: Props): ReactElement {
     <IconButton
       icon={step > 0 ? 'plus' : 'minus'}
       label={`${step > 0 ? 'Increase' : 'Decrease'} ${fieldName}`}
+      isRepeatable
       variant="tinted"
       isDisabled={nextCount === null}
       onPress={changeCount}

@@ -29,6 +29,7 @@ export default function CountStepper({ unit, onChange }: Props): ReactElement {
       <IconButton
         icon={step > 0 ? 'plus' : 'minus'}
         label={`${step > 0 ? 'Increase' : 'Decrease'} ${unit.name}`}
+        isRepeatable
         variant="plain"
         isDisabled={nextCount === null}
         onPress={() => nextCount !== null && onChange(nextCount)}
