@@ -7,7 +7,8 @@ import { TEXT_STYLES } from './textStyles';
 
 export const ROW_NUMBER_WIDTH = 14;
 
-const FORMAT_WIDTHS = { time: 40, timestamp: 46, count: 27, phone: 78 };
+/** A time column has room for a date and a UTC offset, on two lines. */
+const FORMAT_WIDTHS = { time: 47, timestamp: 46, count: 27, phone: 78 };
 const FORMULA_WIDTH = 32;
 const CHECKBOX_WIDTH = 24;
 const MAX_ROW_HEADING_WIDTH = 134;
@@ -36,10 +37,10 @@ export function isCentered(cell: GridCell): boolean {
 function getContentWidth(cell: GridCell): number | null {
   switch (cell.kind) {
     case 'text':
-      if (cell.formula) {
-        return FORMULA_WIDTH;
+      if (cell.format) {
+        return FORMAT_WIDTHS[cell.format];
       }
-      return cell.format ? FORMAT_WIDTHS[cell.format] : null;
+      return cell.formula ? FORMULA_WIDTH : null;
     case 'checkbox':
       return CHECKBOX_WIDTH;
     case 'choice':

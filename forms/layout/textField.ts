@@ -29,7 +29,7 @@ export function drawTextField(
   section: SectionScope,
   placement: TextPlacement,
 ): PageElement[] {
-  const { format, formula, prefillKey, isPlanned, spanStart, suggests } = cell;
+  const { format, formula, defaultFormula, prefillKey, isPlanned, spanStart, suggests } = cell;
   const { cellRect, valueRect, align } = placement;
   const type = getFieldType(cell);
   const field = {
@@ -41,6 +41,7 @@ export function drawTextField(
     spanStart,
     suggests,
     formula,
+    defaultFormula,
     ...insetRect(
       valueRect,
       align ? CENTERED_PADDING : CELL_PADDING,

@@ -43,7 +43,7 @@ function getOperands(formula: Formula): string[] {
     case 'sum':
       return formula.operands;
     case 'difference':
-      return [...formula.minuends, ...formula.subtrahends];
+      return [formula.minuend, formula.subtrahend];
     case 'timeAfter':
       return [formula.start, formula.minutes];
     case 'minutesBetween':
@@ -52,7 +52,8 @@ function getOperands(formula: Formula): string[] {
     case 'rowCount': {
       const summedIds = formula.kind === 'columnSum' ? formula.columnIds : [];
       const { filled = [], blank = [] } = formula.where ?? {};
-      return [...summedIds, ...filled, ...blank].map(
+      const nameIds = formula.distinctBy ? [formula.distinctBy] : [];
+      return [...summedIds, ...nameIds, ...filled, ...blank].map(
         columnId => `${formula.tableId}.1.${columnId}`,
       );
     }

@@ -32,10 +32,11 @@ interface InputCell extends CellOptions {
   section?: string;
 }
 
-export type TextCellOptions = CellOptions & Pick<Field, 'isPlanned' | 'spanStart' | 'suggests'>;
+export type TextCellOptions = CellOptions &
+  Pick<Field, 'format' | 'isPlanned' | 'spanStart' | 'suggests' | 'defaultFormula'>;
 
 export interface TextCell
-  extends InputCell, TextCellOptions, Pick<Field, 'format' | 'formula' | 'prefillKey'> {
+  extends InputCell, TextCellOptions, Pick<Field, 'formula' | 'prefillKey'> {
   kind: 'text';
   /** More than one line makes a `multiline` field. */
   lineCount?: number;

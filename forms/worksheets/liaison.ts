@@ -68,6 +68,7 @@ const agencies: SectionDefinition = {
         kind: 'rowCount',
         tableId: 'agencies',
         where: { filled: [`kind.${id}`] },
+        distinctBy: 'name',
       }),
     ),
     defineFormula('personnelTotal', 'Personnel', {

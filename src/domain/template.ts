@@ -74,6 +74,8 @@ export interface Field {
   suggests?: SuggestionKind;
   /** A field with a formula is read-only and never stored. */
   formula?: Formula;
+  /** Derives what an editable field shows while it is blank. A typed value overrides it. */
+  defaultFormula?: Formula;
   choiceGroup?: ChoiceGroup;
   row?: FieldRow;
   sketchGuide?: SketchGuide;

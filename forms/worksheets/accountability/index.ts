@@ -29,7 +29,7 @@ const setup: SectionDefinition = {
       defineText('ric', 'RIC unit/location'),
       defineTimestamp('clockStartedAt', 'Clock started'),
       defineCount('intervalMinutes', 'Interval minutes', { carriesOver: true }),
-      defineFormula('nextDue', 'Next due', { kind: 'nextParDue' }),
+      defineFormula('nextDue', 'Next due', { kind: 'nextParDue' }, { format: 'time' }),
       defineTimestamp('clockStoppedAt', 'Clock stopped'),
     ],
   ],

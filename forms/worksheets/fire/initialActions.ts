@@ -114,6 +114,7 @@ export const assignments: SectionDefinition = {
       kind: 'columnSum',
       tableId: 'assignments',
       columnIds: ['crewCount'],
+      distinctBy: 'unit',
     }),
   ],
 };

@@ -1,3 +1,4 @@
+import { CLOCK_MARK_MINUTES } from '../../../src/domain/formulas/timeFormulas';
 import {
   defineAnyOf,
   defineCheckbox,
@@ -13,11 +14,12 @@ import {
   type SectionDefinition,
 } from '../../schema';
 
-const CLOCK_MINUTES = [10, 20, 30, 40, 50, 60];
+const CLOCK_MINUTES = [1, 2, 3, 4, 5, 6].map(markNumber => markNumber * CLOCK_MARK_MINUTES);
 
 export const clock: SectionDefinition = {
   id: 'clock',
   title: 'Incident clock',
+  prompt: 'Minutes since On scene. In the app, PAR times come from the roll call.',
   blocks: [
     defineMatrix('Elapsed time', [
       {
@@ -30,7 +32,11 @@ export const clock: SectionDefinition = {
       {
         id: 'clock.par',
         label: 'PAR time',
-        cells: CLOCK_MINUTES.map(minutes => defineTime(`after${minutes}`, `${minutes} minutes`)),
+        cells: CLOCK_MINUTES.map(minutes =>
+          defineTime(`after${minutes}`, `${minutes} minutes`, {
+            defaultFormula: { kind: 'roundAtMark', elapsedMinutes: minutes },
+          }),
+        ),
       },
     ]),
   ],

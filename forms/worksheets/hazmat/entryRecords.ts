@@ -42,11 +42,12 @@ export const entryLog: SectionDefinition = {
         defineText('startPressure', 'Start psi'),
         defineTime('onAir', 'On air'),
         defineCount('allowedMinutes', 'Allowed minutes'),
-        defineFormula('turnBack', 'Turn back', {
-          kind: 'timeAfter',
-          start: '.onAir',
-          minutes: '.allowedMinutes',
-        }),
+        defineFormula(
+          'turnBack',
+          'Turn back',
+          { kind: 'timeAfter', start: '.onAir', minutes: '.allowedMinutes' },
+          { format: 'time' },
+        ),
         defineTime('in', 'In'),
         defineTime('out', 'Out', { spanStart: '.in' }),
         defineTime('offAir', 'Off air', { spanStart: '.onAir' }),

@@ -155,6 +155,7 @@ export const teams: SectionDefinition = {
       tableId: 'teams',
       columnIds: ['officers', 'fireEms'],
       where: { filled: ['in'], blank: ['out'] },
+      distinctBy: 'name',
     }),
   ],
 };

@@ -1,3 +1,4 @@
+import type { TriageCategory } from '../../../src/domain/formulas/formula';
 import {
   defineCount,
   defineFormula,
@@ -10,42 +11,60 @@ import {
 } from '../../schema';
 import { TRIAGE_COLUMNS, TRIAGE_TOTAL } from '../commonCells';
 
-const countCells = [...TRIAGE_COLUMNS, TRIAGE_TOTAL, defineTime('asOf', 'As of')];
+const AS_OF = defineTime('asOf', 'As of');
 
-const onSceneCells = TRIAGE_COLUMNS.map(({ id, label }) =>
-  defineFormula(id, label, {
-    kind: 'difference',
-    minuends: [`patients.current.${id}`, `patients.first.${id}`],
-    subtrahends: [`patients.transported.${id}`, `patients.released.${id}`],
-    negativeWarning: 'More patients have left than were counted',
-  }),
-);
+const typedCells = [...TRIAGE_COLUMNS, TRIAGE_TOTAL, AS_OF];
+
+const currentCells = [
+  ...TRIAGE_COLUMNS,
+  defineFormula('total', 'Total', { kind: 'patientsCounted' }),
+  AS_OF,
+];
+
+const transportedCells = [
+  // The transport log has no category for the dead.
+  ...TRIAGE_COLUMNS.map((column): TextCell =>
+    column.id === 'black'
+      ? column
+      : { ...column, defaultFormula: { kind: 'patientsTransported', category: column.id } },
+  ),
+  defineFormula('total', 'Total', { kind: 'patientsTransported', category: 'total' }),
+  AS_OF,
+];
+
+const onSceneCells = [
+  ...TRIAGE_COLUMNS.map(({ id, label }) =>
+    defineFormula(id, label, { kind: 'patientsOnScene', category: id }),
+  ),
+  defineFormula('total', 'Total', { kind: 'patientsOnScene', category: 'total' }),
+];
 
 export const patients: SectionDefinition = {
   id: 'patients',
   title: 'Patient counts',
-  prompt: 'The current count replaces the first count and includes those who have left.',
+  prompt:
+    'The current count replaces the whole first count, and includes those who have left in this period.',
   blocks: [
     defineMatrix('Patients', [
-      { id: 'patients.first', label: 'First count', cells: countCells },
-      { id: 'patients.current', label: 'Current count', cells: countCells },
-      { id: 'patients.transported', label: 'Transported', cells: countCells },
-      { id: 'patients.released', label: 'Released/refused', cells: countCells },
-      { id: 'patients.onScene', label: 'On scene', cells: [...onSceneCells, TRIAGE_TOTAL] },
+      { id: 'patients.first', label: 'First count', cells: typedCells },
+      { id: 'patients.current', label: 'Current count', cells: currentCells },
+      { id: 'patients.transported', label: 'Transported', cells: transportedCells },
+      { id: 'patients.released', label: 'Released/refused', cells: typedCells },
+      { id: 'patients.onScene', label: 'On scene', cells: onSceneCells },
     ]),
     [defineCount('uninjured', 'Uninjured'), defineCount('children', 'Children')],
   ],
 };
 
-function defineCapacityColumns(category: string, headingGroup: string): TextCell[] {
+function defineCapacityColumns(category: TriageCategory, headingGroup: string): TextCell[] {
   const [capacityId, sentId] = [`${category}Capacity`, `${category}Sent`];
   const columns = [
     defineCount(capacityId, 'Can take'),
-    defineCount(sentId, 'Sent'),
+    defineCount(sentId, 'Sent', { defaultFormula: { kind: 'hospitalSent', category } }),
     defineFormula(`${category}Open`, 'Open', {
       kind: 'difference',
-      minuends: [`.${capacityId}`],
-      subtrahends: [`.${sentId}`],
+      minuend: `.${capacityId}`,
+      subtrahend: `.${sentId}`,
       negativeWarning: 'More sent than this hospital can take',
     }),
   ];
@@ -72,6 +91,7 @@ const capacityTotals = capacityColumns.map(({ id, label }) => ({
 export const hospitals: SectionDefinition = {
   id: 'hospitals',
   title: 'Hospitals',
+  prompt: 'Can take and Sent are totals for the whole incident.',
   carriesOver: true,
   blocks: [
     defineTable({

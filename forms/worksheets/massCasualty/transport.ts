@@ -38,6 +38,7 @@ export const transportResources: SectionDefinition = {
       kind: 'rowCount',
       tableId: 'vehicles',
       where: { filled: ['staged'], blank: ['committed'] },
+      distinctBy: 'unit',
     }),
   ],
 };
@@ -53,7 +54,7 @@ function definePatientCount(id: string, label: string, filled: string[]): TextCe
 export const transportLog: SectionDefinition = {
   id: 'transportLog',
   title: 'Transport log',
-  prompt: 'One patient per row, no names. Compare the totals with the patient counts.',
+  prompt: 'One patient per row, no names. A departure counts as Transported and Sent.',
   blocks: [
     defineTable({
       id: 'transportLog',

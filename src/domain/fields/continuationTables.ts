@@ -1,4 +1,5 @@
 import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
+import type { PeriodContext } from '../formulas/periodContext';
 import { formatCount } from '../plural';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { Field, TemplateTable, WorksheetTemplate } from '../template';
@@ -49,9 +50,14 @@ function getColumnWeight(template: WorksheetTemplate, [field]: Column): number {
   return Math.min(Math.max(printedWidth, MIN_COLUMN_WEIGHT), MAX_COLUMN_WEIGHT);
 }
 
-function getCellText(template: WorksheetTemplate, column: Column, values: FieldValues): string {
+function getCellText(
+  template: WorksheetTemplate,
+  column: Column,
+  values: FieldValues,
+  period: PeriodContext,
+): string {
   if (column[0].type !== 'checkbox') {
-    return getDisplayText(template, column[0], values);
+    return getDisplayText(template, column[0], values, period);
   }
   return column
     .filter(field => values[field.id] === true)
@@ -67,6 +73,7 @@ function getAddedRowsTable(
   template: WorksheetTemplate,
   table: TemplateTable,
   values: FieldValues,
+  period: PeriodContext,
 ): ContinuationTable {
   const columns = getColumns(template, table.id, 1);
   return {
@@ -76,7 +83,7 @@ function getAddedRowsTable(
     rows: getAddedRowNumbers(table, values).map(rowNumber => [
       String(rowNumber),
       ...getColumns(template, table.id, rowNumber).map(column =>
-        getCellText(template, column, values),
+        getCellText(template, column, values, period),
       ),
     ]),
   };
@@ -87,6 +94,7 @@ function getGridTables(
   template: WorksheetTemplate,
   table: TemplateTable,
   values: FieldValues,
+  period: PeriodContext,
 ): ContinuationTable[] {
   const chunks = splitIntoChunks(getAddedRowNumbers(table, values), GRID_COLUMN_COUNT);
   return template.sections.flatMap(section =>
@@ -108,7 +116,7 @@ function getGridTables(
           label,
           ...fields
             .filter(field => field.label === label)
-            .map(field => getDisplayText(template, field, values)),
+            .map(field => getDisplayText(template, field, values, period)),
         ]),
       };
     }),
@@ -119,12 +127,13 @@ function getGridTables(
 export function getContinuationTables(
   template: WorksheetTemplate,
   values: FieldValues,
+  period: PeriodContext,
 ): ContinuationTable[] {
   return template.tables
     .flatMap(table => [
       ...(table.id === ROUNDS_TABLE_ID ? getRollCallTables(values) : []),
-      getAddedRowsTable(template, table, values),
-      ...getGridTables(template, table, values),
+      getAddedRowsTable(template, table, values, period),
+      ...getGridTables(template, table, values, period),
     ])
     .filter(({ rows }) => rows.length > 0);
 }

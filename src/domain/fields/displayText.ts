@@ -1,37 +1,131 @@
-import { evaluateFormula, type FormulaResult } from '../formulas/evaluateFormula';
+import { evaluateFormula } from '../formulas/evaluateFormula';
+import { resolveOperand, type FormulaResult } from '../formulas/formula';
+import { getRecountStartValues } from '../formulas/patientFormulas';
+import type { PeriodContext } from '../formulas/periodContext';
+import { getMinutesBetween } from '../formulas/timeFormulas';
 import { memoizeByIdentity } from '../memoize';
 import type { Field, FormTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
-import { getInputText } from './input';
+import { parseCount } from './count';
+import { getText, hasValue } from './fieldValue';
+import { parseTimestamp } from './input';
+import { formatWorksheetTime, getUtcOffset } from './timeText';
 
-/** Selectors run after every action, and most actions leave the values as they are. */
-const getResultCache = memoizeByIdentity<FieldValues, Map<Field, FormulaResult>>(() => new Map());
+interface DerivedCache {
+  results: Map<Field, FormulaResult>;
+  utcOffsets: Map<FormTemplate, string[]>;
+}
+
+const NO_RESULT: FormulaResult = { text: '' };
+
+/** Selectors run after every action, and most actions leave the values and period as they are. */
+const getCache = memoizeByIdentity<PeriodContext, (values: FieldValues) => DerivedCache>(() =>
+  memoizeByIdentity(() => ({ results: new Map(), utcOffsets: new Map() })),
+);
+
+const getDerivedTimeFields = memoizeByIdentity((template: FormTemplate) =>
+  template.fields.filter(
+    field => field.format === 'time' && (field.formula ?? field.defaultFormula),
+  ),
+);
 
 function getFormulaResult(
   template: FormTemplate,
   field: Field,
   values: FieldValues,
-): FormulaResult | null {
-  const { formula, row } = field;
+  period: PeriodContext,
+): FormulaResult {
+  const formula = field.formula ?? field.defaultFormula;
   if (!formula) {
-    return null;
+    return NO_RESULT;
   }
-  const results = getResultCache(values);
-  const result = results.get(field) ?? evaluateFormula(formula, { template, row, values });
+  const { results } = getCache(period)(values);
+  const result =
+    results.get(field) ?? evaluateFormula(formula, { template, row: field.row, values, period });
   results.set(field, result);
   return result;
 }
 
-/** Returns what a text field shows and prints; empty for a check box, drawing or prefill field. */
-export function getDisplayText(template: FormTemplate, field: Field, values: FieldValues): string {
-  return getFormulaResult(template, field, values)?.text ?? getInputText(field, values[field.id]);
+function collectUtcOffsets(
+  template: FormTemplate,
+  values: FieldValues,
+  period: PeriodContext,
+): string[] {
+  const derivedTexts = getDerivedTimeFields(template).map(
+    field => getFormulaResult(template, field, values, period).text,
+  );
+  const timestamps = [...Object.values(values), ...derivedTexts]
+    .map(parseTimestamp)
+    .filter(timestamp => timestamp !== null);
+  return [...new Set(timestamps.map(getUtcOffset))];
 }
 
-/** Returns why a derived value needs attention. A warning never blocks entry. */
-export function getFormulaWarning(
+function getUtcOffsets(
+  template: FormTemplate,
+  values: FieldValues,
+  period: PeriodContext,
+): string[] {
+  const { utcOffsets } = getCache(period)(values);
+  const offsets = utcOffsets.get(template) ?? collectUtcOffsets(template, values, period);
+  utcOffsets.set(template, offsets);
+  return offsets;
+}
+
+/** Returns what a text field shows and prints; empty for a check box, drawing or prefill field. */
+export function getDisplayText(
   template: FormTemplate,
   field: Field,
   values: FieldValues,
+  period: PeriodContext,
+): string {
+  const isTyped = !field.formula && hasValue(values[field.id]);
+  const text = isTyped
+    ? getText(values, field.id)
+    : getFormulaResult(template, field, values, period).text;
+  const timestamp = field.format === 'time' ? parseTimestamp(text) : null;
+  return timestamp
+    ? formatWorksheetTime(timestamp, period, getUtcOffsets(template, values, period))
+    : text;
+}
+
+/** Returns why a field's value needs attention. A warning never blocks entry. */
+export function getFieldWarning(
+  template: FormTemplate,
+  field: Field,
+  values: FieldValues,
+  period: PeriodContext,
 ): string | null {
-  return getFormulaResult(template, field, values)?.warning ?? null;
+  const typedText = getText(values, field.id);
+  if (field.spanStart) {
+    const startText = getText(values, resolveOperand(field.spanStart, field.row));
+    return getMinutesBetween(startText, typedText).warning ?? null;
+  }
+  const { text, warning, overrideWarning } = getFormulaResult(template, field, values, period);
+  if (overrideWarning && hasValue(typedText) && parseCount(typedText) !== parseCount(text)) {
+    return overrideWarning;
+  }
+  return warning ?? null;
+}
+
+/**
+ * Returns the values that a tap on minus or plus writes, starting from the count that `field` shows.
+ * Minus turns a blank into 0. The result is null below zero and for text such as "~12", which a tap
+ * must not replace.
+ */
+export function getSteppedValues(
+  template: FormTemplate,
+  field: Field,
+  values: FieldValues,
+  period: PeriodContext,
+  step: 1 | -1,
+): FieldValues | null {
+  const startValues = getRecountStartValues(values, field.id);
+  const text = getText(startValues, field.id) || getDisplayText(template, field, values, period);
+  if (text === '') {
+    return { ...startValues, [field.id]: String(Math.max(step, 0)) };
+  }
+  const count = parseCount(text);
+  return count === null || count + step < 0
+    ? null
+    : { ...startValues, [field.id]: String(count + step) };
 }

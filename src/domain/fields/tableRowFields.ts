@@ -25,6 +25,7 @@ function copyToRow(field: Field, firstRow: FieldRow, row: FieldRow): Field {
     spanStart: field.spanStart,
     suggests: field.suggests,
     formula: field.formula,
+    defaultFormula: field.defaultFormula,
     choiceGroup: choiceGroup && { ...choiceGroup, id: toRowId(choiceGroup.id) },
     row,
     carriesOver: field.carriesOver,

@@ -1,6 +1,7 @@
-import { findPrintedField } from '../fields/fieldLookup';
+import { findField } from '../fields/fieldLookup';
 import { getText, hasValue } from '../fields/fieldValue';
 import { getUsedRowNumbers } from '../fields/tableRows';
+import { getNameKey } from '../nameKey';
 import type { FieldValues } from '../worksheet';
 import {
   resolveOperand,
@@ -8,65 +9,71 @@ import {
   type Formula,
   type FormulaContext,
   type Operand,
-  type RowFilter,
+  type RowSelection,
 } from './formula';
 import {
+  isNegative,
   parseQuantity,
   subtractQuantity,
   sumQuantities,
   toQuantity,
+  UNKNOWN_QUANTITY,
   type Quantity,
 } from './quantity';
+import { countLoggedSent } from './transportLog';
 
 type FormulaOfKind<Kind extends Formula['kind']> = Extract<CountFormula, { kind: Kind }>;
 
 function readOperand(operand: Operand, context: FormulaContext): Quantity {
   const fieldId = resolveOperand(operand, context.row);
-  const field = findPrintedField(context.template, fieldId);
-  return field?.formula
-    ? evaluateCount(field.formula, { ...context, row: field.row })
-    : parseQuantity(getText(context.values, fieldId));
-}
-
-function sumOperands(operands: Operand[], context: FormulaContext): Quantity {
-  return sumQuantities(operands.map(operand => readOperand(operand, context)));
-}
-
-/** Returns the ids of the matching rows, or null when the table is empty. */
-function selectRowIds(
-  tableId: string,
-  values: FieldValues,
-  where: RowFilter = {},
-): string[] | null {
-  const { filled = [], blank = [] } = where;
-  const rowIds = getUsedRowNumbers(tableId, values).map(rowNumber => `${tableId}.${rowNumber}`);
-  if (rowIds.length === 0) {
-    return null;
+  const typedCount = parseQuantity(getText(context.values, fieldId));
+  if (typedCount) {
+    return typedCount;
   }
-  return rowIds.filter(rowId => {
+  const field = findField(context.template, fieldId);
+  const formula = field?.formula ?? field?.defaultFormula;
+  return formula ? evaluateCount(formula, { ...context, row: field?.row }) : null;
+}
+
+/**
+ * Returns the row ids of each selected item, or null when the table is empty. An item is one row,
+ * or all rows that share a `distinctBy` name; it is selected if any of its rows matches `where`.
+ */
+function selectItems(selection: RowSelection, values: FieldValues): string[][] | null {
+  const { tableId, distinctBy, where: { filled = [], blank = [] } = {} } = selection;
+  const items = new Map<string, string[]>();
+  for (const rowNumber of getUsedRowNumbers(tableId, values)) {
+    const rowId = `${tableId}.${rowNumber}`;
+    const key = (distinctBy && getNameKey(getText(values, `${rowId}.${distinctBy}`))) || rowId;
+    items.set(key, [...(items.get(key) ?? []), rowId]);
+  }
+  const isMatch = (rowId: string): boolean => {
     const isFilled = (columnId: string): boolean => hasValue(values[`${rowId}.${columnId}`]);
     return filled.every(isFilled) && !blank.some(isFilled);
-  });
+  };
+  return items.size > 0 ? [...items.values()].filter(rowIds => rowIds.some(isMatch)) : null;
+}
+
+/** Returns the sum of `columnIds` in the last of `rowIds` that has one. */
+function getItemCount(rowIds: string[], columnIds: string[], context: FormulaContext): Quantity {
+  const rowSums = rowIds.map(rowId =>
+    sumQuantities(columnIds.map(columnId => readOperand(`${rowId}.${columnId}`, context))),
+  );
+  return rowSums.filter(Boolean).at(-1) ?? null;
 }
 
 function sumColumns(formula: FormulaOfKind<'columnSum'>, context: FormulaContext): Quantity {
-  const { tableId, columnIds, where } = formula;
-  const { template, values } = context;
-  const rowIds = selectRowIds(tableId, values, where);
-  if (!rowIds?.length) {
-    return rowIds && toQuantity(0);
+  const items = selectItems(formula, context.values);
+  if (!items?.length) {
+    return items && toQuantity(0);
   }
-  const cellReaders = columnIds.map(columnId => {
-    const cellFormula = findPrintedField(template, `${tableId}.1.${columnId}`)?.formula;
-    return (id: string): Quantity =>
-      cellFormula
-        ? evaluateCount(cellFormula, { template, values, row: { id } })
-        : parseQuantity(getText(values, `${id}.${columnId}`));
-  });
-  const rowTotals = rowIds.map(id => sumQuantities(cellReaders.map(readCell => readCell(id))));
-  const total = sumQuantities(rowTotals);
-  // A row that a filter selects (a team that is inside) has a size, even if none was entered.
-  return total && where && rowTotals.includes(null) ? { ...total, isPartial: true } : total;
+  // An item that a filter selects (a team that is inside) has a size, even if none was entered.
+  const blankCount = formula.where ? UNKNOWN_QUANTITY : null;
+  const counts = items.map(
+    rowIds => getItemCount(rowIds, formula.columnIds, context) ?? blankCount,
+  );
+  // A deficit stays in its row: a hospital that is over capacity takes no beds from another.
+  return sumQuantities(counts.map(count => (isNegative(count) ? toQuantity(0) : count)));
 }
 
 function countAnswers(formula: FormulaOfKind<'answerCount'>, context: FormulaContext): Quantity {
@@ -87,19 +94,22 @@ function countAnswers(formula: FormulaOfKind<'answerCount'>, context: FormulaCon
 export function evaluateCount(formula: Formula, context: FormulaContext): Quantity {
   switch (formula.kind) {
     case 'sum':
-      return sumOperands(formula.operands, context);
-    case 'difference': {
-      const minuend = formula.minuends.map(operand => readOperand(operand, context)).find(Boolean);
-      return subtractQuantity(minuend ?? null, sumOperands(formula.subtrahends, context));
-    }
+      return sumQuantities(formula.operands.map(operand => readOperand(operand, context)));
+    case 'difference':
+      return subtractQuantity(
+        readOperand(formula.minuend, context),
+        readOperand(formula.subtrahend, context),
+      );
     case 'columnSum':
       return sumColumns(formula, context);
     case 'rowCount': {
-      const rowIds = selectRowIds(formula.tableId, context.values, formula.where);
-      return rowIds && toQuantity(rowIds.length);
+      const items = selectItems(formula, context.values);
+      return items && toQuantity(items.length);
     }
     case 'answerCount':
       return countAnswers(formula, context);
+    case 'hospitalSent':
+      return countLoggedSent(context.values, context.period, context.row?.id, formula.category);
     default:
       throw new Error(`A formula of kind "${formula.kind}" cannot be the operand of a count`);
   }

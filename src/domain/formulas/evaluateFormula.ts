@@ -1,27 +1,31 @@
-import { getText } from '../fields/fieldValue';
 import { evaluateCount } from './countFormulas';
-import { resolveOperand, type Formula, type FormulaContext, type Operand } from './formula';
+import type { Formula, FormulaContext, FormulaResult } from './formula';
+import { evaluatePatientCount } from './patientFormulas';
 import { getNextParDueText } from '../rollCall/nextParDue';
-import { formatQuantity } from './quantity';
+import { formatQuantity, isNegative } from './quantity';
 import { getRoundResultText, getRoundTally } from '../rollCall/roundTally';
-import { getMinutesBetween, getTimeAfter } from './timeFormulas';
-
-export interface FormulaResult {
-  text: string;
-  warning?: string;
-}
+import { evaluateTime } from './timeFormulas';
+import { getCasualtyHistory, toLoggedResult } from './transportLog';
 
 const ROUND_WARNING = 'Not everyone is accounted for';
 
 export function evaluateFormula(formula: Formula, context: FormulaContext): FormulaResult {
   const { row, values } = context;
-  const readText = (operand: Operand): string => getText(values, resolveOperand(operand, row));
 
   switch (formula.kind) {
     case 'timeAfter':
-      return { text: getTimeAfter(readText(formula.start), readText(formula.minutes)) };
     case 'minutesBetween':
-      return { text: getMinutesBetween(readText(formula.start), readText(formula.end)) };
+    case 'roundAtMark':
+      return evaluateTime(formula, context);
+    case 'patientsCounted':
+    case 'patientsTransported':
+    case 'patientsOnScene':
+      return evaluatePatientCount(formula, values);
+    case 'hospitalSent':
+      return toLoggedResult(
+        evaluateCount(formula, context),
+        getCasualtyHistory(values, context.period),
+      );
     case 'nextParDue':
       return { text: getNextParDueText(values) };
     case 'roundTotal':
@@ -33,10 +37,9 @@ export function evaluateFormula(formula: Formula, context: FormulaContext): Form
     }
     case 'difference': {
       const quantity = evaluateCount(formula, context);
-      const isNegative = quantity !== null && quantity.amount < 0;
       return {
         text: formatQuantity(quantity),
-        warning: isNegative ? formula.negativeWarning : undefined,
+        warning: isNegative(quantity) ? formula.negativeWarning : undefined,
       };
     }
     default:

@@ -31,9 +31,13 @@ export function sumQuantities(quantities: Quantity[]): Quantity {
   };
 }
 
-/** A blank `subtrahend` subtracts nothing; anything taken from a blank `minuend` is unknown. */
+export function isNegative(quantity: Quantity): boolean {
+  return quantity !== null && quantity.amount < 0;
+}
+
+/** A blank `subtrahend` is 0. Anything else that is taken from a blank `minuend` is unknown. */
 export function subtractQuantity(minuend: Quantity, subtrahend: Quantity): Quantity {
-  if (!minuend && !subtrahend) {
+  if (!minuend && !subtrahend?.amount && !subtrahend?.isPartial) {
     return null;
   }
   if (!minuend || minuend.isPartial || subtrahend?.isPartial) {

@@ -1,22 +1,105 @@
+import moment from 'moment';
+import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
 import { parseCount } from '../fields/count';
-import { hasValue } from '../fields/fieldValue';
-import { formatMinuteOfDay, parseMinuteOfDay, wrapToDay } from '../fields/timeOfDay';
+import { getText, hasValue } from '../fields/fieldValue';
+import { parseTimestamp } from '../fields/input';
+import { getUsedRowNumbers } from '../fields/tableRows';
+import { getEpochMs, MS_PER_MINUTE, toTimestamp, type Timestamp } from '../timestamp';
+import type { FieldValues } from '../worksheet';
+import {
+  resolveOperand,
+  type FormulaContext,
+  type FormulaResult,
+  type Operand,
+  type TimeFormula,
+} from './formula';
 import { UNKNOWN_TEXT } from './quantity';
 
-/** Returns `HH:mm`, wrapped past midnight; blank until both inputs are entered. */
+/** The minutes between two marks of the incident clock. */
+export const CLOCK_MARK_MINUTES = 10;
+
+/** Seconds never print, so every calculation drops them and agrees with the printed times. */
+function getEpochMinute(timestamp: Timestamp): number {
+  return Math.floor(getEpochMs(timestamp) / MS_PER_MINUTE);
+}
+
+/**
+ * The result follows a DST transition of the device's time zone if `start` has that zone's offset.
+ * A `start` that was recorded in another zone keeps its offset.
+ */
+function addMinutes(start: Timestamp, minutes: number): Timestamp {
+  const endMs = (getEpochMinute(start) + minutes) * MS_PER_MINUTE;
+  const recordedStart = moment.parseZone(start);
+  const isInDeviceZone = recordedStart.utcOffset() === getDeviceUtcOffset(getEpochMs(start));
+  return toTimestamp(
+    isInDeviceZone ? toDeviceTime(endMs) : recordedStart.startOf('minute').add(minutes, 'minutes'),
+  );
+}
+
+/** Returns a Timestamp, `?` when an input does not parse, or blank until both are entered. */
 export function getTimeAfter(startText: string, minutesText: string): string {
   if (!hasValue(startText) || !hasValue(minutesText)) {
     return '';
   }
-  const [start, minutes] = [parseMinuteOfDay(startText), parseCount(minutesText)];
-  return start === null || minutes === null ? UNKNOWN_TEXT : formatMinuteOfDay(start + minutes);
+  const [start, minutes] = [parseTimestamp(startText), parseCount(minutesText)];
+  return start === null || minutes === null ? UNKNOWN_TEXT : addMinutes(start, minutes);
 }
 
-/** An end that is earlier than the start is on the next day. */
-export function getMinutesBetween(startText: string, endText: string): string {
+/** Returns when the entrant in row `rowNumber` of CW-H's entry log must turn back, if known. */
+export function getTurnBackTime(values: FieldValues, rowNumber: number): Timestamp | null {
+  const onAir = getText(values, `entryLog.${rowNumber}.onAir`);
+  const allowedMinutes = getText(values, `entryLog.${rowNumber}.allowedMinutes`);
+  return parseTimestamp(getTimeAfter(onAir, allowedMinutes));
+}
+
+export function getMinutesBetween(startText: string, endText: string): FormulaResult {
   if (!hasValue(startText) || !hasValue(endText)) {
-    return '';
+    return { text: '' };
   }
-  const [start, end] = [parseMinuteOfDay(startText), parseMinuteOfDay(endText)];
-  return start === null || end === null ? UNKNOWN_TEXT : String(wrapToDay(end - start));
+  const [start, end] = [parseTimestamp(startText), parseTimestamp(endText)];
+  if (start === null || end === null) {
+    return { text: UNKNOWN_TEXT };
+  }
+  const minutes = getEpochMinute(end) - getEpochMinute(start);
+  return minutes < 0
+    ? { text: UNKNOWN_TEXT, warning: 'The end time is before the start time' }
+    : { text: String(minutes) };
+}
+
+function getIncidentClockStart({ values, period }: FormulaContext): Timestamp {
+  return (
+    parseTimestamp(values['sizeUp.onScene']) ??
+    parseTimestamp(values['sizeUp.dispatched']) ??
+    parseTimestamp(period.parValues?.['setup.clockStartedAt']) ??
+    period.start
+  );
+}
+
+/** Each round belongs to its nearest mark. Of several, the mark shows the one nearest to it. */
+function findRoundAtMark(markMinutes: number, context: FormulaContext): Timestamp | undefined {
+  const { parValues = {} } = context.period;
+  const startMinute = getEpochMinute(getIncidentClockStart(context));
+  const getElapsedMinutes = (time: Timestamp): number => getEpochMinute(time) - startMinute;
+  const getDistance = (time: Timestamp): number => Math.abs(getElapsedMinutes(time) - markMinutes);
+  const getNearestMark = (time: Timestamp): number =>
+    Math.max(Math.round(getElapsedMinutes(time) / CLOCK_MARK_MINUTES), 1) * CLOCK_MARK_MINUTES;
+
+  return getUsedRowNumbers('rounds', parValues)
+    .flatMap(roundNumber => parseTimestamp(parValues[`rounds.${roundNumber}.calledAt`]) ?? [])
+    .filter(time => getElapsedMinutes(time) >= 0 && getNearestMark(time) === markMinutes)
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+export function evaluateTime(formula: TimeFormula, context: FormulaContext): FormulaResult {
+  const readText = (operand: Operand): string =>
+    getText(context.values, resolveOperand(operand, context.row));
+
+  switch (formula.kind) {
+    case 'timeAfter':
+      return { text: getTimeAfter(readText(formula.start), readText(formula.minutes)) };
+    case 'minutesBetween':
+      return getMinutesBetween(readText(formula.start), readText(formula.end));
+    case 'roundAtMark':
+      return { text: findRoundAtMark(formula.elapsedMinutes, context) ?? '' };
+  }
 }

@@ -1,6 +1,5 @@
 import { getText } from '../fields/fieldValue';
 import { getWorksheetClock, isClockStopped } from './parClock';
-import { formatTime } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import { PAR_SETUP_IDS } from './parFields';
 import { getTimeAfter } from '../formulas/timeFormulas';
@@ -9,6 +8,6 @@ import { getTimeAfter } from '../formulas/timeFormulas';
 export function getNextParDueText(values: FieldValues): string {
   const clock = getWorksheetClock(values);
   return clock.startedAt && !isClockStopped(clock)
-    ? getTimeAfter(formatTime(clock.startedAt), getText(values, PAR_SETUP_IDS.intervalMinutes))
+    ? getTimeAfter(clock.startedAt, getText(values, PAR_SETUP_IDS.intervalMinutes))
     : '';
 }

@@ -5,19 +5,24 @@ import {
 import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { WORKSHEET_CODES } from '../../../src/domain/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { createTime, PERIOD } from '../formulas/readFormula';
 
 const fireTemplate = getWorksheetTemplate('CW-F');
 const parTemplate = getWorksheetTemplate('PAR');
 const assignmentsTable = fireTemplate.tables.find(table => table.id === 'assignments');
 
+function getTables(template, values) {
+  return getContinuationTables(template, values, PERIOD);
+}
+
 it('has no table while every used row is printed', () => {
-  expect(getContinuationTables(fireTemplate, { 'assignments.14.unit': 'Engine 4' })).toEqual([]);
+  expect(getTables(fireTemplate, { 'assignments.14.unit': 'Engine 4' })).toEqual([]);
 });
 
 it('prints an added row under its number and the column headings', () => {
   const values = { 'assignments.16.unit': 'Engine 4', 'assignments.16.rehab': true };
 
-  expect(getContinuationTables(fireTemplate, values)).toMatchObject([
+  expect(getTables(fireTemplate, values)).toMatchObject([
     {
       title: 'Assignments',
       headings: [
@@ -35,10 +40,20 @@ it('prints an added row under its number and the column headings', () => {
   ]);
 });
 
+it('prints the times of added Maydays as a grid with one column per Mayday', () => {
+  const values = { 'mayday.4.name': 'Reyes', 'mayday.5.located': createTime('09:12') };
+
+  const [maydays, outcome] = getTables(fireTemplate, values);
+
+  expect(maydays.headings).not.toContain('Located');
+  expect(outcome.headings).toEqual(['', 'Mayday 4', 'Mayday 5']);
+  expect(outcome.rows).toContainEqual(['Located', '', '09:12']);
+});
+
 it('prints a choice group as one column', () => {
   const values = { 'transportLog.33.category.yellow': true };
 
-  const [{ headings, rows }] = getContinuationTables(getWorksheetTemplate('CW-M'), values);
+  const [{ headings, rows }] = getTables(getWorksheetTemplate('CW-M'), values);
 
   expect(rows[0][headings.indexOf('Category')]).toBe('Yellow');
 });
@@ -50,7 +65,7 @@ it.each(WORKSHEET_CODES)('prints every text value of the added rows of %s', code
     .filter(field => field.type !== 'checkbox' && !field.formula)
     .map(field => field.id);
 
-  const tables = getContinuationTables(template, Object.fromEntries(fieldIds.map(id => [id, id])));
+  const tables = getTables(template, Object.fromEntries(fieldIds.map(id => [id, id])));
 
   expect(tables.flatMap(table => table.rows.flat())).toEqual(expect.arrayContaining(fieldIds));
 });
@@ -61,7 +76,7 @@ it('continues twelve PAR rounds in blocks of five', () => {
     '4',
   ]);
 
-  const tables = getContinuationTables(parTemplate, Object.fromEntries(counts));
+  const tables = getTables(parTemplate, Object.fromEntries(counts));
 
   expect(tables.map(table => table.title)).toEqual([
     'Roll call, rounds 6–10',
@@ -77,7 +92,7 @@ it('prints the counts of an added unit in a printed PAR round', () => {
     'rounds.1.units.19.expectedCount': '2',
   };
 
-  const [, rollCall] = getContinuationTables(parTemplate, values);
+  const [, rollCall] = getTables(parTemplate, values);
 
   expect(rollCall.rows).toEqual([['Medic 2', '2', ...Array(9).fill('')]]);
 });

@@ -1,13 +1,41 @@
-import { getDisplayText, getFormulaWarning } from '../../../src/domain/fields/displayText';
+import {
+  getDisplayText,
+  getFieldWarning,
+  getSteppedValues,
+} from '../../../src/domain/fields/displayText';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { getField } from '../../templates/getField';
 
-export function readText(code, fieldId, values) {
-  const template = getWorksheetTemplate(code);
-  return getDisplayText(template, getField(template, fieldId), values);
+/** Returns the Timestamp of `HH:mm` on the day of PERIOD. */
+export function createTime(time) {
+  return `2027-01-09T${time}:00.000-06:00`;
 }
 
-export function readWarning(code, fieldId, values) {
+export const PERIOD = { start: createTime('08:00'), end: createTime('20:00') };
+
+/** Returns the values of rows 1 to n of a table. Each of `rows` is keyed by column id. */
+export function createRows(tableId, rows) {
+  return Object.fromEntries(
+    rows.flatMap((row, index) =>
+      Object.entries(row).map(([columnId, value]) => [
+        `${tableId}.${index + 1}.${columnId}`,
+        value,
+      ]),
+    ),
+  );
+}
+
+export function readText(code, fieldId, values, period = PERIOD) {
   const template = getWorksheetTemplate(code);
-  return getFormulaWarning(template, getField(template, fieldId), values);
+  return getDisplayText(template, getField(template, fieldId), values, period);
+}
+
+export function readWarning(code, fieldId, values, period = PERIOD) {
+  const template = getWorksheetTemplate(code);
+  return getFieldWarning(template, getField(template, fieldId), values, period);
+}
+
+export function stepCount(code, fieldId, values, step) {
+  const template = getWorksheetTemplate(code);
+  return getSteppedValues(template, getField(template, fieldId), values, PERIOD, step);
 }

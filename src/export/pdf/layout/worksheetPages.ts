@@ -1,5 +1,5 @@
 import { getContinuationTables, getOverflowNote } from '../../../domain/fields/continuationTables';
-import { getDisplayText, getFormulaWarning } from '../../../domain/fields/displayText';
+import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import type { WorksheetForm } from '../../exportForm';
@@ -9,15 +9,15 @@ import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
 
 export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
-  const { values, drawings } = form;
+  const { values, drawings, period } = form;
   const template = getWorksheetTemplate(form.code);
   const overlay = new FormOverlay(template, form);
 
   for (const field of template.fields) {
-    const text = getDisplayText(template, field, values);
+    const text = getDisplayText(template, field, values, period);
     const drawing = drawings[field.id];
     if (text) {
-      const hasWarning = getFormulaWarning(template, field, values) !== null;
+      const hasWarning = getFieldWarning(template, field, values, period) !== null;
       overlay.addFieldText(field, text, hasWarning ? PAPER_COLORS.warning : PAPER_COLORS.entry);
     } else if (values[field.id] === true) {
       overlay.addElement(field.page, { type: 'checkMark', rect: field });
@@ -30,7 +30,7 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
     overlay.addText(table.overflowNote, getOverflowNote(table, values) ?? '');
   }
 
-  const addedRowTables = getContinuationTables(template, values).map(createAddedRowTable);
+  const addedRowTables = getContinuationTables(template, values, period).map(createAddedRowTable);
   const tables = [...overlay.getRemainderTables(), ...addedRowTables];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
 }

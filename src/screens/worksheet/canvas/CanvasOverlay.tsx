@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { PrefillOverlay } from '../../../components/formPage/Prefill';
-import { isEditableField } from '../../../domain/fields/fieldLookup';
 import type { WorksheetTemplate } from '../../../domain/template';
 import { groupFieldsByRow } from './fieldGroups';
-import FormulaOverlay from './FormulaOverlay';
 import SketchOverlay from './SketchOverlay';
 import TableNoteOverlay from './TableNoteOverlay';
 import ValuesOverlay from './ValuesOverlay';
@@ -17,8 +15,7 @@ interface Props {
 /** Everything that has been entered on one page. Each part subscribes to its own values. */
 function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
   const fields = template.fields.filter(field => field.page === page);
-  const valueFields = fields.filter(field => isEditableField(field) && field.type !== 'drawing');
-  const formulaFields = fields.filter(field => field.formula);
+  const valueFields = fields.filter(field => field.type !== 'prefill' && field.type !== 'drawing');
   const sketchFields = fields.filter(field => field.type === 'drawing');
   const tables = template.tables.filter(table => table.overflowNote.page === page);
   const worksheetKey = { periodId, templateCode: template.code };
@@ -28,9 +25,6 @@ function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
       <PrefillOverlay template={template} page={page} periodId={periodId} />
       {Array.from(groupFieldsByRow(valueFields), ([groupId, groupFields]) => (
         <ValuesOverlay key={groupId} {...worksheetKey} fields={groupFields} />
-      ))}
-      {formulaFields.map(field => (
-        <FormulaOverlay key={field.id} periodId={periodId} template={template} field={field} />
       ))}
       {sketchFields.map(field => (
         <SketchOverlay key={field.id} periodId={periodId} template={template} field={field} />

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import FieldMessage from '../../../components/ui/FieldMessage';
-import { getFormulaWarning } from '../../../domain/fields/displayText';
+import { selectFieldWarning } from '../../../redux/formulas/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { FieldOverlayProps } from './fieldOverlayProps';
 
-/** The first formula warning in the field's row or section, whose box may be out of view. */
+/** The field's own warning, or the first of a total in its row or section, which may be hidden. */
 export default function SectionWarning(props: FieldOverlayProps): ReactElement | null {
   const { periodId, template, field } = props;
   const formulaFields = useMemo(
@@ -16,12 +15,13 @@ export default function SectionWarning(props: FieldOverlayProps): ReactElement |
       ),
     [template, field],
   );
-  const warning = useAppSelector(state => {
-    const values = selectFieldValues(state, periodId, template.code);
-    return formulaFields.flatMap(formulaField => {
-      const message = getFormulaWarning(template, formulaField, values);
-      return message ? [`${formulaField.label}: ${message}`] : [];
-    })[0];
-  });
+  const warning = useAppSelector(
+    state =>
+      selectFieldWarning(state, periodId, template, field) ??
+      formulaFields.flatMap(formulaField => {
+        const message = selectFieldWarning(state, periodId, template, formulaField);
+        return message ? [`${formulaField.label}: ${message}`] : [];
+      })[0],
+  );
   return warning ? <FieldMessage message={warning} tone="warning" /> : null;
 }

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { PageCheckMark } from '../../../components/formPage/PageMarks';
+import { PageCheckMark, PageOutline } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
-import { getInputText } from '../../../domain/fields/input';
+import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
+import { PAPER_COLORS } from '../../../domain/paper';
 import type { TemplateField, WorksheetCode } from '../../../domain/template';
+import { selectPeriodContext } from '../../../redux/formulas/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { getWorksheetTemplate } from '../../../templates/catalog';
 
 interface Props {
   periodId: string;
@@ -14,19 +17,38 @@ interface Props {
   fields: TemplateField[];
 }
 
-/** The entered text and check marks of one row or section. A blank field mounts nothing. */
+/** The text, totals and check marks of one row or section. A blank field mounts nothing. */
 export default function ValuesOverlay({ periodId, templateCode, fields }: Props): ReactElement {
-  const fieldValues = useAppSelector(state => {
+  const template = getWorksheetTemplate(templateCode);
+  const displayedValues = useAppSelector(state => {
     const values = selectFieldValues(state, periodId, templateCode);
-    return fields.map(field => values[field.id]);
+    const period = selectPeriodContext(state, periodId);
+    return fields.map(
+      field => values[field.id] === true || getDisplayText(template, field, values, period),
+    );
+  }, shallowEqual);
+  const warnedFields = useAppSelector(state => {
+    const values = selectFieldValues(state, periodId, templateCode);
+    const period = selectPeriodContext(state, periodId);
+    return fields.filter(field => getFieldWarning(template, field, values, period));
   }, shallowEqual);
 
   function renderValue(field: TemplateField, index: number): ReactElement | null {
-    const value = fieldValues[index];
+    const value = displayedValues[index];
+    if (!value) {
+      return null;
+    }
     if (value === true) {
       return <PageCheckMark key={field.id} box={field} />;
     }
-    return value ? <PageText key={field.id} text={getInputText(field, value)} box={field} /> : null;
+    const hasWarning = warnedFields.includes(field);
+    const color = hasWarning ? PAPER_COLORS.warning : PAPER_COLORS.entry;
+    return (
+      <Fragment key={field.id}>
+        {hasWarning && <PageOutline rect={field.cell} color={color} testID="page-warning" />}
+        <PageText text={value} box={field} color={color} />
+      </Fragment>
+    );
   }
 
   // The view limits the layout that follows a keystroke to these fields.

@@ -1,12 +1,12 @@
 import { findDirectHit, findNearestHit, type PageTap } from '../../../components/formPage/hitTest';
 import type { TapTarget } from '../../../components/formPage/tapRecognizer';
 import { showToast } from '../../../components/ui/toast';
-import { getFormulaWarning } from '../../../domain/fields/displayText';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import { getUsedRowCount } from '../../../domain/fields/tableRows';
 import type { TemplateField, TemplateTable, WorksheetTemplate } from '../../../domain/template';
 import type { FieldValues } from '../../../domain/worksheet';
+import { selectFieldWarning } from '../../../redux/formulas/selectors';
 import { useAppStore } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { toggleField } from '../editing/fieldThunks';
@@ -30,7 +30,7 @@ export function useCanvasTaps(
   const getValues = (): FieldValues => selectFieldValues(store.getState(), periodId, template.code);
 
   function explainFormula(field: TemplateField): void {
-    const warning = getFormulaWarning(template, field, getValues());
+    const warning = selectFieldWarning(store.getState(), periodId, template, field);
     if (warning) {
       showToast(warning, 'warning');
     } else {

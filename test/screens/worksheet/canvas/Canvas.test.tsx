@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { getFormulaWarning } from '../../../../src/domain/fields/displayText';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 import { pressControl, typeText } from '../../../support/renderApp';
-import { getField } from '../../../templates/getField';
 import { renderWorksheet, tapField, tapPage } from '../renderWorksheet';
 
 it('marks text that continues past its box', async () => {
@@ -31,14 +29,12 @@ it('keeps the focused input mounted until the next one has focus', async () => {
 });
 
 it('shows the warning of a dependent formula in the editor', async () => {
-  const template = getWorksheetTemplate('CW-M');
   const values = { 'patients.current.red': '2', 'patients.transported.red': '5' };
   await renderWorksheet('CW-M', values);
 
   await tapField('patients.transported.red');
 
-  const warning = getFormulaWarning(template, getField(template, 'patients.onScene.red'), values)!;
-  expect(screen.getByText(warning, { exact: false })).toBeOnTheScreen();
+  expect(screen.getByText(/More patients have left than were counted/)).toBeOnTheScreen();
 });
 
 it('says where to add rows once the last printed row is used', async () => {

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../../components/ui/AppText';
-import { getDisplayText, getFormulaWarning } from '../../../../domain/fields/displayText';
 import { getFieldName } from '../../../../domain/fields/fieldName';
 import type { Field } from '../../../../domain/template';
 import { useAppSelector } from '../../../../redux/hooks';
-import { selectFieldValues } from '../../../../redux/periodContent/selectors';
+import { selectDisplayText, selectFieldWarning } from '../../../../redux/formulas/selectors';
 import { commonStyles } from '../../../../theme/commonStyles';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
@@ -18,12 +17,8 @@ interface Props {
 function Total({ field }: Props): ReactElement {
   const styles = useStyles();
   const { periodId, template } = useFieldListContext();
-  const text = useAppSelector(state =>
-    getDisplayText(template, field, selectFieldValues(state, periodId, template.code)),
-  );
-  const warning = useAppSelector(state =>
-    getFormulaWarning(template, field, selectFieldValues(state, periodId, template.code)),
-  );
+  const text = useAppSelector(state => selectDisplayText(state, periodId, template, field));
+  const warning = useAppSelector(state => selectFieldWarning(state, periodId, template, field));
   // A round's result is a sentence, which needs the full width.
   const isSentence = field.formula?.kind === 'roundResult';
 
@@ -48,7 +43,7 @@ function Total({ field }: Props): ReactElement {
           {text || '–'}
         </AppText>
       </View>
-      {warning !== null && field.formula?.kind === 'difference' && (
+      {warning !== null && !isSentence && (
         <AppText variant="caption" color="danger">
           {warning}
         </AppText>

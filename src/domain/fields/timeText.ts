@@ -1,0 +1,45 @@
+import moment from 'moment';
+import type { PeriodRange } from '../incident';
+import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+
+/** A time this near to the period, such as a dispatch just before it, reads as part of it. */
+const PERIOD_MARGIN_MS = 60 * MS_PER_MINUTE;
+
+/** Returns `±HH:mm`. */
+export function getUtcOffset(timestamp: Timestamp): string {
+  return timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
+}
+
+/** The day is implied if `timestamp` is in `range` and its time of day occurs there only once. */
+function isDayImplied(timestamp: Timestamp, range: PeriodRange): boolean {
+  const startMs = getEpochMs(range.start) - PERIOD_MARGIN_MS;
+  const endMs = getEpochMs(range.end) + PERIOD_MARGIN_MS;
+  const isInRange = (epochMs: number): boolean => epochMs >= startMs && epochMs <= endMs;
+  const timeMs = getEpochMs(timestamp);
+  return isInRange(timeMs) && !isInRange(timeMs - MS_PER_DAY) && !isInRange(timeMs + MS_PER_DAY);
+}
+
+/**
+ * Returns `23:30`; `Nov 6 23:30` where `range` leaves the day in doubt; and either followed by
+ * `UTC-05:00` where `worksheetOffsets` holds an offset other than that of `timestamp`.
+ */
+export function formatWorksheetTime(
+  timestamp: Timestamp,
+  range: PeriodRange,
+  worksheetOffsets: readonly string[],
+): string {
+  const offset = getUtcOffset(timestamp);
+  // Each keystroke formats every time of the page, so the parts are sliced instead of parsed.
+  const monthIndex = Number(timestamp.slice(5, 7)) - 1;
+  const day = Number(timestamp.slice(8, 10));
+  const time = timestamp.slice(11, 16);
+  return [
+    !isDayImplied(timestamp, range) && `${moment.monthsShort(monthIndex)} ${day}`,
+    time,
+    worksheetOffsets.some(other => other !== offset) && `UTC${offset}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
