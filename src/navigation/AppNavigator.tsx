@@ -15,6 +15,7 @@ import SketchScreen from '../screens/sketch/SketchScreen';
 import WorksheetScreen from '../screens/worksheet/WorksheetScreen';
 import { useTheme } from '../theme/useTheme';
 import type { RouteParams } from './routes';
+import { useRetainedState } from './useRetainedState';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -24,6 +25,7 @@ function renderFormScreenLayout({ children }: { children: ReactElement }): React
 
 export default function AppNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
+  const { retainedState, retainState } = useRetainedState();
   const animation = useReducedMotion() ? 'fade' : 'default';
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -31,7 +33,11 @@ export default function AppNavigator(): ReactElement {
   }, [isDark, colors]);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={retainedState}
+      onStateChange={retainState}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Incidents" component={IncidentsScreen} />
         <Stack.Screen name="IncidentEditor" component={IncidentEditorScreen} />

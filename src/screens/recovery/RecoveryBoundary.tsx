@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { RecoveryContext } from '../../components/RecoveryContext';
 import OverlayHost from '../../components/ui/OverlayHost';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useRetainedState } from '../../navigation/useRetainedState';
 import { selectIsDatabaseDamaged } from '../../redux/database/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { flushChanges } from '../../redux/periodContent/thunks';
@@ -19,10 +20,17 @@ export default function RecoveryBoundary({ onRestart, children }: Props): ReactE
   const isDamaged = useAppSelector(selectIsDatabaseDamaged);
   const [isDismissed, setIsDismissed] = useState(false);
   const openRecovery = useCallback(() => setIsDismissed(false), []);
+  const { retainState } = useRetainedState();
   useAutosave();
 
+  function handleRenderError(): void {
+    // Restoring the screen that threw would make it throw again.
+    retainState(undefined);
+    dispatch(flushChanges());
+  }
+
   return (
-    <RenderErrorBoundary onError={() => dispatch(flushChanges())}>
+    <RenderErrorBoundary onError={handleRenderError}>
       <OverlayHost>
         <RecoveryContext value={openRecovery}>{children}</RecoveryContext>
         {isDamaged && !isDismissed && (
