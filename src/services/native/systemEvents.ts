@@ -1,8 +1,10 @@
 import {
   AppState,
   BackHandler,
+  Dimensions,
   Keyboard,
   Platform,
+  type KeyboardMetrics,
   type NativeEventSubscription,
 } from 'react-native';
 import type { SystemEvents, Unsubscribe } from '../deviceServices';
@@ -25,17 +27,38 @@ function subscribeToAppActivity(listener: (isActive: boolean) => void): Unsubscr
   return createUnsubscribe(subscriptions);
 }
 
+/**
+ * iOS reports the keyboard's frame in window coordinates. An iPad window may end above the foot
+ * of the screen, so that the keyboard covers part of it or none.
+ */
+function getWindowOverlap(frame: KeyboardMetrics): number {
+  const window = Dimensions.get('window');
+  const isFloating = Math.ceil(frame.width) < window.width;
+  const overlap = Math.min(window.height - frame.screenY, frame.height);
+  return isFloating ? 0 : Math.max(overlap, 0);
+}
+
 function subscribeToKeyboardHeight(listener: (height: number) => void): Unsubscribe {
-  const currentMetrics = Keyboard.metrics();
-  if (currentMetrics) {
-    listener(currentMetrics.height);
+  let currentFrame: KeyboardMetrics | undefined;
+
+  function reportFrame(frame: KeyboardMetrics | undefined): void {
+    currentFrame = frame;
+    if (frame) {
+      listener(Platform.OS === 'ios' ? getWindowOverlap(frame) : frame.height);
+    } else {
+      listener(0);
+    }
   }
+
+  reportFrame(Keyboard.metrics());
   // iOS sends the "will" events as its animation starts. Android sends only the "did" events.
   return createUnsubscribe([
-    Keyboard.addListener('keyboardWillShow', event => listener(event.endCoordinates.height)),
-    Keyboard.addListener('keyboardDidShow', event => listener(event.endCoordinates.height)),
-    Keyboard.addListener('keyboardWillHide', () => listener(0)),
-    Keyboard.addListener('keyboardDidHide', () => listener(0)),
+    Keyboard.addListener('keyboardWillShow', event => reportFrame(event.endCoordinates)),
+    Keyboard.addListener('keyboardDidShow', event => reportFrame(event.endCoordinates)),
+    Keyboard.addListener('keyboardWillHide', () => reportFrame(undefined)),
+    Keyboard.addListener('keyboardDidHide', () => reportFrame(undefined)),
+    // After a rotation, the keyboard's new frame can arrive before the window's new size.
+    Dimensions.addEventListener('change', () => reportFrame(currentFrame)),
   ]);
 }
 

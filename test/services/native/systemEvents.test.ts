@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
-import { AppState, BackHandler, Keyboard } from 'react-native';
+import { AppState, BackHandler, Dimensions, Keyboard } from 'react-native';
 import { systemEvents } from '../../../src/services/native/systemEvents';
 import { setPlatform } from './support/platform';
 
-const KEYBOARD_EVENT = { endCoordinates: { height: 291 } };
+const KEYBOARD_EVENT = { endCoordinates: { screenY: 553, width: 390, height: 291 } };
 
 /** Routes the subscriptions made through `eventSource[methodName]` to the returned emitter. */
 function interceptSubscriptions(eventSource, methodName) {
@@ -46,19 +46,70 @@ describe('subscribeToAppActivity', () => {
 });
 
 describe('subscribeToKeyboardHeight', () => {
-  it.each([
-    ['keyboardWillShow', 291],
-    ['keyboardDidShow', 291],
-    ['keyboardWillHide', 0],
-    ['keyboardDidHide', 0],
-  ])('reports %s as height %d', (eventName, expectedHeight) => {
+  function setWindowSize(width, height) {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
+  }
+
+  function subscribeToKeyboard(platform) {
+    setPlatform(platform);
     const emitter = interceptSubscriptions(Keyboard, 'addListener');
     const listener = jest.fn();
     systemEvents.subscribeToKeyboardHeight(listener);
+    return { emitter, listener };
+  }
+
+  beforeEach(() => setWindowSize(390, 844));
+
+  it.each([
+    ['ios', 'keyboardWillShow'],
+    ['android', 'keyboardDidShow'],
+  ])('on %s reports the height after %s', (platform, eventName) => {
+    const { emitter, listener } = subscribeToKeyboard(platform);
 
     emitter.emit(eventName, KEYBOARD_EVENT);
 
+    expect(listener).toHaveBeenLastCalledWith(291);
+  });
+
+  it.each([
+    ['ios', 'keyboardWillHide'],
+    ['android', 'keyboardDidHide'],
+  ])('on %s reports 0 after %s', (platform, eventName) => {
+    const { emitter, listener } = subscribeToKeyboard(platform);
+    emitter.emit('keyboardDidShow', KEYBOARD_EVENT);
+
+    emitter.emit(eventName, KEYBOARD_EVENT);
+
+    expect(listener).toHaveBeenLastCalledWith(0);
+  });
+
+  it.each([
+    ['covers part of the window', { screenY: 480, width: 1180, height: 420 }, 120],
+    ['is below the window', { screenY: 640, width: 1180, height: 420 }, 0],
+    ['floats', { screenY: 300, width: 320, height: 260 }, 0],
+    [
+      'has screenY 0 under Prefer Cross-Fade Transitions',
+      { screenY: 0, width: 700, height: 420 },
+      420,
+    ],
+  ])('reports the overlap of an iPad keyboard that %s', (_description, frame, expectedHeight) => {
+    setWindowSize(700, 600);
+    const { emitter, listener } = subscribeToKeyboard('ios');
+    listener.mockClear();
+
+    emitter.emit('keyboardWillShow', { endCoordinates: frame });
+
     expect(listener.mock.calls).toEqual([[expectedHeight]]);
+  });
+
+  it('recomputes the overlap when the window size arrives after the frame', () => {
+    const { emitter, listener } = subscribeToKeyboard('ios');
+    setWindowSize(844, 390);
+    emitter.emit('keyboardWillShow', KEYBOARD_EVENT);
+
+    setWindowSize(390, 844);
+
+    expect(listener).toHaveBeenLastCalledWith(291);
   });
 
   it('reports a keyboard that is already open', () => {
@@ -83,6 +134,7 @@ it.each([true, false])('returns a Back listener result of %s to BackHandler', is
 it.each([
   ['subscribeToAppActivity', AppState, 'addEventListener'],
   ['subscribeToKeyboardHeight', Keyboard, 'addListener'],
+  ['subscribeToKeyboardHeight', Dimensions, 'addEventListener'],
   ['subscribeToBackPress', BackHandler, 'addEventListener'],
 ])('%s removes all its subscriptions on unsubscribe', (functionName, eventSource, methodName) => {
   setPlatform('android');
