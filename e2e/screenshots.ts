@@ -10,6 +10,8 @@ const devices = {
     keyboardHeight: 209,
   },
   '390x844-large-text': { ...DEVICES['390x844'], fontScale: 2 },
+  // The largest accessibility size on iOS.
+  '390x844-largest-text': { ...DEVICES['390x844'], fontScale: 3.571 },
 };
 
 for (const [deviceName, device] of Object.entries(devices)) {
