@@ -4,14 +4,16 @@ import 'expo';
 import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { listenForOpenedFiles } from './src/services/native/incomingFiles';
 import { createNativeServices } from './src/services/native/nativeServices';
 
 const services = createNativeServices();
 
-/** Mounted once per Android activity or iOS scene, each of which has its own launch URL. */
+/** Mounted once for each Android activity or iOS scene. */
 function Root() {
-  useEffect(listenForOpenedFiles, []);
+  useEffect(() => {
+    services.incomingFiles.receiveLaunchFile();
+  }, []);
+
   return <App services={services} />;
 }
 

@@ -49,8 +49,8 @@ export interface IncomingFileService {
   /** Opens the system's file picker. Resolves with null when the user cancels. */
   pickFile(): Promise<IncomingFile | null>;
   /**
-   * Reports each file that another app opens in Tailboard, once. A file that arrives while there
-   * is no subscriber, such as the one that launched the app, goes to the next subscriber.
+   * Reports each file that another app opens in Tailboard, to one subscriber at a time. A file
+   * that arrives while there is none, such as the one that launched the app, goes to the next.
    */
   subscribeToReceivedFiles(
     onFile: (file: IncomingFile) => void,
@@ -61,7 +61,7 @@ export interface IncomingFileService {
 export interface SystemEvents {
   /** `isActive` is false on every event after which the process may be killed without notice. */
   subscribeToAppActivity(listener: (isActive: boolean) => void): Unsubscribe;
-  /** Reports the keyboard's height in dp, or 0. Android's excludes the navigation bar. */
+  /** Reports the dp of the window that the keyboard covers, without Android's navigation bar. */
   subscribeToKeyboardHeight(listener: (height: number) => void): Unsubscribe;
   /** Android's Back. The latest listener runs first; returning true consumes the event. */
   subscribeToBackPress(listener: () => boolean): Unsubscribe;

@@ -1,6 +1,14 @@
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
-import { listFiles, listPackageFiles, readMatch, readText, readXml } from './projectFiles';
+import { INCIDENT_FILE_MIME_TYPE } from '../../src/services/deviceServices';
+import {
+  listFiles,
+  listPackageFiles,
+  readJson,
+  readMatch,
+  readText,
+  readXml,
+} from './projectFiles';
 
 const BUILD_GRADLE = 'android/app/build.gradle';
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -41,22 +49,22 @@ function readResourceIds(resourcePath) {
 }
 
 describe('privacy', () => {
-  it('removes from the release build every permission that the app or a library declares', () => {
+  it('leaves only VIBRATE in the release build, of all that the app and its libraries declare', () => {
     const libraryManifests = listPackageFiles(
       ['android/src', 'ReactAndroid/src'],
       /^AndroidManifest\w*\.xml$/,
     );
-    const declared = [MAIN_MANIFEST, RELEASE_MANIFEST, ...libraryManifests].flatMap(
-      readPermissions,
-    );
+    const declaredNames = [MAIN_MANIFEST, RELEASE_MANIFEST, ...libraryManifests]
+      .flatMap(readPermissions)
+      .map(getPermissionName);
 
-    const removed = readPermissions(RELEASE_MANIFEST).filter(
-      permission => permission['tools:node'] === 'remove',
-    );
+    const removedNames = readPermissions(RELEASE_MANIFEST)
+      .filter(permission => permission['tools:node'] === 'remove')
+      .map(getPermissionName);
 
     expect(libraryManifests.flatMap(readPermissions)).not.toEqual([]);
-    expect(new Set(removed.map(getPermissionName))).toEqual(
-      new Set(declared.map(getPermissionName)),
+    expect(new Set(declaredNames.filter(name => !removedNames.includes(name)))).toEqual(
+      new Set(['android.permission.VIBRATE']),
     );
   });
 
@@ -137,5 +145,39 @@ describe('launch', () => {
     const entry = readMatch(`${KOTLIN_DIRECTORY}/MainApplication.kt`, /jsMainModulePath = "(.+)"/);
 
     expect(entry).toBe('index');
+  });
+});
+
+it.each([
+  ['VIEW', INCIDENT_FILE_MIME_TYPE],
+  ['VIEW', 'application/octet-stream'],
+  ['SEND', INCIDENT_FILE_MIME_TYPE],
+  ['SEND', 'application/octet-stream'],
+])('accepts a %s intent of type %s', (action, mimeType) => {
+  const { activity } = readXml(MAIN_MANIFEST).manifest.application;
+
+  expect(activity['intent-filter']).toContainEqual({
+    action: { 'android:name': `android.intent.action.${action}` },
+    category: { 'android:name': 'android.intent.category.DEFAULT' },
+    data: expect.arrayContaining([{ 'android:mimeType': mimeType }]),
+  });
+});
+
+describe('the react-native-pdf patch', () => {
+  it('is for the installed version', () => {
+    const { version } = readJson('node_modules/react-native-pdf/package.json');
+
+    expect(listFiles('patches', /^react-native-pdf/)).toEqual([
+      `patches/react-native-pdf+${version}.patch`,
+    ]);
+  });
+
+  it('builds against the AndroidPdfViewer whose package-private members it uses', () => {
+    const version = readMatch(
+      'node_modules/react-native-pdf/android/build.gradle',
+      /AndroidPdfViewer:([\d.]+)/,
+    );
+
+    expect(version).toBe('4.0.1');
   });
 });

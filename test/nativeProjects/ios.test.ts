@@ -1,7 +1,9 @@
 import path from 'node:path';
+import { INCIDENT_FILE_MIME_TYPE } from '../../src/services/deviceServices';
+import { fonts } from '../../src/theme/typography';
 import {
   hasPath,
-  listFiles,
+  listDirectories,
   listPackageFiles,
   readBytes,
   readJson,
@@ -18,7 +20,7 @@ const PNG_COLOR_TYPE_RGB = 2;
 const infoPlist = readPlist('ios/Tailboard/Info.plist');
 const { buildSettings, resources } = readXcodeTarget();
 const resourcePaths = resources.map(resource => resource.path);
-const fontPaths = listFiles('src/assets/fonts', /\.ttf$/);
+const assetDirectories = listDirectories('src/assets');
 
 function readApiReasons(manifestPath) {
   return (readPlist(manifestPath).NSPrivacyAccessedAPITypes ?? []).flatMap(api =>
@@ -36,16 +38,15 @@ describe('resources', () => {
     expect(resourcePaths.filter(resourcePath => !hasPath(resourcePath))).toEqual([]);
   });
 
-  it('include every font in src/assets', () => {
-    expect(resourcePaths).toEqual(expect.arrayContaining(fontPaths));
+  // Xcode copies a file reference to the bundle's root, where `readAsset` would not find it.
+  it.each(assetDirectories)('include %s as a folder reference', directory => {
+    expect(resources).toContainEqual({ path: directory, type: 'folder' });
   });
 
-  it('register every font in Info.plist', () => {
-    expect(infoPlist.UIAppFonts).toEqual(fontPaths.map(fontPath => path.basename(fontPath)));
-  });
+  it('register each font of the theme in Info.plist by its path in the bundle', () => {
+    const expectedPaths = Object.values(fonts).map(fontName => `fonts/${fontName}.ttf`);
 
-  it('include the forms as a folder reference, which bundles every file in the directory', () => {
-    expect(resources).toContainEqual({ path: path.normalize('src/assets/forms'), type: 'folder' });
+    expect(infoPlist.UIAppFonts).toEqual(expectedPaths.sort());
   });
 
   it.each(readJson(`${ASSET_CATALOG}/AppIcon.appiconset/Contents.json`).images)(
@@ -152,3 +153,27 @@ describe('privacy', () => {
     expect(descriptions).toEqual([['NSPhotoLibraryUsageDescription', expect.stringMatching(/\w/)]]);
   });
 });
+
+describe('the incident file type', () => {
+  const [exportedType] = infoPlist.UTExportedTypeDeclarations;
+
+  it('has the extension and the MIME type that the app shares', () => {
+    expect(exportedType.UTTypeTagSpecification).toEqual({
+      'public.filename-extension': ['tailboard'],
+      'public.mime-type': [INCIDENT_FILE_MIME_TYPE],
+    });
+  });
+
+  it('is the only type that the app opens', () => {
+    const openedTypes = infoPlist.CFBundleDocumentTypes.flatMap(type => type.LSItemContentTypes);
+
+    expect(openedTypes).toEqual([exportedType.UTTypeIdentifier]);
+  });
+});
+
+it.each(['UIFileSharingEnabled', 'UISupportsDocumentBrowser'])(
+  'does not set %s, which would show the database in the Files app',
+  key => {
+    expect(infoPlist[key]).toBeUndefined();
+  },
+);

@@ -46,6 +46,12 @@ export function readMatch(filePath, pattern) {
   return match[1];
 }
 
+export function listDirectories(directory) {
+  return readdirSync(path.join(PROJECT_DIRECTORY, directory), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => path.join(directory, entry.name));
+}
+
 export function listFiles(directory, fileNamePattern) {
   return readdirSync(path.join(PROJECT_DIRECTORY, directory), { recursive: true })
     .filter(filePath => fileNamePattern.test(path.basename(filePath)))

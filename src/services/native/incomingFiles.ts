@@ -1,14 +1,16 @@
 import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Directory, File } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
-import type { IncomingFile, IncomingFileService, Unsubscribe } from '../deviceServices';
+import type { IncomingFile, IncomingFileService } from '../deviceServices';
 import { getParentDirectory, toFileUri } from './paths';
 
 /** Where iOS puts its copies of received and of picked files, relative to the app's container. */
 const INBOX_PATHS = ['Documents/Inbox', 'tmp/com.tailboard.app-Inbox'];
 
-const pendingUris: string[] = [];
-let deliverUri: ((uri: string) => void) | null = null;
+export interface NativeIncomingFiles extends IncomingFileService {
+  /** Receives the file that started the activity or process. Call it when the app mounts. */
+  receiveLaunchFile(): Promise<void>;
+}
 
 function listInboxFiles(): (File | Directory)[] {
   if (Platform.OS !== 'ios') {
@@ -41,53 +43,57 @@ function toIncomingFile(file: File): IncomingFile {
   };
 }
 
-function receiveUri(uri: string): void {
-  if (deliverUri) {
-    deliverUri(uri);
-  } else {
-    pendingUris.push(uri);
-  }
-}
-
-/** Receives the file that launched the app, if any, and each one that is opened afterwards. */
-export function listenForOpenedFiles(): Unsubscribe {
+export function createIncomingFiles(): NativeIncomingFiles {
   const receivedUris: string[] = [];
+  const pendingUris = new Set<string>();
+  let subscriber: ((uri: string) => void) | null = null;
+  let hasReadLaunchUri = false;
 
-  function handleUri(uri: string): void {
+  function receiveUri(uri: string): void {
     receivedUris.push(uri);
-    receiveUri(uri);
+    if (subscriber) {
+      subscriber(uri);
+    } else {
+      pendingUris.add(uri);
+    }
   }
 
-  Linking.getInitialURL().then(launchUri => {
-    if (launchUri && !receivedUris.includes(launchUri)) {
-      handleUri(launchUri);
-    }
-    // Any other copy was left by a process that was killed before it called `discard`.
-    deleteInboxFiles(fileName => !receivedUris.some(uri => new File(uri).name === fileName));
-  });
+  Linking.addEventListener('url', ({ url }) => receiveUri(url));
 
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUri(url));
-  return () => subscription.remove();
-}
-
-export const incomingFiles: IncomingFileService = {
-  async pickFile() {
-    // No type filter, because a renamed file must open too.
-    const { result: file } = await File.pickFileAsync({});
-    return file && toIncomingFile(file);
-  },
-
-  subscribeToReceivedFiles(onFile, onError) {
-    deliverUri = uri => {
-      try {
-        onFile(toIncomingFile(new File(uri)));
-      } catch (error) {
-        onError(error);
+  return {
+    async receiveLaunchFile() {
+      // Each Android activity has its own launch URI. iOS repeats that of the process.
+      if (Platform.OS === 'ios' && hasReadLaunchUri) {
+        return;
       }
-    };
-    pendingUris.splice(0).forEach(receiveUri);
-    return () => {
-      deliverUri = null;
-    };
-  },
-};
+      hasReadLaunchUri = true;
+      const launchUri = await Linking.getInitialURL();
+      if (launchUri) {
+        receiveUri(launchUri);
+      }
+      // Any other copy was left by a process that was killed before it called `discard`.
+      deleteInboxFiles(fileName => receivedUris.every(uri => new File(uri).name !== fileName));
+    },
+
+    async pickFile() {
+      // No type filter, because a renamed file must open too.
+      const { result: file } = await File.pickFileAsync({});
+      return file && toIncomingFile(file);
+    },
+
+    subscribeToReceivedFiles(onFile, onError) {
+      subscriber = uri => {
+        try {
+          onFile(toIncomingFile(new File(uri)));
+        } catch (error) {
+          onError(error);
+        }
+      };
+      pendingUris.forEach(subscriber);
+      pendingUris.clear();
+      return () => {
+        subscriber = null;
+      };
+    },
+  };
+}

@@ -6,16 +6,20 @@ import { createDatabaseService } from './database';
 import DateTimeDialog from './DateTimeDialog';
 import DateTimeSpinner from './DateTimeSpinner';
 import { files } from './files';
-import { incomingFiles } from './incomingFiles';
+import { createIncomingFiles, type NativeIncomingFiles } from './incomingFiles';
 import PdfPageView from './PdfPageView';
 import { shareFile } from './shareFile';
 import { systemEvents } from './systemEvents';
 
-export function createNativeServices(): DeviceServices {
+interface NativeServices extends DeviceServices {
+  incomingFiles: NativeIncomingFiles;
+}
+
+export function createNativeServices(): NativeServices {
   return {
     database: createDatabaseService(),
     files,
-    incomingFiles,
+    incomingFiles: createIncomingFiles(),
     systemEvents,
     vibrate,
     keepScreenOn,

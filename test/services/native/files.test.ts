@@ -84,6 +84,17 @@ describe.each(['ios', 'android'])('files on %s', platform => {
     expect(readdirSync(`${CachesDirectoryPath}/exports`)).toEqual(['b']);
   });
 
+  it('lists the files and directories in a cache directory by name', async () => {
+    await files.writeCacheFile('exports/a/log.txt', 'text', 'utf8');
+    await files.writeCacheFile('exports/b.txt', 'text', 'utf8');
+
+    expect(await files.listCacheDirectory('exports')).toEqual(['a', 'b.txt']);
+  });
+
+  it('lists a missing cache directory as empty', async () => {
+    expect(await files.listCacheDirectory('exports')).toEqual([]);
+  });
+
   it('ignores the deletion of a missing path', async () => {
     await expect(files.deleteCachePath('exports')).resolves.toBeUndefined();
   });

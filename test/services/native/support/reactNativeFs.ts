@@ -30,6 +30,8 @@ export const mkdir = jest.fn(async directory => fs.mkdirSync(directory, { recurs
 
 export const unlink = jest.fn(async filePath => fs.rmSync(filePath, { recursive: true }));
 
+export const readdir = jest.fn(async directory => fs.readdirSync(directory));
+
 export const readFile = jest.fn(async (filePath, encoding = 'utf8') =>
   fs.readFileSync(filePath, encoding),
 );
