@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PAPER_COLORS } from '../../domain/paper';
 import type { Stroke } from '../../domain/sketch/stroke';
 import type { TemplateField } from '../../domain/template';
-import SketchGrid from './SketchGrid';
-import StrokeLayer from './StrokeLayer';
+import { SketchGrid, StrokeLayer } from './SketchLayers';
 
 interface Props {
   field: TemplateField;

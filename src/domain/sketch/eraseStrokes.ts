@@ -1,12 +1,16 @@
 import type { Point, Size } from '../geometry';
-import type { Stroke } from './stroke';
+import { getBounds, type Bounds, type Stroke, type StrokePoint } from './stroke';
 
-type Segment = [start: Point, end: Point];
+export type Segment = [start: Point, end: Point];
 
-/** A dot gives one segment of zero length. */
-function getSegments({ points }: Stroke, areaSize: Size): Segment[] {
-  const vertices = points.map(([x, y]) => ({ x: x * areaSize.width, y: y * areaSize.height }));
-  return vertices.map((vertex, index) => [vertices[index - 1] ?? vertex, vertex]);
+interface EraserSegment extends Bounds {
+  segment: Segment;
+}
+
+/** Takes two points, or one for a segment of zero length. */
+function toSegment(points: StrokePoint[], { width, height }: Size): Segment {
+  const toPoint = ([x, y]: StrokePoint): Point => ({ x: x * width, y: y * height });
+  return [toPoint(points[0]!), toPoint(points.at(-1)!)];
 }
 
 function getDistanceToSegment(point: Point, [start, end]: Segment): number {
@@ -23,7 +27,7 @@ function hasEndsOnOppositeSides(segment: Segment, [start, end]: Segment): boolea
   return getSide(segment[0]) * getSide(segment[1]) < 0;
 }
 
-function areWithinDistance(first: Segment, second: Segment, maxDistance: number): boolean {
+export function areWithinDistance(first: Segment, second: Segment, maxDistance: number): boolean {
   return (
     (hasEndsOnOppositeSides(first, second) && hasEndsOnOppositeSides(second, first)) ||
     first.some(point => getDistanceToSegment(point, second) <= maxDistance) ||
@@ -31,31 +35,39 @@ function areWithinDistance(first: Segment, second: Segment, maxDistance: number)
   );
 }
 
-/** Keeps the candidates that reach the bounding box of `segments`, widened by `margin`. */
-function filterByBounds(candidates: Segment[], segments: Segment[], margin: number): Segment[] {
-  const xValues = segments.map(([, end]) => end.x);
-  const yValues = segments.map(([, end]) => end.y);
-  const left = Math.min(...xValues) - margin;
-  const right = Math.max(...xValues) + margin;
-  const top = Math.min(...yValues) - margin;
-  const bottom = Math.max(...yValues) + margin;
-  return candidates.filter(
-    ([start, end]) =>
-      (start.x >= left || end.x >= left) &&
-      (start.x <= right || end.x <= right) &&
-      (start.y >= top || end.y >= top) &&
-      (start.y <= bottom || end.y <= bottom),
-  );
-}
-
 /** Returns the strokes that `eraserStroke` does not touch. */
 export function eraseStrokes(strokes: Stroke[], eraserStroke: Stroke, areaSize: Size): Stroke[] {
-  const eraserSegments = getSegments(eraserStroke, areaSize);
-  return strokes.filter(stroke => {
-    const maxDistance = (stroke.width + eraserStroke.width) / 2;
-    const segments = getSegments(stroke, areaSize);
-    return !filterByBounds(eraserSegments, segments, maxDistance).some(eraserSegment =>
-      segments.some(segment => areWithinDistance(segment, eraserSegment, maxDistance)),
+  /** Bisects `points`, keeping for each half only the `candidates` that reach its bounding box. */
+  function isTouched(
+    points: StrokePoint[],
+    candidates: EraserSegment[],
+    maxDistance: number,
+  ): boolean {
+    const { left, top, right, bottom } = getBounds(points, areaSize, maxDistance);
+    const overlapping = candidates.filter(
+      box => box.right >= left && box.left <= right && box.bottom >= top && box.top <= bottom,
     );
+    if (overlapping.length === 0) {
+      return false;
+    }
+    if (points.length <= 2) {
+      const strokeSegment = toSegment(points, areaSize);
+      return overlapping.some(({ segment }) =>
+        areWithinDistance(strokeSegment, segment, maxDistance),
+      );
+    }
+    const middleIndex = Math.floor(points.length / 2);
+    return (
+      isTouched(points.slice(0, middleIndex + 1), overlapping, maxDistance) ||
+      isTouched(points.slice(middleIndex), overlapping, maxDistance)
+    );
+  }
+
+  const eraserSegments = eraserStroke.points.map((_point, index) => {
+    const endPoints = eraserStroke.points.slice(index, index + 2);
+    return { ...getBounds(endPoints, areaSize, 0), segment: toSegment(endPoints, areaSize) };
   });
+  return strokes.filter(
+    ({ points, width }) => !isTouched(points, eraserSegments, (width + eraserStroke.width) / 2),
+  );
 }

@@ -23,6 +23,37 @@ export interface Stroke {
   points: StrokePoint[];
 }
 
+/** In PDF points from the drawing area's top left corner. */
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Returns the bounding box of `points`, widened on each side by `margin` PDF points. */
+export function getBounds(points: StrokePoint[], areaSize: Size, margin: number): Bounds {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const point of points) {
+    // The eraser runs this for every point of a sketch; destructuring and Math.min are slower.
+    const x = point[0];
+    const y = point[1];
+    minX = x < minX ? x : minX;
+    minY = y < minY ? y : minY;
+    maxX = x > maxX ? x : maxX;
+    maxY = y > maxY ? y : maxY;
+  }
+  return {
+    left: minX * areaSize.width - margin,
+    top: minY * areaSize.height - margin,
+    right: maxX * areaSize.width + margin,
+    bottom: maxY * areaSize.height + margin,
+  };
+}
+
 /**
  * Returns SVG path data in the coordinates of `areaSize`, to be stroked with round caps and joins.
  * Each sample is the control point of a curve between the midpoints of its two segments.

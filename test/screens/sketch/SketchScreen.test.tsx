@@ -6,7 +6,7 @@ import { createDot, getPadProps, renderSketch } from './sketchFixture';
 it('warns when a stroke reaches the limit', async () => {
   await renderSketch(MAX_STROKE_COUNT - 1);
 
-  await act(async () => getPadProps().onStroke(createDot(MAX_STROKE_COUNT)));
+  await act(async () => getPadProps().onDraw([createDot(MAX_STROKE_COUNT)]));
 
   expect(screen.getByText('Limit of 5,000 strokes reached')).toBeOnTheScreen();
 });
@@ -14,14 +14,14 @@ it('warns when a stroke reaches the limit', async () => {
 it('adds no stroke past the limit', async () => {
   await renderSketch(MAX_STROKE_COUNT);
 
-  await act(async () => getPadProps().onStroke(createDot(MAX_STROKE_COUNT)));
+  await act(async () => getPadProps().onDraw([createDot(MAX_STROKE_COUNT)]));
 
   expect(getPadProps().strokes).toHaveLength(MAX_STROKE_COUNT);
 });
 
 it('captures two pixels per PDF point on Done', async () => {
   const { captureView } = await renderSketch(1);
-  const { width, height } = getPadProps().areaSize;
+  const { width, height } = getPadProps().view.viewport.contentSize;
 
   await pressControl('Done');
   await screen.findByRole('tab', { name: 'Form' });

@@ -20,7 +20,7 @@ function queryWorksheetScreen() {
 
 beforeEach(async () => {
   fixture = await renderSketch(0);
-  await act(async () => getPadProps().onStroke(createDot(0)));
+  await act(async () => getPadProps().onDraw([createDot(0)]));
 });
 
 it('stores a stroke that was drawn just before', async () => {
@@ -31,7 +31,7 @@ it('stores a stroke that was drawn just before', async () => {
 });
 
 it('stores a PNG of two pixels per PDF point', async () => {
-  const { width, height } = getPadProps().areaSize;
+  const { width, height } = getPadProps().view.viewport.contentSize;
 
   await pressSystemBack(fixture);
   await advancePastCaptureDelay();

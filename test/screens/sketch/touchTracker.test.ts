@@ -1,4 +1,4 @@
-import { createTouchTracker } from '../../../src/screens/sketch/touchTracker';
+import { createTouchTracker } from '../../../src/screens/sketch/useTouchGesture';
 
 function createTrackerFixture() {
   const listener = {

@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/ui/IconButton';
-import { clamp } from '../../../domain/geometry';
+import { MAX_ZOOM } from '../../../components/zoomTransform';
 import { spacing } from '../../../theme/metrics';
-import { MAX_ZOOM, MIN_ZOOM, type PadZoom } from '../padViewport';
 import type { SketchTools } from '../useSketchTools';
 
 interface Props {
   tools: SketchTools;
-  zoom: PadZoom;
-  onZoomChange: (zoom: PadZoom) => void;
+  zoom: number;
+  onMultiplyZoom: (ratio: number) => void;
 }
 
 /** The one-handed equivalents of a pinch, and the override of palm rejection. */
-export default function PadControls({ tools, zoom, onZoomChange }: Props): ReactElement {
-  function multiplyZoom(ratio: number): void {
-    onZoomChange({ ...zoom, factor: clamp(zoom.factor * ratio, MIN_ZOOM, MAX_ZOOM) });
-  }
-
+export default function PadControls({ tools, zoom, onMultiplyZoom }: Props): ReactElement {
   return (
     <View style={styles.controls}>
       {tools.stylusMode !== 'undetected' && (
@@ -28,7 +23,7 @@ export default function PadControls({ tools, zoom, onZoomChange }: Props): React
           onPress={tools.toggleStylusOnly}
         />
       )}
-      {zoom.factor > MIN_ZOOM && (
+      {zoom > 1 && (
         <>
           <IconButton
             icon="hand"
@@ -40,7 +35,7 @@ export default function PadControls({ tools, zoom, onZoomChange }: Props): React
             icon="zoomOut"
             label="Zoom out"
             isRepeatable
-            onPress={() => multiplyZoom(0.5)}
+            onPress={() => onMultiplyZoom(0.5)}
           />
         </>
       )}
@@ -48,8 +43,8 @@ export default function PadControls({ tools, zoom, onZoomChange }: Props): React
         icon="zoomIn"
         label="Zoom in"
         isRepeatable
-        isDisabled={zoom.factor === MAX_ZOOM}
-        onPress={() => multiplyZoom(2)}
+        isDisabled={zoom === MAX_ZOOM}
+        onPress={() => onMultiplyZoom(2)}
       />
     </View>
   );

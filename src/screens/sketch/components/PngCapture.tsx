@@ -1,16 +1,40 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import StrokeLayer from '../../../components/sketch/StrokeLayer';
+import { StrokeLayer } from '../../../components/sketch/SketchLayers';
+import { getPeriodSketchesDirectory } from '../../../domain/cachePaths';
 import type { Size } from '../../../domain/geometry';
+import { createId } from '../../../domain/id';
 import { SKETCH_PNG_SCALE, type Stroke } from '../../../domain/sketch/stroke';
 import type { RouteParams } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../redux/hooks';
+import { selectPeriod } from '../../../redux/incidents/selectors';
+import type { AppThunk } from '../../../redux/store';
+import { setSketchPng } from '../../../redux/worksheets/thunks';
 import { useServices } from '../../../services/ServicesContext';
-import { storeSketchPng } from '../storeSketchPng';
 
 /** Lets the native view mount and draw before it is captured. */
 const CAPTURE_DELAY_MS = 50;
 const CAPTURE_TIMEOUT_MS = 3000;
+
+/** Each capture gets a new file name, so nothing derived from an older PNG can be mistaken for it. */
+function storeSketchPng(
+  { periodId, templateCode, fieldId }: RouteParams['Sketch'],
+  capturedStrokes: Stroke[],
+  pngBase64: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { files }) => {
+    const period = selectPeriod(getState(), periodId);
+    if (!period) {
+      return;
+    }
+    const periodDirectory = getPeriodSketchesDirectory(period.incidentId, periodId);
+    const sketchDirectory = `${periodDirectory}/${templateCode}-${fieldId}`;
+    const pngPath = `${sketchDirectory}/${createId()}.png`;
+    await files.deleteCachePath(sketchDirectory);
+    await files.writeCacheFile(pngPath, pngBase64, 'base64');
+    dispatch(setSketchPng(periodId, templateCode, fieldId, capturedStrokes, pngPath));
+  };
+}
 
 interface Props {
   sketch: RouteParams['Sketch'];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
 import ScreenBanner from '../../../components/ui/ScreenBanner';
+import { getZoom } from '../../../components/zoomTransform';
 import type { Size } from '../../../domain/geometry';
 import { formatCount } from '../../../domain/plural';
 import { eraseStrokes } from '../../../domain/sketch/eraseStrokes';
@@ -10,7 +11,7 @@ import type { TemplateField } from '../../../domain/template';
 import { useLayout } from '../../../hooks/useLayout';
 import type { AppNavigation, RouteParams } from '../../../navigation/routes';
 import { getWorksheetTemplate } from '../../../templates/catalog';
-import { MIN_ZOOM, type PadZoom } from '../padViewport';
+import { createPadView, zoomPad } from '../padView';
 import { useSketchTools } from '../useSketchTools';
 import { useStrokeHistory } from '../useStrokeHistory';
 import PadControls from './PadControls';
@@ -30,21 +31,25 @@ export default function SketchEditor({ sketch, field, areaSize, strokes }: Props
   const { periodId, templateCode } = sketch;
   const navigation = useNavigation<AppNavigation>();
   const { isLandscape } = useLayout();
-  const [zoom, setZoom] = useState<PadZoom>({
-    factor: MIN_ZOOM,
-    center: { x: areaSize.width / 2, y: areaSize.height / 2 },
-  });
-  const tools = useSketchTools(zoom.factor > MIN_ZOOM);
+  // The pad has the area's size until its first layout.
+  const [view, setView] = useState(() => createPadView(areaSize, areaSize));
+  const zoom = getZoom(view);
+  const tools = useSketchTools(zoom > 1);
   const history = useStrokeHistory(sketch);
   const section = getWorksheetTemplate(templateCode).sections.find(
     ({ id }) => id === field.section,
   );
 
-  function applyStroke(stroke: Stroke): void {
+  function applyTool(drawnStrokes: Stroke[]): void {
     if (tools.tool === 'eraser') {
-      history.editStrokes(current => eraseStrokes(current, stroke, areaSize));
+      history.editStrokes(current =>
+        drawnStrokes.reduce(
+          (remaining, eraserStroke) => eraseStrokes(remaining, eraserStroke, areaSize),
+          current,
+        ),
+      );
     } else {
-      history.editStrokes(current => [...current, stroke].slice(0, MAX_STROKE_COUNT));
+      history.editStrokes(current => [...current, ...drawnStrokes].slice(0, MAX_STROKE_COUNT));
     }
   }
 
@@ -74,16 +79,21 @@ export default function SketchEditor({ sketch, field, areaSize, strokes }: Props
       }
       pad={
         <SketchPad
-          areaSize={areaSize}
           guide={field.sketchGuide}
           strokes={strokes}
           tools={tools}
-          zoom={zoom}
-          onZoomChange={setZoom}
-          onStroke={applyStroke}
+          view={view}
+          onViewChange={setView}
+          onDraw={applyTool}
         />
       }
-      padControls={<PadControls tools={tools} zoom={zoom} onZoomChange={setZoom} />}
+      padControls={
+        <PadControls
+          tools={tools}
+          zoom={zoom}
+          onMultiplyZoom={ratio => setView(current => zoomPad(current, ratio))}
+        />
+      }
       palette={<PenPalette tools={tools} isVertical={isLandscape} />}
       actions={
         <SketchActions

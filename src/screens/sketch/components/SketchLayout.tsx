@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormTopBar from '../../../components/period/FormTopBar';
 import AppText from '../../../components/ui/AppText';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+
+/**
+ * In dp. Android takes a swipe that starts this close to a side of the screen as Back, at its
+ * default sensitivity. The navigator's `gestureEnabled` has no effect there.
+ */
+const ANDROID_BACK_GESTURE_WIDTH = 32;
 
 interface Props {
   periodId: string;
@@ -25,45 +31,40 @@ export default function SketchLayout(props: Props): ReactElement {
   const { periodId, title, prompt, isLandscape, onBack } = props;
   const { banners, pad, padControls, palette, actions } = props;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const adjoinsBackGesture = Platform.OS === 'android' && !isLandscape;
+  const marginHorizontal = adjoinsBackGesture ? ANDROID_BACK_GESTURE_WIDTH : spacing.md;
 
-  const body = (
-    <View style={styles.body}>
-      <FormTopBar periodId={periodId} title={title} onBack={onBack}>
-        {isLandscape && padControls}
-      </FormTopBar>
-      {banners}
-      <View style={styles.pad}>{pad}</View>
-    </View>
-  );
-
-  if (isLandscape) {
-    return (
-      <View style={[styles.landscape, { paddingBottom }]}>
-        {palette}
-        {body}
-        {actions}
-      </View>
-    );
-  }
+  // The pad has the same position in the tree for both orientations, so a rotation keeps it mounted.
   return (
-    <View style={[commonStyles.fill, { paddingBottom }]}>
-      {body}
-      <View style={styles.tools}>
-        <View style={styles.promptRow}>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.prompt}
-          >
-            {prompt}
-          </AppText>
-          {padControls}
-        </View>
-        {palette}
-        {actions}
+    <View style={[isLandscape ? styles.landscape : commonStyles.fill, { paddingBottom }]}>
+      {isLandscape && palette}
+      <View style={styles.body}>
+        <FormTopBar periodId={periodId} title={title} onBack={onBack}>
+          {isLandscape && padControls}
+        </FormTopBar>
+        {banners}
+        <View style={[commonStyles.fill, { marginHorizontal }]}>{pad}</View>
       </View>
+      {isLandscape ? (
+        actions
+      ) : (
+        <View style={styles.tools}>
+          <View style={styles.promptRow}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.prompt}
+            >
+              {prompt}
+            </AppText>
+            {padControls}
+          </View>
+          {palette}
+          {actions}
+        </View>
+      )}
     </View>
   );
 }
@@ -71,7 +72,6 @@ export default function SketchLayout(props: Props): ReactElement {
 const styles = StyleSheet.create({
   landscape: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
   body: { flex: 1, alignSelf: 'stretch' },
-  pad: { flex: 1, marginHorizontal: spacing.md },
   tools: {
     alignSelf: 'center',
     gap: spacing.sm,

@@ -1,9 +1,8 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import SketchGrid from '../../../components/sketch/SketchGrid';
-import StrokeLayer from '../../../components/sketch/StrokeLayer';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { SketchGrid, StrokeLayer } from '../../../components/sketch/SketchLayers';
 import AppText from '../../../components/ui/AppText';
-import type { Size } from '../../../domain/geometry';
+import { getVisibleRect, getZoom } from '../../../components/zoomTransform';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { formatCount } from '../../../domain/plural';
 import type { Stroke } from '../../../domain/sketch/stroke';
@@ -11,40 +10,47 @@ import type { SketchGuide } from '../../../domain/template';
 import { useLayout } from '../../../hooks/useLayout';
 import { radius, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { applyPinch, getPadViewport, MIN_ZOOM, type PadZoom } from '../padViewport';
+import { type PadView, pinchPad, resizePad } from '../padView';
 import type { SketchTools } from '../useSketchTools';
 import DrawingSurface from './DrawingSurface';
 
 const HINT_HEIGHT = 56;
 
 interface Props {
-  areaSize: Size;
   guide?: SketchGuide;
   strokes: Stroke[];
   tools: SketchTools;
-  zoom: PadZoom;
-  onZoomChange: Dispatch<SetStateAction<PadZoom>>;
-  onStroke: (stroke: Stroke) => void;
+  view: PadView;
+  onViewChange: Dispatch<SetStateAction<PadView>>;
+  onDraw: (strokes: Stroke[]) => void;
 }
 
 export default function SketchPad(props: Props): ReactElement {
-  const { areaSize, guide, strokes, tools, zoom, onZoomChange, onStroke } = props;
+  const { guide, strokes, tools, view, onViewChange, onDraw } = props;
   const { isTablet, isLandscape } = useLayout();
   const isPhonePortrait = !isTablet && !isLandscape;
-  const [measuredSize, setMeasuredSize] = useState<Size>({ width: 0, height: 0 });
+  const [isMeasured, setIsMeasured] = useState(false);
 
-  function renderLayers(padSize: Size): ReactElement {
-    const viewport = getPadViewport(zoom, areaSize, padSize);
-    const { scale, visibleRect } = viewport;
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.height > 0) {
+      setIsMeasured(true);
+      onViewChange(current => resizePad(current, layout));
+    }
+  }
+
+  function renderLayers(): ReactElement {
+    const { x, y, scale } = view.transform;
+    const { contentSize: areaSize, width, height } = view.viewport;
+    const visibleRect = getVisibleRect(view.transform, view.viewport);
+    const svgProps = { areaSize, visibleRect, width, height };
     const areaFrame = {
-      left: -visibleRect.x * scale,
-      top: -visibleRect.y * scale,
+      left: x,
+      top: y,
       width: areaSize.width * scale,
       height: areaSize.height * scale,
     };
     const label = `Sketch pad, ${formatCount(strokes.length, 'stroke')}`;
-    const hasSpareHeight =
-      isPhonePortrait && zoom.factor === MIN_ZOOM && areaFrame.top >= HINT_HEIGHT;
+    const hasSpareHeight = isPhonePortrait && getZoom(view) === 1 && areaFrame.top >= HINT_HEIGHT;
     return (
       <>
         {hasSpareHeight && (
@@ -59,40 +65,24 @@ export default function SketchPad(props: Props): ReactElement {
         )}
         <View accessible role="img" aria-label={label} style={[styles.area, areaFrame]} />
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <SketchGrid areaSize={areaSize} guide={guide} visibleRect={visibleRect} {...padSize} />
+          <SketchGrid guide={guide} {...svgProps} />
         </View>
         <View testID="sketch-strokes" style={StyleSheet.absoluteFill}>
-          <StrokeLayer
-            strokes={strokes}
-            areaSize={areaSize}
-            visibleRect={visibleRect}
-            {...padSize}
-          />
+          <StrokeLayer strokes={strokes} {...svgProps} />
         </View>
         <DrawingSurface
-          areaSize={areaSize}
-          padSize={padSize}
-          viewport={viewport}
+          view={view}
           tools={tools}
-          onStroke={onStroke}
-          onPinch={(from, to) =>
-            onZoomChange(current =>
-              applyPinch(current, getPadViewport(current, areaSize, padSize), from, to),
-            )
-          }
+          onDraw={onDraw}
+          onPinch={(from, to) => onViewChange(current => pinchPad(current, from, to))}
         />
       </>
     );
   }
 
   return (
-    <View
-      style={styles.pad}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setMeasuredSize({ width: layout.width, height: layout.height })
-      }
-    >
-      {measuredSize.height > 0 && renderLayers(measuredSize)}
+    <View testID="sketch-pad" style={styles.pad} onLayout={handleLayout}>
+      {isMeasured && renderLayers()}
     </View>
   );
 }

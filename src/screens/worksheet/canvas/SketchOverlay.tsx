@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PageBox } from '../../../components/formPage/PageMarks';
 import { LAYOUT_SCALE } from '../../../components/formPage/pageLayout';
-import StrokeLayer from '../../../components/sketch/StrokeLayer';
+import { StrokeLayer } from '../../../components/sketch/SketchLayers';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDrawing } from '../../../redux/periodContent/selectors';
 import type { FieldOverlayProps } from './fieldOverlayProps';
