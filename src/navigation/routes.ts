@@ -15,6 +15,8 @@ export type RouteParams = {
     templateCode: WorksheetCode;
     /** Scrolled or zoomed to, and briefly highlighted. */
     targetFieldId?: string;
+    /** Set when the target is a search result. */
+    searchTerms?: readonly string[];
     /** Only for the PAR worksheet. */
     opensRollCall?: boolean;
   };

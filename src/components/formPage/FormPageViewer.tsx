@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { PageRect } from '../../domain/geometry';
 import type { FormTemplate } from '../../domain/template';
 import { commonStyles } from '../../theme/commonStyles';
-import { getVisibleRect } from '../zoomTransform';
+import { getVisibleRect, getZoom } from '../zoomTransform';
 import type { PageTap } from './hitTest';
 import { useIsHidden } from './KeepMountedView';
 import PageControls from './PageControls';
@@ -102,8 +102,9 @@ export default function FormPageViewer(props: Props): ReactElement {
       {hasControls && !isFloating && props.caption}
       {hasControls && (
         <PageControls
-          view={view}
+          page={view.page}
           pageCount={template.pages}
+          zoom={getZoom(view)}
           isFloating={isFloating}
           onChange={setView}
         />

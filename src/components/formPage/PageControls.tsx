@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
@@ -6,29 +6,24 @@ import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import AppText from '../ui/AppText';
-import IconButton from '../ui/IconButton';
-import { getZoom, MAX_ZOOM } from '../zoomTransform';
+import { AppText, IconButton } from '../ui';
+import { MAX_ZOOM } from '../zoomTransform';
 import ButtonRail from './ButtonRail';
 import { stepZoom, turnPage, type PageView } from './pageView';
 
 interface Props {
-  view: PageView;
+  page: number;
   pageCount: number;
+  zoom: number;
   isFloating: boolean;
-  onChange: (view: PageView) => void;
+  onChange: (update: (view: PageView) => PageView) => void;
 }
 
-export default function PageControls({
-  view,
-  pageCount,
-  isFloating,
-  onChange,
-}: Props): ReactElement {
+function PageControls({ page, pageCount, zoom, isFloating, onChange }: Props): ReactElement {
   const styles = useStyles();
   // A phone in landscape is too short for a second column of buttons on each side.
   const { isTablet } = useLayout();
-  useAnnouncement(`Page ${view.page} of ${pageCount}`);
+  useAnnouncement(`Page ${page} of ${pageCount}`);
   const variant = isFloating ? 'secondary' : 'card';
   const previousButton = (
     <IconButton
@@ -36,8 +31,8 @@ export default function PageControls({
       label="Previous page"
       isRepeatable
       variant={variant}
-      isDisabled={view.page === 1}
-      onPress={() => onChange(turnPage(view, view.page - 1))}
+      isDisabled={page === 1}
+      onPress={() => onChange(view => turnPage(view, page - 1))}
     />
   );
   const nextButton = (
@@ -46,8 +41,8 @@ export default function PageControls({
       label="Next page"
       isRepeatable
       variant={variant}
-      isDisabled={view.page === pageCount}
-      onPress={() => onChange(turnPage(view, view.page + 1))}
+      isDisabled={page === pageCount}
+      onPress={() => onChange(view => turnPage(view, page + 1))}
     />
   );
   const zoomOutButton = (
@@ -56,8 +51,8 @@ export default function PageControls({
       label="Zoom out"
       isRepeatable
       variant={isFloating ? variant : 'plain'}
-      isDisabled={getZoom(view) === 1}
-      onPress={() => onChange(stepZoom(view, -1))}
+      isDisabled={zoom === 1}
+      onPress={() => onChange(view => stepZoom(view, -1))}
     />
   );
   const zoomInButton = (
@@ -66,8 +61,8 @@ export default function PageControls({
       label="Zoom in"
       isRepeatable
       variant={isFloating ? variant : 'plain'}
-      isDisabled={getZoom(view) === MAX_ZOOM}
-      onPress={() => onChange(stepZoom(view, 1))}
+      isDisabled={zoom === MAX_ZOOM}
+      onPress={() => onChange(view => stepZoom(view, 1))}
     />
   );
 
@@ -86,7 +81,7 @@ export default function PageControls({
             allowFontScaling={false}
             style={styles.floatingPageNumber}
           >
-            {view.page}/{pageCount}
+            {page}/{pageCount}
           </AppText>
           {nextButton}
         </ButtonRail>
@@ -99,13 +94,15 @@ export default function PageControls({
       {previousButton}
       {zoomOutButton}
       <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.pageNumber}>
-        Page {view.page}&nbsp;of&nbsp;{pageCount}
+        Page {page}&nbsp;of&nbsp;{pageCount}
       </AppText>
       {zoomInButton}
       {nextButton}
     </View>
   );
 }
+
+export default memo(PageControls);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

@@ -2,9 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAPER_COLORS } from '../../domain/paper';
 import { useServices } from '../../services/ServicesContext';
-import Button from '../ui/Button';
-import EmptyState from '../ui/EmptyState';
-import LoadingState from '../ui/LoadingState';
+import { Button, EmptyState, LoadingState } from '../ui';
 import { LAYOUT_SIZE } from './pageLayout';
 import type { DocumentStatus } from './usePageDocuments';
 

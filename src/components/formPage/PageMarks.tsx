@@ -4,7 +4,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import type { Rect } from '../../domain/geometry';
 import { CHECK_MARK_WIDTH, getCheckMarkPoints, PAPER_COLORS } from '../../domain/paper';
 import { useTheme } from '../../theme/useTheme';
-import Highlight from '../ui/Highlight';
+import { Highlight } from '../ui';
 import { getRectStyle, LAYOUT_SCALE } from './pageLayout';
 import type { PageFocus } from './pageView';
 import type { TapTarget } from './tapRecognizer';

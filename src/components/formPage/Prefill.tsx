@@ -7,8 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import AppText from '../ui/AppText';
-import Touchable from '../ui/Touchable';
+import { AppText, Touchable } from '../ui';
 import PageText from './PageText';
 
 /** In dp, at the default text size. */

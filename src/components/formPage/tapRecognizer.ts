@@ -4,6 +4,9 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/doubleTap';
 /** Covers the gap of most double taps. A slower one selects a field, which changes no value. */
 export const SELECTION_DELAY_MS = 180;
 
+/** A gloved double tap can outlast the activation delay, and must not toggle a check box twice. */
+const SLOW_DOUBLE_TAP_TIMEOUT_MS = 450;
+
 /** In dp. A second tap within this distance of the first completes a double tap. */
 const DOUBLE_TAP_SLOP = 40;
 
@@ -12,7 +15,7 @@ const CHECK_BOX_DOUBLE_TAP_SLOP = 6;
 
 /**
  * A double tap zooms only if its first tap has not activated yet. A target that changes the record
- * therefore waits for the whole timeout, or else activates at once and ignores the second tap.
+ * therefore waits for DOUBLE_TAP_TIMEOUT_MS, or activates at once and ignores a second tap.
  */
 const ACTIVATION_DELAYS_MS = {
   selection: SELECTION_DELAY_MS,
@@ -36,6 +39,8 @@ interface Tap {
 
 interface TapListeners {
   onPendingTargetChange: (target: TapTarget | null) => void;
+  /** Called as a selection activates, which moves the page or opens another screen. */
+  onSelection: () => void;
   onDoubleTap: (point: Point) => void;
 }
 
@@ -84,6 +89,9 @@ export function createTapRecognizer(listeners: TapListeners): TapRecognizer {
   function activatePendingTarget(): void {
     const target = pendingTarget;
     setPendingTarget(null);
+    if (target?.kind === 'selection') {
+      listeners.onSelection();
+    }
     target?.activate();
   }
 
@@ -95,7 +103,7 @@ export function createTapRecognizer(listeners: TapListeners): TapRecognizer {
   function startTap(tap: Tap): void {
     const delayMs = tap.target ? ACTIVATION_DELAYS_MS[tap.target.kind] : 0;
     firstTap = tap;
-    doubleTapTimer = setTimeout(finishSingleTap, DOUBLE_TAP_TIMEOUT_MS);
+    doubleTapTimer = setTimeout(finishSingleTap, SLOW_DOUBLE_TAP_TIMEOUT_MS);
     setPendingTarget(tap.target);
     if (delayMs === 0) {
       activatePendingTarget();

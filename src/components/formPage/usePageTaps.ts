@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Point } from '../../domain/geometry';
+import { useDoubleTapGuard } from '../ui';
 import { toContentPoint, type ZoomTransform } from '../zoomTransform';
 import type { PageTap } from './hitTest';
 import { useIsHidden } from './KeepMountedView';
@@ -29,6 +30,7 @@ export function usePageTaps(
   findTapTarget?: (tap: PageTap) => TapTarget | null,
 ): PageTaps {
   const navigation = useNavigation();
+  const guardTap = useDoubleTapGuard();
   const isHidden = useIsHidden();
   const [pendingTarget, setPendingTarget] = useState<TapTarget | null>(null);
   const latestRef = useRef({ page, findTapTarget });
@@ -39,6 +41,7 @@ export function usePageTaps(
   const [recognizer] = useState(() =>
     createTapRecognizer({
       onPendingTargetChange: setPendingTarget,
+      onSelection: guardTap,
       onDoubleTap: point => setView(view => toggleZoom(view, point)),
     }),
   );

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import { PAGE_SIZE, type Size } from '../../domain/geometry';
 import { PAGE_MARGIN } from '../../domain/paper';
 import { spacing } from '../../theme/metrics';
@@ -82,7 +83,7 @@ export function usePageView(viewport: Viewport, focus: PageFocus | null): PageVi
     const previousView = previousViewRef.current;
     previousViewRef.current = view;
     // A gesture has moved the page already, and the next one may be moving it now.
-    if (view === previousView || view.cause === 'gesture') {
+    if (shallowEqual(view.transform, previousView.transform) || view.cause === 'gesture') {
       return;
     }
     const isContinuous =

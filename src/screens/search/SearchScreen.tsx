@@ -43,7 +43,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
     ({ target, period }: SearchDocument) => {
       Keyboard.dismiss();
       if (target) {
-        openFormTarget(navigation, target, period?.id ?? currentPeriodId);
+        openFormTarget(navigation, target, period?.id ?? currentPeriodId, terms);
       } else if (period) {
         dispatch(loadPeriods(period.incidentId)).then(
           () => setEditedPeriodId(period.id),
@@ -51,7 +51,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
         );
       }
     },
-    [dispatch, navigation, currentPeriodId],
+    [dispatch, navigation, currentPeriodId, terms],
   );
 
   function closePeriodSheet(): void {

@@ -6,6 +6,7 @@ export function openFormTarget(
   navigation: Pick<AppNavigation, 'navigate'>,
   target: FormTarget,
   periodId: string | undefined,
+  searchTerms?: readonly string[],
 ): void {
   if (periodId === undefined) {
     const targetId = 'role' in target ? target.targetTaskId : target.targetFieldId;
@@ -13,6 +14,6 @@ export function openFormTarget(
   } else if ('role' in target) {
     navigation.navigate('Checklist', { periodId, ...target });
   } else {
-    navigation.navigate('Worksheet', { periodId, ...target });
+    navigation.navigate('Worksheet', { periodId, ...target, searchTerms });
   }
 }

@@ -2,7 +2,7 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import PeriodLoader from '../../components/period/PeriodLoader';
-import Screen from '../../components/ui/Screen';
+import { Screen } from '../../components/ui';
 import { findPrintedField } from '../../domain/fields/fieldLookup';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';

@@ -13,15 +13,23 @@ interface WorksheetViews {
   setPosition: (fieldId: string) => void;
 }
 
-function createTarget(fieldId: string | undefined, isHighlighted: boolean): FieldTarget | null {
-  return fieldId === undefined ? null : { fieldId, isHighlighted };
+function createTarget(
+  fieldId: string | undefined,
+  isHighlighted: boolean,
+  searchTerms?: readonly string[],
+): FieldTarget | null {
+  return fieldId === undefined ? null : { fieldId, isHighlighted, searchTerms };
 }
 
 export function useWorksheetViews(params: RouteParams['Worksheet']): WorksheetViews {
   const { templateCode, targetFieldId } = params;
   const dispatch = useAppDispatch();
   const openingMode = getOpeningMode(params, useAppSelector(selectSettings));
-  const openingState = { params, mode: openingMode, target: createTarget(targetFieldId, true) };
+  const openingState = {
+    params,
+    mode: openingMode,
+    target: createTarget(targetFieldId, true, params.searchTerms),
+  };
   const [state, setState] = useState(openingState);
   const { mode, target } = state;
   const positionRef = useRef(targetFieldId);

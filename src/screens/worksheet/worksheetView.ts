@@ -4,6 +4,8 @@ import type { WorksheetCode } from '../../domain/template';
 export interface FieldTarget {
   fieldId: string;
   isHighlighted: boolean;
+  /** Set when the field is a search result. */
+  searchTerms?: readonly string[];
 }
 
 /** What the worksheet screen passes to both the Form view and the Field list. */

@@ -7,7 +7,11 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/components/ui/doubleTap';
 const point = { x: 100, y: 100 };
 
 function createFixture() {
-  const listeners = { onPendingTargetChange: jest.fn(), onDoubleTap: jest.fn() };
+  const listeners = {
+    onPendingTargetChange: jest.fn(),
+    onSelection: jest.fn(),
+    onDoubleTap: jest.fn(),
+  };
   const recognizer = createTapRecognizer(listeners);
   function tapTarget(target, tapPoint = point) {
     recognizer.handleTouchDown(tapPoint);
@@ -134,6 +138,18 @@ describe('a tap on an adjacent target 180 ms after the first', () => {
   it('zooms when the taps are on the text of two tasks', () => {
     expect(tapAdjacentTargets('taskText', 10)).toEqual({ activationCounts: [0, 0], zoomCount: 1 });
   });
+});
+
+it('toggles once for a double tap of 400 ms', () => {
+  const { tapTarget } = createFixture();
+  const checkbox = createTarget();
+
+  tapTarget(checkbox);
+  jest.advanceTimersByTime(400);
+  tapTarget(checkbox);
+  jest.runAllTimers();
+
+  expect(checkbox.activate).toHaveBeenCalledTimes(1);
 });
 
 it('toggles when the next touch becomes a pan', () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../../components/ui/IconButton';
+import { IconButton } from '../../../components/ui';
 import { MAX_ZOOM } from '../../../components/zoomTransform';
 import { spacing } from '../../../theme/metrics';
 import type { SketchTools } from '../useSketchTools';

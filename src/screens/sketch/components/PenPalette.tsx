@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import Card from '../../../components/ui/Card';
-import Touchable from '../../../components/ui/Touchable';
+import { Card, Touchable } from '../../../components/ui';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { PEN_COLORS, PEN_WIDTHS } from '../../../domain/sketch/stroke';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/ui/Button';
-import ConfirmDialog from '../../../components/ui/ConfirmDialog';
-import IconButton from '../../../components/ui/IconButton';
+import { Button, ConfirmDialog, IconButton } from '../../../components/ui';
 import { commonStyles } from '../../../theme/commonStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';

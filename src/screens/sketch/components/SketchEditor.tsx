@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
-import ScreenBanner from '../../../components/ui/ScreenBanner';
+import { ScreenBanner } from '../../../components/ui';
 import { getZoom } from '../../../components/zoomTransform';
 import type { Size } from '../../../domain/geometry';
 import { formatCount } from '../../../domain/plural';

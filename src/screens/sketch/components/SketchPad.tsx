@@ -1,7 +1,7 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { SketchGrid, StrokeLayer } from '../../../components/sketch/SketchLayers';
-import AppText from '../../../components/ui/AppText';
+import { AppText } from '../../../components/ui';
 import { getVisibleRect, getZoom } from '../../../components/zoomTransform';
 import { PAPER_COLORS } from '../../../domain/paper';
 import { formatCount } from '../../../domain/plural';

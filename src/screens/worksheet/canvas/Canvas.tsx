@@ -9,8 +9,8 @@ import { commonStyles } from '../../../theme/commonStyles';
 import type { WorksheetViewProps } from '../worksheetView';
 import CanvasDock from './CanvasDock';
 import CanvasOverlay from './CanvasOverlay';
-import { findFirstVisibleField } from './canvasPosition';
-import { useCanvasFocus } from './useCanvasFocus';
+import ContinuationExcerpt from './ContinuationExcerpt';
+import { findFirstVisibleField, useCanvasFocus } from './useCanvasFocus';
 import { useCanvasTaps } from './useCanvasTaps';
 
 interface Props extends WorksheetViewProps {
@@ -24,7 +24,8 @@ export default function Canvas(props: Props): ReactElement {
   const { periodId, onPositionChange, onEditingChange, onEditPeriod, onOpenList } = props;
   const template = getWorksheetTemplate(props.templateCode);
   const insets = useSafeAreaInsets();
-  const { focus, editedField, editField, closeEditor } = useCanvasFocus(template, props.target);
+  const { focus, searchTarget, editedField, editField, closeEditor, clearSearchTarget } =
+    useCanvasFocus(template, props.target);
 
   const findTapTarget = useCanvasTaps(periodId, template, {
     onEditField: editField,
@@ -67,6 +68,14 @@ export default function Canvas(props: Props): ReactElement {
           <CanvasOverlay periodId={periodId} template={template} page={page} />
         )}
       />
+      {searchTarget && (
+        <ContinuationExcerpt
+          periodId={periodId}
+          template={template}
+          target={searchTarget}
+          onClose={clearSearchTarget}
+        />
+      )}
       {editedField && (
         <CanvasDock
           periodId={periodId}

@@ -1,10 +1,85 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LAYOUT_SCALE } from '../../../components/formPage/pageLayout';
+import { PageBox } from '../../../components/formPage/PageMarks';
+import PageText from '../../../components/formPage/PageText';
 import { PrefillOverlay } from '../../../components/formPage/Prefill';
-import type { WorksheetTemplate } from '../../../domain/template';
-import { groupFieldsByRow } from './fieldGroups';
-import SketchOverlay from './SketchOverlay';
-import TableNoteOverlay from './TableNoteOverlay';
+import { StrokeLayer } from '../../../components/sketch/SketchLayers';
+import { getOverflowNote } from '../../../domain/fields/continuationTables';
+import { getUsedRowCount } from '../../../domain/fields/tableRows';
+import type {
+  TemplateField,
+  TemplateTable,
+  WorksheetCode,
+  WorksheetTemplate,
+} from '../../../domain/template';
+import type { FieldValues } from '../../../domain/worksheet';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectDrawing, selectFieldValues } from '../../../redux/periodContent/selectors';
+import type { FieldOverlayProps } from './fieldOverlayProps';
 import ValuesOverlay from './ValuesOverlay';
+
+/** The printed overflow note or, once the last printed row is used, where to add another. */
+export function getTableNote(table: TemplateTable, values: FieldValues): string | null {
+  return getUsedRowCount(table, values) === table.printedRowCount
+    ? 'Add rows in the Field list'
+    : getOverflowNote(table, values);
+}
+
+interface TableNoteOverlayProps {
+  periodId: string;
+  templateCode: WorksheetCode;
+  table: TemplateTable;
+}
+
+function TableNoteOverlay({
+  periodId,
+  templateCode,
+  table,
+}: TableNoteOverlayProps): ReactElement | null {
+  const note = useAppSelector(state =>
+    getTableNote(table, selectFieldValues(state, periodId, templateCode)),
+  );
+  return note ? <PageText text={note} box={table.overflowNote} /> : null;
+}
+
+function SketchOverlay(props: FieldOverlayProps): ReactElement | null {
+  const { periodId, template, field } = props;
+  const strokes = useAppSelector(
+    state => selectDrawing(state, periodId, template.code, field.id).strokes,
+  );
+  const { width, height } = useWindowDimensions();
+  const areaSize = useMemo(() => ({ width: field.w, height: field.h }), [field]);
+  if (strokes.length === 0) {
+    return null;
+  }
+
+  // Android backs an Svg with a bitmap of its layout size, and an oversized one crashes. The layer
+  // therefore stays within the window's size and is scaled up to its box.
+  const layerScale = Math.min(LAYOUT_SCALE, width / field.w, height / field.h);
+  return (
+    <PageBox rect={field} testID="page-sketch" style={styles.area}>
+      <View style={{ transform: [{ scale: LAYOUT_SCALE / layerScale }] }}>
+        <StrokeLayer
+          strokes={strokes}
+          areaSize={areaSize}
+          width={field.w * layerScale}
+          height={field.h * layerScale}
+        />
+      </View>
+    </PageBox>
+  );
+}
+
+/** Groups the fields by row, and those outside any row by section. The keys are those ids. */
+function groupFieldsByRow(fields: TemplateField[]): Map<string, TemplateField[]> {
+  const groups = new Map<string, TemplateField[]>();
+  for (const field of fields) {
+    const groupId = field.row?.id ?? field.section;
+    groups.set(groupId, [...(groups.get(groupId) ?? []), field]);
+  }
+  return groups;
+}
 
 interface Props {
   periodId: string;
@@ -37,3 +112,7 @@ function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
 }
 
 export default memo(CanvasOverlay);
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', justifyContent: 'center' },
+});

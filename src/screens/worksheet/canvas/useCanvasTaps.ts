@@ -1,6 +1,7 @@
 import { findDirectHit, findNearestHit, type PageTap } from '../../../components/formPage/hitTest';
 import type { TapTarget } from '../../../components/formPage/tapRecognizer';
-import { showToast } from '../../../components/ui/toast';
+import { showToast } from '../../../components/ui';
+import { getEditableFields } from '../../../domain/fields/fieldLookup';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import { getUsedRowCount } from '../../../domain/fields/tableRows';
@@ -10,8 +11,35 @@ import { selectFieldWarning } from '../../../redux/formulas/selectors';
 import { useAppStore } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { toggleField } from '../editing/fieldThunks';
-import { findFieldHit, type FieldAction } from './fieldHit';
-import { getTableNote } from './tableNote';
+import { getTableNote } from './CanvasOverlay';
+
+type FieldAction = 'edit' | 'toggle' | 'openSketch' | 'editPeriod' | 'explainFormula';
+
+function getDirectAction(field: TemplateField): FieldAction {
+  switch (field.type) {
+    case 'checkbox':
+      return 'toggle';
+    case 'drawing':
+      return 'openSketch';
+    case 'prefill':
+      return 'editPeriod';
+    default:
+      return field.formula ? 'explainFormula' : 'edit';
+  }
+}
+
+/** A near miss only opens the editor on the closest field, so it never changes a value. */
+export function findFieldHit(
+  template: WorksheetTemplate,
+  tap: PageTap,
+): { field: TemplateField; action: FieldAction } | undefined {
+  const directField = findDirectHit(template.fields, tap);
+  if (directField) {
+    return { field: directField, action: getDirectAction(directField) };
+  }
+  const nearestField = findNearestHit(getEditableFields(template), tap);
+  return nearestField && { field: nearestField, action: 'edit' };
+}
 
 interface CanvasTapHandlers {
   onEditField: (field: TemplateField) => void;

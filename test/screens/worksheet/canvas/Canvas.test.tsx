@@ -76,3 +76,26 @@ it('opens no sketch when Back is pressed during the write that precedes it', asy
 
   expect(await screen.findByRole('button', { name: 'Next OP' })).toBeOnTheScreen();
 });
+
+describe('a search result', () => {
+  async function openSearchResult(address) {
+    await renderWorksheet('CW-F', { 'sizeUp.address': address });
+    await pressControl('Back');
+    await pressControl('Search');
+    await typeText('Search', 'zeppelin');
+    await pressControl(/Zeppelin/);
+    await screen.findByRole('img', { name: /page 1/, busy: false });
+  }
+
+  it('shows a match that lies beyond "(cont.)"', async () => {
+    await openSearchResult(`${'Dock Street '.repeat(40)}Zeppelin hangar`);
+
+    expect(screen.getByText('Zeppelin')).toBeOnTheScreen();
+  });
+
+  it('shows no excerpt of a value that fits its box', async () => {
+    await openSearchResult('Zeppelin hangar');
+
+    expect(screen.queryByText('Address (cont.)')).toBeNull();
+  });
+});

@@ -1,6 +1,6 @@
 import { findPrintedField, getEditableFields } from '../../../../src/domain/fields/fieldLookup';
 import { WORKSHEET_CODES } from '../../../../src/domain/template';
-import { findFieldHit } from '../../../../src/screens/worksheet/canvas/fieldHit';
+import { findFieldHit } from '../../../../src/screens/worksheet/canvas/useCanvasTaps';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 
 const fireTemplate = getWorksheetTemplate('CW-F');
