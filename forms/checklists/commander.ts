@@ -6,7 +6,10 @@ const position = definePositionSection(
 );
 
 const assumeCommand = defineTaskSection('assumeCommand', 'Assume command', [
-  { id: 'getBriefing', text: 'Get a briefing from the current commander' },
+  {
+    id: 'getBriefing',
+    text: 'Get a briefing from the current commander, or from dispatch if first to arrive',
+  },
   { id: 'sizeUp', text: 'Size up the scene' },
   { id: 'announceCommand', text: 'Announce command and name the incident' },
   { id: 'setCommandPost', text: 'Set the command post and announce its location' },

@@ -92,6 +92,7 @@ export function drawChoice(cell: ChoiceCell, section: SectionScope, rect: Rect):
       caption: optionLabel,
       row: cell.row,
       carriesOver,
+      carriesUntil: cell.carriesUntil,
     };
     return drawBox(option, section, getOptionRect(cell, rect, index), choiceGroup);
   });

@@ -7,11 +7,6 @@ import { measureLabel } from './labels';
 import type { LayoutBox } from './stack';
 import type { TextStyle } from './textStyles';
 
-const MIN_HEIGHT = 200;
-
-/** Far more than a row's, so that a sketch takes most of the free height of its page. */
-const MAX_STRETCH = 500;
-
 function drawBackground(rect: Rect, guide: SketchGuide): PageElement[] {
   const { gridPath, guidePath, labels } = getSketchBackground(
     { width: rect.w, height: rect.h },
@@ -38,12 +33,15 @@ function drawBackground(rect: Rect, guide: SketchGuide): PageElement[] {
   ];
 }
 
-export function layoutSketch({ guide }: SketchBlock, section: SectionDefinition): LayoutBox {
+export function layoutSketch(
+  { guide, height }: SketchBlock,
+  section: SectionDefinition,
+): LayoutBox {
   const { id, title, carriesOver } = section;
   const identity = { id: `${id}.drawing`, section: id, label: title, carriesOver };
   return {
-    minHeight: MIN_HEIGHT,
-    maxStretch: MAX_STRETCH,
+    minHeight: height,
+    maxStretch: 0,
     draw: rect => [
       ...drawBackground(rect, guide),
       strokeRect(rect),

@@ -2,6 +2,7 @@ import { createTableRow } from '../../src/domain/fields/tableRows';
 import { splitIntoChunks } from '../../src/domain/splitIntoChunks';
 import type { FieldRow } from '../../src/domain/template';
 import type {
+  CellOptions,
   FieldCell,
   GridBlock,
   GridCell,
@@ -10,7 +11,8 @@ import type {
   TableDefinition,
 } from './definition';
 
-interface TableOptions extends TableDefinition, Pick<GridBlock, 'footers'> {
+interface TableOptions
+  extends TableDefinition, Pick<GridBlock, 'footers'>, Pick<CellOptions, 'carriesUntil'> {
   columns: FieldCell[];
   /** 2 prints a narrow table two rows across. */
   rowsPerLine?: number;
@@ -38,10 +40,10 @@ export function defineRows(
 
 /** A table that the user can extend past `printedRowCount`. */
 export function defineTable(options: TableOptions): GridBlock {
-  const { columns, rowsPerLine = 1, footers, ...table } = options;
+  const { columns, rowsPerLine = 1, footers, carriesUntil, ...table } = options;
   const rows = createPrintedRows(table).map((row): GridCell[] => [
     { kind: 'caption', style: 'rowNumber', label: String(row.number) },
-    ...columns.map(column => ({ ...column, row })),
+    ...columns.map(column => ({ ...column, row, carriesUntil })),
   ]);
   const lines = splitIntoChunks(rows, rowsPerLine).map(line => line.flat());
   return { kind: 'grid', rows: lines, footers, table };

@@ -8,7 +8,7 @@ import type {
   WorksheetCode,
 } from '../../src/domain/template';
 
-export interface CellOptions {
+export interface CellOptions extends Pick<Field, 'carriesUntil'> {
   /** The id of the section that a moved cell came from, which stays the prefix of its field id. */
   idPrefix?: string;
   /** Relative width. The spans of a row of labeled cells add up to 12, so that its rules align. */
@@ -97,6 +97,8 @@ export interface RecordsBlock {
 export interface SketchBlock {
   kind: 'sketch';
   guide: SketchGuide;
+  /** In points. Permanent: strokes are stored as fractions of the area. */
+  height: number;
 }
 
 export interface TaskDefinition {
@@ -117,7 +119,7 @@ export interface SectionDefinition {
   id: string;
   title: string;
   prompt?: string;
-  /** Whether "Copy from OP n" offers the section. `isCarriedOver` selects its fields. */
+  /** Whether "Copy from OP n" offers the section. */
   carriesOver?: boolean;
   /** A section of printed text alone. It has no number and is not listed in the template. */
   isReference?: boolean;

@@ -1,15 +1,14 @@
-import type { SketchGuide } from '../../src/domain/template';
 import { defineText, defineTime } from './cells';
-import type { RowBlock, SectionDefinition, TaskDefinition } from './definition';
+import type { RowBlock, SectionDefinition, SketchBlock, TaskDefinition } from './definition';
 
 const SIGN_OFF_TIME_SPAN = 1.25;
 
 export function defineSketchSection(
   title: string,
-  guide: SketchGuide,
+  area: Omit<SketchBlock, 'kind'>,
   prompt: string,
 ): SectionDefinition {
-  return { id: 'sketch', title, prompt, carriesOver: true, blocks: [{ kind: 'sketch', guide }] };
+  return { id: 'sketch', title, prompt, carriesOver: true, blocks: [{ kind: 'sketch', ...area }] };
 }
 
 /** A name and a time for each reviewer. `titles` is keyed by the reviewer's id. */

@@ -22,11 +22,17 @@ const sizeUp: SectionDefinition = {
   blocks: [
     [defineText('location', 'Location'), defineText('nature', 'Nature of incident')],
     [
-      defineTime('dispatched', 'Dispatched'),
-      defineTime('onScene', 'On scene'),
+      defineText('startDate', 'Incident start date', { span: 2 }),
+      defineTime('dispatched', 'Dispatched', { span: 1.25 }),
+      defineTime('onScene', 'On scene', { span: 1.25 }),
       defineTime('commandEstablished', 'Command established'),
       defineText('commandName', 'Command name', { span: 3 }),
-      defineOneOf('commandType', 'Command', { single: 'Single', unified: 'Unified' }, { span: 3 }),
+      defineOneOf(
+        'commandType',
+        'Command',
+        { single: 'Single', unified: 'Unified' },
+        { span: 2.5 },
+      ),
     ],
     [defineText('commandPost', 'Command post'), defineText('staging', 'Staging')],
     WEATHER_ROW,
@@ -44,6 +50,10 @@ const situation: SectionDefinition = {
   blocks: [
     [defineMultiline('summary', 'Summary', 2, { carriesOver: false })],
     [defineMultiline('hazards', 'Responder hazards and precautions', 2)],
+    [
+      defineOneOf('safetyPlanRequired', 'Site safety plan required', { yes: 'Yes', no: 'No' }),
+      defineText('safetyPlanLocation', 'Site safety plan location', { span: 8 }),
+    ],
   ],
 };
 
@@ -57,12 +67,14 @@ const objectives: SectionDefinition = {
       id: 'objectives',
       rowLabel: 'Objective',
       printedRowCount: 4,
+      carriesUntil: '.met',
       columns: [
         defineText('objective', 'Objective', { span: 3 }),
         defineText('assignedTo', 'Assigned to', { suggests: 'division' }),
         defineTime('met', 'Met'),
       ],
     }),
+    [defineMultiline('emphasis', 'Command emphasis for this period', 2, { carriesOver: false })],
   ],
 };
 
@@ -106,26 +118,29 @@ const people: SectionDefinition = {
 
 const sketch = defineSketchSection(
   'Situation sketch',
-  'northArrow',
+  { guide: 'northArrow', height: 332.75 },
   'Show affected and threatened areas, divisions, command post, staging, access.',
 );
 
 const resources: SectionDefinition = {
   id: 'resources',
   title: 'Resources',
+  carriesOver: true,
   blocks: [
     defineTable({
       id: 'resources',
       rowLabel: 'Resource',
       printedRowCount: 12,
+      carriesUntil: '.released',
       columns: [
         defineText('resource', 'Resource', { span: 3 }),
         defineText('identifier', 'Identifier', { span: 2, suggests: 'unit' }),
-        defineCount('personnel', 'Personnel'),
-        defineTime('ordered', 'Ordered'),
-        defineTime('eta', 'ETA', { isPlanned: true }),
-        defineCheckbox('arrived', 'Arrived'),
+        defineCount('personnel', 'Personnel', { carriesOver: true }),
+        defineTime('ordered', 'Ordered', { carriesOver: true }),
+        defineTime('eta', 'ETA', { isPlanned: true, carriesOver: true }),
+        defineCheckbox('arrived', 'Arrived', { carriesOver: true }),
         defineText('assignment', 'Assignment/status', { span: 4, suggests: 'division' }),
+        defineTime('released', 'Released'),
       ],
       unitColumns: {
         name: ['resource', 'identifier'],
@@ -196,6 +211,19 @@ const closeout: SectionDefinition = {
   ],
 };
 
+const preparer: SectionDefinition = {
+  id: 'preparer',
+  title: 'Prepared by',
+  blocks: [
+    [
+      defineText('name', 'Name', { span: 3 }),
+      defineText('position', 'Position/title', { span: 3 }),
+      defineText('signature', 'Signature'),
+      defineTime('signed', 'Signed'),
+    ],
+  ],
+};
+
 export const allHazardsWorksheet: WorksheetDefinition = {
   code: 'CW-A',
   title: 'All Hazards Command Worksheet',
@@ -203,6 +231,6 @@ export const allHazardsWorksheet: WorksheetDefinition = {
   pages: [
     [sizeUp, situation, objectives, organization, people],
     [sketch, resources],
-    [actions, notifications, closeout],
+    [actions, notifications, closeout, preparer],
   ],
 };

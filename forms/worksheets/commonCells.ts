@@ -3,9 +3,13 @@ import { defineCount, defineFormula, defineText, type RowBlock } from '../schema
 
 export const YES_NO_UNKNOWN = { yes: 'Yes', no: 'No', unknown: 'Unknown' };
 
-export const WEATHER_ROW: RowBlock = [
+export const WIND_CELLS: RowBlock = [
   defineText('windFrom', 'Wind from', { span: 2, carriesOver: false }),
   defineText('windSpeed', 'Wind mph', { span: 2, carriesOver: false }),
+];
+
+export const WEATHER_ROW: RowBlock = [
+  ...WIND_CELLS,
   defineText('temperature', 'Temperature °F', { span: 2, carriesOver: false }),
   defineText('forecast', 'Forecast', { span: 6, carriesOver: false }),
 ];

@@ -53,11 +53,12 @@ const agencies: SectionDefinition = {
           defineText('channel', 'Channel', { span: 1.3 }),
         ],
         [
-          defineText('resources', 'Resources/services', { span: 4.8 }),
-          defineCount('personnel', 'Personnel', { span: 1.2 }),
-          defineText('limitations', 'Limitations', { span: 2.5 }),
+          defineText('resources', 'Resources/services', { span: 3.4 }),
+          defineText('condition', 'Resource condition', { span: 1.8 }),
+          defineCount('personnel', 'Personnel', { span: 1, carriesOver: true }),
+          defineText('limitations', 'Limitations', { span: 2.3 }),
           defineCheckbox('canCommit', 'Can commit agency', { span: 2.2, carriesOver: true }),
-          defineTime('checkedIn', 'Checked in', { span: 1.3 }),
+          defineTime('checkedIn', 'Checked in', { span: 1.3, carriesOver: true }),
         ],
       ],
     }),
@@ -92,8 +93,8 @@ const stakeholders: SectionDefinition = {
         defineText('name', 'Organization/name'),
         definePhone('phone', 'Phone'),
         defineText('concern', 'Concern', { span: 1.5 }),
-        defineTime('lastUpdated', 'Last updated'),
-        defineTime('nextDue', 'Next due', { isPlanned: true }),
+        defineTime('lastUpdated', 'Last updated', { carriesOver: true }),
+        defineTime('nextDue', 'Next due', { isPlanned: true, carriesOver: true }),
       ],
     }),
   ],
@@ -102,13 +103,15 @@ const stakeholders: SectionDefinition = {
 const requests: SectionDefinition = {
   id: 'requests',
   title: 'Requests and issues',
+  carriesOver: true,
   blocks: [
     defineTable({
       id: 'requests',
       rowLabel: 'Request',
       printedRowCount: 10,
+      carriesUntil: '.closed',
       columns: [
-        defineTime('time', 'Time'),
+        defineTime('time', 'Time', { carriesOver: true }),
         defineText('agency', 'Agency', { suggests: 'agency' }),
         defineText('request', 'Request/issue', { span: 2.2 }),
         defineText('referredTo', 'Referred to'),
@@ -165,14 +168,16 @@ const agreements: SectionDefinition = {
 const demobilization: SectionDefinition = {
   id: 'demobilization',
   title: 'Demobilization',
+  carriesOver: true,
   blocks: [
     defineTable({
       id: 'demobilization',
       rowLabel: 'Release',
       printedRowCount: 10,
+      carriesUntil: '.released',
       columns: [
         defineText('agency', 'Agency', { suggests: 'agency' }),
-        defineTime('neededBack', 'Needed back by', { isPlanned: true }),
+        defineTime('neededBack', 'Needed back by', { isPlanned: true, carriesOver: true }),
         defineTime('released', 'Released'),
         defineText('outstanding', 'Outstanding items', { span: 2.4 }),
       ],

@@ -74,10 +74,7 @@ const instructions: SectionDefinition = {
   title: 'Public instructions',
   carriesOver: true,
   blocks: [
-    [
-      defineAnyOf('action', 'Action', PUBLIC_ACTIONS, { carriesOver: false }),
-      defineText('area', 'Area'),
-    ],
+    [defineAnyOf('action', 'Action', PUBLIC_ACTIONS), defineText('area', 'Area')],
     [
       defineText('closures', 'Closures'),
       defineText('shelterSite', 'Shelter/reunification site'),
@@ -169,17 +166,20 @@ const releases: SectionDefinition = {
 const mediaLog: SectionDefinition = {
   id: 'mediaLog',
   title: 'Media log',
+  carriesOver: true,
   blocks: [
     defineTable({
       id: 'mediaLog',
       rowLabel: 'Inquiry',
       printedRowCount: 12,
+      carriesUntil: '.answered',
       columns: [
-        defineTime('time', 'Time'),
+        defineTime('time', 'Time', { carriesOver: true }),
         defineText('outlet', 'Outlet/reporter'),
         definePhone('phone', 'Phone'),
-        defineText('question', 'Question', { span: 2 }),
-        defineTime('deadline', 'Deadline', { isPlanned: true }),
+        defineText('question', 'Question', { span: 1.8 }),
+        defineText('takenBy', 'Taken by', { span: 0.7 }),
+        defineTime('deadline', 'Deadline', { isPlanned: true, carriesOver: true }),
         defineTime('answered', 'Answered'),
       ],
     }),

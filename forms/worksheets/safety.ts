@@ -84,7 +84,7 @@ const analysis: SectionDefinition = {
         defineMultiline('hazards', 'Hazards/risks', 2, { span: 2 }),
         defineMultiline('mitigations', 'Mitigations', 2, { span: 2 }),
         defineText('assignedTo', 'Assigned to', { suggests: 'division' }),
-        defineTime('inPlace', 'In place'),
+        defineTime('inPlace', 'In place', { carriesOver: true }),
       ],
     }),
   ],
@@ -175,7 +175,7 @@ const medicalPlan: SectionDefinition = {
 
 const sketch = defineSketchSection(
   'Site plan',
-  'none',
+  { guide: 'none', height: 355.75 },
   'Show hazards, no-entry zones, escape routes, rehab.',
 );
 
@@ -200,17 +200,19 @@ const monitoring: SectionDefinition = {
 const stoppages: SectionDefinition = {
   id: 'stoppages',
   title: 'Operations stopped or altered',
+  carriesOver: true,
   blocks: [
     defineTable({
       id: 'stoppages',
       rowLabel: 'Operation',
       printedRowCount: 6,
+      carriesUntil: '.resumed',
       columns: [
-        defineTime('time', 'Time'),
+        defineTime('time', 'Time', { carriesOver: true }),
         defineText('condition', 'Unsafe act/condition'),
         defineText('correction', 'Correction'),
         defineTime('commanderTold', 'IC told'),
-        defineTime('resumed', 'Resumed', { spanStart: '.time' }),
+        defineTime('resumed', 'Resumed'),
       ],
     }),
   ],

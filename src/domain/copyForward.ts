@@ -1,4 +1,5 @@
 import { findField } from './fields/fieldLookup';
+import { resolveOperand } from './formulas/formula';
 import type { Stroke } from './sketch/stroke';
 import type { Field, TemplateSection, WorksheetTemplate } from './template';
 import type { FieldValue, WorksheetEntry } from './worksheet';
@@ -26,7 +27,10 @@ export function getCopyableSections(
   template: WorksheetTemplate,
   source: WorksheetContent,
 ): CopyableSection[] {
-  const copyableFields = getFilledFields(template, source).filter(field => field.carriesOver);
+  const copyableFields = getFilledFields(template, source).filter(
+    ({ carriesOver, carriesUntil, row }) =>
+      carriesOver && !(carriesUntil && source.values[resolveOperand(carriesUntil, row)]),
+  );
   return template.sections
     .map(section => ({
       section,

@@ -82,6 +82,8 @@ export interface Field {
   maxLength?: number;
   /** Whether "Copy from OP n" may copy the value. */
   carriesOver?: boolean;
+  /** The field, such as Met or Lifted, whose value marks this one as finished and not to be copied. */
+  carriesUntil?: Operand;
 }
 
 /** A printed field. Its rectangle is the area that the value is drawn in. */

@@ -1,10 +1,10 @@
-import { defineSketchSection } from '../../forms/schema';
+import { defineMultiline } from '../../forms/schema';
 
-/** A one-page form whose sketch takes up whatever `blocks` leave. */
+/** A one-page form whose notes box takes up whatever `blocks` leave. */
 export function defineForm(...blocks) {
   const sections = [
     { id: 'scene', title: 'Scene', blocks },
-    defineSketchSection('Sketch', 'northArrow', 'Show the scene.'),
+    { id: 'notes', title: 'Notes', blocks: [[defineMultiline('text', 'Notes', 15)]] },
   ];
   return { code: 'CW-A', title: 'Test form', shortTitle: 'Test', pages: [sections] };
 }

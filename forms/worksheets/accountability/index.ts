@@ -78,6 +78,7 @@ const roster: SectionDefinition = {
       id: 'roster',
       rowLabel: 'Crew',
       printedRowCount: 18,
+      carriesUntil: '.released',
       columns: [
         defineText('unit', 'Unit', { suggests: 'unit' }),
         defineText('agency', 'Agency', { span: 1.3, suggests: 'agency' }),

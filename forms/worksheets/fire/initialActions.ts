@@ -27,11 +27,12 @@ export const sizeUp: SectionDefinition = {
       defineText('incidentCommander', 'Incident Commander', { span: 3 }),
     ],
     [
-      defineText('channel', 'Channel'),
-      defineTime('dispatched', 'Dispatched'),
-      defineTime('onScene', 'On scene'),
-      defineTime('walkaroundComplete', '360 complete'),
+      defineText('channel', 'Channel', { span: 3 }),
+      defineTime('dispatched', 'Dispatched', { span: 1.3 }),
+      defineTime('onScene', 'On scene', { span: 1.3 }),
+      defineTime('walkaroundComplete', '360 complete', { span: 1.4 }),
       defineCheckbox('walkaroundNotPossible', '360 not possible'),
+      defineText('commandPost', 'Command post', { span: 3 }),
     ],
     [
       defineText('occupancy', 'Occupancy'),
@@ -123,11 +124,12 @@ export const benchmarks: SectionDefinition = {
   id: 'benchmarks',
   title: 'Benchmarks',
   prompt: 'Enter the time reached.',
-  blocks: defineRows(defineTime, 6, {
+  blocks: defineRows(defineTime, 7, {
     waterSupply: 'Water supply',
     twoOut: 'Two-out in place',
     ricInPlace: 'RIC in place',
     waterOnFire: 'Water on fire',
+    backupLine: 'Backup line',
     primaryAllClear: 'Primary all clear',
     ventilation: 'Ventilation',
     extensionChecked: 'Extension checked',
@@ -136,5 +138,6 @@ export const benchmarks: SectionDefinition = {
     gasOff: 'Gas off',
     electricOff: 'Electric off',
     lossStopped: 'Loss stopped',
+    fireOut: 'Fire out',
   }),
 };

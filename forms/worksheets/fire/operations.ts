@@ -44,7 +44,7 @@ export const clock: SectionDefinition = {
 
 export const sketch = defineSketchSection(
   'Tactical sketch',
-  'buildingSides',
+  { guide: 'buildingSides', height: 224 },
   'Show fire, hose lines, ladders, hydrants, apparatus, exposures, collapse zone.',
 );
 
@@ -105,9 +105,11 @@ export const requests: SectionDefinition = {
   id: 'requests',
   title: 'Requests',
   prompt: 'Enter the time requested.',
-  blocks: defineRows(defineTime, 6, {
+  blocks: defineRows(defineTime, 7, {
     secondAlarm: 'Second alarm',
     thirdAlarm: 'Third alarm',
+    fourthAlarm: 'Fourth alarm',
+    fifthAlarm: 'Fifth alarm',
     furtherAlarm: 'Further alarm',
     ems: 'EMS',
     police: 'Police',

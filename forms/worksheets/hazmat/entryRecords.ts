@@ -1,5 +1,4 @@
 import {
-  defineAnyOf,
   defineCheckbox,
   defineCount,
   defineFormula,
@@ -10,12 +9,6 @@ import {
   type SectionDefinition,
   type TextCell,
 } from '../../schema';
-
-const CLOSING_STEPS = {
-  debriefing: 'Debriefing',
-  exposureRecords: 'Exposure records',
-  wasteSecured: 'Waste secured',
-};
 
 function defineVitalSigns(idSuffix: string, headingGroup: string): TextCell[] {
   return Object.entries({ pulse: 'Pulse', pressure: 'BP', temperature: 'Temperature' }).map(
@@ -98,22 +91,5 @@ export const medicalMonitoring: SectionDefinition = {
         defineCheckbox('cleared', 'Cleared'),
       ],
     }),
-  ],
-};
-
-export const termination: SectionDefinition = {
-  id: 'termination',
-  title: 'Termination',
-  blocks: [
-    [
-      defineText('controlMethod', 'Control method', { span: 6 }),
-      defineTime('releaseControlled', 'Release controlled'),
-      defineText('cleanupContractor', 'Cleanup contractor'),
-    ],
-    [
-      defineText('transferredTo', 'Site transferred to'),
-      defineAnyOf('completed', 'Completed', CLOSING_STEPS, { span: 6 }),
-      defineTime('commandTerminated', 'Command terminated'),
-    ],
   ],
 };

@@ -9,6 +9,8 @@ import {
   defineTable,
   defineText,
   defineTime,
+  type CheckboxCell,
+  type RowBlock,
   type SectionDefinition,
 } from '../../schema';
 import { WEATHER_ROW } from '../commonCells';
@@ -83,8 +85,25 @@ export const product: SectionDefinition = {
         meter: 'Meter',
       }),
     ],
+    [
+      defineText('shipper', 'Shipper'),
+      definePhone('shipperPhone', 'Shipper phone'),
+      defineText('consignee', 'Consignee'),
+      definePhone('consigneePhone', 'Consignee phone'),
+    ],
   ],
 };
+
+/** An order carries over, with its check mark and time, until it is lifted. */
+function defineOrderRow(checkbox: CheckboxCell, id: string, noun: string): RowBlock {
+  const carryOptions = { carriesOver: true, carriesUntil: `protectiveActions.${id}Lifted` };
+  return [
+    { ...checkbox, ...carryOptions },
+    defineText(`${id}Area`, `${noun} area`, { span: 6, ...carryOptions }),
+    defineTime(`${id}Ordered`, `${noun} ordered`, carryOptions),
+    defineTime(`${id}Lifted`, `${noun} lifted`),
+  ];
+}
 
 export const protectiveActions: SectionDefinition = {
   id: 'protectiveActions',
@@ -107,18 +126,8 @@ export const protectiveActions: SectionDefinition = {
       defineText('warmZone', 'Warm zone boundary'),
       defineText('coldZone', 'Cold zone boundary'),
     ],
-    [
-      defineCheckbox('evacuate', 'Evacuate'),
-      defineText('evacuationArea', 'Evacuation area', { span: 6 }),
-      defineTime('evacuationOrdered', 'Evacuation ordered'),
-      defineTime('evacuationLifted', 'Evacuation lifted'),
-    ],
-    [
-      defineCheckbox('shelter', 'Shelter in place'),
-      defineText('shelterArea', 'Shelter area', { span: 6 }),
-      defineTime('shelterOrdered', 'Shelter ordered'),
-      defineTime('shelterLifted', 'Shelter lifted'),
-    ],
+    defineOrderRow(defineCheckbox('evacuate', 'Evacuate'), 'evacuation', 'Evacuation'),
+    defineOrderRow(defineCheckbox('shelter', 'Shelter in place'), 'shelter', 'Shelter'),
     [
       defineOneOf('mode', 'Mode', MODES, { span: 6, carriesOver: false }),
       defineCount('exposed', 'Exposed', { span: 1.5 }),
@@ -151,6 +160,6 @@ export const notifications: SectionDefinition = {
 
 export const sketch = defineSketchSection(
   'Site plan',
-  'northArrow',
+  { guide: 'northArrow', height: 376.5 },
   'Show wind, release, zones, decon corridor, access point, command post, escape routes, assembly area.',
 );

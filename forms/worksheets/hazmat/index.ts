@@ -1,5 +1,6 @@
 import type { WorksheetDefinition } from '../../schema';
-import { airMonitoring, entryLog, medicalMonitoring, termination } from './entryRecords';
+import { benchmarks, controlActions, mutualAid, termination } from './control';
+import { airMonitoring, entryLog, medicalMonitoring } from './entryRecords';
 import { notifications, product, protectiveActions, scene, sketch } from './firstResponse';
 import {
   beforeEntry,
@@ -19,6 +20,7 @@ export const hazmatWorksheet: WorksheetDefinition = {
     [scene, product, protectiveActions, notifications],
     [sketch, organization, properties],
     [ppe, instruments, entryPlan, beforeEntry, planReview],
-    [entryLog, airMonitoring, medicalMonitoring, termination],
+    [entryLog, airMonitoring, medicalMonitoring],
+    [controlActions, benchmarks, mutualAid, termination],
   ],
 };

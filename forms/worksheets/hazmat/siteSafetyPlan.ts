@@ -86,6 +86,10 @@ export const ppe: SectionDefinition = {
       defineText('deconSolution', 'Decon solution'),
       defineCheckbox('runoffContained', 'Runoff contained', { span: 4 }),
     ],
+    [
+      defineText('deconUnit', 'Decon team unit', { suggests: 'unit' }),
+      defineText('deconMembers', 'Decon team members', { span: 8 }),
+    ],
   ],
 };
 

@@ -13,7 +13,7 @@ import { TRIAGE_COLUMNS, TRIAGE_TOTAL } from '../commonCells';
 
 export const sketch = defineSketchSection(
   'Tactical sketch',
-  'buildingSides',
+  { guide: 'buildingSides', height: 351 },
   'Show zones, entrances, CCP, ambulance route, perimeters.',
 );
 
@@ -51,6 +51,7 @@ export const casualties: SectionDefinition = {
     ]),
     [
       defineCount('officersInjured', 'Officers injured'),
+      defineCount('officersKilled', 'Officers killed'),
       defineCount('otherTransport', 'Transported by police/private vehicle'),
       defineCount('unaccounted', 'Unaccounted for'),
     ],

@@ -17,7 +17,7 @@ const THREAT_STATES = {
   hostages: 'Hostages',
   fled: 'Fled',
   inCustody: 'In custody',
-  down: 'Down',
+  down: 'Incapacitated or dead',
   unknown: 'Unknown',
 };
 const THREAT_HAZARDS = { explosives: 'Suspected explosives', fire: 'Fire', armor: 'Body armor' };

@@ -59,7 +59,7 @@ export const patients: SectionDefinition = {
 function defineCapacityColumns(category: TriageCategory, headingGroup: string): TextCell[] {
   const [capacityId, sentId] = [`${category}Capacity`, `${category}Sent`];
   const columns = [
-    defineCount(capacityId, 'Can take'),
+    defineCount(capacityId, 'Can take', { carriesOver: true }),
     defineCount(sentId, 'Sent', { defaultFormula: { kind: 'hospitalSent', category } }),
     defineFormula(`${category}Open`, 'Open', {
       kind: 'difference',

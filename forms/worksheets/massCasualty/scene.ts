@@ -9,8 +9,15 @@ import {
   defineTime,
   type SectionDefinition,
 } from '../../schema';
+import { WIND_CELLS } from '../commonCells';
 
 const TRIAGE_METHODS = { start: 'START/JumpSTART', salt: 'SALT', other: 'Other' };
+const HAZARDS = {
+  contamination: 'Contamination',
+  entrapment: 'Entrapment',
+  fire: 'Fire',
+  secondaryThreat: 'Secondary threat',
+};
 
 export const declaration: SectionDefinition = {
   id: 'declaration',
@@ -24,14 +31,7 @@ export const declaration: SectionDefinition = {
       defineText('level', 'Local MCI level', { span: 2 }),
       defineOneOf('method', 'Triage method', TRIAGE_METHODS, { span: 6 }),
     ],
-    [
-      defineAnyOf('hazards', 'Hazards', {
-        contamination: 'Contamination',
-        entrapment: 'Entrapment',
-        fire: 'Fire',
-        secondaryThreat: 'Secondary threat',
-      }),
-    ],
+    [defineAnyOf('hazards', 'Hazards', HAZARDS, { span: 8 }), ...WIND_CELLS],
     [
       defineText('commandChannel', 'Command channel'),
       defineText('medicalChannel', 'Medical channel'),
@@ -80,22 +80,27 @@ export const locations: SectionDefinition = {
   id: 'locations',
   title: 'Locations',
   carriesOver: true,
-  blocks: defineRows(defineText, 3, {
-    commandPost: 'Command post',
-    treatmentArea: 'Treatment area',
-    loadingPoint: 'Loading point',
-    ambulanceStaging: 'Ambulance staging area',
-    routeIn: 'Route in',
-    routeOut: 'Route out',
-    landingZone: 'Landing zone',
-    morgue: 'Temporary morgue',
-    familyArea: 'Family area',
-  }),
+  blocks: [
+    ...defineRows(defineText, 4, {
+      commandPost: 'Command post',
+      deconArea: 'Decon area',
+      treatmentArea: 'Treatment area',
+      loadingPoint: 'Loading point',
+    }),
+    ...defineRows(defineText, 3, {
+      ambulanceStaging: 'Ambulance staging area',
+      routeIn: 'Route in',
+      routeOut: 'Route out',
+      landingZone: 'Landing zone',
+      morgue: 'Temporary morgue',
+      familyArea: 'Family area',
+    }),
+  ],
 };
 
 export const sketch = defineSketchSection(
   'Site plan',
-  'northArrow',
+  { guide: 'northArrow', height: 358.25 },
   'Show treatment areas and one-way ambulance flow.',
 );
 

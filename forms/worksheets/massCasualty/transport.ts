@@ -16,6 +16,7 @@ export const transportResources: SectionDefinition = {
   id: 'transportResources',
   title: 'Transport resources',
   prompt: 'Available means staged and not yet committed.',
+  carriesOver: true,
   blocks: [
     Object.entries(VEHICLE_KINDS).map(([id, label]) =>
       defineCount(`${id}Requested`, `${label} requested`),
@@ -24,10 +25,11 @@ export const transportResources: SectionDefinition = {
       id: 'vehicles',
       rowLabel: 'Vehicle',
       printedRowCount: 20,
+      carriesUntil: '.committed',
       columns: [
         defineText('unit', 'Unit', { span: 2, suggests: 'unit' }),
         defineOneOf('kind', 'Kind', VEHICLE_KINDS, { span: 2 }),
-        defineTime('staged', 'Staged', { span: 1 }),
+        defineTime('staged', 'Staged', { span: 1, carriesOver: true }),
         defineTime('committed', 'Committed', { span: 1, spanStart: '.staged' }),
       ],
       unitColumns: { name: ['unit'] },

@@ -29,6 +29,7 @@ function copyToRow(field: Field, firstRow: FieldRow, row: FieldRow): Field {
     choiceGroup: choiceGroup && { ...choiceGroup, id: toRowId(choiceGroup.id) },
     row,
     carriesOver: field.carriesOver,
+    carriesUntil: field.carriesUntil,
   };
 }
 
