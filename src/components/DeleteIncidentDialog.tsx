@@ -3,7 +3,7 @@ import type { IncidentSummary } from '../domain/incident';
 import { formatCount } from '../domain/plural';
 import { useAppDispatch } from '../redux/hooks';
 import { deleteIncident } from '../redux/incidents/thunks';
-import ConfirmDialog from './ui/ConfirmDialog';
+import { ConfirmDialog } from './ui';
 
 interface Props {
   incident: IncidentSummary;

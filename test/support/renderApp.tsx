@@ -54,3 +54,9 @@ export async function typeText(label: string, ...texts: string[]) {
 export async function blurInput(label: string) {
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
 }
+
+/** `label` is "Start date", "Start time", "End date" or "End time". */
+export async function pickValue(label: string, value: string) {
+  await pressControl(new RegExp(`^${label}`));
+  await typeText(`${label} picker`, value);
+}

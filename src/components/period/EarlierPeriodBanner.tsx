@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLatestPeriod, selectPeriod } from '../../redux/incidents/selectors';
-import ScreenBanner from '../ui/ScreenBanner';
+import { ScreenBanner } from '../ui';
 import { useSwitchPeriod } from './useSwitchPeriod';
 
 interface Props {

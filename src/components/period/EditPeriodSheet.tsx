@@ -33,6 +33,7 @@ export default function EditPeriodSheet({ periodId, onClose }: Props): ReactElem
       saveLabel="Save"
       incidentId={period.incidentId}
       periodIndex={period.index}
+      draftKey={`${period.incidentId}/editPeriod/${periodId}`}
       initialDraft={initialDraft}
       onSave={savePeriod}
       onClose={onClose}

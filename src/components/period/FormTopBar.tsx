@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
-import TopBar from '../ui/TopBar';
-import SaveStatusLine from './SaveStatusLine';
+import { BarCaption, TopBar } from '../ui';
+import SaveStatusLabel from './SaveStatusLabel';
 
 interface Props {
   periodId: string;
@@ -12,11 +13,16 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Truncates the incident's name first, so the period and the save status stay visible. */
 export default function FormTopBar({ periodId, title, onBack, children }: Props): ReactElement {
-  const period = useAppSelector(state => selectPeriod(state, periodId));
-  const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
-  const subtitle = period && incident && (
-    <SaveStatusLine context={incident.name} periodIndex={period.index} />
+  const periodIndex = useAppSelector(state => selectPeriod(state, periodId)?.index);
+  const incidentName = useAppSelector(state => selectPeriodIncident(state, periodId)?.name);
+  const subtitle = incidentName !== undefined && (
+    <View style={styles.subtitle}>
+      <BarCaption isShrinkable>{incidentName}</BarCaption>
+      <BarCaption>{`· OP ${periodIndex} ·`}</BarCaption>
+      <SaveStatusLabel />
+    </View>
   );
   return (
     <TopBar title={title} subtitle={subtitle} onBack={onBack}>
@@ -24,3 +30,7 @@ export default function FormTopBar({ periodId, title, onBack, children }: Props)
     </TopBar>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', flexShrink: 1, gap: 3 },
+});

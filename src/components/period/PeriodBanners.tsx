@@ -6,7 +6,7 @@ import { selectPeriod } from '../../redux/incidents/selectors';
 import { spacing } from '../../theme/metrics';
 import OutcomeBanner from '../parClock/OutcomeBanner';
 import ParClockBanner from '../parClock/ParClockBanner';
-import { RowWidthContext } from '../ui/RowWidthContext';
+import { RowWidthContext } from '../ui';
 import EarlierPeriodBanner from './EarlierPeriodBanner';
 
 type Props = ComponentProps<typeof EarlierPeriodBanner>;

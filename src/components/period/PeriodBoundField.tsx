@@ -3,9 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatDate, formatTime, type Timestamp } from '../../domain/timestamp';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
-import FieldLabel from '../ui/FieldLabel';
-import FieldMessage from '../ui/FieldMessage';
-import PickerButton from './PickerButton';
+import Icon from '../icons/Icon';
+import { AppText, FieldLabel, FieldMessage, Touchable, useFieldBoxStyles } from '../ui';
 
 interface Props {
   label: string;
@@ -61,7 +60,45 @@ export default function PeriodBoundField(props: Props): ReactElement {
   );
 }
 
+interface PickerButtonProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: string;
+  isOpen: boolean;
+  isInvalid: boolean;
+  onPress: () => void;
+}
+
+function PickerButton(props: PickerButtonProps): ReactElement {
+  const { mode, label, value, isOpen, isInvalid, onPress } = props;
+  const boxStyles = useFieldBoxStyles();
+  return (
+    <Touchable
+      aria-label={`${label}, ${value}`}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      style={[
+        boxStyles.box,
+        styles.button,
+        styles[mode],
+        isOpen && boxStyles.focused,
+        isInvalid && boxStyles.invalid,
+      ]}
+    >
+      <Icon
+        name={mode === 'date' ? 'calendar' : 'clock'}
+        size={18}
+        color={isOpen ? 'accent' : 'textSecondary'}
+      />
+      <AppText variant="bodyStrong">{value}</AppText>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  date: { flexGrow: 3 },
+  time: { flexGrow: 1 },
 });

@@ -1,51 +1,53 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { validatePeriod, type PeriodDraft } from '../../domain/incidentValidation';
 import {
-  DEFAULT_DURATION_MINUTES,
   formatUtcOffset,
+  getWallClockMinutes,
   isInDeviceZone,
+  MINUTES_PER_HOUR,
   setRangeBound,
   setRangeDuration,
 } from '../../domain/periods';
-import AppText from '../ui/AppText';
-import FieldMessage from '../ui/FieldMessage';
-import TextField from '../ui/TextField';
+import { spacing } from '../../theme/metrics';
+import { AppText, Chip, FieldMessage, TextField } from '../ui';
 import PeriodBoundField from './PeriodBoundField';
-import DurationChips from './DurationChips';
+
+const DURATION_HOURS = [4, 8, 12, 24];
 
 interface Props {
   draft: PeriodDraft;
-  onChange: (draft: PeriodDraft) => void;
+  onChange: (patch: Partial<PeriodDraft>) => void;
   overlapWarning?: string;
-  /** For a draft of the default duration: the end moves with the start until the user picks one. */
-  keepsDuration?: boolean;
+  /** The end follows the start at this duration until the user picks an end. */
+  initialLinkedMinutes?: number;
   completedByRef?: Ref<TextInput>;
 }
 
 export default function PeriodFields(props: Props): ReactElement {
-  const { draft, onChange, overlapWarning, keepsDuration = false, completedByRef } = props;
+  const { draft, onChange, overlapWarning, initialLinkedMinutes, completedByRef } = props;
   const [openPickerLabel, setOpenPickerLabel] = useState<string | null>(null);
-  const [isEndLinked, setIsEndLinked] = useState(keepsDuration);
   // Not read from `draft`, where an end in the hour that DST skips is one hour later.
-  const [linkedMinutes, setLinkedMinutes] = useState(DEFAULT_DURATION_MINUTES);
+  const [linkedMinutes, setLinkedMinutes] = useState(initialLinkedMinutes);
+  const durationMinutes = getWallClockMinutes(draft);
   const errors = validatePeriod(draft);
   const pickerProps = { openPickerLabel, onOpenPickerChange: setOpenPickerLabel };
 
   function changeStart(wallClock: string): void {
     const range = setRangeBound(draft, 'start', wallClock);
-    const { end } = isEndLinked ? setRangeDuration(range, linkedMinutes) : range;
-    onChange({ ...draft, start: range.start, end });
+    onChange(linkedMinutes === undefined ? range : setRangeDuration(range, linkedMinutes));
   }
 
   function changeEnd(wallClock: string): void {
-    setIsEndLinked(false);
-    onChange({ ...draft, ...setRangeBound(draft, 'end', wallClock) });
+    setLinkedMinutes(undefined);
+    onChange(setRangeBound(draft, 'end', wallClock));
   }
 
   function changeDuration(wallClockMinutes: number): void {
-    setLinkedMinutes(wallClockMinutes);
-    onChange({ ...draft, ...setRangeDuration(draft, wallClockMinutes) });
+    if (linkedMinutes !== undefined) {
+      setLinkedMinutes(wallClockMinutes);
+    }
+    onChange(setRangeDuration(draft, wallClockMinutes));
   }
 
   return (
@@ -61,7 +63,17 @@ export default function PeriodFields(props: Props): ReactElement {
       {overlapWarning !== undefined && errors.end === undefined && (
         <FieldMessage tone="warning" message={overlapWarning} />
       )}
-      <DurationChips range={draft} onSelect={changeDuration} />
+      <View role="group" aria-label="Length" style={styles.chips}>
+        {DURATION_HOURS.map(hours => (
+          <Chip
+            key={hours}
+            label={`${hours} h`}
+            isOnCard
+            isSelected={durationMinutes === hours * MINUTES_PER_HOUR}
+            onPress={() => changeDuration(hours * MINUTES_PER_HOUR)}
+          />
+        ))}
+      </View>
       {!isInDeviceZone(draft) && (
         <AppText variant="caption" color="textSecondary">
           {`Times are those of the scene (UTC${formatUtcOffset(draft.start)}), not of this device.`}
@@ -76,8 +88,12 @@ export default function PeriodFields(props: Props): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
         onFocus={() => setOpenPickerLabel(null)}
-        onChangeText={completedBy => onChange({ ...draft, completedBy })}
+        onChangeText={completedBy => onChange({ completedBy })}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,9 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { flushChanges } from '../../redux/periodContent/thunks';
-import TopBar from '../ui/TopBar';
-import PeriodLoadState from './PeriodLoadState';
+import { ErrorState, LoadingState, TopBar } from '../ui';
 import { useOpenPeriod } from './useOpenPeriod';
 
 interface Props {
@@ -37,5 +36,22 @@ export default function PeriodLoader({ periodId, onBack, children }: Props): Rea
       <TopBar title="Operational period" onBack={onBack} />
       <PeriodLoadState hasFailed={status === 'failed'} onRetry={retryLoad} />
     </>
+  );
+}
+
+interface LoadStateProps {
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
+export function PeriodLoadState({ hasFailed, onRetry }: LoadStateProps): ReactElement {
+  return hasFailed ? (
+    <ErrorState
+      title="Could not open this period"
+      message="Its entries could not be read. Nothing was changed or deleted."
+      onRetry={onRetry}
+    />
+  ) : (
+    <LoadingState label="Loading the operational period" />
   );
 }

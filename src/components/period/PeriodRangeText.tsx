@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PeriodRange } from '../../domain/incident';
 import { formatPeriodRangeParts } from '../../domain/periods';
 import type { ColorName } from '../../theme/themes';
-import AppText from '../ui/AppText';
+import { AppText } from '../ui';
 
 /** The largest text size at which a date, a time and the dash fit one line on a small phone. */
 const MAX_FONT_SCALE = 1.8;

@@ -8,37 +8,45 @@ import {
 } from '../../domain/incidentValidation';
 import { getOverlapWarning } from '../../domain/periods';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriods } from '../../redux/incidents/selectors';
-import AppText from '../ui/AppText';
-import Sheet from '../ui/Sheet';
-import DiscardDialog from '../ui/DiscardDialog';
-import PeriodSheetFields from './PeriodSheetFields';
-import SaveButton from '../ui/SaveButton';
+import RestoredDraftBanner from '../RestoredDraftBanner';
+import { AppText, DiscardDialog, SaveButton, Sheet } from '../ui';
+import PeriodFields from './PeriodFields';
 
-interface Props {
-  title: string;
+interface ContentProps {
   description?: string;
-  saveLabel: string;
   incidentId: string;
   periodIndex: number;
+  draftKey: string;
   initialDraft: PeriodDraft;
+  /** The duration that the end keeps when the start moves. */
+  linkedMinutes?: number;
+}
+
+interface Props extends ContentProps {
+  title: string;
+  saveLabel: string;
   /** The sheet closes once this resolves, and keeps its values if this rejects. */
   onSave: (input: PeriodInput) => Promise<void>;
   onClose: () => void;
 }
 
 export default function PeriodSheet(props: Props): ReactElement {
-  const { title, description, saveLabel, incidentId, periodIndex } = props;
-  const { initialDraft, onSave, onClose } = props;
-  const periods = useAppSelector(state => selectPeriods(state, incidentId));
-  const [draft, setDraft] = useState(initialDraft);
+  const { title, saveLabel, onSave, onClose, ...contentProps } = props;
+  const { draft, hasStoredDraft, clearDraft } = useStoredDraft(props.draftKey, props.initialDraft);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { runAction, isRunning, hasFailed } = useAsyncAction(async () => {
     await onSave(toPeriodInput(draft));
-    onClose();
+    closeSheet();
   });
-  const hasTypedText = draft.completedBy.trim() !== initialDraft.completedBy;
+
+  function closeSheet(): void {
+    onClose();
+    clearDraft();
+  }
+
   const saveButton = (
     <SaveButton
       label={saveLabel}
@@ -54,18 +62,32 @@ export default function PeriodSheet(props: Props): ReactElement {
       <Sheet
         title={title}
         footer={saveButton}
-        onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
+        onClose={hasStoredDraft ? () => setIsConfirmingDiscard(true) : onClose}
       >
-        {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
-        <PeriodSheetFields
-          initialDraft={initialDraft}
-          overlapWarning={getOverlapWarning(draft, periodIndex, periods)}
-          onChange={setDraft}
-        />
+        <SheetContent {...contentProps} />
       </Sheet>
       {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+        <DiscardDialog onDiscard={closeSheet} onClose={() => setIsConfirmingDiscard(false)} />
       )}
+    </>
+  );
+}
+
+/** Reads the draft itself: a value that came through the portal would move the caret. */
+function SheetContent(props: ContentProps): ReactElement {
+  const { description, incidentId, periodIndex, draftKey, initialDraft, linkedMinutes } = props;
+  const periods = useAppSelector(state => selectPeriods(state, incidentId));
+  const { draft, hasStoredDraft, updateDraft, clearDraft } = useStoredDraft(draftKey, initialDraft);
+  return (
+    <>
+      <RestoredDraftBanner hasStoredDraft={hasStoredDraft} onClear={clearDraft} />
+      {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
+      <PeriodFields
+        draft={draft}
+        onChange={updateDraft}
+        overlapWarning={getOverlapWarning(draft, periodIndex, periods)}
+        initialLinkedMinutes={draft.end === initialDraft.end ? linkedMinutes : undefined}
+      />
     </>
   );
 }

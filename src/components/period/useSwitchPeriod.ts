@@ -2,7 +2,7 @@ import type { OperationalPeriod } from '../../domain/incident';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../redux/hooks';
 import { switchPeriod } from '../../redux/incidents/thunks';
-import { showToast } from '../ui/toast';
+import { showToast } from '../ui';
 
 /** Returns a function that makes a period current, or shows a toast if that cannot be stored. */
 export function useSwitchPeriod(

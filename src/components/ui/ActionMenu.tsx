@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../icons/iconPaths';
+import AppText from './AppText';
 import Divider from './Divider';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
@@ -17,14 +18,21 @@ export interface MenuAction {
 
 interface Props {
   title: string;
+  /** Wraps to any length. */
+  description?: string;
   actions: MenuAction[];
   /** Also called before the chosen action runs. */
   onClose: () => void;
 }
 
-export default function ActionMenu({ title, actions, onClose }: Props): ReactElement {
+export default function ActionMenu({ title, description, actions, onClose }: Props): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
+      {description !== undefined && (
+        <AppText color="textSecondary" style={styles.description}>
+          {description}
+        </AppText>
+      )}
       <View>
         {actions.map((action, index) => (
           <Fragment key={action.label}>
@@ -48,3 +56,7 @@ export default function ActionMenu({ title, actions, onClose }: Props): ReactEle
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { textAlign: 'center' },
+});

@@ -14,43 +14,45 @@ interface Props<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Omits the row around the tabs, for use in a top bar. */
+  isInline?: boolean;
 }
 
 export default function Segments<Value extends string>(props: Props<Value>): ReactElement {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, onChange, isInline } = props;
   const styles = useStyles();
-  return (
-    <ScreenRow>
-      <View role="tablist" aria-label={label} style={styles.list}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.tab, isSelected && styles.selectedTab]}>
-                <AppText
-                  variant={isSelected ? 'subheading' : 'body'}
-                  color={isSelected ? 'accent' : 'textSecondary'}
-                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                >
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScreenRow>
+  const tabList = (
+    <View role="tablist" aria-label={label} style={[styles.list, isInline && styles.inlineList]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.tab, isSelected && styles.selectedTab]}>
+              <AppText
+                variant={isSelected ? 'subheading' : 'body'}
+                color={isSelected ? 'accent' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
   );
+  return isInline ? tabList : <ScreenRow>{tabList}</ScreenRow>;
 }
 
 const useStyles = createThemedStyles(theme => ({
   list: { ...getCardStyle(theme), flexDirection: 'row', borderRadius: radius.button },
+  inlineList: { width: '36%' },
   target: { flex: 1, padding: spacing.xs },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
   selectedTab: { backgroundColor: theme.colors.accentTint },

@@ -13,8 +13,13 @@ const BACK_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
+/** The longest title that fits beside three buttons of a phone at the larger size. */
+const MAX_SHORT_TITLE_LENGTH = 17;
+
 interface Props {
   title: string;
+  /** For a title that the user typed: a long one is smaller and takes up to two lines. */
+  wrapsTitle?: boolean;
   subtitle?: ReactNode;
   onBack: () => void;
   backKind?: keyof typeof BACK_BUTTONS;
@@ -23,16 +28,17 @@ interface Props {
 }
 
 export default function TopBar(props: Props): ReactElement {
-  const { title, subtitle, onBack, backKind = 'back', children } = props;
-  const isRegular = !useLayout().isNarrow;
+  const { title, wrapsTitle, subtitle, onBack, backKind = 'back', children } = props;
+  const { isNarrow, isTablet } = useLayout();
+  const isLongTitle = wrapsTitle && !isTablet && title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={commonStyles.topBar}>
       <IconButton {...BACK_BUTTONS[backKind]} onPress={onBack} />
-      <View style={[commonStyles.fill, isRegular && styles.indented]}>
+      <View style={[commonStyles.fill, !isNarrow && styles.indented]}>
         <AppText
           role="heading"
-          variant={isRegular ? 'title' : 'heading'}
-          numberOfLines={1}
+          variant={isNarrow || isLongTitle ? 'heading' : 'title'}
+          numberOfLines={wrapsTitle ? 2 : 1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}

@@ -3,9 +3,8 @@ import PeriodBanners from '../../components/period/PeriodBanners';
 import FormTopBar from '../../components/period/FormTopBar';
 import PeriodLoader from '../../components/period/PeriodLoader';
 import ChecklistShareSheet from '../../components/share/ChecklistShareSheet';
-import IconButton from '../../components/ui/IconButton';
-import Screen from '../../components/ui/Screen';
-import Segments from '../../components/ui/Segments';
+import { IconButton, Screen, Segments } from '../../components/ui';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChecklistTemplate } from '../../templates/catalog';
 import ChecklistViews, { type ChecklistView } from './ChecklistViews';
@@ -27,6 +26,16 @@ export default function ChecklistScreen({
   // The route's target applies only until the user selects a view.
   const [selectedView, setSelectedView] = useState<ChecklistView>();
   const view = selectedView ?? (targetLogEntryId || targetsOfficer ? 'log' : 'list');
+  const { isLandscapePhone } = useLayout();
+  const viewTabs = (
+    <Segments
+      label="Checklist view"
+      options={VIEW_OPTIONS}
+      value={view}
+      onChange={setSelectedView}
+      isInline={isLandscapePhone}
+    />
+  );
 
   return (
     <Screen>
@@ -36,15 +45,11 @@ export default function ChecklistScreen({
           title={getChecklistTemplate(role).shortTitle}
           onBack={navigation.goBack}
         >
+          {isLandscapePhone && viewTabs}
           <IconButton icon="share" label="Share" onPress={() => setIsSharing(true)} />
         </FormTopBar>
         <KeyboardHiddenView isEnabled={view === 'log'}>
-          <Segments
-            label="Checklist view"
-            options={VIEW_OPTIONS}
-            value={view}
-            onChange={setSelectedView}
-          />
+          {!isLandscapePhone && viewTabs}
           <PeriodBanners
             periodId={periodId}
             onOpenLatest={latestId => navigation.replace('Checklist', { periodId: latestId, role })}

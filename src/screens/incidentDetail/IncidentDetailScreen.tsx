@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import Screen from '../../components/ui/Screen';
+import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncident } from '../../redux/incidents/selectors';
@@ -16,5 +16,9 @@ export default function IncidentDetailScreen(props: ScreenProps<'IncidentDetail'
     }
   }, [navigation, isDeleted]);
 
-  return <Screen isFullWidth>{incident && <IncidentOverview incident={incident} />}</Screen>;
+  return (
+    <Screen isFullWidth>
+      {incident && <IncidentOverview key={incident.id} incident={incident} />}
+    </Screen>
+  );
 }

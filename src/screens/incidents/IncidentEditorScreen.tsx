@@ -1,13 +1,17 @@
-import { useEffect, type ReactElement } from 'react';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import DiscardDialog from '../../components/ui/DiscardDialog';
 import PeriodFields from '../../components/period/PeriodFields';
-import SaveButton from '../../components/ui/SaveButton';
-import BottomBar from '../../components/ui/BottomBar';
-import Card from '../../components/ui/Card';
-import FormScrollView from '../../components/ui/FormScrollView';
-import Screen from '../../components/ui/Screen';
-import TopBar from '../../components/ui/TopBar';
+import RestoredDraftBanner from '../../components/RestoredDraftBanner';
+import {
+  BottomBar,
+  Card,
+  DiscardDialog,
+  FormScrollView,
+  SaveButton,
+  Screen,
+  TopBar,
+} from '../../components/ui';
 import { getOverlapWarning } from '../../domain/periods';
 import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,7 +20,6 @@ import { selectIncident, selectPeriods } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import IncidentFields from './components/IncidentFields';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useIncidentForm } from './useIncidentForm';
 
 /** To edit an incident, its periods must be in the store; Incident Detail loads them. */
@@ -26,14 +29,18 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
   const isNew = incidentId === undefined;
   const incident = useAppSelector(state => (isNew ? undefined : selectIncident(state, incidentId)));
   const periods = useAppSelector(state => incident && selectPeriods(state, incident.id));
-  const firstPeriod = periods?.[0];
-  const periodIndex = firstPeriod?.index ?? 1;
-  const form = useIncidentForm(incident, firstPeriod);
+  const periodIndex = incident?.currentPeriod.index ?? 1;
+  const form = useIncidentForm(incident);
   const { draft, errors, inputRefs, savedIncidentId } = form;
   const isFooterShown = useIsFooterShown();
-  const discardPrompt = useDiscardGuard(form.hasUnsavedChanges);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  // Leaving waits for the render after the save, in which the discard guard is off.
+  // Intercepts Close, Back and the back swipe.
+  usePreventRemove(form.hasStoredDraft && savedIncidentId === null, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  // Leaving waits for the render after the save, in which removal is no longer prevented.
   useEffect(() => {
     if (savedIncidentId !== null) {
       navigation.popTo('IncidentDetail', { incidentId: savedIncidentId });
@@ -44,16 +51,17 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
     <Screen>
       <TopBar
         title={isNew ? 'New incident' : 'Edit incident'}
-        subtitle="Only the name is required"
+        subtitle={isNew ? 'Only the name is required' : `Name, number and OP ${periodIndex}`}
         backKind="close"
         onBack={navigation.goBack}
       />
       <FormScrollView contentStyle={[commonStyles.column, commonStyles.screenRow, styles.cards]}>
+        <RestoredDraftBanner hasStoredDraft={form.hasStoredDraft} onClear={form.clearDraft} />
         <Card title="Incident">
           <IncidentFields
             draft={draft}
             errors={errors}
-            onChange={form.changeDraft}
+            onChange={form.updateDraft}
             focusesName={isNew}
             nameRef={inputRefs.name}
             numberRef={inputRefs.number}
@@ -62,9 +70,9 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
         <Card title={`Operational period ${periodIndex}`}>
           <PeriodFields
             draft={draft}
-            onChange={form.changeDraft}
+            onChange={form.updateDraft}
             overlapWarning={periods && getOverlapWarning(draft, periodIndex, periods)}
-            keepsDuration={isNew}
+            initialLinkedMinutes={form.linkedMinutes}
             completedByRef={inputRefs.completedBy}
           />
         </Card>
@@ -78,7 +86,15 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
           onPress={form.submitForm}
         />
       </BottomBar>
-      {discardPrompt && <DiscardDialog {...discardPrompt} />}
+      {blockedAction && (
+        <DiscardDialog
+          onDiscard={() => {
+            form.clearDraft();
+            navigation.dispatch(blockedAction);
+          }}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import StorageBanner from '../../components/StorageBanner';
-import AppText from '../../components/ui/AppText';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import IconButton from '../../components/ui/IconButton';
-import Screen from '../../components/ui/Screen';
+import { AppText, Button, EmptyState, IconButton, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';

@@ -2,7 +2,7 @@ import { useRef, useState, type RefObject } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { createId } from '../../domain/id';
-import type { Incident, OperationalPeriod } from '../../domain/incident';
+import type { IncidentSummary } from '../../domain/incident';
 import {
   toIncidentInput,
   toPeriodDraft,
@@ -13,21 +13,21 @@ import {
   type IncidentDraft,
   type PeriodDraft,
 } from '../../domain/incidentValidation';
-import { getDefaultPeriodRange } from '../../domain/periods';
+import { DEFAULT_DURATION_MINUTES, getDefaultPeriodRange } from '../../domain/periods';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoredDraft, type StoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch } from '../../redux/hooks';
-import { createIncident, updateIncident } from '../../redux/incidents/thunks';
+import { createIncident, updateIncident, updatePeriod } from '../../redux/incidents/thunks';
 
 const TEXT_FIELDS = ['name', 'number', 'completedBy'] as const;
 
 type Draft = IncidentDraft & PeriodDraft;
 
-interface IncidentForm {
-  draft: Draft;
-  changeDraft: (patch: Partial<Draft>) => void;
+interface IncidentForm extends StoredDraft<Draft> {
+  /** The duration at which the end follows the start. Undefined unless the end is the default. */
+  linkedMinutes: number | undefined;
   errors: DraftErrors<Draft>;
   inputRefs: Record<(typeof TEXT_FIELDS)[number], RefObject<TextInput | null>>;
-  hasUnsavedChanges: boolean;
   /** Saves a valid draft; otherwise focuses the first invalid text field. */
   submitForm: () => void;
   isSaving: boolean;
@@ -35,39 +35,53 @@ interface IncidentForm {
   savedIncidentId: string | null;
 }
 
-function createDraft(incident?: Incident, firstPeriod?: OperationalPeriod): Draft {
-  const period = firstPeriod ?? { ...getDefaultPeriodRange(Date.now()), completedBy: null };
+function createDraft(incident?: IncidentSummary): Draft {
+  const period = incident?.currentPeriod ?? {
+    ...getDefaultPeriodRange(Date.now()),
+    completedBy: null,
+  };
   return { name: incident?.name ?? '', number: incident?.number ?? '', ...toPeriodDraft(period) };
 }
 
-/** Creates an incident when `incident` is absent. */
-export function useIncidentForm(
-  incident?: Incident,
-  firstPeriod?: OperationalPeriod,
-): IncidentForm {
+/** Edits `incident` and its current period, or creates an incident when it is absent. */
+export function useIncidentForm(incident?: IncidentSummary): IncidentForm {
   const dispatch = useAppDispatch();
   // One id for the form's lifetime makes a repeated save idempotent.
   const [incidentId] = useState(() => incident?.id ?? createId());
-  const [initialDraft] = useState(() => createDraft(incident, firstPeriod));
-  const [draft, setDraft] = useState(initialDraft);
+  const [initialDraft] = useState(() => createDraft(incident));
+  const draftKey = incident
+    ? `${incident.id}/editIncident/${incident.currentPeriodId}`
+    : 'newIncident';
+  const storedDraft = useStoredDraft(draftKey, initialDraft);
+  // Stays on screen during the closing transition, when the stored draft is already cleared.
+  const [savedDraft, setSavedDraft] = useState<Draft | null>(null);
+  const draft = savedDraft ?? storedDraft.draft;
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
   const inputRefs = {
     name: useRef<TextInput>(null),
     number: useRef<TextInput>(null),
     completedBy: useRef<TextInput>(null),
   };
-  const hasChanges = !shallowEqual(draft, initialDraft);
   const errors = { ...validateIncident(draft), ...validatePeriod(draft) };
   const { runAction, isRunning, hasFailed } = useAsyncAction(async () => {
-    const args = [incidentId, toIncidentInput(draft), toPeriodInput(draft)] as const;
-    if (!incident) {
-      await dispatch(createIncident(...args));
-    } else if (hasChanges) {
-      await dispatch(updateIncident(...args));
+    if (incident) {
+      await saveChanges(incident.currentPeriodId);
+    } else {
+      await dispatch(createIncident(incidentId, toIncidentInput(draft), toPeriodInput(draft)));
     }
-    setIsSaved(true);
+    setSavedDraft(draft);
+    storedDraft.clearDraft();
   });
+
+  /** Skips an unchanged part, so that saving it does not count as an edit. */
+  async function saveChanges(periodId: string): Promise<void> {
+    if (!shallowEqual(toIncidentInput(draft), toIncidentInput(initialDraft))) {
+      await dispatch(updateIncident(incidentId, toIncidentInput(draft)));
+    }
+    if (!shallowEqual(toPeriodInput(draft), toPeriodInput(initialDraft))) {
+      await dispatch(updatePeriod(periodId, toPeriodInput(draft)));
+    }
+  }
 
   function submitForm(): void {
     setWasSubmitted(true);
@@ -81,15 +95,16 @@ export function useIncidentForm(
   }
 
   return {
+    ...storedDraft,
     draft,
-    changeDraft: patch => setDraft({ ...draft, ...patch }),
+    linkedMinutes:
+      !incident && draft.end === initialDraft.end ? DEFAULT_DURATION_MINUTES : undefined,
     // An empty name is not an error until the user tries to save.
     errors: draft.name === '' && !wasSubmitted ? { ...errors, name: undefined } : errors,
     inputRefs,
-    hasUnsavedChanges: !isSaved && hasChanges,
     submitForm,
     isSaving: isRunning,
     hasFailed,
-    savedIncidentId: isSaved ? incidentId : null,
+    savedIncidentId: savedDraft ? incidentId : null,
   };
 }

@@ -102,3 +102,29 @@ describe('officer', () => {
     expect(screen.getByText(/Name can have at most 80 characters/)).toBeOnTheScreen();
   });
 });
+
+describe('a home agency over the limit', () => {
+  let readStoredRun;
+
+  beforeEach(async () => {
+    ({ readStoredRun } = await renderLog());
+    await pressControl(/^Name and home agency/);
+    await typeText('Home agency', 'x'.repeat(80), 'x'.repeat(81));
+  });
+
+  it('disables Done', () => {
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  it('is not stored truncated', async () => {
+    await blurInput('Home agency');
+
+    expect((await readStoredRun())?.homeAgency).toBeFalsy();
+  });
+
+  it('is discarded only after a confirmation', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -4,7 +4,13 @@ import { flushChanges } from '../../../src/redux/periodContent/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, renderApp } from '../../support/renderApp';
+import {
+  pickValue,
+  pressControl,
+  pressSystemBack,
+  renderApp,
+  typeText,
+} from '../../support/renderApp';
 
 /** OP 1 has one CW-F value and one checked IC task. */
 async function openIncidentDetail() {
@@ -134,4 +140,90 @@ it('loads the period on retry after a failed read', async () => {
   await pressControl('Try again');
 
   expect(getButton(/CW-F, Not started/)).toBeOnTheScreen();
+});
+
+async function chooseAction(label) {
+  await pressControl('More actions');
+  await pressControl(label);
+}
+
+it('moves the end of Next OP with its start', async () => {
+  await openIncidentDetail();
+  await pressControl('Next OP');
+
+  await pickValue('Start time', '21:30');
+
+  expect(getButton('End time, 09:30')).toBeOnTheScreen();
+});
+
+describe('Edit OP with a changed start', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await openIncidentDetail();
+    await chooseAction('Edit OP');
+    await pickValue('Start time', '07:30');
+  });
+
+  it('asks before Android Back discards it', async () => {
+    await pressSystemBack(services);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('restores it after a restart', async () => {
+    screen.unmount();
+    await renderApp(services);
+    await pressControl(/Warehouse Fire/);
+
+    await chooseAction('Edit OP');
+
+    expect(getButton('Start time, 07:30')).toBeOnTheScreen();
+  });
+
+  it('shows the stored start after a discard', async () => {
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await chooseAction('Edit OP');
+
+    expect(getButton('Start time, 08:00')).toBeOnTheScreen();
+  });
+});
+
+describe('Edit incident, opened from OP 2', () => {
+  beforeEach(async () => {
+    await openIncidentDetail();
+    await startNextPeriod();
+    await chooseAction('Edit incident');
+  });
+
+  it('names that period', () => {
+    expect(screen.getByRole('heading', { name: 'Operational period 2' })).toBeOnTheScreen();
+  });
+
+  it('changes only that period', async () => {
+    await typeText('Completed by', 'Battalion 4');
+    await pressControl('Save');
+
+    await pressControl(/switch period/);
+    expect(getButton(/^OP 2 · Battalion 4/)).toBeOnTheScreen();
+    expect(getButton(/^OP 1 · Battalion 2/)).toBeOnTheScreen();
+  });
+});
+
+it('names a checklist that holds only an officer before deleting its period', async () => {
+  await openIncidentDetail();
+  await startNextPeriod();
+  await pressControl('Checklists', 'tab');
+  await pressControl(/^Safety Officer/);
+  await pressControl('Log', 'tab');
+  await pressControl(/^Name and home agency/);
+  await typeText('Name', 'M. Peña');
+  await pressControl('Done');
+  await pressControl('Back');
+
+  await chooseAction('Delete OP');
+
+  expect(screen.getByText(/1 checklist \(Safety Officer\)/)).toBeOnTheScreen();
 });

@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, pressSystemBack, renderApp } from '../../support/renderApp';
+import {
+  pickValue,
+  pressControl,
+  pressSystemBack,
+  renderApp,
+  typeText,
+} from '../../support/renderApp';
 
 async function openEditor(name) {
   const services = await renderApp();
   await pressControl('New incident');
   fireEvent.changeText(screen.getByLabelText('Incident name'), name);
   return services;
-}
-
-async function pickValue(label, value) {
-  await pressControl(new RegExp(`^${label}`));
-  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
 }
 
 it('closes an untouched form without a confirmation', async () => {
@@ -99,4 +100,52 @@ it('shows an edited name on Incident Detail', async () => {
   await pressControl('Save');
 
   expect(screen.getByRole('heading', { name: 'Dock Street Fire' })).toBeOnTheScreen();
+});
+
+describe('after a restart', () => {
+  async function reopenEditor(services) {
+    screen.unmount();
+    await renderApp(services);
+    await pressControl('New incident');
+  }
+
+  it('restores the typed name', async () => {
+    const services = await openEditor('Elm St');
+
+    await reopenEditor(services);
+
+    expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('Elm St');
+  });
+
+  it('defaults an unchanged start to the current minute', async () => {
+    const services = await openEditor('Elm St');
+    await typeText('Completed by', 'Battalion 2');
+    jest.setSystemTime(Date.parse('2027-01-09T17:45-06:00'));
+
+    await reopenEditor(services);
+
+    expect(screen.getByRole('button', { name: 'Start time, 17:45' })).toBeOnTheScreen();
+  });
+
+  it('clears the restored draft on "Start over"', async () => {
+    await reopenEditor(await openEditor('Elm St'));
+
+    await pressControl('Start over');
+
+    expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['saved', ['Save']],
+    ['discarded', ['Close', 'Discard']],
+  ])('does not restore a draft that was %s', async (_outcome, buttonNames) => {
+    const services = await openEditor('Elm St');
+    for (const name of buttonNames) {
+      await pressControl(name);
+    }
+
+    await reopenEditor(services);
+
+    expect(screen.getByLabelText('Incident name')).toHaveDisplayValue('');
+  });
 });

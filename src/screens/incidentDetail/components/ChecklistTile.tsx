@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/ui/AppText';
-import FormIcon from '../../../components/ui/FormIcon';
-import ProgressBar from '../../../components/ui/ProgressBar';
-import Touchable from '../../../components/ui/Touchable';
+import { AppText, FormIcon, ProgressBar, Touchable } from '../../../components/ui';
 import { getCheckedCount } from '../../../domain/activityLog/progress';
 import type { ChecklistRole } from '../../../domain/template';
 import { selectRun } from '../../../redux/checklists/selectors';

@@ -1,14 +1,41 @@
 import { useState, type ReactElement } from 'react';
-import ConfirmDialog from '../../../components/ui/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/ui';
+import { getLogLines } from '../../../domain/activityLog/logLines';
+import type { ChecklistRun } from '../../../domain/checklist';
 import type { OperationalPeriod } from '../../../domain/incident';
+import type { PeriodContent } from '../../../domain/periodContent';
+import { formatCount } from '../../../domain/plural';
+import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../../../domain/template';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { deletePeriod } from '../../../redux/incidents/thunks';
 import { selectPeriodContent } from '../../../redux/periodContent/selectors';
-import { describePeriodContent } from '../describePeriodContent';
+import { getFormSummary } from '../../../templates/formSummaries';
 
 interface Props {
   currentPeriod: OperationalPeriod;
   onClose: () => void;
+}
+
+function hasRunEntries(run: ChecklistRun | undefined): boolean {
+  return Boolean(run && (run.officerName || run.homeAgency || getLogLines(run.log).length > 0));
+}
+
+function describeForms(formCodes: FormCode[], noun: string): string[] {
+  const titles = formCodes.map(formCode => getFormSummary(formCode).shortTitle);
+  return titles.length > 0 ? [`${formatCount(titles.length, noun)} (${titles.join(', ')})`] : [];
+}
+
+/** Names the forms that have entries. */
+function describePeriodContent({ worksheets, checklists }: PeriodContent): string {
+  const worksheetCodes = WORKSHEET_CODES.filter(code => worksheets[code]?.status === 'inProgress');
+  const roles = CHECKLIST_ROLES.filter(role => hasRunEntries(checklists[role]));
+  const parts = [
+    ...describeForms(worksheetCodes, 'worksheet'),
+    ...describeForms(roles, 'checklist'),
+  ];
+  return parts.length > 0
+    ? `Its entries in ${parts.join(' and ')} will be deleted.`
+    : 'Its worksheets and checklists are empty.';
 }
 
 export default function DeletePeriodDialog({ currentPeriod, onClose }: Props): ReactElement {

@@ -1,13 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import PackageShareSheet from '../../../components/share/PackageShareSheet';
+import { ActionMenu, type MenuAction } from '../../../components/ui';
 import type { IncidentSummary, OperationalPeriod } from '../../../domain/incident';
-import type { OverlayName } from '../overlayName';
+import type { AppNavigation } from '../../../navigation/routes';
 import DeletePeriodDialog from './DeletePeriodDialog';
-import IncidentMenu from './IncidentMenu';
 import NextPeriodSheet from './NextPeriodSheet';
 import PeriodSwitcherSheet from './PeriodSwitcherSheet';
+
+export type OverlayName =
+  | 'menu'
+  | 'switchPeriod'
+  | 'nextPeriod'
+  | 'editPeriod'
+  | 'deletePeriod'
+  | 'deleteIncident'
+  | 'sharePackage';
 
 interface Props {
   name: OverlayName;
@@ -35,4 +45,45 @@ export default function IncidentOverlay(props: Props): ReactElement {
     case 'sharePackage':
       return <PackageShareSheet incidentId={incident.id} onClose={closeOverlay} />;
   }
+}
+
+interface MenuProps {
+  incident: IncidentSummary;
+  onOpenOverlay: (overlayName: OverlayName) => void;
+  onClose: () => void;
+}
+
+function IncidentMenu({ incident, onOpenOverlay, onClose }: MenuProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const hasOnePeriod = incident.periodCount === 1;
+  const actions: MenuAction[] = [
+    { label: 'Edit OP', icon: 'clock', onPress: () => onOpenOverlay('editPeriod') },
+    {
+      label: 'Edit incident',
+      icon: 'pencil',
+      onPress: () => navigation.navigate('IncidentEditor', { incidentId: incident.id }),
+    },
+    {
+      label: 'Delete OP',
+      icon: 'trash',
+      description: hasOnePeriod ? 'An incident needs at least one period' : undefined,
+      isDestructive: true,
+      isDisabled: hasOnePeriod,
+      onPress: () => onOpenOverlay('deletePeriod'),
+    },
+    {
+      label: 'Delete incident',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => onOpenOverlay('deleteIncident'),
+    },
+  ];
+  return (
+    <ActionMenu
+      title={`Incident and OP ${incident.currentPeriod.index}`}
+      description={[incident.name, incident.number].filter(Boolean).join(' · ')}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
 }

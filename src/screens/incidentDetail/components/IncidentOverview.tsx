@@ -2,14 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import PeriodBanners from '../../../components/period/PeriodBanners';
-import PeriodLoadState from '../../../components/period/PeriodLoadState';
+import { PeriodLoadState } from '../../../components/period/PeriodLoader';
 import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
 import StorageBanner from '../../../components/StorageBanner';
-import AppText from '../../../components/ui/AppText';
-import BottomBar from '../../../components/ui/BottomBar';
-import Button from '../../../components/ui/Button';
-import IconButton from '../../../components/ui/IconButton';
-import TopBar from '../../../components/ui/TopBar';
+import { AppText, BottomBar, Button, IconButton, TopBar } from '../../../components/ui';
 import { SHORT_DISCLAIMER } from '../../../domain/disclaimer';
 import type { IncidentSummary } from '../../../domain/incident';
 import { MS_PER_MINUTE } from '../../../domain/timestamp';
@@ -19,9 +15,8 @@ import type { AppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectLatestPeriod } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
-import type { OverlayName } from '../overlayName';
 import FormTabs from './FormTabs';
-import IncidentOverlay from './IncidentOverlay';
+import IncidentOverlay, { type OverlayName } from './IncidentOverlay';
 import PeriodCard from './PeriodCard';
 
 /** Below this window height, scaled by the text size, the disclaimer scrolls with the tiles. */
@@ -40,7 +35,6 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
   const nowMs = useNow(MS_PER_MINUTE);
   const { height, fontScale } = useLayout();
   const isDisclaimerPinned = height >= MIN_PINNED_DISCLAIMER_HEIGHT * fontScale;
-  const subtitleParts = [incident.number ?? 'No number', currentPeriod.completedBy];
   const disclaimer = (
     <AppText
       variant="footnote"
@@ -64,7 +58,8 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
     <>
       <TopBar
         title={incident.name}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        wrapsTitle
+        subtitle={incident.number ?? 'No number'}
         onBack={navigation.goBack}
       >
         <IconButton

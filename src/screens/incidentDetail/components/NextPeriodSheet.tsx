@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import PeriodSheet from '../../../components/period/PeriodSheet';
 import { createId } from '../../../domain/id';
 import type { OperationalPeriod } from '../../../domain/incident';
-import { getNextPeriodRange } from '../../../domain/periods';
+import { getNextPeriodRange, getWallClockMinutes } from '../../../domain/periods';
 import { useAppDispatch } from '../../../redux/hooks';
 import { startNextPeriod } from '../../../redux/incidents/thunks';
 
@@ -27,6 +27,8 @@ export default function NextPeriodSheet({ latestPeriod, onClose }: Props): React
       saveLabel={title}
       incidentId={incidentId}
       periodIndex={periodIndex}
+      draftKey={`${incidentId}/nextPeriod/${previousPeriod.id}`}
+      linkedMinutes={getWallClockMinutes(previousPeriod)}
       initialDraft={{ ...getNextPeriodRange(previousPeriod), completedBy: '' }}
       onSave={input => dispatch(startNextPeriod(incidentId, periodId, input))}
       onClose={onClose}

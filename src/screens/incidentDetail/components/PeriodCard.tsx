@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import PeriodRangeText from '../../../components/period/PeriodRangeText';
-import AccentGradient from '../../../components/ui/AccentGradient';
-import AppText from '../../../components/ui/AppText';
-import Button from '../../../components/ui/Button';
-import ProgressBar from '../../../components/ui/ProgressBar';
-import Touchable from '../../../components/ui/Touchable';
+import { AccentGradient, AppText, Button, ProgressBar, Touchable } from '../../../components/ui';
 import type { OperationalPeriod } from '../../../domain/incident';
 import { getPeriodProgress } from '../../../domain/periodProgress';
 import { formatPeriodRange } from '../../../domain/periods';
@@ -51,6 +47,9 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
           style={!isNarrow && styles.next}
         />
       </View>
+      {period.completedBy !== null && (
+        <AppText variant="caption" color="onFill">{`Completed by ${period.completedBy}`}</AppText>
+      )}
       <ProgressBar label="Time elapsed in this period" fraction={fraction} isOnFill />
       <View style={styles.row}>
         <AppText variant="caption" color="onFill">

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/ui/AppText';
-import Badge from '../../../components/ui/Badge';
-import FormIcon from '../../../components/ui/FormIcon';
-import Touchable from '../../../components/ui/Touchable';
+import { AppText, Badge, FormIcon, Touchable } from '../../../components/ui';
 import { isSameMinute } from '../../../domain/lastEdit';
 import type { WorksheetCode } from '../../../domain/template';
 import { formatRecentTime } from '../../../domain/timestamp';

@@ -1,12 +1,12 @@
 import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import TextField from '../../../components/ui/TextField';
+import { TextField } from '../../../components/ui';
 import type { DraftErrors, IncidentDraft } from '../../../domain/incidentValidation';
 
 interface Props {
   draft: IncidentDraft;
   errors: DraftErrors<IncidentDraft>;
-  onChange: (draft: IncidentDraft) => void;
+  onChange: (patch: Partial<IncidentDraft>) => void;
   focusesName: boolean;
   nameRef: RefObject<TextInput | null>;
   numberRef: RefObject<TextInput | null>;
@@ -27,7 +27,7 @@ export default function IncidentFields(props: Props): ReactElement {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => numberRef.current?.focus()}
-        onChangeText={name => onChange({ ...draft, name })}
+        onChangeText={name => onChange({ name })}
       />
       <TextField
         ref={numberRef}
@@ -37,7 +37,7 @@ export default function IncidentFields(props: Props): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
-        onChangeText={number => onChange({ ...draft, number })}
+        onChangeText={number => onChange({ number })}
       />
     </>
   );

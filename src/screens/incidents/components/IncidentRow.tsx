@@ -1,8 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Icon from '../../../components/icons/Icon';
+import { AppText, Touchable } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident';
-import DeleteAction from './DeleteAction';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radius, spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import IncidentTile from './IncidentTile';
 
 interface Props {
@@ -15,6 +19,7 @@ interface Props {
 }
 
 function IncidentRow({ incident, nowMs, hasLeftNeighbor, onOpen, onDelete }: Props): ReactElement {
+  const styles = useStyles();
   const [isSwiped, setIsSwiped] = useState(false);
 
   function openIncident(): void {
@@ -52,7 +57,38 @@ function IncidentRow({ incident, nowMs, hasLeftNeighbor, onOpen, onDelete }: Pro
 
 export default memo(IncidentRow);
 
-const styles = StyleSheet.create({
+interface DeleteActionProps {
+  isRevealed: boolean;
+  onPress: () => void;
+}
+
+/** Keeps its width while hidden, because the swipe measures it before it is revealed. */
+function DeleteAction({ isRevealed, onPress }: DeleteActionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.deleteSlot}>
+      {isRevealed && (
+        <Touchable onPress={onPress} style={styles.deleteButton}>
+          <Icon name="trash" color="onFill" />
+          <AppText variant="subheading" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            Delete
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
   stretched: { flexGrow: 1 },
   unclipped: { overflow: 'visible' },
-});
+  deleteSlot: { width: 96, paddingLeft: spacing.sm },
+  deleteButton: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.dangerFill,
+  },
+}));

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import PeriodRangeText from '../../../components/period/PeriodRangeText';
-import AppText from '../../../components/ui/AppText';
-import Badge from '../../../components/ui/Badge';
-import Divider from '../../../components/ui/Divider';
-import Touchable from '../../../components/ui/Touchable';
+import { AppText, Badge, Divider, Touchable } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident';
 import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
 import { formatCount } from '../../../domain/plural';

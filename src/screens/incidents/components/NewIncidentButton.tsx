@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../../../components/icons/Icon';
-import AccentGradient from '../../../components/ui/AccentGradient';
-import Touchable from '../../../components/ui/Touchable';
+import { AccentGradient, Touchable } from '../../../components/ui';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 

@@ -1,8 +1,0 @@
-export type OverlayName =
-  | 'menu'
-  | 'switchPeriod'
-  | 'nextPeriod'
-  | 'editPeriod'
-  | 'deletePeriod'
-  | 'deleteIncident'
-  | 'sharePackage';
