@@ -1,6 +1,7 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
 import type { ChecklistRun } from '../domain/checklist';
 import type { Incident, OperationalPeriod } from '../domain/incident';
+import type { PeriodContent } from '../domain/periodContent';
 import type { ChecklistRole, WorksheetCode } from '../domain/template';
 import type { WorksheetEntry } from '../domain/worksheet';
 import { getFormSummary } from '../templates/formSummaries';
@@ -9,6 +10,10 @@ import { getFormSummary } from '../templates/formSummaries';
 export interface FormHeader {
   incident: Incident;
   period: OperationalPeriod;
+}
+
+export interface ExportPeriod extends FormHeader {
+  content: PeriodContent;
 }
 
 export interface WorksheetForm extends FormHeader, Pick<WorksheetEntry, 'values' | 'drawings'> {
@@ -25,6 +30,22 @@ export interface ChecklistForm extends FormHeader {
 
 /** One form of one operational period, with everything that it prints. */
 export type ExportForm = WorksheetForm | ChecklistForm;
+
+export function createWorksheetForm(
+  { incident, period, content }: ExportPeriod,
+  code: WorksheetCode,
+): WorksheetForm {
+  const { values = {}, drawings = {} } = content.worksheets[code] ?? {};
+  return { incident, period, kind: 'worksheet', code, values, drawings };
+}
+
+export function createChecklistForm(
+  { incident, period, content }: ExportPeriod,
+  code: ChecklistRole,
+  kind: ChecklistForm['kind'],
+): ChecklistForm {
+  return { incident, period, kind, code, run: content.checklists[code] };
+}
 
 export function getFormTitle({ kind, code }: ExportForm): string {
   const { title, shortTitle } = getFormSummary(code);

@@ -1,4 +1,5 @@
-import type { IncidentInput } from '../domain/incident';
+import { getIncidentExportsDirectory } from '../domain/cachePaths';
+import type { Incident, IncidentInput } from '../domain/incident';
 import { foldText } from '../domain/search/foldText';
 import type { FormCode } from '../domain/template';
 import { getFormSummary } from '../templates/formSummaries';
@@ -12,6 +13,11 @@ const PDF_SUFFIXES: Record<ExportForm['kind'], string> = {
   activityLog: 'activity-log',
   ics214: 'ics-214',
 };
+
+/** The cache path under which a file is deleted together with its incident. */
+export function getExportPath(incident: Incident, fileName: string): string {
+  return `${getIncidentExportsDirectory(incident.id)}/${fileName}`;
+}
 
 export function getPackageFileName(incident: IncidentInput): string {
   return `${getIncidentPrefix(incident)}_package.pdf`;

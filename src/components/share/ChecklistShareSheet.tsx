@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ChecklistRole } from '../../domain/template';
-import { exportChecklist, exportLogText } from '../../redux/share/exportThunks';
+import { exportChecklist, exportLogText } from '../../redux/share/thunks';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';
 
 interface Props {
@@ -16,19 +16,19 @@ export default function ChecklistShareSheet(props: Props): ReactElement {
       label: 'Checklist PDF',
       description: 'The form with checks, times and notes',
       icon: 'clipboard',
-      createExport: monitor => exportChecklist(periodId, checklistRole, 'checklist', monitor),
+      thunk: exportChecklist(periodId, checklistRole, 'checklist'),
     },
     {
       label: '214 log (text)',
       description: 'One line per entry, to paste or import',
       icon: 'textFile',
-      createExport: () => exportLogText(periodId, checklistRole),
+      thunk: exportLogText(periodId, checklistRole),
     },
     {
       label: 'ICS 214 (PDF)',
       description: 'The activity log, ready to sign and file',
       icon: 'document',
-      createExport: monitor => exportChecklist(periodId, checklistRole, 'ics214', monitor),
+      thunk: exportChecklist(periodId, checklistRole, 'ics214'),
     },
   ];
   return <ShareOptionsSheet title="Share checklist" options={options} onClose={onClose} />;

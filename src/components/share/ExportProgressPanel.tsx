@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
-import AppText from '../ui/AppText';
-import Button from '../ui/Button';
-import ProgressBar from '../ui/ProgressBar';
-import type { ExportJob } from './useExportJob';
+import { AppText, Button, ProgressBar } from '../ui';
+import type { ExportJob } from './useShareExport';
 
 interface Props {
   job: ExportJob;
@@ -34,12 +32,7 @@ export default function ExportProgressPanel({ job }: Props): ReactElement {
           </AppText>
         )}
       </View>
-      <Button
-        label="Cancel"
-        variant="secondary"
-        isDisabled={!cancelExport}
-        onPress={() => cancelExport?.()}
-      />
+      <Button label="Cancel" variant="secondary" onPress={cancelExport} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { exportPackage } from '../../redux/share/exportThunks';
+import { exportPackage } from '../../redux/share/thunks';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import LoadingState from '../ui/LoadingState';
@@ -9,8 +9,8 @@ import ExportProgressPanel from './ExportProgressPanel';
 import PackageContents from './PackageContents';
 import PackageFileRow from './PackageFileRow';
 import SensitiveDetailsBanner from './SensitiveDetailsBanner';
-import { useExportJob } from './useExportJob';
 import { useIncidentPackage } from './useIncidentPackage';
+import { useShareExport } from './useShareExport';
 
 const TITLE = 'Share package';
 
@@ -21,7 +21,7 @@ interface Props {
 
 export default function PackageShareSheet({ incidentId, onClose }: Props): ReactElement {
   const { incidentPackage, hasFailed, loadPackage } = useIncidentPackage(incidentId);
-  const { job, startExport } = useExportJob(onClose);
+  const { job, shareExport } = useShareExport(onClose);
 
   if (hasFailed) {
     return (
@@ -50,7 +50,7 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
     );
   }
 
-  const sharePackage = (): void => startExport(monitor => exportPackage(incidentPackage, monitor));
+  const sharePackage = (): void => shareExport(exportPackage(incidentPackage));
   return (
     <Sheet
       title={TITLE}

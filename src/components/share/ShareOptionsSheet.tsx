@@ -1,18 +1,16 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ExportThunk } from '../../redux/share/thunks';
 import type { IconName } from '../icons/iconPaths';
-import Divider from '../ui/Divider';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Sheet from '../ui/Sheet';
+import { Divider, IconTile, ListRow, Sheet } from '../ui';
 import ExportProgressPanel from './ExportProgressPanel';
-import { useExportJob, type ExportFactory } from './useExportJob';
+import { useShareExport } from './useShareExport';
 
 export interface ShareOption {
   label: string;
   description: string;
   icon: IconName;
-  createExport: ExportFactory;
+  thunk: ExportThunk;
 }
 
 interface Props {
@@ -23,11 +21,11 @@ interface Props {
 
 /** Stays open during an export and after a failure, so that it can be canceled or retried. */
 export default function ShareOptionsSheet({ title, options, onClose }: Props): ReactElement {
-  const { job, startExport } = useExportJob(onClose);
+  const { job, shareExport } = useShareExport(onClose);
   return (
     <Sheet title={title} onClose={onClose} footer={job && <ExportProgressPanel job={job} />}>
       <View>
-        {options.map(({ label, description, icon, createExport }, index) => (
+        {options.map(({ label, description, icon, thunk }, index) => (
           <Fragment key={label}>
             {index > 0 && <Divider />}
             <ListRow
@@ -36,7 +34,7 @@ export default function ShareOptionsSheet({ title, options, onClose }: Props): R
               subtitle={description}
               leading={<IconTile icon={icon} />}
               isDisabled={job !== null}
-              onPress={() => startExport(createExport)}
+              onPress={() => shareExport(thunk)}
             />
           </Fragment>
         ))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { WorksheetCode } from '../../domain/template';
-import { exportBlankForm, exportWorksheet } from '../../redux/share/exportThunks';
+import { exportBlankForm, exportWorksheet } from '../../redux/share/thunks';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';
 
 interface Props {
@@ -16,13 +16,13 @@ export default function WorksheetShareSheet(props: Props): ReactElement {
       label: 'Completed PDF',
       description: 'With everything entered in this OP',
       icon: 'document',
-      createExport: monitor => exportWorksheet(periodId, templateCode, monitor),
+      thunk: exportWorksheet(periodId, templateCode),
     },
     {
       label: 'Blank PDF',
       description: 'An empty form to print',
       icon: 'printer',
-      createExport: () => exportBlankForm(templateCode),
+      thunk: exportBlankForm(templateCode),
     },
   ];
   return <ShareOptionsSheet title="Share worksheet" options={options} onClose={onClose} />;

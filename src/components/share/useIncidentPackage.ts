@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { IncidentPackage } from '../../export/incidentPackage';
 import { useAppDispatch } from '../../redux/hooks';
-import { readIncidentPackage } from '../../redux/share/readThunks';
+import { readIncidentPackage } from '../../redux/share/thunks';
 
 interface IncidentPackageState {
   /** Null until it is loaded. */

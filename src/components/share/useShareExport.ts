@@ -1,29 +1,80 @@
-import { useCallback } from 'react';
-import { toPrintableText } from '../../domain/text/printableText';
-import { ExportError, runStage, type ExportStage } from '../../export/exportError';
-import { useAppDispatch } from '../../redux/hooks';
-import type { ExportThunk } from '../../redux/share/exportThunks';
-import { selectIsCharacterReported } from '../../redux/share/selectors';
+import { useEffect, useRef, useState } from 'react';
+import { formatCodePoint } from '../../domain/text/printableText';
+import { ExportError, runStage, writeExportFile, type ExportStage } from '../../export/exportFile';
+import { waitForPendingEvents, type ExportProgress } from '../../export/progress';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAppStore } from '../../redux/hooks';
 import { missingCharacterReported } from '../../redux/share/slice';
-import type { AppThunk } from '../../redux/store';
+import type { ExportThunk } from '../../redux/share/thunks';
+import type { AppStore } from '../../redux/store';
 import { useServices } from '../../services/ServicesContext';
-import { FONT_METRICS } from '../../templates/fontMetrics';
-import { showToast } from '../ui/toast';
+import { showToast } from '../ui';
 
 const BUILD_FAILURE_MESSAGE = 'Could not build the PDF — your entries are safe, try again';
 
 const STAGE_FAILURE_MESSAGES: Record<ExportStage, string> = {
   read: 'Could not read the saved entries — try again',
   writePdf: 'Could not create PDF — free up space and retry',
-  writeText: 'Could not create the log file — free up space and retry',
+  writeText: 'Could not create the file — free up space and retry',
   share: 'Could not open the share sheet — try again',
 };
 
-interface ShareOptions {
-  /** Once it is aborted, nothing is shared and no failure is shown. */
-  signal?: AbortSignal;
-  /** Called just before the system share sheet opens. */
-  onExported?: () => void;
+export interface ExportJob {
+  /** Absent until the first step starts. */
+  progress?: ExportProgress;
+  cancelExport: () => void;
+}
+
+interface ShareControls {
+  /** Null while no export runs. */
+  job: ExportJob | null;
+  /** Writes the thunk's file, opens the system share sheet, and shows any failure. */
+  shareExport: (thunk: ExportThunk) => void;
+}
+
+/**
+ * Runs one export at a time; unmounting cancels it. `onExported` is called just before the system
+ * share sheet opens.
+ */
+export function useShareExport(onExported?: () => void): ShareControls {
+  const store = useAppStore();
+  const services = useServices();
+  const [progress, setProgress] = useState<ExportProgress>();
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const { runAction, isRunning } = useAsyncAction(async (thunk: ExportThunk) => {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const monitor = { signal, onProgress: setProgress };
+    setProgress(undefined);
+    try {
+      await waitForPendingEvents(signal);
+      const file = await store.dispatch(thunk);
+      const { sharedFile, missingCharacter } = await writeExportFile(file, services.files, monitor);
+      if (!signal.aborted) {
+        onExported?.();
+        reportMissingCharacter(store, missingCharacter);
+        // Not awaited, because the iOS share sheet may never settle the promise.
+        runStage('share', () => services.shareFile(sharedFile)).catch(showFailure);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        showFailure(error);
+      }
+    }
+  });
+
+  function shareExport(thunk: ExportThunk): void {
+    runAction(thunk);
+  }
+
+  function cancelExport(): void {
+    controllerRef.current?.abort();
+  }
+
+  return { job: isRunning ? { progress, cancelExport } : null, shareExport };
 }
 
 function showFailure(error: unknown): void {
@@ -32,45 +83,12 @@ function showFailure(error: unknown): void {
   showToast(message, 'danger');
 }
 
-function reportMissingCharacter(character: string): AppThunk {
-  return (dispatch, getState) => {
-    if (!selectIsCharacterReported(getState(), character)) {
-      const code = toPrintableText(character, FONT_METRICS);
-      showToast(
-        `Characters that the PDF font lacks print as codes: ${character} is ${code}`,
-        'warning',
-      );
-      dispatch(missingCharacterReported(character));
-    }
-  };
-}
-
-/**
- * Returns a function that runs an export, opens the system share sheet and shows any failure. It
- * resolves without waiting for the share sheet, which may never report back on iOS.
- */
-export function useShareExport(): (thunk: ExportThunk, options?: ShareOptions) => Promise<void> {
-  const dispatch = useAppDispatch();
-  const services = useServices();
-
-  return useCallback(
-    async (thunk, { signal, onExported } = {}) => {
-      try {
-        const { file, missingCharacter } = await dispatch(thunk);
-        if (signal?.aborted) {
-          return;
-        }
-        onExported?.();
-        if (missingCharacter) {
-          dispatch(reportMissingCharacter(missingCharacter));
-        }
-        runStage('share', () => services.shareFile(file)).catch(showFailure);
-      } catch (error) {
-        if (!signal?.aborted) {
-          showFailure(error);
-        }
-      }
-    },
-    [dispatch, services],
-  );
+function reportMissingCharacter(store: AppStore, character: string | undefined): void {
+  if (character && !store.getState().share.reportedCharacters.includes(character)) {
+    showToast(
+      `Characters that the PDF font lacks print as codes: ${character} is ${formatCodePoint(character)}`,
+      'warning',
+    );
+    store.dispatch(missingCharacterReported(character));
+  }
 }

@@ -7,6 +7,8 @@ const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFE
 
 const NON_ASCII_CHARACTER_PATTERN = /[^\n -~]/gu;
 
+const CODE_POINT_PATTERN = /\[U\+([\dA-F]{4,5})]/;
+
 function normalizeText(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
@@ -15,7 +17,7 @@ function normalizeText(text: string): string {
     .replace(/[^\S\n ]/g, ' ');
 }
 
-function formatCodePoint(character: string): string {
+export function formatCodePoint(character: string): string {
   const hexDigits = (character.codePointAt(0) ?? 0).toString(16).toUpperCase();
   return `[U+${hexDigits.padStart(4, '0')}]`;
 }
@@ -25,6 +27,12 @@ export function toPrintableText(text: string, metrics: FontMetrics): string {
   return normalizeText(text).replace(NON_ASCII_CHARACTER_PATTERN, character =>
     metrics.has(character) ? character : formatCodePoint(character),
   );
+}
+
+/** Returns the first character that `toPrintableText` replaced with its code point. */
+export function findMissingCharacter(printableText: string): string | undefined {
+  const hexDigits = CODE_POINT_PATTERN.exec(printableText)?.[1];
+  return hexDigits && String.fromCodePoint(parseInt(hexDigits, 16));
 }
 
 export function hasMissingGlyph(text: string, metrics: FontMetrics): boolean {

@@ -2,38 +2,42 @@
 import type { Timestamp } from '../../domain/timestamp';
 import type { FileService } from '../../services/deviceServices';
 import { getFormSummary } from '../../templates/formSummaries';
-import { getFormTitle, type ExportForm } from '../exportForm';
+import type { ExportForm } from '../exportForm';
 import type { IncidentPackage } from '../incidentPackage';
 import { createProgressReporter, type ExportMonitor } from '../progress';
 import { layoutForm } from './layout/layoutForm';
 import { layoutPackageCover, layoutPackageFooter } from './layout/layoutPackage';
-import { createPdfWriter } from './writer/pdfWriter';
+import type { DocumentLayout } from './pageLayout';
+import { createPdfWriter, type BuiltPdf } from './writer/pdfWriter';
 
 export interface PdfOptions extends ExportMonitor {
   files: FileService;
-  generatedAt: Timestamp;
 }
 
-/** Resolves with the PDF in base64. Each page is one step of the progress. */
-export async function buildFormPdf(form: ExportForm, options: PdfOptions): Promise<string> {
+/** Each page is one step of the progress. */
+export async function buildPdf(
+  { title, pages }: DocumentLayout,
+  options: PdfOptions,
+): Promise<BuiltPdf> {
   const reportProgress = createProgressReporter(options);
-  const title = `${form.incident.name}, OP ${form.period.index}: ${getFormTitle(form)}`;
   const writer = await createPdfWriter(options.files, title);
-
-  const label = getStepLabel(form);
-  const pages = layoutForm(form, options.generatedAt);
   for (const [pageIndex, page] of pages.entries()) {
-    await reportProgress({ label, stepNumber: pageIndex + 1, stepCount: pages.length });
+    await reportProgress({
+      label: 'Writing pages',
+      stepNumber: pageIndex + 1,
+      stepCount: pages.length,
+    });
     await writer.addPage(page);
   }
-  return writer.saveAsBase64();
+  return writer.saveDocument();
 }
 
-/** Resolves with the PDF in base64. The cover and each form are one step of the progress. */
+/** The cover and each form are one step of the progress. */
 export async function buildPackagePdf(
   incidentPackage: IncidentPackage,
+  generatedAt: Timestamp,
   options: PdfOptions,
-): Promise<string> {
+): Promise<BuiltPdf> {
   const { incident, forms } = incidentPackage;
   const reportProgress = createProgressReporter(options);
   const stepCount = forms.length + 1;
@@ -41,7 +45,7 @@ export async function buildPackagePdf(
 
   const formPageCounts: number[] = [];
   for (const [formIndex, form] of forms.entries()) {
-    const pages = layoutForm(form, options.generatedAt);
+    const pages = layoutForm(form, generatedAt);
     for (const page of pages) {
       await reportProgress({ label: getStepLabel(form), stepNumber: formIndex + 1, stepCount });
       await writer.addPage(page);
@@ -50,13 +54,13 @@ export async function buildPackagePdf(
   }
 
   // The cover lists page numbers, so it is written last and inserted at the front.
-  const coverPages = layoutPackageCover(incidentPackage, options.generatedAt, formPageCounts);
+  const coverPages = layoutPackageCover(incidentPackage, generatedAt, formPageCounts);
   for (const [pageIndex, page] of coverPages.entries()) {
     await reportProgress({ label: 'Cover', stepNumber: stepCount, stepCount });
     await writer.addPage(page, pageIndex);
   }
   await writer.drawOnEveryPage(layoutPackageFooter);
-  return writer.saveAsBase64();
+  return writer.saveDocument();
 }
 
 function getStepLabel({ period, code }: ExportForm): string {

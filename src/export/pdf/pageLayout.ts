@@ -52,6 +52,12 @@ export interface PageLayout {
   elements: PageElement[];
 }
 
+export interface DocumentLayout {
+  /** Shown by PDF viewers. */
+  title: string;
+  pages: PageLayout[];
+}
+
 export function createText(
   text: string,
   x: number,

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../components/formPage/FormPageViewer';
-import { useShareBlankForm } from '../../components/share/useShareBlankForm';
+import { useShareExport } from '../../components/share/useShareExport';
 import BottomBar from '../../components/ui/BottomBar';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
@@ -10,6 +10,7 @@ import Screen from '../../components/ui/Screen';
 import TopBar from '../../components/ui/TopBar';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
+import { exportBlankForm } from '../../redux/share/thunks';
 import { getFormTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
 import { getPreviewFocus } from './previewFocus';
@@ -23,8 +24,8 @@ export default function BlankPreviewScreen({
   const focus = useMemo(() => getPreviewFocus(template, targetId), [template, targetId]);
   const { isLandscape } = useLayout();
   const insets = useSafeAreaInsets();
-  const shareBlankForm = useShareBlankForm();
-  const shareForm = (): void => shareBlankForm(formCode);
+  const { shareExport } = useShareExport();
+  const shareForm = (): void => shareExport(exportBlankForm(formCode));
 
   return (
     <Screen>

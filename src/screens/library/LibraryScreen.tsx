@@ -2,7 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_TYPE_TABS } from '../../components/formTypeTabs';
-import { useShareBlankForm } from '../../components/share/useShareBlankForm';
+import { useShareExport } from '../../components/share/useShareExport';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import Screen from '../../components/ui/Screen';
@@ -10,6 +10,7 @@ import SectionLabel from '../../components/ui/SectionLabel';
 import Segments from '../../components/ui/Segments';
 import TopBar from '../../components/ui/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
+import { exportBlankForm } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { LIBRARY_GROUPS, type LibraryTab } from './libraryGroups';
@@ -17,7 +18,7 @@ import LibraryRow from './LibraryRow';
 
 export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const [tab, setTab] = useState<LibraryTab>('worksheets');
-  const shareBlankForm = useShareBlankForm();
+  const { shareExport } = useShareExport();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
 
   return (
@@ -42,7 +43,7 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): R
                   <LibraryRow
                     formCode={formCode}
                     onPreview={() => navigation.navigate('BlankPreview', { formCode })}
-                    onShare={() => shareBlankForm(formCode)}
+                    onShare={() => shareExport(exportBlankForm(formCode))}
                   />
                 </Fragment>
               ))}

@@ -1,6 +1,5 @@
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
 import { getFormTitle } from '../../../src/export/exportForm';
-import { buildPackagePdf } from '../../../src/export/pdf/buildPdf';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { buildPackageBytes, buildPackagePages, createPdfOptions } from '../support/buildSamplePdf';
 import { readLinkedPageNumbers } from '../support/readPdf';
@@ -105,7 +104,7 @@ it('stops before reading any asset when it is canceled at its first step', async
   const options = { ...createPdfOptions(), signal: controller.signal };
   options.onProgress.mockImplementation(() => controller.abort());
 
-  const result = buildPackagePdf(createPackage([createWorksheetForm('CW-F')]), options);
+  const result = buildPackageBytes(createPackage([createWorksheetForm('CW-F')]), options);
 
   await expect(result).rejects.toThrow('aborted');
   expect(options.files.readAsset).not.toHaveBeenCalled();

@@ -2,6 +2,7 @@ import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
 import { PAGE_SIZE } from '../../../domain/geometry';
 import { memoize } from '../../../domain/memoize';
+import { findMissingCharacter } from '../../../domain/text/printableText';
 import type { FileService } from '../../../services/deviceServices';
 import { encodeBase64 } from '../base64';
 import type { LinkElement, PageLayout } from '../pageLayout';
@@ -12,11 +13,17 @@ import { embedImage } from './embedImage';
 import { embedTemplate } from './embedTemplate';
 import { createPageContent, type ResourceLoader } from './pageContent';
 
+export interface BuiltPdf {
+  base64: string;
+  /** The first character that prints as its code point, because no font has it. */
+  missingCharacter?: string;
+}
+
 interface PdfWriter {
   /** Appends the page, unless `pageIndex` is given. */
   addPage(layout: PageLayout, pageIndex?: number): Promise<void>;
   drawOnEveryPage(getLayout: (pageIndex: number, pageCount: number) => PageLayout): Promise<void>;
-  saveAsBase64(): Promise<string>;
+  saveDocument(): Promise<BuiltPdf>;
 }
 
 /** Writes one document, in which each font and each template is stored once. */
@@ -40,6 +47,7 @@ export async function createPdfWriter(files: FileService, title: string): Promis
   };
 
   const pendingLinks: { page: PDFPage; link: LinkElement }[] = [];
+  let missingCharacter: string | undefined;
 
   async function drawLayout(page: PDFPage, layout: PageLayout): Promise<void> {
     const { operators, fontRefs, xObjectRefs, links } = await createPageContent(layout, loader);
@@ -48,6 +56,11 @@ export async function createPdfWriter(files: FileService, title: string): Promis
     // The operators stay uncompressed, because deflate is slow without a JIT.
     page.node.addContentStream(context.register(context.stream(operators)));
     pendingLinks.push(...links.map(link => ({ page, link })));
+    for (const element of layout.elements) {
+      if (element.type === 'text') {
+        missingCharacter ??= findMissingCharacter(element.line.text);
+      }
+    }
   }
 
   return {
@@ -62,12 +75,11 @@ export async function createPdfWriter(files: FileService, title: string): Promis
         await drawLayout(page, getLayout(pageIndex, document.getPageCount()));
       }
     },
-    async saveAsBase64() {
+    async saveDocument() {
       pendingLinks.forEach(({ page, link }) => addPageLink(page, link));
       // By default pdf-lib waits for a timer every 50 objects and compresses the objects together.
-      return encodeBase64(
-        await document.save({ objectsPerTick: Infinity, useObjectStreams: false }),
-      );
+      const bytes = await document.save({ objectsPerTick: Infinity, useObjectStreams: false });
+      return { base64: encodeBase64(bytes), missingCharacter };
     },
   };
 }

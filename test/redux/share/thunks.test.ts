@@ -1,9 +1,6 @@
+import { writeExportFile } from '../../../src/export/exportFile';
 import { deleteIncident } from '../../../src/redux/incidents/thunks';
-import {
-  exportChecklist,
-  exportLogText,
-  exportWorksheet,
-} from '../../../src/redux/share/exportThunks';
+import { exportChecklist, exportLogText, exportWorksheet } from '../../../src/redux/share/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readPdfText } from '../../export/support/readPdf';
 import { advanceTimersAutomatically } from '../../support/clock';
@@ -11,9 +8,13 @@ import { createIncidentFixture } from '../../support/incidentFixture';
 
 const MONITOR = { signal: new AbortController().signal, onProgress: () => {} };
 
-async function readExportedText({ store, services }, thunk) {
-  const { file } = await store.dispatch(thunk);
-  return readPdfText(services.files.cacheFiles.get(file.cachePath));
+async function writeExport({ store, services }, thunk) {
+  return writeExportFile(await store.dispatch(thunk), services.files, MONITOR);
+}
+
+async function readExportedText(fixture, thunk) {
+  const { sharedFile } = await writeExport(fixture, thunk);
+  return readPdfText(fixture.services.files.cacheFiles.get(sharedFile.cachePath));
 }
 
 beforeAll(advanceTimersAutomatically);
@@ -24,7 +25,7 @@ it('exports a value that could not be saved', async () => {
   services.repository.failWrites();
   store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '410 Dock Street' }));
 
-  const text = await readExportedText(fixture, exportWorksheet(periodId, 'CW-F', MONITOR));
+  const text = await readExportedText(fixture, exportWorksheet(periodId, 'CW-F'));
 
   expect(text).toContain('410 Dock Street');
 });
@@ -32,10 +33,7 @@ it('exports a value that could not be saved', async () => {
 it.each(['checklist', 'ics214'])('exports the %s of an untouched checklist', async kind => {
   const fixture = await createIncidentFixture();
 
-  const text = await readExportedText(
-    fixture,
-    exportChecklist(fixture.periodId, 'LNO', kind, MONITOR),
-  );
+  const text = await readExportedText(fixture, exportChecklist(fixture.periodId, 'LNO', kind));
 
   expect(text).toContain('Liaison Officer');
 });
@@ -44,15 +42,15 @@ it('reports a failed write of the text log apart from that of a PDF', async () =
   const { store, services, periodId } = await createIncidentFixture();
   services.files.writeCacheFile.mockRejectedValue(new Error('ENOENT'));
 
-  const result = store.dispatch(exportLogText(periodId, 'IC'));
+  const result = writeExport({ store, services }, exportLogText(periodId, 'IC'));
 
   await expect(result).rejects.toMatchObject({ stage: 'writeText' });
 });
 
 it('leaves no export behind when the incident is deleted', async () => {
   const { store, services, incidentId, periodId } = await createIncidentFixture();
-  await store.dispatch(exportWorksheet(periodId, 'CW-F', MONITOR));
-  await store.dispatch(exportLogText(periodId, 'IC'));
+  await writeExport({ store, services }, exportWorksheet(periodId, 'CW-F'));
+  await writeExport({ store, services }, exportLogText(periodId, 'IC'));
   expect(services.files.cacheFiles.size).toBe(2);
 
   await store.dispatch(deleteIncident(incidentId));
