@@ -20,7 +20,7 @@ const WATCHED_COMPONENTS = [
 const filledValues = Object.fromEntries(
   getEditableFields(getWorksheetTemplate('CW-F'))
     .filter(({ page }) => page === 1)
-    .map(({ id, type }) => [id, type === 'checkbox' || '1']),
+    .map(({ id, type, order }) => [id, type === 'checkbox' || String(order)]),
 );
 
 /** Returns the field id, or else the name, of each watched element that the keystroke renders. */
