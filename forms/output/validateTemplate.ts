@@ -64,10 +64,10 @@ function getOperands(formula: Formula): string[] {
 
 /** A misspelled operand would otherwise read as a blank value and give a wrong total. */
 function assertReferencesExist({ fields, tables, title }: WorksheetTemplate): void {
-  const operandIds = fields.flatMap(({ formula, spanStart, row }) =>
-    [...(formula ? getOperands(formula) : []), ...(spanStart ? [spanStart] : [])].map(operand =>
-      resolveOperand(operand, row),
-    ),
+  const operandIds = fields.flatMap(({ formula, spanStart = [], carriesUntil = [], row }) =>
+    (formula ? getOperands(formula) : [])
+      .concat(spanStart, carriesUntil)
+      .map(operand => resolveOperand(operand, row)),
   );
   const unitColumnIds = tables.flatMap(({ id, unitColumns = {} }) =>
     Object.values(unitColumns)

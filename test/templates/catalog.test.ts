@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { getEditableFields } from '../../src/domain/fields/fieldLookup';
+import { findPrintedField, getEditableFields } from '../../src/domain/fields/fieldLookup';
 import { getFieldName } from '../../src/domain/fields/fieldName';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/template';
 import { fitText } from '../../src/domain/text/fitText';
@@ -63,6 +63,18 @@ describe.each(WORKSHEET_CODES)('worksheet %s', code => {
 
     expect(undersizedTables).toEqual([]);
   });
+});
+
+it.each([
+  ['PAR', 'unaccounted.1.air', '1500-2000'],
+  ['CW-F', 'mayday.1.air', '1500-2000'],
+  ['CW-M', 'transportLog.1.tagNumber', 'MCI-0012345'],
+  ['CW-M', 'transportLog.1.sex', 'Unknown'],
+  ['CW-M', 'transportLog.1.age', 'Adult'],
+])('fits %s %s with "%s" on one line', (code, fieldId, text) => {
+  const field = findPrintedField(getWorksheetTemplate(code), fieldId);
+
+  expect(fitText(text, field, FONT_METRICS).lines).toMatchObject([{ text }]);
 });
 
 describe.each([...WORKSHEET_CODES, ...CHECKLIST_ROLES])('form %s', formCode => {

@@ -48,7 +48,7 @@ const unaccounted: SectionDefinition = {
         defineText('unit', 'Unit', { span: 2, suggests: 'unit' }),
         defineText('lastLocation', 'Last location/task', { span: 4, suggests: 'division' }),
         defineTime('lastContact', 'Last contact', { span: 1.3 }),
-        defineText('air', 'Air psi'),
+        defineText('air', 'Air psi', { span: 1.25 }),
         defineTime('commanderTold', 'IC told'),
         defineTime('found', 'Found', { spanStart: '.lastContact' }),
       ],

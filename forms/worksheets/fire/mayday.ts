@@ -47,7 +47,7 @@ export const mayday: SectionDefinition = {
         defineText('unit', 'Unit', { span: 1.7, suggests: 'unit' }),
         defineText('name', 'Name', { span: 2 }),
         defineText('assignment', 'Assignment', { span: 2 }),
-        defineText('air', 'Air psi'),
+        defineText('air', 'Air psi', { span: 1.3 }),
         defineMultiline('problem', 'Problem/resources needed', 2, { span: 4 }),
       ],
     }),
