@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 const MIN_TABLET_SHORT_SIDE = 600;
 const MIN_REGULAR_WIDTH = 360;
@@ -21,7 +22,7 @@ export function useLayout(): Layout {
   return {
     width,
     height,
-    fontScale,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isNarrow: width < MIN_REGULAR_WIDTH,
     isTablet,
     isLandscape,

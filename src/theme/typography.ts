@@ -3,6 +3,9 @@ import type { TextStyle } from 'react-native';
 /** Android finds a font by file name and falls back to the system font if `fontWeight` is set. */
 export const fonts = { regular: 'Lato-Regular', bold: 'Lato-Bold', black: 'Lato-Black' } as const;
 
+/** Android's largest text size. iOS goes to 3.57, at which one word is wider than a phone. */
+export const MAX_FONT_SCALE = 2;
+
 /** Caps the system text size in bars, which do not scroll and would crowd out the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/themes';
-import { typography, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 interface Props extends TextProps {
@@ -10,9 +10,21 @@ interface Props extends TextProps {
 }
 
 export default function AppText(props: Props): ReactElement {
-  const { variant = 'body', color = 'text', style, ...textProps } = props;
+  const {
+    variant = 'body',
+    color = 'text',
+    maxFontSizeMultiplier = MAX_FONT_SCALE,
+    style,
+    ...textProps
+  } = props;
   const { colors } = useTheme();
-  return <Text {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create(typography);

@@ -5,6 +5,7 @@ import { countCharacters } from '../../domain/incidentValidation';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import { useDoubleTapGuard } from './DoubleTapGuard';
@@ -42,6 +43,7 @@ export default function TextField(props: Props): ReactElement {
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View style={styles.row}>
         <TextInput
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           disableFullscreenUI

@@ -5,6 +5,7 @@ import IconButton from '../../components/ui/IconButton';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 interface Props {
@@ -29,6 +30,7 @@ export default function SearchBar({ query, onQueryChange, onBack }: Props): Reac
       <View style={styles.field}>
         <Icon name="search" size={20} />
         <TextInput
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           ref={inputRef}
           aria-label="Search"
           placeholder="Search"
