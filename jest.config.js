@@ -24,6 +24,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   // setup.ts installs the fake clock. Microtasks stay real because their order is deterministic.
   fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
-  // Only a hang should reach this. With an empty cache, a test also waits for Babel.
-  testTimeout: 180_000,
+  // Only a hang should reach this. A file of slow tests raises it with `jest.setTimeout`.
+  testTimeout: 20_000,
 };
