@@ -16,14 +16,12 @@ interface Props {
   onClose: () => void;
 }
 
-export default function CanvasDock(props: Props): ReactElement {
-  const { periodId, template, field, onEditField, onClose } = props;
-  const fields = getEditableFields(template);
-  const fieldIndex = fields.indexOf(field);
-  const previousField = fields[fieldIndex - 1];
-  const nextField = fields[fieldIndex + 1];
-  const editNextField = nextField && ((): void => onEditField(nextField));
+interface DockedInputsProps extends Pick<Props, 'periodId' | 'template' | 'field'> {
+  onSubmit: () => void;
+}
 
+/** Holds the focus state itself, so that a focus change does not render the editing bar. */
+function DockedInputs({ periodId, template, field, onSubmit }: DockedInputsProps): ReactElement {
   // Each field gets its own input, so that text being composed cannot move to the next field.
   // Unmounting a focused input closes the keyboard, so it stays until its successor has focus.
   const [focusedField, setFocusedField] = useState(field);
@@ -33,6 +31,31 @@ export default function CanvasDock(props: Props): ReactElement {
   const inputFields = (focusedField === field ? [field] : [focusedField, field]).filter(
     isTextField,
   );
+
+  return (
+    <>
+      {inputFields.map(inputField => (
+        <DockedInput
+          key={inputField.id}
+          periodId={periodId}
+          templateCode={template.code}
+          field={inputField}
+          isHidden={inputField !== field}
+          onFocus={() => setFocusedField(inputField)}
+          onSubmit={onSubmit}
+        />
+      ))}
+    </>
+  );
+}
+
+export default function CanvasDock(props: Props): ReactElement {
+  const { periodId, template, field, onEditField, onClose } = props;
+  const fields = getEditableFields(template);
+  const fieldIndex = fields.indexOf(field);
+  const previousField = fields[fieldIndex - 1];
+  const nextField = fields[fieldIndex + 1];
+  const editNextField = nextField && ((): void => onEditField(nextField));
 
   return (
     <EditingBar
@@ -50,17 +73,12 @@ export default function CanvasDock(props: Props): ReactElement {
         fieldNumber={fieldIndex + 1}
         fieldCount={fields.length}
       />
-      {inputFields.map(inputField => (
-        <DockedInput
-          key={inputField.id}
-          periodId={periodId}
-          templateCode={template.code}
-          field={inputField}
-          isHidden={inputField !== field}
-          onFocus={() => setFocusedField(inputField)}
-          onSubmit={editNextField ?? onClose}
-        />
-      ))}
+      <DockedInputs
+        periodId={periodId}
+        template={template}
+        field={field}
+        onSubmit={editNextField ?? onClose}
+      />
       <SectionWarning periodId={periodId} template={template} field={field} />
     </EditingBar>
   );

@@ -16,7 +16,6 @@ import type {
 import type { FieldValues } from '../../../domain/worksheet';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDrawing, selectFieldValues } from '../../../redux/periodContent/selectors';
-import type { FieldOverlayProps } from './fieldOverlayProps';
 import ValuesOverlay from './ValuesOverlay';
 
 /** The printed overflow note or, once the last printed row is used, where to add another. */
@@ -43,7 +42,13 @@ function TableNoteOverlay({
   return note ? <PageText text={note} box={table.overflowNote} /> : null;
 }
 
-function SketchOverlay(props: FieldOverlayProps): ReactElement | null {
+interface SketchOverlayProps {
+  periodId: string;
+  template: WorksheetTemplate;
+  field: TemplateField;
+}
+
+function SketchOverlay(props: SketchOverlayProps): ReactElement | null {
   const { periodId, template, field } = props;
   const strokes = useAppSelector(
     state => selectDrawing(state, periodId, template.code, field.id).strokes,

@@ -1,11 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import FieldMessage from '../../../components/ui/FieldMessage';
+import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
 import { selectFieldWarning } from '../../../redux/formulas/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { FieldOverlayProps } from './fieldOverlayProps';
+
+interface Props {
+  periodId: string;
+  template: WorksheetTemplate;
+  field: TemplateField;
+}
 
 /** The field's own warning, or the first of a total in its row or section, which may be hidden. */
-export default function SectionWarning(props: FieldOverlayProps): ReactElement | null {
+export default function SectionWarning(props: Props): ReactElement | null {
   const { periodId, template, field } = props;
   const formulaFields = useMemo(
     () =>

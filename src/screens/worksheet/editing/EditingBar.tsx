@@ -1,5 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import BottomBar from '../../../components/ui/BottomBar';
 import Button from '../../../components/ui/Button';
@@ -18,6 +26,28 @@ import { useReservedKeyboardInset } from './useReservedKeyboardInset';
 
 /** In dp. The shortcut bar of a hardware keyboard is shorter. */
 const MIN_INSET_FOR_CONTROL = 150;
+
+const MemoizedButton = memo(Button);
+
+/** Every move to another field changes `onPress`, which alone does not render the button again. */
+function BarButton({ onPress, ...buttonProps }: ComponentProps<typeof Button>): ReactElement {
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
+  const handlePress = useCallback(() => onPressRef.current(), []);
+
+  return (
+    <MemoizedButton
+      variant="secondary"
+      isCompact
+      maxFontScale={MAX_BAR_FONT_SCALE}
+      style={styles.button}
+      {...buttonProps}
+      onPress={handlePress}
+    />
+  );
+}
 
 interface Props {
   periodId: string;
@@ -78,30 +108,27 @@ export default function EditingBar(props: Props): ReactElement {
           {!isControlBelow && control}
         </View>
         <View style={[styles.buttons, isLandscapePhone && commonStyles.fill]}>
-          <Button
-            {...buttonProps}
+          <BarButton
             label="Prev"
             isRepeatable
             icon={hasIcons ? 'chevronLeft' : undefined}
             isDisabled={!onPrevious}
             onPress={() => onPrevious?.()}
           />
-          <Button
-            {...buttonProps}
+          <BarButton
             label="Next"
             isRepeatable
             trailingIcon={hasIcons ? 'chevronRight' : undefined}
             isDisabled={!onNext}
             onPress={() => onNext?.()}
           />
-          <Button
-            {...buttonProps}
+          <BarButton
             label="Now"
             icon={hasIcons ? 'clock' : undefined}
             isDisabled={!acceptsTime}
             onPress={() => dispatch(enterCurrentTime(periodId, templateCode, field))}
           />
-          <Button {...buttonProps} label="Done" variant="primary" onPress={finishEditing} />
+          <BarButton label="Done" variant="primary" onPress={finishEditing} />
         </View>
       </View>
       {vacantHeight > 0 && (
@@ -121,10 +148,3 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: 0 },
 });
-
-const buttonProps = {
-  variant: 'secondary',
-  isCompact: true,
-  maxFontScale: MAX_BAR_FONT_SCALE,
-  style: styles.button,
-} as const;

@@ -6,6 +6,7 @@ import PageText from '../../../../src/components/formPage/PageText';
 import { getEditableFields } from '../../../../src/domain/fields/fieldLookup';
 import EditingBar from '../../../../src/screens/worksheet/editing/EditingBar';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
+import { pressControl } from '../../../support/renderApp';
 import { renderWorksheet, tapField } from '../renderWorksheet';
 
 /** The rendered tree holds the `type` of a memoized component. */
@@ -54,4 +55,14 @@ it('renders only a count and its total on a keystroke', async () => {
   const renders = await getKeystrokeRenders('Assignment 3, Crew', '12');
 
   expect(renders).toEqual(['assignments.3.crewCount', 'assignments.personnelTotal']);
+});
+
+it('does not render the Done button on Next', async () => {
+  await renderWorksheet('CW-F');
+  await tapField('sizeUp.address');
+  const earlierProps = screen.getByRole('button', { name: 'Done' }).props;
+
+  await pressControl('Next');
+
+  expect(screen.getByRole('button', { name: 'Done' }).props === earlierProps).toBe(true);
 });
