@@ -39,8 +39,8 @@ test('acceptance 6: check, uncheck and check show the latest time and log three 
 
   await expect(getVisibleText(page, '2027-01-09 08:15')).toBeVisible();
   expect(await shareLogLines(page)).toEqual([
-    `2027-01-09 08:06 | IC | checked | ${firstTask.text} | `,
-    `2027-01-09 08:10 | IC | unchecked | ${firstTask.text} | `,
+    `2027-01-09 08:06 | IC | checked | ${firstTask.text} | [Checked, later corrected]`,
+    `2027-01-09 08:10 | IC | unchecked | ${firstTask.text} | [Correction. Unchecked]`,
     `2027-01-09 08:15 | IC | checked | ${firstTask.text} | `,
   ]);
 });

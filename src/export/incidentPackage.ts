@@ -57,7 +57,7 @@ function getStartedChecklists(header: FormHeader, content: PeriodContent): Expor
     if (run && getCheckedCount(getChecklistTemplate(code).tasks, run) > 0) {
       return [{ ...header, kind: 'checklist', code, run }];
     }
-    const hasFreeText = getFormLogLines({ run }).some(line => line.kind === 'freeText');
-    return hasFreeText ? [{ ...header, kind: 'activityLog', code, run }] : [];
+    const hasTypedText = getFormLogLines({ run }).some(line => line.text !== '');
+    return hasTypedText ? [{ ...header, kind: 'activityLog', code, run }] : [];
   });
 }

@@ -1,4 +1,4 @@
-import { LOG_KIND_LABELS } from '../domain/activityLog/logLines';
+import { getLineMark, isCorrection, type LogLine } from '../domain/activityLog/logLines';
 import { getOfficerName } from '../domain/activityLog/officer';
 import { getTaskText } from '../domain/activityLog/taskText';
 import { LINE_BREAK_PATTERN } from '../domain/text/printableText';
@@ -22,14 +22,25 @@ export function buildLogText(form: ChecklistForm): string {
     `Home agency: ${run?.homeAgency ?? ''}`,
   ].map(line => removeSeparators(line).trimEnd());
 
-  const entryLines = getFormLogLines(form).map(line => {
-    const note = line.kind === 'noteRemoval' ? LOG_KIND_LABELS.noteRemoval : line.text;
-    return [formatDateTime(line.at), code, line.action, getTaskText(template, line.taskId), note]
+  const entryLines = getFormLogLines(form).map(line =>
+    [
+      formatDateTime(line.at) + line.offsetSuffix,
+      code,
+      line.action,
+      getTaskText(template, line.taskId),
+      formatNoteColumn(line),
+    ]
       .map(removeSeparators)
-      .join(' | ');
-  });
+      .join(' | '),
+  );
 
   return [...headerLines, '', ...entryLines, ''].join('\n');
+}
+
+/** The action column already names a line that is not a repeat, a correction or corrected. */
+function formatNoteColumn(line: LogLine): string {
+  const hasMark = line.kind === 'repeat' || isCorrection(line) || line.isSuperseded;
+  return hasMark ? `[${getLineMark(line)}] ${line.text}`.trimEnd() : line.text;
 }
 
 function removeSeparators(text: string): string {

@@ -47,3 +47,14 @@ it('includes only the log of a checklist with free text and no check', () => {
 
   expect(listForms({ checklists: { IC: run } })).toEqual(['OP 1 IC activityLog']);
 });
+
+it('includes the log of a checklist whose only task got a note and was unchecked', () => {
+  const taskId = getChecklistTemplate('IC').tasks[0].id;
+  const { run } = createChecklistForm('IC', [
+    { taskId, action: 'checked' },
+    { taskId, text: 'Dock Command' },
+    { taskId, action: 'unchecked' },
+  ]);
+
+  expect(listForms({ checklists: { IC: run } })).toEqual(['OP 1 IC activityLog']);
+});

@@ -11,6 +11,10 @@ function getEntryLines(form) {
     .filter(line => line.includes('|'));
 }
 
+function getColumn(form, columnIndex) {
+  return getEntryLines(form).map(line => line.split(' | ')[columnIndex]);
+}
+
 it('starts with the incident, the period and who completed the log', () => {
   const [header] = buildLogText(createChecklistForm('IC', [])).split('\n\n');
 
@@ -32,8 +36,8 @@ it('writes one line per entry in insertion order, also after the clock went back
   ]);
 
   expect(getEntryLines(form)).toEqual([
-    `2027-01-10 00:05 | IC | checked | ${task.text} | `,
-    `2027-01-09 23:06 | IC | unchecked | ${task.text} | `,
+    `2027-01-10 00:05 | IC | checked | ${task.text} | [Checked, later corrected]`,
+    `2027-01-09 23:06 | IC | unchecked | ${task.text} | [Correction. Unchecked]`,
   ]);
 });
 
@@ -54,11 +58,40 @@ it('leaves the task column of a free-text entry empty', () => {
 it('says that a note was removed', () => {
   const form = createChecklistForm('IC', [{ taskId, text: 'Wrong task' }, { taskId }]);
 
-  expect(getEntryLines(form)[1]).toBe(`2027-01-09 08:02 | IC | note | ${task.text} | Note removed`);
+  expect(getEntryLines(form)[1]).toBe(
+    `2027-01-09 08:02 | IC | note | ${task.text} | [Correction. Note removed]`,
+  );
 });
 
 it('keeps a separator in the incident name from reading as an entry', () => {
   const form = { ...createChecklistForm('IC', []), incident: { ...INCIDENT, name: 'Elm | 5th' } };
 
   expect(getEntryLines(form)).toEqual([]);
+});
+
+it('marks an edited note and the note that it corrects', () => {
+  const form = createChecklistForm('IC', [
+    { taskId, text: 'Side B' },
+    { taskId, text: 'Side C' },
+  ]);
+
+  expect(getColumn(form, 4)).toEqual([
+    '[Note, later corrected] Side B',
+    '[Correction. Note edited] Side C',
+  ]);
+});
+
+it('marks a task that is logged again', () => {
+  const check = { taskId, action: 'checked' };
+
+  expect(getColumn(createChecklistForm('IC', [check, check]), 4)).toEqual(['', '[Logged again]']);
+});
+
+it('gives each time its UTC offset when the log holds several', () => {
+  const form = createChecklistForm('IC', [
+    { text: 'Gas off', at: '2027-11-07T01:50:00.000-05:00' },
+    { text: 'Power off', at: '2027-11-07T01:10:00.000-06:00' },
+  ]);
+
+  expect(getColumn(form, 0)).toEqual(['2027-11-07 01:50 UTC-05:00', '2027-11-07 01:10 UTC-06:00']);
 });

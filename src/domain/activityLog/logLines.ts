@@ -1,7 +1,10 @@
 import type { ActivityLogEntry } from '../checklist';
+import { getUtcOffset } from '../fields/timeText';
+import { memoizeByIdentity } from '../memoize';
+import type { Timestamp } from '../timestamp';
 import { toTaskNote } from './taskNote';
 
-export const LOG_KIND_LABELS = {
+const LOG_KIND_LABELS = {
   check: 'Checked',
   repeat: 'Logged again',
   uncheck: 'Unchecked',
@@ -18,6 +21,8 @@ export interface LogLine extends ActivityLogEntry {
   kind: LogLineKind;
   /** Whether a later line corrects this one. */
   isSuperseded: boolean;
+  /** Follows the time wherever the line is shown; see `getOffsetSuffix`. */
+  offsetSuffix: string;
 }
 
 /** One task's state while the log is replayed. */
@@ -29,6 +34,25 @@ interface TaskHistory {
 
 export function isCorrection({ kind }: LogLine): boolean {
   return kind === 'uncheck' || kind === 'noteEdit' || kind === 'noteRemoval';
+}
+
+/** Returns, for example, "Note, later corrected". */
+export function getLineLabel({ kind, isSuperseded }: LogLine): string {
+  return LOG_KIND_LABELS[kind] + (isSuperseded ? ', later corrected' : '');
+}
+
+/** Returns the label for an export, with the screen's "Correction" badge as a word. */
+export function getLineMark(line: LogLine): string {
+  return (isCorrection(line) ? 'Correction. ' : '') + getLineLabel(line);
+}
+
+const hasSeveralOffsets = memoizeByIdentity(
+  (log: readonly ActivityLogEntry[]) => new Set(log.map(({ at }) => getUtcOffset(at))).size > 1,
+);
+
+/** Returns " UTC-05:00" for a time of `log` when `log` holds several UTC offsets, otherwise ''. */
+export function getOffsetSuffix(log: readonly ActivityLogEntry[], timestamp: Timestamp): string {
+  return hasSeveralOffsets(log) ? ` UTC${getUtcOffset(timestamp)}` : '';
 }
 
 /** Returns null when `text` leaves the task's note as it was. */
@@ -79,7 +103,12 @@ export function getLogLines(log: readonly ActivityLogEntry[]): LogLine[] {
   const lines: LogLine[] = [];
 
   for (const storedEntry of log) {
-    const entry = { ...storedEntry, text: storedEntry.text.trim(), isSuperseded: false };
+    const entry = {
+      ...storedEntry,
+      text: storedEntry.text.trim(),
+      isSuperseded: false,
+      offsetSuffix: getOffsetSuffix(log, storedEntry.at),
+    };
     if (entry.taskId === null) {
       if (entry.text) {
         lines.push({ ...entry, kind: 'freeText' });

@@ -23,7 +23,7 @@ it('adds no Activity log page when the form shows the whole log', async () => {
 });
 
 it.each([
-  ['a note', { taskId: task.id, text: 'Dock Command' }, `Note on “${task.text}”: Dock Command`],
+  ['a note', { taskId: task.id, text: 'Dock Command' }, `Note: ${task.text} Dock Command`],
   ['a repeat', check, `Logged again: ${task.text}`],
   ['an uncheck', { ...check, action: 'unchecked' }, `Correction. Unchecked: ${task.text}`],
   ['free text', { text: 'Command transferred' }, 'Command transferred'],
@@ -33,3 +33,17 @@ it.each([
   expect(pages[template.pages].text).toContain('Activity log: Incident Commander');
   expect(pages[template.pages].text).toContain(`2027-01-09 08:02 ${expectedActivity}`);
 });
+
+it.each(['checklist', 'activityLog', 'ics214'])(
+  'gives each time of the %s its UTC offset when the log holds several',
+  async kind => {
+    const form = createChecklistForm('IC', [
+      { ...check, at: '2027-11-07T01:50:00.000-05:00' },
+      { ...check, taskId: template.tasks[1].id, at: '2027-11-07T01:10:00.000-06:00' },
+    ]);
+
+    const [page] = await buildFormPages({ ...form, kind });
+
+    expect(page.text).toMatch(/2027-11-07 01:50 UTC-05:00 .*2027-11-07 01:10 UTC-06:00/);
+  },
+);

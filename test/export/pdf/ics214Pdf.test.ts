@@ -94,6 +94,6 @@ it('keeps an undone check above its correction', async () => {
   ]);
 
   expect(page.text).toContain(
-    `Checked: ${text} (corrected later) 2027-01-09 08:02 Correction. Unchecked: ${text}`,
+    `Checked, later corrected: ${text} 2027-01-09 08:02 Correction. Unchecked: ${text}`,
   );
 });

@@ -23,6 +23,20 @@ describe('entries', () => {
     expect(uncheckRow).toHaveTextContent(/Correction/);
   });
 
+  it('gives each time its UTC offset when the log holds several', async () => {
+    await renderLog();
+
+    for (const time of ['2027-11-07T01:50:00-05:00', '2027-11-07T01:10:00-06:00']) {
+      jest.setSystemTime(Date.parse(time));
+      await typeText(LOG_INPUT, 'Gas off');
+      await blurInput(LOG_INPUT);
+    }
+
+    const [firstRow, secondRow] = screen.getAllByRole('listitem');
+    expect(firstRow).toHaveTextContent(/01:50 UTC-05:00/);
+    expect(secondRow).toHaveTextContent(/01:10 UTC-06:00/);
+  });
+
   it('logs one entry when autocorrect changes the text as it is added', async () => {
     await renderLog();
 

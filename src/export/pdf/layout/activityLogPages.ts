@@ -1,4 +1,4 @@
-import { isCorrection, LOG_KIND_LABELS, type LogLine } from '../../../domain/activityLog/logLines';
+import { getLineMark, isCorrection, type LogLine } from '../../../domain/activityLog/logLines';
 import { getOfficerName } from '../../../domain/activityLog/officer';
 import { getTaskText } from '../../../domain/activityLog/taskText';
 import { PAPER_COLORS } from '../../../domain/paper';
@@ -41,9 +41,13 @@ function createOfficerRow({ code, period, run }: ChecklistForm): TableRow {
 export function createLogTable(form: ChecklistForm, title: string): Table {
   const template = getChecklistTemplate(form.code);
   const rows = getFormLogLines(form).map(line =>
-    createBodyRow(LOG_COLUMNS, [formatDateTime(line.at), formatActivity(template, line)], {
-      color: isCorrection(line) ? PAPER_COLORS.warning : PAPER_COLORS.entry,
-    }),
+    createBodyRow(
+      LOG_COLUMNS,
+      [formatDateTime(line.at) + line.offsetSuffix, formatActivity(template, line)],
+      {
+        color: isCorrection(line) ? PAPER_COLORS.warning : PAPER_COLORS.entry,
+      },
+    ),
   );
   return { title, columns: LOG_COLUMNS, rows };
 }
@@ -53,9 +57,5 @@ function formatActivity(template: ChecklistTemplate, line: LogLine): string {
   if (line.kind === 'freeText') {
     return line.text;
   }
-  const prefix = isCorrection(line) ? 'Correction. ' : '';
-  const suffix = line.isSuperseded ? ' (corrected later)' : '';
-  const taskText = getTaskText(template, line.taskId);
-  const details = line.text ? ` on “${taskText}”: ${line.text}` : `: ${taskText}`;
-  return `${prefix}${LOG_KIND_LABELS[line.kind]}${details}${suffix}`;
+  return `${getLineMark(line)}: ${getTaskText(template, line.taskId)}\n${line.text}`;
 }

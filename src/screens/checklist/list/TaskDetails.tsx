@@ -4,10 +4,9 @@ import Badge from '../../../components/ui/Badge';
 import Button from '../../../components/ui/Button';
 import Sheet from '../../../components/ui/Sheet';
 import AppText from '../../../components/ui/AppText';
-import { getOccurrenceCount } from '../../../domain/activityLog/checkTime';
+import { formatCheckedAt, getOccurrenceCount } from '../../../domain/activityLog/checkTime';
 import type { TaskCheck } from '../../../domain/checklist';
 import type { ChecklistTask } from '../../../domain/template';
-import { formatDateTime } from '../../../domain/timestamp';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -26,6 +25,7 @@ interface Props {
 /** What a checked task shows under its text: the time, the note and their actions. */
 export default function TaskDetails({ runKey, task, check, onRepeat }: Props): ReactElement {
   const [isEditingNote, setIsEditingNote] = useState(false);
+  const timeText = useAppSelector(state => formatCheckedAt(selectRun(state, runKey), task.id));
   const occurrenceCount = useAppSelector(state =>
     task.isRecurring ? getOccurrenceCount(selectRun(state, runKey), task.id) : 1,
   );
@@ -36,7 +36,7 @@ export default function TaskDetails({ runKey, task, check, onRepeat }: Props): R
   return (
     <View style={styles.details}>
       <View style={styles.row}>
-        {check.checkedAt && <Badge tone="success" label={formatDateTime(check.checkedAt)} />}
+        <Badge tone="success" label={timeText} />
         <TaskLink
           icon="pencil"
           label={check.note ? 'Edit note' : 'Add note'}

@@ -5,8 +5,8 @@ import AppText from '../../../components/ui/AppText';
 import Badge from '../../../components/ui/Badge';
 import IconTile from '../../../components/ui/IconTile';
 import {
+  getLineLabel,
   isCorrection,
-  LOG_KIND_LABELS,
   type LogLine,
   type LogLineKind,
 } from '../../../domain/activityLog/logLines';
@@ -41,10 +41,9 @@ export default function LogRow({ line, taskText }: Props): ReactElement {
       <IconTile {...KIND_ICONS[line.kind]} size={32} />
       <View style={styles.body}>
         <View style={styles.heading}>
-          <AppText variant="subheading">{formatTime(line.at)}</AppText>
+          <AppText variant="subheading">{formatTime(line.at) + line.offsetSuffix}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {LOG_KIND_LABELS[line.kind]}
-            {line.isSuperseded && ', later corrected'}
+            {getLineLabel(line)}
           </AppText>
           {isCorrection(line) && <Badge tone="warning" label="Correction" />}
         </View>
