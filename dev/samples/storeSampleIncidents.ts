@@ -1,41 +1,52 @@
 import moment from 'moment';
+import type { Incident } from '../../src/domain/incident';
+import { getIncidentAlerts } from '../../src/domain/records/alerts';
+import { createIncidentData, getAllRecords } from '../../src/domain/records/incidentData';
+import { appendPeriod, buildIncident } from '../../src/domain/records/incidentHeader';
 import { toTimestamp } from '../../src/domain/timestamp';
 import type { Repository } from '../../src/storage/repository';
 import { busCrash } from './busCrash';
 import { flood } from './flood';
-import { getSampleChanges } from './sampleChanges';
 import type { SampleIncident } from './sampleIncident';
+import { addSampleRecords, resolveTime } from './sampleRecords';
 import { structureFire } from './structureFire';
 
-async function storeSampleIncident(repository: Repository, sample: SampleIncident): Promise<void> {
+function buildSampleIncident(sample: SampleIncident): Incident {
   const { id, name, number } = sample;
   // Until 03:00 the samples count from yesterday, so that the 02:00 fire is not in the future.
   const startDate = moment().subtract({ days: sample.daysAgo, hours: 3 }).format('YYYY-MM-DD');
   const periodBound = moment(`${startDate} ${sample.startTime}`);
+  const [firstPeriod, ...laterPeriods] = sample.periods.map(({ completedBy }, periodIndex) => ({
+    id: `${id}-op-${periodIndex + 1}`,
+    start: toTimestamp(periodBound),
+    end: toTimestamp(periodBound.add(sample.periodHours, 'hours')),
+    completedBy,
+  }));
+  return laterPeriods.reduce(
+    (incident, period) => appendPeriod(incident, period, period.start),
+    buildIncident({ id, name, number }, firstPeriod!, firstPeriod!.start),
+  );
+}
 
-  for (const [periodIndex, samplePeriod] of sample.periods.entries()) {
-    const start = toTimestamp(periodBound);
-    const period = {
-      id: `${id}-op-${periodIndex + 1}`,
-      incidentId: id,
-      start,
-      end: toTimestamp(periodBound.add(sample.periodHours, 'hours')),
-      completedBy: samplePeriod.completedBy,
-    };
-    if (periodIndex === 0) {
-      await repository.createIncident({ id, name, number }, period, start);
-    } else {
-      await repository.addPeriod(period, start);
-    }
-    await repository.saveChanges(getSampleChanges(samplePeriod, period));
-  }
+function storeSampleIncident(repository: Repository, sample: SampleIncident): Promise<void> {
+  const incident = buildSampleIncident(sample);
+  const data = incident.periods.reduce(
+    (result, period, periodIndex) => addSampleRecords(result, sample.periods[periodIndex]!, period),
+    createIncidentData(incident.periods),
+  );
+  const updatedAt = resolveTime(sample.periods.at(-1)!.lastEditTime, incident.periods.at(-1)!);
+  return repository.saveIncident(
+    { ...incident, updatedAt, alerts: getIncidentAlerts(data) },
+    getAllRecords(data),
+  );
 }
 
 /** Leaves a sample that is already stored as it is. */
 export async function storeSampleIncidents(repository: Repository): Promise<void> {
-  for (const sample of [busCrash, flood, structureFire]) {
-    if (!(await repository.getIncident(sample.id))) {
-      await storeSampleIncident(repository, sample);
-    }
+  const storedIds = (await repository.listIncidents()).map(incident => incident.id);
+  for (const sample of [busCrash, flood, structureFire].filter(
+    ({ id }) => !storedIds.includes(id),
+  )) {
+    await storeSampleIncident(repository, sample);
   }
 }

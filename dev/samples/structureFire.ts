@@ -1,3 +1,4 @@
+import type { FieldValues } from '../../src/domain/worksheet';
 import { createTableValues, prefixValues, type SampleIncident } from './sampleIncident';
 import { createCurve, createPolyline } from './sampleStrokes';
 
@@ -88,6 +89,19 @@ const commandWorksheet = {
 const COUNT_COLUMNS = ['expectedCount', 'countedCount'];
 const fullCounts = ['4', '3', '4', '4', '3', '4'].map(count => [count, count]);
 
+function createRoundValues(
+  roundNumber: number,
+  [calledAt, trigger, completedAt]: [string, string, string],
+  counts: string[][],
+): FieldValues {
+  return prefixValues(`rounds.${roundNumber}`, {
+    calledAt,
+    trigger,
+    ...createTableValues('units', COUNT_COLUMNS, counts),
+    completedAt,
+  });
+}
+
 const parWorksheet = {
   ...prefixValues('setup', { officer: 'Lt. Haddad', channel: 'Tac 3', ric: 'Rescue 1, side A' }),
   ...createTableValues(
@@ -102,18 +116,9 @@ const parWorksheet = {
       ['Ladder 2', 'Capt. Whitlock', 'Master stream', '4'],
     ],
   ),
-  ...createTableValues(
-    'rounds',
-    ['calledAt', 'trigger', 'completedAt'],
-    [
-      ['02:20', 'Interval', '02:21'],
-      ['02:28', 'Mayday', '02:30'],
-      ['02:40', 'Strategy change', '02:42'],
-    ],
-  ),
-  ...createTableValues('rounds.1.units', COUNT_COLUMNS, fullCounts),
-  ...createTableValues('rounds.2.units', COUNT_COLUMNS, fullCounts.with(2, ['4', '3'])),
-  ...createTableValues('rounds.3.units', COUNT_COLUMNS, fullCounts),
+  ...createRoundValues(1, ['02:20', 'Interval', '02:21'], fullCounts),
+  ...createRoundValues(2, ['02:28', 'Mayday', '02:30'], fullCounts.with(2, ['4', '3'])),
+  ...createRoundValues(3, ['02:40', 'Strategy change', '02:42'], fullCounts),
 };
 
 const tacticalSketch = [

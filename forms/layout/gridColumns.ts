@@ -8,7 +8,7 @@ import { TEXT_STYLES } from './textStyles';
 export const ROW_NUMBER_WIDTH = 14;
 
 /** A time column has room for a date and a UTC offset, on two lines. */
-const FORMAT_WIDTHS = { time: 47, timestamp: 46, count: 27, phone: 78 };
+const FORMAT_WIDTHS = { time: 47, count: 27, phone: 78 };
 const FORMULA_WIDTH = 32;
 const CHECKBOX_WIDTH = 24;
 const MAX_ROW_HEADING_WIDTH = 134;

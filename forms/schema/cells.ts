@@ -26,11 +26,6 @@ export function defineTime(id: string, label: string, options?: TextCellOptions)
   return { ...defineText(id, label, options), format: 'time' };
 }
 
-/** A time that is stored with its date and UTC offset. */
-export function defineTimestamp(id: string, label: string, options?: TextCellOptions): TextCell {
-  return { ...defineText(id, label, options), format: 'timestamp' };
-}
-
 export function defineCount(id: string, label: string, options?: TextCellOptions): TextCell {
   return { ...defineText(id, label, options), format: 'count' };
 }

@@ -11,7 +11,7 @@ export type LogAction = 'checked' | 'unchecked' | 'note';
 
 export interface ActivityLogEntry {
   id: string;
-  /** Insertion order within the run, from 1. `at` can go backwards with the device clock. */
+  /** Insertion order. `at` can go backwards with the device clock. */
   sequence: number;
   /** Null for a free-text entry. */
   taskId: string | null;
@@ -28,7 +28,6 @@ export interface Officer {
 
 /** One position's checklist in one operational period. */
 export interface ChecklistRun extends Officer {
-  updatedAt: Timestamp;
   /** Keyed by task id. */
   checks: Readonly<Record<string, TaskCheck>>;
   /** Ordered by `sequence`. */

@@ -1,41 +1,75 @@
+import type { Revision } from './records/record';
 import type { Timestamp } from './timestamp';
 
-export interface Incident {
-  id: string;
-  name: string;
-  number: string | null;
-  createdAt: Timestamp;
-  updatedAt: Timestamp;
-  currentPeriodId: string;
-}
+/** Picks the command worksheet that the Board fills. */
+export type IncidentKind = 'fire' | 'hazmat' | 'police' | 'massCasualty' | 'other';
 
 export interface PeriodRange {
   start: Timestamp;
   end: Timestamp;
 }
 
-export interface OperationalPeriod extends PeriodRange {
+/** What the user edits on a period. */
+export interface PeriodInput extends PeriodRange {
+  completedBy: string | null;
+}
+
+export interface OperationalPeriod extends PeriodInput {
   id: string;
   incidentId: string;
   /** Starts at 1. Deleting a period does not renumber the others. */
   index: number;
-  completedBy: string | null;
   createdAt: Timestamp;
   updatedAt: Timestamp;
+  /** The history of the values in PeriodInput. */
+  revisions: readonly Revision[];
 }
 
-/** What the incident list shows; loading it reads no field value. */
+export interface IncidentInput {
+  name: string;
+  number: string | null;
+}
+
+/** What the user edits on an incident. */
+export interface IncidentValues extends IncidentInput {
+  kind: IncidentKind | null;
+  /** How long a unit may work before the Board marks it. */
+  workPeriodMinutes: number | null;
+  closedAt: Timestamp | null;
+}
+
+export interface MissingUnit {
+  unitId: string;
+  /** As it was called, as is `location`. */
+  name: string;
+  location: string;
+  /** Null when the unit has given no count. */
+  missingCount: number | null;
+}
+
+export interface IncidentAlerts {
+  openMaydayCount: number;
+  missingUnits: readonly MissingUnit[];
+}
+
+/** Stored with each edit, so that the incident list reads no record. */
+export interface IncidentStatus {
+  updatedAt: Timestamp;
+  alerts: IncidentAlerts;
+}
+
+export interface Incident extends IncidentValues, IncidentStatus {
+  id: string;
+  createdAt: Timestamp;
+  currentPeriodId: string;
+  /** Ordered by index. Never empty. */
+  periods: readonly OperationalPeriod[];
+  /** The history of the values in IncidentValues. */
+  revisions: readonly Revision[];
+}
+
 export interface IncidentSummary extends Incident {
   periodCount: number;
   currentPeriod: OperationalPeriod;
+  latestPeriod: OperationalPeriod;
 }
-
-export interface IncidentRecord {
-  incident: IncidentSummary;
-  /** Ordered by index. */
-  periods: OperationalPeriod[];
-}
-
-export type IncidentInput = Pick<Incident, 'name' | 'number'>;
-
-export type PeriodInput = Pick<OperationalPeriod, 'start' | 'end' | 'completedBy'>;

@@ -24,3 +24,24 @@ export function memoizeByIdentity<Key extends object, Result>(
 ): (key: Key) => Result {
   return memoize(compute, new WeakMap<Key, Result>());
 }
+
+interface CacheNode<Result> {
+  children?: WeakMap<object, CacheNode<Result>>;
+  result?: Result;
+}
+
+/** Like `memoizeByIdentity`, for a function of several immutable objects. */
+export function memoizeByArguments<Keys extends readonly object[], Result>(
+  compute: (...keys: Keys) => Result,
+): (...keys: Keys) => Result {
+  const root: CacheNode<Result> = {};
+  return (...keys) => {
+    let node = root;
+    for (const key of keys) {
+      const children = (node.children ??= new WeakMap());
+      node = children.get(key) ?? {};
+      children.set(key, node);
+    }
+    return (node.result ??= compute(...keys));
+  };
+}

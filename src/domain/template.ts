@@ -25,8 +25,8 @@ export type FormCode = WorksheetCode | ChecklistRole;
 export type FieldType = 'text' | 'multiline' | 'checkbox' | 'drawing' | 'prefill';
 export type PrefillKey = 'incidentName' | 'incidentNumber' | 'opStart' | 'opEnd' | 'completedBy';
 
-/** `timestamp` is entered and shown like `time`, but stores a full Timestamp. */
-type InputFormat = 'time' | 'timestamp' | 'count' | 'phone';
+/** A time is typed and shown as `HH:mm`, and stored as a Timestamp. */
+type InputFormat = 'time' | 'count' | 'phone';
 
 export type SuggestionKind = 'unit' | 'division' | 'hospital' | 'agency';
 

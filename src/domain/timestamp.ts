@@ -14,14 +14,24 @@ export function getCurrentTimestamp(): Timestamp {
   return toTimestamp(toDeviceTime(Date.now()));
 }
 
-/** For the time of an autosaved edit, which never prints. Much faster than `moment`. */
-export function getCurrentUtcTimestamp(): Timestamp {
-  return new Date().toISOString();
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+
+/** Returns null for any other value, such as a time that is still being typed. */
+export function parseTimestamp(value: unknown): Timestamp | null {
+  const isTimestamp =
+    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
+  return isTimestamp ? value : null;
 }
 
 /** Timestamps with different offsets do not sort as strings; compare this value instead. */
 export function getEpochMs(timestamp: Timestamp): number {
   return Date.parse(timestamp);
+}
+
+export function isSameMinute(first: Timestamp, second: Timestamp): boolean {
+  const getEpochMinute = (timestamp: Timestamp): number =>
+    Math.floor(getEpochMs(timestamp) / MS_PER_MINUTE);
+  return getEpochMinute(first) === getEpochMinute(second);
 }
 
 /** Formats in the stored offset, so the result does not depend on the device's time zone. */

@@ -1,4 +1,3 @@
-import type { OperationalPeriod } from './incident';
 import type { Stroke } from './sketch/stroke';
 import type { Timestamp } from './timestamp';
 
@@ -14,18 +13,16 @@ export interface Drawing {
   pngCache: string | null;
 }
 
-type EntryStatus = 'notStarted' | 'inProgress';
+export interface WorksheetStatus {
+  status: 'notStarted' | 'inProgress';
+  /** The time of the last edit, or null before the first. */
+  updatedAt: Timestamp | null;
+}
 
-/** One worksheet in one operational period. */
-export interface WorksheetEntry {
-  status: EntryStatus;
-  updatedAt: Timestamp;
+/** One worksheet in one operational period, as a view of the incident's records. */
+export interface WorksheetEntry extends WorksheetStatus {
   /** Holds no empty value. */
   values: FieldValues;
   /** Keyed by field id. Holds no drawing without strokes. */
   drawings: Readonly<Record<string, Drawing>>;
-}
-
-export interface WorksheetHistoryItem extends Pick<WorksheetEntry, 'status' | 'values'> {
-  period: OperationalPeriod;
 }

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { SaveStatus } from '../domain/saveStatus';
+import type { SaveStatus } from '../storage/writeQueue';
 import { useAppStore } from '../redux/hooks';
 
 export function useSaveStatus(): SaveStatus {

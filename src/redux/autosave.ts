@@ -1,5 +1,5 @@
 import type { SystemEvents, Unsubscribe } from '../services/deviceServices';
-import { flushChanges } from './periodContent/thunks';
+import { flushChanges } from './records/editThunks';
 import type { AppStore } from './store';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -15,6 +15,11 @@ export function startAutosave(
     store.dispatch(flushChanges());
   }
 
+  /** Unlike `flushStore`, it leaves a half-typed time as it is. */
+  function retryWrites(): void {
+    store.dispatch((_dispatch, _getState, { writeQueue }) => writeQueue.flushChanges());
+  }
+
   function stopRetrying(): void {
     clearInterval(retryTimer);
     retryTimer = undefined;
@@ -22,7 +27,7 @@ export function startAutosave(
 
   function updateRetryTimer(): void {
     if (store.getSaveStatus() === 'notSaved') {
-      retryTimer ??= setInterval(flushStore, RETRY_INTERVAL_MS);
+      retryTimer ??= setInterval(retryWrites, RETRY_INTERVAL_MS);
     } else {
       stopRetrying();
     }

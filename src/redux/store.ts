@@ -7,10 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import type { FileService } from '../services/deviceServices';
 import type { Repository } from '../storage/repository';
-import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
+import { createTaskQueue, type TaskQueue } from '../storage/taskQueue';
+import { createWriteQueue, type Change, type WriteQueue } from '../storage/writeQueue';
 import { damageDetected } from './database/slice';
-import { recordLastEdits } from './incidents/recordLastEdits';
-import { rootReducer } from './rootReducer';
+import { selectIncidentWithStatus } from './incidents/selectors';
+import { rootReducer, type RootState } from './rootReducer';
 
 interface StoreDependencies {
   repository: Repository;
@@ -19,12 +20,14 @@ interface StoreDependencies {
 
 interface ThunkDependencies extends StoreDependencies {
   writeQueue: WriteQueue;
+  /** For a thunk that reads an incident, commits a changed copy and then updates the store. */
+  runExclusively: TaskQueue;
 }
 
 /** Kept out of the Redux state, where each change of it would run every selector on screen. */
 type SaveStatusSource = Pick<WriteQueue, 'getSaveStatus' | 'subscribeToSaveStatus'>;
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type { RootState };
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppStore = Store<RootState> & SaveStatusSource & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<
@@ -35,20 +38,32 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 
 export function createAppStore({ repository, files }: StoreDependencies): AppStore {
-  const writeQueue: WriteQueue = createWriteQueue(repository, changes =>
-    store.dispatch(recordLastEdits(changes)),
-  );
-  const { getSaveStatus, subscribeToSaveStatus } = writeQueue;
+  const writeQueue = createWriteQueue(saveChanges);
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { repository, files, writeQueue } },
+        thunk: {
+          extraArgument: { repository, files, writeQueue, runExclusively: createTaskQueue() },
+        },
         // These development checks visit every point of every stroke on each dispatch.
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
+
+  /** Reads each status now, so that the retry of an old change cannot store an old alert. */
+  function saveChanges(changes: Change[]): Promise<void> {
+    const incidents = changes.flatMap(
+      change => selectIncidentWithStatus(store.getState(), change.incidentId) ?? [],
+    );
+    return repository.saveRecords(
+      changes.flatMap(change => change.records),
+      Object.fromEntries(incidents.map(({ id, updatedAt, alerts }) => [id, { updatedAt, alerts }])),
+    );
+  }
+
   repository.addDamageListener(() => store.dispatch(damageDetected()));
+  const { getSaveStatus, subscribeToSaveStatus } = writeQueue;
   return { ...store, getSaveStatus, subscribeToSaveStatus };
 }

@@ -11,3 +11,11 @@ export class NewerDatabaseError extends Error {
     this.name = 'NewerDatabaseError';
   }
 }
+
+/** The migration was rolled back, so the file is as the previous release left it. */
+export class MigrationError extends Error {
+  constructor(targetVersion: number, cause: unknown) {
+    super(`Migration to version ${targetVersion} failed: ${String(cause)}`);
+    this.name = 'MigrationError';
+  }
+}

@@ -1,29 +1,9 @@
-import type { Edit } from '../domain/change';
-
 const DEBOUNCE_MS = 500;
 const MAX_WAIT_MS = 1000;
 
 interface FlushTimer {
   schedule(): void;
   cancel(): void;
-}
-
-/** Typing and drawing are debounced. Every other edit results from a tap and is written at once. */
-export function isDebouncedEdit(edit: Edit): boolean {
-  switch (edit.kind) {
-    case 'fieldValues': {
-      const values = Object.values(edit.values);
-      return values.length === 1 && typeof values[0] === 'string';
-    }
-    case 'logEntry':
-      return edit.logEntry.action === 'note';
-    case 'strokes':
-    case 'officer':
-      return true;
-    case 'entryOpened':
-    case 'sketchPng':
-      return false;
-  }
 }
 
 /** A debounce with a maximum wait. It reads no clock, so setting the clock back cannot stall it. */

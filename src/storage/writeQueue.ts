@@ -1,8 +1,17 @@
-import type { Change } from '../domain/change';
-import type { SaveStatus } from '../domain/saveStatus';
-import { createFlushTimer, isDebouncedEdit } from './flushTimer';
-import { appendChange, writesAnyRow, type PendingChange } from './pendingChanges';
-import type { Repository } from './repository';
+import { formatRecordKey, type IncidentRecord } from '../domain/records/record';
+import { logError } from '../services/errorLog';
+import { createFlushTimer } from './flushTimer';
+
+/** `notSaved` lasts from a failed write until every failed change is stored. */
+export type SaveStatus = 'saving' | 'saved' | 'notSaved';
+
+/** The records that one edit changed. They are stored together or not at all. */
+export interface Change {
+  incidentId: string;
+  records: readonly IncidentRecord[];
+  /** Typing and drawing are debounced. A tap is written at once. */
+  isDebounced: boolean;
+}
 
 export interface WriteQueue {
   enqueueChange(change: Change): void;
@@ -10,18 +19,38 @@ export interface WriteQueue {
   flushChanges(): Promise<void>;
   /** The changes that have not been committed, oldest first. */
   getPendingChanges(): Change[];
-  /** Drops the pending changes of deleted periods. */
+  /** Drops the pending records of deleted periods. */
   discardChanges(periodIds: string[]): void;
   getSaveStatus(): SaveStatus;
   /** Returns a function that unsubscribes `listener`. */
   subscribeToSaveStatus(listener: () => void): () => void;
 }
 
-/** Holds each change until its transaction has committed or a newer change has superseded it. */
-export function createWriteQueue(
-  repository: Pick<Repository, 'saveChanges'>,
-  onCommit: (changes: Change[]) => void,
-): WriteQueue {
+interface PendingChange {
+  change: Change;
+  /** Changes that share a record are stored in order. */
+  recordKeys: string[];
+  hasFailed: boolean;
+}
+
+/**
+ * The latest change that shares a record with `change` is dropped when `change` rewrites all of its
+ * records. A partly rewritten one stays, so that it is still stored whole.
+ */
+function appendChange(pendingChanges: PendingChange[], change: Change): PendingChange[] {
+  const next = { change, recordKeys: change.records.map(formatRecordKey), hasFailed: false };
+  const nextKeys = new Set(next.recordKeys);
+  const isRewritten = (key: string): boolean => nextKeys.has(key);
+  const previous = pendingChanges.filter(pending => pending.recordKeys.some(isRewritten)).pop();
+  if (!previous?.recordKeys.every(isRewritten)) {
+    return [...pendingChanges, next];
+  }
+  const remainingChanges = pendingChanges.filter(pending => pending !== previous);
+  return [...remainingChanges, { ...next, hasFailed: previous.hasFailed }];
+}
+
+/** Holds each change until `saveChanges` has committed it or a newer change has superseded it. */
+export function createWriteQueue(saveChanges: (changes: Change[]) => Promise<void>): WriteQueue {
   const flushTimer = createFlushTimer(flushChanges);
   const statusListeners = new Set<() => void>();
   let pendingChanges: PendingChange[] = [];
@@ -46,29 +75,28 @@ export function createWriteQueue(
 
   /** Resolves with whether the batch was committed. */
   async function commitBatch(batch: PendingChange[]): Promise<boolean> {
-    const changes = batch.map(pending => pending.change);
     try {
-      await repository.saveChanges(changes);
-    } catch {
+      await saveChanges(batch.map(pending => pending.change));
+    } catch (error) {
+      logError('saveChanges', error);
       return false;
     }
     const committedChanges = new Set(batch);
     pendingChanges = pendingChanges.filter(pending => !committedChanges.has(pending));
-    onCommit(changes);
     return true;
   }
 
   async function commitSeparately(batch: PendingChange[]): Promise<void> {
-    const failedRowKeys = new Set<string>();
+    const failedKeys = new Set<string>();
     for (const pending of batch) {
       if (!pendingChanges.includes(pending)) {
         continue;
       }
       // Stored now, this change would be overwritten by the retry of the older, failed one.
-      const isBlocked = writesAnyRow(pending, failedRowKeys);
+      const isBlocked = pending.recordKeys.some(key => failedKeys.has(key));
       if (isBlocked || !(await commitBatch([pending]))) {
         pending.hasFailed = true;
-        pending.rowKeys.forEach(rowKey => failedRowKeys.add(rowKey));
+        pending.recordKeys.forEach(key => failedKeys.add(key));
       }
     }
   }
@@ -95,7 +123,7 @@ export function createWriteQueue(
 
   function enqueueChange(change: Change): void {
     pendingChanges = appendChange(pendingChanges, change);
-    if (isDebouncedEdit(change)) {
+    if (change.isDebounced) {
       flushTimer.schedule();
     } else {
       flushChanges();
@@ -108,7 +136,13 @@ export function createWriteQueue(
   }
 
   function discardChanges(periodIds: string[]): void {
-    pendingChanges = pendingChanges.filter(({ change }) => !periodIds.includes(change.periodId));
+    for (const pending of pendingChanges) {
+      const records = pending.change.records.filter(
+        ({ periodId }) => !periodIds.includes(periodId),
+      );
+      pending.change = { ...pending.change, records };
+    }
+    pendingChanges = pendingChanges.filter(({ change }) => change.records.length > 0);
     reportStatus();
   }
 

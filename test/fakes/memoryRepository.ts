@@ -1,18 +1,17 @@
-import type { Change } from '../../src/domain/change';
-import type { IncidentRecord } from '../../src/domain/incident';
-import type { PeriodRecord } from '../../src/domain/periodContent';
+import type { Incident } from '../../src/domain/incident';
+import { parseCollection, STROKES } from '../../src/domain/records/collections';
+import { formatRecordKey, type IncidentRecord } from '../../src/domain/records/record';
 import type { Settings } from '../../src/domain/settings';
-import type { WorksheetCode } from '../../src/domain/template';
 import { DamagedDatabaseError } from '../../src/storage/errors';
 import type { Repository } from '../../src/storage/repository';
-import { MemoryTables } from './memoryTables';
+import { createTaskQueue } from '../../src/storage/taskQueue';
 
 interface MemoryRepository extends Repository {
   failNextWrite(): void;
   failWrites(): void;
   failReads(): void;
-  /** Fails every `saveChanges` call that includes a matching change. */
-  failChanges(predicate: (change: Change) => boolean): void;
+  /** Fails every `saveRecords` call that includes a matching record. */
+  failRecords(predicate: (record: IncidentRecord) => boolean): void;
   stopFailing(): void;
   /** Holds writes, and the calls made after them, until the returned function is called. */
   pauseWrites(): () => void;
@@ -23,23 +22,22 @@ interface Faults {
   failsNextWrite?: boolean;
   writeError?: Error;
   readError?: Error;
-  isFailingChange?: (change: Change) => boolean;
+  isFailingRecord?: (record: IncidentRecord) => boolean;
+}
+
+function isStroke(record: IncidentRecord): boolean {
+  return parseCollection(record.collection).name === STROKES;
 }
 
 export function createMemoryRepository(): MemoryRepository {
-  const tables = new MemoryTables();
+  const incidents = new Map<string, Incident>();
+  const records = new Map<string, IncidentRecord>();
   const damageListeners: (() => void)[] = [];
   const diskFullError = new Error('database or disk is full');
+  const enqueueCall = createTaskQueue();
   let settings: Partial<Settings> = {};
   let faults: Faults = {};
-  let lastCall: Promise<unknown> = Promise.resolve();
   let writeBarrier: Promise<void> | undefined;
-
-  function enqueueCall<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastCall.then(task);
-    lastCall = result.catch(() => {});
-    return result;
-  }
 
   function runRead<Result>(task: () => Result): Promise<Result> {
     return enqueueCall(async () => {
@@ -50,7 +48,7 @@ export function createMemoryRepository(): MemoryRepository {
     });
   }
 
-  function runWrite<Result>(task: () => Result): Promise<Result> {
+  function runWrite(task: () => void): Promise<void> {
     return enqueueCall(async () => {
       await writeBarrier;
       const error = faults.failsNextWrite ? diskFullError : faults.writeError;
@@ -58,55 +56,66 @@ export function createMemoryRepository(): MemoryRepository {
       if (error) {
         throw error;
       }
-      return task();
-    });
-  }
-
-  function changeIncident(incidentId: string, task: () => void): Promise<IncidentRecord> {
-    return runWrite(() => {
       task();
-      return tables.getIncident(incidentId);
     });
   }
 
-  function listPeriodText(incidentIds: string[]): PeriodRecord[] {
-    return [...incidentIds]
-      .sort()
-      .flatMap(id => tables.listPeriodRecords(id))
-      .map(omitDrawings);
+  function selectRecords(incidentIds: readonly string[]): IncidentRecord[] {
+    const periodIds = incidentIds
+      .flatMap(id => incidents.get(id)?.periods ?? [])
+      .map(({ id }) => id);
+    return [...records.values()].filter(record => periodIds.includes(record.periodId));
+  }
+
+  function selectPeriodRecords(periodId: string): IncidentRecord[] {
+    return [...records.values()].filter(record => record.periodId === periodId);
+  }
+
+  function putRecords(newRecords: readonly IncidentRecord[]): void {
+    newRecords.forEach(record => records.set(formatRecordKey(record), record));
+  }
+
+  function deleteRecords(oldRecords: readonly IncidentRecord[]): void {
+    oldRecords.forEach(record => records.delete(formatRecordKey(record)));
   }
 
   return {
-    listIncidents: () =>
-      runRead(() => tables.listIncidentIds().map(id => tables.getIncident(id).incident)),
-    getIncident: incidentId => runRead(() => tables.findIncident(incidentId)),
-    createIncident: (incident, ...rest) =>
-      changeIncident(incident.id, () => tables.createIncident(incident, ...rest)),
-    updateIncident: (incident, ...rest) =>
-      changeIncident(incident.id, () => tables.updateIncident(incident, ...rest)),
-    deleteIncident: incidentId => runWrite(() => tables.deleteIncident(incidentId)),
-    addPeriod: (period, changedAt) =>
-      changeIncident(period.incidentId, () => tables.addPeriod(period, changedAt)),
-    updatePeriod: (period, changedAt) =>
-      changeIncident(period.incidentId, () => tables.updatePeriod(period, changedAt)),
-    deletePeriod: (period, changedAt) =>
-      changeIncident(period.incidentId, () => tables.deletePeriod(period, changedAt)),
-    setCurrentPeriod: period =>
-      changeIncident(period.incidentId, () => tables.setCurrentPeriod(period)),
-    getPeriod: periodId => runRead(() => tables.findPeriodRecord(periodId)?.period ?? null),
-    getPeriodRecord: periodId => runRead(() => tables.findPeriodRecord(periodId)),
-    listPeriodText: incidentIds => runRead(() => listPeriodText(incidentIds)),
-    listWorksheetText: (incidentId, templateCode) =>
-      runRead(() =>
-        listPeriodText([incidentId]).map(record => pickWorksheet(record, templateCode)),
-      ),
-    saveChanges: changes =>
+    listIncidents: () => runRead(() => [...incidents.values()]),
+    saveIncident: (incident, newRecords = []) =>
       runWrite(() => {
-        if (faults.isFailingChange && changes.some(faults.isFailingChange)) {
+        incidents.set(incident.id, incident);
+        putRecords(newRecords);
+      }),
+    deleteIncident: incidentId =>
+      runWrite(() => {
+        deleteRecords(selectRecords([incidentId]));
+        incidents.delete(incidentId);
+      }),
+    deletePeriod: (periodId, incident, newRecords) =>
+      runWrite(() => {
+        deleteRecords(selectPeriodRecords(periodId));
+        incidents.set(incident.id, incident);
+        putRecords(newRecords);
+      }),
+
+    readRecords: incidentId =>
+      runRead(() => selectRecords([incidentId]).filter(record => !isStroke(record))),
+    readValues: incidentIds =>
+      runRead(() =>
+        selectRecords(incidentIds).flatMap(record =>
+          isStroke(record) ? [] : { ...record, revisions: [] },
+        ),
+      ),
+    readStrokes: periodId => runRead(() => selectPeriodRecords(periodId).filter(isStroke)),
+    saveRecords: (newRecords, statuses) =>
+      runWrite(() => {
+        if (faults.isFailingRecord && newRecords.some(faults.isFailingRecord)) {
           throw diskFullError;
         }
-        tables.saveChanges(changes);
+        putRecords(newRecords);
+        incidents.forEach((incident, id) => incidents.set(id, { ...incident, ...statuses[id] }));
       }),
+
     getSettings: () => runRead(() => settings),
     saveSettings: patch =>
       runWrite(() => {
@@ -125,8 +134,8 @@ export function createMemoryRepository(): MemoryRepository {
     failReads: () => {
       faults.readError = new Error('disk I/O error');
     },
-    failChanges: predicate => {
-      faults.isFailingChange = predicate;
+    failRecords: predicate => {
+      faults.isFailingRecord = predicate;
     },
     stopFailing: () => {
       faults = {};
@@ -143,16 +152,4 @@ export function createMemoryRepository(): MemoryRepository {
       damageListeners.forEach(listener => listener());
     },
   };
-}
-
-function omitDrawings({ period, content }: PeriodRecord): PeriodRecord {
-  const worksheets = Object.fromEntries(
-    Object.entries(content.worksheets).map(([code, entry]) => [code, { ...entry, drawings: {} }]),
-  );
-  return { period, content: { ...content, worksheets } };
-}
-
-function pickWorksheet({ period, content }: PeriodRecord, code: WorksheetCode): PeriodRecord {
-  const entry = content.worksheets[code];
-  return { period, content: { worksheets: entry ? { [code]: entry } : {}, checklists: {} } };
 }

@@ -1,6 +1,6 @@
 import { startAutosave } from '../../src/redux/autosave';
 import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
-import { flushChanges } from '../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../src/redux/records/editThunks';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { readEntry } from '../storage/support/repositories';
 import { createIncidentFixture } from '../support/incidentFixture';

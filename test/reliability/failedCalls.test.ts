@@ -5,7 +5,8 @@ import {
   startNextPeriod,
   switchPeriod,
 } from '../../src/redux/incidents/thunks';
-import { flushChanges, openPeriod, saveEdit } from '../../src/redux/periodContent/thunks';
+import { flushChanges, saveEdit } from '../../src/redux/records/editThunks';
+import { openPeriod } from '../../src/redux/records/loadThunks';
 import { openWorksheet } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../fakes/faultyConnection';

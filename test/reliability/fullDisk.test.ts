@@ -1,6 +1,7 @@
 import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
-import { flushChanges, readPeriodContent } from '../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../src/redux/records/editThunks';
+import { readPeriodContent } from '../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';

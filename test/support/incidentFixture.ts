@@ -1,5 +1,5 @@
 import { createIncident } from '../../src/redux/incidents/thunks';
-import { openPeriod } from '../../src/redux/periodContent/thunks';
+import { openPeriod } from '../../src/redux/records/loadThunks';
 import { createAppStore } from '../../src/redux/store';
 import { createFakeServices } from './fakeServices';
 

@@ -6,7 +6,6 @@ import {
   defineTable,
   defineText,
   defineTime,
-  defineTimestamp,
   type SectionDefinition,
   type WorksheetDefinition,
 } from '../../schema';
@@ -27,10 +26,10 @@ const setup: SectionDefinition = {
     ],
     [
       defineText('ric', 'RIC unit/location'),
-      defineTimestamp('clockStartedAt', 'Clock started'),
+      defineTime('clockStartedAt', 'Clock started'),
       defineCount('intervalMinutes', 'Interval minutes', { carriesOver: true }),
       defineFormula('nextDue', 'Next due', { kind: 'nextParDue' }, { format: 'time' }),
-      defineTimestamp('clockStoppedAt', 'Clock stopped'),
+      defineTime('clockStoppedAt', 'Clock stopped'),
     ],
   ],
 };

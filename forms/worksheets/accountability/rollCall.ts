@@ -14,7 +14,7 @@ import {
   defineFormula,
   defineTable,
   defineText,
-  defineTimestamp,
+  defineTime,
   type SectionDefinition,
   type TextCell,
 } from '../../schema';
@@ -96,9 +96,9 @@ export const rounds: SectionDefinition = {
       ...ROUNDS_TABLE,
       printedRowCount: PRINTED_ROUND_COUNT,
       columns: [
-        defineTimestamp('calledAt', 'Called'),
+        defineTime('calledAt', 'Called'),
         defineText('trigger', 'Trigger'),
-        defineTimestamp('completedAt', 'Completed', { spanStart: '.calledAt' }),
+        defineTime('completedAt', 'Completed', { spanStart: '.calledAt' }),
         defineFormula('result', 'Result', { kind: 'roundResult' }, { span: 1 }),
       ],
     }),

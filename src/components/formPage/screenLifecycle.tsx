@@ -10,7 +10,7 @@ import {
 } from 'react';
 import type { AppNavigation } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 
 // What the native PDF view requires of its screen. It must not mount during a transition, and
 // closing its document, as Android does when the screen is removed or covered, can crash the app.

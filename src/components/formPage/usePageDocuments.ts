@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 import { useHasScreenAppeared } from './screenLifecycle';
 
 /** Android reports a load before it has rendered any tile, and reports nothing afterwards. */

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { getCountdown } from '../../domain/rollCall/countdown';
-import { getDueAtMs, isInFuture, type ParClock } from '../../domain/rollCall/parClock';
+import {
+  getCountdown,
+  getDueAtMs,
+  isInFuture,
+  type ParClock,
+} from '../../domain/rollCall/parClock';
 import { useNow } from '../../hooks/useNow';
 import ClockBar from './ClockBar';
 

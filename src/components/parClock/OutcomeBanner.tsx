@@ -1,30 +1,51 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
+import {
+  getMissingHeadline,
+  getMissingUnits,
+  getMissingUnitsText,
+} from '../../domain/rollCall/missingMembers';
+import { getRounds } from '../../domain/rollCall/rounds';
+import { getRoundHeadline } from '../../domain/rollCall/roundText';
 import { useAppSelector } from '../../redux/hooks';
-import { selectLatestOutcome } from '../../redux/rollCall/selectors';
-import ScreenBanner from '../ui/ScreenBanner';
+import { selectLatestPeriod } from '../../redux/incidents/selectors';
+import { selectIncidentData } from '../../redux/records/selectors';
+import type { RootState } from '../../redux/store';
+import { ScreenBanner } from '../ui';
 import { useOpenRollCall } from './useOpenRollCall';
-import { useShownParPeriodId } from './useShownParPeriodId';
 
-interface Props {
-  incidentId: string;
+interface Outcome {
+  tone: 'danger' | 'warning';
+  title: string;
+  message?: string;
 }
 
-/** Shows while the latest round has a unit that is not accounted for, except on that PAR itself. */
-export default function OutcomeBanner({ incidentId }: Props): ReactElement | null {
-  const outcome = useAppSelector(state => selectLatestOutcome(state, incidentId), shallowEqual);
-  const openRollCall = useOpenRollCall(outcome?.periodId);
-  const shownPeriodId = useShownParPeriodId();
-
-  if (!outcome || outcome.status === 'accounted' || outcome.periodId === shownPeriodId) {
-    return null;
+function selectOutcome(state: RootState, incidentId: string): Outcome | undefined {
+  const data = selectIncidentData(state, incidentId);
+  const units = data ? getMissingUnits(data) : [];
+  if (units.length > 0) {
+    return {
+      tone: 'danger',
+      title: getMissingHeadline(units),
+      message: getMissingUnitsText(units),
+    };
   }
-  return (
-    <ScreenBanner
-      tone={outcome.status === 'short' ? 'danger' : 'warning'}
-      icon="users"
-      title={`Last PAR: ${outcome.headline}`}
-      onPress={openRollCall}
-    />
+  const round = data && getRounds(data).at(-1);
+  const isInDoubt = round?.isFinished
+    ? round.status === 'unconfirmed'
+    : round?.status !== 'accounted';
+  return round && isInDoubt
+    ? { tone: 'warning', title: `Last PAR: ${getRoundHeadline(round)}` }
+    : undefined;
+}
+
+/** Shows while anyone is not accounted for, except in the roll call, which says so itself. */
+export default function OutcomeBanner({ incidentId }: { incidentId: string }): ReactElement | null {
+  const outcome = useAppSelector(state => selectOutcome(state, incidentId), shallowEqual);
+  const openRollCall = useOpenRollCall(
+    useAppSelector(state => selectLatestPeriod(state, incidentId)?.id),
   );
+  return outcome && openRollCall ? (
+    <ScreenBanner {...outcome} icon="users" onPress={openRollCall} />
+  ) : null;
 }

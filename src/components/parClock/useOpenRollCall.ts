@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import type { AppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 import { selectSettings } from '../../redux/settings/selectors';
 import { useShownParPeriodId } from './useShownParPeriodId';
 

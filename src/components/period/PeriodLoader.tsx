@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 import { ErrorState, LoadingState, TopBar } from '../ui';
 import { useOpenPeriod } from './useOpenPeriod';
 

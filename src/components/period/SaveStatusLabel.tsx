@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SaveStatus } from '../../domain/saveStatus';
+import type { SaveStatus } from '../../storage/writeQueue';
 import { useSaveStatus } from '../../hooks/useSaveStatus';
 import type { ColorName } from '../../theme/themes';
 import BarCaption from '../ui/BarCaption';

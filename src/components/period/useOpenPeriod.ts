@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIsPeriodLoaded } from '../../redux/periodContent/selectors';
-import { openPeriod } from '../../redux/periodContent/thunks';
+import { openPeriod } from '../../redux/records/loadThunks';
 
 export interface PeriodLoad {
   status: 'loading' | 'loaded' | 'failed' | 'deleted';

@@ -8,7 +8,7 @@ import type { Field, FormTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
 import { parseCount } from './count';
 import { getText, hasValue } from './fieldValue';
-import { parseTimestamp } from './input';
+import { parseTimestamp } from '../timestamp';
 import { formatWorksheetTime, getUtcOffset } from './timeText';
 
 interface DerivedCache {

@@ -1,16 +1,13 @@
 import { evaluateCount } from './countFormulas';
 import type { Formula, FormulaContext, FormulaResult } from './formula';
 import { evaluatePatientCount } from './patientFormulas';
-import { getNextParDueText } from '../rollCall/nextParDue';
 import { formatQuantity, isNegative } from './quantity';
-import { getRoundResultText, getRoundTally } from '../rollCall/roundTally';
+import { evaluateRollCall } from './rollCallFormulas';
 import { evaluateTime } from './timeFormulas';
 import { getCasualtyHistory, toLoggedResult } from './transportLog';
 
-const ROUND_WARNING = 'Not everyone is accounted for';
-
 export function evaluateFormula(formula: Formula, context: FormulaContext): FormulaResult {
-  const { row, values } = context;
+  const { values } = context;
 
   switch (formula.kind) {
     case 'timeAfter':
@@ -27,14 +24,9 @@ export function evaluateFormula(formula: Formula, context: FormulaContext): Form
         getCasualtyHistory(values, context.period),
       );
     case 'nextParDue':
-      return { text: getNextParDueText(values) };
     case 'roundTotal':
-      return { text: formatQuantity(getRoundTally(values, row?.number ?? 0)[formula.total]) };
-    case 'roundResult': {
-      const tally = getRoundTally(values, row?.number ?? 0);
-      const isIncomplete = tally.units.length > 0 && !tally.isAllAccountedFor;
-      return { text: getRoundResultText(tally), warning: isIncomplete ? ROUND_WARNING : undefined };
-    }
+    case 'roundResult':
+      return evaluateRollCall(formula, context);
     case 'difference': {
       const quantity = evaluateCount(formula, context);
       return {

@@ -2,9 +2,14 @@ import moment from 'moment';
 import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
 import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
-import { parseTimestamp } from '../fields/input';
 import { getUsedRowNumbers } from '../fields/tableRows';
-import { getEpochMs, MS_PER_MINUTE, toTimestamp, type Timestamp } from '../timestamp';
+import {
+  parseTimestamp,
+  getEpochMs,
+  MS_PER_MINUTE,
+  toTimestamp,
+  type Timestamp,
+} from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import {
   resolveOperand,

@@ -1,91 +1,136 @@
 import { parseCount } from '../fields/count';
-import { getText } from '../fields/fieldValue';
-import { parseTimestamp } from '../fields/input';
-import { getRoundFieldId, getRoundNumbers, PAR_SETUP_IDS } from './parFields';
-import { getLaterTimestamp } from '../lastEdit';
-import { memoizeByIdentity } from '../memoize';
-import { getCurrentTimestamp, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
-import type { FieldValues } from '../worksheet';
+import { createId } from '../id';
+import { memoizeByArguments } from '../memoize';
+import { formatDuration } from '../periods';
+import { formatNumber } from '../plural';
+import { CLOCK_COLLECTION, ROUNDS_COLLECTION } from '../records/collections';
+import { writeRecord, type Edit } from '../records/edit';
+import {
+  findRecord,
+  getLiveRecords,
+  getPeriodRecords,
+  type IncidentData,
+  type RecordList,
+} from '../records/incidentData';
+import {
+  compareBySequence,
+  readText,
+  readTime,
+  type IncidentRecord,
+  type RecordKey,
+} from '../records/record';
+import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+
+const MAX_INTERVAL_MINUTES = 1440;
+
+export const INTERVAL_ERROR = `Enter whole minutes, 1 to ${formatNumber(MAX_INTERVAL_MINUTES)}`;
 
 /** A time copied from dispatch can be slightly ahead of the device clock. */
 const CLOCK_SKEW_MS = 5 * MS_PER_MINUTE;
 
-/** The clock of one PAR worksheet or, merged, of a whole incident. */
 export interface ParClock {
   intervalMinutes: number | null;
-  /** The latest round or clock start. */
+  /** The latest round or start. Null before the first, and while the clock is stopped. */
   startedAt: Timestamp | null;
+  /** Null unless a stop is the latest event. The next round starts the clock again. */
   stoppedAt: Timestamp | null;
 }
 
-/** Returns null unless `text` is a whole number of minutes above 0. */
+export interface Countdown {
+  phase: 'running' | 'lastMinute' | 'overdue';
+  text: string;
+}
+
+/** Returns null unless `text` is a whole number from 1 to MAX_INTERVAL_MINUTES. */
 export function parseInterval(text: string): number | null {
-  return parseCount(text) || null;
+  const minutes = parseCount(text);
+  return minutes && minutes <= MAX_INTERVAL_MINUTES ? minutes : null;
+}
+
+/** The clock's other records each hold one `startedAt` or one `stoppedAt`. */
+export function getIntervalKey(periodId: string): RecordKey {
+  return { periodId, collection: CLOCK_COLLECTION, id: 'interval' };
+}
+
+function readStartTime(record: IncidentRecord | undefined): Timestamp | null {
+  return readTime(record, 'startedAt') ?? readTime(record, 'calledAt');
+}
+
+/** The latest event is the one recorded last, whatever time the device clock gave it. */
+const readClock = memoizeByArguments((clockRecords: RecordList, rounds: RecordList): ParClock => {
+  const latestEvent = [...clockRecords, ...rounds.filter(round => !round.values.canceledAt)]
+    .sort(compareBySequence)
+    .reverse()
+    .find(record => readStartTime(record) ?? readTime(record, 'stoppedAt'));
+  const interval = clockRecords.find(record => 'intervalMinutes' in record.values);
+  return {
+    intervalMinutes: parseInterval(readText(interval, 'intervalMinutes')),
+    startedAt: readStartTime(latestEvent),
+    stoppedAt: readTime(latestEvent, 'stoppedAt'),
+  };
+});
+
+export function getParClock(data: IncidentData): ParClock {
+  return readClock(getLiveRecords(data, CLOCK_COLLECTION), getLiveRecords(data, ROUNDS_COLLECTION));
+}
+
+/** Returns the clock as the period's own form shows it. */
+export function getPeriodClock(data: IncidentData, periodId: string): ParClock {
+  return readClock(
+    getPeriodRecords(data, periodId, CLOCK_COLLECTION),
+    getPeriodRecords(data, periodId, ROUNDS_COLLECTION),
+  );
+}
+
+/** Returns null unless the clock is running. */
+export function getDueAtMs({ intervalMinutes, startedAt }: ParClock): number | null {
+  return intervalMinutes && startedAt
+    ? getEpochMs(startedAt) + intervalMinutes * MS_PER_MINUTE
+    : null;
 }
 
 export function isInFuture(timestamp: Timestamp, nowMs: number): boolean {
   return getEpochMs(timestamp) > nowMs + CLOCK_SKEW_MS;
 }
 
-/** A future time was mistyped or predates a change of the device clock, so any other one wins. */
-function findLatestTimestamp(candidates: (Timestamp | null)[]): Timestamp | null {
-  const timestamps = candidates
-    .filter(timestamp => timestamp !== null)
-    .sort((first, second) => getEpochMs(second) - getEpochMs(first));
-  return timestamps.find(timestamp => !isInFuture(timestamp, Date.now())) ?? timestamps[0] ?? null;
-}
-
-export const getWorksheetClock = memoizeByIdentity((values: FieldValues): ParClock => {
-  const calledAt = getRoundNumbers(values)
-    .flatMap(round => parseTimestamp(values[getRoundFieldId(round, 'calledAt')]) ?? [])
-    .at(-1);
-  return {
-    intervalMinutes: parseInterval(getText(values, PAR_SETUP_IDS.intervalMinutes)),
-    startedAt: findLatestTimestamp([
-      parseTimestamp(values[PAR_SETUP_IDS.clockStartedAt]),
-      calledAt ?? null,
-    ]),
-    stoppedAt: parseTimestamp(values[PAR_SETUP_IDS.clockStoppedAt]),
-  };
-});
-
-/** `clocks` is in period order. The latest period that has an interval supplies it. */
-export function mergeClocks(clocks: ParClock[]): ParClock {
-  return {
-    intervalMinutes: clocks.flatMap(clock => clock.intervalMinutes ?? []).at(-1) ?? null,
-    startedAt: findLatestTimestamp(clocks.map(clock => clock.startedAt)),
-    stoppedAt: findLatestTimestamp(clocks.map(clock => clock.stoppedAt)),
-  };
-}
-
-/** A round that is called after the stop starts the clock again. */
-export function isClockStopped({ startedAt, stoppedAt }: ParClock): boolean {
-  return stoppedAt !== null && findLatestTimestamp([stoppedAt, startedAt]) === stoppedAt;
-}
-
-/** Returns null unless the clock is running. */
-export function getDueAtMs(clock: ParClock): number | null {
-  const { intervalMinutes, startedAt } = clock;
-  return intervalMinutes && startedAt && !isClockStopped(clock)
-    ? getEpochMs(startedAt) + intervalMinutes * MS_PER_MINUTE
-    : null;
-}
-
-/** A new interval counts from the latest round, so setting it cannot reset an overdue clock. */
-export function getIntervalPatch(clock: ParClock, intervalMinutes: number): FieldValues {
-  const patch = { [PAR_SETUP_IDS.intervalMinutes]: String(intervalMinutes) };
-  if (clock.startedAt && !isClockStopped(clock)) {
-    return patch;
+export function getCountdown(dueAtMs: number, nowMs: number): Countdown {
+  const remainingMinutes = Math.ceil((dueAtMs - nowMs) / MS_PER_MINUTE);
+  if (remainingMinutes > 0) {
+    return {
+      phase: remainingMinutes === 1 ? 'lastMinute' : 'running',
+      text: `PAR due in ${formatDuration(remainingMinutes)}`,
+    };
   }
-  return {
-    ...patch,
-    [PAR_SETUP_IDS.clockStartedAt]: getCurrentTimestamp(),
-    [PAR_SETUP_IDS.clockStoppedAt]: '',
-  };
+  const overdueText = remainingMinutes < 0 ? ` by ${formatDuration(-remainingMinutes)}` : '';
+  return { phase: 'overdue', text: `PAR overdue${overdueText}` };
 }
 
-/** The stop never precedes the start, which is in the future after the device clock goes back. */
-export function getStopClockPatch({ startedAt }: ParClock): FieldValues {
-  const now = getCurrentTimestamp();
-  return { [PAR_SETUP_IDS.clockStoppedAt]: getLaterTimestamp(now, startedAt ?? now) };
+export function addClockEvent(
+  edit: Edit,
+  periodId: string,
+  event: { startedAt?: string | null; stoppedAt?: string | null },
+): void {
+  writeRecord(edit, { periodId, collection: CLOCK_COLLECTION, id: createId() }, event);
+}
+
+/** A running clock keeps its start, so a new interval cannot reset an overdue PAR. */
+export function setParInterval(edit: Edit, periodId: string, intervalMinutes: number): void {
+  writeRecord(edit, getIntervalKey(periodId), { intervalMinutes });
+  if (!getParClock(edit.data).startedAt) {
+    addClockEvent(edit, periodId, { startedAt: edit.now });
+  }
+}
+
+export function stopParClock(edit: Edit, periodId: string): void {
+  if (!getParClock(edit.data).stoppedAt) {
+    addClockEvent(edit, periodId, { stoppedAt: edit.now });
+  }
+}
+
+/** Stores an inherited interval in the period, so that its form prints it. */
+export function copyRunningInterval(edit: Edit, periodId: string): void {
+  const key = getIntervalKey(periodId);
+  if (!findRecord(edit.data, key)) {
+    writeRecord(edit, key, { intervalMinutes: getParClock(edit.data).intervalMinutes });
+  }
 }

@@ -11,16 +11,27 @@ export const ROUNDS_TABLE = { id: ROUNDS_TABLE_ID, rowLabel: 'Round' };
 export const PRINTED_UNIT_COUNT = 18;
 export const PRINTED_ROUND_COUNT = 5;
 
+export const ALL_ACCOUNTED_TEXT = 'All accounted for';
+
+/** The time that Next due counts from. It is among the form's values, but has no box. */
+export const COUNTDOWN_START_ID = 'setup.countdownStart';
+
+/** The boxes of the clock, keyed by the value that each shows. */
 export const PAR_SETUP_IDS = {
   intervalMinutes: 'setup.intervalMinutes',
-  clockStartedAt: 'setup.clockStartedAt',
-  clockStoppedAt: 'setup.clockStoppedAt',
+  startedAt: 'setup.clockStartedAt',
+  stoppedAt: 'setup.clockStoppedAt',
 } as const;
 
 export const COUNT_COLUMN_IDS = ['expectedCount', 'countedCount'] as const;
 
 type UnitColumnId = 'unit' | 'leader' | 'assignment' | 'crewCount' | 'released';
-type RoundColumnId = 'calledAt' | 'trigger' | 'completedAt';
+type RoundColumnId =
+  | 'calledAt'
+  | 'trigger'
+  | 'completedAt'
+  | 'result'
+  | `${'expected' | 'counted' | 'unaccounted'}Total`;
 type CountColumnId = (typeof COUNT_COLUMN_IDS)[number];
 
 interface CountReference {

@@ -1,72 +1,89 @@
-import { parseTimestamp } from '../fields/input';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { getRoundResultText } from './roundTally';
 import { formatDuration } from '../periods';
 import { formatCount } from '../plural';
 import { sumNumbers } from '../sumNumbers';
-import { formatTime, getEpochMs, MS_PER_MINUTE } from '../timestamp';
-import { STATUSES_BY_SEVERITY, type Round, type RoundUnit } from './rounds';
+import { formatTime, getEpochMs, MS_PER_MINUTE, parseTimestamp } from '../timestamp';
+import { ALL_ACCOUNTED_TEXT } from './parFields';
+import { STATUSES_BY_SEVERITY, type MemberStatus, type Round, type RoundMember } from './rounds';
 
 const NO_UNITS_TEXT = 'No units called';
 
 /** More lines would push a dialog's buttons off a small screen. */
 const MAX_NAMED_UNIT_COUNT = 4;
 
+type MemberCounts = Pick<RoundMember, 'status' | 'expectedCount' | 'countedCount'>;
+
 /** Negative for a surplus. */
-function getShortfall({ expectedCount, countedCount }: RoundUnit): number {
+function getMissingCount({ expectedCount, countedCount }: MemberCounts): number {
   return (expectedCount ?? 0) - (countedCount ?? 0);
 }
 
-export function getUnitStatusText(unit: RoundUnit): string {
-  const shortfall = getShortfall(unit);
-  switch (unit.status) {
+function selectMembers({ members }: Round, status: MemberStatus): RoundMember[] {
+  return members.filter(member => member.status === status);
+}
+
+export function getMemberStatusText(member: MemberCounts): string {
+  const missingCount = getMissingCount(member);
+  switch (member.status) {
     case 'accounted':
-      return shortfall < 0 ? `${-shortfall} extra` : 'Accounted for';
+      return missingCount < 0 ? `${-missingCount} extra` : 'Accounted for';
     case 'short':
-      return `${shortfall} missing`;
-    case 'silent':
+      return `${missingCount} missing`;
+    case 'unanswered':
       return 'Not answered';
     case 'unconfirmed':
       return 'Unconfirmed';
   }
 }
 
-export function getHeadCountText(unit: RoundUnit): string {
-  const expectedText = unit.expectedCount ?? UNKNOWN_TEXT;
-  return unit.status === 'silent'
+export function getHeadCountText(member: MemberCounts): string {
+  const expectedText = member.expectedCount ?? UNKNOWN_TEXT;
+  return member.status === 'unanswered'
     ? `crew of ${expectedText}`
-    : `${unit.countedCount ?? UNKNOWN_TEXT} of ${expectedText}`;
+    : `${member.countedCount ?? UNKNOWN_TEXT} of ${expectedText}`;
 }
 
-export function getResultText({ tally }: Round): string {
-  return getRoundResultText(tally) || NO_UNITS_TEXT;
+/** "All accounted for", "2 missing, 1 unit not answered". */
+export function getResultText(round: Round): string {
+  if (round.status === 'accounted') {
+    return ALL_ACCOUNTED_TEXT;
+  }
+  const missingCount = sumNumbers(selectMembers(round, 'short').map(getMissingCount));
+  const unansweredCount = selectMembers(round, 'unanswered').length;
+  const unconfirmedCount = selectMembers(round, 'unconfirmed').length;
+  const parts = [
+    missingCount > 0 && `${missingCount} missing`,
+    unansweredCount > 0 && `${formatCount(unansweredCount, 'unit')} not answered`,
+    unconfirmedCount > 0 && `${formatCount(unconfirmedCount, 'unit')} unconfirmed`,
+  ];
+  return parts.filter(Boolean).join(', ') || NO_UNITS_TEXT;
 }
 
 /** Names only the round's most severe status, so that it fits on one line. */
-export function getRoundHeadline({ status, units }: Round): string {
-  const matchingUnits = units.filter(unit => unit.status === status);
-  switch (status) {
+export function getRoundHeadline(round: Round): string {
+  const members = selectMembers(round, round.status);
+  switch (round.status) {
     case 'accounted':
-      return 'All accounted for';
+      return ALL_ACCOUNTED_TEXT;
     case 'short':
-      return `${sumNumbers(matchingUnits.map(getShortfall))} missing`;
-    case 'silent':
-      return `${matchingUnits.length} not answered`;
+      return `${sumNumbers(members.map(getMissingCount))} missing`;
+    case 'unanswered':
+      return `${members.length} not answered`;
     case 'unconfirmed':
-      return units.length > 0 ? `${matchingUnits.length} unconfirmed` : NO_UNITS_TEXT;
+      return members.length > 0 ? `${members.length} unconfirmed` : NO_UNITS_TEXT;
   }
 }
 
-export function getAnsweredText({ units }: Round): string {
-  const answeredCount = units.filter(unit => unit.status !== 'silent').length;
-  return `${answeredCount} of ${formatCount(units.length, 'unit')} answered`;
+export function getAnsweredText({ members }: Round): string {
+  const answeredCount = members.filter(member => member.status !== 'unanswered').length;
+  return `${answeredCount} of ${formatCount(members.length, 'unit')} answered`;
 }
 
 /** Returns lines such as "Ladder 7: 1 missing", short units first; blank if there are none. */
-export function getUnaccountedText({ units }: Round): string {
+export function getUnaccountedText(round: Round): string {
   const lines = STATUSES_BY_SEVERITY.filter(status => status !== 'accounted')
-    .flatMap(status => units.filter(unit => unit.status === status))
-    .map(unit => `${unit.name}: ${getUnitStatusText(unit).toLowerCase()}`);
+    .flatMap(status => selectMembers(round, status))
+    .map(member => `${member.name}: ${getMemberStatusText(member).toLowerCase()}`);
   const omittedCount = lines.length - MAX_NAMED_UNIT_COUNT;
   const shownLines =
     omittedCount > 1

@@ -1,60 +1,165 @@
-import { getText } from '../fields/fieldValue';
-import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
-import { getLatestRoundNumber, getOpenRoundNumber, getRoundFieldId } from './parFields';
-import type { Quantity } from '../formulas/quantity';
-import { getRoundTally, type RoundTally, type UnitStatus } from './roundTally';
-import type { FieldValues } from '../worksheet';
-import { getRollCallUnit, type RollCallUnit } from './units';
+import {
+  parseQuantity,
+  subtractQuantity,
+  sumQuantities,
+  UNKNOWN_QUANTITY,
+  type Quantity,
+} from '../formulas/quantity';
+import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import { getAnswersCollection, ROUNDS_COLLECTION } from '../records/collections';
+import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
+import { readCount, readText, type IncidentRecord } from '../records/record';
 
-export const STATUSES_BY_SEVERITY: UnitStatus[] = ['short', 'silent', 'unconfirmed', 'accounted'];
+/** `unconfirmed`: the unit answered, but its crew or its count is not a number. */
+export type MemberStatus = 'short' | 'unanswered' | 'unconfirmed' | 'accounted';
 
-export interface RoundUnit extends RollCallUnit {
-  status: UnitStatus;
+export const STATUSES_BY_SEVERITY: MemberStatus[] = [
+  'short',
+  'unanswered',
+  'unconfirmed',
+  'accounted',
+];
+
+export interface HeadCounts {
+  expected: Quantity;
+  counted: Quantity;
+  /** Never negative, so one unit's surplus cannot hide another's shortfall. */
+  unaccounted: Quantity;
+}
+
+/** A unit as it was when the round called it, with its latest answer. */
+export interface RoundMember extends HeadCounts {
+  unitId: string;
+  name: string;
+  division: string;
+  task: string;
+  /** Whether the unit had a missing member when it was called. */
+  wasShort: boolean;
   /** Null when blank or not a number, as is `countedCount`. */
   expectedCount: number | null;
   countedCount: number | null;
+  answer: IncidentRecord | undefined;
+  status: MemberStatus;
 }
 
-export interface Round {
+export interface Round extends HeadCounts {
+  id: string;
+  record: IncidentRecord;
+  /** Every answer, including those that a later one replaced. */
+  answers: RecordList;
+  /** Counts within the round's period. */
   roundNumber: number;
   trigger: string;
   /** A timestamp, or whatever was typed on the form, as is `completedAt`. */
   calledAt: string;
   completedAt: string;
-  /** The most severe status among the units. A round without units is unconfirmed. */
-  status: UnitStatus;
-  units: RoundUnit[];
-  tally: RoundTally;
+  isFinished: boolean;
+  members: RoundMember[];
+  /** Units that the form excuses from the round with an Expected of 0. */
+  excusedMembers: RoundMember[];
+  /** The most severe status among the members. A round without any is unconfirmed. */
+  status: MemberStatus;
 }
 
-function toCount(quantity: Quantity): number | null {
-  return quantity && !quantity.isPartial ? quantity.amount : null;
+type MemberProperty = 'name' | 'division' | 'task' | 'expectedCount' | 'wasShort';
+
+/** A round's record holds each member under keys of its own, so that two devices' members merge. */
+export function getMemberKey(unitId: string, property: MemberProperty): string {
+  return `${unitId}.${property}`;
 }
 
-export function getRound(values: FieldValues, roundNumber: number): Round {
-  const tally = getRoundTally(values, roundNumber);
-  const isOpen = roundNumber === getOpenRoundNumber(values);
-  const units = tally.units.map(({ unitNumber, status, expected, counted }) => {
-    const unit = getRollCallUnit(values, unitNumber);
-    // A round that was started on the form may have no Expected yet.
-    const expectedCount = isOpen && !expected ? unit.crewCount : toCount(expected);
-    return { ...unit, status, expectedCount, countedCount: toCount(counted) };
-  });
-  const statuses = new Set(units.map(unit => unit.status));
+function getMemberStatus({ counted, unaccounted }: HeadCounts): MemberStatus {
+  if (!counted) {
+    return 'unanswered';
+  }
+  if (unaccounted?.isPartial) {
+    return 'unconfirmed';
+  }
+  return unaccounted?.amount === 0 ? 'accounted' : 'short';
+}
 
+function readMember(round: IncidentRecord, unitId: string, answer?: IncidentRecord): RoundMember {
+  const expectedKey = getMemberKey(unitId, 'expectedCount');
+  const expected = parseQuantity(readText(round, expectedKey));
+  const counted = parseQuantity(readText(answer, 'countedCount'));
+  const difference = subtractQuantity(expected, counted) ?? UNKNOWN_QUANTITY!;
+  const unaccounted = { ...difference, amount: Math.max(difference.amount, 0) };
   return {
-    roundNumber,
-    trigger: getText(values, getRoundFieldId(roundNumber, 'trigger')).trim(),
-    calledAt: getText(values, getRoundFieldId(roundNumber, 'calledAt')),
-    completedAt: getText(values, getRoundFieldId(roundNumber, 'completedAt')),
-    status: STATUSES_BY_SEVERITY.find(status => statuses.has(status)) ?? 'unconfirmed',
-    units,
-    tally,
+    unitId,
+    name: readText(round, getMemberKey(unitId, 'name')),
+    division: readText(round, getMemberKey(unitId, 'division')),
+    task: readText(round, getMemberKey(unitId, 'task')),
+    wasShort: getMemberKey(unitId, 'wasShort') in round.values,
+    expectedCount: readCount(round, expectedKey),
+    countedCount: readCount(answer, 'countedCount'),
+    answer,
+    expected,
+    counted,
+    unaccounted,
+    status: getMemberStatus({ expected, counted, unaccounted }),
   };
 }
 
-export function getRoundLimitError(values: FieldValues): string | undefined {
-  return getLatestRoundNumber(values) >= MAX_TABLE_ROW_COUNT
-    ? `An OP holds at most ${MAX_TABLE_ROW_COUNT} rounds. Start the next OP to call more.`
-    : undefined;
+function isExcused({ expectedCount, status }: RoundMember): boolean {
+  return expectedCount === 0 && status === 'unanswered';
+}
+
+const readRound = memoizeByArguments((record: IncidentRecord, answers: RecordList): Round => {
+  const latestAnswers = new Map(answers.map(answer => [answer.values.unitId, answer]));
+  const nameSuffix = getMemberKey('', 'name');
+  const allMembers = Object.keys(record.values)
+    .filter(key => key.endsWith(nameSuffix))
+    .map(key => key.slice(0, -nameSuffix.length))
+    .map(unitId => readMember(record, unitId, latestAnswers.get(unitId)));
+  const members = allMembers.filter(member => !isExcused(member));
+  const statuses = new Set(members.map(member => member.status));
+  return {
+    id: record.id,
+    record,
+    answers,
+    roundNumber: record.position ?? 0,
+    trigger: readText(record, 'trigger').trim(),
+    calledAt: readText(record, 'calledAt'),
+    completedAt: readText(record, 'completedAt'),
+    isFinished: record.values.isFinished === true,
+    members,
+    excusedMembers: allMembers.filter(isExcused),
+    status: STATUSES_BY_SEVERITY.find(status => statuses.has(status)) ?? 'unconfirmed',
+    expected: sumQuantities(members.map(member => member.expected)),
+    counted: sumQuantities(members.map(member => member.counted)),
+    unaccounted: sumQuantities(members.map(member => member.unaccounted)),
+  };
+});
+
+/** Returns the same array for the same rounds, so that other edits invalidate no result. */
+const toRoundList = memoizeByArguments((...rounds: Round[]): readonly Round[] => rounds);
+
+/** Returns the rounds of all periods in the order in which they began, canceled ones included. */
+export function getAllRounds(data: IncidentData): Round[] {
+  return getLiveRecords(data, ROUNDS_COLLECTION).map(record =>
+    readRound(record, getLiveRecords(data, getAnswersCollection(record.id))),
+  );
+}
+
+export const getRounds = memoizeByIdentity((data: IncidentData) =>
+  toRoundList(...getAllRounds(data).filter(round => !round.record.values.canceledAt)),
+);
+
+export function getPeriodRounds(data: IncidentData, periodId: string): Round[] {
+  return getRounds(data).filter(round => round.record.periodId === periodId);
+}
+
+export function getRound(data: IncidentData, roundId: string): Round {
+  const record = getLiveRecords(data, ROUNDS_COLLECTION).find(({ id }) => id === roundId);
+  if (!record) {
+    throw new Error(`Unknown roundId "${roundId}"`);
+  }
+  return readRound(record, getLiveRecords(data, getAnswersCollection(roundId)));
+}
+
+/** Only a merge can leave several rounds open. They are then called one after another. */
+export function findOpenRound(data: IncidentData): Round | undefined {
+  return getRounds(data)
+    .filter(round => !round.isFinished)
+    .at(-1);
 }

@@ -31,7 +31,7 @@ export function getValueDocuments(
   const documents: SearchDocument[] = [];
   for (const fieldId of Object.keys(values)) {
     const field = findField(template, fieldId);
-    const text = field && getInputText(field, values[fieldId]);
+    const text = field && !field.formula && getInputText(field, values[fieldId]);
     if (text) {
       const { location, target } = getFieldSource(template, field);
       documents.push(createDocument(text, location, target, period));

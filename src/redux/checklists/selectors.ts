@@ -1,18 +1,16 @@
 import type { ActivityLogEntry, ChecklistRun, TaskCheck } from '../../domain/checklist';
 import type { ChecklistRole } from '../../domain/template';
-import { selectPeriodContent } from '../periodContent/selectors';
+import { getChecklistRun, type RunKey } from '../../domain/records/checklistRecords';
+import { selectDataOfPeriod } from '../records/selectors';
 import type { RootState } from '../store';
 
-/** Identifies one position's checklist in one operational period. */
-export interface RunKey {
-  periodId: string;
-  role: ChecklistRole;
-}
+export type { RunKey };
 
 const EMPTY_LOG: readonly ActivityLogEntry[] = [];
 
 export function selectRun(state: RootState, runKey: RunKey): ChecklistRun | undefined {
-  return selectPeriodContent(state, runKey.periodId)?.checklists[runKey.role];
+  const data = selectDataOfPeriod(state, runKey.periodId);
+  return data && getChecklistRun(data, runKey);
 }
 
 export function selectTaskCheck(

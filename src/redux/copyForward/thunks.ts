@@ -8,9 +8,10 @@ import {
 } from '../../domain/copyForward';
 import type { WorksheetCode } from '../../domain/template';
 import { getWorksheetTemplate } from '../../templates/catalog';
-import { selectPeriod } from '../incidents/selectors';
+import { selectPeriod, selectPeriods } from '../incidents/selectors';
 import { selectWorksheetEntry } from '../periodContent/selectors';
-import { flushChanges, readPeriodContent, readWorksheetHistory } from '../periodContent/thunks';
+import { flushChanges } from '../records/editThunks';
+import { readPeriodContent } from '../records/loadThunks';
 import type { AppThunk, RootState } from '../store';
 import { setFieldValues, setStrokes } from '../worksheets/thunks';
 
@@ -30,10 +31,8 @@ export function findCopySource(
     if (!period || period.index === 1) {
       return null;
     }
-    const history = await dispatch(readWorksheetHistory(period.incidentId, templateCode));
-    const earlierPeriods = history
-      .filter(item => item.period.index < period.index && item.status === 'inProgress')
-      .map(item => item.period)
+    const earlierPeriods = selectPeriods(getState(), period.incidentId)
+      .filter(({ index }) => index < period.index)
       .reverse();
 
     for (const { id, index } of earlierPeriods) {

@@ -1,17 +1,33 @@
 import type { PeriodContent } from '../../domain/periodContent';
+import { getDrawing } from '../../domain/records/strokeRecords';
+import {
+  getPeriodContent,
+  getWorksheetEntry,
+  getWorksheetStatus,
+  getWorksheetValues,
+} from '../../domain/records/worksheetView';
 import type { WorksheetCode } from '../../domain/template';
-import type { Drawing, FieldValue, FieldValues, WorksheetEntry } from '../../domain/worksheet';
+import type {
+  Drawing,
+  FieldValue,
+  FieldValues,
+  WorksheetEntry,
+  WorksheetStatus,
+} from '../../domain/worksheet';
+import { selectDataOfPeriod, selectIsPeriodLoaded } from '../records/selectors';
 import type { RootState } from '../store';
+
+export { selectIsPeriodLoaded };
 
 const NO_VALUES: FieldValues = {};
 const EMPTY_DRAWING: Drawing = { strokes: [], pngCache: null };
 
+/** Builds every form of the period, and changes with each edit. Prefer the narrower selectors. */
 export function selectPeriodContent(state: RootState, periodId: string): PeriodContent | undefined {
-  return state.periodContent[periodId];
-}
-
-export function selectIsPeriodLoaded(state: RootState, periodId: string): boolean {
-  return selectPeriodContent(state, periodId) !== undefined;
+  const data = selectDataOfPeriod(state, periodId);
+  return data && selectIsPeriodLoaded(state, periodId)
+    ? getPeriodContent(data, periodId)
+    : undefined;
 }
 
 export function selectWorksheetEntry(
@@ -19,7 +35,17 @@ export function selectWorksheetEntry(
   periodId: string,
   templateCode: WorksheetCode,
 ): WorksheetEntry | undefined {
-  return selectPeriodContent(state, periodId)?.worksheets[templateCode];
+  const data = selectDataOfPeriod(state, periodId);
+  return data && getWorksheetEntry(data, periodId, templateCode);
+}
+
+export function selectWorksheetStatus(
+  state: RootState,
+  periodId: string,
+  templateCode: WorksheetCode,
+): WorksheetStatus | undefined {
+  const data = selectDataOfPeriod(state, periodId);
+  return data && getWorksheetStatus(data, periodId, templateCode);
 }
 
 export function selectFieldValues(
@@ -27,7 +53,8 @@ export function selectFieldValues(
   periodId: string,
   templateCode: WorksheetCode,
 ): FieldValues {
-  return selectWorksheetEntry(state, periodId, templateCode)?.values ?? NO_VALUES;
+  const data = selectDataOfPeriod(state, periodId);
+  return data ? getWorksheetValues(data, periodId, templateCode) : NO_VALUES;
 }
 
 export function selectFieldValue(
@@ -45,5 +72,6 @@ export function selectDrawing(
   templateCode: WorksheetCode,
   fieldId: string,
 ): Drawing {
-  return selectWorksheetEntry(state, periodId, templateCode)?.drawings[fieldId] ?? EMPTY_DRAWING;
+  const data = selectDataOfPeriod(state, periodId);
+  return data ? getDrawing(data, { periodId, templateCode, fieldId }) : EMPTY_DRAWING;
 }

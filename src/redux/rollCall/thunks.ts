@@ -1,75 +1,46 @@
-import { getOpenRoundNumber, PAR_SETUP_IDS } from '../../domain/rollCall/parFields';
-import { getWorksheetClock } from '../../domain/rollCall/parClock';
-import { getLatestOutcome } from '../../domain/rollCall/roundOutcome';
-import { getStartRoundPatch } from '../../domain/rollCall/roundPatches';
-import { toUnitDraft } from '../../domain/rollCall/unitDraft';
-import { getAddUnitPatch } from '../../domain/rollCall/unitPatches';
-import { getRollCallUnits } from '../../domain/rollCall/units';
-import type { FieldValues } from '../../domain/worksheet';
-import { selectPeriod, selectPeriods } from '../incidents/selectors';
-import { flushChanges, readWorksheetHistory } from '../periodContent/thunks';
+import { writeRecord } from '../../domain/records/edit';
+import { answerRollCall, startRound } from '../../domain/rollCall/roundEdits';
+import { findOpenRound, getMemberKey, getRound } from '../../domain/rollCall/rounds';
+import { updateUnit } from '../../domain/roster/unitEdits';
+import { saveEdit } from '../records/editThunks';
 import type { AppThunk } from '../store';
-import { setFieldValues } from '../worksheets/thunks';
-import { selectParClock, selectParValues } from './selectors';
-import { parSummariesLoaded } from './slice';
-import { selectUnitSuggestions } from './suggestionSelectors';
 
-export function loadParSummaries(incidentId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const history = await dispatch(readWorksheetHistory(incidentId, 'PAR'));
-    const entries = selectPeriods(getState(), incidentId).map(({ id }) => {
-      const values = history.find(item => item.period.id === id)?.values ?? {};
-      return [
-        id,
-        {
-          clock: getWorksheetClock(values),
-          outcome: getLatestOutcome(values),
-          units: getRollCallUnits(values),
-        },
-      ] as const;
-    });
-    dispatch(parSummariesLoaded(Object.fromEntries(entries)));
-  };
+interface MemberKey {
+  periodId: string;
+  roundId: string;
+  unitId: string;
 }
 
-/** Patches the PAR worksheet from its current values, and writes without the typing debounce. */
-export function updatePar(
-  periodId: string,
-  getPatch: (values: FieldValues) => FieldValues,
+/** Does nothing while a round is open, so that a double tap starts one round. */
+export function callPar(periodId: string, trigger: string): AppThunk {
+  return saveEdit(periodId, edit => {
+    if (!findOpenRound(edit.data)) {
+      startRound(edit, periodId, { calledAt: edit.now, trigger });
+    }
+  });
+}
+
+/** A `countedCount` of null marks the unit as not answered. */
+export function saveAnswer(
+  { periodId, roundId, unitId }: MemberKey,
+  countedCount: number | null,
 ): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(setFieldValues(periodId, 'PAR', getPatch(selectParValues(getState(), periodId))));
-    dispatch(flushChanges());
-  };
+  return saveEdit(periodId, edit => answerRollCall(edit, roundId, unitId, countedCount));
 }
 
-/** Does nothing while a round is in progress, so that a double tap starts one round. */
-export function startRound(periodId: string, trigger: string): AppThunk {
-  return (dispatch, getState) => {
-    const period = selectPeriod(getState(), periodId);
-    if (!period || getOpenRoundNumber(selectParValues(getState(), periodId)) !== null) {
-      return;
+/** Sets a crew size that was unknown. A unit that has not answered is confirmed at that size. */
+export function saveFullCrew(
+  { periodId, roundId, unitId }: MemberKey,
+  crewCount: number,
+): AppThunk {
+  return saveEdit(periodId, edit => {
+    const { record, members } = getRound(edit.data, roundId);
+    const member = members.find(item => item.unitId === unitId);
+    writeRecord(edit, record, { [getMemberKey(unitId, 'expectedCount')]: crewCount });
+    updateUnit(edit, periodId, unitId, { crewCount });
+    // An answer that is not a number, such as "unk", stays unconfirmed.
+    if (member && (member.status === 'unanswered' || member.countedCount !== null)) {
+      answerRollCall(edit, roundId, unitId, member.countedCount ?? crewCount);
     }
-    // An inherited interval is stored here too, so it prints and survives a deleted period.
-    const intervalId = PAR_SETUP_IDS.intervalMinutes;
-    const intervalText = String(
-      selectParClock(getState(), period.incidentId)?.intervalMinutes ?? '',
-    );
-    dispatch(
-      updatePar(periodId, values => ({
-        [intervalId]: values[intervalId] ?? intervalText,
-        ...getStartRoundPatch(values, trigger),
-      })),
-    );
-  };
-}
-
-/** Skips a key that is no longer suggested, so that a double tap lists a unit once. */
-export function addSuggestedUnits(periodId: string, unitKeys: string[]): AppThunk {
-  return (dispatch, getState) => {
-    const suggestions = selectUnitSuggestions(getState(), periodId);
-    for (const suggestion of suggestions.filter(({ key }) => unitKeys.includes(key))) {
-      dispatch(updatePar(periodId, values => getAddUnitPatch(values, toUnitDraft(suggestion))));
-    }
-  };
+  });
 }

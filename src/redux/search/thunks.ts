@@ -6,7 +6,8 @@ import { getValueDocuments } from '../../domain/search/valueDocuments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
 import { selectIncidentSummaries } from '../incidents/selectors';
-import { flushChanges, readEnteredText } from '../periodContent/thunks';
+import { flushChanges } from '../records/editThunks';
+import { readEnteredText } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 
 /** The JavaScript thread is blocked while it indexes a batch, and idle while the next is read. */

@@ -30,8 +30,7 @@ import {
   selectPeriodIncident,
   selectPeriods,
 } from '../incidents/selectors';
-import { loadPeriods } from '../incidents/thunks';
-import { readPeriodContent } from '../periodContent/thunks';
+import { readPeriodContent } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 
 export type ExportThunk = AppThunk<ExportFile | Promise<ExportFile>>;
@@ -88,7 +87,6 @@ export function readExportPeriod(periodId: string): AppThunk<Promise<ExportPerio
 
 export function readIncidentPackage(incidentId: string): AppThunk<Promise<IncidentPackage>> {
   return async (dispatch, getState) => {
-    await dispatch(loadPeriods(incidentId));
     const incident = selectIncident(getState(), incidentId);
     if (!incident) {
       throw new Error(`Unknown incidentId "${incidentId}"`);

@@ -1,43 +1,46 @@
-import { addRoundMembership } from '../../domain/rollCall/roundMembership';
+import { completeEdit } from '../../domain/records/completeEdit';
+import { writeSketchImage, writeStrokes } from '../../domain/records/strokeRecords';
+import { writeFieldValues } from '../../domain/records/worksheetEdits';
 import type { Stroke } from '../../domain/sketch/stroke';
 import type { WorksheetCode } from '../../domain/template';
 import type { FieldValues } from '../../domain/worksheet';
-import { selectDrawing, selectFieldValues, selectWorksheetEntry } from '../periodContent/selectors';
-import { saveEdit } from '../periodContent/thunks';
+import { getWorksheetTemplate } from '../../templates/catalog';
+import { selectDrawing } from '../periodContent/selectors';
+import { saveCacheRecord, saveEdit, saveKeystroke } from '../records/editThunks';
 import type { AppThunk } from '../store';
 
-/** Creates the entry, with status `notStarted`, the first time that a worksheet opens. */
-export function openWorksheet(periodId: string, templateCode: WorksheetCode): AppThunk {
-  return (dispatch, getState) => {
-    if (!selectWorksheetEntry(getState(), periodId, templateCode)) {
-      dispatch(saveEdit(periodId, { kind: 'entryOpened', templateCode }));
-    }
-  };
-}
-
-/** `patch` is stored atomically. An empty value clears its field. */
+/** Enters `patch` as one finished edit. An empty value clears its box. */
 export function setFieldValues(
   periodId: string,
   templateCode: WorksheetCode,
   patch: FieldValues,
 ): AppThunk {
-  return (dispatch, getState) => {
-    if (Object.keys(patch).length === 0) {
-      return;
-    }
-    const currentValues = selectFieldValues(getState(), periodId, templateCode);
-    const values = templateCode === 'PAR' ? addRoundMembership(currentValues, patch) : patch;
-    dispatch(saveEdit(periodId, { kind: 'fieldValues', templateCode, values }));
-  };
+  return saveEdit(periodId, edit => {
+    writeFieldValues(edit, periodId, getWorksheetTemplate(templateCode), patch);
+    completeEdit(edit, [...edit.changedRecords.values()], getWorksheetTemplate);
+  });
+}
+
+/** Stores `text` as typed. `flushChanges` or the next edit resolves it. */
+export function typeFieldText(
+  periodId: string,
+  templateCode: WorksheetCode,
+  fieldId: string,
+  text: string,
+): AppThunk {
+  return saveKeystroke(periodId, `${templateCode}/${fieldId}`, edit =>
+    writeFieldValues(edit, periodId, getWorksheetTemplate(templateCode), { [fieldId]: text }),
+  );
 }
 
 export function setStrokes(
   periodId: string,
   templateCode: WorksheetCode,
   fieldId: string,
-  strokes: Stroke[],
+  strokes: readonly Stroke[],
 ): AppThunk {
-  return saveEdit(periodId, { kind: 'strokes', templateCode, fieldId, strokes });
+  const key = { periodId, templateCode, fieldId };
+  return saveEdit(periodId, edit => writeStrokes(edit, key, strokes), { isDebounced: true });
 }
 
 /** A capture is asynchronous, so its path is dropped if the strokes have changed meanwhile. */
@@ -45,13 +48,14 @@ export function setSketchPng(
   periodId: string,
   templateCode: WorksheetCode,
   fieldId: string,
-  capturedStrokes: Stroke[],
+  capturedStrokes: readonly Stroke[],
   pngCache: string,
 ): AppThunk {
   return (dispatch, getState) => {
     const { strokes } = selectDrawing(getState(), periodId, templateCode, fieldId);
     if (strokes === capturedStrokes && strokes.length > 0) {
-      dispatch(saveEdit(periodId, { kind: 'sketchPng', templateCode, fieldId, pngCache }));
+      const key = { periodId, templateCode, fieldId };
+      dispatch(saveCacheRecord(periodId, edit => writeSketchImage(edit, key, pngCache)));
     }
   };
 }

@@ -4,7 +4,7 @@ import { createId } from '../../domain/id';
 import type { RunKey } from '../../redux/checklists/selectors';
 import { saveNote } from '../../redux/checklists/thunks';
 import { useAppDispatch } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 
 export interface NoteDraft {
   /** The log entry that the next keystroke inserts or updates. */

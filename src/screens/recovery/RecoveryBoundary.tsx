@@ -5,7 +5,7 @@ import { useAutosave } from '../../hooks/useAutosave';
 import { useRetainedState } from '../../navigation/useRetainedState';
 import { selectIsDatabaseDamaged } from '../../redux/database/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 import DamagedDatabaseOverlay from './DamagedDatabaseOverlay';
 import RenderErrorBoundary from './RenderErrorBoundary';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
-import type { SaveStatus } from '../../domain/saveStatus';
+import type { SaveStatus } from '../../storage/writeQueue';
 import { useSaveStatus } from '../../hooks/useSaveStatus';
 
 const STATUS_MESSAGES: Record<SaveStatus, string> = {

@@ -3,14 +3,12 @@ import { Keyboard, View } from 'react-native';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
 import Screen from '../../components/ui/Screen';
 import ScreenBanner from '../../components/ui/ScreenBanner';
-import { showToast } from '../../components/ui/toast';
 import { parseQuery } from '../../domain/search/query';
 import type { SearchDocument } from '../../domain/search/searchDocument';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectIncident, selectLastEditedIncidentId } from '../../redux/incidents/selectors';
-import { loadPeriods } from '../../redux/incidents/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import NoResults from './NoResults';
 import { openFormTarget } from './openFormTarget';
@@ -21,7 +19,6 @@ import SearchBar from './SearchBar';
 import { useEntryDocuments } from './useEntryDocuments';
 
 export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const dispatch = useAppDispatch();
   const incident = useAppSelector(state => {
     const incidentId = route.params.incidentId ?? selectLastEditedIncidentId(state);
     return incidentId === undefined ? undefined : selectIncident(state, incidentId);
@@ -45,13 +42,10 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
       if (target) {
         openFormTarget(navigation, target, period?.id ?? currentPeriodId, terms);
       } else if (period) {
-        dispatch(loadPeriods(period.incidentId)).then(
-          () => setEditedPeriodId(period.id),
-          () => showToast('Could not open this period — try again', 'danger'),
-        );
+        setEditedPeriodId(period.id);
       }
     },
-    [dispatch, navigation, currentPeriodId, terms],
+    [navigation, currentPeriodId, terms],
   );
 
   function closePeriodSheet(): void {

@@ -3,7 +3,7 @@ import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-hand
 import { getMonotonicMs } from '../../components/ui/doubleTap';
 import type { Point } from '../../domain/geometry';
 import { useAppDispatch } from '../../redux/hooks';
-import { flushChanges } from '../../redux/periodContent/thunks';
+import { flushChanges } from '../../redux/records/editThunks';
 import { useServices } from '../../services/ServicesContext';
 
 /** In dp. A finger that moved less before a second one landed was the start of a pinch. */

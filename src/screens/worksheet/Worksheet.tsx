@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import KeepMountedView from '../../components/formPage/KeepMountedView';
 import { useNavigateAfterFlush } from '../../components/formPage/screenLifecycle';
@@ -10,11 +10,11 @@ import { useLayout } from '../../hooks/useLayout';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
 import { selectFieldValues } from '../../redux/periodContent/selectors';
-import { openWorksheet } from '../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
 import Canvas from './canvas/Canvas';
 import FieldList from './fieldList/FieldList';
+import FoundMemberDialog from './rollCall/FoundMemberDialog';
 import RollCall from './rollCall/RollCall';
 import { useWorksheetViews } from './useWorksheetViews';
 import WorksheetBanners from './WorksheetBanners';
@@ -39,11 +39,6 @@ export default function Worksheet({ params }: Props): ReactElement {
   const { isLandscape, isLandscapePhone } = useLayout();
   const isFullScreen = (isLandscape && mode === 'form') || (isLandscapePhone && isEditing);
   const [firstMaydayField] = getMaydayFields(template);
-
-  useEffect(
-    () => dispatch(openWorksheet(periodId, templateCode)),
-    [dispatch, periodId, templateCode],
-  );
 
   const editPeriod = useCallback(() => setSheet('editPeriod'), []);
   const closeSheet = useCallback(() => setSheet(null), []);
@@ -106,6 +101,7 @@ export default function Worksheet({ params }: Props): ReactElement {
         {mode === 'rollCall' && <RollCall periodId={periodId} />}
         {isFullScreen && <WorksheetRails {...controlProps} />}
       </View>
+      {templateCode === 'PAR' && <FoundMemberDialog periodId={periodId} />}
       {sheet === 'share' && (
         <WorksheetShareSheet periodId={periodId} templateCode={templateCode} onClose={closeSheet} />
       )}

@@ -1,9 +1,6 @@
-export type SqlValue = string | number | null;
+import { DamagedDatabaseError } from '../errors';
 
-export interface Statement {
-  sql: string;
-  params: SqlValue[];
-}
+export type SqlValue = string | number | null;
 
 interface PreparedStatement {
   executeAsync(params: SqlValue[]): Promise<unknown>;
@@ -60,4 +57,13 @@ export async function getRow<Row>(
     throw new Error(`Expected one row from: ${sql}`);
   }
   return row;
+}
+
+/** SQLite does not checksum column content, so invalid JSON is the only sign of its corruption. */
+export function parseStoredJson<Value>(json: string, tableName: string): Value {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new DamagedDatabaseError(`Table ${tableName} holds invalid JSON`);
+  }
 }

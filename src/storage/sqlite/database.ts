@@ -1,5 +1,6 @@
 import { DamagedDatabaseError } from '../errors';
-import type { SqliteConnection, Statement } from './connection';
+import { createTaskQueue } from '../taskQueue';
+import type { SqliteConnection } from './connection';
 
 // Errors are matched by message because expo-sqlite garbles the result code on Android.
 const NO_TRANSACTION_MESSAGE = 'no transaction is active';
@@ -8,10 +9,6 @@ const CORRUPTION_MESSAGES = [
   'malformed database schema',
   'not a database',
   'unsupported file format',
-  // A corrupt name in the stored schema still parses, and passes `quick_check`.
-  'no such table',
-  'no such column',
-  'has no column named',
 ];
 
 export type Task<Result> = (connection: SqliteConnection) => Promise<Result>;
@@ -21,8 +18,6 @@ export interface Database {
   /** For statements that cannot run in a transaction. Rejects once corruption has been found. */
   runWriteTask<Result>(task: Task<Result>): Promise<Result>;
   runTransaction<Result>(task: Task<Result>): Promise<Result>;
-  /** Commits all of `statements` or none. */
-  commitStatements(statements: Statement[]): Promise<void>;
   addDamageListener(listener: () => void): void;
 }
 
@@ -32,8 +27,8 @@ export interface Database {
  */
 export function createDatabase(connection: SqliteConnection): Database {
   const damageListeners: (() => void)[] = [];
+  const enqueueTask = createTaskQueue();
   let damageError: DamagedDatabaseError | null = null;
-  let lastTask: Promise<unknown> = Promise.resolve();
   let isRollbackNeeded = false;
 
   async function rollBack(): Promise<void> {
@@ -59,17 +54,13 @@ export function createDatabase(connection: SqliteConnection): Database {
   }
 
   function runTask<Result>(task: Task<Result>): Promise<Result> {
-    const result = lastTask
-      .then(async () => {
-        // A transaction left open by a failed rollback would expose uncommitted rows to `task`.
-        if (isRollbackNeeded) {
-          await rollBack();
-        }
-        return task(connection);
-      })
-      .catch(handleError);
-    lastTask = result.catch(() => {});
-    return result;
+    return enqueueTask(async () => {
+      // A transaction left open by a failed rollback would expose uncommitted rows to `task`.
+      if (isRollbackNeeded) {
+        await rollBack();
+      }
+      return task(connection);
+    }).catch(handleError);
   }
 
   function runWriteTask<Result>(task: Task<Result>): Promise<Result> {
@@ -93,16 +84,6 @@ export function createDatabase(connection: SqliteConnection): Database {
     });
   }
 
-  function commitStatements(statements: Statement[]): Promise<void> {
-    const runStatements = async (): Promise<void> => {
-      for (const { sql, params } of statements) {
-        await connection.runAsync(sql, params);
-      }
-    };
-    // A single statement is its own transaction, so it is durable after one native call.
-    return statements.length === 1 ? runWriteTask(runStatements) : runTransaction(runStatements);
-  }
-
   function addDamageListener(listener: () => void): void {
     damageListeners.push(listener);
     if (damageError) {
@@ -110,5 +91,5 @@ export function createDatabase(connection: SqliteConnection): Database {
     }
   }
 
-  return { runTask, runWriteTask, runTransaction, commitStatements, addDamageListener };
+  return { runTask, runWriteTask, runTransaction, addDamageListener };
 }

@@ -1,7 +1,13 @@
-import { DamagedDatabaseError, NewerDatabaseError } from '../errors';
+import { DamagedDatabaseError, MigrationError, NewerDatabaseError } from '../errors';
 import { createConnection, getRow, type SqliteConnection, type SqliteDriver } from './connection';
 import { createDatabase, type Database } from './database';
-import { PROCEDURES } from './procedures';
+
+export interface Migration {
+  /** SQL that ends with a semicolon. It must spell out each table and index that it leaves. */
+  script: string;
+  /** Runs after `script`, in the same transaction. */
+  convertData?: (connection: SqliteConnection) => Promise<void>;
+}
 
 /** `quick_check` reads every page, so a larger file would delay each launch. 16 MB at 4 KB. */
 const MAX_CHECKED_PAGE_COUNT = 4096;
@@ -19,38 +25,61 @@ const PRAGMAS = `
 /** Validates, configures and migrates the database. A rejected file receives no write. */
 export async function openDatabase(
   driver: SqliteDriver,
-  migrations: readonly string[],
+  migrations: readonly Migration[],
 ): Promise<Database> {
   const connection = createConnection(driver);
   const database = createDatabase(connection);
-  const storedVersion = await database.runTask(() => validateFile(connection, migrations.length));
+  const storedVersion = await database.runTask(() => validateFile(connection, migrations));
   await database.runWriteTask(() => connection.execAsync(PRAGMAS));
-  for (let version = storedVersion; version < migrations.length; version++) {
-    const script = `${migrations[version]} PRAGMA user_version = ${version + 1};`;
-    await database.runTransaction(() => connection.execAsync(script));
+  if (storedVersion < migrations.length) {
+    await migrateDatabase(database, migrations, storedVersion);
   }
-  await database.runTask(() => connection.execAsync(PROCEDURES));
   return database;
+}
+
+async function migrateDatabase(
+  database: Database,
+  migrations: readonly Migration[],
+  storedVersion: number,
+): Promise<void> {
+  try {
+    await database.runTransaction(async connection => {
+      for (const { script, convertData } of migrations.slice(storedVersion)) {
+        await connection.execAsync(script);
+        await convertData?.(connection);
+      }
+      await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
+    });
+  } catch (error) {
+    throw error instanceof DamagedDatabaseError
+      ? error
+      : new MigrationError(migrations.length, error);
+  }
 }
 
 /** Resolves with the file's format version. */
 async function validateFile(
   connection: SqliteConnection,
-  supportedVersion: number,
+  migrations: readonly Migration[],
 ): Promise<number> {
   // This pragma reads only the header, so it works even if the schema uses newer syntax.
   const version = await readPragma<number>(connection, 'user_version');
-  if (version > supportedVersion) {
-    throw new NewerDatabaseError(version, supportedVersion);
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(version, migrations.length);
   }
-  const { objectCount } = await getRow<{ objectCount: number }>(
-    connection,
-    'SELECT count(*) AS objectCount FROM sqlite_schema',
+  const schemaRows = await connection.getAllAsync<{ sql: string }>(
+    'SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL',
+    [],
   );
-  const isConsistent = objectCount === 0 ? version === 0 : version > 0;
-  if (!isConsistent) {
-    throw new DamagedDatabaseError(`user_version is ${version} with ${objectCount} schema objects`);
+  // A corrupt column name still parses and passes `quick_check`. Finding it here means that a later
+  // "no such column" is a mistake in the app's SQL, and not damage.
+  const scripts = migrations.slice(0, version).map(migration => migration.script);
+  const isKnown = ({ sql }: { sql: string }): boolean =>
+    scripts.some(script => script.includes(sql));
+  if (!schemaRows.every(isKnown) || (version > 0 && schemaRows.length === 0)) {
+    throw new DamagedDatabaseError(`The schema is not that of user_version ${version}`);
   }
+
   if ((await readPragma<number>(connection, 'page_count')) <= MAX_CHECKED_PAGE_COUNT) {
     const checkResult = await readPragma<string>(connection, 'quick_check');
     if (checkResult !== 'ok') {

@@ -1,6 +1,5 @@
 import type { Settings } from '../../domain/settings';
-import type { SqliteConnection } from './connection';
-import { parseStoredJson } from './json';
+import { parseStoredJson, type SqliteConnection } from './connection';
 import { VACUUM_PENDING_KEY } from './vacuum';
 
 export async function readSettings(connection: SqliteConnection): Promise<Partial<Settings>> {
@@ -9,7 +8,7 @@ export async function readSettings(connection: SqliteConnection): Promise<Partia
     [VACUUM_PENDING_KEY],
   );
   return Object.fromEntries(
-    rows.map(({ key, value }) => [key, parseStoredJson(value, 'settings.value')]),
+    rows.map(({ key, value }) => [key, parseStoredJson(value, 'settings')]),
   );
 }
 

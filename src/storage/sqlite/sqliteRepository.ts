@@ -1,39 +1,56 @@
-import type { Change } from '../../domain/change';
+import { MIGRATIONS } from '../migrations/migrations';
 import type { Repository } from '../repository';
-import { getChecklistStatements } from './checklistStatements';
-import type { SqliteDriver, Statement } from './connection';
-import { readPeriod } from './incidentReads';
-import { createIncidentRepository } from './incidentRepository';
-import { MIGRATIONS } from './migrations';
+import type { SqliteDriver } from './connection';
+import { readIncidents, writeIncident, writeIncidentStatus } from './incidents';
 import { openDatabase } from './openDatabase';
-import { readPeriodRecord, readPeriodText, readWorksheetText } from './periodRecordReads';
+import { readRecords, readStrokes, readValues, writeRecords } from './records';
 import { readSettings, writeSettings } from './settings';
-import { runPendingVacuum } from './vacuum';
-import { getWorksheetStatements } from './worksheetStatements';
+import { runDeletion, runPendingVacuum } from './vacuum';
 
 /**
- * Rejects with DamagedDatabaseError or NewerDatabaseError without writing to the file.
- * The caller owns `driver` and closes it.
+ * Rejects with DamagedDatabaseError, NewerDatabaseError or MigrationError, and then leaves the
+ * file's content as it was. The caller owns `driver` and closes it.
  */
 export async function openSqliteRepository(driver: SqliteDriver): Promise<Repository> {
   const database = await openDatabase(driver, MIGRATIONS);
   await runPendingVacuum(database);
-  const { runTask, runTransaction, commitStatements, addDamageListener } = database;
+  const { runTask, runTransaction, addDamageListener } = database;
 
   return {
-    ...createIncidentRepository(database),
-    getPeriod: periodId => runTask(connection => readPeriod(connection, periodId)),
-    getPeriodRecord: periodId => runTask(connection => readPeriodRecord(connection, periodId)),
-    listPeriodText: incidentIds => runTask(connection => readPeriodText(connection, incidentIds)),
-    listWorksheetText: (incidentId, templateCode) =>
-      runTask(connection => readWorksheetText(connection, incidentId, templateCode)),
-    saveChanges: changes => commitStatements(changes.flatMap(getChangeStatements)),
+    listIncidents: () => runTask(readIncidents),
+
+    saveIncident: (incident, records = []) =>
+      runTransaction(async connection => {
+        await writeIncident(connection, incident);
+        await writeRecords(connection, records);
+      }),
+
+    deleteIncident: incidentId =>
+      runDeletion(database, connection =>
+        connection.runAsync('DELETE FROM incidents WHERE id = ?', [incidentId]),
+      ),
+
+    deletePeriod: (periodId, incident, records) =>
+      runDeletion(database, async connection => {
+        await connection.runAsync('DELETE FROM operational_periods WHERE id = ?', [periodId]);
+        await writeIncident(connection, incident);
+        await writeRecords(connection, records);
+      }),
+
+    readRecords: incidentId => runTask(connection => readRecords(connection, incidentId)),
+    readValues: incidentIds => runTask(connection => readValues(connection, incidentIds)),
+    readStrokes: periodId => runTask(connection => readStrokes(connection, periodId)),
+
+    saveRecords: (records, statuses) =>
+      runTransaction(async connection => {
+        await writeRecords(connection, records);
+        for (const [incidentId, status] of Object.entries(statuses)) {
+          await writeIncidentStatus(connection, incidentId, status);
+        }
+      }),
+
     getSettings: () => runTask(readSettings),
     saveSettings: settings => runTransaction(connection => writeSettings(connection, settings)),
     addDamageListener,
   };
-}
-
-function getChangeStatements(change: Change): Statement[] {
-  return 'role' in change ? getChecklistStatements(change) : getWorksheetStatements(change);
 }

@@ -1,3 +1,4 @@
+import { logError } from '../../services/errorLog';
 import type { SqliteConnection } from './connection';
 import type { Database, Task } from './database';
 
@@ -20,7 +21,7 @@ export async function runDeletion<Result>(database: Database, task: Task<Result>
 
 /** Never rejects: a failed vacuum stays pending, and the next delete or launch repeats it. */
 export async function runPendingVacuum(database: Database): Promise<void> {
-  await database.runWriteTask(vacuumIfPending).catch(() => {});
+  await database.runWriteTask(vacuumIfPending).catch(error => logError('vacuum', error));
 }
 
 /** `secure_delete` is not enough: it leaves the copies of a row that b-tree rebalancing made. */

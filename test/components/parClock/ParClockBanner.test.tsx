@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import ParClockBanner from '../../../src/components/parClock/ParClockBanner';
 import { loadPeriods } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { lightColors } from '../../../src/theme/colors';
 import { launchStore } from '../../redux/support/storeFixture';

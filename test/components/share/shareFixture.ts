@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readPdfText } from '../../export/support/readPdf';
 import { createPeriod } from '../../export/support/sampleForms';

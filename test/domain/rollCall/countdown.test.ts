@@ -1,4 +1,4 @@
-import { getCountdown } from '../../../src/domain/rollCall/countdown';
+import { getCountdown } from '../../../src/domain/rollCall/parClock';
 
 const DUE_AT_MS = Date.parse('2027-01-10T00:10:00-06:00');
 

@@ -2,8 +2,9 @@ import moment from 'moment';
 import type { ActivityLogEntry, TaskCheck } from '../../../src/domain/checklist';
 import { getEditableFields } from '../../../src/domain/fields/fieldLookup';
 import type { Incident, OperationalPeriod } from '../../../src/domain/incident';
+import { buildIncident } from '../../../src/domain/records/incidentHeader';
 import type { ChecklistRole, TemplateField, WorksheetCode } from '../../../src/domain/template';
-import { formatTime, toTimestamp, type Timestamp } from '../../../src/domain/timestamp';
+import { toTimestamp, type Timestamp } from '../../../src/domain/timestamp';
 import type { FieldValue, FieldValues } from '../../../src/domain/worksheet';
 import type { ChecklistForm, WorksheetForm } from '../../../src/export/exportForm';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../../src/templates/catalog';
@@ -12,14 +13,11 @@ const WORDS = 'Engine 4 crew reports heavy smoke on side C with the roof sagging
   ' ',
 );
 
-export const INCIDENT: Incident = {
-  id: 'incident-1',
-  name: 'Warehouse Fire',
-  number: '27-000412',
-  createdAt: getTimestamp(0),
-  updatedAt: getTimestamp(0),
-  currentPeriodId: 'period-1',
-};
+export const INCIDENT: Incident = buildIncident(
+  { id: 'incident-1', name: 'Warehouse Fire', number: '27-000412' },
+  createPeriod(1),
+  getTimestamp(0),
+);
 
 /** Minute 0 is 2027-01-09 08:00. */
 export function getTimestamp(minuteOffset: number): Timestamp {
@@ -31,13 +29,14 @@ export function createPeriod(index: number): OperationalPeriod {
   const start = getTimestamp((index - 1) * 720);
   return {
     id: `period-${index}`,
-    incidentId: INCIDENT.id,
+    incidentId: 'incident-1',
     index,
     start,
     end: getTimestamp(index * 720),
     completedBy: 'Battalion 2',
     createdAt: start,
     updatedAt: start,
+    revisions: [],
   };
 }
 
@@ -86,8 +85,6 @@ function createSampleText(length: number, seed: number): string {
 function createSampleValue({ type, format, order, w, h }: TemplateField): FieldValue {
   switch (format) {
     case 'time':
-      return formatTime(getTimestamp(order));
-    case 'timestamp':
       return getTimestamp(order);
     case 'count':
       return String(1 + (order % 6));

@@ -9,7 +9,8 @@ import {
   uncheckTask,
 } from '../../../src/redux/checklists/thunks';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges, openPeriod } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
+import { openPeriod } from '../../../src/redux/records/loadThunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { NIGHT_PERIOD } from '../support/storeFixture';
 

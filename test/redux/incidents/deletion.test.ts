@@ -3,7 +3,7 @@ import {
   getPeriodSketchesDirectory,
 } from '../../../src/domain/cachePaths';
 import { deleteIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readEntry } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';

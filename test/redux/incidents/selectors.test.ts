@@ -6,7 +6,7 @@ import {
   selectPeriod,
 } from '../../../src/redux/incidents/selectors';
 import { createIncident, startNextPeriod, switchPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { openWorksheet, setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';

@@ -1,13 +1,13 @@
 import { selectPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { selectFieldValue, selectIsPeriodLoaded } from '../../../src/redux/periodContent/selectors';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import {
-  flushChanges,
   openPeriod,
   readEnteredText,
   readPeriodContent,
   readWorksheetHistory,
-} from '../../../src/redux/periodContent/thunks';
+} from '../../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';

@@ -11,7 +11,7 @@ import {
   startNextPeriod,
   updatePeriod,
 } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { readEntryDocuments } from '../../../src/redux/search/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';

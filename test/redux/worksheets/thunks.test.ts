@@ -1,5 +1,5 @@
 import { selectDrawing, selectWorksheetEntry } from '../../../src/redux/periodContent/selectors';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import {
   openWorksheet,
   setFieldValues,

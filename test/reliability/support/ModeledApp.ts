@@ -8,7 +8,8 @@ import {
   switchPeriod,
 } from '../../../src/redux/incidents/thunks';
 import { selectPeriodContent } from '../../../src/redux/periodContent/selectors';
-import { openPeriod, readPeriodContent, saveEdit } from '../../../src/redux/periodContent/thunks';
+import { saveEdit } from '../../../src/redux/records/editThunks';
+import { openPeriod, readPeriodContent } from '../../../src/redux/records/loadThunks';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';

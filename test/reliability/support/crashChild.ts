@@ -1,7 +1,7 @@
 import { writeSync } from 'node:fs';
 import { selectLatestPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
 import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges, saveEdit } from '../../../src/redux/periodContent/thunks';
+import { flushChanges, saveEdit } from '../../../src/redux/records/editThunks';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Text } from 'react-native';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import RecoveryBoundary from '../../../src/screens/recovery/RecoveryBoundary';
 import { createIncidentFixture } from '../../support/incidentFixture';

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../../App';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { openStore } from '../../../src/screens/recovery/openStore';
 import { DamagedDatabaseError, NewerDatabaseError } from '../../../src/storage/errors';

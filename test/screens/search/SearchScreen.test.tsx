@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { createIncidentFixture } from '../../support/incidentFixture';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setStrokes } from '../../../src/redux/worksheets/thunks';
 import SketchPad from '../../../src/screens/sketch/components/SketchPad';
 import { createIncidentFixture } from '../../support/incidentFixture';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import FormPageViewer from '../../../src/components/formPage/FormPageViewer';
 import { findPrintedField } from '../../../src/domain/fields/fieldLookup';
-import { flushChanges } from '../../../src/redux/periodContent/thunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';

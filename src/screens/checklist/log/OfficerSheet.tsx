@@ -5,7 +5,7 @@ import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../../domain/inciden
 import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { saveOfficer } from '../../../redux/checklists/thunks';
 import { useAppStore } from '../../../redux/hooks';
-import { flushChanges } from '../../../redux/periodContent/thunks';
+import { flushChanges } from '../../../redux/records/editThunks';
 
 export const OFFICER_TITLE = 'Name and home agency';
 

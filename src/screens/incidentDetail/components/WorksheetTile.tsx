@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, FormIcon, Touchable } from '../../../components/ui';
-import { isSameMinute } from '../../../domain/lastEdit';
 import type { WorksheetCode } from '../../../domain/template';
-import { formatRecentTime } from '../../../domain/timestamp';
+import { formatRecentTime, isSameMinute } from '../../../domain/timestamp';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectWorksheetEntry } from '../../../redux/periodContent/selectors';
+import { selectWorksheetStatus } from '../../../redux/periodContent/selectors';
 import { getFormSummary } from '../../../templates/formSummaries';
 import { getCardStyle } from '../../../theme/cardStyle';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -27,7 +26,7 @@ export default function WorksheetTile(props: Props): ReactElement {
   const { shortTitle } = getFormSummary(templateCode);
   const updatedAt = useAppSelector(
     state => {
-      const entry = selectWorksheetEntry(state, periodId, templateCode);
+      const entry = selectWorksheetStatus(state, periodId, templateCode);
       return entry?.status === 'inProgress' ? entry.updatedAt : null;
     },
     // The tile stays mounted beneath its worksheet, and must not render on each keystroke there.

@@ -1,11 +1,11 @@
 import { showToast } from '../../../components/ui/toast';
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { getInputText, getNowValue, isTimeField } from '../../../domain/fields/input';
+import { getInputText, isTimeField } from '../../../domain/fields/input';
+import { getReentry } from '../../../domain/fields/reentry';
 import { getToggledValues } from '../../../domain/fields/toggle';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { formatTime, getCurrentTimestamp } from '../../../domain/timestamp';
-import { selectFieldValue, selectFieldValues } from '../../../redux/periodContent/selectors';
-import { flushChanges } from '../../../redux/periodContent/thunks';
+import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { AppThunk } from '../../../redux/store';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
@@ -25,15 +25,20 @@ export function enterCurrentTime(
   field: Field,
 ): AppThunk {
   return (dispatch, getState) => {
-    const oldText = getInputText(
-      field,
-      selectFieldValue(getState(), periodId, templateCode, field.id),
-    );
-    const time = formatTime(getCurrentTimestamp());
+    const now = getCurrentTimestamp();
+    const values = selectFieldValues(getState(), periodId, templateCode);
+    const reentry = getReentry(getWorksheetTemplate(templateCode), field, values, now);
+    if (reentry) {
+      dispatch(setFieldValues(periodId, templateCode, reentry.patch));
+      showToast(`New entry at ${formatTime(now)}: ${reentry.rowLabel}`);
+      return;
+    }
+
+    const oldText = getInputText(field, values[field.id]);
+    const time = formatTime(now);
     const separator = /\S$/.test(oldText) ? ' ' : '';
-    const value = isTimeField(field) ? getNowValue(field) : `${oldText}${separator}${time} `;
+    const value = isTimeField(field) ? now : `${oldText}${separator}${time} `;
     dispatch(setFieldValues(periodId, templateCode, { [field.id]: value }));
-    dispatch(flushChanges());
 
     // Names the replaced time, so that an accidental tap can be corrected.
     if (isTimeField(field) && oldText !== '' && oldText !== time) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/ui/Button';
+import { Button } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
 import { spacing } from '../../../theme/metrics';

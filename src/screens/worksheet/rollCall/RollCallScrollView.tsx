@@ -4,13 +4,19 @@ import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 
 interface Props {
+  /** Lets a grid use the whole width of a tablet. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
-export default function RollCallScrollView({ children }: Props): ReactElement {
+export default function RollCallScrollView({ isFullWidth, children }: Props): ReactElement {
   return (
     <ScrollView
-      contentContainerStyle={[commonStyles.column, commonStyles.screenRow, styles.content]}
+      contentContainerStyle={[
+        !isFullWidth && commonStyles.column,
+        commonStyles.screenRow,
+        styles.content,
+      ]}
     >
       {children}
     </ScrollView>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/ui/AppText';
+import { AppText } from '../../../components/ui';
 import type { Round } from '../../../domain/rollCall/rounds';
 import { getAgeText, getCalledText, getRoundTitle } from '../../../domain/rollCall/roundText';
 import { useNow } from '../../../hooks/useNow';

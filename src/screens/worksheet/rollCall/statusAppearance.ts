@@ -1,21 +1,20 @@
 import type { IconName } from '../../../components/icons/iconPaths';
-import type { UnitStatus } from '../../../domain/rollCall/roundTally';
-import type { Round } from '../../../domain/rollCall/rounds';
+import type { MemberStatus } from '../../../domain/rollCall/rounds';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { ColorName } from '../../../theme/themes';
 
-export const STATUS_ICONS: Record<UnitStatus, IconName> = {
+export const STATUS_ICONS: Record<MemberStatus, IconName> = {
   accounted: 'check',
   short: 'alert',
-  silent: 'radio',
+  unanswered: 'radio',
   unconfirmed: 'info',
 };
 
 /** For text and icons on the surfaces of `useStatusStyles`. */
-export const STATUS_TEXT_COLORS: Record<UnitStatus, ColorName> = {
+export const STATUS_TEXT_COLORS: Record<MemberStatus, ColorName> = {
   accounted: 'success',
   short: 'onFill',
-  silent: 'warning',
+  unanswered: 'warning',
   unconfirmed: 'warning',
 };
 
@@ -29,16 +28,16 @@ export const useStatusStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.successTint,
   },
   short: { borderWidth, borderColor: colors.dangerFill, backgroundColor: colors.dangerFill },
-  silent: { borderWidth, borderColor: colors.warning, backgroundColor: colors.warningTint },
+  unanswered: { borderWidth, borderColor: colors.warning, backgroundColor: colors.warningTint },
   unconfirmed: { borderWidth, borderColor: colors.warning, backgroundColor: colors.warningTint },
 }));
 
-/** Once a round is finished, a silent unit is as serious as a short one. */
-export function getResultAppearance({ tally }: Round): {
+/** Once a round is finished, an unanswered unit is as serious as a short one. */
+export function getResultAppearance(status: MemberStatus): {
   tone: 'success' | 'danger';
   icon: IconName;
 } {
-  return tally.isAllAccountedFor
+  return status === 'accounted'
     ? { tone: 'success', icon: 'check' }
     : { tone: 'danger', icon: 'alert' };
 }

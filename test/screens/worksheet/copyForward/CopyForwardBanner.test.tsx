@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import OverlayHost from '../../../../src/components/ui/OverlayHost';
 import { startNextPeriod } from '../../../../src/redux/incidents/thunks';
 import { selectWorksheetEntry } from '../../../../src/redux/periodContent/selectors';
-import { openPeriod } from '../../../../src/redux/periodContent/thunks';
+import { openPeriod } from '../../../../src/redux/records/loadThunks';
 import { setFieldValues, setSketchPng, setStrokes } from '../../../../src/redux/worksheets/thunks';
 import CopyForwardBanner from '../../../../src/screens/worksheet/copyForward/CopyForwardBanner';
 import { createIncidentFixture } from '../../../support/incidentFixture';

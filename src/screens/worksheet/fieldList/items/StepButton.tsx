@@ -4,7 +4,7 @@ import Button from '../../../../components/ui/Button';
 import IconButton from '../../../../components/ui/IconButton';
 import { getFieldName } from '../../../../domain/fields/fieldName';
 import { getText } from '../../../../domain/fields/fieldValue';
-import { getSuggestedCount } from '../../../../domain/rollCall/expectedCount';
+import { selectSuggestedText } from '../../../../redux/worksheets/selectors';
 import type { Field } from '../../../../domain/template';
 import type { FieldValues } from '../../../../domain/worksheet';
 import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
@@ -30,7 +30,7 @@ export default function StepButton({ field, step }: Props): ReactElement {
     getSteppedCount(getText(selectValues(state), field.id), step),
   );
   const suggestedCount = useAppSelector(state =>
-    step > 0 ? getSuggestedCount(field.id, selectValues(state)) : null,
+    step > 0 ? selectSuggestedText(state, periodId, template.code, field.id) : null,
   );
   const nextCount = suggestedCount ?? steppedCount;
   const fieldName = getFieldName(field);

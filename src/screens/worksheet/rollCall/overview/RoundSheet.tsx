@@ -1,51 +1,55 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/ui/AppText';
-import Banner from '../../../../components/ui/Banner';
-import IconTile from '../../../../components/ui/IconTile';
-import Sheet from '../../../../components/ui/Sheet';
+import { AppText, Banner, Button, IconTile, Sheet } from '../../../../components/ui';
 import type { Round } from '../../../../domain/rollCall/rounds';
 import {
   getHeadCountText,
+  getMemberStatusText,
   getResultText,
   getRoundTimesText,
   getRoundTitle,
-  getUnitStatusText,
 } from '../../../../domain/rollCall/roundText';
+import { formatLocation } from '../../../../domain/roster/assignments';
 import { commonStyles } from '../../../../theme/commonStyles';
 import { spacing } from '../../../../theme/metrics';
 import { getResultAppearance, STATUS_ICONS } from '../statusAppearance';
 
 interface Props {
   round: Round;
+  onCorrect: () => void;
   onClose: () => void;
 }
 
-export default function RoundSheet({ round, onClose }: Props): ReactElement {
+export default function RoundSheet({ round, onCorrect, onClose }: Props): ReactElement {
   return (
-    <Sheet title={getRoundTitle(round)} onClose={onClose}>
+    <Sheet
+      title={getRoundTitle(round)}
+      footer={
+        <Button label="Correct this round" icon="pencil" variant="secondary" onPress={onCorrect} />
+      }
+      onClose={onClose}
+    >
       <Banner
-        {...getResultAppearance(round)}
+        {...getResultAppearance(round.status)}
         title={getResultText(round)}
         message={getRoundTimesText(round)}
       />
-      {round.units.map(unit => {
-        const tone = unit.status === 'accounted' ? 'success' : 'danger';
+      {round.members.map(member => {
+        const { tone } = getResultAppearance(member.status);
         return (
-          <View key={unit.unitNumber} accessible style={styles.row}>
-            <IconTile icon={STATUS_ICONS[unit.status]} tone={tone} />
+          <View key={member.unitId} accessible style={styles.row}>
+            <IconTile icon={STATUS_ICONS[member.status]} tone={tone} />
             <View style={commonStyles.fill}>
-              <AppText variant="bodyStrong">{unit.name}</AppText>
+              <AppText variant="bodyStrong">
+                {[member.name, formatLocation(member)].filter(Boolean).join(' · ')}
+              </AppText>
               <AppText variant="caption" color={tone}>
-                {`${getUnitStatusText(unit)} · ${getHeadCountText(unit)}`}
+                {`${getMemberStatusText(member)} · ${getHeadCountText(member)}`}
               </AppText>
             </View>
           </View>
         );
       })}
-      <AppText variant="caption" color="textSecondary">
-        To correct a finished round, use the Field list.
-      </AppText>
     </Sheet>
   );
 }

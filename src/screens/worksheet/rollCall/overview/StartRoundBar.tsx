@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import BottomBar from '../../../../components/ui/BottomBar';
-import Button from '../../../../components/ui/Button';
-import Sheet from '../../../../components/ui/Sheet';
-import { showToast } from '../../../../components/ui/toast';
-import { getRoundLimitError } from '../../../../domain/rollCall/rounds';
-import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
-import { selectParValues } from '../../../../redux/rollCall/selectors';
-import { startRound } from '../../../../redux/rollCall/thunks';
+import { BottomBar, Button, Sheet, showToast } from '../../../../components/ui';
+import type { IncidentData } from '../../../../domain/records/incidentData';
+import { getRoundLimitError, getUnitsToCall } from '../../../../domain/rollCall/roundEdits';
+import { useAppDispatch } from '../../../../redux/hooks';
+import { callPar } from '../../../../redux/rollCall/thunks';
 import ChoiceGrid from '../ChoiceGrid';
 
 /** The triggers that the form prints. */
@@ -23,19 +20,20 @@ const TRIGGERS = [
 
 interface Props {
   periodId: string;
-  isDisabled: boolean;
+  data: IncidentData;
 }
 
-export default function StartRoundBar({ periodId, isDisabled }: Props): ReactElement {
+export default function StartRoundBar({ periodId, data }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const limitError = useAppSelector(state => getRoundLimitError(selectParValues(state, periodId)));
   const [isChoosing, setIsChoosing] = useState(false);
+  const limitError = getRoundLimitError(data, periodId);
+
   return (
     <BottomBar>
       <Button
         label="Start PAR"
         icon="radio"
-        isDisabled={isDisabled}
+        isDisabled={getUnitsToCall(data).length === 0}
         onPress={() => (limitError ? showToast(limitError, 'warning') : setIsChoosing(true))}
       />
       {isChoosing && (
@@ -43,7 +41,7 @@ export default function StartRoundBar({ periodId, isDisabled }: Props): ReactEle
           <ChoiceGrid
             choices={TRIGGERS}
             columnCount={2}
-            onChoose={trigger => dispatch(startRound(periodId, trigger))}
+            onChoose={trigger => dispatch(callPar(periodId, trigger))}
           />
         </Sheet>
       )}

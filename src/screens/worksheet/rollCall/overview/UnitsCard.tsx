@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/ui/AppText';
-import Card from '../../../../components/ui/Card';
-import IconTile from '../../../../components/ui/IconTile';
-import { getOnSceneText, type RollCallUnit } from '../../../../domain/rollCall/units';
+import { AppText, Card, IconTile } from '../../../../components/ui';
+import type { IncidentData } from '../../../../domain/records/incidentData';
+import { getOnSceneText, getUnits } from '../../../../domain/roster/units';
 import { spacing } from '../../../../theme/metrics';
 import AddUnitButtons from '../units/AddUnitButtons';
 import UnitList from '../units/UnitList';
 
 interface Props {
   periodId: string;
-  units: RollCallUnit[];
+  data: IncidentData;
 }
 
 /** One card for both states, so that an open sheet stays open when it adds the first unit. */
-export default function UnitsCard({ periodId, units }: Props): ReactElement {
+export default function UnitsCard({ periodId, data }: Props): ReactElement {
+  const units = getUnits(data);
   const isEmpty = units.length === 0;
   return (
     <Card>
@@ -36,10 +36,10 @@ export default function UnitsCard({ periodId, units }: Props): ReactElement {
           <AppText variant="caption" color="textSecondary">
             {getOnSceneText(units)}
           </AppText>
-          <UnitList periodId={periodId} />
+          <UnitList periodId={periodId} data={data} />
         </View>
       )}
-      <AddUnitButtons periodId={periodId} isPrimary={isEmpty} />
+      <AddUnitButtons periodId={periodId} data={data} isPrimary={isEmpty} />
     </Card>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../../components/ui/AppText';
-import IconButton from '../../../../components/ui/IconButton';
+import { AppText, IconButton } from '../../../../components/ui';
 import { UNKNOWN_TEXT } from '../../../../domain/formulas/quantity';
-import { getCountAfterStep } from '../../../../domain/rollCall/roundPatches';
-import type { RoundUnit } from '../../../../domain/rollCall/rounds';
+import type { RoundMember } from '../../../../domain/rollCall/rounds';
 import { useLayout } from '../../../../hooks/useLayout';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../../theme/metrics';
@@ -14,25 +12,27 @@ import { STATUS_TEXT_COLORS } from '../statusAppearance';
 const COUNT_WIDTH = 40;
 
 interface Props {
-  unit: RoundUnit;
+  member: Pick<RoundMember, 'name' | 'status' | 'expectedCount' | 'countedCount'>;
   onChange: (countedCount: number) => void;
 }
 
-export default function CountStepper({ unit, onChange }: Props): ReactElement {
+export default function CountStepper({ member, onChange }: Props): ReactElement {
   const styles = useStyles();
   const { fontScale } = useLayout();
-  const color = STATUS_TEXT_COLORS[unit.status];
+  const color = STATUS_TEXT_COLORS[member.status];
 
   function renderButton(step: 1 | -1): ReactElement {
-    const nextCount = getCountAfterStep(unit, step);
+    // Before an answer, minus counts down from the full crew and plus counts up from zero.
+    const initialCount = step > 0 ? 0 : (member.expectedCount ?? 0);
+    const nextCount = (member.countedCount ?? initialCount) + step;
     return (
       <IconButton
         icon={step > 0 ? 'plus' : 'minus'}
-        label={`${step > 0 ? 'Increase' : 'Decrease'} ${unit.name}`}
+        label={`${step > 0 ? 'Increase' : 'Decrease'} ${member.name}`}
         isRepeatable
         variant="plain"
-        isDisabled={nextCount === null}
-        onPress={() => nextCount !== null && onChange(nextCount)}
+        isDisabled={nextCount < 0}
+        onPress={() => onChange(nextCount)}
         style={styles.button}
       />
     );
@@ -43,10 +43,10 @@ export default function CountStepper({ unit, onChange }: Props): ReactElement {
       {renderButton(-1)}
       <View aria-hidden style={[styles.count, { width: COUNT_WIDTH * fontScale }]}>
         <AppText variant="title" color={color} numberOfLines={1}>
-          {unit.countedCount ?? UNKNOWN_TEXT}
+          {member.countedCount ?? UNKNOWN_TEXT}
         </AppText>
         <AppText variant="caption" color={color} numberOfLines={1}>
-          {`of ${unit.expectedCount ?? UNKNOWN_TEXT}`}
+          {`of ${member.expectedCount ?? UNKNOWN_TEXT}`}
         </AppText>
       </View>
       {renderButton(1)}

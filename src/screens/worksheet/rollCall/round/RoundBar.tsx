@@ -1,62 +1,59 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/ui/AppText';
-import BottomBar from '../../../../components/ui/BottomBar';
-import Button from '../../../../components/ui/Button';
-import ConfirmDialog from '../../../../components/ui/ConfirmDialog';
-import { getRoundResultText, type UnitStatus } from '../../../../domain/rollCall/roundTally';
+import { AppText, BottomBar, Button, ConfirmDialog } from '../../../../components/ui';
+import type { MissingUnit } from '../../../../domain/incident';
+import { getMissingHeadline } from '../../../../domain/rollCall/missingMembers';
 import type { Round } from '../../../../domain/rollCall/rounds';
 import {
   getAnsweredText,
+  getResultText,
   getRoundHeadline,
   getUnaccountedText,
 } from '../../../../domain/rollCall/roundText';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { commonStyles } from '../../../../theme/commonStyles';
-import type { ColorName } from '../../../../theme/themes';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
-
-const HEADLINE_COLORS: Record<UnitStatus, ColorName> = {
-  accounted: 'success',
-  short: 'danger',
-  silent: 'warning',
-  unconfirmed: 'warning',
-};
 
 /** A change in the bar's height would move a list that is scrolled to its end. */
 const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 interface Props {
   round: Round;
+  missingUnits: readonly MissingUnit[];
   onFinish: () => void;
 }
 
-export default function RoundBar({ round, onFinish }: Props): ReactElement {
+export default function RoundBar({ round, missingUnits, onFinish }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { isAllAccountedFor } = round.tally;
-  useAnnouncement(`${getRoundHeadline(round)}, ${getAnsweredText(round)}`);
+  const isDone = round.isFinished || round.status === 'accounted';
+  const isAnyoneMissing = missingUnits.length > 0;
+  const headline = isAnyoneMissing ? getMissingHeadline(missingUnits) : getRoundHeadline(round);
+  const statusColor = round.status === 'accounted' ? 'success' : 'warning';
+  useAnnouncement(`${headline}, ${getAnsweredText(round)}`);
   return (
     <BottomBar style={styles.bar}>
       <View accessible role="status" style={commonStyles.fill}>
-        <AppText variant="title" color={HEADLINE_COLORS[round.status]} {...SINGLE_LINE_PROPS}>
-          {getRoundHeadline(round)}
+        <AppText
+          variant="title"
+          color={isAnyoneMissing ? 'danger' : statusColor}
+          {...SINGLE_LINE_PROPS}
+        >
+          {headline}
         </AppText>
         <AppText color="textSecondary" {...SINGLE_LINE_PROPS}>
           {getAnsweredText(round)}
         </AppText>
       </View>
       <Button
-        label={isAllAccountedFor ? 'Done' : 'Finish'}
-        variant={isAllAccountedFor ? 'primary' : 'secondary'}
+        label={isDone ? 'Done' : 'Finish'}
+        variant={isDone ? 'primary' : 'secondary'}
         maxFontScale={MAX_BAR_FONT_SCALE}
-        onPress={
-          isAllAccountedFor || round.units.length === 0 ? onFinish : () => setIsConfirming(true)
-        }
+        onPress={isDone || round.members.length === 0 ? onFinish : () => setIsConfirming(true)}
         style={styles.button}
       />
       {isConfirming && (
         <ConfirmDialog
-          title={`Finish with ${getRoundResultText(round.tally)}?`}
+          title={`Finish with ${getResultText(round)}?`}
           message={getUnaccountedText(round)}
           cancelLabel="Keep calling"
           confirmLabel="Finish PAR"

@@ -1,25 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import Button from '../../../../components/ui/Button';
-import { showToast } from '../../../../components/ui/toast';
+import { Button, showToast } from '../../../../components/ui';
 import { formatCount } from '../../../../domain/plural';
-import { getUnitLimitError } from '../../../../domain/rollCall/units';
-import { useAppSelector } from '../../../../redux/hooks';
-import { selectParValues } from '../../../../redux/rollCall/selectors';
-import { selectUnitSuggestions } from '../../../../redux/rollCall/suggestionSelectors';
+import type { IncidentData } from '../../../../domain/records/incidentData';
+import { getUnitSuggestions } from '../../../../domain/roster/suggestions';
+import { getUnitLimitError } from '../../../../domain/roster/unitDraft';
+import { getWorksheetTemplate } from '../../../../templates/catalog';
 import SuggestionSheet from './SuggestionSheet';
 import UnitSheet from './UnitSheet';
 
 interface Props {
   periodId: string;
+  data: IncidentData;
   /** Makes the first button the screen's main action. */
   isPrimary?: boolean;
 }
 
-export default function AddUnitButtons({ periodId, isPrimary }: Props): ReactElement {
-  const suggestions = useAppSelector(state => selectUnitSuggestions(state, periodId));
-  const limitError = useAppSelector(state =>
-    getUnitLimitError(selectParValues(state, periodId), suggestions.length),
-  );
+export default function AddUnitButtons({ periodId, data, isPrimary }: Props): ReactElement {
+  const suggestions = getUnitSuggestions(data, getWorksheetTemplate);
+  const limitError = getUnitLimitError(data, suggestions.length);
   const [sheet, setSheet] = useState<'suggestions' | 'newUnit' | null>(null);
   const hasSuggestions = suggestions.length > 0;
   const closeSheet = (): void => setSheet(null);

@@ -1,14 +1,11 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Button from '../../../../components/ui/Button';
-import Divider from '../../../../components/ui/Divider';
-import IconTile from '../../../../components/ui/IconTile';
-import ListRow from '../../../../components/ui/ListRow';
-import Sheet from '../../../../components/ui/Sheet';
-import type { UnitSuggestion } from '../../../../domain/rollCall/suggestions';
+import { Button, Divider, IconTile, ListRow, Sheet } from '../../../../components/ui';
+import type { UnitSuggestion } from '../../../../domain/roster/suggestions';
+import { writeUnitDraft } from '../../../../domain/roster/unitDraft';
 import { useAppDispatch } from '../../../../redux/hooks';
-import { addSuggestedUnits } from '../../../../redux/rollCall/thunks';
-import CrewBadge from './CrewBadge';
+import { saveEdit } from '../../../../redux/records/editThunks';
+import { CrewBadge } from './UnitList';
 
 interface Props {
   periodId: string;
@@ -23,8 +20,17 @@ export default function SuggestionSheet({ periodId, suggestions, onClose }: Prop
   const remainingKeys = suggestions.map(suggestion => suggestion.key);
   const hasAddedUnit = suggestions.length < shownSuggestions.length;
 
+  function addUnits(keys: string[]): void {
+    const drafts = suggestions.filter(({ key }) => keys.includes(key));
+    dispatch(
+      saveEdit(periodId, edit =>
+        drafts.forEach(draft => writeUnitDraft(edit, periodId, { draft })),
+      ),
+    );
+  }
+
   function addAllUnits(): void {
-    dispatch(addSuggestedUnits(periodId, remainingKeys));
+    addUnits(remainingKeys);
     onClose();
   }
 
@@ -36,14 +42,14 @@ export default function SuggestionSheet({ periodId, suggestions, onClose }: Prop
   return (
     <Sheet title="Suggested units" footer={footer} onClose={onClose}>
       <View>
-        {shownSuggestions.map(({ key, name, assignment, crewCount, sourceLabel }, index) => {
+        {shownSuggestions.map(({ key, name, assignment, crew, templateCode }, index) => {
           const isAdded = !remainingKeys.includes(key);
           return (
             <Fragment key={key}>
               {index > 0 && <Divider />}
               <ListRow
                 title={name}
-                subtitle={[assignment, `From ${sourceLabel}`].filter(Boolean).join(' · ')}
+                subtitle={[assignment, `From ${templateCode}`].filter(Boolean).join(' · ')}
                 accessibleName={isAdded ? `${name} added` : `Add ${name}`}
                 leading={
                   <IconTile
@@ -51,9 +57,9 @@ export default function SuggestionSheet({ periodId, suggestions, onClose }: Prop
                     tone={isAdded ? 'success' : 'accent'}
                   />
                 }
-                trailing={<CrewBadge crewCount={crewCount} />}
+                trailing={<CrewBadge crew={crew} />}
                 isDisabled={isAdded}
-                onPress={() => dispatch(addSuggestedUnits(periodId, [key]))}
+                onPress={() => addUnits([key])}
               />
             </Fragment>
           );

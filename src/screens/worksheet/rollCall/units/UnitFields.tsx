@@ -1,28 +1,29 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
-import TextField from '../../../../components/ui/TextField';
+import { TextField } from '../../../../components/ui';
 import type { DraftErrors } from '../../../../domain/incidentValidation';
-import type { UnitDraft } from '../../../../domain/rollCall/unitDraft';
+import type { UnitDraft } from '../../../../domain/roster/unitDraft';
+import { useStoredDraft } from '../../../../hooks/useStoredDraft';
 import { commonStyles } from '../../../../theme/commonStyles';
 import { spacing } from '../../../../theme/metrics';
 
 interface Props {
+  draftKey: string;
   initialDraft: UnitDraft;
   errors: DraftErrors<UnitDraft>;
-  onChange: (draft: UnitDraft) => void;
   onSubmit: () => void;
 }
 
 type InputProps = Omit<TextInputProps, 'style'> & { value: string; error: string | undefined };
 
-/** Holds the typed text itself, because props reach a sheet's content one commit late. */
+/** Reads the draft itself, because props reach a sheet's content one commit late. */
 export default function UnitFields({
+  draftKey,
   initialDraft,
   errors,
-  onChange,
   onSubmit,
 }: Props): ReactElement {
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, updateDraft } = useStoredDraft(draftKey, initialDraft);
   const crewRef = useRef<TextInput>(null);
   const assignmentRef = useRef<TextInput>(null);
   const leaderRef = useRef<TextInput>(null);
@@ -34,11 +35,7 @@ export default function UnitFields({
       autoCorrect: false,
       returnKeyType: 'next',
       submitBehavior: 'submit',
-      onChangeText: text => {
-        const nextDraft = { ...draft, [key]: text };
-        setDraft(nextDraft);
-        onChange(nextDraft);
-      },
+      onChangeText: text => updateDraft({ [key]: text }),
     };
   }
 

@@ -1,26 +1,30 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../../components/icons/Icon';
-import Badge from '../../../../components/ui/Badge';
-import Divider from '../../../../components/ui/Divider';
-import ListRow from '../../../../components/ui/ListRow';
-import type { RollCallUnit } from '../../../../domain/rollCall/units';
-import { useAppSelector } from '../../../../redux/hooks';
-import { selectRollCallUnits } from '../../../../redux/rollCall/selectors';
-import CrewBadge from './CrewBadge';
+import { Badge, Divider, ListRow } from '../../../../components/ui';
+import type { IncidentData } from '../../../../domain/records/incidentData';
+import { getUnits } from '../../../../domain/roster/units';
 import UnitSheet from './UnitSheet';
 
 interface Props {
   periodId: string;
+  data: IncidentData;
 }
 
-export default function UnitList({ periodId }: Props): ReactElement {
-  const units = useAppSelector(state => selectRollCallUnits(state, periodId));
-  const [editedUnit, setEditedUnit] = useState<RollCallUnit | null>(null);
+export function CrewBadge({ crew }: { crew: number | string | null }): ReactElement {
+  return crew ? (
+    <Badge tone="accent" label={`Crew ${crew}`} />
+  ) : (
+    <Badge tone="warning" label="No crew size" />
+  );
+}
+
+export default function UnitList({ periodId, data }: Props): ReactElement {
+  const [editedUnitId, setEditedUnitId] = useState<string | null>(null);
   return (
     <View>
-      {units.map((unit, index) => (
-        <Fragment key={unit.unitNumber}>
+      {getUnits(data).map((unit, index) => (
+        <Fragment key={unit.id}>
           {index > 0 && <Divider />}
           <ListRow
             title={unit.name}
@@ -28,20 +32,20 @@ export default function UnitList({ periodId }: Props): ReactElement {
             subtitle={[unit.assignment, unit.leader].filter(Boolean).join(' · ') || undefined}
             trailing={
               <>
-                {unit.isReleased ? (
-                  <Badge label="Released" />
-                ) : (
-                  <CrewBadge crewCount={unit.crewCount} />
-                )}
+                {unit.isReleased ? <Badge label="Released" /> : <CrewBadge crew={unit.crewCount} />}
                 <Icon name="pencil" size={18} color="textSecondary" />
               </>
             }
-            onPress={() => setEditedUnit(unit)}
+            onPress={() => setEditedUnitId(unit.id)}
           />
         </Fragment>
       ))}
-      {editedUnit && (
-        <UnitSheet periodId={periodId} unit={editedUnit} onClose={() => setEditedUnit(null)} />
+      {editedUnitId && (
+        <UnitSheet
+          periodId={periodId}
+          unitId={editedUnitId}
+          onClose={() => setEditedUnitId(null)}
+        />
       )}
     </View>
   );

@@ -1,100 +1,139 @@
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import DiscardDialog from '../../../../components/ui/DiscardDialog';
-import Button from '../../../../components/ui/Button';
-import ConfirmDialog from '../../../../components/ui/ConfirmDialog';
-import Sheet from '../../../../components/ui/Sheet';
+import { AppText, Button, ConfirmDialog, DiscardDialog, Sheet } from '../../../../components/ui';
 import { hasErrors } from '../../../../domain/incidentValidation';
-import {
-  EMPTY_UNIT_DRAFT,
-  getStoredUnitDraft,
-  validateUnit,
-} from '../../../../domain/rollCall/unitDraft';
+import type { Edit } from '../../../../domain/records/edit';
+import { getPeriod } from '../../../../domain/records/incidentData';
+import { toUnitDraft, validateUnit, writeUnitDraft } from '../../../../domain/roster/unitDraft';
 import {
   canRemoveUnit,
-  getAddUnitPatch,
-  getEditUnitPatch,
-  getReinstateUnitPatch,
-  getReleaseUnitPatch,
-  getRemoveUnitPatch,
-} from '../../../../domain/rollCall/unitPatches';
-import type { RollCallUnit } from '../../../../domain/rollCall/units';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useAppSelector } from '../../../../redux/hooks';
-import { selectParValues } from '../../../../redux/rollCall/selectors';
-import { useUpdatePar } from '../useUpdatePar';
-import UnitActions from './UnitActions';
+  getReleaseValues,
+  removeUnit,
+  updateUnit,
+} from '../../../../domain/roster/unitEdits';
+import { areUnitNamesSimilar } from '../../../../domain/roster/unitNames';
+import { findUnitByName, getUnit, getUnits, type Unit } from '../../../../domain/roster/units';
+import { useStoredDraft } from '../../../../hooks/useStoredDraft';
+import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
+import { saveEdit } from '../../../../redux/records/editThunks';
+import { selectDataOfPeriod } from '../../../../redux/records/selectors';
 import UnitFields from './UnitFields';
 
 interface Props {
   periodId: string;
   /** Undefined for a new unit. */
-  unit?: RollCallUnit;
+  unitId?: string;
   onClose: () => void;
 }
 
-export default function UnitSheet({ periodId, unit, onClose }: Props): ReactElement {
-  const updatePar = useUpdatePar(periodId);
-  const parValues = useAppSelector(state => selectParValues(state, periodId));
-  const initialDraft = unit ? getStoredUnitDraft(parValues, unit) : EMPTY_UNIT_DRAFT;
-  const [draft, setDraft] = useState(initialDraft);
+export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const data = useAppSelector(state => selectDataOfPeriod(state, periodId))!;
+  const unit = unitId === undefined ? undefined : getUnit(data, unitId);
+  const initialDraft = toUnitDraft(unit);
+  const draftKey = `${getPeriod(data, periodId).incidentId}/unit/${unitId ?? 'new'}`;
+  const { draft, clearDraft } = useStoredDraft(draftKey, initialDraft);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [dialog, setDialog] = useState<'discard' | 'remove' | null>(null);
-  const errors = validateUnit(draft, parValues, unit);
+  const [similarUnit, setSimilarUnit] = useState<Unit>();
+  const errors = validateUnit(draft, data, unit);
   const closeDialog = (): void => setDialog(null);
 
-  const { runAction: saveUnit } = useAsyncAction(
-    ({ togglesReleased }: { togglesReleased: boolean }) => {
-      if (hasErrors(errors)) {
-        setAreErrorsShown(true);
-        return;
-      }
-      updatePar(values =>
-        unit ? getEditUnitPatch(values, unit.unitNumber, draft) : getAddUnitPatch(values, draft),
-      );
-      if (unit && togglesReleased) {
-        const getPatch = unit.isReleased ? getReinstateUnitPatch : getReleaseUnitPatch;
-        updatePar(values => getPatch(values, unit.unitNumber));
-      }
-      onClose();
-    },
-  );
-
-  function removeUnit({ unitNumber }: RollCallUnit): void {
-    updatePar(() => getRemoveUnitPatch(unitNumber));
+  function closeSheet(): void {
+    clearDraft();
     onClose();
+  }
+
+  function saveAndClose(writeEdit: (edit: Edit) => void): void {
+    dispatch(saveEdit(periodId, writeEdit));
+    closeSheet();
+  }
+
+  function saveUnit({ togglesReleased = false } = {}): void {
+    const units = unit ? [] : getUnits(data);
+    const match =
+      findUnitByName(units, draft.name) ??
+      units.find(({ name }) => areUnitNamesSimilar(name, draft.name));
+    if (hasErrors(errors)) {
+      setAreErrorsShown(true);
+    } else if (match) {
+      setSimilarUnit(match);
+    } else {
+      saveAndClose(edit => {
+        writeUnitDraft(edit, periodId, { draft, initialDraft, unitId });
+        if (unit && togglesReleased) {
+          updateUnit(edit, periodId, unit.id, getReleaseValues(edit, !unit.isReleased));
+        }
+      });
+    }
+  }
+
+  /** The known unit keeps its name, takes whatever else was typed, and is on scene again. */
+  function saveAsKnownUnit({ id }: Unit): void {
+    saveAndClose(edit => {
+      writeUnitDraft(edit, periodId, { draft: { ...draft, name: '' }, initialDraft, unitId: id });
+      updateUnit(edit, periodId, id, getReleaseValues(edit, false));
+    });
   }
 
   return (
     <>
       <Sheet
         title={unit ? 'Edit unit' : 'Add unit'}
-        footer={<Button label="Save" onPress={() => saveUnit({ togglesReleased: false })} />}
-        onClose={shallowEqual(draft, initialDraft) ? onClose : () => setDialog('discard')}
+        footer={<Button label="Save" onPress={() => saveUnit()} />}
+        onClose={shallowEqual(draft, initialDraft) ? closeSheet : () => setDialog('discard')}
       >
         <UnitFields
+          draftKey={draftKey}
           initialDraft={initialDraft}
           errors={areErrorsShown ? errors : {}}
-          onChange={setDraft}
-          onSubmit={() => saveUnit({ togglesReleased: false })}
+          onSubmit={() => saveUnit()}
         />
         {unit && (
-          <UnitActions
-            isReleased={unit.isReleased}
-            onToggleReleased={() => saveUnit({ togglesReleased: true })}
-            onRemove={
-              canRemoveUnit(parValues, unit.unitNumber) ? () => setDialog('remove') : undefined
-            }
+          <>
+            <AppText variant="caption" color="textSecondary">
+              A released unit is left out from the next PAR on, unless a member is missing. Finished
+              rounds keep their counts.
+            </AppText>
+            <Button
+              label={unit.isReleased ? 'Reinstate unit' : 'Release unit'}
+              variant="secondary"
+              isCompact
+              onPress={() => saveUnit({ togglesReleased: true })}
+            />
+          </>
+        )}
+        {unit && canRemoveUnit(data, unit.id) && (
+          <Button
+            label="Remove from list"
+            variant="dangerTinted"
+            isCompact
+            onPress={() => setDialog('remove')}
           />
         )}
       </Sheet>
-      {dialog === 'discard' && <DiscardDialog onDiscard={onClose} onClose={closeDialog} />}
+      {similarUnit && (
+        <Sheet title={`Is this ${similarUnit.name}?`} onClose={() => setSimilarUnit(undefined)}>
+          <AppText color="textSecondary">
+            {`${similarUnit.name} is already on the roster. Mutual aid can bring a second unit of that name.`}
+          </AppText>
+          <Button label="Same unit" onPress={() => saveAsKnownUnit(similarUnit)} />
+          <Button
+            label="Another unit"
+            variant="secondary"
+            onPress={() =>
+              saveAndClose(edit => writeUnitDraft(edit, periodId, { draft, initialDraft }))
+            }
+          />
+        </Sheet>
+      )}
+      {dialog === 'discard' && <DiscardDialog onDiscard={closeSheet} onClose={closeDialog} />}
       {dialog === 'remove' && unit && (
         <ConfirmDialog
           title={`Remove ${unit.name}?`}
-          message="Its row on this PAR is cleared. To keep it on record, release it instead."
+          message="It leaves the roster. To keep it on record, release it instead."
           confirmLabel="Remove"
-          onConfirm={() => removeUnit(unit)}
+          onConfirm={() => saveAndClose(edit => removeUnit(edit, periodId, unit.id))}
           onClose={closeDialog}
         />
       )}

@@ -1,0 +1,117 @@
+import moment from 'moment';
+import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
+import type { PeriodRange } from '../incident';
+import { formatDateTime, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+import { formatMinuteOfDay, parseMinuteOfDay } from './timeOfDay';
+
+const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+
+/** A time further than this before the period's start means that the period is an exercise. */
+const MAX_LEAD_MS = 6 * MS_PER_HOUR;
+
+const DATED_TIME_PATTERN = /^\s*(\d{4}-\d\d-\d\d)\s+(.+)$/;
+
+export interface TypedTimeContext {
+  typedAt: Timestamp;
+  period: PeriodRange;
+  /** The time that the text replaces. */
+  replacedTime?: Timestamp | null;
+  /** The start of the span that the time ends. */
+  spanStart?: Timestamp | null;
+  isPlanned?: boolean;
+}
+
+function isInDeviceZone(timestamp: Timestamp): boolean {
+  return moment.parseZone(timestamp).utcOffset() === getDeviceUtcOffset(getEpochMs(timestamp));
+}
+
+/**
+ * Returns the instants at which the wall clock shows `time` (`HH:mm`) on `date`: two in the hour
+ * that repeats when clocks go back. For a `reference` from another zone, only its offset is known.
+ */
+function findInstants(date: string, time: string, reference: Timestamp): Timestamp[] {
+  const offsets = isInDeviceZone(reference)
+    ? [-1, 1].map(dayCount =>
+        toDeviceTime(moment.utc(`${date}T${time}`).add(dayCount, 'days').valueOf()).format('Z'),
+      )
+    : [moment.parseZone(reference).format('Z')];
+  const candidates = [...new Set(offsets)].map(offset => `${date}T${time}:00.000${offset}`);
+  const validInstants = candidates.length > 1 ? candidates.filter(isInDeviceZone) : candidates;
+  // A time in the hour that clocks skip still reads as it was typed.
+  return validInstants.length > 0 ? validInstants : candidates.slice(0, 1);
+}
+
+/** Returns the instants of `time` on the day of `reference` and on the two beside it, in order. */
+function findNearbyInstants(time: string, reference: Timestamp): Timestamp[] {
+  return [-1, 0, 1].flatMap(dayCount => {
+    const date = moment.parseZone(reference).add(dayCount, 'days').format('YYYY-MM-DD');
+    return findInstants(date, time, reference);
+  });
+}
+
+/** Ignores the seconds of `reference`, which a typed time does not have. */
+function getMsAfter(instant: Timestamp, reference: Timestamp): number {
+  return getEpochMs(instant) - Math.floor(getEpochMs(reference) / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+/** Of equal candidates, the first wins. */
+function findMinimum(instants: Timestamp[], getCost: (instant: Timestamp) => number): Timestamp {
+  return instants.reduce((best, instant) => (getCost(instant) < getCost(best) ? instant : best));
+}
+
+function findNearest(instants: Timestamp[], reference: Timestamp): Timestamp {
+  return findMinimum(instants, instant => Math.abs(getMsAfter(instant, reference)));
+}
+
+/** Looks from `reference` in `direction`, or up to an hour the other way. */
+function findInDirection(time: string, reference: Timestamp, direction: 1 | -1): Timestamp {
+  return findMinimum(findNearbyInstants(time, reference), instant => {
+    const distanceMs = direction * getMsAfter(instant, reference);
+    if (distanceMs >= 0) {
+      return distanceMs;
+    }
+    // In the repeated hour, an instant in `direction` is within an hour too, and must win.
+    return distanceMs >= -MS_PER_HOUR ? MS_PER_HOUR - distanceMs : Infinity;
+  });
+}
+
+/** In a period of several days, the day nearest to `bound` wins. */
+function findNearestToPeriod(time: string, period: PeriodRange, bound: Timestamp): Timestamp {
+  return findMinimum(findNearbyInstants(time, bound), instant =>
+    Math.max(0, -getMsAfter(instant, period.start), getMsAfter(instant, period.end)),
+  );
+}
+
+function chooseDate(time: string, context: TypedTimeContext): Timestamp {
+  const { typedAt, period, replacedTime, spanStart, isPlanned } = context;
+  if (replacedTime) {
+    const instant = findNearest(findNearbyInstants(time, replacedTime), replacedTime);
+    return formatDateTime(instant) === formatDateTime(replacedTime) ? replacedTime : instant;
+  }
+  if (spanStart) {
+    return findInDirection(time, spanStart, 1);
+  }
+  const nearest = findNearest(findNearbyInstants(time, typedAt), typedAt);
+  const hasPeriodEnded = getEpochMs(typedAt) >= getEpochMs(period.end);
+  if (hasPeriodEnded && Math.abs(getMsAfter(nearest, typedAt)) > MS_PER_HOUR) {
+    return findNearestToPeriod(time, period, period.end);
+  }
+  const instant = findInDirection(time, typedAt, isPlanned ? 1 : -1);
+  return getMsAfter(instant, period.start) < -MAX_LEAD_MS
+    ? findNearestToPeriod(time, period, period.start)
+    : instant;
+}
+
+/** Resolves "1430", "2:30 pm" or "2027-01-09 14:30". Returns null when `text` is not a time. */
+export function resolveTypedTime(text: string, context: TypedTimeContext): Timestamp | null {
+  const [, date, timeText = text] = DATED_TIME_PATTERN.exec(text) ?? [];
+  const minuteOfDay = parseMinuteOfDay(timeText);
+  if (minuteOfDay === null || (date && !moment.utc(date).isValid())) {
+    return null;
+  }
+  const time = formatMinuteOfDay(minuteOfDay);
+  const reference = context.replacedTime ?? context.typedAt;
+  return date
+    ? findNearest(findInstants(date, time, reference), reference)
+    : chooseDate(time, context);
+}

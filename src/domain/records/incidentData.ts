@@ -1,0 +1,107 @@
+import { groupItems } from '../groupItems';
+import type { OperationalPeriod } from '../incident';
+import { memoizeByArguments } from '../memoize';
+import { compareBySequence, type IncidentRecord, type RecordKey } from './record';
+
+/** Ordered by sequence. */
+export type RecordList = readonly IncidentRecord[];
+
+/** Keyed by period id. */
+export type Collection = Readonly<Record<string, RecordList>>;
+
+/** Every record of one incident. An edit keeps the identity of whatever it does not change. */
+export interface IncidentData {
+  /** Ordered by index. Records of any other period are ignored. */
+  periods: readonly OperationalPeriod[];
+  /** Keyed by collection name. */
+  collections: Readonly<Record<string, Collection>>;
+  lastSequence: number;
+}
+
+const NO_RECORDS: RecordList = [];
+const EMPTY_COLLECTION: Collection = {};
+
+export function createIncidentData(
+  periods: readonly OperationalPeriod[],
+  records: readonly IncidentRecord[] = [],
+): IncidentData {
+  return putRecords({ periods, collections: {}, lastSequence: 0 }, records);
+}
+
+function replaceById(records: RecordList, replacements: readonly IncidentRecord[]): RecordList {
+  const replacedIds = new Set(replacements.map(record => record.id));
+  return records
+    .filter(record => !replacedIds.has(record.id))
+    .concat(replacements)
+    .sort(compareBySequence);
+}
+
+/** Adds `records`, each of which replaces the record with the same key. */
+export function putRecords(data: IncidentData, records: readonly IncidentRecord[]): IncidentData {
+  const collections = { ...data.collections };
+  for (const [name, collectionRecords] of groupItems(records, record => record.collection)) {
+    const collection = { ...collections[name] };
+    for (const [periodId, list] of groupItems(collectionRecords, record => record.periodId)) {
+      collection[periodId] = replaceById(collection[periodId] ?? NO_RECORDS, list);
+    }
+    collections[name] = collection;
+  }
+  const lastSequence = records.reduce(
+    (highest, record) => Math.max(highest, (record.revisions.at(-1) ?? record).sequence),
+    data.lastSequence,
+  );
+  return { periods: data.periods, collections, lastSequence };
+}
+
+export function getPeriod(data: IncidentData, periodId: string): OperationalPeriod {
+  const period = data.periods.find(({ id }) => id === periodId);
+  if (!period) {
+    throw new Error(`Unknown periodId "${periodId}"`);
+  }
+  return period;
+}
+
+export function getLatestPeriodId(data: IncidentData): string {
+  return data.periods.at(-1)!.id;
+}
+
+export function getPeriodRecords(
+  data: IncidentData,
+  periodId: string,
+  collection: string,
+): RecordList {
+  return data.collections[collection]?.[periodId] ?? NO_RECORDS;
+}
+
+export function findRecord(data: IncidentData, key: RecordKey): IncidentRecord | undefined {
+  return getPeriodRecords(data, key.periodId, key.collection).find(({ id }) => id === key.id);
+}
+
+export function getAllRecords(data: IncidentData): IncidentRecord[] {
+  return Object.values(data.collections).flatMap(collection =>
+    data.periods.flatMap(period => collection[period.id] ?? NO_RECORDS),
+  );
+}
+
+const selectLatestVersions = memoizeByArguments(
+  (periods: IncidentData['periods'], collection: Collection): RecordList => {
+    const records = periods.flatMap(period => collection[period.id] ?? NO_RECORDS);
+    const latestById = new Map(records.map(record => [record.id, record]));
+    return [...latestById.values()].sort(compareBySequence);
+  },
+);
+
+/** Returns the collection across all periods, each record in the latest period's version. */
+export function getLiveRecords(data: IncidentData, collection: string): RecordList {
+  return selectLatestVersions(data.periods, data.collections[collection] ?? EMPTY_COLLECTION);
+}
+
+const getPeriodsThrough = memoizeByArguments(
+  (periods: IncidentData['periods'], last: OperationalPeriod) =>
+    last === periods.at(-1) ? periods : periods.filter(period => period.index <= last.index),
+);
+
+/** Leaves out the periods after `periodId`, whose work must not change how that one prints. */
+export function omitLaterPeriods(data: IncidentData, periodId: string): IncidentData {
+  return { ...data, periods: getPeriodsThrough(data.periods, getPeriod(data, periodId)) };
+}

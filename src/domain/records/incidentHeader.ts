@@ -1,0 +1,135 @@
+import { createId } from '../id';
+import type {
+  Incident,
+  IncidentAlerts,
+  IncidentInput,
+  IncidentSummary,
+  IncidentValues,
+  OperationalPeriod,
+  PeriodInput,
+} from '../incident';
+import type { Timestamp } from '../timestamp';
+import type { RecordPatch, Revision } from './record';
+import { addRevision, getChangedValues } from './revisions';
+
+export const NO_ALERTS: IncidentAlerts = { openMaydayCount: 0, missingUnits: [] };
+
+/** An incident or period counts its own revisions, because it is edited without its records. */
+function reviseHeader(
+  revisions: readonly Revision[],
+  values: RecordPatch,
+  patch: RecordPatch,
+  now: Timestamp,
+): readonly Revision[] {
+  const changedValues = getChangedValues(values, patch);
+  const stamp = {
+    id: createId(),
+    sequence: (revisions.at(-1)?.sequence ?? 0) + 1,
+    recordedAt: now,
+  };
+  return Object.keys(changedValues).length > 0
+    ? addRevision(revisions, stamp, changedValues)
+    : revisions;
+}
+
+export function getIncidentValues(incident: IncidentValues): IncidentValues {
+  const { name, number, kind, workPeriodMinutes, closedAt } = incident;
+  return { name, number, kind, workPeriodMinutes, closedAt };
+}
+
+export function getPeriodValues({ start, end, completedBy }: PeriodInput): PeriodInput {
+  return { start, end, completedBy };
+}
+
+export function buildIncident(
+  input: IncidentInput & Partial<IncidentValues> & { id: string },
+  firstPeriod: PeriodInput & { id: string },
+  now: Timestamp,
+): Incident {
+  const values = getIncidentValues({
+    kind: null,
+    workPeriodMinutes: null,
+    closedAt: null,
+    ...input,
+  });
+  const incident = {
+    ...values,
+    id: input.id,
+    createdAt: now,
+    updatedAt: now,
+    alerts: NO_ALERTS,
+    currentPeriodId: firstPeriod.id,
+    periods: [],
+    revisions: reviseHeader([], {}, { ...values }, now),
+  };
+  return appendPeriod(incident, firstPeriod, now);
+}
+
+export function reviseIncident(
+  incident: Incident,
+  patch: Partial<IncidentValues>,
+  now: Timestamp,
+): Incident {
+  const revisions = reviseHeader(
+    incident.revisions,
+    { ...getIncidentValues(incident) },
+    patch,
+    now,
+  );
+  return { ...incident, ...patch, revisions, updatedAt: now };
+}
+
+/** The new period becomes the current one. */
+export function appendPeriod(
+  incident: Incident,
+  input: PeriodInput & { id: string },
+  now: Timestamp,
+): Incident {
+  const values = getPeriodValues(input);
+  const period = {
+    ...values,
+    id: input.id,
+    incidentId: incident.id,
+    index: (incident.periods.at(-1)?.index ?? 0) + 1,
+    createdAt: now,
+    updatedAt: now,
+    revisions: reviseHeader([], {}, { ...values }, now),
+  };
+  const periods = [...incident.periods, period];
+  return { ...incident, periods, currentPeriodId: period.id, updatedAt: now };
+}
+
+export function revisePeriod(
+  incident: Incident,
+  period: OperationalPeriod,
+  input: PeriodInput,
+  now: Timestamp,
+): Incident {
+  const values = getPeriodValues(input);
+  const revisions = reviseHeader(
+    period.revisions,
+    { ...getPeriodValues(period) },
+    { ...values },
+    now,
+  );
+  const revisedPeriod = { ...period, ...values, revisions, updatedAt: now };
+  const periods = incident.periods.map(item => (item.id === period.id ? revisedPeriod : item));
+  return { ...incident, periods, updatedAt: now };
+}
+
+/** The latest remaining period replaces a removed current one. */
+export function removePeriod(incident: Incident, periodId: string, now: Timestamp): Incident {
+  const periods = incident.periods.filter(period => period.id !== periodId);
+  const currentPeriod = periods.find(({ id }) => id === incident.currentPeriodId) ?? periods.at(-1);
+  if (!currentPeriod) {
+    throw new Error(`Period "${periodId}" is the only period of incident "${incident.id}"`);
+  }
+  return { ...incident, periods, currentPeriodId: currentPeriod.id, updatedAt: now };
+}
+
+export function summarizeIncident(incident: Incident): IncidentSummary {
+  const { periods, currentPeriodId } = incident;
+  const latestPeriod = periods.at(-1)!;
+  const currentPeriod = periods.find(period => period.id === currentPeriodId) ?? latestPeriod;
+  return { ...incident, periodCount: periods.length, currentPeriod, latestPeriod };
+}

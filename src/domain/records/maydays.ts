@@ -1,0 +1,56 @@
+import { memoizeByArguments } from '../memoize';
+import { getEpochMs } from '../timestamp';
+import {
+  COMMAND_WORKSHEET_CODES,
+  FIELD_VALUE_KEY,
+  FIELDS,
+  getCollection,
+  MAYDAYS,
+} from './collections';
+import { findRecord, getLiveRecords, type IncidentData, type RecordList } from './incidentData';
+import {
+  compareBySequence,
+  getChangeSequence,
+  hasValues,
+  readTime,
+  type IncidentRecord,
+} from './record';
+import { isRowFilled } from './rows';
+
+/** "Mayday cleared" in CW-F's column of actions that name no single Mayday. */
+const SHARED_CLEARED_FIELD_ID = 'maydayOutcome.cleared';
+
+const mergeMaydays = memoizeByArguments((...lists: RecordList[]): RecordList =>
+  lists.flat().filter(isRowFilled).sort(compareBySequence),
+);
+
+/** Returns every Mayday of the incident, in the order in which they were declared. */
+export function getMaydays(data: IncidentData): RecordList {
+  return mergeMaydays(
+    ...COMMAND_WORKSHEET_CODES.map(code => getLiveRecords(data, getCollection(code, MAYDAYS))),
+  );
+}
+
+/** The shared time closes only a Mayday that was both recorded and received before it. */
+function isClosedBy(mayday: IncidentRecord, sharedCleared: IncidentRecord | undefined): boolean {
+  if (!sharedCleared || !hasValues(sharedCleared)) {
+    return false;
+  }
+  const receivedAt = readTime(mayday, 'received');
+  const clearedAt = readTime(sharedCleared, FIELD_VALUE_KEY);
+  const isReceivedLater = receivedAt && clearedAt && getEpochMs(receivedAt) > getEpochMs(clearedAt);
+  return !isReceivedLater && mayday.sequence < getChangeSequence(sharedCleared, [FIELD_VALUE_KEY]);
+}
+
+export function isMaydayOpen(data: IncidentData, mayday: IncidentRecord): boolean {
+  const key = { collection: getCollection('CW-F', FIELDS), id: SHARED_CLEARED_FIELD_ID };
+  return (
+    !mayday.values.cleared &&
+    !mayday.values.struckOutAt &&
+    !data.periods.some(({ id }) => isClosedBy(mayday, findRecord(data, { ...key, periodId: id })))
+  );
+}
+
+export function getOpenMaydays(data: IncidentData): RecordList {
+  return getMaydays(data).filter(mayday => isMaydayOpen(data, mayday));
+}

@@ -1,0 +1,113 @@
+import { createId } from '../id';
+import { getOpenShortfalls } from '../rollCall/missingMembers';
+import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock';
+import { listUnits } from '../rollCall/roundEdits';
+import { getPeriodRounds, type Round } from '../rollCall/rounds';
+import { getAssignments } from '../roster/assignments';
+import { getUnit } from '../roster/units';
+import {
+  ACCOUNTINGS_COLLECTION,
+  COMMAND_WORKSHEET_CODES,
+  DIVISIONS,
+  ENTRANTS_COLLECTION,
+  getCollection,
+  UNITS_COLLECTION,
+} from './collections';
+import { storeRecords, writeRecord, type Edit } from './edit';
+import {
+  findRecord,
+  getLatestPeriodId,
+  getLiveRecords,
+  type IncidentData,
+  type RecordList,
+} from './incidentData';
+import { getOpenMaydays } from './maydays';
+import type { IncidentRecord } from './record';
+import { getNextPosition, isRowFilled } from './rows';
+
+/** Keeps the record's id, sequence and revisions, and the row of a version that it replaces. */
+function moveRecord(edit: Edit, record: IncidentRecord, { needsRow = true } = {}): void {
+  const key = { ...record, periodId: getLatestPeriodId(edit.data) };
+  const replacedRecord = findRecord(edit.data, key);
+  const newPosition = needsRow ? getNextPosition(edit.data, key) : null;
+  const position =
+    replacedRecord && isRowFilled(replacedRecord) ? replacedRecord.position : newPosition;
+  storeRecords(edit, [{ ...key, position }]);
+}
+
+function getActiveRows(data: IncidentData): RecordList {
+  const divisions = COMMAND_WORKSHEET_CODES.flatMap(code =>
+    getLiveRecords(data, getCollection(code, DIVISIONS)),
+  );
+  return [
+    ...divisions.filter(isRowFilled),
+    ...getAssignments(data).flatMap(({ record, isOpen }) => (isOpen ? record : [])),
+    ...getOpenMaydays(data),
+    ...getLiveRecords(data, ENTRANTS_COLLECTION).filter(
+      ({ values }) => values.onAir && !values.offAir,
+    ),
+  ];
+}
+
+function getCalledUnitIds(round: Round): string[] {
+  return [...round.members, ...round.excusedMembers].map(member => member.unitId);
+}
+
+function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
+  const shortRounds = new Set(getOpenShortfalls(before).map(shortfall => shortfall.round));
+  const rounds = getPeriodRounds(before, periodId).filter(
+    round => !round.isFinished || shortRounds.has(round),
+  );
+  // A released unit moves too if another period refers to it, or it would return to the scene.
+  const referencedIds = new Set([
+    ...rounds.flatMap(getCalledUnitIds),
+    ...getLiveRecords(edit.data, UNITS_COLLECTION).map(unit => unit.id),
+  ]);
+  getLiveRecords(before, UNITS_COLLECTION)
+    .filter(unit => unit.periodId === periodId)
+    .filter(unit => referencedIds.has(unit.id) || (isRowFilled(unit) && !unit.values.released))
+    .forEach(unit => moveRecord(edit, unit, { needsRow: false }));
+
+  for (const round of rounds) {
+    moveRecord(edit, round.record);
+    round.answers.forEach(answer => moveRecord(edit, answer, { needsRow: false }));
+    const units = getCalledUnitIds(round).map(unitId => getUnit(edit.data, unitId));
+    listUnits(edit, getLatestPeriodId(edit.data), units);
+  }
+}
+
+/** A member who was found in the removed period must not go missing again. */
+function keepShortfallsCleared(edit: Edit, before: IncidentData): void {
+  const openIds = new Set(getOpenShortfalls(before).map(shortfall => shortfall.id));
+  const clears = getOpenShortfalls(edit.data).flatMap(({ id }) => (openIds.has(id) ? [] : id));
+  const periodId = getLatestPeriodId(edit.data);
+  writeRecord(edit, { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() }, { clears });
+}
+
+function keepClock(edit: Edit, before: IncidentData): void {
+  const periodId = getLatestPeriodId(edit.data);
+  const { intervalMinutes, startedAt, stoppedAt } = getParClock(before);
+  const remainingClock = getParClock(edit.data);
+  if (remainingClock.intervalMinutes !== intervalMinutes) {
+    writeRecord(edit, getIntervalKey(periodId), { intervalMinutes });
+  }
+  if (remainingClock.startedAt !== startedAt || remainingClock.stoppedAt !== stoppedAt) {
+    addClockEvent(edit, periodId, { startedAt, stoppedAt });
+  }
+}
+
+/**
+ * Takes the period out of `edit.data`. Its units on scene, divisions, open assignments, clock and
+ * open alerts move to the latest remaining period, so the incident's live state does not change.
+ */
+export function removePeriodRecords(edit: Edit, periodId: string): void {
+  const before = edit.data;
+  edit.data = { ...before, periods: before.periods.filter(period => period.id !== periodId) };
+
+  getActiveRows(before)
+    .filter(row => row.periodId === periodId)
+    .forEach(row => moveRecord(edit, row));
+  moveRoster(edit, before, periodId);
+  keepShortfallsCleared(edit, before);
+  keepClock(edit, before);
+}

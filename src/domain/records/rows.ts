@@ -1,0 +1,55 @@
+import { createId } from '../id';
+import { memoizeByIdentity } from '../memoize';
+import type { FieldValue, FieldValues } from '../worksheet';
+import { FIELD_VALUE_KEY, FIELDS, parseCollection } from './collections';
+import { isChangedBy, writeRecord, type Edit } from './edit';
+import { getPeriodRecords, type IncidentData } from './incidentData';
+import type { IncidentRecord, RecordKey, RecordPatch } from './record';
+
+export type TableKey = Omit<RecordKey, 'id'>;
+
+/** Values that a row holds beside those of its boxes. */
+const HIDDEN_KEYS = new Set(['unitId', 'struckOutAt']);
+
+/** Returns what the boxes of a field record or a table row show, keyed by field id. */
+export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldValues => {
+  const { name } = parseCollection(record.collection);
+  const prefix = name === FIELDS ? '' : `${name}.${record.position}.`;
+  const boxValues: Record<string, FieldValue> = {};
+  for (const [key, value] of Object.entries(record.values)) {
+    if (Array.isArray(value)) {
+      value.forEach(optionId => (boxValues[prefix + optionId] = true));
+    } else if (!HIDDEN_KEYS.has(key)) {
+      const fieldId = name === FIELDS && key === FIELD_VALUE_KEY ? record.id : prefix + key;
+      boxValues[fieldId] = value === true || String(value);
+    }
+  }
+  return boxValues;
+});
+
+export function isRowFilled(record: IncidentRecord): boolean {
+  return Object.keys(record.values).some(key => !HIDDEN_KEYS.has(key));
+}
+
+/** Returns the position after the last filled row. */
+export function getNextPosition(data: IncidentData, { periodId, collection }: TableKey): number {
+  return getPeriodRecords(data, periodId, collection).reduceRight(
+    (next, row) => ((row.position ?? 0) >= next && isRowFilled(row) ? row.position! + 1 : next),
+    1,
+  );
+}
+
+/** A cleared row is a new record when it is filled again, except within the same edit. */
+export function findRow(edit: Edit, table: TableKey, position: number): IncidentRecord | undefined {
+  const rows = getPeriodRecords(edit.data, table.periodId, table.collection).filter(
+    row => row.position === position,
+  );
+  return rows.find(isRowFilled) ?? rows.find(row => isChangedBy(edit, row));
+}
+
+/** Returns the new row's id. */
+export function appendRow(edit: Edit, table: TableKey, values: RecordPatch): string {
+  const id = createId();
+  writeRecord(edit, { ...table, id }, values, getNextPosition(edit.data, table));
+  return id;
+}

@@ -1,0 +1,60 @@
+import { groupItems } from '../groupItems';
+import type { IncidentData } from '../records/incidentData';
+import { findDivision } from '../roster/divisions';
+import { getUnitKey } from '../roster/unitNames';
+import { getMissingUnits } from './missingMembers';
+import type { Round, RoundMember } from './rounds';
+
+export interface MemberGroup {
+  key: string;
+  /** Blank when the round has no other group. */
+  title: string;
+  isDivision: boolean;
+  supervisor: string;
+  members: RoundMember[];
+  /** Whom the supervisor can answer for: not a unit with a missing member or an unknown crew. */
+  confirmableMembers: RoundMember[];
+}
+
+function createPlainGroup(title: string, members: RoundMember[]): MemberGroup {
+  return {
+    key: `/${title}`,
+    title,
+    isDivision: false,
+    supervisor: '',
+    members,
+    confirmableMembers: [],
+  };
+}
+
+/** Returns the crews that were short when the round began, then each division, then the rest. */
+export function getMemberGroups(data: IncidentData, { members }: Round): MemberGroup[] {
+  const missingUnitIds = new Set(getMissingUnits(data).map(unit => unit.unitId));
+  const isConfirmable = ({ status, expectedCount, unitId }: RoundMember): boolean =>
+    status === 'unanswered' && expectedCount !== null && !missingUnitIds.has(unitId);
+
+  const assigned = members.filter(member => !member.wasShort && member.division !== '');
+  const unassigned = members.filter(member => !member.wasShort && member.division === '');
+  const divisions = Array.from(
+    groupItems(assigned, member => getUnitKey(member.division)),
+    ([key, divisionMembers]): MemberGroup => {
+      const title = divisionMembers[0]!.division;
+      return {
+        key,
+        title,
+        isDivision: true,
+        supervisor: findDivision(data, title)?.supervisor ?? '',
+        members: divisionMembers,
+        confirmableMembers: divisionMembers.filter(isConfirmable),
+      };
+    },
+  );
+  return [
+    createPlainGroup(
+      'Short at an earlier PAR',
+      members.filter(member => member.wasShort),
+    ),
+    ...divisions,
+    createPlainGroup(unassigned.length < members.length ? 'Not assigned' : '', unassigned),
+  ].filter(group => group.members.length > 0);
+}

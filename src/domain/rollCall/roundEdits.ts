@@ -1,0 +1,251 @@
+import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
+import { UNKNOWN_TEXT } from '../formulas/quantity';
+import { createId } from '../id';
+import {
+  ACCOUNTINGS_COLLECTION,
+  getAnswersCollection,
+  ROUNDS_COLLECTION,
+  UNITS_COLLECTION,
+} from '../records/collections';
+import { isChangedBy, writeRecord, writeVersion, type Edit } from '../records/edit';
+import {
+  findRecord,
+  getPeriodRecords,
+  type IncidentData,
+  type RecordList,
+} from '../records/incidentData';
+import { hasValues, readCount, readIds, type RecordKey, type RecordPatch } from '../records/record';
+import { getUnit, getUnits, type Unit } from '../roster/units';
+import type { Timestamp } from '../timestamp';
+import { getOpenShortfalls, isShortfall, type Shortfall } from './missingMembers';
+import { copyRunningInterval } from './parClock';
+import {
+  findOpenRound,
+  getMemberKey,
+  getPeriodRounds,
+  getRound,
+  getRounds,
+  type Round,
+  type RoundMember,
+} from './rounds';
+
+function isCalled(round: Round, unitId: string): boolean {
+  return getMemberKey(unitId, 'name') in round.record.values;
+}
+
+/** Returns the rows of the period's PAR form. A cleared row stays while a round has its counts. */
+export function getListedUnitRecords(data: IncidentData, periodId: string): RecordList {
+  return getPeriodRecords(data, periodId, UNITS_COLLECTION).filter(
+    record =>
+      record.position !== null &&
+      (hasValues(record) ||
+        getPeriodRounds(data, periodId).some(round => isCalled(round, record.id))),
+  );
+}
+
+/** Gives each unit a row on the period's PAR form. Returns the ids of those that had none. */
+export function listUnits(edit: Edit, periodId: string, units: readonly Unit[]): string[] {
+  const listedRecords = getListedUnitRecords(edit.data, periodId);
+  const lastPosition = Math.max(0, ...listedRecords.map(record => record.position ?? 0));
+  const unlistedUnits = units.filter(
+    ({ record }) => !findRecord(edit.data, { ...record, periodId })?.position,
+  );
+  unlistedUnits.forEach(({ record }, index) =>
+    writeVersion(edit, record, periodId, {}, lastPosition + index + 1),
+  );
+  return unlistedUnits.map(unit => unit.id);
+}
+
+function getUnitShortfalls(data: IncidentData, unitId: string): Shortfall[] {
+  return getOpenShortfalls(data).filter(shortfall => shortfall.unitId === unitId);
+}
+
+/** A crew with a member missing is called at the size that it had, even if it was since reduced. */
+function getExpectedCount(data: IncidentData, unit: Unit): number | string {
+  const earlierCounts = getUnitShortfalls(data, unit.id).map(
+    shortfall => shortfall.expectedCount ?? 0,
+  );
+  return Math.max(unit.crewCount ?? 0, ...earlierCounts) || UNKNOWN_TEXT;
+}
+
+function getMemberValues(data: IncidentData, unit: Unit): RecordPatch {
+  return {
+    [getMemberKey(unit.id, 'name')]: unit.name,
+    [getMemberKey(unit.id, 'division')]: unit.division,
+    [getMemberKey(unit.id, 'task')]: unit.task,
+    [getMemberKey(unit.id, 'expectedCount')]: getExpectedCount(data, unit),
+    [getMemberKey(unit.id, 'wasShort')]: getUnitShortfalls(data, unit.id).length > 0,
+  };
+}
+
+/** Returns the units on scene, and any released unit that still has a member missing. */
+export function getUnitsToCall(data: IncidentData): Unit[] {
+  return getUnits(data).filter(
+    unit => !unit.isReleased || getUnitShortfalls(data, unit.id).length > 0,
+  );
+}
+
+function getNextRoundNumber(data: IncidentData, periodId: string): number {
+  return Math.max(0, ...getPeriodRounds(data, periodId).map(round => round.roundNumber)) + 1;
+}
+
+export function getRoundLimitError(data: IncidentData, periodId: string): string | undefined {
+  return getNextRoundNumber(data, periodId) > MAX_TABLE_ROW_COUNT
+    ? `An OP holds at most ${MAX_TABLE_ROW_COUNT} rounds. Start the next OP to call more.`
+    : undefined;
+}
+
+/** Fixes the round's members, and finishes the round before it. Returns the new round's id. */
+export function startRound(
+  edit: Edit,
+  periodId: string,
+  values: { calledAt?: string; trigger?: string },
+  roundNumber = getNextRoundNumber(edit.data, periodId),
+): string {
+  getRounds(edit.data)
+    .filter(round => !round.isFinished)
+    .forEach(round => closeRound(edit, round.id));
+  copyRunningInterval(edit, periodId);
+
+  const id = createId();
+  const units = getUnitsToCall(edit.data);
+  const listedUnitIds = listUnits(edit, periodId, units);
+  const members = Object.assign({}, ...units.map(unit => getMemberValues(edit.data, unit)));
+  const key = { periodId, collection: ROUNDS_COLLECTION, id };
+  writeRecord(edit, key, { ...values, listedUnitIds, ...members }, roundNumber);
+  return id;
+}
+
+/** Does nothing if the round has already called the unit. */
+export function addMember(edit: Edit, roundId: string, unitId: string): void {
+  const round = getRound(edit.data, roundId);
+  if (!isCalled(round, unitId)) {
+    const unit = getUnit(edit.data, unitId);
+    listUnits(edit, round.record.periodId, [unit]);
+    writeRecord(edit, round.record, getMemberValues(edit.data, unit));
+  }
+}
+
+/** An arriving unit joins the open round. A released one stays, so that its answer is still due. */
+export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = false } = {}): void {
+  const round = findOpenRound(edit.data);
+  const unit = getUnit(edit.data, unitId);
+  if (!round || !unit.record.values.unit) {
+    return;
+  }
+  if (isCalled(round, unitId)) {
+    writeRecord(edit, round.record, {
+      [getMemberKey(unitId, 'name')]: unit.name,
+      [getMemberKey(unitId, 'expectedCount')]: hasCrewChanged
+        ? getExpectedCount(edit.data, unit)
+        : undefined,
+    });
+    recordShortfalls(edit, round.id);
+  } else if (!unit.isReleased) {
+    addMember(edit, round.id, unitId);
+  }
+}
+
+/** Each answer is a new record. Only the keystrokes of one count share one. */
+function getAnswerKey(edit: Edit, round: Round, { answer }: RoundMember): RecordKey {
+  const id = answer && isChangedBy(edit, answer) ? answer.id : createId();
+  return { periodId: round.record.periodId, collection: getAnswersCollection(round.id), id };
+}
+
+/** `count` is a number, text that is not one, or null for "not answered". */
+export function recordAnswer(
+  edit: Edit,
+  roundId: string,
+  unitId: string,
+  count: number | string | null,
+): void {
+  addMember(edit, roundId, unitId);
+  const round = getRound(edit.data, roundId);
+  const member = [...round.members, ...round.excusedMembers].find(item => item.unitId === unitId)!;
+  const { expectedCount } = member;
+  const key = getAnswerKey(edit, round, member);
+  const blankValues = { isUnanswered: null, clears: null, recounts: null };
+  writeRecord(edit, key, { unitId, countedCount: count, expectedCount, ...blankValues });
+
+  if (typeof count === 'number') {
+    // A corrected answer says nothing about the rounds after its own.
+    const shortfalls = getUnitShortfalls(edit.data, unitId).filter(
+      shortfall =>
+        shortfall.id !== key.id && shortfall.round.record.sequence <= round.record.sequence,
+    );
+    const isCleared = (shortfall: Shortfall): boolean =>
+      count >= (shortfall.expectedCount ?? (expectedCount || Infinity));
+    writeRecord(edit, key, {
+      clears: shortfalls.filter(isCleared).map(({ id }) => id),
+      recounts: shortfalls.filter(shortfall => !isCleared(shortfall)).map(({ id }) => id),
+    });
+  }
+}
+
+function lacksShortfall({ isFinished }: Round, member: RoundMember): boolean {
+  const { status, answer, expectedCount } = member;
+  const isDue = status === 'short' || (status === 'unanswered' && isFinished);
+  const isRecorded =
+    answer &&
+    isShortfall(answer) &&
+    (readCount(answer, 'expectedCount') ?? 0) >= (expectedCount ?? 0);
+  return isDue && !isRecorded;
+}
+
+/** Records the shortfalls that arise without an answer: a larger crew, or the end of the round. */
+export function recordShortfalls(edit: Edit, roundId: string): void {
+  const round = getRound(edit.data, roundId);
+  for (const member of round.members.filter(item => lacksShortfall(round, item))) {
+    const { unitId, countedCount, expectedCount } = member;
+    const values = { unitId, countedCount, expectedCount, isUnanswered: countedCount === null };
+    writeRecord(edit, getAnswerKey(edit, round, member), values);
+  }
+}
+
+/** A finished round never reopens, even if its completion time is erased. */
+export function closeRound(edit: Edit, roundId: string, completedAt?: Timestamp): void {
+  const { record, isFinished } = getRound(edit.data, roundId);
+  if (!isFinished) {
+    writeRecord(edit, record, { isFinished: true, completedAt });
+  }
+  recordShortfalls(edit, roundId);
+}
+
+/** An answer given in the roll call, where the last confirmation completes the round. */
+export function answerRollCall(
+  edit: Edit,
+  roundId: string,
+  unitId: string,
+  count: number | null,
+): void {
+  recordAnswer(edit, roundId, unitId, count);
+  const { status, isFinished } = getRound(edit.data, roundId);
+  if (isFinished || status === 'accounted') {
+    closeRound(edit, roundId, edit.now);
+  }
+}
+
+/** The round stays on record. Its answers no longer raise or clear a shortfall. */
+export function cancelRound(edit: Edit, roundId: string): void {
+  const { record } = getRound(edit.data, roundId);
+  const { periodId } = record;
+  writeRecord(edit, record, { canceledAt: edit.now });
+  const remainingRounds = getPeriodRounds(edit.data, periodId);
+  readIds(record, 'listedUnitIds')
+    .filter(id => !remainingRounds.some(round => isCalled(round, id)))
+    .forEach(id => writeRecord(edit, { periodId, collection: UNITS_COLLECTION, id }, {}, null));
+}
+
+/** Clears the shortfalls that the unit has now, and no others. */
+export function accountForUnit(
+  edit: Edit,
+  periodId: string,
+  unitId: string,
+  { at = edit.now, note = '' }: { at?: Timestamp; note?: string } = {},
+): void {
+  const clears = getUnitShortfalls(edit.data, unitId).map(({ id }) => id);
+  if (clears.length > 0) {
+    const key = { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() };
+    writeRecord(edit, key, { unitId, clears, at, note });
+  }
+}

@@ -1,2 +1,0 @@
-/** `notSaved` lasts from a failed write until every failed change is stored. */
-export type SaveStatus = 'saving' | 'saved' | 'notSaved';

@@ -1,0 +1,73 @@
+import { STROKES } from '../../domain/records/collections';
+import type { IncidentRecord } from '../../domain/records/record';
+import { getRow, parseStoredJson, type SqliteConnection, type SqlValue } from './connection';
+
+/** Bounds the size of the string that one native call receives. */
+const MAX_RECORDS_PER_STATEMENT = 1000;
+
+const IS_STROKE = `collection GLOB '*/${STROKES}/*'`;
+
+const IS_IN_INCIDENTS = `period_id IN (
+  SELECT id FROM operational_periods WHERE incident_id IN (SELECT value FROM json_each(?)))`;
+
+/**
+ * SQLite joins the rows into one JSON text, which reaches JavaScript several times faster than the
+ * rows would. The two JSON columns are spliced in as they are.
+ */
+async function selectRecords(
+  connection: SqliteConnection,
+  { revisionsSql = 'revisions', whereSql }: { revisionsSql?: string; whereSql: string },
+  params: SqlValue[],
+): Promise<IncidentRecord[]> {
+  const { json } = await getRow<{ json: string | null }>(
+    connection,
+    `SELECT group_concat(format(
+       '{"periodId":%s,"collection":%s,"id":%s,"sequence":%d,"position":%s,"values":%s,"revisions":%s}',
+       json_quote(period_id), json_quote(collection), json_quote(id), sequence,
+       json_quote(position), record_values, ${revisionsSql})) AS json
+     FROM records WHERE ${whereSql}`,
+    params,
+  );
+  return parseStoredJson(`[${json ?? ''}]`, 'records');
+}
+
+export function readRecords(
+  connection: SqliteConnection,
+  incidentId: string,
+): Promise<IncidentRecord[]> {
+  const whereSql = `${IS_IN_INCIDENTS} AND NOT ${IS_STROKE}`;
+  return selectRecords(connection, { whereSql }, [JSON.stringify([incidentId])]);
+}
+
+export function readValues(
+  connection: SqliteConnection,
+  incidentIds: readonly string[],
+): Promise<IncidentRecord[]> {
+  const whereSql = `${IS_IN_INCIDENTS} AND NOT ${IS_STROKE}`;
+  return selectRecords(connection, { revisionsSql: `'[]'`, whereSql }, [
+    JSON.stringify(incidentIds),
+  ]);
+}
+
+export function readStrokes(
+  connection: SqliteConnection,
+  periodId: string,
+): Promise<IncidentRecord[]> {
+  return selectRecords(connection, { whereSql: `period_id = ? AND ${IS_STROKE}` }, [periodId]);
+}
+
+export async function writeRecords(
+  connection: SqliteConnection,
+  records: readonly IncidentRecord[],
+): Promise<void> {
+  for (let offset = 0; offset < records.length; offset += MAX_RECORDS_PER_STATEMENT) {
+    await connection.runAsync(
+      `INSERT OR REPLACE INTO records
+         (period_id, collection, id, sequence, position, record_values, revisions)
+       SELECT value ->> 'periodId', value ->> 'collection', value ->> 'id', value ->> 'sequence',
+         value ->> 'position', value -> 'values', value -> 'revisions'
+       FROM json_each(?)`,
+      [JSON.stringify(records.slice(offset, offset + MAX_RECORDS_PER_STATEMENT))],
+    );
+  }
+}
