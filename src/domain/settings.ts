@@ -1,3 +1,5 @@
+import { DEFAULT_DEPARTMENT, type Department } from './department';
+
 export type WorksheetMode = 'form' | 'fieldList';
 
 export interface Settings {
@@ -7,10 +9,12 @@ export interface Settings {
   isRollCallPreferred: boolean;
   /** Unsubmitted form input by key. The keys of an incident's drafts start with its id. */
   drafts: Record<string, unknown>;
+  department: Department;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   worksheetMode: 'form',
   isRollCallPreferred: false,
   drafts: {},
+  department: DEFAULT_DEPARTMENT,
 };

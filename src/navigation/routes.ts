@@ -4,12 +4,16 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../domain/template';
 
+export type BoardTab = 'units' | 'benchmarks' | 'timeline';
+
 export type RouteParams = {
   Incidents: undefined;
   /** Edits the incident when `incidentId` is given; otherwise creates one. */
   IncidentEditor: { incidentId?: string };
   /** Shows the incident's current period. */
   IncidentDetail: { incidentId: string };
+  /** Shows the whole incident, and writes to its latest period. */
+  Board: { incidentId: string; tab?: BoardTab };
   Worksheet: {
     periodId: string;
     templateCode: WorksheetCode;
@@ -36,6 +40,7 @@ export type RouteParams = {
   Library: undefined;
   /** `targetId` is a field or task id. */
   BlankPreview: { formCode: FormCode; targetId?: string };
+  Department: undefined;
   About: undefined;
 };
 

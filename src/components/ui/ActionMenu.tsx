@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
 import Divider from './Divider';
@@ -28,11 +28,7 @@ interface Props {
 export default function ActionMenu({ title, description, actions, onClose }: Props): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      {description !== undefined && (
-        <AppText color="textSecondary" style={styles.description}>
-          {description}
-        </AppText>
-      )}
+      {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
       <View>
         {actions.map((action, index) => (
           <Fragment key={action.label}>
@@ -56,7 +52,3 @@ export default function ActionMenu({ title, description, actions, onClose }: Pro
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { textAlign: 'center' },
-});

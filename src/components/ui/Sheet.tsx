@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import { useLayout } from '../../hooks/useLayout';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
 import FormScrollView from './FormScrollView';
@@ -11,27 +11,40 @@ import Overlay from './Overlay';
 
 interface Props {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   children: ReactNode;
   /** Stays in view while `children` scroll. */
   footer?: ReactNode;
 }
 
-export default function Sheet({ title, onClose, children, footer }: Props): ReactElement {
+export default function Sheet(props: Props): ReactElement {
+  const { title, subtitle, onClose, children, footer } = props;
   const { isTablet } = useLayout();
   const isFooterShown = useIsFooterShown();
   return (
     <Overlay role="dialog" label={title} isCentered={isTablet} onClose={onClose}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
         <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
       </View>
       <FormScrollView contentStyle={styles.section}>{children}</FormScrollView>
@@ -46,10 +59,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
-  title: { flex: 1, marginLeft: sizes.touchTarget, textAlign: 'center' },
+  titles: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });
