@@ -15,7 +15,7 @@ export function simulateFontScale(page: Page, fontScale: number) {
       for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
         if (allowFontScaling === false || maxFontSizeMultiplier) {
-          return maxFontSizeMultiplier ?? 1;
+          return allowFontScaling === false ? 1 : maxFontSizeMultiplier;
         }
       }
       return Infinity;
