@@ -41,3 +41,11 @@ test('a covered list still reports its scroll offset', async ({ page }) => {
 
   expect(await getScrollOffset()).toBe(expectedOffset);
 });
+
+test('says that it is starting until the app has loaded', async ({ page }) => {
+  await page.route(/\.(js|tsx)$/, route => route.abort());
+
+  await page.goto('/app.html');
+
+  await expect(page.getByRole('status')).toHaveText('Starting Tailboard…');
+});
