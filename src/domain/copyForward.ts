@@ -1,80 +1,190 @@
 import { findField } from './fields/fieldLookup';
+import { hasValue } from './fields/fieldValue';
+import { MAX_TABLE_ROW_COUNT } from './fields/tableRows';
 import { resolveOperand } from './formulas/formula';
-import type { Stroke } from './sketch/stroke';
+import { groupItems } from './groupItems';
+import type { OperationalPeriod } from './incident';
+import {
+  FIELDS,
+  getCollection,
+  getStrokesCollection,
+  parseCollection,
+  STROKES,
+} from './records/collections';
+import { writeRecords, type Edit } from './records/edit';
+import {
+  getPeriod,
+  getPeriodRecords,
+  type IncidentData,
+  type RecordList,
+} from './records/incidentData';
+import { hasValues, readText, readTime, type IncidentRecord } from './records/record';
+import { areValuesEqual } from './records/revisions';
+import { getBoxValues, getNextPosition } from './records/rows';
+import { getWorksheetValues } from './records/worksheetView';
+import { getNameKey } from './nameKey';
 import type { Field, TemplateSection, WorksheetTemplate } from './template';
-import type { FieldValue, WorksheetEntry } from './worksheet';
-
-export type WorksheetContent = Pick<WorksheetEntry, 'values' | 'drawings'>;
 
 export interface CopyableSection {
   section: TemplateSection;
-  fields: Field[];
+  /** The index of the period that `records` come from. */
+  periodIndex: number;
+  /** Fields, table rows and strokes, each with only the values that carry over. */
+  records: IncidentRecord[];
 }
 
-/** Values and strokes to write, keyed by field id. An empty one clears its field. */
-export interface WorksheetPatch {
-  values: Record<string, FieldValue>;
-  strokes: Record<string, Stroke[]>;
+/** Returns the periods before `periodId`, latest first. */
+export function getEarlierPeriods(data: IncidentData, periodId: string): OperationalPeriod[] {
+  const { index } = getPeriod(data, periodId);
+  return data.periods.filter(period => period.index < index).reverse();
 }
 
-function getFilledFields(template: WorksheetTemplate, content: WorksheetContent): Field[] {
-  const fieldIds = [...Object.keys(content.values), ...Object.keys(content.drawings)];
-  return fieldIds.flatMap(fieldId => findField(template, fieldId) ?? []);
+function getFieldCollection({ code }: WorksheetTemplate, field: Field): string {
+  return field.type === 'drawing'
+    ? getStrokesCollection(code, field.id)
+    : getCollection(code, field.row?.tableId ?? FIELDS);
 }
 
-/** Returns, in form order, the sections in which `source` has something that carries over. */
-export function getCopyableSections(
+/** Keeps the values of `record` whose fields satisfy `isKept`. */
+function filterValues(
   template: WorksheetTemplate,
-  source: WorksheetContent,
-): CopyableSection[] {
-  const copyableFields = getFilledFields(template, source).filter(
-    ({ carriesOver, carriesUntil, row }) =>
-      carriesOver && !(carriesUntil && source.values[resolveOperand(carriesUntil, row)]),
-  );
-  return template.sections
-    .map(section => ({
-      section,
-      fields: copyableFields.filter(field => field.section === section.id),
-    }))
-    .filter(({ fields }) => fields.length > 0);
-}
-
-/** A table row or a one-of group is one answer, which two periods must not each fill in part. */
-function getAnswerId({ id, row, choiceGroup }: Field): string {
-  if (row?.tableId) {
-    return row.id;
+  record: IncidentRecord,
+  isKept: (field: Field) => boolean,
+): IncidentRecord {
+  if (parseCollection(record.collection).name === STROKES) {
+    return record;
   }
-  return choiceGroup?.isExclusive ? choiceGroup.id : id;
-}
-
-/** Copies `fields` from `source`, except where `destination` already has an answer. */
-export function getCopyPatch(
-  template: WorksheetTemplate,
-  fields: Field[],
-  source: WorksheetContent,
-  destination: WorksheetContent,
-): WorksheetPatch {
-  const answeredIds = new Set(getFilledFields(template, destination).map(getAnswerId));
-  const fieldIds = new Set(
-    fields.filter(field => !answeredIds.has(getAnswerId(field))).map(({ id }) => id),
+  const entries = Object.entries(record.values).filter(([key, value]) =>
+    Object.keys(getBoxValues({ ...record, values: { [key]: value } }))
+      .flatMap(fieldId => findField(template, fieldId) ?? [])
+      .some(isKept),
   );
-  const isCopied = ([fieldId]: [string, unknown]): boolean => fieldIds.has(fieldId);
-  const drawings = Object.entries(source.drawings).filter(isCopied);
-  return {
-    values: Object.fromEntries(Object.entries(source.values).filter(isCopied)),
-    strokes: Object.fromEntries(drawings.map(([fieldId, { strokes }]) => [fieldId, strokes])),
-  };
+  return { ...record, values: Object.fromEntries(entries) };
 }
 
-/** Removes what `copy` added, and keeps every value typed and every stroke drawn since. */
-export function getUndoPatch(copy: WorksheetPatch, current: WorksheetContent): WorksheetPatch {
-  const values = Object.entries(copy.values)
-    .filter(([fieldId, copiedValue]) => current.values[fieldId] === copiedValue)
-    .map(([fieldId]) => [fieldId, ''] as const);
-  const strokes = Object.entries(copy.strokes).map(([fieldId, copiedStrokes]) => {
-    const copiedSet = new Set(copiedStrokes);
-    const currentStrokes = current.drawings[fieldId]?.strokes ?? [];
-    return [fieldId, currentStrokes.filter(stroke => !copiedSet.has(stroke))] as const;
+/**
+ * Returns what still holds of one section in one period, or null if the period does not have the
+ * section. A period in which everything is finished has it, so that no older state is copied.
+ */
+function findStandingRecords(
+  data: IncidentData,
+  periodId: string,
+  template: WorksheetTemplate,
+  sectionId: string,
+): IncidentRecord[] | null {
+  const isCarried = (field: Field): boolean => field.section === sectionId && !!field.carriesOver;
+  const isFinished = ({ carriesUntil, row }: Field): boolean =>
+    carriesUntil !== undefined &&
+    hasValue(getWorksheetValues(data, periodId, template.code)[resolveOperand(carriesUntil, row)]);
+
+  const fields = template.fields.filter(isCarried);
+  const records = [...new Set(fields.map(field => getFieldCollection(template, field)))]
+    .flatMap(collection => getPeriodRecords(data, periodId, collection))
+    .map(record => filterValues(template, record, isCarried))
+    .filter(hasValues);
+  if (records.length === 0 && !fields.some(isFinished)) {
+    return null;
+  }
+  return records
+    .map(record => filterValues(template, record, field => !isFinished(field)))
+    .filter(hasValues);
+}
+
+/** Takes each section from the latest period before `periodId` that has it. */
+export function getStandingSections(
+  data: IncidentData,
+  periodId: string,
+  template: WorksheetTemplate,
+): CopyableSection[] {
+  const earlierPeriods = getEarlierPeriods(data, periodId);
+  return template.sections.flatMap(section => {
+    for (const period of earlierPeriods) {
+      const records = findStandingRecords(data, period.id, template, section.id);
+      if (records) {
+        return records.length > 0 ? { section, periodIndex: period.index, records } : [];
+      }
+    }
+    return [];
   });
-  return { values: Object.fromEntries(values), strokes: Object.fromEntries(strokes) };
+}
+
+/** Whether two table rows agree in every text column that both have filled, and have one. */
+function hasSameText(row: IncidentRecord, otherRow: IncidentRecord): boolean {
+  const sharedKeys = Object.keys(row.values).filter(key =>
+    [row, otherRow].every(each => typeof each.values[key] === 'string' && !readTime(each, key)),
+  );
+  return (
+    sharedKeys.length > 0 &&
+    sharedKeys.every(key => getNameKey(readText(row, key)) === getNameKey(readText(otherRow, key)))
+  );
+}
+
+/** Leaves out the `sourceRecords` that `filledRecords`, of the same collection, already answer. */
+function omitFilled(sourceRecords: RecordList, filledRecords: RecordList): RecordList {
+  const { name } = parseCollection(sourceRecords[0]!.collection);
+  if (name === STROKES) {
+    return filledRecords.length > 0 ? [] : sourceRecords;
+  }
+  const sourceIds = new Set(sourceRecords.map(record => record.id));
+  const filledIds = new Set(filledRecords.map(record => record.id));
+  const typedRows = name === FIELDS ? [] : filledRecords.filter(row => !sourceIds.has(row.id));
+  return sourceRecords
+    .filter(record => !filledIds.has(record.id) && !typedRows.some(row => hasSameText(row, record)))
+    .sort((first, second) => (first.position ?? 0) - (second.position ?? 0));
+}
+
+/** Returns, in form order, the standing information that the period does not have yet. */
+export function getCopyableSections(
+  data: IncidentData,
+  periodId: string,
+  template: WorksheetTemplate,
+): CopyableSection[] {
+  return getStandingSections(data, periodId, template)
+    .map(standing => ({
+      ...standing,
+      records: [...groupItems(standing.records, record => record.collection)].flatMap(
+        ([collection, records]) =>
+          omitFilled(records, getPeriodRecords(data, periodId, collection).filter(hasValues)),
+      ),
+    }))
+    .filter(({ records }) => records.length > 0);
+}
+
+/** Each copy keeps the id of its record. Rows follow those that their table has. Returns the copies. */
+export function copySections(
+  edit: Edit,
+  periodId: string,
+  sections: CopyableSection[],
+): RecordList {
+  const allRecords = sections.flatMap(section => section.records);
+  for (const [collection, records] of groupItems(allRecords, record => record.collection)) {
+    const firstPosition = getNextPosition(edit.data, { periodId, collection });
+    const writes = records
+      .map(({ id, values, position }, index) => ({
+        id,
+        values,
+        position: position === null ? null : firstPosition + index,
+      }))
+      .filter(({ position }) => position === null || position <= MAX_TABLE_ROW_COUNT);
+    writeRecords(edit, { periodId, collection }, writes);
+  }
+  return [...edit.changedRecords.values()];
+}
+
+/** Clears each of `copies` that has not been edited since. An edited row stays whole. */
+export function undoCopy(edit: Edit, periodId: string, copies: RecordList): void {
+  for (const [collection, records] of groupItems(copies, record => record.collection)) {
+    const copiedValues = new Map(records.map(record => [record.id, record.values]));
+    const writes = getPeriodRecords(edit.data, periodId, collection)
+      .filter(({ id, values }) => {
+        const copied = copiedValues.get(id);
+        const keys = Object.keys({ ...copied, ...values });
+        return copied && keys.every(key => areValuesEqual(copied[key], values[key]));
+      })
+      .map(({ id, values }) => ({
+        id,
+        values: Object.fromEntries(Object.keys(values).map(key => [key, null])),
+      }));
+    writeRecords(edit, { periodId, collection }, writes);
+  }
 }

@@ -1,7 +1,8 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
 import type { ChecklistRun } from '../domain/checklist';
+import { createPeriodContext, type PeriodContext } from '../domain/formulas/periodContext';
 import type { Incident, OperationalPeriod } from '../domain/incident';
-import type { PeriodContent } from '../domain/periodContent';
+import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
 import type { ChecklistRole, WorksheetCode } from '../domain/template';
 import type { WorksheetEntry } from '../domain/worksheet';
 import { getFormSummary } from '../templates/formSummaries';
@@ -19,6 +20,7 @@ export interface ExportPeriod extends FormHeader {
 export interface WorksheetForm extends FormHeader, Pick<WorksheetEntry, 'values' | 'drawings'> {
   kind: 'worksheet';
   code: WorksheetCode;
+  periodContext: PeriodContext;
 }
 
 export interface ChecklistForm extends FormHeader {
@@ -31,12 +33,15 @@ export interface ChecklistForm extends FormHeader {
 /** One form of one operational period, with everything that it prints. */
 export type ExportForm = WorksheetForm | ChecklistForm;
 
+/** `records` holds every period of the incident, because some totals depend on other forms. */
 export function createWorksheetForm(
   { incident, period, content }: ExportPeriod,
   code: WorksheetCode,
+  records: PeriodRecord[],
 ): WorksheetForm {
   const { values = {}, drawings = {} } = content.worksheets[code] ?? {};
-  return { incident, period, kind: 'worksheet', code, values, drawings };
+  const periodContext = createPeriodContext(period, records);
+  return { incident, period, kind: 'worksheet', code, values, drawings, periodContext };
 }
 
 export function createChecklistForm(

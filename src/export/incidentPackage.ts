@@ -4,7 +4,12 @@ import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
 import { formatCount } from '../domain/plural';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../domain/template';
 import { getChecklistTemplate } from '../templates/catalog';
-import { getFormLogLines, type ExportForm, type FormHeader } from './exportForm';
+import {
+  createWorksheetForm,
+  getFormLogLines,
+  type ExportForm,
+  type FormHeader,
+} from './exportForm';
 
 export interface IncidentPackage {
   incident: Incident;
@@ -24,7 +29,9 @@ export function createIncidentPackage(
     incident,
     periods: records.map(({ period }) => period),
     forms: records.flatMap(({ period, content }) => [
-      ...getFilledWorksheets({ incident, period }, content),
+      ...WORKSHEET_CODES.filter(code => content.worksheets[code]?.status === 'inProgress').map(
+        code => createWorksheetForm({ incident, period, content }, code, records),
+      ),
       ...getStartedChecklists({ incident, period }, content),
     ]),
   };
@@ -40,15 +47,6 @@ export function formatFormCounts(forms: ExportForm[]): string[] {
 
 export function getPeriodForms(forms: ExportForm[], period: OperationalPeriod): ExportForm[] {
   return forms.filter(form => form.period.id === period.id);
-}
-
-function getFilledWorksheets(header: FormHeader, content: PeriodContent): ExportForm[] {
-  return WORKSHEET_CODES.flatMap(code => {
-    const entry = content.worksheets[code];
-    return entry?.status === 'inProgress'
-      ? [{ ...header, kind: 'worksheet', code, values: entry.values, drawings: entry.drawings }]
-      : [];
-  });
 }
 
 function getStartedChecklists(header: FormHeader, content: PeriodContent): ExportForm[] {

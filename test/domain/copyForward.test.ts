@@ -1,70 +1,189 @@
-import { getCopyableSections, getCopyPatch, getUndoPatch } from '../../src/domain/copyForward';
+import { copySections, getCopyableSections, undoCopy } from '../../src/domain/copyForward';
+import { getPeriodRecords } from '../../src/domain/records/incidentData';
+import { selectDrawing, selectFieldValues } from '../../src/redux/periodContent/selectors';
+import { saveEdit } from '../../src/redux/records/editThunks';
+import { selectIncidentData } from '../../src/redux/records/selectors';
+import { setFieldValues, setStrokes } from '../../src/redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
+import { createPeriodsFixture } from '../redux/copyForward/periodsFixture';
+import { createRows, createTime } from './formulas/readFormula';
 
-function copyValues(templateCode, sourceValues, destinationValues = {}) {
-  const template = getWorksheetTemplate(templateCode);
-  const source = { values: sourceValues, drawings: {} };
-  const fields = getCopyableSections(template, source).flatMap(section => section.fields);
-  return getCopyPatch(template, fields, source, { values: destinationValues, drawings: {} }).values;
+const TIME = createTime('09:00');
+const ADDRESS = { 'sizeUp.address': '410 Dock Street' };
+const EVACUATION = {
+  'protectiveActions.evacuate': true,
+  'protectiveActions.evacuationArea': 'East of the yard',
+  'protectiveActions.evacuationOrdered': TIME,
+};
+const LIFTED = { 'protectiveActions.evacuationLifted': createTime('11:00') };
+
+/** The returned functions act on the last period of `periodValues`. */
+async function createCopyFixture(code, periodValues) {
+  const fixture = await createPeriodsFixture(code, periodValues);
+  const { store, latestPeriodId: periodId } = fixture;
+  const runEdit = writeEdit => store.dispatch(saveEdit(periodId, writeEdit));
+  const getSections = edit => getCopyableSections(edit.data, periodId, getWorksheetTemplate(code));
+  return {
+    ...fixture,
+    copyAll: () => runEdit(edit => copySections(edit, periodId, getSections(edit))),
+    undoAll: copies => runEdit(edit => undoCopy(edit, periodId, copies)),
+    setValues: values => store.dispatch(setFieldValues(periodId, code, values)),
+    getValues: () => selectFieldValues(store.getState(), periodId, code),
+  };
 }
 
-describe('copying', () => {
-  it('copies PAR units without their results', () => {
-    const values = {
-      'units.1.unit': 'Engine 4',
-      'rounds.1.trigger': 'Mayday',
-      'rounds.7.units.1.countedCount': '4',
-    };
+async function getValuesAfterCopy(code, periodValues) {
+  const { copyAll, getValues } = await createCopyFixture(code, periodValues);
+  copyAll();
+  return getValues();
+}
 
-    expect(copyValues('PAR', values)).toEqual({ 'units.1.unit': 'Engine 4' });
+describe('what carries over', () => {
+  it.each([
+    ['an evacuation in force', 'CW-H', EVACUATION],
+    [
+      'a resource on scene',
+      'CW-A',
+      createRows('resources', [
+        { resource: 'Dozer', personnel: '2', ordered: TIME, arrived: true },
+      ]),
+    ],
+    ['an open request', 'CS-L', createRows('requests', [{ time: TIME, request: 'Cots' }])],
+    ['a mitigated risk', 'CS-S', createRows('analysis', [{ area: 'Roof', inPlace: TIME }])],
+    ['a choice in a row', 'CW-L', createRows('perimeter', [{ unit: '12', 'ring.inner': true }])],
+    ['a choice', 'CW-F', { 'sizeUp.basement.yes': true, 'sizeUp.hazards.truss': true }],
+  ])('copies %s with its state', async (_, code, values) => {
+    expect(await getValuesAfterCopy(code, [values, {}])).toEqual(values);
   });
 
-  it('keeps a released PAR unit released', () => {
-    const values = { 'units.1.unit': 'Engine 4', 'units.1.released': true };
-
-    expect(copyValues('PAR', values)).toEqual(values);
+  it.each([
+    ['a lifted evacuation', 'CW-H', { ...EVACUATION, ...LIFTED }],
+    ['a met objective', 'CW-A', createRows('objectives', [{ objective: 'Search', met: TIME }])],
+    [
+      'a released resource',
+      'CW-A',
+      { 'resources.40.resource': 'Dozer', 'resources.40.released': TIME },
+    ],
+    ['a closed request', 'CS-L', createRows('requests', [{ request: 'Cots', closed: 'yes' }])],
+    ['an event and a reading', 'CW-F', { 'sizeUp.onScene': TIME, 'sizeUp.wind': 'NW 10' }],
+    ['a division, which the incident keeps', 'CW-F', { 'divisions.1.name': 'Roof' }],
+    ['a unit and the PAR interval', 'PAR', { 'units.1.unit': 'E4', 'setup.intervalMinutes': '20' }],
+  ])('leaves out %s', async (_, code, values) => {
+    expect(await getValuesAfterCopy(code, [values, {}])).toEqual({});
   });
+});
 
-  it('copies a row added past the printed ones', () => {
-    expect(copyValues('CW-F', { 'divisions.40.name': 'Roof' })).toEqual({
-      'divisions.40.name': 'Roof',
+describe('the source period', () => {
+  it('is the latest one that has the section', async () => {
+    const first = { ...ADDRESS, 'organization.safetyOfficer': 'Diaz' };
+    const second = { 'sizeUp.wind': 'NW 10', 'organization.safetyOfficer': 'Okafor' };
+
+    expect(await getValuesAfterCopy('CW-F', [first, second, {}])).toEqual({
+      ...ADDRESS,
+      'organization.safetyOfficer': 'Okafor',
     });
   });
 
-  it('does not overwrite a value', () => {
-    const values = { 'sizeUp.address': '410 Dock Street', 'sizeUp.channel': 'Tac 2' };
+  it('is not an older one when the latest has met every objective', async () => {
+    const open = { 'objectives.1.objective': 'Search' };
+    const met = { ...open, 'objectives.1.met': TIME };
 
-    expect(copyValues('CW-F', values, { 'sizeUp.address': '412' })).toEqual({
-      'sizeUp.channel': 'Tac 2',
-    });
+    expect(await getValuesAfterCopy('CW-A', [open, met, {}])).toEqual({});
   });
 
-  it('does not add a second answer to a one-of group', () => {
-    expect(
-      copyValues('CW-F', { 'sizeUp.basement.yes': true }, { 'sizeUp.basement.no': true }),
-    ).toEqual({});
+  it('is not an older one when the latest records only that an order was lifted', async () => {
+    expect(await getValuesAfterCopy('CW-H', [EVACUATION, LIFTED, {}])).toEqual({});
+  });
+});
+
+describe('filling', () => {
+  it.each([
+    [ADDRESS, { 'sizeUp.address': '412' }],
+    [{ 'sizeUp.basement.yes': true }, { 'sizeUp.basement.no': true }],
+  ])('does not copy %j over %j', async (source, destination) => {
+    expect(await getValuesAfterCopy('CW-F', [source, destination])).toEqual(destination);
   });
 
-  it('does not mix two periods in one table row', () => {
-    expect(
-      copyValues('CW-F', { 'divisions.1.supervisor': 'Diaz' }, { 'divisions.1.name': 'Roof' }),
-    ).toEqual({});
+  it('appends rows in order after those that the table has', async () => {
+    const source = { 'hospitals.20.name': 'Valley', 'hospitals.1.name': 'Lakeside' };
+
+    expect(await getValuesAfterCopy('CW-M', [source, { 'hospitals.1.name': 'Mercy' }])).toEqual(
+      createRows('hospitals', [{ name: 'Mercy' }, { name: 'Lakeside' }, { name: 'Valley' }]),
+    );
+  });
+
+  it('leaves out a row that was typed again', async () => {
+    const source = createRows('hospitals', [{ name: 'St. Anne', capability: 'Burn' }]);
+    const destination = { 'hospitals.1.name': 'st anne' };
+
+    expect(await getValuesAfterCopy('CW-M', [source, destination])).toEqual(destination);
+  });
+
+  it('does not copy a row again after it was edited', async () => {
+    const fixture = await createCopyFixture('CW-M', [{ 'hospitals.1.name': 'Valley' }, {}]);
+    fixture.copyAll();
+    fixture.setValues({ 'hospitals.1.name': 'Valley East' });
+
+    fixture.copyAll();
+
+    expect(fixture.getValues()).toEqual({ 'hospitals.1.name': 'Valley East' });
+  });
+
+  it('keeps the record id of a row', async () => {
+    const fixture = await createCopyFixture('CW-M', [{ 'hospitals.1.name': 'Valley' }, {}]);
+
+    const [copy] = fixture.copyAll();
+
+    const data = selectIncidentData(fixture.store.getState(), fixture.incidentId);
+    expect(getPeriodRecords(data, fixture.periodId, 'CW-M/hospitals')).toMatchObject([
+      { id: copy.id },
+    ]);
   });
 });
 
 describe('undoing', () => {
-  it('clears only the copied values that are unchanged', () => {
-    const copy = { values: { unchanged: 'Tac 2', edited: '410' }, strokes: {} };
-    const values = { unchanged: 'Tac 2', edited: '412', typed: 'Diaz' };
+  const objectives = createRows('objectives', [{ objective: 'Search' }, { objective: 'Shore up' }]);
 
-    expect(getUndoPatch(copy, { values, drawings: {} }).values).toEqual({ unchanged: '' });
+  it('keeps the whole of a copied row that was edited, and clears the others', async () => {
+    const { copyAll, undoAll, setValues, getValues } = await createCopyFixture('CW-A', [
+      objectives,
+      {},
+    ]);
+    const copies = copyAll();
+    setValues({ 'objectives.2.met': TIME });
+
+    undoAll(copies);
+
+    expect(getValues()).toEqual({ 'objectives.2.objective': 'Shore up', 'objectives.2.met': TIME });
   });
 
-  it('keeps the strokes drawn since', () => {
-    const [copiedStroke, newStroke] = [{ color: 'red' }, { color: 'blue' }];
-    const copy = { values: {}, strokes: { sketch: [copiedStroke] } };
-    const drawings = { sketch: { strokes: [copiedStroke, newStroke] } };
+  it('allows the same copy again', async () => {
+    const { copyAll, undoAll, getValues } = await createCopyFixture('CW-A', [objectives, {}]);
+    undoAll(copyAll());
 
-    expect(getUndoPatch(copy, { values: {}, drawings }).strokes).toEqual({ sketch: [newStroke] });
+    copyAll();
+
+    expect(getValues()).toEqual(objectives);
+  });
+
+  it('keeps the strokes drawn since', async () => {
+    const { store, periodId, latestPeriodId, copyAll, undoAll } = await createCopyFixture('CW-F', [
+      {},
+      {},
+    ]);
+    const [copied, drawn] = ['a', 'b'].map(id => ({
+      id,
+      color: 'red',
+      width: 2,
+      points: [[0.5, 0.5]],
+    }));
+    store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', [copied]));
+    const copies = copyAll();
+    store.dispatch(setStrokes(latestPeriodId, 'CW-F', 'sketch.drawing', [copied, drawn]));
+
+    undoAll(copies);
+
+    const { strokes } = selectDrawing(store.getState(), latestPeriodId, 'CW-F', 'sketch.drawing');
+    expect(strokes).toEqual([drawn]);
   });
 });

@@ -22,7 +22,7 @@ it.each([
   ['CW-F', 'sketch.drawing'],
   ['CS-L', 'agencies.1.phone'],
   ['CS-S', 'hazards.present.collapse'],
-  ['PAR', 'units.1.unit'],
+  ['PAR', 'roster.1.members'],
 ])('carries %s %s over', (code, fieldId) => {
   expect(getField(getWorksheetTemplate(code), fieldId).carriesOver).toBe(true);
 });

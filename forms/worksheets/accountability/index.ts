@@ -27,7 +27,7 @@ const setup: SectionDefinition = {
     [
       defineText('ric', 'RIC unit/location'),
       defineTime('clockStartedAt', 'Clock started'),
-      defineCount('intervalMinutes', 'Interval minutes', { carriesOver: true }),
+      defineCount('intervalMinutes', 'Interval minutes'),
       defineFormula('nextDue', 'Next due', { kind: 'nextParDue' }, { format: 'time' }),
       defineTime('clockStoppedAt', 'Clock stopped'),
     ],

@@ -56,8 +56,8 @@ const unitsTable = defineTable({
     defineText('unit', 'Name', { span: 1.1, heading: 'Unit', suggests: 'unit' }),
     defineText('leader', 'Leader'),
     defineText('assignment', 'Assignment/location', { span: 1.5, suggests: 'division' }),
-    defineCount('crewCount', 'Crew', { carriesOver: true }),
-    defineCheckbox('released', 'Released', { carriesOver: true }),
+    defineCount('crewCount', 'Crew'),
+    defineCheckbox('released', 'Released'),
   ],
   footers: [
     { caption: 'Total expected and counted', cells: defineRoundTotals(['expected', 'counted']) },
@@ -76,7 +76,6 @@ export const units: SectionDefinition = {
   title: 'Units',
   prompt:
     'A unit that is expected but not counted is unaccounted for. Expect 0 of a unit that is away.',
-  carriesOver: true,
   blocks: [
     {
       ...unitsTable,

@@ -66,11 +66,12 @@ export const organization: SectionDefinition = {
       rowLabel: 'Division/Group',
       printedRowCount: 6,
       rowsPerLine: 2,
+      // Divisions belong to the incident, so they need no copy.
       columns: [
         defineText('name', 'Name', { span: 3, heading: 'Division/Group', suggests: 'division' }),
         defineText('supervisor', 'Supervisor', { span: 3 }),
         defineText('channel', 'Channel', { span: 2 }),
-      ],
+      ].map(column => ({ ...column, carriesOver: false })),
     }),
   ],
 };

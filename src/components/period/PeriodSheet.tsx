@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { PeriodInput } from '../../domain/incident';
 import {
   hasErrors,
@@ -23,6 +23,8 @@ interface ContentProps {
   initialDraft: PeriodDraft;
   /** The duration that the end keeps when the start moves. */
   linkedMinutes?: number;
+  /** Shown below the period's fields. */
+  children?: ReactNode;
 }
 
 interface Props extends ContentProps {
@@ -88,6 +90,7 @@ function SheetContent(props: ContentProps): ReactElement {
         overlapWarning={getOverlapWarning(draft, periodIndex, periods)}
         initialLinkedMinutes={draft.end === initialDraft.end ? linkedMinutes : undefined}
       />
+      {props.children}
     </>
   );
 }

@@ -82,7 +82,7 @@ export function getDisplayText(
   const text = isTyped
     ? getText(values, field.id)
     : getFormulaResult(template, field, values, period).text;
-  const timestamp = field.format ? parseTimestamp(text) : null;
+  const timestamp = field.format === 'time' ? parseTimestamp(text) : null;
   return timestamp
     ? formatWorksheetTime(timestamp, period, getUtcOffsets(template, values, period))
     : text;

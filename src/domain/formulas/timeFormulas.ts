@@ -2,7 +2,6 @@ import moment from 'moment';
 import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
 import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
-import { getUsedRowNumbers } from '../fields/tableRows';
 import {
   parseTimestamp,
   getEpochMs,
@@ -75,22 +74,20 @@ function getIncidentClockStart({ values, period }: FormulaContext): Timestamp {
   return (
     parseTimestamp(values['sizeUp.onScene']) ??
     parseTimestamp(values['sizeUp.dispatched']) ??
-    parseTimestamp(period.parValues?.['setup.clockStartedAt']) ??
     period.start
   );
 }
 
 /** Each round belongs to its nearest mark. Of several, the mark shows the one nearest to it. */
 function findRoundAtMark(markMinutes: number, context: FormulaContext): Timestamp | undefined {
-  const { parValues = {} } = context.period;
+  const { roundTimes = [] } = context.period;
   const startMinute = getEpochMinute(getIncidentClockStart(context));
   const getElapsedMinutes = (time: Timestamp): number => getEpochMinute(time) - startMinute;
   const getDistance = (time: Timestamp): number => Math.abs(getElapsedMinutes(time) - markMinutes);
   const getNearestMark = (time: Timestamp): number =>
     Math.max(Math.round(getElapsedMinutes(time) / CLOCK_MARK_MINUTES), 1) * CLOCK_MARK_MINUTES;
 
-  return getUsedRowNumbers('rounds', parValues)
-    .flatMap(roundNumber => parseTimestamp(parValues[`rounds.${roundNumber}.calledAt`]) ?? [])
+  return roundTimes
     .filter(time => getElapsedMinutes(time) >= 0 && getNearestMark(time) === markMinutes)
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }

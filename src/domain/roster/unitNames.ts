@@ -1,17 +1,8 @@
-import { foldText } from '../search/foldText';
+import { getNameKey } from '../nameKey';
 
-const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
-
-/**
- * Names with the same key are one unit: "E4", "e-4" and "E 4". A separator counts only between
- * digits, so "Engine 1-1" is not "Engine 11".
- */
+/** Names with the same key are one unit: "E4", "e-4" and "E 4". */
 export function getUnitKey(name: string): string {
-  const key = foldText(name)
-    .replace(SEPARATOR_PATTERN, ' ')
-    .replace(/(\d) (?=\d)/g, '$1-')
-    .replace(/ /g, '');
-  return key || name.trim();
+  return getNameKey(name) || name.trim();
 }
 
 /** Whether one name may abbreviate the other, as "E4" does "Engine 4", or equals it. */

@@ -1,98 +1,71 @@
 import {
+  copySections,
   getCopyableSections,
-  getCopyPatch,
-  getUndoPatch,
+  getEarlierPeriods,
   type CopyableSection,
-  type WorksheetContent,
-  type WorksheetPatch,
 } from '../../domain/copyForward';
-import type { WorksheetCode } from '../../domain/template';
+import type { OperationalPeriod, PeriodInput } from '../../domain/incident';
+import { WORKSHEET_CODES, type WorksheetTemplate } from '../../domain/template';
 import { getWorksheetTemplate } from '../../templates/catalog';
-import { selectPeriod, selectPeriods } from '../incidents/selectors';
-import { selectWorksheetEntry } from '../periodContent/selectors';
-import { flushChanges } from '../records/editThunks';
-import { readPeriodContent } from '../records/loadThunks';
-import type { AppThunk, RootState } from '../store';
-import { setFieldValues, setStrokes } from '../worksheets/thunks';
+import { selectPeriods } from '../incidents/selectors';
+import { startNextPeriod } from '../incidents/thunks';
+import { flushChanges, saveEdit } from '../records/editThunks';
+import { openPeriod, readPeriodContent } from '../records/loadThunks';
+import { selectDataOfPeriod } from '../records/selectors';
+import type { AppThunk } from '../store';
 
-export interface CopySource {
-  periodIndex: number;
-  content: WorksheetContent;
-  sections: CopyableSection[];
-}
-
-/** Finds the nearest earlier period in which the worksheet has something that carries over. */
-export function findCopySource(
-  periodId: string,
-  templateCode: WorksheetCode,
-): AppThunk<Promise<CopySource | null>> {
-  return async (dispatch, getState) => {
-    const period = selectPeriod(getState(), periodId);
-    if (!period || period.index === 1) {
-      return null;
-    }
-    const earlierPeriods = selectPeriods(getState(), period.incidentId)
-      .filter(({ index }) => index < period.index)
-      .reverse();
-
-    for (const { id, index } of earlierPeriods) {
-      const content = (await dispatch(readPeriodContent(id))).worksheets[templateCode];
-      const sections = content
-        ? getCopyableSections(getWorksheetTemplate(templateCode), content)
-        : [];
-      if (content && sections.length > 0) {
-        return { periodIndex: index, content, sections };
-      }
-    }
-    return null;
-  };
-}
-
-/** Copies every section in `source.sections`. Returns what was copied, for `undoCopy`. */
-export function copySections(
-  periodId: string,
-  templateCode: WorksheetCode,
-  source: CopySource,
-): AppThunk<WorksheetPatch> {
-  return (dispatch, getState) => {
-    const fields = source.sections.flatMap(section => section.fields);
-    const destination = selectContent(getState(), periodId, templateCode);
-    const patch = getCopyPatch(
-      getWorksheetTemplate(templateCode),
-      fields,
-      source.content,
-      destination,
+/** Loads the strokes of the first of `periods` that has a sketch, for each of `templates`. */
+function loadSketches(
+  periods: OperationalPeriod[],
+  templates: WorksheetTemplate[],
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    let remainingTemplates = templates.filter(({ fields }) =>
+      fields.some(field => field.type === 'drawing'),
     );
-    dispatch(savePatch(periodId, templateCode, patch));
-    return patch;
-  };
-}
-
-export function undoCopy(
-  periodId: string,
-  templateCode: WorksheetCode,
-  copy: WorksheetPatch,
-): AppThunk {
-  return (dispatch, getState) => {
-    const current = selectContent(getState(), periodId, templateCode);
-    dispatch(savePatch(periodId, templateCode, getUndoPatch(copy, current)));
-  };
-}
-
-function selectContent(
-  state: RootState,
-  periodId: string,
-  templateCode: WorksheetCode,
-): WorksheetContent {
-  return selectWorksheetEntry(state, periodId, templateCode) ?? { values: {}, drawings: {} };
-}
-
-function savePatch(periodId: string, templateCode: WorksheetCode, patch: WorksheetPatch): AppThunk {
-  return dispatch => {
-    dispatch(setFieldValues(periodId, templateCode, patch.values));
-    for (const [fieldId, strokes] of Object.entries(patch.strokes)) {
-      dispatch(setStrokes(periodId, templateCode, fieldId, strokes));
+    for (const period of periods) {
+      if (remainingTemplates.length === 0) {
+        return;
+      }
+      const { worksheets } = await dispatch(readPeriodContent(period.id));
+      const hasSketch = ({ code }: WorksheetTemplate): boolean =>
+        Object.keys(worksheets[code]?.drawings ?? {}).length > 0;
+      if (remainingTemplates.some(hasSketch)) {
+        await dispatch(openPeriod(period.id));
+      }
+      remainingTemplates = remainingTemplates.filter(template => !hasSketch(template));
     }
-    dispatch(flushChanges());
+  };
+}
+
+export function readCopyableSections(
+  periodId: string,
+  template: WorksheetTemplate,
+): AppThunk<Promise<CopyableSection[]>> {
+  return async (dispatch, getState) => {
+    const earlierPeriods = getEarlierPeriods(selectDataOfPeriod(getState(), periodId)!, periodId);
+    await dispatch(loadSketches(earlierPeriods, [template]));
+    return getCopyableSections(selectDataOfPeriod(getState(), periodId)!, periodId, template);
+  };
+}
+
+/** Starts the next period with the standing information of every worksheet. */
+export function startNextPeriodWithCopy(
+  incidentId: string,
+  periodId: string,
+  input: PeriodInput,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const templates = WORKSHEET_CODES.map(getWorksheetTemplate);
+    // Reads first, so that a failed read starts no period.
+    await dispatch(loadSketches([...selectPeriods(getState(), incidentId)].reverse(), templates));
+    await dispatch(startNextPeriod(incidentId, periodId, input));
+    dispatch(
+      saveEdit(periodId, edit => {
+        const sections = templates.flatMap(each => getCopyableSections(edit.data, periodId, each));
+        copySections(edit, periodId, sections);
+      }),
+    );
+    await dispatch(flushChanges());
   };
 }

@@ -30,7 +30,7 @@ import {
   selectPeriodIncident,
   selectPeriods,
 } from '../incidents/selectors';
-import { readPeriodContent } from '../records/loadThunks';
+import { readEnteredText, readPeriodContent } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 
 export type ExportThunk = AppThunk<ExportFile | Promise<ExportFile>>;
@@ -38,7 +38,9 @@ export type ExportThunk = AppThunk<ExportFile | Promise<ExportFile>>;
 export function exportWorksheet(periodId: string, code: WorksheetCode): ExportThunk {
   return async dispatch => {
     const exportPeriod = await dispatch(readExportPeriod(periodId));
-    return createFormFile(createWorksheetForm(exportPeriod, code));
+    const incidentIds = [exportPeriod.incident.id];
+    const records = await runStage('read', () => dispatch(readEnteredText(incidentIds)));
+    return createFormFile(createWorksheetForm(exportPeriod, code, records));
   };
 }
 

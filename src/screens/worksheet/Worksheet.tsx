@@ -13,6 +13,8 @@ import { selectFieldValues } from '../../redux/periodContent/selectors';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
 import Canvas from './canvas/Canvas';
+import CopyForwardSheet from './copyForward/CopyForwardSheet';
+import { useCopyForward } from './copyForward/useCopyForward';
 import FieldList from './fieldList/FieldList';
 import FoundMemberDialog from './rollCall/FoundMemberDialog';
 import RollCall from './rollCall/RollCall';
@@ -36,6 +38,7 @@ export default function Worksheet({ params }: Props): ReactElement {
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'editPeriod' | null>(null);
+  const { copyAction, copySheetProps } = useCopyForward(periodId, template);
   const { isLandscape, isLandscapePhone } = useLayout();
   const isFullScreen = (isLandscape && mode === 'form') || (isLandscapePhone && isEditing);
   const [firstMaydayField] = getMaydayFields(template);
@@ -63,6 +66,7 @@ export default function Worksheet({ params }: Props): ReactElement {
     template,
     mode,
     isEditing,
+    copyAction,
     onModeChange: showView,
     onBack: navigation.goBack,
     onShare: () => setSheet('share'),
@@ -86,7 +90,6 @@ export default function Worksheet({ params }: Props): ReactElement {
         periodId={periodId}
         templateCode={templateCode}
         isEditing={isEditing}
-        isRollCall={mode === 'rollCall'}
         isFullScreen={isFullScreen}
       />
       <View style={commonStyles.fill}>
@@ -102,6 +105,7 @@ export default function Worksheet({ params }: Props): ReactElement {
         {isFullScreen && <WorksheetRails {...controlProps} />}
       </View>
       {templateCode === 'PAR' && <FoundMemberDialog periodId={periodId} />}
+      {copySheetProps && <CopyForwardSheet {...copySheetProps} />}
       {sheet === 'share' && (
         <WorksheetShareSheet periodId={periodId} templateCode={templateCode} onClose={closeSheet} />
       )}

@@ -8,7 +8,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { useHasSaveFailed } from '../../hooks/useSaveStatus';
 import type { AppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
-import CopyForwardBanner from './copyForward/CopyForwardBanner';
 
 /** In dp. A shorter window has no room for banners beside the editor and the keyboard. */
 const MIN_HEIGHT_WHILE_EDITING = 800;
@@ -18,13 +17,11 @@ interface Props {
   templateCode: WorksheetCode;
   isEditing: boolean;
   isFullScreen: boolean;
-  /** The roll call suggests the previous period's units itself. */
-  isRollCall: boolean;
 }
 
 /** Banners are hidden, not unmounted, so that they keep their state while a field is edited. */
 export default function WorksheetBanners(props: Props): ReactElement {
-  const { periodId, templateCode, isEditing, isFullScreen, isRollCall } = props;
+  const { periodId, templateCode, isEditing, isFullScreen } = props;
   const navigation = useNavigation<AppNavigation>();
   const { height, isTablet } = useLayout();
   const hasSaveFailed = useHasSaveFailed();
@@ -47,9 +44,6 @@ export default function WorksheetBanners(props: Props): ReactElement {
             navigation.replace('Worksheet', { periodId: latestPeriodId, templateCode })
           }
         />
-      </View>
-      <View style={(isEditing || isRollCall) && styles.hidden}>
-        <CopyForwardBanner periodId={periodId} templateCode={templateCode} />
       </View>
     </View>
   );

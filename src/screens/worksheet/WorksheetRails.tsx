@@ -27,6 +27,9 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
             onPress={props.onEditPeriod}
           />
         )}
+        {!isEditing && props.copyAction && (
+          <IconButton {...props.copyAction} variant="secondary" icon="copy" />
+        )}
       </ButtonRail>
       <ButtonRail corner="topRight">
         {onMayday && <MaydayButton onPress={onMayday} />}

@@ -6,11 +6,13 @@ import Segments from '../../components/ui/Segments';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
+import CopyButton from './copyForward/CopyButton';
 import MaydayButton from './MaydayButton';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
 export default function WorksheetTopBar(props: WorksheetControlProps): ReactElement {
-  const { template, onMayday } = props;
+  const { template, copyAction, onMayday } = props;
+  const modeOptions = getModeOptions(template.code);
   // In a narrow window two trailing buttons leave the title no room.
   const isShareBesideTabs = useLayout().isNarrow && onMayday !== undefined;
   const shareButton = <IconButton icon="share" label="Share" onPress={props.onShare} />;
@@ -26,12 +28,17 @@ export default function WorksheetTopBar(props: WorksheetControlProps): ReactElem
           <View style={commonStyles.fill}>
             <Segments
               label="View"
-              options={getModeOptions(template.code)}
+              options={modeOptions}
               value={props.mode}
               onChange={props.onModeChange}
             />
           </View>
-          {isShareBesideTabs && <View style={styles.share}>{shareButton}</View>}
+          {copyAction && (
+            <View style={styles.besideTabs}>
+              <CopyButton {...copyAction} tabCount={modeOptions.length} />
+            </View>
+          )}
+          {isShareBesideTabs && <View style={styles.besideTabs}>{shareButton}</View>}
         </View>
       )}
     </>
@@ -40,5 +47,5 @@ export default function WorksheetTopBar(props: WorksheetControlProps): ReactElem
 
 const styles = StyleSheet.create({
   tabRow: { flexDirection: 'row' },
-  share: { marginLeft: -spacing.sm, marginRight: spacing.lg },
+  besideTabs: { marginLeft: -spacing.sm, marginRight: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/icons/iconPaths';
 import type { WorksheetCode, WorksheetTemplate } from '../../domain/template';
+import type { CopyAction } from './copyForward/useCopyForward';
 import type { ViewMode } from './viewMode';
 
 interface ModeOption {
@@ -14,6 +15,7 @@ export interface WorksheetControlProps {
   template: WorksheetTemplate;
   mode: ViewMode;
   isEditing: boolean;
+  copyAction: CopyAction | undefined;
   onModeChange: (mode: ViewMode) => void;
   onBack: () => void;
   onShare: () => void;

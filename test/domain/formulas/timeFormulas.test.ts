@@ -68,8 +68,7 @@ describe('minutes on air', () => {
 
 describe('the PAR times of the incident clock', () => {
   function readMarks(calledTimes, values = { 'sizeUp.onScene': createTime('09:00') }) {
-    const rounds = calledTimes.map(time => ({ calledAt: createTime(time) }));
-    const period = { ...PERIOD, parValues: createRows('rounds', rounds) };
+    const period = { ...PERIOD, roundTimes: calledTimes.map(createTime) };
     return [10, 20, 30, 40].map(mark => readText('CW-F', `clock.par.after${mark}`, values, period));
   }
 

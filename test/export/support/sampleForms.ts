@@ -42,7 +42,15 @@ export function createPeriod(index: number): OperationalPeriod {
 
 export function createWorksheetForm(code: WorksheetCode, values: FieldValues = {}): WorksheetForm {
   const period = createPeriod(1);
-  return { kind: 'worksheet', incident: INCIDENT, period, code, values, drawings: {} };
+  return {
+    kind: 'worksheet',
+    incident: INCIDENT,
+    period,
+    periodContext: period,
+    code,
+    values,
+    drawings: {},
+  };
 }
 
 /** An entry defaults to free text, logged one minute after the previous entry. */

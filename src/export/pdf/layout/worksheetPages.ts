@@ -9,15 +9,15 @@ import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
 
 export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
-  const { values, drawings, period } = form;
+  const { values, drawings, periodContext } = form;
   const template = getWorksheetTemplate(form.code);
   const overlay = new FormOverlay(template, form);
 
   for (const field of template.fields) {
-    const text = getDisplayText(template, field, values, period);
+    const text = getDisplayText(template, field, values, periodContext);
     const drawing = drawings[field.id];
     if (text) {
-      const hasWarning = getFieldWarning(template, field, values, period) !== null;
+      const hasWarning = getFieldWarning(template, field, values, periodContext) !== null;
       overlay.addFieldText(field, text, hasWarning ? PAPER_COLORS.warning : PAPER_COLORS.entry);
     } else if (values[field.id] === true) {
       overlay.addElement(field.page, { type: 'checkMark', rect: field });
@@ -30,7 +30,9 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
     overlay.addText(table.overflowNote, getOverflowNote(table, values) ?? '');
   }
 
-  const addedRowTables = getContinuationTables(template, values, period).map(createAddedRowTable);
+  const addedRowTables = getContinuationTables(template, values, periodContext).map(
+    createAddedRowTable,
+  );
   const tables = [...overlay.getRemainderTables(), ...addedRowTables];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
 }

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import CheckboxRow from '../../../components/CheckboxRow';
 import PeriodSheet from '../../../components/period/PeriodSheet';
 import { createId } from '../../../domain/id';
 import type { OperationalPeriod } from '../../../domain/incident';
 import { getNextPeriodRange, getWallClockMinutes } from '../../../domain/periods';
+import { startNextPeriodWithCopy } from '../../../redux/copyForward/thunks';
 import { useAppDispatch } from '../../../redux/hooks';
 import { startNextPeriod } from '../../../redux/incidents/thunks';
 
@@ -17,21 +19,30 @@ export default function NextPeriodSheet({ latestPeriod, onClose }: Props): React
   const [periodId] = useState(createId);
   // The new period becomes `latestPeriod` just before the sheet closes.
   const [previousPeriod] = useState(latestPeriod);
+  const [isCarryingOver, setIsCarryingOver] = useState(false);
+  const startPeriod = isCarryingOver ? startNextPeriodWithCopy : startNextPeriod;
   const { incidentId, index: previousIndex } = previousPeriod;
   const periodIndex = previousIndex + 1;
   const title = `Start OP ${periodIndex}`;
   return (
     <PeriodSheet
       title={title}
-      description={`OP ${periodIndex} starts with empty worksheets and checklists. Patient counts, rosters and open issues stay on file in the previous period, OP ${previousIndex}.`}
+      description={`OP ${periodIndex} starts with empty worksheets and checklists, and OP ${previousIndex} stays on file. Units, divisions, alerts and the PAR clock carry on.`}
       saveLabel={title}
       incidentId={incidentId}
       periodIndex={periodIndex}
       draftKey={`${incidentId}/nextPeriod/${previousPeriod.id}`}
       linkedMinutes={getWallClockMinutes(previousPeriod)}
       initialDraft={{ ...getNextPeriodRange(previousPeriod), completedBy: '' }}
-      onSave={input => dispatch(startNextPeriod(incidentId, periodId, input))}
+      onSave={input => dispatch(startPeriod(incidentId, periodId, input))}
       onClose={onClose}
-    />
+    >
+      <CheckboxRow
+        title="Carry over standing information"
+        caption="Copies locations, contacts, hazards, sketches, open objectives and requests, and unreleased resources on all worksheets."
+        isChecked={isCarryingOver}
+        onToggle={() => setIsCarryingOver(!isCarryingOver)}
+      />
+    </PeriodSheet>
   );
 }

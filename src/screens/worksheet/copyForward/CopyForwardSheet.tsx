@@ -1,55 +1,100 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/ui/AppText';
-import Button from '../../../components/ui/Button';
-import Sheet from '../../../components/ui/Sheet';
+import CheckboxRow from '../../../components/CheckboxRow';
+import { AppText, Button, Sheet } from '../../../components/ui';
+import type { CopyableSection } from '../../../domain/copyForward';
 import { formatCount } from '../../../domain/plural';
-import type { CopySource } from '../../../redux/copyForward/thunks';
-import SectionOption from './SectionOption';
+import { FIELDS, parseCollection, STROKES } from '../../../domain/records/collections';
 
 interface Props {
-  source: CopySource;
-  /** Receives `source` with only the chosen sections. */
-  onCopy: (source: CopySource) => void;
+  title: string;
+  sections: CopyableSection[];
+  onCopy: (chosenSections: CopyableSection[]) => void;
+  /** Undefined when there is no copy to undo. */
+  onUndo: (() => void) | undefined;
   onClose: () => void;
 }
 
-export default function CopyForwardSheet({ source, onCopy, onClose }: Props): ReactElement {
+export default function CopyForwardSheet(props: Props): ReactElement {
+  const { title, sections, onCopy, onUndo, onClose } = props;
   const [isSkippedById, setIsSkippedById] = useState<Record<string, boolean>>({});
-  const sections = source.sections.filter(({ section }) => !isSkippedById[section.id]);
+  const chosenSections = sections.filter(({ section }) => !isSkippedById[section.id]);
+  const undoButton = onUndo && (
+    <Button variant="secondary" icon="undo" label="Undo last copy" onPress={onUndo} />
+  );
+
+  if (sections.length === 0) {
+    return (
+      <Sheet
+        title={title}
+        onClose={onClose}
+        footer={
+          <>
+            {undoButton}
+            <Button label="Done" onPress={onClose} />
+          </>
+        }
+      >
+        <AppText color="textSecondary">
+          Nothing to copy. Earlier OPs hold no standing information that this worksheet lacks.
+        </AppText>
+      </Sheet>
+    );
+  }
+
+  const copyButton = (
+    <Button
+      label={
+        chosenSections.length > 0
+          ? `Copy ${formatCount(chosenSections.length, 'section')}`
+          : 'Choose a section'
+      }
+      isDisabled={chosenSections.length === 0}
+      onPress={() => onCopy(chosenSections)}
+    />
+  );
   return (
     <Sheet
-      title={`Copy from OP ${source.periodIndex}`}
+      title={title}
       onClose={onClose}
       footer={
-        <Button
-          label={
-            sections.length > 0
-              ? `Copy ${formatCount(sections.length, 'section')}`
-              : 'Choose a section'
-          }
-          isDisabled={sections.length === 0}
-          onPress={() => onCopy({ ...source, sections })}
-        />
+        <>
+          {undoButton}
+          {copyButton}
+        </>
       }
     >
       <AppText color="textSecondary">
-        Choose what still applies. Times, benchmarks, logs and PAR results stay in OP{' '}
-        {source.periodIndex}.
+        Choose what still applies. Only empty boxes are filled. Benchmarks, logs and whatever is
+        met, closed, lifted or released stay behind.
       </AppText>
       <View>
-        {source.sections.map(({ section, fields }) => (
-          <SectionOption
-            key={section.id}
-            section={section}
-            fields={fields}
-            isChecked={!isSkippedById[section.id]}
-            onToggle={() =>
-              setIsSkippedById(current => ({ ...current, [section.id]: !current[section.id] }))
-            }
-          />
-        ))}
+        {sections.map(copyable => {
+          const { id, title: sectionTitle } = copyable.section;
+          return (
+            <CheckboxRow
+              key={id}
+              title={sectionTitle}
+              caption={summarizeSection(copyable)}
+              isChecked={!isSkippedById[id]}
+              onToggle={() => setIsSkippedById(current => ({ ...current, [id]: !current[id] }))}
+            />
+          );
+        })}
       </View>
     </Sheet>
   );
+}
+
+/** Returns text such as "3 fields, 2 rows from OP 1". */
+function summarizeSection({ records, periodIndex }: CopyableSection): string {
+  const names = records.map(record => parseCollection(record.collection).name);
+  const fieldCount = names.filter(name => name === FIELDS).length;
+  const rowCount = records.filter(record => record.position !== null).length;
+  const counts = [
+    fieldCount > 0 && formatCount(fieldCount, 'field'),
+    rowCount > 0 && formatCount(rowCount, 'row'),
+    names.includes(STROKES) && '1 sketch',
+  ];
+  return `${counts.filter(Boolean).join(', ')} from OP ${periodIndex}`;
 }
