@@ -128,6 +128,16 @@ test.describe('a sketch with one stroke', () => {
     expect(await getStrokeAspectRatio(page)).toBeCloseTo(portraitRatio, 1);
   });
 
+  test('keeps a stroke in progress through a rotation', async ({ page }) => {
+    await getSketchPad(page).hover({ force: true });
+    await page.mouse.down();
+    await page.getByTestId('live-stroke').waitFor();
+
+    await page.setViewportSize({ width: 844, height: 390 });
+
+    await expectStrokeCount(page, 2);
+  });
+
   test('zooms with two fingers without drawing', async ({ page }) => {
     const pad = (await getSketchPad(page).boundingBox())!;
 
