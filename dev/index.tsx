@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { deviceControls } from './previewControls';
 import { sqliteWorker } from './standIns/database';
-import { keepInputFocusOnClick } from './standIns/keyboard';
+import { addCurrentlyFocusedInput, keepInputFocusOnClick } from './standIns/keyboard';
 import { previewServices } from './standIns/previewServices';
 
 const root = createRoot(document.querySelector('#root')!);
@@ -32,6 +32,7 @@ async function startPreview(): Promise<void> {
   await Promise.all([sqliteWorker.initialize(), ...[...document.fonts].map(font => font.load())]);
   window.previewControls = { ...deviceControls, loadSampleIncidents };
   keepInputFocusOnClick();
+  addCurrentlyFocusedInput();
   showApp();
 }
 

@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import type { Unsubscribe } from '../../src/services/deviceServices';
 
 const TEXT_INPUT_SELECTOR = 'textarea, input:not(.date-time-picker)';
@@ -30,5 +31,12 @@ export function keepInputFocusOnClick(): void {
     if (isTyping && !(event.target as Element).matches('input, textarea')) {
       event.preventDefault();
     }
+  });
+}
+
+/** react-native-web has only the predecessor of `currentlyFocusedInput`. */
+export function addCurrentlyFocusedInput(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement?.closest(TEXT_INPUT_SELECTOR),
   });
 }

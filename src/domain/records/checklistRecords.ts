@@ -7,7 +7,7 @@ import type { ChecklistRole } from '../template';
 import { getLogCollection, getOfficersCollection } from './collections';
 import { writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
-import { readText, type IncidentRecord } from './record';
+import { readText, type IncidentRecord, type RecordKey } from './record';
 
 /** Identifies one position's checklist in one operational period. */
 export interface RunKey {
@@ -57,6 +57,10 @@ export function getChecklistRun(data: IncidentData, key: RunKey): ChecklistRun |
   const logRecords = getPeriodRecords(data, key.periodId, getLogCollection(key.role));
   const officers = getPeriodRecords(data, key.periodId, getOfficersCollection(key.role));
   return logRecords.length + officers.length > 0 ? readRun(logRecords, officers) : undefined;
+}
+
+export function getLogEntryKey({ periodId, role }: RunKey, id: string): RecordKey {
+  return { periodId, collection: getLogCollection(role), id };
 }
 
 export function addLogEntry(

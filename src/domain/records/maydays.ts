@@ -8,13 +8,7 @@ import {
   MAYDAYS,
 } from './collections';
 import { findRecord, getLiveRecords, type IncidentData, type RecordList } from './incidentData';
-import {
-  compareBySequence,
-  getChangeSequence,
-  hasValues,
-  readTime,
-  type IncidentRecord,
-} from './record';
+import { compareBySequence, getChangeSequence, readTime, type IncidentRecord } from './record';
 import { isRowFilled } from './rows';
 
 /** "Mayday cleared" in CW-F's column of actions that name no single Mayday. */
@@ -33,7 +27,7 @@ export function getMaydays(data: IncidentData): RecordList {
 
 /** The shared time closes only a Mayday that was both recorded and received before it. */
 function isClosedBy(mayday: IncidentRecord, sharedCleared: IncidentRecord | undefined): boolean {
-  if (!sharedCleared || !hasValues(sharedCleared)) {
+  if (!sharedCleared?.values[FIELD_VALUE_KEY]) {
     return false;
   }
   const receivedAt = readTime(mayday, 'received');

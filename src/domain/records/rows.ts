@@ -1,25 +1,33 @@
 import { createId } from '../id';
 import { memoizeByIdentity } from '../memoize';
 import type { FieldValue, FieldValues } from '../worksheet';
-import { FIELD_VALUE_KEY, FIELDS, parseCollection } from './collections';
+import { FIELD_VALUE_KEY, FIELDS, MAYDAYS, parseCollection } from './collections';
 import { isChangedBy, writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData } from './incidentData';
 import type { IncidentRecord, RecordKey, RecordPatch } from './record';
+import { STRUCK_OUT_KEY } from './timeHistory';
 
 export type TableKey = Omit<RecordKey, 'id'>;
 
 /** Values that a row holds beside those of its boxes. */
-const HIDDEN_KEYS = new Set(['unitId', 'struckOutAt']);
+function isHiddenKey(key: string): boolean {
+  return key === 'unitId' || key.startsWith(STRUCK_OUT_KEY);
+}
+
+/** A struck-out row leaves its form and frees its position. A Mayday keeps its number. */
+function isOffForm(record: IncidentRecord): boolean {
+  return STRUCK_OUT_KEY in record.values && parseCollection(record.collection).name !== MAYDAYS;
+}
 
 /** Returns what the boxes of a field record or a table row show, keyed by field id. */
 export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldValues => {
   const { name } = parseCollection(record.collection);
   const prefix = name === FIELDS ? '' : `${name}.${record.position}.`;
   const boxValues: Record<string, FieldValue> = {};
-  for (const [key, value] of Object.entries(record.values)) {
+  for (const [key, value] of Object.entries(isOffForm(record) ? {} : record.values)) {
     if (Array.isArray(value)) {
       value.forEach(optionId => (boxValues[prefix + optionId] = true));
-    } else if (!HIDDEN_KEYS.has(key)) {
+    } else if (!isHiddenKey(key)) {
       const fieldId = name === FIELDS && key === FIELD_VALUE_KEY ? record.id : prefix + key;
       boxValues[fieldId] = value === true || String(value);
     }
@@ -28,7 +36,7 @@ export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldVal
 });
 
 export function isRowFilled(record: IncidentRecord): boolean {
-  return Object.keys(record.values).some(key => !HIDDEN_KEYS.has(key));
+  return !isOffForm(record) && Object.keys(record.values).some(key => !isHiddenKey(key));
 }
 
 /** Returns the position after the last filled row. */

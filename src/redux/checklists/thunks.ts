@@ -1,5 +1,13 @@
 import type { Officer } from '../../domain/checklist';
-import { addLogEntry, writeLogText, writeOfficer } from '../../domain/records/checklistRecords';
+import {
+  addLogEntry,
+  getLogEntryKey,
+  writeLogText,
+  writeOfficer,
+} from '../../domain/records/checklistRecords';
+import { writeRecord } from '../../domain/records/edit';
+import type { ChecklistRole } from '../../domain/template';
+import type { Timestamp } from '../../domain/timestamp';
 import { saveEdit, saveKeystroke } from '../records/editThunks';
 import type { AppThunk } from '../store';
 import { selectLogEntry, selectTaskCheck, type RunKey } from './selectors';
@@ -37,6 +45,32 @@ export function saveNote(runKey: RunKey, { entryId, taskId, text }: NoteInput): 
             ? writeLogText(edit, runKey, entryId, text)
             : addLogEntry(edit, runKey, { id: entryId, taskId, action: 'note', text }),
         ),
+      );
+    }
+  };
+}
+
+/** Gives the entry the time that its text started with. It keeps the time it was entered. */
+export function backdateLogEntry(
+  runKey: RunKey,
+  entryId: string,
+  values: { at: Timestamp; text: string },
+): AppThunk {
+  return saveEdit(runKey.periodId, edit =>
+    writeRecord(edit, getLogEntryKey(runKey, entryId), values),
+  );
+}
+
+/** Moves the free-text entry that is being typed to the log of `role`. */
+export function moveLogEntry(runKey: RunKey, entryId: string, role: ChecklistRole): AppThunk {
+  return (dispatch, getState) => {
+    const entry = selectLogEntry(getState(), runKey, entryId);
+    if (entry && role !== runKey.role) {
+      dispatch(
+        saveEdit(runKey.periodId, edit => {
+          writeLogText(edit, runKey, entryId, '');
+          addLogEntry(edit, { ...runKey, role }, entry);
+        }),
       );
     }
   };

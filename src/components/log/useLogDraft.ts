@@ -1,0 +1,82 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { splitLeadingTime } from '../../domain/activityLog/leadingTime';
+import { createId } from '../../domain/id';
+import { MS_PER_MINUTE, type Timestamp } from '../../domain/timestamp';
+import { selectLogEntry, type RunKey } from '../../redux/checklists/selectors';
+import { backdateLogEntry, saveNote } from '../../redux/checklists/thunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
+import { flushChanges } from '../../redux/records/editThunks';
+import { warnIfTooLong } from '../warnIfTooLong';
+
+/** Long enough for a radio exchange in mid-sentence. Later typing is another event. */
+export const IDLE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
+
+export interface LogDraft {
+  /** The log entry that the next keystroke inserts or updates. */
+  entryId: string;
+  text: string;
+  /** The entry's time. Undefined before the first keystroke. */
+  startedAt: Timestamp | undefined;
+  /** The time that `text` starts with. */
+  leadingTime: Timestamp | undefined;
+  changeText: (text: string) => void;
+  /** Makes the entry immutable and empties the input. */
+  finishEntry: () => void;
+  /** Like `finishEntry`, but moves `leadingTime` from the entry's text to its time. */
+  finishAtLeadingTime: () => void;
+}
+
+/** Autosaves the text of a log input as one free-text entry, dated by its first keystroke. */
+export function useLogDraft(runKey: RunKey): LogDraft {
+  const dispatch = useAppDispatch();
+  const [{ entryId, text }, setEntry] = useState(() => ({ entryId: createId(), text: '' }));
+  const lastKeystrokeMsRef = useRef(0);
+  const period = useAppSelector(state => selectPeriod(state, runKey.periodId));
+  const startedAt = useAppSelector(state =>
+    text ? selectLogEntry(state, runKey, entryId)?.at : undefined,
+  );
+  const timedEntry = startedAt && period && splitLeadingTime(text, { typedAt: startedAt, period });
+
+  const finishEntry = useCallback(() => {
+    setEntry({ entryId: createId(), text: '' });
+    dispatch(flushChanges());
+  }, [dispatch]);
+
+  useEffect(() => {
+    const timeout = text ? setTimeout(finishEntry, IDLE_TIMEOUT_MS) : undefined;
+    return () => clearTimeout(timeout);
+  }, [text, finishEntry]);
+
+  // An input that unmounts sends no blur event.
+  useEffect(
+    () => () => {
+      dispatch(flushChanges());
+    },
+    [dispatch],
+  );
+
+  function changeText(typedText: string): void {
+    if (warnIfTooLong('A log entry', typedText)) {
+      return;
+    }
+    // Timers stop while the device sleeps, so the timeout can be overdue.
+    const isIdle = text !== '' && Date.now() - lastKeystrokeMsRef.current >= IDLE_TIMEOUT_MS;
+    const addedText = typedText.startsWith(text) ? typedText.slice(text.length) : typedText;
+    const entry = isIdle ? { entryId: createId(), text: addedText } : { entryId, text: typedText };
+    lastKeystrokeMsRef.current = Date.now();
+    dispatch(saveNote(runKey, { ...entry, taskId: null }));
+    // Whatever is typed after erasing everything is a new event, with its own time.
+    setEntry(entry.text.trim() === '' ? { entryId: createId(), text: '' } : entry);
+  }
+
+  function finishAtLeadingTime(): void {
+    if (timedEntry) {
+      dispatch(backdateLogEntry(runKey, entryId, timedEntry));
+    }
+    finishEntry();
+  }
+
+  const leadingTime = timedEntry ? timedEntry.at : undefined;
+  return { entryId, text, startedAt, leadingTime, changeText, finishEntry, finishAtLeadingTime };
+}

@@ -1,0 +1,165 @@
+import moment from 'moment';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseMinuteOfDay } from '../../domain/fields/timeOfDay';
+import { resolveTypedTime } from '../../domain/fields/typedTime';
+import {
+  formatDate,
+  formatTime,
+  getEpochMs,
+  MS_PER_MINUTE,
+  toTimestamp,
+  type Timestamp,
+} from '../../domain/timestamp';
+import { useNow } from '../../hooks/useNow';
+import { sizes, spacing } from '../../theme/metrics';
+import { fonts, MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { AppText, Button, FieldMessage, TextField } from '../ui';
+
+const STEP_MINUTES = [-5, -1, 1, 5];
+
+interface TimeDraft {
+  dateText: string;
+  timeText: string;
+  /** The latest time that the texts resolved to. */
+  lastValidTime: Timestamp;
+  isValid: boolean;
+  /** Until the user types a date, it follows the time across midnight. */
+  isDateTyped: boolean;
+}
+
+function createTimeDraft(time: Timestamp): TimeDraft {
+  return {
+    dateText: formatDate(time),
+    timeText: formatTime(time),
+    lastValidTime: time,
+    isValid: true,
+    isDateTyped: false,
+  };
+}
+
+interface TimeDraftState {
+  draft: TimeDraft;
+  /** Null while the texts are not a date and a time. */
+  time: Timestamp | null;
+  changeTexts: (texts: Partial<Pick<TimeDraft, 'dateText' | 'timeText'>>) => void;
+  addMinutes: (minutes: number) => void;
+}
+
+export function useTimeDraft(initialTime: Timestamp): TimeDraftState {
+  const [draft, setDraft] = useState(() => createTimeDraft(initialTime));
+
+  const changeTexts: TimeDraftState['changeTexts'] = texts => {
+    const next = { ...draft, ...texts, isDateTyped: draft.isDateTyped || 'dateText' in texts };
+    const text = next.isDateTyped
+      ? `${normalizeDate(next.dateText)} ${next.timeText}`
+      : next.timeText;
+    const period = { start: initialTime, end: initialTime };
+    const time = resolveTypedTime(text, {
+      typedAt: initialTime,
+      period,
+      replacedTime: initialTime,
+    });
+    setDraft({
+      ...next,
+      dateText: time && !next.isDateTyped ? formatDate(time) : next.dateText,
+      lastValidTime: time ?? draft.lastValidTime,
+      isValid: time !== null,
+    });
+  };
+
+  function addMinutes(minutes: number): void {
+    setDraft(({ lastValidTime }) =>
+      createTimeDraft(toTimestamp(moment.parseZone(lastValidTime).add(minutes, 'minutes'))),
+    );
+  }
+
+  return { draft, time: draft.isValid ? draft.lastValidTime : null, changeTexts, addMinutes };
+}
+
+/** Accepts `2027-1-9`, `20270109` and `1/9/2027` too. Returns "Invalid date" for other text. */
+function normalizeDate(text: string): string {
+  const formats = ['YYYY-MM-DD', 'YYYY-M-D', 'YYYYMMDD', 'MM/DD/YYYY', 'M/D/YYYY'];
+  return moment.utc(text.trim(), formats, true).format('YYYY-MM-DD');
+}
+
+interface Props extends TimeDraftState {
+  /** Shown while the time has no error or warning. */
+  hint: string;
+}
+
+/** Edits an event's date and time by typing, or in steps of 1 and 5 minutes. */
+export default function TimeEditor(props: Props): ReactElement {
+  const { draft, time, changeTexts, addMinutes, hint } = props;
+  const nextMinuteMs = (Math.floor(useNow(MS_PER_MINUTE) / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;
+  const inputProps = {
+    isLabelHidden: true,
+    keyboardType: 'numbers-and-punctuation',
+    returnKeyType: 'done',
+    autoCorrect: false,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    style: styles.field,
+  } as const;
+
+  function renderMessage(): ReactElement {
+    if (!time) {
+      const isTimeValid = parseMinuteOfDay(draft.timeText) !== null;
+      const example = isTimeValid
+        ? `date such as ${formatDate(draft.lastValidTime)}`
+        : 'time such as 14:30';
+      return <FieldMessage message={`Enter a ${example}.`} />;
+    }
+    return getEpochMs(time) >= nextMinuteMs ? (
+      <FieldMessage tone="warning" message="This time is in the future." />
+    ) : (
+      <AppText color="textSecondary">{hint}</AppText>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <TextField
+          {...inputProps}
+          label="Date"
+          value={draft.dateText}
+          onChangeText={dateText => changeTexts({ dateText })}
+          inputStyle={styles.dateInput}
+        />
+        <TextField
+          {...inputProps}
+          label="Time"
+          value={draft.timeText}
+          onChangeText={timeText => changeTexts({ timeText })}
+          selectTextOnFocus
+          inputStyle={styles.timeInput}
+        />
+      </View>
+      <View style={styles.row}>
+        {STEP_MINUTES.map(minutes => (
+          <Button
+            key={minutes}
+            label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)} min`}
+            variant="secondary"
+            isCompact
+            isRepeatable
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            onPress={() => addMinutes(minutes)}
+            style={styles.step}
+          />
+        ))}
+      </View>
+      <View style={styles.message}>{renderMessage()}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+  dateInput: { height: 60 },
+  timeInput: { height: 60, paddingVertical: 0, fontFamily: fonts.black, fontSize: 28 },
+  step: { flex: 1, minHeight: sizes.mainButton, paddingHorizontal: 0 },
+  // Two lines are reserved, so that a warning does not move the step buttons of a bottom sheet.
+  message: { minHeight: 42, justifyContent: 'center' },
+});
