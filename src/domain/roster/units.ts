@@ -16,7 +16,7 @@ import {
   parseLocation,
   type Assignment,
 } from './assignments';
-import { getUnitKey } from './unitNames';
+import { areUnitNamesSimilar, getUnitKey } from './unitNames';
 
 /** The values of a unit's record. The first five are the columns of the PAR form's Units table. */
 export type UnitValues = {
@@ -113,6 +113,11 @@ export function findUnitByName(units: readonly Unit[], name: string): Unit | und
   const key = getUnitKey(name);
   const matches = units.filter(unit => getUnitKey(unit.name) === key);
   return matches.find(unit => !unit.isReleased) ?? matches[0];
+}
+
+/** Finds the unit that `name` equals, or else one that it may abbreviate or spell out. */
+export function findSimilarUnit(units: readonly Unit[], name: string): Unit | undefined {
+  return findUnitByName(units, name) ?? units.find(unit => areUnitNamesSimilar(unit.name, name));
 }
 
 /** Returns text such as "8 on scene · 29 personnel". */

@@ -1,22 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { BottomBar, Button, Sheet, showToast } from '../../../../components/ui';
+import ParReasonSheet from '../../../../components/rollCall/ParReasonSheet';
+import { BottomBar, Button, showToast } from '../../../../components/ui';
 import type { IncidentData } from '../../../../domain/records/incidentData';
 import { getRoundLimitError, getUnitsToCall } from '../../../../domain/rollCall/roundEdits';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { callPar } from '../../../../redux/rollCall/thunks';
-import ChoiceGrid from '../ChoiceGrid';
-
-/** The triggers that the form prints. */
-const TRIGGERS = [
-  'Interval',
-  'Mayday or missing member',
-  'Strategy change',
-  'Evacuation',
-  'Collapse, flashover or explosion',
-  'Primary all clear',
-  'Under control',
-  'Command’s request',
-];
 
 interface Props {
   periodId: string;
@@ -37,13 +25,10 @@ export default function StartRoundBar({ periodId, data }: Props): ReactElement {
         onPress={() => (limitError ? showToast(limitError, 'warning') : setIsChoosing(true))}
       />
       {isChoosing && (
-        <Sheet title="Reason for this PAR" onClose={() => setIsChoosing(false)}>
-          <ChoiceGrid
-            choices={TRIGGERS}
-            columnCount={2}
-            onChoose={trigger => dispatch(callPar(periodId, trigger))}
-          />
-        </Sheet>
+        <ParReasonSheet
+          onChoose={trigger => dispatch(callPar(periodId, trigger))}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </BottomBar>
   );

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
+import ChoiceGrid from '../../../../components/ChoiceGrid';
 import { ActionMenu, AppText, Button, Sheet, type MenuAction } from '../../../../components/ui';
+import UnitSheet from '../../../../components/units/UnitSheet';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { saveAnswer, saveFullCrew } from '../../../../redux/rollCall/thunks';
-import ChoiceGrid from '../ChoiceGrid';
-import UnitSheet from '../units/UnitSheet';
 import MemberRow, { type MemberSummary } from './MemberRow';
 
 const CREW_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];

@@ -2,9 +2,9 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../../components/icons/Icon';
 import { Badge, Divider, ListRow } from '../../../../components/ui';
+import UnitSheet from '../../../../components/units/UnitSheet';
 import type { IncidentData } from '../../../../domain/records/incidentData';
 import { getUnits } from '../../../../domain/roster/units';
-import UnitSheet from './UnitSheet';
 
 interface Props {
   periodId: string;

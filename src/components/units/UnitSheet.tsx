@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { AppText, Button, ConfirmDialog, DiscardDialog, Sheet } from '../../../../components/ui';
-import { hasErrors } from '../../../../domain/incidentValidation';
-import type { Edit } from '../../../../domain/records/edit';
-import { getPeriod } from '../../../../domain/records/incidentData';
-import { toUnitDraft, validateUnit, writeUnitDraft } from '../../../../domain/roster/unitDraft';
+import { AppText, Button, ConfirmDialog, DiscardDialog, Sheet } from '../ui';
+import { hasErrors } from '../../domain/incidentValidation';
+import type { Edit } from '../../domain/records/edit';
+import { getPeriod } from '../../domain/records/incidentData';
+import { toUnitDraft, validateUnit, writeUnitDraft } from '../../domain/roster/unitDraft';
 import {
   canRemoveUnit,
   getReleaseValues,
   removeUnit,
   updateUnit,
-} from '../../../../domain/roster/unitEdits';
-import { areUnitNamesSimilar } from '../../../../domain/roster/unitNames';
-import { findUnitByName, getUnit, getUnits, type Unit } from '../../../../domain/roster/units';
-import { useStoredDraft } from '../../../../hooks/useStoredDraft';
-import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
-import { saveEdit } from '../../../../redux/records/editThunks';
-import { selectDataOfPeriod } from '../../../../redux/records/selectors';
+} from '../../domain/roster/unitEdits';
+import { findSimilarUnit, getUnit, getUnits, type Unit } from '../../domain/roster/units';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { saveEdit } from '../../redux/records/editThunks';
+import { selectDataOfPeriod } from '../../redux/records/selectors';
+import SameUnitSheet from './SameUnitSheet';
 import UnitFields from './UnitFields';
 
 interface Props {
@@ -50,10 +50,7 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
   }
 
   function saveUnit({ togglesReleased = false } = {}): void {
-    const units = unit ? [] : getUnits(data);
-    const match =
-      findUnitByName(units, draft.name) ??
-      units.find(({ name }) => areUnitNamesSimilar(name, draft.name));
+    const match = unit ? undefined : findSimilarUnit(getUnits(data), draft.name);
     if (hasErrors(errors)) {
       setAreErrorsShown(true);
     } else if (match) {
@@ -113,19 +110,16 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
         )}
       </Sheet>
       {similarUnit && (
-        <Sheet title={`Is this ${similarUnit.name}?`} onClose={() => setSimilarUnit(undefined)}>
-          <AppText color="textSecondary">
-            {`${similarUnit.name} is already on the roster. Mutual aid can bring a second unit of that name.`}
-          </AppText>
-          <Button label="Same unit" onPress={() => saveAsKnownUnit(similarUnit)} />
-          <Button
-            label="Another unit"
-            variant="secondary"
-            onPress={() =>
-              saveAndClose(edit => writeUnitDraft(edit, periodId, { draft, initialDraft }))
-            }
-          />
-        </Sheet>
+        <SameUnitSheet
+          name={draft.name.trim()}
+          similarUnit={similarUnit}
+          onAnswer={isSameUnit =>
+            isSameUnit
+              ? saveAsKnownUnit(similarUnit)
+              : saveAndClose(edit => writeUnitDraft(edit, periodId, { draft, initialDraft }))
+          }
+          onClose={() => setSimilarUnit(undefined)}
+        />
       )}
       {dialog === 'discard' && <DiscardDialog onDiscard={closeSheet} onClose={closeDialog} />}
       {dialog === 'remove' && unit && (

@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
-import { TextField } from '../../../../components/ui';
-import type { DraftErrors } from '../../../../domain/incidentValidation';
-import type { UnitDraft } from '../../../../domain/roster/unitDraft';
-import { useStoredDraft } from '../../../../hooks/useStoredDraft';
-import { commonStyles } from '../../../../theme/commonStyles';
-import { spacing } from '../../../../theme/metrics';
+import { TextField } from '../ui';
+import type { DraftErrors } from '../../domain/incidentValidation';
+import type { UnitDraft } from '../../domain/roster/unitDraft';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
 
 interface Props {
   draftKey: string;
