@@ -4,7 +4,13 @@ import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
 import { visitShareSheets } from './shareScenarios';
-import { visitCanvas, visitCopyForward, visitFieldList, visitSketch } from './worksheetScenarios';
+import {
+  visitCanvas,
+  visitCopyForward,
+  visitFieldList,
+  visitSketch,
+  visitTruncatedMatch,
+} from './worksheetScenarios';
 
 /** The screenshots and the accessibility test both cover every state that these reach. */
 export const SCENARIOS = {
@@ -12,6 +18,7 @@ export const SCENARIOS = {
   detail: visitIncidentDetail,
   'longest-text': visitLongestText,
   canvas: visitCanvas,
+  'truncated-match': visitTruncatedMatch,
   'field-list': visitFieldList,
   copy: visitCopyForward,
   sketch: visitSketch,

@@ -67,6 +67,23 @@ export const visitFieldList: Scenario = async (page, inspectState) => {
   }
 };
 
+export const visitTruncatedMatch: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Dock Street');
+  await openWorksheet(page, 'CW-F');
+  await tapPageRect(page, getFieldCell('sizeUp.address'));
+  await getInput(page, 'Address').fill(
+    '410 Dock Street, rear of the old cannery. Enter from Water Street past the rail spur, then ' +
+      'the second gate on the left. The Knox box is beside the north loading door.',
+  );
+  await getButton(page, 'Done').click();
+  await goBack(page);
+  await getButton(page, 'Search').click();
+  await getInput(page, 'Search').fill('north loading');
+  await getButton(page, /north loading door/).click();
+  await waitForFormPage(page);
+  await inspectState('excerpt');
+};
+
 export const visitCopyForward: Scenario = async (page, inspectState) => {
   await openSampleIncident(page, 'Cedar Creek');
   await startNextPeriod(page);
