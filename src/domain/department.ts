@@ -1,3 +1,6 @@
+import { createId } from './id';
+import type { Arrival } from './roster/arrivals';
+import { getUnitKey } from './roster/unitNames';
 import type { ChecklistRole } from './template';
 
 export interface SavedUnit {
@@ -36,3 +39,40 @@ export const DEFAULT_DEPARTMENT: Department = {
   parIntervalMinutes: null,
   workPeriodMinutes: null,
 };
+
+export function findByName<Item extends { name: string }>(
+  items: readonly Item[],
+  name: string,
+): Item | undefined {
+  const key = getUnitKey(name);
+  return items.find(item => getUnitKey(item.name) === key);
+}
+
+/** Saves each new name. A saved unit takes a crew only if its usual crew is unknown. */
+export function addSavedUnits(department: Department, arrivals: readonly Arrival[]): Department {
+  const knownUnits = department.units.map(unit => ({
+    ...unit,
+    crewCount: unit.crewCount ?? findByName(arrivals, unit.name)?.crewCount ?? null,
+  }));
+  const newUnits = arrivals
+    .filter(({ name }) => !findByName(knownUnits, name))
+    .map(({ name, crewCount }) => ({ id: createId(), name, crewCount }));
+  return { ...department, units: [...knownUnits, ...newUnits] };
+}
+
+/** The unit also leaves its groups. */
+export function removeSavedUnit(department: Department, unitId: string): Department {
+  return {
+    ...department,
+    units: department.units.filter(({ id }) => id !== unitId),
+    groups: department.groups.map(group => ({
+      ...group,
+      unitIds: group.unitIds.filter(id => id !== unitId),
+    })),
+  };
+}
+
+/** Replaces the item that has the id of `item`, or else appends `item`. */
+export function putItem<Item extends { id: string }>(items: readonly Item[], item: Item): Item[] {
+  return [...new Map([...items, item].map(entry => [entry.id, entry])).values()];
+}

@@ -1,7 +1,10 @@
+import type { BoardTarget } from '../board/kinds';
 import { memoizeByArguments } from '../memoize';
 import { COMMAND_WORKSHEET_CODES, DIVISIONS, getCollection } from '../records/collections';
+import { writeRecord, type Edit } from '../records/edit';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { compareBySequence, readText, type IncidentRecord } from '../records/record';
+import { appendRow } from '../records/rows';
 import { getUnitKey } from './unitNames';
 
 export interface Division {
@@ -32,4 +35,23 @@ function getDivisionsByKey(data: IncidentData): ReadonlyMap<string, Division> {
 
 export function findDivision(data: IncidentData, name: string): Division | undefined {
   return getDivisionsByKey(data).get(getUnitKey(name));
+}
+
+export function getDivisions(data: IncidentData): Division[] {
+  return [...getDivisionsByKey(data).values()];
+}
+
+/** A division of an earlier period or another worksheet gets a new row, and keeps its old one. */
+export function writeDivision(
+  edit: Edit,
+  { periodId, templateCode }: BoardTarget,
+  values: Omit<Division, 'record'>,
+): void {
+  const collection = getCollection(templateCode, DIVISIONS);
+  const record = findDivision(edit.data, values.name)?.record;
+  if (record?.periodId === periodId && record.collection === collection) {
+    writeRecord(edit, record, { supervisor: values.supervisor, channel: values.channel });
+  } else {
+    appendRow(edit, { periodId, collection }, values);
+  }
 }

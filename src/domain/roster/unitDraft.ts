@@ -9,6 +9,7 @@ import { getChangedValues } from '../records/revisions';
 import { listUnits } from '../rollCall/roundEdits';
 import { formatLocation } from './assignments';
 import { addUnit, updateUnit } from './unitEdits';
+import { collapseSpaces } from './unitNames';
 import { getUnit, getUnits, type Unit, type UnitValues } from './units';
 
 /** A unit as typed. */
@@ -31,7 +32,7 @@ export function toUnitDraft(unit: Unit | undefined): UnitDraft {
 
 function toUnitValues(draft: UnitDraft): UnitValues {
   return {
-    unit: draft.name.trim().replace(/\s+/g, ' '),
+    unit: collapseSpaces(draft.name),
     crewCount: parseCount(draft.crew) ?? draft.crew.trim(),
     assignment: draft.assignment.trim(),
     leader: draft.leader.trim(),

@@ -35,11 +35,25 @@ function moveLocationToAssignment(edit: Edit, record: IncidentRecord): void {
   }
 }
 
+/** The open row shows the current crew, unless its crew is split across several columns. */
+function copyCrewToAssignment(edit: Edit, record: IncidentRecord): void {
+  const { assignment, crewCount } = getUnit(edit.data, record.id);
+  if (assignment?.isOpen && assignment.record.periodId === record.periodId && crewCount !== null) {
+    const [crewKey, ...otherKeys] = getAssignmentColumns(assignment.record.collection).crew;
+    if (otherKeys.every(key => !(key in assignment.record.values))) {
+      writeRecord(edit, assignment.record, { [crewKey]: crewCount });
+    }
+  }
+}
+
 /** Passes a change of the unit's `record` on to its assignment and to the open round. */
 function propagateUnitChange(edit: Edit, record: IncidentRecord): void {
   const changedKeys = getChangedKeys(edit, record);
   if (changedKeys.includes('assignment')) {
     moveLocationToAssignment(edit, record);
+  }
+  if (changedKeys.includes('crewCount')) {
+    copyCrewToAssignment(edit, record);
   }
   updateOpenRound(edit, record.id, { hasCrewChanged: changedKeys.includes('crewCount') });
 }

@@ -1,4 +1,9 @@
+import { groupItems } from '../groupItems';
+import { getLengthError } from '../incidentValidation';
 import { getNameKey } from '../nameKey';
+
+/** For a name that is entered on the Board or in My department. */
+const MAX_NAME_LENGTH = 80;
 
 /** Names with the same key are one unit: "E4", "e-4" and "E 4". */
 export function getUnitKey(name: string): string {
@@ -15,4 +20,23 @@ export function areUnitNamesSimilar(firstName: string, secondName: string): bool
     firstKey === secondKey ||
     (firstNumber !== undefined && firstNumber === secondNumber && isAbbreviated)
   );
+}
+
+/** Keeps the first spelling of each name, and no blank one. */
+export function removeDuplicateNames(names: readonly string[]): string[] {
+  const spellingsByKey = groupItems([...new Set(names)].filter(Boolean), getUnitKey);
+  return Array.from(spellingsByKey.values(), spellings => spellings[0]!);
+}
+
+export function collapseSpaces(name: string): string {
+  return name.trim().replace(/\s+/g, ' ');
+}
+
+/** Splits a typed or pasted list at commas, semicolons, tabs and line breaks. */
+export function parseNameList(text: string): string[] {
+  return removeDuplicateNames(text.split(/[,;\t\r\n]/).map(collapseSpaces));
+}
+
+export function getNameLengthError(...names: string[]): string | undefined {
+  return names.map(name => getLengthError('A name', name, MAX_NAME_LENGTH)).find(Boolean);
 }

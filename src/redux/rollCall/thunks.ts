@@ -1,3 +1,4 @@
+import { stampParAfterChange } from '../../domain/board/strategy';
 import { writeRecord } from '../../domain/records/edit';
 import { answerRollCall, startRound } from '../../domain/rollCall/roundEdits';
 import { findOpenRound, getMemberKey, getRound } from '../../domain/rollCall/rounds';
@@ -16,6 +17,7 @@ export function callPar(periodId: string, trigger: string): AppThunk {
   return saveEdit(periodId, edit => {
     if (!findOpenRound(edit.data)) {
       startRound(edit, periodId, { calledAt: edit.now, trigger });
+      stampParAfterChange(edit, periodId);
     }
   });
 }

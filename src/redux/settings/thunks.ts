@@ -1,5 +1,8 @@
+import type { Department } from '../../domain/department';
 import type { Settings } from '../../domain/settings';
+import { logError } from '../../services/errorLog';
 import type { AppThunk } from '../store';
+import { selectDepartment } from './selectors';
 import { settingsChanged } from './slice';
 
 export function loadSettings(): AppThunk<Promise<void>> {
@@ -13,5 +16,22 @@ export function updateSettings(patch: Partial<Settings>): AppThunk {
     dispatch(settingsChanged(patch));
     // A setting is not the user's work: after a failed write it lasts until the app closes.
     repository.saveSettings(patch).catch(() => {});
+  };
+}
+
+/** Shows the change at once. Resolves to false if the write fails, which the next change repeats. */
+export function changeDepartment(
+  getChangedDepartment: (department: Department) => Department,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { repository }) => {
+    const department = getChangedDepartment(selectDepartment(getState()));
+    dispatch(settingsChanged({ department }));
+    try {
+      await repository.saveSettings({ department });
+      return true;
+    } catch (error) {
+      logError('changeDepartment', error);
+      return false;
+    }
   };
 }
