@@ -10,7 +10,7 @@ import {
   selectTab,
 } from './support/app';
 import { getFieldCell } from './support/canvas';
-import { getSectionChip, seedTransportLog } from './support/fieldList';
+import { getSectionChip, getTableRow, seedTransportLog } from './support/fieldList';
 import { tapPageRect, waitForFormPage } from './support/formPage';
 import { PINCH_STEP_COUNT, pinchScreen } from './support/gestures';
 import { getSketchPad, openTacticalSketch, replaceSketchStrokes } from './support/sketch';
@@ -129,6 +129,7 @@ benchmark('CW-M with 500 patients', async ({ page }) => {
   printTiming('Open a list of 500', await measureTap(page, getWorksheetTile(page, 'CW-M')));
 
   await getSectionChip(page, 'Transport log').click();
+  await getTableRow(page, 'Patient 1').click();
   await getInput(page, 'Patient 1, Main injury').click();
   printTiming('Keystroke in a list of 500', await measureKeystroke(page));
   printTiming('Next in a list of 500', await measureTap(page, getButton(page, 'Next')));

@@ -1,4 +1,5 @@
 import { visitChecklist } from './checklistScenarios';
+import { visitEntryLog, visitFieldList } from './fieldListScenarios';
 import { visitIncidentDetail, visitIncidentList, visitLongestText } from './incidentScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
@@ -7,7 +8,6 @@ import { visitShareSheets } from './shareScenarios';
 import {
   visitCanvas,
   visitCopyForward,
-  visitFieldList,
   visitSketch,
   visitTruncatedMatch,
 } from './worksheetScenarios';
@@ -20,6 +20,7 @@ export const SCENARIOS = {
   canvas: visitCanvas,
   'truncated-match': visitTruncatedMatch,
   'field-list': visitFieldList,
+  'entry-log': visitEntryLog,
   copy: visitCopyForward,
   sketch: visitSketch,
   'roll-call': visitRollCall,

@@ -11,7 +11,6 @@ import {
 } from '../support/app';
 import { getFieldCell } from '../support/canvas';
 import { pauseAssetReads, setFault } from '../support/device';
-import { getSectionChip } from '../support/fieldList';
 import { tapPageRect, waitForFormPage } from '../support/formPage';
 import {
   closeSketch,
@@ -52,19 +51,6 @@ export const visitCanvas: Scenario = async (page, inspectState) => {
   await getVisibleText(page, 'Not saved').waitFor();
   await waitForFormPage(page);
   await inspectState('not-saved');
-};
-
-export const visitFieldList: Scenario = async (page, inspectState) => {
-  await openSampleIncident(page, 'Route 9');
-  await openWorksheet(page, 'CW-M', 'Field list');
-  await inspectState('filled');
-  await getInput(page, 'Location').click();
-  await inspectState('keyboard');
-  await getButton(page, 'Done').click();
-  for (const title of ['Patient counts', 'Hospitals', 'Benchmarks', 'Site plan', 'Transport log']) {
-    await getSectionChip(page, title).click();
-    await inspectState(title.toLowerCase().replace(' ', '-'));
-  }
 };
 
 export const visitTruncatedMatch: Scenario = async (page, inspectState) => {

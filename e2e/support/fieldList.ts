@@ -6,8 +6,14 @@ export function getFieldList(page: Page) {
   return page.getByTestId('field-list');
 }
 
+/** In a wide window it is a row of the rail, whose name ends with how much is filled. */
 export function getSectionChip(page: Page, title: string) {
-  return getButton(page.getByRole('toolbar', { name: 'Sections' }), title);
+  return getButton(page.getByRole('toolbar', { name: 'Sections' }), new RegExp(`^${title}(,|$)`));
+}
+
+/** The line that expands and collapses a row. `rowLabel` is "Patient 12". */
+export function getTableRow(page: Page, rowLabel: string) {
+  return getButton(page, new RegExp(`(^|, )${rowLabel}(,|$)`)).and(page.locator('[aria-expanded]'));
 }
 
 /** `name` is the total's label and value: "Total patients, 60". */

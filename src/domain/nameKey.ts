@@ -12,3 +12,15 @@ export function getNameKey(name: string): string {
     .replace(/(\d) (?=\d)/g, '$1-')
     .replace(/ /g, '');
 }
+
+/** Returns the first spelling of each name that is not blank, trimmed and in order. */
+export function getDistinctNames(names: readonly string[]): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const name of new Set(names)) {
+    const key = getNameKey(name);
+    if (key !== '' && !namesByKey.has(key)) {
+      namesByKey.set(key, name.trim());
+    }
+  }
+  return [...namesByKey.values()];
+}

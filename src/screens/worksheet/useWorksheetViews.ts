@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { RouteParams } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppStore } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/selectors';
 import { getOpeningMode, saveLastUsedMode, type ViewMode } from './viewMode';
 import type { FieldTarget } from './worksheetView';
@@ -13,6 +13,10 @@ interface WorksheetViews {
   setPosition: (fieldId: string) => void;
 }
 
+interface ViewState extends Pick<WorksheetViews, 'mode' | 'target'> {
+  params: RouteParams['Worksheet'];
+}
+
 function createTarget(
   fieldId: string | undefined,
   isHighlighted: boolean,
@@ -23,23 +27,27 @@ function createTarget(
 
 export function useWorksheetViews(params: RouteParams['Worksheet']): WorksheetViews {
   const { templateCode, targetFieldId } = params;
-  const dispatch = useAppDispatch();
-  const openingMode = getOpeningMode(params, useAppSelector(selectSettings));
-  const openingState = {
+  const { dispatch, getState } = useAppStore();
+  const createOpeningState = (): ViewState => ({
     params,
-    mode: openingMode,
+    mode: getOpeningMode(params, selectSettings(getState())),
     target: createTarget(targetFieldId, true, params.searchTerms),
-  };
-  const [state, setState] = useState(openingState);
+  });
+  const [state, setState] = useState(createOpeningState);
   const { mode, target } = state;
   const positionRef = useRef(targetFieldId);
 
   // Navigating to the open worksheet, as the PAR clock does, changes only its params.
   if (state.params !== params) {
-    setState(openingState);
+    setState(createOpeningState());
   }
 
-  useEffect(() => dispatch(saveLastUsedMode(templateCode, mode)), [dispatch, templateCode, mode]);
+  // A view that opens only because it can show `targetFieldId` is not saved.
+  useEffect(() => {
+    if (params.opensRollCall) {
+      dispatch(saveLastUsedMode(params.templateCode, 'rollCall'));
+    }
+  }, [dispatch, params]);
 
   const setPosition = useCallback((fieldId: string): void => {
     positionRef.current = fieldId;
@@ -52,6 +60,9 @@ export function useWorksheetViews(params: RouteParams['Worksheet']): WorksheetVi
       mode: nextMode,
       target: createTarget(positionRef.current, fieldId !== undefined),
     });
+    if (nextMode !== mode) {
+      dispatch(saveLastUsedMode(templateCode, nextMode));
+    }
   }
 
   return { mode, target, showView, setPosition };

@@ -10,21 +10,23 @@ export function getKeyboardProps(field: Field): TextInputProps {
     autoCorrect: isMultiline,
     autoComplete: 'off',
     multiline: isMultiline,
-    returnKeyType: isMultiline ? 'default' : 'next',
+    // Any other type makes iOS add its own toolbar, with a second Next, to the phone pad.
+    returnKeyType: isMultiline || field.format === 'phone' ? 'default' : 'next',
     submitBehavior: isMultiline ? 'newline' : 'submit',
   };
 }
 
-/**
- * A number pad cannot type "unk", "~12" or "2:30 pm", so counts and times get a full keyboard that
- * opens with its digits showing. On Android that is the visible-password layout.
- */
 function getKeyboardType({ format }: Field): TextInputProps['keyboardType'] {
   if (!format) {
     return 'default';
   }
-  if (format === 'phone') {
-    return 'phone-pad';
-  }
+  return format === 'phone' ? 'phone-pad' : getDigitsKeyboardType();
+}
+
+/**
+ * A number pad cannot type "unk", "~12" or "2:30 pm", so this is a full keyboard that opens with its
+ * digits showing. On Android that is the visible-password layout.
+ */
+export function getDigitsKeyboardType(): TextInputProps['keyboardType'] {
   return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
 }

@@ -5,11 +5,29 @@ import { getFieldName } from '../../../domain/fields/fieldName';
 import { hasValue } from '../../../domain/fields/fieldValue';
 import { getInputText } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
+import { selectDisplayText } from '../../../redux/formulas/selectors';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectFieldValue } from '../../../redux/periodContent/selectors';
 import { flushChanges } from '../../../redux/records/editThunks';
+import type { RootState } from '../../../redux/store';
+import { selectSuggestedText } from '../../../redux/worksheets/selectors';
 import { typeFieldText } from '../../../redux/worksheets/thunks';
+import { getWorksheetTemplate } from '../../../templates/catalog';
+import { useTheme } from '../../../theme/useTheme';
 import { getKeyboardProps } from './keyboardProps';
+
+/** Returns the value that applies while the field is blank: a derived one, or the PAR interval. */
+function selectDefaultText(
+  state: RootState,
+  periodId: string,
+  templateCode: WorksheetCode,
+  field: Field,
+): string | null {
+  if (field.defaultFormula) {
+    return selectDisplayText(state, periodId, getWorksheetTemplate(templateCode), field);
+  }
+  return field.row ? null : selectSuggestedText(state, periodId, templateCode, field.id);
+}
 
 /**
  * Returns the props of a text input that edits `field`. Each keystroke reaches the store
@@ -22,6 +40,10 @@ export function useFieldInput(
 ): TextInputProps & { value: string } {
   const dispatch = useAppDispatch();
   const value = useAppSelector(state => selectFieldValue(state, periodId, templateCode, field.id));
+  const defaultText = useAppSelector(state =>
+    selectDefaultText(state, periodId, templateCode, field),
+  );
+  const { colors } = useTheme();
   // The store drops a value of only whitespace, which the input must still show.
   const [whitespace, setWhitespace] = useState('');
   const hasTypedRef = useRef(false);
@@ -48,6 +70,8 @@ export function useFieldInput(
     ...getKeyboardProps(field),
     'aria-label': getFieldName(field),
     value: getInputText(field, value) || whitespace,
+    placeholder: defaultText ?? undefined,
+    placeholderTextColor: colors.accent,
     onChangeText: changeText,
     onBlur: finishTyping,
   };

@@ -1,52 +1,51 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
-import type { Size } from '../../../domain/geometry';
-import { useLayout } from '../../../hooks/useLayout';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { getTableRowFields } from '../../../domain/fields/tableRowFields';
+import type { WorksheetTemplate } from '../../../domain/template';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
-import type { FieldTarget, WorksheetViewProps } from '../worksheetView';
-import CellList from './CellList';
-import { FieldListContext, type FieldListContextValue } from './FieldListContext';
-import ListEditingBar from './ListEditingBar';
-import SectionChips from './SectionChips';
-import { useActiveField } from './useActiveField';
-import { useListLayout } from './useListLayout';
-import { useListScroll } from './useListScroll';
-import { useTableRows } from './useTableRows';
+import SendPatientSheet from '../sendPatient/SendPatientSheet';
+import type { WorksheetViewProps } from '../worksheetView';
+import ListEditingBar from './components/ListEditingBar';
+import { SectionFooter, SectionHeader } from './components/SectionBars';
+import SectionChips from './components/SectionChips';
+import SectionContent from './components/SectionContent';
+import { SectionRail, useHasSectionRail } from './components/SectionIndex';
+import SectionScrollView from './components/SectionScrollView';
+import { createReaderSelector, FieldListContext } from './FieldListContext';
+import { getListSection } from './sections';
+import { getPageIndex, useListState, type ListState } from './useListState';
 
+/** Returns the id of the field at which the Form view opens. */
+function findPositionFieldId(template: WorksheetTemplate, state: ListState): string | undefined {
+  const { tableId, number: rowNumber } = state.expandedRows.at(-1) ?? {};
+  const fields =
+    tableId && rowNumber
+      ? getTableRowFields(template, tableId, rowNumber)
+      : getListSection(template, state.sectionId).inputBlocks[0]?.fields;
+  return (state.cursor?.field ?? fields?.[0])?.id;
+}
+
+/** Renders one section at a time, at its natural height, in a plain scroll view. */
 export default function FieldList(props: WorksheetViewProps): ReactElement {
-  const { periodId, templateCode, target, onEditingChange, onEditPeriod, onOpenSketch } = props;
-  const template = getWorksheetTemplate(templateCode);
-  const { width, height } = useLayout();
-  const [viewport, setViewport] = useState<Size>({ width, height });
-  const tableRows = useTableRows(periodId, template);
-  const { structure, revealField, clearRow } = tableRows;
-  const layout = useListLayout(periodId, structure, viewport.width);
-  const { cells, frame } = layout;
-  const { activeField, handleFieldFocus, addRow, stopEditing } = useActiveField(
-    periodId,
-    cells,
-    tableRows,
-  );
-  const isEditing = activeField !== null;
-
-  // Set during render, so that the target's row is in the layout before the list scrolls to it.
-  const [revealedTarget, setRevealedTarget] = useState<FieldTarget | null>(null);
-  if (target && target !== revealedTarget) {
-    setRevealedTarget(target);
-    revealField(target.fieldId);
-    stopEditing();
-  }
-
-  const scroll = useListScroll({
-    layout,
-    viewportHeight: viewport.height,
-    target,
-    activeFieldId: activeField?.field.id,
-    onPositionChange: props.onPositionChange,
-  });
+  const { periodId, onPositionChange, onEditingChange, onEditPeriod, onOpenSketch } = props;
+  const template = getWorksheetTemplate(props.templateCode);
+  const focusHolderRef = useRef<TextInput>(null);
+  const [state, actions] = useListState(periodId, template, props.target, focusHolderRef);
+  const [isSendingPatient, setIsSendingPatient] = useState(false);
+  const hasRail = useHasSectionRail();
+  const section = getListSection(template, state.sectionId);
+  const editedField = state.cursor?.isEditing ? state.cursor.field : null;
+  const isEditing = editedField !== null;
+  const positionFieldId = findPositionFieldId(template, state);
 
   useEffect(() => {
+    if (positionFieldId) {
+      onPositionChange(positionFieldId);
+    }
+  }, [positionFieldId, onPositionChange]);
+
+  useLayoutEffect(() => {
     if (!isEditing) {
       return undefined;
     }
@@ -57,52 +56,44 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
     };
   }, [isEditing, onEditingChange]);
 
-  function measureViewport({ nativeEvent }: LayoutChangeEvent): void {
-    // A screen that another one covers may report no size.
-    if (nativeEvent.layout.width > 0) {
-      setViewport(nativeEvent.layout);
-    }
-  }
-
   const context = useMemo(
-    (): FieldListContextValue => ({
+    () => ({
+      ...actions,
       periodId,
       template,
-      frame,
-      onFieldFocus: handleFieldFocus,
-      onAddRow: addRow,
-      onClearRow: clearRow,
-      onStopEditing: stopEditing,
+      selectReader: createReaderSelector(periodId, template),
       onEditPeriod,
       onOpenSketch,
     }),
-    [
-      periodId,
-      template,
-      frame,
-      handleFieldFocus,
-      addRow,
-      clearRow,
-      stopEditing,
-      onEditPeriod,
-      onOpenSketch,
-    ],
+    [actions, periodId, template, onEditPeriod, onOpenSketch],
   );
+  const barProps = { section, onSendPatient: () => setIsSendingPatient(true) };
 
   return (
     <FieldListContext value={context}>
-      {!isEditing && (
-        <SectionChips
-          sections={template.sections}
-          selectedId={scroll.topSectionId}
-          listWidth={viewport.width}
-          onSelect={scroll.scrollToSection}
+      <View style={styles.columns}>
+        {hasRail && <SectionRail selectedId={section.id} />}
+        <View style={commonStyles.fill}>
+          {!isEditing && hasRail && <SectionHeader {...barProps} />}
+          {!isEditing && !hasRail && <SectionChips selectedId={section.id} />}
+          <SectionScrollView contentKey={`${section.id}:${state.pageIndex}`} isEditing={isEditing}>
+            <SectionContent section={section} state={state} />
+          </SectionScrollView>
+        </View>
+      </View>
+      {editedField && <ListEditingBar field={editedField} focusHolderRef={focusHolderRef} />}
+      {!isEditing && !hasRail && <SectionFooter {...barProps} />}
+      {isSendingPatient && (
+        <SendPatientSheet
+          periodId={periodId}
+          onSend={rowNumber => actions.showPage(getPageIndex(rowNumber))}
+          onClose={() => setIsSendingPatient(false)}
         />
       )}
-      <View testID="field-list-viewport" style={commonStyles.fill} onLayout={measureViewport}>
-        <CellList cells={cells} target={target} activeField={activeField} scroll={scroll} />
-      </View>
-      {activeField && <ListEditingBar activeField={activeField} />}
     </FieldListContext>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressControl } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from '../fieldList/renderFieldList';
@@ -36,7 +36,8 @@ it('offers "Open sketch" when Prev reaches a drawing', async () => {
   await focusInput('Safety Officer');
 
   await pressControl('Prev');
-  await pressControl('Open sketch');
+  // The first match is the thumbnail in the list.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Open sketch' })[1]);
 
   expect(onOpenSketch).toHaveBeenCalledWith('sketch.drawing');
 });

@@ -12,3 +12,7 @@ it.each([
 
   expect(getKeyboardProps({ type: 'text', format }).keyboardType).toBe(expectedType);
 });
+
+it('gives the phone pad the default return key, for which iOS adds no toolbar', () => {
+  expect(getKeyboardProps({ type: 'text', format: 'phone' }).returnKeyType).toBe('default');
+});

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updatePeriod } from '../../../../src/redux/incidents/thunks';
 import { pressControl, typeText } from '../../../support/renderApp';
-import { renderFieldList } from './renderFieldList';
+import { focusInput, renderFieldList, setWindowSize } from './renderFieldList';
 
 it('shows the prefill of the period as it is edited', async () => {
   const { store, periodId } = await renderFieldList('CW-A', null);
@@ -56,7 +56,7 @@ it('warns when a hospital is sent more than it can take', async () => {
 
   await typeText('Hospital 1, Red sent', '3');
 
-  expect(screen.getByText('More sent than this hospital can take')).toBeOnTheScreen();
+  expect(screen.getByText('Red open: More sent than this hospital can take')).toBeOnTheScreen();
 });
 
 it('offers the previous Expected count of a PAR unit', async () => {
@@ -68,4 +68,87 @@ it('offers the previous Expected count of a PAR unit', async () => {
   await pressControl('Use 4, Round 2, Engine 4 expected');
 
   expect(screen.getByLabelText('Round 2, Engine 4 expected')).toHaveDisplayValue('4');
+});
+
+it('shows the logged departures in a blank Transported box', async () => {
+  await renderFieldList('CW-M', 'patients.first.red', {
+    'transportLog.1.category.red': true,
+    'transportLog.1.departed': '2027-01-09T13:30:00.000-06:00',
+  });
+
+  expect(screen.getByLabelText('Transported, Immediate (Red)')).toHaveProp('placeholder', '1');
+});
+
+it('selects a filled time that Next reaches', async () => {
+  await renderFieldList('CW-F', null, { 'sizeUp.onScene': '09:03' });
+  await focusInput('Dispatched');
+
+  await pressControl('Next');
+  await focusInput('On scene');
+
+  expect(screen.getByLabelText('On scene')).toHaveProp('selection', { start: 0, end: 5 });
+});
+
+it('moves to the next field with the return key', async () => {
+  await renderFieldList('CW-F', null);
+  await focusInput('Dispatched');
+
+  fireEvent(screen.getByLabelText('Dispatched'), 'submitEditing');
+
+  expect(screen.getByText('Size-up · On scene')).toBeOnTheScreen();
+});
+
+it.each(['Dispatched', 'Stories'])('does not center the text of %s', async name => {
+  await renderFieldList('CW-F', null);
+
+  expect(screen.getByLabelText(name)).not.toHaveStyle({ textAlign: 'center' });
+});
+
+describe('sections', () => {
+  it('opens the section of a chip', async () => {
+    await renderFieldList('CW-F', null);
+
+    await pressControl('Requests');
+
+    expect(screen.getByLabelText('Second alarm')).toBeOnTheScreen();
+  });
+
+  it('opens the next section from the end of a section', async () => {
+    await renderFieldList('CW-F', 'assignments.1.unit');
+
+    await pressControl('Go to Benchmarks');
+
+    expect(screen.getByLabelText('Water supply')).toBeOnTheScreen();
+  });
+
+  it('reports the first field of the open section as its position', async () => {
+    const { onPositionChange } = await renderFieldList('CW-F', null);
+
+    await pressControl('Requests');
+
+    expect(onPositionChange).toHaveBeenLastCalledWith('requests.secondAlarm');
+  });
+
+  it('shows in All sections how much of each is filled', async () => {
+    await renderFieldList('CW-M', null, {
+      'positions.triage': 'Medic 1',
+      'hospitals.1.name': 'Lakeside',
+      'hospitals.3.name': 'Valley',
+    });
+
+    await pressControl('All sections');
+
+    for (const name of ['Positions, 1 of 9', 'Hospitals, 2 rows', 'Site plan, Empty']) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('opens a section from the rail of a tablet', async () => {
+    await renderFieldList('CW-F', null);
+    setWindowSize({ width: 820, height: 1180 });
+
+    await pressControl('Requests, Empty');
+
+    expect(screen.getByRole('heading', { name: 'Requests' })).toBeOnTheScreen();
+  });
 });

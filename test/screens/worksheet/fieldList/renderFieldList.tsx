@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import OverlayHost from '../../../../src/components/ui/OverlayHost';
+import { Dimensions } from 'react-native';
+import { OverlayHost } from '../../../../src/components/ui';
 import { selectFieldValues } from '../../../../src/redux/periodContent/selectors';
 import { flushChanges } from '../../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../../src/redux/worksheets/thunks';
@@ -8,8 +9,15 @@ import FieldList from '../../../../src/screens/worksheet/fieldList/FieldList';
 import { createIncidentFixture } from '../../../support/incidentFixture';
 import { renderWithStore } from '../../../support/renderApp';
 
-/** Without layout events the list renders only ten items, starting at `fieldId`. */
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+export function setWindowSize(size) {
+  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, ...size } }));
+}
+
+/** Opens the list on a phone, at the section and row of `fieldId`. */
 export async function renderFieldList(templateCode, fieldId, values = {}) {
+  setWindowSize(PHONE_WINDOW);
   const fixture = await createIncidentFixture();
   const { store, periodId } = fixture;
   store.dispatch(setFieldValues(periodId, templateCode, values));

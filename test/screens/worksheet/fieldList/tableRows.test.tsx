@@ -41,7 +41,7 @@ it('leaves the table with Next at the end of a blank last row', async () => {
 });
 
 it('keeps the edited row listed when its only value is deleted', async () => {
-  await renderFieldList('CW-F', 'assignments.1.out', { 'assignments.2.unit': 'E' });
+  await renderFieldList('CW-F', 'assignments.2.out', { 'assignments.2.unit': 'E' });
   await focusInput('Assignment 2, Unit');
 
   await typeText('Assignment 2, Unit', '');
@@ -49,18 +49,18 @@ it('keeps the edited row listed when its only value is deleted', async () => {
   expect(screen.getByLabelText('Assignment 2, Unit')).toBeOnTheScreen();
 });
 
-it('removes a blank last row without asking', async () => {
-  await renderFieldList('CW-F', 'assignments.1.out');
+it('removes a blank last row when it is collapsed', async () => {
+  await renderFieldList('CW-F', 'assignments.1.out', { 'assignments.1.unit': 'Engine 4' });
   await pressControl('Add row, Assignment');
 
-  await pressControl('Remove Assignment 2');
+  await pressControl('Assignment 2, Empty');
 
-  expect(screen.queryByLabelText('Assignment 2, Unit')).toBeNull();
+  expect(screen.queryByLabelText(/^Assignment 2/)).toBeNull();
 });
 
 it('clears one row after confirmation and shifts no other', async () => {
   const otherValues = { 'assignments.1.unit': 'Engine 4', 'assignments.21.unit': 'Rescue 1' };
-  const { getValues } = await renderFieldList('CW-F', 'assignments.1.out', {
+  const { getValues } = await renderFieldList('CW-F', 'assignments.2.out', {
     ...otherValues,
     'assignments.2.unit': 'Ladder 7',
     'assignments.2.rehab': true,
@@ -84,8 +84,55 @@ it('counts every listed unit in a PAR round added past the printed ones', async 
   expect(getValues()['rounds.6.units.2.countedCount']).toBe('4');
 });
 
-it('opens at a PAR count whose unit is not listed', async () => {
-  await renderFieldList('PAR', 'rounds.3.units.7.countedCount');
+describe('with two filled rows', () => {
+  beforeEach(async () => {
+    await renderFieldList('CW-F', null, { 'search.1.area': 'Floor 1', 'search.2.area': 'Floor 2' });
+    await pressControl('Search');
+  });
 
-  expect(screen.getByLabelText('Round 3, Unit 7 counted')).toBeOnTheScreen();
+  it('shows no input until a row is expanded', () => {
+    expect(screen.queryByLabelText(/Floor\/area/)).toBeNull();
+  });
+
+  it('keeps an earlier row expanded, so that the tapped row does not move', async () => {
+    await pressControl(/^Floor 1/);
+    await pressControl(/^Floor 2/);
+
+    expect(screen.getAllByRole('button', { expanded: true })).toHaveLength(2);
+  });
+
+  it('expands only the row that Next reaches', async () => {
+    await pressControl(/^Floor 1/);
+    await focusInput('Search area 1, Victims found');
+
+    await pressControl('Next');
+
+    expect(screen.getByRole('button', { expanded: true })).toHaveAccessibleName(/^Floor 2/);
+  });
+
+  it('expands only the row that Prev reaches', async () => {
+    await pressControl(/^Floor 2/);
+    await focusInput('Search area 2, Floor/area');
+
+    await pressControl('Prev');
+
+    expect(screen.getByRole('button', { expanded: true })).toHaveAccessibleName(/^Floor 1/);
+  });
+
+  it('stops editing when the edited row is collapsed', async () => {
+    await pressControl(/^Floor 1/);
+    await focusInput('Search area 1, Unit');
+
+    await pressControl(/^Floor 1/);
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  });
+});
+
+it('lists the rows past 50 on a second page', async () => {
+  await renderFieldList('CW-F', 'search.1.area', { 'search.52.area': 'Attic' });
+
+  await pressControl('Show 51–52');
+
+  expect(screen.getByText('Attic')).toBeOnTheScreen();
 });

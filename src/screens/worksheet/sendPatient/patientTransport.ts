@@ -1,0 +1,103 @@
+import { getText, hasValue } from '../../../domain/fields/fieldValue';
+import { getUsedRowCount, getUsedRowNumbers } from '../../../domain/fields/tableRows';
+import type { PeriodContext } from '../../../domain/formulas/periodContext';
+import { getCasualtyHistory, getOpenBeds } from '../../../domain/formulas/transportLog';
+import { getDistinctNames, getNameKey } from '../../../domain/nameKey';
+import type { Timestamp } from '../../../domain/timestamp';
+import type { FieldValues } from '../../../domain/worksheet';
+
+/** The id of both the section and its table in CW-M. */
+export const TRANSPORT_LOG_ID = 'transportLog';
+const VEHICLES_TABLE_ID = 'vehicles';
+
+export const CATEGORY_LABELS = { red: 'Red', yellow: 'Yellow', green: 'Green', gray: 'Gray' };
+
+export type PatientCategory = keyof typeof CATEGORY_LABELS;
+
+export const PATIENT_CATEGORIES = Object.keys(CATEGORY_LABELS) as PatientCategory[];
+
+export interface Departure {
+  tagNumber: string;
+  category: PatientCategory;
+  unit: string;
+  destination: string;
+  departedAt: Timestamp;
+}
+
+export interface HospitalOption {
+  name: string;
+  /** "2 Red open", "Full for Red" or "Beds unknown". */
+  bedsText: string;
+  isFull: boolean;
+}
+
+export function getNextPatientNumber(values: FieldValues): number {
+  return getUsedRowCount({ id: TRANSPORT_LOG_ID }, values) + 1;
+}
+
+function getRowIds(tableId: string, values: FieldValues): string[] {
+  return getUsedRowNumbers(tableId, values).map(rowNumber => `${tableId}.${rowNumber}`);
+}
+
+/** Returns the listed vehicles, then the log's other units. Sending a patient never reorders them. */
+export function getTransportUnitNames(values: FieldValues, period: PeriodContext): string[] {
+  const history = getCasualtyHistory(values, period);
+  return getDistinctNames(
+    [VEHICLES_TABLE_ID, TRANSPORT_LOG_ID].flatMap(tableId =>
+      history.flatMap(periodValues =>
+        getRowIds(tableId, periodValues).map(rowId => getText(periodValues, `${rowId}.unit`)),
+      ),
+    ),
+  );
+}
+
+function formatBeds(openCount: number | null, category: PatientCategory | null): string {
+  if (openCount === null) {
+    return 'Beds unknown';
+  }
+  if (!category) {
+    return openCount > 0 ? `${openCount} open` : 'Full';
+  }
+  const label = CATEGORY_LABELS[category];
+  return openCount > 0 ? `${openCount} ${label} open` : `Full for ${label}`;
+}
+
+/** Without a `category`, a hospital shows the sum of its known open beds. */
+export function getHospitalOptions(
+  values: FieldValues,
+  period: PeriodContext,
+  category: PatientCategory | null,
+): HospitalOption[] {
+  const openCounts = new Map<string, number | null>();
+  for (const countedCategory of category ? [category] : PATIENT_CATEGORIES) {
+    for (const { name, openCount } of getOpenBeds(values, period, countedCategory)) {
+      const sum = openCounts.get(name) ?? null;
+      openCounts.set(name, openCount === null ? sum : (sum ?? 0) + openCount);
+    }
+  }
+  return Array.from(openCounts, ([name, openCount]) => ({
+    name,
+    bedsText: formatBeds(openCount, category),
+    isFull: openCount === 0,
+  }));
+}
+
+/** Returns the values of a new log row, and the Committed time of its vehicle if that is blank. */
+export function getDepartureValues(values: FieldValues, departure: Departure): FieldValues {
+  const { tagNumber, category, unit, destination, departedAt } = departure;
+  const rowId = `${TRANSPORT_LOG_ID}.${getNextPatientNumber(values)}`;
+  const vehicleRowId = getRowIds(VEHICLES_TABLE_ID, values).find(
+    id =>
+      hasValue(unit) &&
+      getNameKey(getText(values, `${id}.unit`)) === getNameKey(unit) &&
+      !hasValue(values[`${id}.committed`]),
+  );
+  return {
+    [`${rowId}.tagNumber`]: tagNumber.trim(),
+    [`${rowId}.category.${category}`]: true,
+    [`${rowId}.unit`]: unit.trim(),
+    [`${rowId}.destination`]: destination.trim(),
+    [`${rowId}.departed`]: departedAt,
+    ...(vehicleRowId && { [`${vehicleRowId}.committed`]: departedAt }),
+  };
+}
