@@ -1,17 +1,11 @@
+import type { RecordedTime } from './records/timeHistory';
 import type { Timestamp } from './timestamp';
 
-export interface TaskCheck {
-  taskId: string;
-  checked: boolean;
-  checkedAt: Timestamp | null;
-  note: string | null;
-}
+export type LogAction = 'checked' | 'unchecked' | 'notApplicable' | 'note';
 
-export type LogAction = 'checked' | 'unchecked' | 'note';
-
-export interface ActivityLogEntry {
+export interface ActivityLogEntry extends Partial<RecordedTime> {
   id: string;
-  /** Insertion order. `at` can go backwards with the device clock. */
+  /** Insertion order. `at` can be corrected, and can go backwards with the device clock. */
   sequence: number;
   /** Null for a free-text entry. */
   taskId: string | null;
@@ -19,6 +13,22 @@ export interface ActivityLogEntry {
   at: Timestamp;
   /** What the user typed; empty unless `action` is `note`. */
   text: string;
+  /** For a task's note: the entry of the occurrence that it describes. Absent in format version 1. */
+  checkId?: string;
+  /** Absent for the position's first officer. */
+  officerId?: string;
+}
+
+/** A task's state after the whole log. */
+export interface TaskCheck {
+  taskId: string;
+  checked: boolean;
+  checkedAt: Timestamp | null;
+  isNotApplicable: boolean;
+  /** The checks since the task was last unchecked, or its "Not applicable"; none struck out. */
+  occurrences: readonly ActivityLogEntry[];
+  /** The note of the latest occurrence. */
+  note: string | null;
 }
 
 export interface Officer {
@@ -26,8 +36,19 @@ export interface Officer {
   homeAgency: string | null;
 }
 
-/** One position's checklist in one operational period. */
+/** One officer's tenure of a position within a period. */
+export interface OfficerTerm extends Officer {
+  id: string;
+  /** Null for the period's first officer. */
+  startedAt: Timestamp | null;
+}
+
+/** One position's checklist in one operational period. Its `Officer` is the last of `officers`. */
 export interface ChecklistRun extends Officer {
+  /** As stored, in the order of relief; `getOfficers` adds the default name. Never empty. */
+  officers: readonly OfficerTerm[];
+  /** For the IC: who had command when the period began, if an earlier period transferred it. */
+  inheritedName: string | null;
   /** Keyed by task id. */
   checks: Readonly<Record<string, TaskCheck>>;
   /** Ordered by `sequence`. */

@@ -1,13 +1,18 @@
-import type { ActivityLogEntry } from '../checklist';
-import { getUtcOffset } from '../fields/timeText';
-import { memoizeByIdentity } from '../memoize';
+import type { ActivityLogEntry, TaskCheck } from '../checklist';
+import { getUtcOffset, hasMixedOffsets } from '../fields/timeText';
+import { groupItems } from '../groupItems';
+import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import type { Timestamp } from '../timestamp';
-import { toTaskNote } from './taskNote';
+
+/** In code points. */
+export const MAX_NOTE_LENGTH = 280;
 
 const LOG_KIND_LABELS = {
   check: 'Checked',
   repeat: 'Logged again',
   uncheck: 'Unchecked',
+  notApplicable: 'Not applicable',
+  applicable: 'Applies after all',
   note: 'Note',
   noteEdit: 'Note edited',
   noteRemoval: 'Note removed',
@@ -16,24 +21,33 @@ const LOG_KIND_LABELS = {
 
 export type LogLineKind = keyof typeof LOG_KIND_LABELS;
 
+const CORRECTION_KINDS: LogLineKind[] = ['uncheck', 'applicable', 'noteEdit', 'noteRemoval'];
+
 /** A log entry, classified by the entries of the same task that precede it. */
 export interface LogLine extends ActivityLogEntry {
   kind: LogLineKind;
   /** Whether a later line corrects this one. */
   isSuperseded: boolean;
+  /** The entry that correcting this line changes: for the note of a struck-out check, that check. */
+  correctableId: string;
   /** Follows the time wherever the line is shown; see `getOffsetSuffix`. */
   offsetSuffix: string;
 }
 
-/** One task's state while the log is replayed. */
+/** One task's state while its entries are replayed. */
 interface TaskHistory {
-  /** The latest check; absent while the task is unchecked. */
-  checkLine?: LogLine;
-  noteLine?: LogLine;
+  occurrences: LogLine[];
+  notesByCheckId: Map<string | undefined, LogLine>;
+  lastNote?: LogLine;
+}
+
+/** Returns the part of `text` that a task holds as its note. The log entry keeps all of it. */
+export function toTaskNote(text: string): string | null {
+  return Array.from(text.trim()).slice(0, MAX_NOTE_LENGTH).join('').trimEnd() || null;
 }
 
 export function isCorrection({ kind }: LogLine): boolean {
-  return kind === 'uncheck' || kind === 'noteEdit' || kind === 'noteRemoval';
+  return CORRECTION_KINDS.includes(kind);
 }
 
 /** Returns, for example, "Note, later corrected". */
@@ -46,52 +60,144 @@ export function getLineMark(line: LogLine): string {
   return (isCorrection(line) ? 'Correction. ' : '') + getLineLabel(line);
 }
 
-const hasSeveralOffsets = memoizeByIdentity(
-  (log: readonly ActivityLogEntry[]) => new Set(log.map(({ at }) => getUtcOffset(at))).size > 1,
-);
+const hasSeveralOffsets = memoizeByIdentity(hasMixedOffsets);
 
 /** Returns " UTC-05:00" for a time of `log` when `log` holds several UTC offsets, otherwise ''. */
 export function getOffsetSuffix(log: readonly ActivityLogEntry[], timestamp: Timestamp): string {
   return hasSeveralOffsets(log) ? ` UTC${getUtcOffset(timestamp)}` : '';
 }
 
-/** Returns null when `text` leaves the task's note as it was. */
-function getNoteKind(text: string, { checkLine, noteLine }: TaskHistory): LogLineKind | null {
-  if (!noteLine?.text) {
+/** In format version 1 a task had one note for all of its occurrences. */
+function findPreviousNote(entry: ActivityLogEntry, history: TaskHistory): LogLine | undefined {
+  return entry.checkId ? history.notesByCheckId.get(entry.checkId) : history.lastNote;
+}
+
+/** Returns null when `entry` leaves the note as it was. */
+function getNoteKind(entry: ActivityLogEntry, history: TaskHistory): LogLineKind | null {
+  const text = entry.text.trim();
+  const previousNote = findPreviousNote(entry, history);
+  if (!previousNote?.text) {
     return text ? 'note' : null;
   }
-  if (text === toTaskNote(noteLine.text)) {
+  if (text === toTaskNote(previousNote.text)) {
     return null;
   }
   if (!text) {
     return 'noteRemoval';
   }
-  // A note written after a further check describes that check; it corrects nothing.
-  const isCheckedSinceNote = checkLine !== undefined && checkLine.sequence > noteLine.sequence;
-  return isCheckedSinceNote ? 'note' : 'noteEdit';
+  const isCheckedSinceNote = (history.occurrences.at(-1)?.sequence ?? 0) > previousNote.sequence;
+  return isCheckedSinceNote && !entry.checkId ? 'note' : 'noteEdit';
 }
 
 function getLineKind(entry: ActivityLogEntry, history: TaskHistory): LogLineKind | null {
+  const previousAction = history.occurrences.at(-1)?.action;
   switch (entry.action) {
     case 'checked':
-      return history.checkLine ? 'repeat' : 'check';
+      return previousAction === 'checked' ? 'repeat' : 'check';
     case 'unchecked':
-      return 'uncheck';
+      return previousAction === 'notApplicable' ? 'applicable' : 'uncheck';
+    case 'notApplicable':
+      return 'notApplicable';
     case 'note':
-      return getNoteKind(entry.text, history);
+      return getNoteKind(entry, history);
   }
 }
 
-function recordLine(line: LogLine, history: TaskHistory): void {
-  const previousLine = line.action === 'note' ? history.noteLine : history.checkLine;
+function createLine(entry: ActivityLogEntry, kind: LogLineKind): LogLine {
+  const text = entry.text.trim();
+  return { ...entry, text, kind, isSuperseded: false, correctableId: entry.id, offsetSuffix: '' };
+}
+
+function applyLine(line: LogLine, history: TaskHistory): void {
+  const occurrence = history.occurrences.at(-1);
+  const previousLine = line.action === 'note' ? findPreviousNote(line, history) : occurrence;
   if (previousLine && isCorrection(line)) {
     previousLine.isSuperseded = true;
   }
   if (line.action === 'note') {
-    history.noteLine = line;
+    history.notesByCheckId.set(line.checkId ?? occurrence?.id, line);
+    history.lastNote = line;
+  } else if (line.kind === 'repeat') {
+    history.occurrences.push(line);
   } else {
-    history.checkLine = line.action === 'checked' ? line : undefined;
+    history.occurrences = line.action === 'unchecked' ? [] : [line];
   }
+}
+
+interface TaskReplay {
+  linesById: Map<string, LogLine>;
+  check: TaskCheck;
+}
+
+/**
+ * `entries` are those of one task. A struck-out entry gives a line and changes no state. The result
+ * keeps its identity while other tasks change.
+ */
+const replayTask = memoizeByArguments((...entries: ActivityLogEntry[]): TaskReplay => {
+  const history: TaskHistory = { occurrences: [], notesByCheckId: new Map() };
+  const linesById = new Map<string, LogLine>();
+  let latestCheckId = '';
+  for (const entry of entries) {
+    const kind = getLineKind(entry, history);
+    if (!kind) {
+      continue;
+    }
+    const line = createLine(entry, kind);
+    latestCheckId = entry.action === 'note' ? latestCheckId : entry.id;
+    const checkLine = linesById.get(entry.checkId ?? latestCheckId);
+    if (checkLine?.struckOutAt && !line.struckOutAt) {
+      line.struckOutAt = checkLine.struckOutAt;
+      line.correctableId = checkLine.id;
+    }
+    linesById.set(line.id, line);
+    if (!line.struckOutAt) {
+      applyLine(line, history);
+    }
+  }
+
+  const { occurrences, notesByCheckId } = history;
+  const latest = occurrences.at(-1);
+  const checkedAt = latest?.action === 'checked' ? latest.at : null;
+  const check = {
+    taskId: entries[0]!.taskId!,
+    checked: checkedAt !== null,
+    checkedAt,
+    isNotApplicable: latest?.action === 'notApplicable',
+    occurrences,
+    note: latest ? toTaskNote(notesByCheckId.get(latest.id)?.text ?? '') : null,
+  };
+  return { linesById, check };
+});
+
+const replayTasks = memoizeByIdentity((log: readonly ActivityLogEntry[]) => {
+  const replaysByTaskId = new Map<string, TaskReplay>();
+  for (const [taskId, entries] of groupItems(log, entry => entry.taskId)) {
+    if (taskId !== null) {
+      replaysByTaskId.set(taskId, replayTask(...entries));
+    }
+  }
+  return replaysByTaskId;
+});
+
+/** A task's check and note are not stored: they follow from the log. Keyed by task id. */
+export function getTaskChecks(log: readonly ActivityLogEntry[]): Record<string, TaskCheck> {
+  return Object.fromEntries(Array.from(replayTasks(log), ([taskId, { check }]) => [taskId, check]));
+}
+
+const getFreeTextLine = memoizeByIdentity((entry: ActivityLogEntry) =>
+  entry.text.trim() ? createLine(entry, 'freeText') : null,
+);
+
+/** Like `getLogLines` without the offset suffixes. A line keeps its identity as the log grows. */
+export function classifyEntries(log: readonly ActivityLogEntry[]): LogLine[] {
+  const replaysByTaskId = replayTasks(log);
+  return log
+    .map(entry =>
+      entry.taskId === null
+        ? getFreeTextLine(entry)
+        : (replaysByTaskId.get(entry.taskId)!.linesById.get(entry.id) ?? null),
+    )
+    .filter(line => line !== null);
 }
 
 /**
@@ -99,30 +205,8 @@ function recordLine(line: LogLine, history: TaskHistory): void {
  * keystroke, so one that was erased again, or that ended up changing nothing, is omitted here.
  */
 export function getLogLines(log: readonly ActivityLogEntry[]): LogLine[] {
-  const historiesByTaskId: Record<string, TaskHistory> = {};
-  const lines: LogLine[] = [];
-
-  for (const storedEntry of log) {
-    const entry = {
-      ...storedEntry,
-      text: storedEntry.text.trim(),
-      isSuperseded: false,
-      offsetSuffix: getOffsetSuffix(log, storedEntry.at),
-    };
-    if (entry.taskId === null) {
-      if (entry.text) {
-        lines.push({ ...entry, kind: 'freeText' });
-      }
-      continue;
-    }
-
-    const history = (historiesByTaskId[entry.taskId] ??= {});
-    const kind = getLineKind(entry, history);
-    if (kind) {
-      const line = { ...entry, kind };
-      recordLine(line, history);
-      lines.push(line);
-    }
-  }
-  return lines;
+  const lines = classifyEntries(log);
+  return hasSeveralOffsets(log)
+    ? lines.map(line => ({ ...line, offsetSuffix: getOffsetSuffix(log, line.at) }))
+    : lines;
 }

@@ -12,6 +12,12 @@ export function getUtcOffset(timestamp: Timestamp): string {
   return timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
 }
 
+/** Where a list holds several UTC offsets, each of its times shows its own. */
+export function hasMixedOffsets(items: readonly { at: Timestamp }[]): boolean {
+  const firstOffset = getUtcOffset(items[0]?.at ?? '');
+  return items.some(({ at }) => getUtcOffset(at) !== firstOffset);
+}
+
 /** The day is implied if `timestamp` is in `range` and its time of day occurs there only once. */
 function isDayImplied(timestamp: Timestamp, range: PeriodRange): boolean {
   const startMs = getEpochMs(range.start) - PERIOD_MARGIN_MS;

@@ -1,13 +1,15 @@
-import { toTaskNote } from '../activityLog/taskNote';
-import type { ActivityLogEntry, ChecklistRun, LogAction, Officer, TaskCheck } from '../checklist';
-import { groupItems } from '../groupItems';
+import { getTaskChecks } from '../activityLog/logLines';
+import { FIRST_OFFICER_ID, getOfficers } from '../activityLog/officers';
+import type { ActivityLogEntry, ChecklistRun, LogAction, Officer, OfficerTerm } from '../checklist';
 import { createId } from '../id';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import { memoize, memoizeByArguments, memoizeByIdentity } from '../memoize';
 import type { ChecklistRole } from '../template';
+import type { Timestamp } from '../timestamp';
 import { getLogCollection, getOfficersCollection } from './collections';
 import { writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
-import { readText, type IncidentRecord, type RecordKey } from './record';
+import { readText, readTime, type IncidentRecord, type RecordKey } from './record';
+import { readRecordedTime } from './timeHistory';
 
 /** Identifies one position's checklist in one operational period. */
 export interface RunKey {
@@ -15,8 +17,13 @@ export interface RunKey {
   role: ChecklistRole;
 }
 
-/** Fixed, so that two devices that name the position's first officer edit the same record. */
-const FIRST_OFFICER_ID = 'first';
+export function getLogEntryKey({ periodId, role }: RunKey, id: string): RecordKey {
+  return { periodId, collection: getLogCollection(role), id };
+}
+
+export function getOfficerKey({ periodId, role }: RunKey, id: string): RecordKey {
+  return { periodId, collection: getOfficersCollection(role), id };
+}
 
 const readLogEntry = memoizeByIdentity((record: IncidentRecord): ActivityLogEntry => ({
   id: record.id,
@@ -25,71 +32,128 @@ const readLogEntry = memoizeByIdentity((record: IncidentRecord): ActivityLogEntr
   action: readText(record, 'action') as LogAction,
   at: readText(record, 'at'),
   text: readText(record, 'text'),
+  checkId: readText(record, 'checkId') || undefined,
+  officerId: readText(record, 'officerId') || undefined,
+  // Most entries are never revised, and so have no correction or strike-out.
+  ...(record.revisions.length !== 1 && readRecordedTime(record, 'at')),
 }));
 
-/** `entries` are those of one task. The result keeps its identity while other tasks change. */
-const readCheck = memoizeByArguments((...entries: ActivityLogEntry[]): TaskCheck => {
-  const checkEntry = entries.filter(entry => entry.action !== 'note').at(-1);
-  const noteEntry = entries.filter(entry => entry.action === 'note').at(-1);
-  const checkedAt = checkEntry?.action === 'checked' ? checkEntry.at : null;
-  const note = toTaskNote(noteEntry?.text ?? '');
-  return { taskId: entries[0]!.taskId!, checked: checkedAt !== null, checkedAt, note };
-});
+function readOfficer(id: string, record: IncidentRecord | undefined): OfficerTerm {
+  return {
+    id,
+    officerName: readText(record, 'officerName') || null,
+    homeAgency: readText(record, 'homeAgency') || null,
+    startedAt: readTime(record, 'at'),
+  };
+}
 
-const readRun = memoizeByArguments((logRecords: RecordList, officers: RecordList): ChecklistRun => {
-  const log = logRecords.map(readLogEntry);
-  const checks: Record<string, TaskCheck> = {};
-  for (const [taskId, entries] of groupItems(log, entry => entry.taskId)) {
-    if (taskId !== null) {
-      checks[taskId] = readCheck(...entries);
+function isStandingRelief(record: IncidentRecord): boolean {
+  return record.id !== FIRST_OFFICER_ID && !record.values.struckOutAt;
+}
+
+const readOfficers = memoizeByIdentity((records: RecordList): OfficerTerm[] => [
+  readOfficer(
+    FIRST_OFFICER_ID,
+    records.find(({ id }) => id === FIRST_OFFICER_ID),
+  ),
+  ...records.filter(isStandingRelief).map(record => readOfficer(record.id, record)),
+]);
+
+/** The entries of an officer whose relief is struck out belong to the officer before. */
+function reassignEntries(log: ActivityLogEntry[], officerRecords: RecordList): ActivityLogEntry[] {
+  const predecessorIds = new Map<string | undefined, string | undefined>();
+  let standingId: string | undefined;
+  for (const record of officerRecords) {
+    if (record.values.struckOutAt) {
+      predecessorIds.set(record.id, standingId);
+    } else if (isStandingRelief(record)) {
+      standingId = record.id;
     }
   }
-  return {
-    officerName: readText(officers.at(-1), 'officerName') || null,
-    homeAgency: readText(officers.at(-1), 'homeAgency') || null,
-    checks,
-    log,
-  };
-});
+  return predecessorIds.size === 0
+    ? log
+    : log.map(entry =>
+        predecessorIds.has(entry.officerId)
+          ? { ...entry, officerId: predecessorIds.get(entry.officerId) }
+          : entry,
+      );
+}
 
-/** A task's check and note are not stored: they follow from the log. */
+const readRun = memoizeByArguments(
+  (logRecords: RecordList, officerRecords: RecordList, ...commanders: RecordList): ChecklistRun => {
+    const log = reassignEntries(logRecords.map(readLogEntry), officerRecords);
+    const officers = readOfficers(officerRecords);
+    const { officerName, homeAgency } = officers.at(-1)!;
+    const inheritedName = readText(commanders.at(-1), 'officerName') || null;
+    return { officerName, homeAgency, officers, inheritedName, checks: getTaskChecks(log), log };
+  },
+);
+
+/** Returns the named commanders of the periods before `periodId`, if any of them took over. */
+function getEarlierCommanders(data: IncidentData, periodId: string): RecordList {
+  const collection = getOfficersCollection('IC');
+  const periodCount = data.periods.findIndex(({ id }) => id === periodId);
+  const records = data.periods
+    .slice(0, periodCount)
+    .flatMap(({ id }) => getPeriodRecords(data, id, collection));
+  const lastRelief = records.filter(isStandingRelief).at(-1);
+  const laterOfficers = records
+    .slice(records.indexOf(lastRelief!))
+    .filter(record => record.periodId !== lastRelief?.periodId && record.id === FIRST_OFFICER_ID);
+  return lastRelief
+    ? [lastRelief, ...laterOfficers].filter(({ values }) => values.officerName)
+    : [];
+}
+
+const getRunLookup = memoizeByIdentity((data: IncidentData) =>
+  memoize((periodId: string) =>
+    memoize((role: ChecklistRole): ChecklistRun | null => {
+      const logRecords = getPeriodRecords(data, periodId, getLogCollection(role));
+      const officers = getPeriodRecords(data, periodId, getOfficersCollection(role));
+      const commanders = role === 'IC' ? getEarlierCommanders(data, periodId) : [];
+      const hasRecords = logRecords.length + officers.length + commanders.length > 0;
+      return hasRecords ? readRun(logRecords, officers, ...commanders) : null;
+    }),
+  ),
+);
+
+/** Every task on screen asks for its run after each edit. */
 export function getChecklistRun(data: IncidentData, key: RunKey): ChecklistRun | undefined {
-  const logRecords = getPeriodRecords(data, key.periodId, getLogCollection(key.role));
-  const officers = getPeriodRecords(data, key.periodId, getOfficersCollection(key.role));
-  return logRecords.length + officers.length > 0 ? readRun(logRecords, officers) : undefined;
+  return getRunLookup(data)(key.periodId)(key.role) ?? undefined;
 }
 
-export function getLogEntryKey({ periodId, role }: RunKey, id: string): RecordKey {
-  return { periodId, collection: getLogCollection(role), id };
+/** Returns who has command: the IC of the latest period that names one. */
+export function getCommanderName(data: IncidentData): string | null {
+  const names = data.periods.map(period => {
+    const run = getChecklistRun(data, { periodId: period.id, role: 'IC' });
+    return getOfficers(run, period, 'IC').at(-1)!.officerName;
+  });
+  return names.filter(Boolean).at(-1) ?? null;
 }
 
+/** The entry belongs to the officer who now holds the position. */
 export function addLogEntry(
   edit: Edit,
-  { periodId, role }: RunKey,
-  entry: Pick<ActivityLogEntry, 'taskId' | 'action'> & Partial<Omit<ActivityLogEntry, 'sequence'>>,
+  runKey: RunKey,
+  entry: Pick<ActivityLogEntry, 'taskId' | 'action'> & Partial<ActivityLogEntry>,
 ): void {
-  const { id = createId(), at = edit.now, taskId, action, text } = entry;
-  writeRecord(
-    edit,
-    { periodId, collection: getLogCollection(role), id },
-    { taskId, action, at, text },
-  );
+  const { id = createId(), at = edit.now, taskId, action, text, checkId } = entry;
+  const officers = getPeriodRecords(edit.data, runKey.periodId, getOfficersCollection(runKey.role));
+  const officerId = officers.filter(isStandingRelief).at(-1)?.id;
+  writeRecord(edit, getLogEntryKey(runKey, id), { taskId, action, at, text, checkId, officerId });
 }
 
-export function writeLogText(
-  edit: Edit,
-  { periodId, role }: RunKey,
-  id: string,
-  text: string,
-): void {
-  writeRecord(edit, { periodId, collection: getLogCollection(role), id }, { text });
-}
-
+/** Corrects an officer's name or agency, which relieves nobody. */
 export function writeOfficer(
   edit: Edit,
-  { periodId, role }: RunKey,
+  runKey: RunKey,
   patch: Partial<Officer>,
+  officerId = FIRST_OFFICER_ID,
 ): void {
-  const key = { periodId, collection: getOfficersCollection(role), id: FIRST_OFFICER_ID };
-  writeRecord(edit, key, { ...patch });
+  writeRecord(edit, getOfficerKey(runKey, officerId), { ...patch });
+}
+
+/** For the IC, this is a transfer of command. */
+export function addRelief(edit: Edit, runKey: RunKey, officer: Officer, at: Timestamp): void {
+  writeRecord(edit, getOfficerKey(runKey, createId()), { ...officer, at });
 }

@@ -13,6 +13,7 @@ import { findRecord, type IncidentData } from './incidentData';
 import type { IncidentRecord, RecordKey, RecordPatch } from './record';
 import { findRow, getNextPosition } from './rows';
 import {
+  findChoiceStrikeOutKey,
   getStrikeOutKey,
   getTimeRevisions,
   readRecordedTime,
@@ -41,7 +42,7 @@ export function isMaydayDeclaration({ recordKey, valueKey }: TimeTarget): boolea
 }
 
 /** Whether the time dates its whole record, as a log entry's does, so both are struck out together. */
-export function isRecordTime(target: TimeTarget): boolean {
+function isRecordTime(target: TimeTarget): boolean {
   return ['at', 'time'].includes(target.valueKey) || isMove(target) || isMaydayDeclaration(target);
 }
 
@@ -71,6 +72,7 @@ function writeAllVersions(
 ): void {
   edit.data.periods
     .flatMap(period => findRecord(edit.data, { ...record, periodId: period.id }) ?? [])
+    .filter(version => version.periodId === record.periodId || sharedKey in version.values)
     .filter(version => version.values[sharedKey] === record.values[sharedKey])
     .forEach(version => writeRecord(edit, version, patch));
 }
@@ -98,12 +100,13 @@ function updateRelease(edit: Edit, target: TimeTarget, isReleased: boolean): voi
 export function strikeOutTime(edit: Edit, target: TimeTarget): void {
   const { valueKey } = target;
   const record = getRecord(edit.data, target.recordKey);
-  if (isRecordTime(target)) {
+  const choiceKey = findChoiceStrikeOutKey(valueKey);
+  if (choiceKey || isRecordTime(target)) {
     const vacatedAssignment = findVacatedAssignment(edit.data, target);
     if (vacatedAssignment) {
       writeAllVersions(edit, vacatedAssignment, 'out', { out: record.values.out ?? null });
     }
-    writeAllVersions(edit, record, valueKey, { [STRUCK_OUT_KEY]: edit.now });
+    writeAllVersions(edit, record, valueKey, { [choiceKey ?? STRUCK_OUT_KEY]: edit.now });
     return;
   }
   const revision = getTimeRevisions(record, valueKey).at(-1);
@@ -145,5 +148,6 @@ export function restoreTime(edit: Edit, target: TimeTarget): void {
   if (isMove(target)) {
     restoreMove(edit, record);
   }
-  writeAllVersions(edit, record, STRUCK_OUT_KEY, { [STRUCK_OUT_KEY]: null });
+  const struckKey = findChoiceStrikeOutKey(valueKey) ?? STRUCK_OUT_KEY;
+  writeAllVersions(edit, record, struckKey, { [struckKey]: null });
 }

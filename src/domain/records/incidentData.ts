@@ -91,9 +91,13 @@ const selectLatestVersions = memoizeByArguments(
   },
 );
 
+export function getCollectionRecords(data: IncidentData, collection: string): Collection {
+  return data.collections[collection] ?? EMPTY_COLLECTION;
+}
+
 /** Returns the collection across all periods, each record in the latest period's version. */
 export function getLiveRecords(data: IncidentData, collection: string): RecordList {
-  return selectLatestVersions(data.periods, data.collections[collection] ?? EMPTY_COLLECTION);
+  return selectLatestVersions(data.periods, getCollectionRecords(data, collection));
 }
 
 const getPeriodsThrough = memoizeByArguments(

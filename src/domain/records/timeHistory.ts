@@ -5,6 +5,9 @@ import { readTime, type IncidentRecord, type RecordKey, type Revision } from './
 /** Strikes out a whole record. As a prefix, it strikes out one time; see `getStrikeOutKey`. */
 export const STRUCK_OUT_KEY = 'struckOutAt';
 
+/** Followed by a revision's id, this is the value key of the time at which it changed a choice. */
+export const CHOICE_TIME_PREFIX = 'chosenAt.';
+
 /** Addresses one time of one record. */
 export interface TimeTarget {
   recordKey: RecordKey;
@@ -63,12 +66,38 @@ export function getTimeRevisions(
   return history;
 }
 
+/** Returns the key that strikes out a change of choice, or null if `valueKey` is a box. */
+export function findChoiceStrikeOutKey(valueKey: string): string | null {
+  return valueKey.startsWith(CHOICE_TIME_PREFIX) ? `${STRUCK_OUT_KEY}.${valueKey}` : null;
+}
+
+/** A choice has no time box. Its revision dates it, and only a correction is stored. */
+function readChoiceTime(record: IncidentRecord, valueKey: string): RecordedTime | null {
+  const enteredAt = record.revisions.find(
+    ({ id }) => CHOICE_TIME_PREFIX + id === valueKey,
+  )?.recordedAt;
+  if (!enteredAt) {
+    return null;
+  }
+  const at = readTime(record, valueKey) ?? enteredAt;
+  const struckOutAt = readTime(record, findChoiceStrikeOutKey(valueKey)!);
+  return {
+    at,
+    originalAt: isSameMinute(at, enteredAt) ? null : enteredAt,
+    wasStamped: true,
+    struckOutAt,
+  };
+}
+
 /** Returns null when the box is blank or holds text that is not a time. */
 export function readRecordedTime(
   record: IncidentRecord,
   valueKey: string,
   struckRevisionId?: string,
 ): RecordedTime | null {
+  if (valueKey.startsWith(CHOICE_TIME_PREFIX)) {
+    return readChoiceTime(record, valueKey);
+  }
   const history = getTimeRevisions(record, valueKey, struckRevisionId);
   const at = parseTimestamp((struckRevisionId ? history.at(-1) : record)?.values[valueKey]);
   if (!at) {

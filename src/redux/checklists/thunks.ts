@@ -1,10 +1,11 @@
-import type { Officer } from '../../domain/checklist';
+import type { LogAction, Officer } from '../../domain/checklist';
 import {
   addLogEntry,
+  addRelief,
   getLogEntryKey,
-  writeLogText,
   writeOfficer,
 } from '../../domain/records/checklistRecords';
+import { strikeOutTime } from '../../domain/records/corrections';
 import { writeRecord } from '../../domain/records/edit';
 import type { ChecklistRole } from '../../domain/template';
 import type { Timestamp } from '../../domain/timestamp';
@@ -20,30 +21,41 @@ interface NoteInput {
   text: string;
 }
 
-/** On a task that is already checked, this logs a repeat and updates its time. */
+function logTaskAction(runKey: RunKey, taskId: string, action: LogAction): AppThunk {
+  return saveEdit(runKey.periodId, edit => addLogEntry(edit, runKey, { taskId, action }));
+}
+
+/** On a task that is already checked, this logs a further occurrence, with its own time and note. */
 export function checkTask(runKey: RunKey, taskId: string): AppThunk {
-  return saveEdit(runKey.periodId, edit =>
-    addLogEntry(edit, runKey, { taskId, action: 'checked' }),
-  );
+  return logTaskAction(runKey, taskId, 'checked');
 }
 
-/** The task keeps its note, which shows again once the task is checked. */
+/** Also withdraws a "Not applicable". */
 export function uncheckTask(runKey: RunKey, taskId: string): AppThunk {
-  return saveEdit(runKey.periodId, edit =>
-    addLogEntry(edit, runKey, { taskId, action: 'unchecked' }),
-  );
+  return logTaskAction(runKey, taskId, 'unchecked');
 }
 
+export function markNotApplicable(runKey: RunKey, taskId: string): AppThunk {
+  return logTaskAction(runKey, taskId, 'notApplicable');
+}
+
+export function strikeOutLogEntry(runKey: RunKey, entryId: string): AppThunk {
+  const target = { recordKey: getLogEntryKey(runKey, entryId), valueKey: 'at' };
+  return saveEdit(runKey.periodId, edit => strikeOutTime(edit, target));
+}
+
+/** A task's note belongs to its latest occurrence. */
 export function saveNote(runKey: RunKey, { entryId, taskId, text }: NoteInput): AppThunk {
   return (dispatch, getState) => {
     const isInserted = selectLogEntry(getState(), runKey, entryId) !== undefined;
-    const currentNote = taskId === null ? null : selectTaskCheck(getState(), runKey, taskId)?.note;
-    if (isInserted || text.trim() !== (currentNote ?? '')) {
+    const check = taskId === null ? undefined : selectTaskCheck(getState(), runKey, taskId);
+    const checkId = check?.occurrences.at(-1)?.id;
+    if (isInserted || text.trim() !== (check?.note ?? '')) {
       dispatch(
         saveKeystroke(runKey.periodId, entryId, edit =>
           isInserted
-            ? writeLogText(edit, runKey, entryId, text)
-            : addLogEntry(edit, runKey, { id: entryId, taskId, action: 'note', text }),
+            ? writeRecord(edit, getLogEntryKey(runKey, entryId), { text })
+            : addLogEntry(edit, runKey, { id: entryId, taskId, action: 'note', text, checkId }),
         ),
       );
     }
@@ -68,7 +80,7 @@ export function moveLogEntry(runKey: RunKey, entryId: string, role: ChecklistRol
     if (entry && role !== runKey.role) {
       dispatch(
         saveEdit(runKey.periodId, edit => {
-          writeLogText(edit, runKey, entryId, '');
+          writeRecord(edit, getLogEntryKey(runKey, entryId), { text: null });
           addLogEntry(edit, { ...runKey, role }, entry);
         }),
       );
@@ -76,7 +88,17 @@ export function moveLogEntry(runKey: RunKey, entryId: string, role: ChecklistRol
   };
 }
 
-export function saveOfficer(runKey: RunKey, changes: Partial<Officer>): AppThunk {
-  const inputName = `${runKey.role}/${Object.keys(changes).join()}`;
-  return saveKeystroke(runKey.periodId, inputName, edit => writeOfficer(edit, runKey, changes));
+export function saveOfficer(
+  runKey: RunKey,
+  changes: Partial<Officer>,
+  officerId?: string,
+): AppThunk {
+  const inputName = `${runKey.role}/${officerId}/${Object.keys(changes).join()}`;
+  return saveKeystroke(runKey.periodId, inputName, edit =>
+    writeOfficer(edit, runKey, changes, officerId),
+  );
+}
+
+export function relieveOfficer(runKey: RunKey, officer: Officer, at: Timestamp): AppThunk {
+  return saveEdit(runKey.periodId, edit => addRelief(edit, runKey, officer, at));
 }

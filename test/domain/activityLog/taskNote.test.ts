@@ -1,4 +1,4 @@
-import { toTaskNote } from '../../../src/domain/activityLog/taskNote';
+import { toTaskNote } from '../../../src/domain/activityLog/logLines';
 
 it('returns null for whitespace', () => {
   expect(toTaskNote(' \n\t')).toBeNull();

@@ -1,5 +1,6 @@
 import moment from 'moment';
-import type { ActivityLogEntry, TaskCheck } from '../../../src/domain/checklist';
+import { getTaskChecks } from '../../../src/domain/activityLog/logLines';
+import type { ActivityLogEntry } from '../../../src/domain/checklist';
 import { getEditableFields } from '../../../src/domain/fields/fieldLookup';
 import type { Incident, OperationalPeriod } from '../../../src/domain/incident';
 import { buildIncident } from '../../../src/domain/records/incidentHeader';
@@ -71,14 +72,8 @@ export function createChecklistForm(
       ...entry,
     };
   });
-  const checks: Record<string, TaskCheck> = {};
-  for (const { taskId, action, at } of log) {
-    if (taskId && action !== 'note') {
-      const checked = action === 'checked';
-      checks[taskId] = { taskId, checked, checkedAt: checked ? at : null, note: null };
-    }
-  }
-  const run = { officerName: null, homeAgency: null, updatedAt: getTimestamp(0), checks, log };
+  const officer = { officerName: null, homeAgency: null, inheritedName: null };
+  const run = { ...officer, officers: [], checks: getTaskChecks(log), log };
   return { kind: 'checklist', incident: INCIDENT, period: createPeriod(1), code, run };
 }
 

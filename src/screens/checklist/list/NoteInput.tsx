@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import FieldMessage from '../../../components/ui/FieldMessage';
 import TextField from '../../../components/ui/TextField';
-import { MAX_NOTE_LENGTH } from '../../../domain/activityLog/taskNote';
+import { MAX_NOTE_LENGTH } from '../../../domain/activityLog/logLines';
 import type { TaskCheck } from '../../../domain/checklist';
 import { countCharacters } from '../../../domain/incidentValidation';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';

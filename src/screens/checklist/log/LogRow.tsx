@@ -25,6 +25,8 @@ const KIND_ICONS: Record<LogLineKind, { icon: IconName; tone: Tone }> = {
   check: { icon: 'check', tone: 'success' },
   repeat: { icon: 'repeat', tone: 'success' },
   uncheck: { icon: 'undo', tone: 'warning' },
+  notApplicable: { icon: 'minus', tone: 'neutral' },
+  applicable: { icon: 'undo', tone: 'warning' },
   note: { icon: 'pencil', tone: 'neutral' },
   noteEdit: { icon: 'pencil', tone: 'warning' },
   noteRemoval: { icon: 'eraser', tone: 'warning' },

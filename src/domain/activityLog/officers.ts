@@ -1,0 +1,44 @@
+import type { ActivityLogEntry, ChecklistRun, Officer, OfficerTerm } from '../checklist';
+import type { PeriodInput } from '../incident';
+import type { ChecklistRole } from '../template';
+
+/** Fixed, so that two devices that name the position's first officer edit the same record. */
+export const FIRST_OFFICER_ID = 'first';
+
+const UNNAMED_OFFICER: OfficerTerm = {
+  id: FIRST_OFFICER_ID,
+  officerName: null,
+  homeAgency: null,
+  startedAt: null,
+};
+
+/** Only the IC has one: whoever took over command earlier, or else the period's `completedBy`. */
+export function getDefaultOfficerName(
+  run: ChecklistRun | undefined,
+  period: PeriodInput,
+  role: ChecklistRole,
+): string | null {
+  return role === 'IC' ? (run?.inheritedName ?? period.completedBy) : null;
+}
+
+/** Returns the period's officers in the order of relief, as they show and print. Never empty. */
+export function getOfficers(
+  run: ChecklistRun | undefined,
+  period: PeriodInput,
+  role: ChecklistRole,
+): OfficerTerm[] {
+  const [first = UNNAMED_OFFICER, ...reliefs] = run?.officers ?? [];
+  const officerName = first.officerName ?? getDefaultOfficerName(run, period, role);
+  return [{ ...first, officerName }, ...reliefs];
+}
+
+/** Returns what the header of a checklist prints for all of its `officers`. */
+export function joinOfficers(officers: readonly Officer[]): Officer {
+  const joinValues = (key: keyof Officer): string =>
+    [...new Set(officers.flatMap(officer => officer[key] ?? []))].join(', then ');
+  return { officerName: joinValues('officerName'), homeAgency: joinValues('homeAgency') };
+}
+
+export function getEntryOfficerId(entry: ActivityLogEntry): string {
+  return entry.officerId ?? FIRST_OFFICER_ID;
+}

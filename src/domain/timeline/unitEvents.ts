@@ -1,0 +1,136 @@
+import { groupItems } from '../groupItems';
+import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import { parseCollection, STANDBYS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
+import { getCollectionRecords, type Collection, type IncidentData } from '../records/incidentData';
+import { readIds, readText, type IncidentRecord } from '../records/record';
+import { ASSIGNMENT_COLLECTIONS, getAssignmentColumns } from '../roster/assignments';
+import type { FormCode, WorksheetCode } from '../template';
+import {
+  readCollectionEvents,
+  readTimeEvents,
+  type EventDescription,
+  type TimelineEvent,
+} from './event';
+
+type Periods = IncidentData['periods'];
+
+const SOURCE = 'Board';
+
+/** The command worksheets that print assignments in a table of their own. */
+const ASSIGNMENT_TABLE_CODES = ['CW-F', 'CW-L'];
+
+/** Returns the name that the unit of `record` had in that record's period. */
+export function findUnitName(periods: Periods, units: Collection, record: IncidentRecord): string {
+  const versions = periods.map(({ id }) =>
+    units[id]?.find(unit => unit.id === record.values.unitId),
+  );
+  const periodCount = periods.findIndex(({ id }) => id === record.periodId) + 1;
+  const version = versions.slice(0, periodCount).filter(Boolean).at(-1) ?? versions.find(Boolean);
+  return readUnitName(version, 'unit');
+}
+
+function readUnitName(record: IncidentRecord | undefined, key: string): string {
+  return readText(record, key).trim() || 'Unnamed unit';
+}
+
+function describeMove(row: IncidentRecord, key: 'in' | 'out'): EventDescription {
+  const { formCode, name: tableId } = parseCollection(row.collection);
+  const columns = getAssignmentColumns(row.collection);
+  const division = readText(row, columns.division).trim();
+  const task = readText(row, 'task').trim();
+  const actions = {
+    in: [division ? `to ${division}` : 'assigned', task].filter(Boolean).join(', '),
+    out: row.values.rehab ? 'to Rehab' : `out of ${division || task || 'its assignment'}`,
+  };
+  const hasBox = ASSIGNMENT_TABLE_CODES.includes(formCode) && !row.values.struckOutAt;
+  const targetFieldId = `${tableId}.${row.position}.${key}`;
+  return {
+    category: 'units',
+    text: `${readUnitName(row, columns.name)} ${actions[key]}`,
+    source: SOURCE,
+    formCodes: [formCode],
+    formTarget: hasBox ? { templateCode: formCode as WorksheetCode, targetFieldId } : undefined,
+  };
+}
+
+const readRowEvents = memoizeByIdentity((row: IncidentRecord) => ({
+  inEvents: readTimeEvents(row, 'in', () => describeMove(row, 'in')),
+  outEvents: row.values.struckOutAt
+    ? []
+    : readTimeEvents(row, 'out', () => describeMove(row, 'out')),
+}));
+
+/** An Out at the time of the unit's next In, or of its release, is part of that event. */
+function findImpliedOuts(rows: IncidentRecord[], units: IncidentRecord[]): Set<IncidentRecord> {
+  const movesByTime = groupItems(
+    [...rows.filter(row => !row.values.struckOutAt), ...units],
+    ({ values }) => values.in ?? values.releasedAt,
+  );
+  const isImplied = ({ id, values: { out, unitId } }: IncidentRecord): boolean | undefined =>
+    out !== undefined &&
+    movesByTime
+      .get(out)
+      ?.some(move => move.id !== id && (move.values.unitId ?? move.id) === unitId);
+  return new Set(rows.filter(isImplied));
+}
+
+const readUnitEvents = memoizeByArguments(
+  (periods: Periods, units: Collection, standbys: Collection, ...assignments: Collection[]) => {
+    const getRecords = (collection: Collection): IncidentRecord[] =>
+      periods.flatMap(({ id }) => collection[id] ?? []);
+    const readEvents = (
+      collection: Collection,
+      readRecord: (record: IncidentRecord) => TimelineEvent[],
+    ): readonly TimelineEvent[] =>
+      readCollectionEvents(periods, collection, records => records.flatMap(readRecord));
+    const rows = assignments.flatMap(getRecords);
+    const rowsByUnitId = groupItems(rows, row => row.values.unitId);
+    const impliedOuts = findImpliedOuts(rows, getRecords(units));
+
+    /** A unit's name can be on the PAR form, and on each worksheet that assigns it. */
+    function describeUnit(unitId: string, text: string): EventDescription {
+      const collections = new Set(rowsByUnitId.get(unitId)?.map(row => row.collection));
+      const formCodes: FormCode[] = [
+        'PAR',
+        ...Array.from(collections, name => parseCollection(name).formCode),
+      ];
+      return { category: 'units', text, source: SOURCE, formCodes };
+    }
+
+    function readPresence(unit: IncidentRecord): TimelineEvent[] {
+      const name = readUnitName(unit, 'unit');
+      return [
+        ...readTimeEvents(unit, 'arrivedAt', () => describeUnit(unit.id, `${name} arrived`)),
+        ...readTimeEvents(unit, 'releasedAt', () => describeUnit(unit.id, `${name} released`)),
+      ];
+    }
+
+    function readStandby(standby: IncidentRecord): TimelineEvent[] {
+      const area = readIds(standby, 'area').includes('rehab') ? 'Rehab' : 'Staging';
+      const text = `${findUnitName(periods, units, standby)} to ${area}`;
+      return readTimeEvents(standby, 'at', () => describeUnit(readText(standby, 'unitId'), text));
+    }
+
+    function readMoves(row: IncidentRecord): TimelineEvent[] {
+      const { inEvents, outEvents } = readRowEvents(row);
+      return inEvents.concat(
+        impliedOuts.has(row) ? outEvents.filter(event => event.struckOutAt) : outEvents,
+      );
+    }
+
+    return readEvents(units, readPresence).concat(
+      readEvents(standbys, readStandby),
+      ...assignments.map(collection => readEvents(collection, readMoves)),
+    );
+  },
+);
+
+/** Returns the arrivals, moves and releases of all units. */
+export function getUnitEvents(data: IncidentData): readonly TimelineEvent[] {
+  return readUnitEvents(
+    data.periods,
+    getCollectionRecords(data, UNITS_COLLECTION),
+    getCollectionRecords(data, STANDBYS_COLLECTION),
+    ...ASSIGNMENT_COLLECTIONS.map(name => getCollectionRecords(data, name)),
+  );
+}
