@@ -1,7 +1,9 @@
 import { startAutosave } from '../../src/redux/autosave';
 import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
+import { selectFieldValue } from '../../src/redux/periodContent/selectors';
+import { getErrorLines } from '../../src/services/errorLog';
 import { flushChanges } from '../../src/redux/records/editThunks';
-import { setFieldValues } from '../../src/redux/worksheets/thunks';
+import { setFieldValues, typeFieldText } from '../../src/redux/worksheets/thunks';
 import { readEntry } from '../storage/support/repositories';
 import { createIncidentFixture } from '../support/incidentFixture';
 
@@ -11,7 +13,7 @@ beforeEach(async () => {
   ({ services, store, periodId } = await createIncidentFixture());
   stopAutosave = startAutosave(store, services.systemEvents);
   await store.dispatch(flushChanges());
-  store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
+  store.dispatch(typeFieldText(periodId, 'CW-F', 'sizeUp.address', '400 Elm St'));
 });
 
 async function failPendingWrite() {
@@ -25,7 +27,7 @@ it('writes pending text as soon as the app leaves the foreground', async () => {
   await Promise.resolve();
 
   const { values } = await readEntry(services.repository, periodId);
-  expect(values).toEqual({ address: '400 Elm St' });
+  expect(values).toEqual({ 'sizeUp.address': '400 Elm St' });
 });
 
 it('retries a failed write on return to the foreground', async () => {
@@ -40,7 +42,7 @@ it('retries a failed write on return to the foreground', async () => {
 it('retries a failed write with the next change', async () => {
   await failPendingWrite();
 
-  store.dispatch(setFieldValues(periodId, 'CW-A', { isUnified: true }));
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.hazards.truss': true }));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(store.getSaveStatus()).toBe('saved');
@@ -49,11 +51,11 @@ it('retries a failed write with the next change', async () => {
 it('retries every 5 seconds while writes fail', async () => {
   await failPendingWrite();
   services.repository.failWrites();
-  const saveChanges = jest.spyOn(services.repository, 'saveChanges');
+  const saveRecords = jest.spyOn(services.repository, 'saveRecords');
 
   await jest.advanceTimersByTimeAsync(15_000);
 
-  expect(saveChanges).toHaveBeenCalledTimes(3);
+  expect(saveRecords).toHaveBeenCalledTimes(3);
 });
 
 it('resumes retrying when it is started again', async () => {
@@ -87,4 +89,30 @@ it('reports damage that is found after launch', () => {
   services.repository.simulateDamage();
 
   expect(selectIsDatabaseDamaged(store.getState())).toBe(true);
+});
+
+it('resolves a typed time when the app leaves the foreground', async () => {
+  store.dispatch(typeFieldText(periodId, 'CW-F', 'benchmarks.gasOff', '1330'));
+
+  services.systemEvents.emitAppActivity(false);
+  await Promise.resolve();
+
+  const { values } = await readEntry(services.repository, periodId);
+  expect(values['benchmarks.gasOff']).toBe('2027-01-09T13:30:00.000-06:00');
+});
+
+it('leaves a half-typed time as it is when it retries', async () => {
+  await failPendingWrite();
+  services.repository.failWrites();
+  store.dispatch(typeFieldText(periodId, 'CW-F', 'benchmarks.gasOff', '133'));
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(selectFieldValue(store.getState(), periodId, 'CW-F', 'benchmarks.gasOff')).toBe('133');
+});
+
+it('logs the cause of a failed write', async () => {
+  await failPendingWrite();
+
+  expect(getErrorLines().at(-1)).toContain('saveChanges | Error | database or disk is full');
 });

@@ -7,9 +7,22 @@ import { setTimeout as setRealTimeout } from 'node:timers';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
+import { injectFaults } from '../fakes/faultyConnection';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { createDatabasePath } from '../storage/support/databaseFiles';
-import { applyEditToModel, readStoredPeriods } from './support/contentModel';
+import {
+  copyFixture,
+  findChangedCells,
+  migrateFirstIncident,
+  readVersion1Cells,
+} from '../storage/migrations/version1Support';
+import {
+  addPeriodToModel,
+  applyEditToModel,
+  createModel,
+  deletePeriodFromModel,
+  readStoredModel,
+} from './support/contentModel';
 import { generateSteps, INCIDENT_ID, STEP_COUNT } from './support/crashSteps';
 
 const ROUND_COUNT = Number(process.env.CRASH_ROUND_COUNT ?? 20);
@@ -69,24 +82,24 @@ async function runChildUntilKilled(databasePath, round) {
 
 /** The element at index N is the expected database content after N steps. */
 function getExpectedStates(steps) {
-  const states = [[]];
+  const states = [createModel()];
   for (const step of steps) {
-    const periods = states.at(-1).map(period => ({ ...period, model: { ...period.model } }));
+    const model = structuredClone(states.at(-1));
     if (step.type === 'edit') {
-      applyEditToModel(periods.at(-1).model, step.edit);
+      applyEditToModel(model, model.currentIndex, step.description);
     } else if (step.type === 'deleteFirstPeriod') {
-      periods.shift();
+      deletePeriodFromModel(model, model.periods[0].index);
     } else {
-      periods.push({ index: (periods.at(-1)?.index ?? 0) + 1, model: {} });
+      addPeriodToModel(model);
     }
-    states.push(periods.map(period => ({ ...period, isCurrent: period === periods.at(-1) })));
+    states.push(model);
   }
   return states;
 }
 
 /**
- * Equality with the model after a whole number of steps also rules out a check without its log
- * entry, half of a patch, and a status that disagrees with the values.
+ * Equality with the model after a whole number of steps also rules out a round without its answer,
+ * half of a patch, and a value without its revision.
  */
 async function expectRecoveryAfterKill(round) {
   const databasePath = createDatabasePath();
@@ -94,7 +107,7 @@ async function expectRecoveryAfterKill(round) {
   const savedStepCount = await runChildUntilKilled(databasePath, round);
 
   const connection = openLibsqlConnection(databasePath);
-  const storedState = await readStoredPeriods(await openSqliteRepository(connection), INCIDENT_ID);
+  const storedState = await readStoredModel(await openSqliteRepository(connection), INCIDENT_ID);
   const integrityRows = await connection.getAllAsync('PRAGMA integrity_check', []);
   await connection.closeAsync();
   expect(integrityRows).toEqual([{ integrity_check: 'ok' }]);
@@ -115,3 +128,21 @@ describe('keeps every saved step and no partial one after SIGKILL', () => {
     expectRecoveryAfterKill,
   );
 });
+
+it('opens a version 1 database whole after SIGKILL before each call of its migration', async () => {
+  const cells = await readVersion1Cells(openLibsqlConnection(copyFixture('version1.db')));
+  const countCall = jest.fn(() => false);
+  await openSqliteRepository(
+    injectFaults(openLibsqlConnection(copyFixture('version1.db')), countCall),
+  );
+  expect(countCall.mock.calls.length).toBeGreaterThan(30);
+
+  for (let killCallNumber = 1; killCallNumber <= countCall.mock.calls.length; killCallNumber++) {
+    const databasePath = copyFixture('version1.db');
+    await runChildUntilKilled(databasePath, { seed: 1, killCallNumber });
+
+    const { data } = await migrateFirstIncident(openLibsqlConnection(databasePath));
+
+    expect([killCallNumber, findChangedCells(cells, data)]).toEqual([killCallNumber, []]);
+  }
+}, 300_000);

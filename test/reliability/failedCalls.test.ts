@@ -5,31 +5,36 @@ import {
   startNextPeriod,
   switchPeriod,
 } from '../../src/redux/incidents/thunks';
-import { flushChanges, saveEdit } from '../../src/redux/records/editThunks';
+import { flushChanges } from '../../src/redux/records/editThunks';
 import { openPeriod } from '../../src/redux/records/loadThunks';
-import { openWorksheet } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../fakes/faultyConnection';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { launchStore, NIGHT_PERIOD } from '../redux/support/storeFixture';
-import { applyEditToModel, readStoredPeriods } from './support/contentModel';
-import { buildEdit } from './support/randomEdits';
+import {
+  addPeriodToModel,
+  applyEditToModel,
+  createModel,
+  readStoredModel,
+} from './support/contentModel';
+import { createEditThunk } from './support/randomEdits';
 
 const FIRST_PERIOD_EDITS = [
-  { action: 'type', templateCode: 'CW-F', values: { address: '400 Elm' } },
-  { action: 'type', templateCode: 'CW-F', values: { offensive: true, defensive: false } },
-  { action: 'checked', role: 'IC', taskId: 'sizeUp' },
-  { action: 'draw', templateCode: 'CW-F', strokeCount: 3 },
-  { action: 'type', templateCode: 'CW-F', values: { address: '400 Elm St' } },
-  { action: 'unchecked', role: 'IC', taskId: 'sizeUp' },
-  { action: 'type', templateCode: 'CW-F', values: { offensive: false, defensive: true } },
+  { action: 'type', fieldId: 'sizeUp.address', text: '400 Elm' },
+  { action: 'count', count: 2 },
+  { action: 'check', role: 'IC' },
+  { action: 'draw', strokeCount: 3 },
+  { action: 'type', fieldId: 'sizeUp.address', text: '400 Elm St' },
+  { action: 'count', count: 3 },
+  { action: 'callPar', count: 3 },
   { action: 'note', role: 'IC', text: 'Roof collapse on side C' },
 ];
 
 const SECOND_PERIOD_EDITS = [
-  { action: 'type', templateCode: 'PAR', values: { unit: 'Engine 4' } },
-  { action: 'checked', role: 'SOFR', taskId: 'briefing' },
-  { action: 'type', templateCode: 'PAR', values: { unit: '' } },
+  { action: 'type', fieldId: 'eventLog.1.from', text: 'Engine 4' },
+  { action: 'accountFor' },
+  { action: 'callPar', count: 2 },
+  { action: 'type', fieldId: 'eventLog.1.from', text: '' },
 ];
 
 /** Runs a fixed sequence of actions. A rejected action is retried once, after `endFault`. */
@@ -42,39 +47,34 @@ async function runScenario(openConnection, endFault) {
   const repository = await runAction(() => openSqliteRepository(openConnection()));
   const { dispatch, getState, getSaveStatus } = await runAction(() => launchStore({ repository }));
   const runThunk = thunk => runAction(() => dispatch(thunk));
-  let sequence = 0;
+  const model = createModel();
+  let editCount = 0;
 
   async function fillPeriod(periodId, editDescriptions) {
-    const model = {};
+    addPeriodToModel(model);
     await runThunk(openPeriod(periodId));
-    dispatch(openWorksheet(periodId, 'CW-F'));
     for (const description of editDescriptions) {
-      const edit = buildEdit(description, ++sequence);
-      applyEditToModel(model, edit);
-      dispatch(saveEdit(periodId, edit));
-      if (sequence % 3 === 0) {
+      applyEditToModel(model, model.currentIndex, description);
+      dispatch(createEditThunk(periodId, description, ++editCount));
+      if (editCount % 3 === 0) {
         await dispatch(flushChanges());
       }
     }
-    return model;
   }
 
   await runThunk(createIncident('fire', { name: 'Warehouse Fire', number: null }, NIGHT_PERIOD));
   const [firstPeriod] = selectPeriods(getState(), 'fire');
-  const firstModel = await fillPeriod(firstPeriod.id, FIRST_PERIOD_EDITS);
+  await fillPeriod(firstPeriod.id, FIRST_PERIOD_EDITS);
   await runThunk(startNextPeriod('fire', 'op2', NIGHT_PERIOD));
   await runThunk(startNextPeriod('fire', 'op3', NIGHT_PERIOD));
   await runThunk(deletePeriod('op3'));
-  const secondModel = await fillPeriod('op2', SECOND_PERIOD_EDITS);
+  await fillPeriod('op2', SECOND_PERIOD_EDITS);
   await runThunk(switchPeriod(firstPeriod.id));
   endFault();
   await dispatch(flushChanges());
 
   expect(getSaveStatus()).toBe('saved');
-  expect(await readStoredPeriods(repository, 'fire')).toEqual([
-    { index: 1, isCurrent: true, model: firstModel },
-    { index: 2, isCurrent: false, model: secondModel },
-  ]);
+  expect(await readStoredModel(repository, 'fire')).toEqual({ ...model, currentIndex: 1 });
 }
 
 /** Resolves with whether the scenario reached call number `firstFailingCall`. */

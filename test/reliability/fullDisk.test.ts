@@ -1,17 +1,17 @@
 import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
-import { readPeriodContent } from '../../src/redux/records/loadThunks';
+import { openPeriod, readPeriodContent } from '../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { launchStore } from '../redux/support/storeFixture';
-import { buildNoteChange, buildValuesChange, insertIncident } from '../storage/support/builders';
+import { buildFieldRecord, insertIncident } from '../storage/support/builders';
 import { createDatabasePath } from '../storage/support/databaseFiles';
 import { readEntry } from '../storage/support/repositories';
 
 const LONG_TEXT = 'Crews withdrawn. '.repeat(1000);
-const expectedValues = { notes: LONG_TEXT, address: '400 Elm St' };
+const expectedValues = { 'sizeUp.exposures': LONG_TEXT, 'sizeUp.address': '400 Elm St' };
 let connection, repository, store;
 
 beforeEach(async () => {
@@ -19,13 +19,17 @@ beforeEach(async () => {
   repository = await openSqliteRepository(connection);
   await insertIncident(repository);
   await insertIncident(repository, 'flood');
-  await repository.saveChanges([buildValuesChange(expectedValues, { periodId: 'flood-op1' })]);
+  await repository.saveRecords(
+    [buildFieldRecord('notes', LONG_TEXT, { periodId: 'flood-op1' })],
+    {},
+  );
   store = await launchStore({ repository });
+  await store.dispatch(openPeriod('fire-op1'));
   // SQLite raises a limit below the current size to the current size.
   await connection.execAsync('PRAGMA max_page_count = 1');
 
-  store.dispatch(setFieldValues('fire-op1', 'CW-F', { notes: LONG_TEXT }));
-  store.dispatch(setFieldValues('fire-op1', 'CW-F', { address: '400 Elm St' }));
+  store.dispatch(setFieldValues('fire-op1', 'CW-F', { 'sizeUp.exposures': LONG_TEXT }));
+  store.dispatch(setFieldValues('fire-op1', 'CW-F', { 'sizeUp.address': '400 Elm St' }));
   await store.dispatch(flushChanges());
 });
 
@@ -38,13 +42,13 @@ it('does not report damage', () => {
 });
 
 it("rejects with SQLite's own error, not that of the redundant rollback", async () => {
-  const write = repository.saveChanges([buildNoteChange(1, LONG_TEXT)]);
+  const write = repository.saveRecords([buildFieldRecord('notes', LONG_TEXT)], {});
 
   await expect(write).rejects.toMatchObject({ message: 'database or disk is full' });
 });
 
 it('stores the change that fits', async () => {
-  expect((await readEntry(repository)).values).toEqual({ address: '400 Elm St' });
+  expect((await readEntry(repository)).values).toEqual({ 'sizeUp.address': '400 Elm St' });
 });
 
 it('exports the change that does not fit', async () => {

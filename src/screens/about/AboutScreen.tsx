@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { version } from '../../../package.json';
-import AppText from '../../components/ui/AppText';
-import Card from '../../components/ui/Card';
-import Divider from '../../components/ui/Divider';
-import Screen from '../../components/ui/Screen';
-import TopBar from '../../components/ui/TopBar';
+import { AppText, Card, Divider, Screen, TopBar } from '../../components/ui';
 import { DISCLAIMER } from '../../domain/disclaimer';
 import type { ScreenProps } from '../../navigation/routes';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
+import ErrorLogCard from './components/ErrorLogCard';
 import LicenseCard from './components/LicenseCard';
 import Statement from './components/Statement';
 import TailboardMark from './components/TailboardMark';
@@ -48,6 +45,7 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>): React
             removing the app deletes them. To keep a copy, open the incident and tap Share package.
           </Statement>
         </Card>
+        <ErrorLogCard />
         <LicenseCard />
       </ScrollView>
     </Screen>

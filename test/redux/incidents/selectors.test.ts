@@ -7,7 +7,7 @@ import {
 } from '../../../src/redux/incidents/selectors';
 import { createIncident, startNextPeriod, switchPeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/records/editThunks';
-import { openWorksheet, setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function saveAddress() {
-  store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': `${Date.now()} Elm St` }));
   await store.dispatch(flushChanges());
 }
 
@@ -61,8 +61,7 @@ it('keeps the order after a restart', async () => {
   expect(selectLastEditedIncidentId(restartedStore.getState())).toBe(incidentId);
 });
 
-it('keeps the order when a worksheet is opened or the period is switched', async () => {
-  store.dispatch(openWorksheet(periodId, 'CW-F'));
+it('keeps the order when the period is switched', async () => {
   await store.dispatch(switchPeriod(periodId));
 
   expect(selectLastEditedIncidentId(store.getState())).toBe('flood');
@@ -82,4 +81,15 @@ it('keeps the identity of the incident and the period when a field is saved', as
 
   expect(selectIncident(store.getState(), incidentId)).toBe(incident);
   expect(selectPeriod(store.getState(), periodId)).toBe(period);
+});
+
+it('takes the time of the last edit even when the clock was ahead before', async () => {
+  const correctMs = Date.now();
+  jest.setSystemTime(Date.parse('2028-01-09T14:00:00Z'));
+  await saveAddress();
+  jest.setSystemTime(correctMs);
+
+  await saveAddress();
+
+  expect(Date.parse(selectIncidentSummaries(store.getState())[0].updatedAt)).toBe(correctMs);
 });

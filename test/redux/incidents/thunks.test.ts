@@ -39,11 +39,13 @@ it('creates one period when startNextPeriod is dispatched twice', async () => {
 
 it('stores text typed just before Next OP in the period where it was typed', async () => {
   const { services, store, incidentId, periodId } = await createIncidentFixture();
-  store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '400 Elm St' }));
 
   await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
 
-  expect((await readEntry(services.repository, periodId)).values.address).toBe('400 Elm St');
+  expect((await readEntry(services.repository, periodId)).values['sizeUp.address']).toBe(
+    '400 Elm St',
+  );
   expect(await readEntry(services.repository, 'op2')).toBeUndefined();
 });
 

@@ -1,11 +1,6 @@
 import { selectDrawing, selectWorksheetEntry } from '../../../src/redux/periodContent/selectors';
 import { flushChanges } from '../../../src/redux/records/editThunks';
-import {
-  openWorksheet,
-  setFieldValues,
-  setSketchPng,
-  setStrokes,
-} from '../../../src/redux/worksheets/thunks';
+import { setFieldValues, setSketchPng, setStrokes } from '../../../src/redux/worksheets/thunks';
 import { OTHER_STROKE, STROKE } from '../../storage/support/builders';
 import { createIncidentFixture } from '../../support/incidentFixture';
 
@@ -22,40 +17,54 @@ function getDrawing() {
   return selectDrawing(store.getState(), periodId, 'CW-F', 'sketch');
 }
 
-it('creates an entry with status notStarted when a worksheet first opens', () => {
-  store.dispatch(openWorksheet(periodId, 'CW-F'));
-
-  expect(selectWorksheetEntry(store.getState(), periodId, 'CW-F').status).toBe('notStarted');
-});
-
-it('writes nothing when a worksheet opens again', async () => {
-  store.dispatch(openWorksheet(periodId, 'CW-F'));
+it('writes nothing for a value that is already stored', async () => {
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '400 Elm St' }));
   await store.dispatch(flushChanges());
 
-  store.dispatch(openWorksheet(periodId, 'CW-F'));
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '400 Elm St' }));
 
   expect(store.getSaveStatus()).toBe('saved');
 });
 
-it('ignores a patch without fields', () => {
-  store.dispatch(setFieldValues(periodId, 'CW-F', {}));
+it.each([
+  ['CW-F', 'sizeUp.address', '400 Elm St'],
+  ['CW-F', 'assignments.1.unit', 'E4'],
+  ['CW-F', 'strategy.declared', '1400'],
+  ['PAR', 'units.1.unit', 'E4'],
+  ['PAR', 'rounds.1.calledAt', '1400'],
+  ['PAR', 'setup.clockStartedAt', '1400'],
+])('starts %s with %s and returns to notStarted when that is cleared', (code, fieldId, text) => {
+  const statuses = [text, ' '].map(value => {
+    store.dispatch(setFieldValues(periodId, code, { [fieldId]: value }));
+    return selectWorksheetEntry(store.getState(), periodId, code).status;
+  });
 
-  expect(selectWorksheetEntry(store.getState(), periodId, 'CW-F')).toBeUndefined();
+  expect(statuses).toEqual(['inProgress', 'notStarted']);
+});
+
+it('drops the PNG path after a later stroke', () => {
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
+  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', getDrawing().strokes, 'sketch.png'));
+
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', [...strokes, OTHER_STROKE]));
+
+  expect(getDrawing().pngCache).toBeNull();
 });
 
 it('stores the PNG path of the current strokes', () => {
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
 
-  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', strokes, 'sketch.png'));
+  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', getDrawing().strokes, 'sketch.png'));
 
   expect(getDrawing().pngCache).toBe('sketch.png');
 });
 
 it('drops the PNG path when a stroke was drawn during the capture', () => {
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
+  const capturedStrokes = getDrawing().strokes;
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', [...strokes, OTHER_STROKE]));
 
-  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', strokes, 'sketch.png'));
+  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', capturedStrokes, 'sketch.png'));
 
   expect(getDrawing().pngCache).toBeNull();
 });
@@ -64,7 +73,7 @@ it('keeps the identity of a drawing when a field changes', () => {
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
   const drawing = getDrawing();
 
-  store.dispatch(setFieldValues(periodId, 'CW-F', { address: '400 Elm St' }));
+  store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '400 Elm St' }));
 
   expect(getDrawing()).toBe(drawing);
 });

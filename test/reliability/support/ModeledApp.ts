@@ -1,32 +1,37 @@
 import { startAutosave } from '../../../src/redux/autosave';
+import { selectIncident, selectPeriods } from '../../../src/redux/incidents/selectors';
 import {
   createIncident,
   deleteIncident,
   deletePeriod,
-  loadPeriods,
   startNextPeriod,
   switchPeriod,
 } from '../../../src/redux/incidents/thunks';
-import { selectPeriodContent } from '../../../src/redux/periodContent/selectors';
-import { saveEdit } from '../../../src/redux/records/editThunks';
-import { openPeriod, readPeriodContent } from '../../../src/redux/records/loadThunks';
+import { openPeriod } from '../../../src/redux/records/loadThunks';
+import { selectIncidentData } from '../../../src/redux/records/selectors';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { createFakeSystemEvents } from '../../support/fakeServices';
-import { applyEditToModel, convertToModel, readStoredPeriods } from './contentModel';
-import { buildEdit } from './randomEdits';
+import {
+  addPeriodToModel,
+  applyEditToModel,
+  convertToModel,
+  createModel,
+  deletePeriodFromModel,
+  readStoredModel,
+} from './contentModel';
+import { createEditThunk } from './randomEdits';
 
 /** The real store on SQLite, beside a model of it. Each command updates both. */
 export class ModeledApp {
   failingSql = null;
   connection = injectFaults(openLibsqlConnection(), sql => this.failingSql?.test(sql));
   systemEvents = createFakeSystemEvents();
-  /** The model: one `{ id, incidentId, index, isCurrent, model }` per period, oldest first. */
-  periods = [];
-  incidentIds = [];
-  sequence = 0;
+  /** Keyed by incident id. */
+  models = new Map();
+  commandCount = 0;
 
   async launch() {
     this.repository = await openSqliteRepository(this.connection);
@@ -34,63 +39,59 @@ export class ModeledApp {
     this.stopAutosave = startAutosave(this.store, this.systemEvents);
   }
 
-  async runCommand({ name, periodSelector, argument }) {
-    const period = this.periods[periodSelector % this.periods.length];
-    if (!period) {
-      return this.createIncident();
-    }
-    await this.store.dispatch(loadPeriods(period.incidentId));
-    return this[name](period, argument);
+  runCommand({ name, periodSelector, argument }) {
+    this.commandCount += 1;
+    const periods = [...this.models.keys()].flatMap(id => selectPeriods(this.store.getState(), id));
+    const period = periods[periodSelector % periods.length];
+    return period ? this[name](period, argument) : this.createIncident();
   }
 
   async createIncident() {
-    const incidentId = `incident-${++this.sequence}`;
-    this.incidentIds.push(incidentId);
+    const incidentId = `incident-${this.commandCount}`;
+    this.models.set(incidentId, createModel());
     const thunk = createIncident(incidentId, { name: 'Fire', number: null }, NIGHT_PERIOD);
-    await this.commitThunk(thunk, incident => this.addPeriod(incidentId, incident.currentPeriodId));
+    await this.commitThunk(thunk, () => addPeriodToModel(this.models.get(incidentId)));
   }
 
   async deleteIncident({ incidentId }) {
-    await this.commitThunk(deleteIncident(incidentId), () => {
-      this.periods = this.periods.filter(period => period.incidentId !== incidentId);
-    });
+    await this.commitThunk(deleteIncident(incidentId), () =>
+      this.models.set(incidentId, createModel()),
+    );
   }
 
   async startNextPeriod({ incidentId }) {
-    const periodId = `period-${++this.sequence}`;
-    const thunk = startNextPeriod(incidentId, periodId, NIGHT_PERIOD);
-    await this.commitThunk(thunk, () => this.addPeriod(incidentId, periodId));
+    const thunk = startNextPeriod(incidentId, `period-${this.commandCount}`, NIGHT_PERIOD);
+    await this.commitThunk(thunk, () => addPeriodToModel(this.models.get(incidentId)));
   }
 
-  async switchPeriod(period) {
-    await this.commitThunk(switchPeriod(period.id), () => this.setCurrentPeriod(period));
+  async switchPeriod({ id, incidentId, index }) {
+    await this.commitThunk(
+      switchPeriod(id),
+      () => (this.models.get(incidentId).currentIndex = index),
+    );
   }
 
-  async deletePeriod(period) {
-    if (this.getPeriods(period.incidentId).length === 1) {
-      return;
+  async deletePeriod({ id, incidentId, index }) {
+    const model = this.models.get(incidentId);
+    if (model.periods.length > 1) {
+      await this.commitThunk(deletePeriod(id), () => deletePeriodFromModel(model, index));
     }
-    await this.commitThunk(deletePeriod(period.id), () => {
-      this.periods = this.periods.filter(otherPeriod => otherPeriod !== period);
-      if (period.isCurrent) {
-        this.setCurrentPeriod(this.getPeriods(period.incidentId).at(-1));
-      }
-    });
   }
 
-  async openPeriod(period) {
-    await this.store.dispatch(openPeriod(period.id));
+  async saveEdit({ id, incidentId, index }, description) {
+    await this.store.dispatch(openPeriod(id));
+    this.store.dispatch(createEditThunk(id, description, this.commandCount));
+    applyEditToModel(this.models.get(incidentId), index, description);
   }
 
-  saveEdit(period, description) {
-    const edit = buildEdit(description, ++this.sequence);
-    this.store.dispatch(saveEdit(period.id, edit));
-    applyEditToModel(period.model, edit);
-  }
-
-  async exportPeriod(period) {
-    const content = await this.store.dispatch(readPeriodContent(period.id));
-    expect(convertToModel(content)).toEqual(period.model);
+  /** What the screens show matches the model, whether or not it could be saved. */
+  async openAllPeriods({ incidentId }) {
+    const { dispatch, getState } = this.store;
+    const incident = selectIncident(getState(), incidentId);
+    await Promise.all(incident.periods.map(period => dispatch(openPeriod(period.id))));
+    expect(convertToModel(incident, selectIncidentData(getState(), incidentId))).toEqual(
+      this.models.get(incidentId),
+    );
   }
 
   async advanceTime(_period, durationMs) {
@@ -119,25 +120,16 @@ export class ModeledApp {
     await this.launch();
   }
 
-  /** Open periods always match the model, and so does the database whenever "Saved" shows. */
+  /** Whenever "Saved" shows, the database matches the model, and so do the list's alerts. */
   async checkInvariants() {
-    const state = this.store.getState();
-    for (const { id, model } of this.periods.filter(period =>
-      selectPeriodContent(state, period.id),
-    )) {
-      expect(convertToModel(selectPeriodContent(state, id))).toEqual(model);
-    }
     if (this.store.getSaveStatus() !== 'saved') {
       return;
     }
-    for (const incidentId of this.incidentIds) {
-      expect(await readStoredPeriods(this.repository, incidentId)).toEqual(
-        this.getPeriods(incidentId).map(({ index, isCurrent, model }) => ({
-          index,
-          isCurrent,
-          model,
-        })),
-      );
+    for (const [incidentId, model] of this.models) {
+      expect(await readStoredModel(this.repository, incidentId)).toEqual(model);
+    }
+    for (const { id, alerts } of await this.repository.listIncidents()) {
+      expect(alerts.missingUnits[0]?.missingCount ?? 0).toBe(this.models.get(id).missingCount);
     }
   }
 
@@ -146,21 +138,5 @@ export class ModeledApp {
     return this.store.dispatch(thunk).then(updateModel, error => {
       expect(error.message).toBe('disk I/O error');
     });
-  }
-
-  getPeriods(incidentId) {
-    return this.periods.filter(period => period.incidentId === incidentId);
-  }
-
-  addPeriod(incidentId, id) {
-    const index = (this.getPeriods(incidentId).at(-1)?.index ?? 0) + 1;
-    this.periods.push({ id, incidentId, index, model: {} });
-    this.setCurrentPeriod({ id, incidentId });
-  }
-
-  setCurrentPeriod({ id, incidentId }) {
-    for (const period of this.getPeriods(incidentId)) {
-      period.isCurrent = period.id === id;
-    }
   }
 }

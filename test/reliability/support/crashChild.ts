@@ -1,12 +1,14 @@
 import { writeSync } from 'node:fs';
 import { selectLatestPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
 import { createIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { flushChanges, saveEdit } from '../../../src/redux/records/editThunks';
+import { flushChanges } from '../../../src/redux/records/editThunks';
+import { openPeriod } from '../../../src/redux/records/loadThunks';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { generateSteps, INCIDENT_ID } from './crashSteps';
+import { createEditThunk } from './randomEdits';
 
 /** Synchronous, so that the line is in the pipe before the next step starts. */
 function reportSavedStepCount(stepCount) {
@@ -32,9 +34,12 @@ async function runStep({ dispatch, getState }, step, stepIndex) {
       return dispatch(startNextPeriod(INCIDENT_ID, `period-${stepIndex}`, NIGHT_PERIOD));
     case 'deleteFirstPeriod':
       return dispatch(deletePeriod(selectPeriods(getState(), INCIDENT_ID)[0].id));
-    case 'edit':
-      dispatch(saveEdit(selectLatestPeriod(getState(), INCIDENT_ID).id, step.edit));
+    case 'edit': {
+      const periodId = selectLatestPeriod(getState(), INCIDENT_ID).id;
+      await dispatch(openPeriod(periodId));
+      dispatch(createEditThunk(periodId, step.description, stepIndex));
       return step.awaitsFlush && dispatch(flushChanges());
+    }
   }
 }
 

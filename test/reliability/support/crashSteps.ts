@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildEdit, editDescription } from './randomEdits';
+import { editDescription } from './randomEdits';
 
 export const INCIDENT_ID = 'fire';
 export const STEP_COUNT = 400;
@@ -19,6 +19,6 @@ export function generateSteps(seed) {
     if (stepIndex % STEPS_PER_PERIOD === 0) {
       return { type: 'deleteFirstPeriod' };
     }
-    return { type: 'edit', edit: buildEdit(description, stepIndex), awaitsFlush };
+    return { type: 'edit', description, awaitsFlush };
   });
 }

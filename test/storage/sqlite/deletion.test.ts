@@ -1,14 +1,12 @@
 import fc from 'fast-check';
+import { removePeriod } from '../../../src/domain/records/incidentHeader';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import {
-  buildCheckChange,
-  buildNoteChange,
-  buildPeriod,
-  buildStrokesChange,
+  buildFieldRecord,
+  buildStrokeRecord,
   buildTimestamp,
-  buildValuesChange,
   insertIncident,
   STROKE,
 } from '../support/builders';
@@ -21,15 +19,16 @@ async function createFixture() {
   const shouldFail = jest.fn(_sql => false);
   const connection = injectFaults(openLibsqlConnection(databasePath), shouldFail);
   const repository = await openSqliteRepository(connection);
-  await insertIncident(repository);
-  await repository.addPeriod(buildPeriod('fire-op2'), buildTimestamp('09:00'));
-  await repository.saveChanges([
-    buildValuesChange({ patient: PRIVATE_TEXT, notes: PRIVATE_TEXT.repeat(1000) }),
-    buildStrokesChange([STROKE]),
-    buildCheckChange(1, true),
-    buildNoteChange(2, PRIVATE_TEXT),
-  ]);
-  return { databasePath, connection, repository, shouldFail };
+  const incident = await insertIncident(repository);
+  await repository.saveRecords(
+    [
+      buildFieldRecord('patient', PRIVATE_TEXT),
+      buildFieldRecord('notes', PRIVATE_TEXT.repeat(1000)),
+      buildStrokeRecord(STROKE),
+    ],
+    {},
+  );
+  return { databasePath, connection, repository, incident, shouldFail };
 }
 
 it('leaves zero rows in every table after the only incident is deleted', async () => {
@@ -51,9 +50,13 @@ it("leaves a deleted incident's name and text in no database file", async () => 
 });
 
 it("leaves a deleted period's text in no database file", async () => {
-  const { databasePath, repository } = await createFixture();
+  const { databasePath, repository, incident } = await createFixture();
 
-  await repository.deletePeriod(buildPeriod('fire-op1'), buildTimestamp('10:00'));
+  await repository.deletePeriod(
+    'fire-op1',
+    removePeriod(incident, 'fire-op1', buildTimestamp('10:00')),
+    [],
+  );
 
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
 });
@@ -63,18 +66,18 @@ it("leaves no copy of deleted text that shared pages with another incident's", a
   const repository = await openSqliteRepository(openLibsqlConnection(databasePath));
   await insertIncident(repository);
   await insertIncident(repository, 'flood');
-  // Resized rows move between pages. With this seed, `secure_delete` alone leaves a copy behind.
+  // Resized rows move between pages. `secure_delete` alone can leave a copy behind.
   const revisions = fc.tuple(fc.nat(300), fc.integer({ min: 1, max: 17 }));
-  const changes = fc
+  const records = fc
     .sample(revisions, { seed: 10, numRuns: 1500, unbiased: true })
     .map(([sequence, repeatCount]) =>
       sequence % 4 === 0
-        ? buildNoteChange(sequence, PRIVATE_TEXT.repeat(repeatCount))
-        : buildNoteChange(sequence, 'River gauge read'.repeat(repeatCount), {
+        ? buildFieldRecord(`field${sequence}`, PRIVATE_TEXT.repeat(repeatCount))
+        : buildFieldRecord(`field${sequence}`, 'River gauge read'.repeat(repeatCount), {
             periodId: 'flood-op1',
           }),
     );
-  await repository.saveChanges(changes);
+  await repository.saveRecords(records, {});
 
   await repository.deleteIncident('fire');
 

@@ -2,8 +2,8 @@ import { openDatabase } from '../../../src/storage/sqlite/openDatabase';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import { countRows, createDatabasePath } from '../support/databaseFiles';
 
-const CREATE_TABLE = 'CREATE TABLE units (name TEXT);';
-const INSERT_ROW = "INSERT INTO units VALUES ('Engine 1');";
+const CREATE_TABLE = { script: 'CREATE TABLE units (name TEXT);' };
+const INSERT_ROW = { script: "INSERT INTO units VALUES ('Engine 1');" };
 
 it.each([
   ['journal_mode', 'wal'],
@@ -32,9 +32,12 @@ it('runs each migration once', async () => {
 
 it('rolls a failed migration back together with its version number', async () => {
   const connection = openLibsqlConnection();
-  const failingScript = `${INSERT_ROW} DROP TABLE missing;`;
+  await openDatabase(connection, [CREATE_TABLE]);
+  const failingMigration = { script: 'DROP TABLE missing;' };
 
-  await expect(openDatabase(connection, [CREATE_TABLE, failingScript])).rejects.toBeDefined();
+  await expect(
+    openDatabase(connection, [CREATE_TABLE, INSERT_ROW, failingMigration]),
+  ).rejects.toBeDefined();
 
   expect(await countRows(connection)).toEqual({ units: 0 });
   expect(await connection.getAllAsync('PRAGMA user_version', [])).toEqual([{ user_version: 1 }]);

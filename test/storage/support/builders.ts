@@ -1,3 +1,5 @@
+import { appendPeriod, buildIncident } from '../../../src/domain/records/incidentHeader';
+
 export const STROKE = { id: 'stroke-1', color: 'red', width: 2, points: [[0.25, 0.5]] };
 export const OTHER_STROKE = { id: 'stroke-2', color: 'blue', width: 4, points: [[0.75, 0.125]] };
 
@@ -5,48 +7,49 @@ export function buildTimestamp(time) {
   return `2027-01-09T${time}:00.000-06:00`;
 }
 
-export function buildPeriod(id, incidentId = 'fire') {
-  const range = { start: buildTimestamp('08:00'), end: buildTimestamp('20:00') };
-  return { id, incidentId, ...range, completedBy: null };
+function buildPeriod(id) {
+  return { id, start: buildTimestamp('08:00'), end: buildTimestamp('20:00'), completedBy: null };
 }
 
-/** Creates the incident at 08:00 with one period, `<incidentId>-op1`. */
-export function insertIncident(repository, incidentId = 'fire', name = 'Warehouse Fire') {
-  return repository.createIncident(
-    { id: incidentId, name, number: null },
-    buildPeriod(`${incidentId}-op1`, incidentId),
-    buildTimestamp('08:00'),
+/** Stores and returns an incident with the periods `<incidentId>-op1` and `<incidentId>-op2`. */
+export async function insertIncident(repository, incidentId = 'fire', name = 'Warehouse Fire') {
+  const createdAt = buildTimestamp('08:00');
+  const incident = appendPeriod(
+    buildIncident(
+      { id: incidentId, name, number: null },
+      buildPeriod(`${incidentId}-op1`),
+      createdAt,
+    ),
+    buildPeriod(`${incidentId}-op2`),
+    createdAt,
   );
+  await repository.saveIncident(incident);
+  return incident;
 }
 
-export function buildChange(edit) {
-  return { periodId: 'fire-op1', changedAt: buildTimestamp('09:00'), ...edit };
+export function buildFieldRecord(id, value, overrides = {}) {
+  const revision = {
+    id: 'edit-1',
+    parentId: null,
+    sequence: 1,
+    recordedAt: buildTimestamp('09:00'),
+    values: { value: '' },
+  };
+  return {
+    periodId: 'fire-op1',
+    collection: 'CW-F/fields',
+    id,
+    sequence: 1,
+    position: null,
+    values: { value },
+    revisions: [revision],
+    ...overrides,
+  };
 }
 
-export function buildValuesChange(values, overrides = {}) {
-  return buildChange({ kind: 'fieldValues', templateCode: 'CW-F', values, ...overrides });
-}
-
-export function buildStrokesChange(strokes, overrides = {}) {
-  const drawing = { templateCode: 'CW-F', fieldId: 'sketch' };
-  return buildChange({ kind: 'strokes', ...drawing, strokes, ...overrides });
-}
-
-export function buildPngChange(pngCache, overrides = {}) {
-  const drawing = { templateCode: 'CW-F', fieldId: 'sketch' };
-  return buildChange({ kind: 'sketchPng', ...drawing, pngCache, ...overrides });
-}
-
-export function buildCheckChange(sequence, checked, overrides = {}) {
-  const at = overrides.changedAt ?? buildTimestamp('09:00');
-  const action = checked ? 'checked' : 'unchecked';
-  const logEntry = { id: `log-${sequence}`, sequence, taskId: 'sizeUp', action, at, text: '' };
-  const check = { taskId: 'sizeUp', checked, checkedAt: checked ? at : null, note: null };
-  return buildChange({ kind: 'logEntry', role: 'IC', logEntry, check, ...overrides });
-}
-
-export function buildNoteChange(sequence, text, overrides = {}) {
-  const at = overrides.changedAt ?? buildTimestamp('09:00');
-  const logEntry = { id: `log-${sequence}`, sequence, taskId: null, action: 'note', at, text };
-  return buildChange({ kind: 'logEntry', role: 'IC', logEntry, ...overrides });
+export function buildStrokeRecord(stroke) {
+  return buildFieldRecord(stroke.id, '', {
+    collection: 'CW-F/strokes/sketch.drawing',
+    values: { stroke },
+  });
 }

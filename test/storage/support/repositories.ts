@@ -1,17 +1,22 @@
-import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
-import { openLibsqlConnection } from '../../fakes/libsqlConnection';
-import { createMemoryRepository } from '../../fakes/memoryRepository';
+import { createIncidentData } from '../../../src/domain/records/incidentData';
+import { getPeriodContent } from '../../../src/domain/records/worksheetView';
 
-/** The table for `describe.each` in the contract suite. */
-export const REPOSITORY_FACTORIES = [
-  ['SQLite repository', () => openSqliteRepository(openLibsqlConnection())],
-  ['in-memory repository', async () => createMemoryRepository()],
-];
+/** Reads the incident's committed records, strokes included, without a store. */
+export async function readStoredData(repository, { id, periods }) {
+  const strokes = await Promise.all(periods.map(period => repository.readStrokes(period.id)));
+  return createIncidentData(periods, [...(await repository.readRecords(id)), ...strokes.flat()]);
+}
+
+export async function readStoredContent(repository, periodId) {
+  const incidents = await repository.listIncidents();
+  const incident = incidents.find(({ periods }) => periods.some(period => period.id === periodId));
+  return getPeriodContent(await readStoredData(repository, incident), periodId);
+}
 
 export async function readEntry(repository, periodId = 'fire-op1') {
-  return (await repository.getPeriodRecord(periodId)).content.worksheets['CW-F'];
+  return (await readStoredContent(repository, periodId)).worksheets['CW-F'];
 }
 
 export async function readRun(repository, periodId = 'fire-op1') {
-  return (await repository.getPeriodRecord(periodId)).content.checklists.IC;
+  return (await readStoredContent(repository, periodId)).checklists.IC;
 }
