@@ -17,8 +17,7 @@ const ADDRESS = '410 Dock Street';
 function readStoredText(page: Page) {
   return queryRows(
     page,
-    `SELECT period_index AS periodIndex, text FROM field_values
-     JOIN worksheet_entries ON worksheet_entries.id = entry_id
+    `SELECT period_index AS periodIndex, record_values ->> 'value' AS text FROM records
      JOIN operational_periods ON operational_periods.id = period_id`,
   );
 }

@@ -58,7 +58,7 @@ test('Back returns to the worksheet on which the clock was tapped', async ({ pag
 
 test('Stop PAR clock removes the banner', async ({ page }) => {
   await getButton(page, 'PAR due in 30 min').click();
-  await getButton(page, /^PAR every 30 min.*does not sound an alarm/).click();
+  await getButton(page, /^PAR every 30 min.*make no sound/).click();
 
   await getButton(page, 'Stop PAR clock').click();
 

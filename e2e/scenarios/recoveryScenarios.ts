@@ -5,7 +5,10 @@ import type { Scenario } from './scenario';
 export const visitRecovery: Scenario = async (page, inspectState) => {
   await loadSampleIncidents(page);
   // A stroke without points makes the page that shows it throw while rendering.
-  await queryRows(page, `UPDATE drawings SET strokes = '[{}]'`);
+  await queryRows(
+    page,
+    `UPDATE records SET record_values = '{"stroke":{}}' WHERE collection LIKE '%/strokes/%'`,
+  );
   await setFault(page, 'databaseRead', true);
   await getButton(page, /^Dock Street/).click();
   await inspectState('period-read-failure');

@@ -26,7 +26,7 @@ beforeEach(async () => {
   store = await launchStore({ repository });
   await store.dispatch(openPeriod('fire-op1'));
   // SQLite raises a limit below the current size to the current size.
-  await connection.execAsync('PRAGMA max_page_count = 1');
+  await connection.execAsync('VACUUM; PRAGMA max_page_count = 1');
 
   store.dispatch(setFieldValues('fire-op1', 'CW-F', { 'sizeUp.exposures': LONG_TEXT }));
   store.dispatch(setFieldValues('fire-op1', 'CW-F', { 'sizeUp.address': '400 Elm St' }));

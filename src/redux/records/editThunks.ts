@@ -61,7 +61,7 @@ function closeOpenEdit(): AppThunk {
   };
 }
 
-/** Returns null for a period that is deleted or not loaded, to which a late edit is ignored. */
+/** Returns null for a deleted period, to which a late edit is ignored. */
 function beginEdit(
   periodId: string,
   options?: Parameters<typeof createEdit>[2],
@@ -69,6 +69,9 @@ function beginEdit(
   return (_dispatch, getState) => {
     const incidentId = selectPeriod(getState(), periodId)?.incidentId;
     const data = incidentId && selectIncidentData(getState(), incidentId);
+    if (incidentId && !data) {
+      throw new Error(`Incident "${incidentId}" must be loaded before it is edited`);
+    }
     return data ? { incidentId, edit: createEdit(data, getCurrentTimestamp(), options) } : null;
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import EmptyState from '../../components/ui/EmptyState';
 import ErrorState from '../../components/ui/ErrorState';
 import Screen from '../../components/ui/Screen';
-import { DamagedDatabaseError, NewerDatabaseError } from '../../storage/errors';
+import { DamagedDatabaseError, MigrationError, NewerDatabaseError } from '../../storage/errors';
 import DamagedDatabaseScreen from './DamagedDatabaseScreen';
 
 interface Props {
@@ -24,7 +24,11 @@ export default function OpenFailureScreen({ error, onRestart }: Props): ReactEle
         />
       ) : (
         <ErrorState
-          title="Could not open your incidents"
+          title={
+            error instanceof MigrationError
+              ? 'Could not update your incidents'
+              : 'Could not open your incidents'
+          }
           message="Nothing was changed or deleted. Check that this device has free space, then try again."
           onRetry={onRestart}
         />

@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { logError } from '../../services/errorLog';
 import RenderErrorScreen from './RenderErrorScreen';
 
 interface Props {
@@ -17,7 +18,8 @@ export default class RenderErrorBoundary extends Component<Props, State> {
     return { hasError: true };
   }
 
-  componentDidCatch(): void {
+  componentDidCatch(error: Error): void {
+    logError('renderScreen', error);
     this.props.onError();
   }
 

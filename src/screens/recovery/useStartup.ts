@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { AppStore } from '../../redux/store';
+import { logError } from '../../services/errorLog';
 import { useServices } from '../../services/ServicesContext';
 import { openStore } from './openStore';
 
@@ -23,7 +24,10 @@ export function useStartup(): Startup {
     if (state.status === 'loading') {
       openStore(services).then(
         store => setState({ status: 'ready', store }),
-        (error: unknown) => setState({ status: 'failed', error }),
+        (error: unknown) => {
+          logError('openDatabase', error);
+          setState({ status: 'failed', error });
+        },
       );
     }
   }, [services, state.status]);

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Text } from 'react-native';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import RecoveryBoundary from '../../../src/screens/recovery/RecoveryBoundary';
+import { readStoredContent } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderWithStore } from '../../support/renderApp';
 
@@ -43,7 +44,7 @@ it('flushes pending changes after a render error', async () => {
 
   await triggerRenderError();
 
-  const { content } = await services.repository.getPeriodRecord(periodId);
+  const content = await readStoredContent(services.repository, periodId);
   expect(content.worksheets['CW-F']?.values).toEqual(values);
 });
 

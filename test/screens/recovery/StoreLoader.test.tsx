@@ -5,6 +5,7 @@ import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { openStore } from '../../../src/screens/recovery/openStore';
 import { DamagedDatabaseError, NewerDatabaseError } from '../../../src/storage/errors';
 import { createFakeServices } from '../../support/fakeServices';
+import { readStoredContent } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
 
@@ -45,7 +46,7 @@ it('keeps unsaved changes when the app is remounted in the same runtime', async 
 
   await renderApp(services);
 
-  const { content } = await services.repository.getPeriodRecord(periodId);
+  const content = await readStoredContent(services.repository, periodId);
   expect(content.worksheets['CW-F'].values).toEqual({ 'sizeUp.address': '410 Dock Street' });
 });
 
