@@ -1,3 +1,4 @@
+import { visitCopyForward } from './copyForwardScenario';
 import { visitChecklist } from './checklistScenarios';
 import { visitEntryLog, visitFieldList } from './fieldListScenarios';
 import { visitIncidentDetail, visitIncidentList, visitLongestText } from './incidentScenarios';
@@ -5,12 +6,7 @@ import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
 import { visitShareSheets } from './shareScenarios';
-import {
-  visitCanvas,
-  visitCopyForward,
-  visitSketch,
-  visitTruncatedMatch,
-} from './worksheetScenarios';
+import { visitCanvas, visitSketch, visitTruncatedMatch } from './worksheetScenarios';
 
 /** The screenshots and the accessibility test both cover every state that these reach. */
 export const SCENARIOS = {

@@ -1,14 +1,5 @@
 import { MAX_STROKE_COUNT } from '../../src/domain/sketch/stroke';
-import {
-  getButton,
-  getInput,
-  getVisibleText,
-  goBack,
-  openWorksheet,
-  selectTab,
-  startNextPeriod,
-  switchPeriod,
-} from '../support/app';
+import { getButton, getInput, getVisibleText, goBack, openWorksheet } from '../support/app';
 import { getFieldCell } from '../support/canvas';
 import { pauseAssetReads, setFault } from '../support/device';
 import { tapPageRect, waitForFormPage } from '../support/formPage';
@@ -68,23 +59,6 @@ export const visitTruncatedMatch: Scenario = async (page, inspectState) => {
   await getButton(page, /north loading door/).click();
   await waitForFormPage(page);
   await inspectState('excerpt');
-};
-
-export const visitCopyForward: Scenario = async (page, inspectState) => {
-  await openSampleIncident(page, 'Cedar Creek');
-  await startNextPeriod(page);
-  await openWorksheet(page, 'CW-A', 'Field list');
-  await inspectState('empty');
-  await getButton(page, 'Copy from OP 6').click();
-  await inspectState('sections');
-  await getButton(page, /^Copy \d+ sections/).click();
-  await inspectState('copied');
-  await goBack(page);
-  await switchPeriod(page, 2);
-  await openWorksheet(page, 'CW-A');
-  await selectTab(page, 'Form');
-  await waitForFormPage(page);
-  await inspectState('earlier-period');
 };
 
 export const visitSketch: Scenario = async (page, inspectState) => {

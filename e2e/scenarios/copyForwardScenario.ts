@@ -1,0 +1,31 @@
+import { getButton, goBack, openWorksheet, selectTab, switchPeriod } from '../support/app';
+import { waitForFormPage } from '../support/formPage';
+import { openSampleIncident, type Scenario } from './scenario';
+
+export const visitCopyForward: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Cedar Creek');
+  await getButton(page, 'Next OP').click();
+  await page.getByRole('checkbox', { name: /^Carry over/ }).scrollIntoViewIfNeeded();
+  await inspectState('next-period');
+  await getButton(page, /^Start OP \d+$/).click();
+  await openWorksheet(page, 'CW-A', 'Field list');
+  await inspectState('empty');
+  await getButton(page, 'Copy from OP 6').click();
+  await page.getByRole('dialog').waitFor();
+  await inspectState('sections');
+  await getButton(page, /^Copy \d+ sections/).click();
+  await inspectState('copied');
+  await getButton(page, 'Copy from OP 6').click();
+  await getButton(page, 'Undo last copy').waitFor();
+  await inspectState('nothing-left');
+  await getButton(page, 'Close').click();
+  await goBack(page);
+  await switchPeriod(page, 2);
+  await openWorksheet(page, 'CW-A');
+  await selectTab(page, 'Form');
+  await waitForFormPage(page);
+  await inspectState('earlier-period');
+  await goBack(page);
+  await openWorksheet(page, 'PAR', 'Field list');
+  await inspectState('three-tabs');
+};
