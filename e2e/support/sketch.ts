@@ -20,9 +20,10 @@ export function openTacticalSketch(page: Page) {
 }
 
 /** Gives every stored sketch `strokeCount` wavy strokes of 20 points. */
-export function replaceSketchStrokes(page: Page, strokeCount: number) {
+export async function replaceSketchStrokes(page: Page, strokeCount: number) {
+  const idPrefix = `seed-${strokeCount}-`;
   const strokes = Array.from({ length: strokeCount }, (_stroke, strokeIndex) => ({
-    id: `stroke-${strokeIndex}`,
+    id: `${idPrefix}${strokeIndex}`,
     color: ['black', 'red', 'blue'][Math.floor(strokeIndex / 25) % 3],
     width: 1,
     points: Array.from({ length: 20 }, (_point, pointIndex) => [
@@ -30,7 +31,15 @@ export function replaceSketchStrokes(page: Page, strokeCount: number) {
       (((strokeIndex * 53) % 991) + (pointIndex % 5)) / 1000,
     ]),
   }));
-  return queryRows(page, `UPDATE drawings SET strokes = '${JSON.stringify(strokes)}'`);
+  const strokeRecords = "records WHERE collection LIKE '%/strokes/%'";
+  await queryRows(
+    page,
+    `INSERT INTO records (period_id, collection, id, sequence, record_values, revisions)
+     SELECT period_id, collection, value ->> 'id', key, json_object('stroke', json(value)), revisions
+     FROM (SELECT * FROM ${strokeRecords} GROUP BY period_id, collection),
+       json_each('${JSON.stringify(strokes)}')`,
+  );
+  await queryRows(page, `DELETE FROM ${strokeRecords} AND id NOT LIKE '${idPrefix}%'`);
 }
 
 /** `points` are fractions of the sketch pad's width and height. */

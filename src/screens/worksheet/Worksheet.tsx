@@ -34,7 +34,7 @@ export default function Worksheet({ params }: Props): ReactElement {
   const template = getWorksheetTemplate(templateCode);
   const navigation = useNavigation<AppNavigation>();
   const navigateAfterFlush = useNavigateAfterFlush();
-  const { dispatch, getState } = useAppStore();
+  const { getState } = useAppStore();
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'editPeriod' | null>(null);

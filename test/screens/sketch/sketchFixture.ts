@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getDrawing } from '../../../src/domain/records/strokeRecords';
+import { createIncidentData } from '../../../src/domain/records/incidentData';
+import { selectPeriods } from '../../../src/redux/incidents/selectors';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setStrokes } from '../../../src/redux/worksheets/thunks';
 import SketchPad from '../../../src/screens/sketch/components/SketchPad';
@@ -12,7 +15,7 @@ export function createDot(index: number) {
 
 /** Starts the app and opens the CW-F sketch, which holds `strokeCount` dots and no PNG. */
 export async function renderSketch(strokeCount: number) {
-  const { services, store, periodId } = await createIncidentFixture();
+  const { services, store, incidentId, periodId } = await createIncidentFixture();
   const strokes = Array.from({ length: strokeCount }, (_stroke, index) => createDot(index));
   store.dispatch(setStrokes(periodId, 'CW-F', 'sketch.drawing', strokes));
   await store.dispatch(flushChanges());
@@ -24,8 +27,12 @@ export async function renderSketch(strokeCount: number) {
   await screen.findByRole('button', { name: 'Eraser' });
 
   async function readStoredDrawing() {
-    const { content } = await services.repository.getPeriodRecord(periodId);
-    return content.worksheets['CW-F'].drawings['sketch.drawing'];
+    const records = [
+      ...(await services.repository.readRecords(incidentId)),
+      ...(await services.repository.readStrokes(periodId)),
+    ];
+    const data = createIncidentData(selectPeriods(store.getState(), incidentId), records);
+    return getDrawing(data, { periodId, templateCode: 'CW-F', fieldId: 'sketch.drawing' });
   }
 
   return { ...services, readStoredDrawing };
