@@ -9,8 +9,11 @@ const workerSafeGlobal: Plugin = {
 };
 
 const APP_MODULES = /\.tsx?$/;
-/** Reanimated's own worklets are left uncompiled: in a browser they run as ordinary functions. */
-const LIBRARY_MODULES = /node_modules[\\/]react-native-gesture-handler[\\/]/;
+/**
+ * A library needs compiling only where it calls Reanimated's hooks without dependency arrays. Its
+ * other worklets run as ordinary functions in a browser.
+ */
+const LIBRARY_MODULES = /react-native-gesture-handler[\\/].*ReanimatedSwipeable/;
 
 /** Babel is the slowest step by far, so it sees only the modules that can define a worklet. */
 function compileWorklets(idPatterns: RegExp[]): Plugin {
