@@ -2,6 +2,7 @@ import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Directory, File } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 import type { IncomingFile, IncomingFileService } from '../deviceServices';
+import { logError } from '../errorLog';
 import { getParentDirectory, toFileUri } from './paths';
 
 /** Where iOS puts its copies of received and of picked files, relative to the app's container. */
@@ -28,8 +29,9 @@ function deleteInboxFiles(shouldDelete: (fileName: string) => boolean): void {
     listInboxFiles()
       .filter(file => shouldDelete(file.name))
       .forEach(file => file.delete());
-  } catch {
+  } catch (error) {
     // The next launch deletes what remains.
+    logError('deleteInboxFiles', error);
   }
 }
 
