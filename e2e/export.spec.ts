@@ -10,9 +10,11 @@ import {
   captureSharedFile,
   getButton,
   getInput,
+  getVisibleText,
   goBack,
   openChecklist,
   openWorksheet,
+  selectTab,
   waitUntilSaved,
 } from './support/app';
 import { deleteCachePath, setFault } from './support/device';
@@ -102,6 +104,16 @@ test('text typed just before Share is in the PDF', async ({ page }) => {
   const pdf = await shareWorksheet(page, 'Completed PDF');
 
   expect(await readPdfText(pdf)).toContain('H₂S ≥ 10 → Nguyễn');
+});
+
+test('a name in Chinese shows on the page view and prints in the PDF', async ({ page }) => {
+  await openNewFieldList(page, 'CW-F');
+  await getInput(page, 'Address').fill('王伟');
+
+  await selectTab(page, 'Form');
+
+  await expect(getVisibleText(page, '王伟')).toBeVisible();
+  expect(await readPdfText(await shareWorksheet(page, 'Completed PDF'))).toContain('王伟');
 });
 
 test('a sketch prints after the cache directory is emptied', async ({ page }) => {

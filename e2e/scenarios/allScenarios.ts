@@ -5,7 +5,7 @@ import { visitIncidentDetail, visitIncidentList, visitLongestText } from './inci
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
-import { visitShareSheets } from './shareScenarios';
+import { visitShareChoices, visitShareSheets } from './shareScenarios';
 import { visitCanvas, visitSketch, visitTruncatedMatch } from './worksheetScenarios';
 
 /** The screenshots and the accessibility test both cover every state that these reach. */
@@ -24,5 +24,6 @@ export const SCENARIOS = {
   search: visitSearch,
   library: visitLibraryAndAbout,
   share: visitShareSheets,
+  'share-choices': visitShareChoices,
   recovery: visitRecovery,
 };

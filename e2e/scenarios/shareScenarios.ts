@@ -25,3 +25,27 @@ export const visitShareSheets: Scenario = async (page, inspectState) => {
   await getVisibleText(page, /^Could not create PDF/).waitFor();
   await inspectState('package-failure');
 };
+
+export const visitShareChoices: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Cedar Creek');
+  await openWorksheet(page, 'CS-P');
+  await getButton(page, 'Share').click();
+  await inspectState('public-information');
+  await getButton(page, 'News release').click();
+  await inspectState('news-release');
+  await pressAndroidBack(page);
+  await goBack(page);
+
+  await getButton(page, 'Share package').click();
+  await page.getByRole('checkbox', { name: /^Public Information Officer worksheet/ }).click();
+  await page.getByRole('checkbox', { name: 'OP 1', exact: true }).click();
+  await inspectState('partial-package');
+  await pressAndroidBack(page);
+  await goBack(page);
+
+  await getButton(page, /^Dock Street/).click();
+  await openWorksheet(page, 'CS-P');
+  await getButton(page, 'Share').click();
+  await getButton(page, 'News release').click();
+  await inspectState('empty-news-release');
+};

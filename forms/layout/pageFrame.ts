@@ -37,22 +37,30 @@ function drawTitle(form: FormDefinition, formCode: FormCode, pageNumber: number)
   ];
 }
 
-function drawPrefillHeader(pageNumber: number): PageElement[] {
+function drawPrefillHeader(pageNumber: number, isChecklist: boolean): PageElement[] {
   const definePrefill = (prefillKey: PrefillKey, label: string, span: number): TextCell => ({
     ...defineText(`${pageNumber}.${prefillKey}`, label, { span }),
     prefillKey,
   });
-  const rows = [
-    [
-      definePrefill('incidentName', 'Incident name', 8),
-      definePrefill('incidentNumber', 'Incident number', 4),
-    ],
-    [
-      definePrefill('opStart', 'Operational period start', 4),
-      definePrefill('opEnd', 'Operational period end', 4),
-      definePrefill('completedBy', 'Completed by', 4),
-    ],
+  const periodSpan = isChecklist ? 2 : 4;
+  const officerCells = [
+    definePrefill('officerName', 'Officer', 4),
+    definePrefill('homeAgency', 'Home agency', 4),
   ];
+  const nameCell = definePrefill('incidentName', 'Incident name', isChecklist ? 5 : 8);
+  const numberCell = definePrefill('incidentNumber', 'Incident number', isChecklist ? 3 : 4);
+  const startCell = definePrefill('opStart', 'Operational period start', periodSpan);
+  const endCell = definePrefill('opEnd', 'Operational period end', periodSpan);
+  const completedByCell = definePrefill('completedBy', 'Completed by', 4);
+  const rows = isChecklist
+    ? [
+        [nameCell, numberCell, completedByCell],
+        [startCell, endCell, ...officerCells],
+      ]
+    : [
+        [nameCell, numberCell],
+        [startCell, endCell, completedByCell],
+      ];
   return stackBoxes(rows.map(row => layoutLabeledRow(row, HEADER_SECTION))).draw(PREFILL_RECT);
 }
 
@@ -64,7 +72,7 @@ export function drawPageFrame(
 ): PageElement[] {
   return [
     ...drawTitle(form, formCode, pageNumber),
-    ...drawPrefillHeader(pageNumber),
+    ...drawPrefillHeader(pageNumber, 'role' in form),
     {
       kind: 'text',
       text: FOOTER_TEXT,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { FormSummary } from '../../src/domain/template';
-import { getFontMetrics } from '../fonts';
+import { getFallbackWidths, getFontMetrics } from '../fonts';
 import type { ChecklistDefinition, WorksheetDefinition } from '../schema';
 import { compileForm, getPageAsset, type CompiledForm } from './compileForm';
 import { renderPdf } from './renderPdf';
@@ -25,6 +25,7 @@ export async function generateAssets(
   const assets: Assets = new Map([
     ['summaries.json', encodeJson(summaries)],
     ['characterWidths.json', encodeJson(Object.fromEntries(getFontMetrics('Regular')))],
+    ['fallbackWidths.json', encodeJson(getFallbackWidths())],
   ]);
   for (const { formCode, template, pages } of forms) {
     assets.set(`${formCode}.json`, encodeJson(template));

@@ -23,7 +23,14 @@ export type ChecklistRole = (typeof CHECKLIST_ROLES)[number];
 export type FormCode = WorksheetCode | ChecklistRole;
 
 export type FieldType = 'text' | 'multiline' | 'checkbox' | 'drawing' | 'prefill';
-export type PrefillKey = 'incidentName' | 'incidentNumber' | 'opStart' | 'opEnd' | 'completedBy';
+export type PrefillKey =
+  | 'incidentName'
+  | 'incidentNumber'
+  | 'opStart'
+  | 'opEnd'
+  | 'completedBy'
+  | 'officerName'
+  | 'homeAgency';
 
 /** A time is typed and shown as `HH:mm`, and stored as a Timestamp. */
 type InputFormat = 'time' | 'count' | 'phone';

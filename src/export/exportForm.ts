@@ -1,9 +1,10 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
 import type { ChecklistRun } from '../domain/checklist';
+import { getPrefillText } from '../domain/fields/prefill';
 import { createPeriodContext, type PeriodContext } from '../domain/formulas/periodContext';
 import type { Incident, OperationalPeriod } from '../domain/incident';
 import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
-import type { ChecklistRole, WorksheetCode } from '../domain/template';
+import type { ChecklistRole, PrefillKey, WorksheetCode } from '../domain/template';
 import type { WorksheetEntry } from '../domain/worksheet';
 import { getFormSummary } from '../templates/formSummaries';
 
@@ -50,6 +51,11 @@ export function createChecklistForm(
   kind: ChecklistForm['kind'],
 ): ChecklistForm {
   return { incident, period, kind, code, run: content.checklists[code] };
+}
+
+export function getHeaderText(form: ExportForm, prefillKey: PrefillKey): string {
+  const officer = form.kind === 'worksheet' ? undefined : form.run;
+  return getPrefillText(prefillKey, form.incident, form.period, officer);
 }
 
 export function getFormTitle({ kind, code }: ExportForm): string {

@@ -1,9 +1,11 @@
 import { getIncidentExportsDirectory } from '../domain/cachePaths';
-import type { Incident, IncidentInput } from '../domain/incident';
+import type { Incident } from '../domain/incident';
 import { foldText } from '../domain/search/foldText';
 import type { FormCode } from '../domain/template';
+import { formatDate } from '../domain/timestamp';
 import { getFormSummary } from '../templates/formSummaries';
-import type { ChecklistForm, ExportForm } from './exportForm';
+import type { ChecklistForm, ExportForm, FormHeader } from './exportForm';
+import type { IncidentPackage } from './incidentPackage';
 
 const MAX_PART_LENGTH = 60;
 
@@ -19,16 +21,24 @@ export function getExportPath(incident: Incident, fileName: string): string {
   return `${getIncidentExportsDirectory(incident.id)}/${fileName}`;
 }
 
-export function getPackageFileName(incident: IncidentInput): string {
-  return `${getIncidentPrefix(incident)}_package.pdf`;
+export function getPackageFileName({ incident, periods }: IncidentPackage): string {
+  return `${getIncidentPrefix({ incident, period: periods[0]! })}_package.pdf`;
 }
 
 export function getFormFileName(form: ExportForm): string {
-  return `${getFormPrefix(form)}_${PDF_SUFFIXES[form.kind]}.pdf`;
+  return `${getPeriodPrefix(form)}_${form.code}_${PDF_SUFFIXES[form.kind]}.pdf`;
 }
 
 export function getLogTextFileName(form: ChecklistForm): string {
-  return `${getFormPrefix(form)}_214-log.txt`;
+  return `${getPeriodPrefix(form)}_${form.code}_214-log.txt`;
+}
+
+export function getNewsReleaseFileName(
+  header: FormHeader,
+  isDraft: boolean,
+  extension: string,
+): string {
+  return `${getPeriodPrefix(header)}_news-release${isDraft ? '-draft' : ''}.${extension}`;
 }
 
 export function getBlankFileName(formCode: FormCode): string {
@@ -36,14 +46,19 @@ export function getBlankFileName(formCode: FormCode): string {
   return `${formCode}_${titlePart}_blank.pdf`;
 }
 
-function getFormPrefix({ incident, period, code }: ExportForm): string {
-  return `${getIncidentPrefix(incident)}_OP${period.index}_${code}`;
+function getPeriodPrefix(header: FormHeader): string {
+  return `${getIncidentPrefix(header)}_OP${header.period.index}`;
 }
 
-function getIncidentPrefix({ name, number }: IncidentInput): string {
-  const namePart = toFileNamePart(name.toLowerCase()) || 'incident';
-  const numberPart = toFileNamePart(number ?? '');
-  return numberPart ? `${namePart}_${numberPart}` : namePart;
+/**
+ * `period` is the first one in the file. Its start date identifies an incident that has neither a
+ * number nor a Latin letter in its name.
+ */
+export function getIncidentPrefix({ incident, period }: FormHeader): string {
+  const namePart = toFileNamePart(incident.name.toLowerCase());
+  const datePart = /[a-z]/.test(namePart) ? '' : formatDate(period.start);
+  const idPart = toFileNamePart(incident.number ?? '') || datePart;
+  return [namePart || 'incident', idPart].filter(Boolean).join('_');
 }
 
 /** Leaves ASCII letters, digits and hyphens, because the share sheet parses the path as a URL. */

@@ -10,13 +10,17 @@ import {
   type ExportForm,
   type FormHeader,
 } from './exportForm';
+import { isFormSelected, type FormSelection } from './formSelection';
 
 export interface IncidentPackage {
   incident: Incident;
-  /** Every period, also one that has no form in the package. */
+  /** Every selected period, also one that has no form in the package. */
   periods: OperationalPeriod[];
   /** In print order. */
   forms: ExportForm[];
+  /** The size of the whole package. Present only when the sender left periods or forms out. */
+  fullCounts?: { periodCount: number; formCount: number };
+  omitsEmptyPages?: boolean;
 }
 
 const FORM_NOUNS = { worksheet: 'worksheet', checklist: 'checklist', activityLog: 'activity log' };
@@ -37,16 +41,40 @@ export function createIncidentPackage(
   };
 }
 
-/** Returns, for example, `['2 worksheets', '1 checklist']`. */
-export function formatFormCounts(forms: ExportForm[]): string[] {
-  return Object.entries(FORM_NOUNS).flatMap(([kind, noun]) => {
-    const formCount = forms.filter(form => form.kind === kind).length;
-    return formCount > 0 ? [formatCount(formCount, noun)] : [];
-  });
+export function filterPackage(
+  fullPackage: IncidentPackage,
+  selection: FormSelection,
+): IncidentPackage {
+  const periods = fullPackage.periods.filter(({ id }) => !selection.excludedPeriodIds.includes(id));
+  const forms = fullPackage.forms
+    .filter(form => isFormSelected(selection, form.period.id, form.code))
+    .map(form => (selection.excludedCodes.includes('PAR') ? removeRoundTimes(form) : form));
+  const fullCounts = {
+    periodCount: fullPackage.periods.length,
+    formCount: fullPackage.forms.length,
+  };
+  const isPartial = periods.length < fullCounts.periodCount || forms.length < fullCounts.formCount;
+  return isPartial ? { ...fullPackage, periods, forms, fullCounts } : fullPackage;
 }
 
-export function getPeriodForms(forms: ExportForm[], period: OperationalPeriod): ExportForm[] {
-  return forms.filter(form => form.period.id === period.id);
+/** Returns "2 worksheets, 1 checklist", or "3 of 10 forms" when forms were left out. */
+export function describePackageForms({ forms, fullCounts }: IncidentPackage): string {
+  if (fullCounts && forms.length < fullCounts.formCount) {
+    return `${forms.length} of ${formatCount(fullCounts.formCount, 'form')}`;
+  }
+  return Object.entries(FORM_NOUNS)
+    .flatMap(([kind, noun]) => {
+      const formCount = forms.filter(form => form.kind === kind).length;
+      return formCount > 0 ? [formatCount(formCount, noun)] : [];
+    })
+    .join(', ');
+}
+
+/** The incident clock of CW-F otherwise repeats the times of the PAR form. */
+function removeRoundTimes(form: ExportForm): ExportForm {
+  return form.kind === 'worksheet'
+    ? { ...form, periodContext: { ...form.periodContext, roundTimes: [] } }
+    : form;
 }
 
 function getStartedChecklists(header: FormHeader, content: PeriodContent): ExportForm[] {

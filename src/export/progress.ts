@@ -26,18 +26,27 @@ export async function waitForPendingEvents(signal: AbortSignal): Promise<void> {
   }
 }
 
-/** The caller awaits the returned function before each step. It rejects after a cancellation. */
-export function createProgressReporter(
-  monitor: ExportMonitor,
-): (progress: ExportProgress) => Promise<void> {
+/** Both functions yield once YIELD_INTERVAL_MS has elapsed, and then reject after a cancellation. */
+interface ProgressReporter {
+  /** The caller awaits this before each step. */
+  reportProgress: (progress: ExportProgress) => Promise<void>;
+  /** The caller awaits this inside a long step. */
+  yieldIfDue: () => Promise<void>;
+}
+
+export function createProgressReporter(monitor: ExportMonitor): ProgressReporter {
   let lastYieldMs = 0;
 
-  return async progress => {
+  async function yieldIfDue(progress?: ExportProgress): Promise<void> {
     // The absolute value keeps yielding when the device clock is set back.
     if (Math.abs(Date.now() - lastYieldMs) >= YIELD_INTERVAL_MS) {
-      monitor.onProgress(progress);
+      if (progress) {
+        monitor.onProgress(progress);
+      }
       await waitForPendingEvents(monitor.signal);
       lastYieldMs = Date.now();
     }
-  };
+  }
+
+  return { reportProgress: yieldIfDue, yieldIfDue };
 }

@@ -4,7 +4,14 @@ import {
   getLogTextFileName,
   getPackageFileName,
 } from '../../src/export/fileNames';
-import { createChecklistForm, createWorksheetForm } from './support/sampleForms';
+import { createChecklistForm, createPeriod, createWorksheetForm } from './support/sampleForms';
+
+function getFileName(name, number) {
+  return getPackageFileName({
+    incident: { name, number },
+    periods: [createPeriod(1), createPeriod(3)],
+  });
+}
 
 it.each([
   ['Warehouse Fire', '27-000412', 'warehouse-fire_27-000412_package.pdf'],
@@ -12,14 +19,16 @@ it.each([
   ['Elm St.', null, 'elm-st_package.pdf'],
   ['Peña Đường Łódź', 'CA-LAC-01', 'pena-duong-lodz_CA-LAC-01_package.pdf'],
   ['O’Brien Ranch', '#?', 'obrien-ranch_package.pdf'],
-  ['火災', null, 'incident_package.pdf'],
+  ['Пожар на складе', null, 'incident_2027-01-09_package.pdf'],
+  ['Склад 5', null, '5_2027-01-09_package.pdf'],
+  ['火災', '27-9', 'incident_27-9_package.pdf'],
   ['../../notes', '..\\1', 'notes_1_package.pdf'],
 ])('names the package of "%s" with number "%s" %s', (name, number, expectedFileName) => {
-  expect(getPackageFileName({ name, number })).toBe(expectedFileName);
+  expect(getFileName(name, number)).toBe(expectedFileName);
 });
 
 it('limits the name part to 60 characters', () => {
-  const fileName = getPackageFileName({ name: 'a'.repeat(120), number: null });
+  const fileName = getFileName('a'.repeat(120), null);
 
   expect(fileName).toBe(`${'a'.repeat(60)}_package.pdf`);
 });

@@ -1,6 +1,7 @@
-import { createIncidentPackage } from '../../src/export/incidentPackage';
+import { FULL_SELECTION } from '../../src/export/formSelection';
+import { createIncidentPackage, filterPackage } from '../../src/export/incidentPackage';
 import { getChecklistTemplate } from '../../src/templates/catalog';
-import { createChecklistForm, createPeriod, INCIDENT } from './support/sampleForms';
+import { createChecklistForm, createPeriod, getTimestamp, INCIDENT } from './support/sampleForms';
 
 const FILLED_ENTRY = { status: 'inProgress', values: {}, drawings: {} };
 
@@ -58,3 +59,19 @@ it('includes the log of a checklist whose only task got a note and was unchecked
 
   expect(listForms({ checklists: { IC: run } })).toEqual(['OP 1 IC activityLog']);
 });
+
+it.each([
+  [[], [getTimestamp(20)]],
+  [['PAR'], []],
+])(
+  'with the forms %j left out, gives the CW-F incident clock the PAR times %j',
+  (excludedCodes, expectedTimes) => {
+    const parEntry = { ...FILLED_ENTRY, values: { 'rounds.1.calledAt': getTimestamp(20) } };
+    const content = { worksheets: { 'CW-F': FILLED_ENTRY, PAR: parEntry }, checklists: {} };
+    const fullPackage = createIncidentPackage(INCIDENT, [{ period: createPeriod(1), content }]);
+
+    const { forms } = filterPackage(fullPackage, { ...FULL_SELECTION, excludedCodes });
+
+    expect(forms[0].periodContext.roundTimes).toEqual(expectedTimes);
+  },
+);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Officer } from '../../domain/checklist';
 import { getPrefillText } from '../../domain/fields/prefill';
 import type { FormTemplate } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
@@ -36,12 +37,14 @@ interface PrefillOverlayProps {
   template: FormTemplate;
   page: number;
   periodId: string;
+  officer?: Officer;
 }
 
 export function PrefillOverlay({
   template,
   page,
   periodId,
+  officer,
 }: PrefillOverlayProps): ReactElement | null {
   const period = useAppSelector(state => selectPeriod(state, periodId));
   const incident = useAppSelector(state => selectPeriodIncident(state, periodId));
@@ -57,7 +60,7 @@ export function PrefillOverlay({
           field.prefillKey && (
             <PageText
               key={field.id}
-              text={getPrefillText(field.prefillKey, incident, period)}
+              text={getPrefillText(field.prefillKey, incident, period, officer)}
               box={field}
             />
           ),

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getPackageFileName } from '../../export/fileNames';
+import { FULL_SELECTION } from '../../export/formSelection';
+import { describePackageForms, filterPackage } from '../../export/incidentPackage';
 import { exportPackage } from '../../redux/share/thunks';
-import Banner from '../ui/Banner';
-import Button from '../ui/Button';
-import LoadingState from '../ui/LoadingState';
-import Sheet from '../ui/Sheet';
+import { commonStyles } from '../../theme/commonStyles';
+import { sizes, spacing } from '../../theme/metrics';
+import { AppText, Banner, Button, IconTile, LoadingState, Sheet } from '../ui';
+import ChoiceRow from './ChoiceRow';
 import ExportProgressPanel from './ExportProgressPanel';
-import PackageContents from './PackageContents';
-import PackageFileRow from './PackageFileRow';
-import SensitiveDetailsBanner from './SensitiveDetailsBanner';
+import FormChooser from './FormChooser';
 import { useIncidentPackage } from './useIncidentPackage';
 import { useShareExport } from './useShareExport';
 
@@ -22,6 +23,8 @@ interface Props {
 export default function PackageShareSheet({ incidentId, onClose }: Props): ReactElement {
   const { incidentPackage, hasFailed, loadPackage } = useIncidentPackage(incidentId);
   const { job, shareExport } = useShareExport(onClose);
+  const [selection, setSelection] = useState(FULL_SELECTION);
+  const [omitsEmptyPages, setOmitsEmptyPages] = useState(false);
 
   if (hasFailed) {
     return (
@@ -42,27 +45,57 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
     );
   }
 
+  const selectedPackage = { ...filterPackage(incidentPackage, selection), omitsEmptyPages };
+  const summary =
+    selectedPackage.forms.length > 0
+      ? `Cover, ${describePackageForms(selectedPackage)}`
+      : 'Cover only';
+
   if (job) {
     return (
       <Sheet title="Building package" onClose={onClose} footer={<ExportProgressPanel job={job} />}>
-        <PackageFileRow incidentPackage={incidentPackage} />
+        <View style={styles.file}>
+          <IconTile text="PDF" size={sizes.touchTarget} />
+          <View style={commonStyles.fill}>
+            <AppText variant="bodyStrong">{getPackageFileName(selectedPackage)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {summary}
+            </AppText>
+          </View>
+        </View>
       </Sheet>
     );
   }
 
-  const sharePackage = (): void => shareExport(exportPackage(incidentPackage));
+  const hasPeriod = selectedPackage.periods.length > 0;
   return (
     <Sheet
       title={TITLE}
+      subtitle={hasPeriod ? summary : 'Choose at least one period'}
       onClose={onClose}
-      footer={<Button label="Share PDF" icon="share" onPress={sharePackage} />}
+      footer={
+        <Button
+          label="Share PDF"
+          icon="share"
+          isDisabled={!hasPeriod}
+          onPress={() => shareExport(exportPackage(selectedPackage))}
+        />
+      }
     >
-      <PackageFileRow incidentPackage={incidentPackage} />
       {incidentPackage.forms.length > 0 ? (
-        <>
-          <SensitiveDetailsBanner forms={incidentPackage.forms} />
-          <PackageContents incidentPackage={incidentPackage} />
-        </>
+        <FormChooser
+          periods={incidentPackage.periods}
+          forms={incidentPackage.forms}
+          selection={selection}
+          onChange={setSelection}
+        >
+          <ChoiceRow
+            title="Leave out empty pages"
+            subtitle="Pages of a form with no entries"
+            isChecked={omitsEmptyPages}
+            onPress={() => setOmitsEmptyPages(!omitsEmptyPages)}
+          />
+        </FormChooser>
       ) : (
         <Banner
           tone="accent"
@@ -78,4 +111,5 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
 const styles = StyleSheet.create({
   // About the height of the loaded sheet, so that it barely moves when the contents arrive.
   loading: { height: 260 },
+  file: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

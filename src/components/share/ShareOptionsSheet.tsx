@@ -6,12 +6,12 @@ import { Divider, IconTile, ListRow, Sheet } from '../ui';
 import ExportProgressPanel from './ExportProgressPanel';
 import { useShareExport } from './useShareExport';
 
-export interface ShareOption {
+/** An option either shares the file of `thunk`, or opens a further sheet in `onPress`. */
+export type ShareOption = {
   label: string;
   description: string;
   icon: IconName;
-  thunk: ExportThunk;
-}
+} & ({ thunk: ExportThunk } | { onPress: () => void });
 
 interface Props {
   title: string;
@@ -25,16 +25,16 @@ export default function ShareOptionsSheet({ title, options, onClose }: Props): R
   return (
     <Sheet title={title} onClose={onClose} footer={job && <ExportProgressPanel job={job} />}>
       <View>
-        {options.map(({ label, description, icon, thunk }, index) => (
-          <Fragment key={label}>
+        {options.map((option, index) => (
+          <Fragment key={option.label}>
             {index > 0 && <Divider />}
             <ListRow
-              title={label}
-              accessibleName={label}
-              subtitle={description}
-              leading={<IconTile icon={icon} />}
+              title={option.label}
+              accessibleName={option.label}
+              subtitle={option.description}
+              leading={<IconTile icon={option.icon} />}
               isDisabled={job !== null}
-              onPress={() => shareExport(thunk)}
+              onPress={'thunk' in option ? () => shareExport(option.thunk) : option.onPress}
             />
           </Fragment>
         ))}

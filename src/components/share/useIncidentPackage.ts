@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { IncidentPackage } from '../../export/incidentPackage';
 import { useAppDispatch } from '../../redux/hooks';
 import { readIncidentPackage } from '../../redux/share/thunks';
+import { logError } from '../../services/errorLog';
 
 interface IncidentPackageState {
   /** Null until it is loaded. */
@@ -17,7 +18,10 @@ export function useIncidentPackage(incidentId: string): IncidentPackageState {
 
   const loadPackage = useCallback(() => {
     setHasFailed(false);
-    dispatch(readIncidentPackage(incidentId)).then(setIncidentPackage, () => setHasFailed(true));
+    dispatch(readIncidentPackage(incidentId)).then(setIncidentPackage, error => {
+      logError('readIncidentPackage', error);
+      setHasFailed(true);
+    });
   }, [dispatch, incidentId]);
 
   useEffect(loadPackage, [loadPackage]);

@@ -7,6 +7,7 @@ import { useAppStore } from '../../redux/hooks';
 import { missingCharacterReported } from '../../redux/share/slice';
 import type { ExportThunk } from '../../redux/share/thunks';
 import type { AppStore } from '../../redux/store';
+import { logError } from '../../services/errorLog';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../ui';
 
@@ -78,6 +79,7 @@ export function useShareExport(onExported?: () => void): ShareControls {
 }
 
 function showFailure(error: unknown): void {
+  logError('shareExport', error);
   const message =
     error instanceof ExportError ? STAGE_FAILURE_MESSAGES[error.stage] : BUILD_FAILURE_MESSAGE;
   showToast(message, 'danger');
@@ -86,7 +88,7 @@ function showFailure(error: unknown): void {
 function reportMissingCharacter(store: AppStore, character: string | undefined): void {
   if (character && !store.getState().share.reportedCharacters.includes(character)) {
     showToast(
-      `Characters that the PDF font lacks print as codes: ${character} is ${formatCodePoint(character)}`,
+      `Characters that the PDF fonts lack print as codes: ${character} is ${formatCodePoint(character)}`,
       'warning',
     );
     store.dispatch(missingCharacterReported(character));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
+import Icon from '../icons/Icon';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -10,14 +11,22 @@ interface Props {
   isSelected?: boolean;
   onPress: () => void;
   isOnCard?: boolean;
+  /** One of several chips that are selected independently. */
+  isCheckbox?: boolean;
 }
 
-export default function Chip({ label, isSelected, onPress, isOnCard }: Props): ReactElement {
+export default function Chip(props: Props): ReactElement {
+  const { label, isSelected, onPress, isOnCard, isCheckbox } = props;
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'textSecondary';
   return (
-    <Touchable isSelected={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      {...(isCheckbox ? { role: 'checkbox', 'aria-checked': isSelected } : { isSelected })}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}>
+        {isCheckbox && <Icon name={isSelected ? 'check' : 'plus'} size={16} color={color} />}
         <AppText color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -32,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     minHeight: sizes.touchTarget - spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

@@ -1,7 +1,7 @@
-import type { ChecklistRun } from '../checklist';
-import type { OperationalPeriod } from '../incident';
+import type { Officer } from '../checklist';
+import type { PeriodInput } from '../incident';
 
 /** Follows the period's `completedBy` until the officer enters a name. */
-export function getOfficerName(run: ChecklistRun | undefined, period: OperationalPeriod): string {
-  return run?.officerName ?? period.completedBy ?? '';
+export function getOfficerName(officer: Officer | undefined, period: PeriodInput): string {
+  return officer?.officerName ?? period.completedBy ?? '';
 }

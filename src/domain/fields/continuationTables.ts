@@ -4,7 +4,7 @@ import { formatCount } from '../plural';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { Field, TemplateTable, WorksheetTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
-import { getDisplayText } from './displayText';
+import { getDisplayText, getFieldWarning } from './displayText';
 import { findPrintedField } from './fieldLookup';
 import { hasValue } from './fieldValue';
 import { getRollCallTables } from './rollCallTables';
@@ -17,6 +17,8 @@ export interface ContinuationTable {
   /** Relative column widths. */
   columnWeights: number[];
   rows: string[][];
+  /** Indexed like `rows`: whether the cell's field has a warning. */
+  warningFlags?: boolean[][];
 }
 
 /** Weights are about the printed widths in points. */
@@ -84,6 +86,12 @@ function getAddedRowsTable(
       String(rowNumber),
       ...getColumns(template, table.id, rowNumber).map(column =>
         getCellText(template, column, values, period),
+      ),
+    ]),
+    warningFlags: getAddedRowNumbers(table, values).map(rowNumber => [
+      false,
+      ...getColumns(template, table.id, rowNumber).map(
+        ([field]) => getFieldWarning(template, field, values, period) !== null,
       ),
     ]),
   };

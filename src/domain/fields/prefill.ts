@@ -1,11 +1,15 @@
+import { getOfficerName } from '../activityLog/officer';
+import type { Officer } from '../checklist';
 import type { IncidentInput, PeriodInput } from '../incident';
 import type { PrefillKey } from '../template';
 import { formatDateTime } from '../timestamp';
 
+/** Only a checklist's header names an `officer`. */
 export function getPrefillText(
   prefillKey: PrefillKey,
   incident: IncidentInput,
   period: PeriodInput,
+  officer?: Officer,
 ): string {
   switch (prefillKey) {
     case 'incidentName':
@@ -18,5 +22,9 @@ export function getPrefillText(
       return formatDateTime(period.end);
     case 'completedBy':
       return period.completedBy ?? '';
+    case 'officerName':
+      return getOfficerName(officer, period);
+    case 'homeAgency':
+      return officer?.homeAgency ?? '';
   }
 }

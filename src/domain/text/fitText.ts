@@ -2,9 +2,9 @@ import type { Rect } from '../geometry';
 import type { TemplateField } from '../template';
 import { measureText, type FontMetrics } from './fontMetrics';
 import { toPrintableText } from './printableText';
-import { readLine } from './wrapText';
+import { BREAK_LEVELS, readLine } from './wrapText';
 
-const MIN_FONT_SIZE = 7;
+export const MIN_FONT_SIZE = 7;
 
 /** A multiple of the font size. */
 export const LINE_HEIGHT = 1.14;
@@ -37,20 +37,24 @@ interface FittedText {
 interface FilledBox {
   lines: string[];
   remainder: string;
-  hasSplitWord: boolean;
 }
 
+function getMaxLineCount(box: TextBox, fontSize: number): number {
+  return Math.floor(box.h / (fontSize * LINE_HEIGHT));
+}
+
+/** Stops before a line that would end at a break worse than `maxBreakLevel`. */
 function fillBox(
   text: string,
   box: TextBox,
   fontSize: number,
   metrics: FontMetrics,
+  maxBreakLevel: number,
   lastLineInset = 0,
 ): FilledBox {
-  const maxLineCount = Math.floor(box.h / (fontSize * LINE_HEIGHT));
+  const maxLineCount = getMaxLineCount(box, fontSize);
   const lines: string[] = [];
   let index = 0;
-  let hasSplitWord = false;
   while (index < text.length && lines.length < maxLineCount) {
     const maxWidth = box.w - (lines.length === maxLineCount - 1 ? lastLineInset : 0);
     // A line narrower than the widest glyphs stays empty, so that no character can overflow it.
@@ -59,11 +63,13 @@ function fillBox(
       continue;
     }
     const line = readLine(text, index, maxWidth / fontSize, metrics);
+    if (line.breakLevel > maxBreakLevel) {
+      break;
+    }
     lines.push(line.text);
     index = line.nextIndex;
-    hasSplitWord ||= line.isWordSplit;
   }
-  return { lines, remainder: text.slice(index).trimStart(), hasSplitWord };
+  return { lines, remainder: text.slice(index).trimStart() };
 }
 
 function positionLines(
@@ -84,8 +90,11 @@ function positionLines(
 function fitOverflowingText(text: string, box: TextBox, metrics: FontMetrics): FittedText {
   const fontSize = MIN_FONT_SIZE;
   const inset = measureText(` ${CONTINUATION_MARK}`, fontSize, metrics);
-  const filledBox = fillBox(text, box, fontSize, metrics, inset);
-  const lines = positionLines(filledBox.lines, { ...box, align: undefined }, fontSize, metrics);
+  const filledBox = fillBox(text, box, fontSize, metrics, BREAK_LEVELS.betweenWords, inset);
+  // Only the box's last line reserves room for the mark, so any earlier stop gives it a new line.
+  const isFull = filledBox.lines.length === getMaxLineCount(box, fontSize);
+  const texts = isFull ? filledBox.lines : [...filledBox.lines, ''];
+  const lines = positionLines(texts, { ...box, align: undefined }, fontSize, metrics);
   const continuationMark = {
     text: CONTINUATION_MARK,
     x: box.x + box.w - measureText(CONTINUATION_MARK, fontSize, metrics),
@@ -95,16 +104,18 @@ function fitOverflowingText(text: string, box: TextBox, metrics: FontMetrics): F
 }
 
 /**
- * Lays `rawText` out at the largest font size at which it fits `box`. A word is split only at
- * MIN_FONT_SIZE, because a number that is split across lines reads as two numbers.
+ * Lays `rawText` out at the largest font size at which it fits `box`, and breaks after a hyphen or
+ * slash only if no size fits otherwise. A word is never split: a split number reads as two numbers.
  */
 export function fitText(rawText: string, box: TextBox, metrics: FontMetrics): FittedText {
   const text = toPrintableText(rawText, metrics).trim();
-  for (const fontSize of FONT_SIZES) {
-    const { lines, remainder, hasSplitWord } = fillBox(text, box, fontSize, metrics);
-    if (remainder === '' && (!hasSplitWord || fontSize === MIN_FONT_SIZE)) {
-      const positionedLines = positionLines(lines, box, fontSize, metrics);
-      return { fontSize, lines: positionedLines, remainder, continuationMark: null };
+  for (const maxBreakLevel of [BREAK_LEVELS.betweenWords, BREAK_LEVELS.afterHyphen]) {
+    for (const fontSize of FONT_SIZES) {
+      const { lines, remainder } = fillBox(text, box, fontSize, metrics, maxBreakLevel);
+      if (remainder === '') {
+        const positionedLines = positionLines(lines, box, fontSize, metrics);
+        return { fontSize, lines: positionedLines, remainder, continuationMark: null };
+      }
     }
   }
   return fitOverflowingText(text, box, metrics);

@@ -3,7 +3,8 @@ import type { FontMetrics } from './fontMetrics';
 export const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u0085\u2028\u2029]/g;
 
 /** Soft hyphens, zero-width marks, direction marks, byte order marks and variation selectors. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0E|\uFE0F/g;
 
 const NON_ASCII_CHARACTER_PATTERN = /[^\n -~]/gu;
 
@@ -25,7 +26,7 @@ export function formatCodePoint(character: string): string {
 /** Returns text that holds only `\n` and characters that the font has a glyph for. */
 export function toPrintableText(text: string, metrics: FontMetrics): string {
   return normalizeText(text).replace(NON_ASCII_CHARACTER_PATTERN, character =>
-    metrics.has(character) ? character : formatCodePoint(character),
+    metrics.get(character) === undefined ? formatCodePoint(character) : character,
   );
 }
 
@@ -37,5 +38,5 @@ export function findMissingCharacter(printableText: string): string | undefined 
 
 export function hasMissingGlyph(text: string, metrics: FontMetrics): boolean {
   const characters = normalizeText(text).match(NON_ASCII_CHARACTER_PATTERN) ?? [];
-  return characters.some(character => !metrics.has(character));
+  return characters.some(character => metrics.get(character) === undefined);
 }

@@ -1,11 +1,23 @@
+import { getDirectionMark, hasRtlLetter } from './bidi';
 import type { FontMetrics } from './fontMetrics';
+
+/** Where a line ends, from best to worst. */
+export const BREAK_LEVELS = { betweenWords: 0, afterHyphen: 1, insideWord: 2 };
+
+const HYPHENS_AND_SLASH = '-‐–—/';
+
+/** Chinese, Japanese and a series of printed code points have no spaces between their words. */
+const UNSPACED_WORD_PATTERN = /^(?:[\u3041-\u9FFF]|\[U\+)/;
 
 interface WrappedLine {
   text: string;
   /** Where the next line starts. */
   nextIndex: number;
-  isWordSplit: boolean;
+  /** One of BREAK_LEVELS. */
+  breakLevel: number;
 }
+
+type LineEnd = Omit<WrappedLine, 'text'>;
 
 /**
  * Reads the longest line from `startIndex` that is at most `maxWidthEm` wide. A line takes at least
@@ -17,27 +29,65 @@ export function readLine(
   maxWidthEm: number,
   metrics: FontMetrics,
 ): WrappedLine {
-  const endLine = (nextIndex: number, isWordSplit: boolean): WrappedLine => ({
-    text: printableText.slice(startIndex, nextIndex).trimEnd(),
-    nextIndex,
-    isWordSplit,
-  });
+  const { nextIndex, breakLevel } = findLineEnd(printableText, startIndex, maxWidthEm, metrics);
+  let text = printableText.slice(startIndex, nextIndex).trimEnd();
+  if (hasRtlLetter(text)) {
+    const paragraphIndex = printableText.lastIndexOf('\n', startIndex) + 1;
+    text = getDirectionMark(printableText.slice(paragraphIndex)) + text;
+  }
+  return { text, nextIndex, breakLevel };
+}
 
+function findLineEnd(
+  text: string,
+  startIndex: number,
+  maxWidthEm: number,
+  metrics: FontMetrics,
+): LineEnd {
   let width = 0;
-  let wordIndex = startIndex;
-  for (let index = startIndex; index < printableText.length; index += 1) {
-    const character = printableText.charAt(index);
+  let index = startIndex;
+  for (const character of text.slice(startIndex)) {
     if (character === '\n') {
-      return endLine(index + 1, false);
+      return { nextIndex: index + 1, breakLevel: BREAK_LEVELS.betweenWords };
     }
     width += metrics.get(character) ?? 0;
-    if (character === ' ') {
-      wordIndex = index + 1;
-    } else if (width > maxWidthEm && index > startIndex) {
-      return wordIndex > startIndex ? endLine(wordIndex, false) : endLine(index, true);
+    if (width > maxWidthEm && character !== ' ' && index > startIndex) {
+      return findBestBreak(text, startIndex, index);
+    }
+    index += character.length;
+  }
+  return { nextIndex: index, breakLevel: BREAK_LEVELS.betweenWords };
+}
+
+/** `overflowIndex` is that of the first character that does not fit. */
+function findBestBreak(text: string, startIndex: number, overflowIndex: number): LineEnd {
+  for (let index = overflowIndex; index > startIndex; index--) {
+    if (text[index - 1] === ' ' || UNSPACED_WORD_PATTERN.test(text.slice(index, index + 3))) {
+      return { nextIndex: index, breakLevel: BREAK_LEVELS.betweenWords };
     }
   }
-  return endLine(printableText.length, false);
+  // A hyphen at `startIndex` is a minus sign.
+  for (let index = overflowIndex; index > startIndex + 1; index--) {
+    if (HYPHENS_AND_SLASH.includes(text.charAt(index - 1))) {
+      return { nextIndex: index, breakLevel: BREAK_LEVELS.afterHyphen };
+    }
+  }
+  return { nextIndex: overflowIndex, breakLevel: BREAK_LEVELS.insideWord };
+}
+
+export function readLines(
+  printableText: string,
+  maxWidthEm: number,
+  metrics: FontMetrics,
+): WrappedLine[] {
+  const lines: WrappedLine[] = [];
+  let index = 0;
+  while (index < printableText.length) {
+    const line = readLine(printableText, index, maxWidthEm, metrics);
+    lines.push(line);
+    index = line.nextIndex;
+  }
+  return lines;
 }
 
 /** Splits a word that is wider than `maxWidth`, and keeps blank lines between paragraphs. */
@@ -47,12 +97,5 @@ export function wrapText(
   fontSize: number,
   metrics: FontMetrics,
 ): string[] {
-  const lines: string[] = [];
-  let index = 0;
-  while (index < printableText.length) {
-    const line = readLine(printableText, index, maxWidth / fontSize, metrics);
-    lines.push(line.text);
-    index = line.nextIndex;
-  }
-  return lines;
+  return readLines(printableText, maxWidth / fontSize, metrics).map(line => line.text);
 }

@@ -1,12 +1,15 @@
 /** The entry to the PDF code. Load it with `import()`, so that pdf-lib stays out of app start. */
 import type { Timestamp } from '../../domain/timestamp';
 import type { FileService } from '../../services/deviceServices';
-import { getFormSummary } from '../../templates/formSummaries';
-import type { ExportForm } from '../exportForm';
 import type { IncidentPackage } from '../incidentPackage';
 import { createProgressReporter, type ExportMonitor } from '../progress';
-import { layoutForm } from './layout/layoutForm';
-import { layoutPackageCover, layoutPackageFooter } from './layout/layoutPackage';
+import { layoutCover } from './layout/coverPages';
+import {
+  getContents,
+  getPackageParts,
+  layoutPackageFooter,
+  type CountedPart,
+} from './layout/packageContents';
 import type { DocumentLayout } from './pageLayout';
 import { createPdfWriter, type BuiltPdf } from './writer/pdfWriter';
 
@@ -19,8 +22,8 @@ export async function buildPdf(
   { title, pages }: DocumentLayout,
   options: PdfOptions,
 ): Promise<BuiltPdf> {
-  const reportProgress = createProgressReporter(options);
-  const writer = await createPdfWriter(options.files, title);
+  const { reportProgress, yieldIfDue } = createProgressReporter(options);
+  const writer = await createPdfWriter(options.files, title, yieldIfDue);
   for (const [pageIndex, page] of pages.entries()) {
     await reportProgress({
       label: 'Writing pages',
@@ -38,31 +41,32 @@ export async function buildPackagePdf(
   generatedAt: Timestamp,
   options: PdfOptions,
 ): Promise<BuiltPdf> {
-  const { incident, forms } = incidentPackage;
-  const reportProgress = createProgressReporter(options);
-  const stepCount = forms.length + 1;
-  const writer = await createPdfWriter(options.files, `${incident.name}: Incident Package`);
+  const { reportProgress, yieldIfDue } = createProgressReporter(options);
+  const title = `${incidentPackage.incident.name}: Incident Package`;
+  const writer = await createPdfWriter(options.files, title, yieldIfDue);
+  const parts = getPackageParts(incidentPackage, generatedAt);
+  const stepCount = parts.length + 1;
 
-  const formPageCounts: number[] = [];
-  for (const [formIndex, form] of forms.entries()) {
-    const pages = layoutForm(form, generatedAt);
+  const countedParts: CountedPart[] = [];
+  for (const [partIndex, part] of parts.entries()) {
+    const pages = part.layoutPages();
     for (const page of pages) {
-      await reportProgress({ label: getStepLabel(form), stepNumber: formIndex + 1, stepCount });
+      await reportProgress({ label: part.progressLabel, stepNumber: partIndex + 1, stepCount });
       await writer.addPage(page);
     }
-    formPageCounts.push(pages.length);
+    countedParts.push({ ...part, pageCount: pages.length });
   }
 
   // The cover lists page numbers, so it is written last and inserted at the front.
-  const coverPages = layoutPackageCover(incidentPackage, generatedAt, formPageCounts);
+  const coverPages = layoutCover(incidentPackage, generatedAt, countedParts);
   for (const [pageIndex, page] of coverPages.entries()) {
     await reportProgress({ label: 'Cover', stepNumber: stepCount, stepCount });
     await writer.addPage(page, pageIndex);
   }
   await writer.drawOnEveryPage(layoutPackageFooter);
+  writer.addBookmarks([
+    { title: 'Cover', pageNumber: 1 },
+    ...getContents(countedParts, coverPages.length),
+  ]);
   return writer.saveDocument();
-}
-
-function getStepLabel({ period, code }: ExportForm): string {
-  return `OP ${period.index} · ${getFormSummary(code).shortTitle}`;
 }

@@ -16,7 +16,7 @@ export interface TextStyle {
 
 export interface TextElement {
   type: 'text';
-  /** Holds only characters that Lato has. */
+  /** Holds only characters that Lato or a fallback font has, in logical order. */
   line: TextLine;
   style: TextStyle;
 }
@@ -35,6 +35,12 @@ export interface LinkElement {
   pageNumber: number;
 }
 
+export interface SketchElement {
+  type: 'sketch';
+  rect: Rect;
+  drawing: Drawing;
+}
+
 /** Coordinates are PDF points from the top left corner of the page. */
 export type PageElement =
   | TextElement
@@ -42,7 +48,7 @@ export type PageElement =
   | LinkElement
   | { type: 'badge'; rect: Rect }
   | { type: 'checkMark'; rect: Rect }
-  | { type: 'sketch'; rect: Rect; drawing: Drawing };
+  | SketchElement;
 
 /** What one page shows, independent of the PDF syntax. */
 export interface PageLayout {
@@ -50,6 +56,14 @@ export interface PageLayout {
   template?: { pdfAsset: string; pageIndex: number };
   /** In drawing order. */
   elements: PageElement[];
+  /** Whether this is a page of a form that has nothing on it but its header. */
+  isEmpty?: boolean;
+}
+
+export interface Bookmark {
+  title: string;
+  pageNumber: number;
+  children?: Bookmark[];
 }
 
 export interface DocumentLayout {

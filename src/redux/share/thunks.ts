@@ -12,17 +12,21 @@ import {
   createWorksheetForm,
   type ExportForm,
   type ExportPeriod,
+  type FormHeader,
 } from '../../export/exportForm';
 import {
   getBlankFileName,
   getExportPath,
   getFormFileName,
   getLogTextFileName,
+  getNewsReleaseFileName,
   getPackageFileName,
 } from '../../export/fileNames';
 import { createIncidentPackage, type IncidentPackage } from '../../export/incidentPackage';
 import { buildLogText } from '../../export/logText';
+import { buildNewsReleaseText, type NewsRelease } from '../../export/newsRelease';
 import { layoutFormDocument } from '../../export/pdf/layout/layoutForm';
+import { layoutNewsRelease } from '../../export/pdf/layout/newsReleasePages';
 import { getFormTemplate } from '../../templates/catalog';
 import {
   selectIncident,
@@ -65,9 +69,21 @@ export function exportLogText(periodId: string, role: ChecklistRole): ExportThun
 }
 
 export function exportPackage(incidentPackage: IncidentPackage): ExportThunk {
-  const { incident } = incidentPackage;
-  const cachePath = getExportPath(incident, getPackageFileName(incident));
+  const cachePath = getExportPath(incidentPackage.incident, getPackageFileName(incidentPackage));
   return () => ({ cachePath, type: 'package', incidentPackage });
+}
+
+export function exportNewsRelease(
+  header: FormHeader,
+  release: NewsRelease,
+  extension: 'pdf' | 'txt',
+): ExportThunk {
+  const fileName = getNewsReleaseFileName(header, release.isDraft, extension);
+  const cachePath = getExportPath(header.incident, fileName);
+  return () =>
+    extension === 'pdf'
+      ? { cachePath, type: 'pages', ...layoutNewsRelease(release) }
+      : { cachePath, type: 'text', text: buildNewsReleaseText(release), mimeType: 'text/plain' };
 }
 
 export function exportBlankForm(code: FormCode): ExportThunk {

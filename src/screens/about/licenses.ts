@@ -2,7 +2,7 @@ import licenseTexts from './licenseTexts.json';
 
 interface LicenseNotice {
   license: string;
-  /** The license's own text, which both licenses require in every copy of the app. */
+  /** The license's own text, which each license requires in every copy of the app. */
   paragraphs: string[];
   /** Package or typeface names, by their authors. */
   works: Record<string, string[]>;
@@ -14,6 +14,16 @@ export const LICENSE_NOTICES: LicenseNotice[] = [
     license: 'SIL Open Font License 1.1',
     paragraphs: licenseTexts.ofl,
     works: { 'Łukasz Dziedzic': ['Lato'] },
+  },
+  {
+    license: 'Bitstream Vera and Arev font licenses',
+    paragraphs: licenseTexts.dejaVu,
+    works: { 'Bitstream, Inc., Tavmjong Bah': ['DejaVu Sans'] },
+  },
+  {
+    license: 'Apache License 2.0',
+    paragraphs: licenseTexts.apache,
+    works: { 'Google Corp.': ['Droid Sans Fallback'] },
   },
   {
     license: 'MIT License',

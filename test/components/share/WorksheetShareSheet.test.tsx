@@ -74,7 +74,7 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeTruthy();
 });
 
-it('says once that the font lacks a character', async () => {
+it('says once that the fonts lack a character', async () => {
   const showSpy = jest.spyOn(Toast, 'show');
   const services = await openShareSheet('火災 🔥');
 
@@ -85,6 +85,6 @@ it('says once that the font lacks a character', async () => {
   await waitForSharedFile(services, 2);
 
   expect(showSpy.mock.calls.map(([toast]) => toast.text1)).toEqual([
-    'Characters that the PDF font lacks print as codes: 火 is [U+706B]',
+    'Characters that the PDF fonts lack print as codes: 🔥 is [U+1F525]',
   ]);
 });

@@ -25,6 +25,7 @@ export async function openIncident(worksheets = {}, { hasSecondPeriod = false } 
 export async function waitForSharedFile({ shareFile, files }, shareCount = 1) {
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(shareCount));
   const [file] = shareFile.mock.lastCall;
-  const text = await readPdfText(files.cacheFiles.get(file.cachePath));
+  const content = files.cacheFiles.get(file.cachePath);
+  const text = file.mimeType === 'application/pdf' ? await readPdfText(content) : String(content);
   return { ...file, text };
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import characterWidths from '../../../src/assets/forms/characterWidths.json';
 import { WORKSHEET_CODES } from '../../../src/domain/template';
 import { fitText } from '../../../src/domain/text/fitText';
 import { measureText } from '../../../src/domain/text/fontMetrics';
@@ -30,6 +31,18 @@ it('shrinks a number instead of splitting it across lines', () => {
   expect(fitted.lines.map(line => line.text)).toEqual(['1234567890123456']);
 });
 
+it('shrinks a range instead of breaking it after its hyphen', () => {
+  const fitted = fitText('1500-2000', { ...box, w: 40, h: 40 }, FONT_METRICS);
+
+  expect(fitted.lines.map(line => line.text)).toEqual(['1500-2000']);
+});
+
+it('carries over a whole word that is wider than the box', () => {
+  const fitted = fitText('12345678901234567890123456', { ...box, h: 90 }, FONT_METRICS);
+
+  expect(fitted.remainder).toBe('12345678901234567890123456');
+});
+
 it('marks the box when text continues', () => {
   const fitted = fitText('Heavy smoke. '.repeat(20), box, FONT_METRICS);
 
@@ -59,7 +72,7 @@ describe('for any text in any box of the worksheets', () => {
   const fragment = fc.oneof(
     fc.lorem({ maxCount: 12 }),
     fc.string({ unit: 'binary', maxLength: 8 }),
-    fc.string({ unit: fc.constantFrom(...FONT_METRICS.keys()) }),
+    fc.string({ unit: fc.constantFrom(...Object.keys(characterWidths), ...'王伟שלוםمحمد') }),
     fc.constantFrom(' ', '   ', '\n', '\n\n', '\r\n', '\t', 'W'.repeat(200)),
   );
   const anyText = fc.array(fragment, { maxLength: 12 }).map(fragments => fragments.join(''));
@@ -75,7 +88,7 @@ describe('for any text in any box of the worksheets', () => {
     assertForAnyText(({ text, lines, remainder }) => {
       const output = lines.map(line => line.text).join('') + remainder;
 
-      expect(output.replace(/\s/g, '')).toBe(
+      expect(output.replace(/[\s\u200E\u200F]/g, '')).toBe(
         toPrintableText(text, FONT_METRICS).replace(/\s/g, ''),
       );
     });

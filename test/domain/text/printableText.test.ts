@@ -6,7 +6,8 @@ it.each([
   ['composes a combining accent', 'Pen\u0303a', 'Pe\u00F1a'],
   ['turns CRLF into one line break', 'a\r\nb', 'a\nb'],
   ['turns tabs and no-break spaces into spaces', 'a\tb\u202Fc', 'a b c'],
-  ['prints a missing glyph as its code point', '火', '[U+706B]'],
+  ['prints a missing glyph as its code point', 'ก', '[U+0E01]'],
+  ['keeps a character of a fallback font', '王伟 ✓', '王伟 ✓'],
   ['prints an emoji as one code point', '🔥', '[U+1F525]'],
   ['drops the direction marks of a pasted phone number', '\u202A555-0100\u202C', '555-0100'],
 ])('%s', (_title, text, expected) => {
@@ -14,7 +15,7 @@ it.each([
 });
 
 it('reports a character that the font lacks', () => {
-  expect(hasMissingGlyph('Fire 火', FONT_METRICS)).toBe(true);
+  expect(hasMissingGlyph('Fire 🔥', FONT_METRICS)).toBe(true);
 });
 
 it('does not report whitespace as a missing glyph', () => {

@@ -47,3 +47,18 @@ it.each(['checklist', 'activityLog', 'ics214'])(
     expect(page.text).toMatch(/2027-11-07 01:50 UTC-05:00 .*2027-11-07 01:10 UTC-06:00/);
   },
 );
+
+it.each([
+  ['only checks', [check]],
+  ['an Activity log page', [check, { text: 'Gas off' }]],
+])(
+  'names the officer and agency on every page of a checklist with %s',
+  async (_description, entries) => {
+    const form = createChecklistForm('IC', entries);
+    const run = { ...form.run, officerName: 'Capt. Reyes', homeAgency: 'Cedar FD' };
+
+    const pages = await buildFormPages({ ...form, run });
+
+    expect(pages.filter(page => !/Capt\. Reyes.*Cedar FD/.test(page.text))).toEqual([]);
+  },
+);

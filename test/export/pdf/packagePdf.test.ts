@@ -1,8 +1,10 @@
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
 import { getFormTitle } from '../../../src/export/exportForm';
+import { FULL_SELECTION } from '../../../src/export/formSelection';
+import { filterPackage } from '../../../src/export/incidentPackage';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { buildPackageBytes, buildPackagePages, createPdfOptions } from '../support/buildSamplePdf';
-import { readLinkedPageNumbers } from '../support/readPdf';
+import { readBookmarks, readLinkedPageNumbers } from '../support/readPdf';
 import {
   createFilledChecklist,
   createFilledWorksheet,
@@ -68,6 +70,61 @@ it('links each row of the contents to the first page of its form', async () => {
     2 + getWorksheetTemplate('CW-F').pages,
   ]);
 });
+
+it('has a bookmark for each period, and under it one for each form', async () => {
+  const [fireForm, parForm] = [createWorksheetForm('CW-F'), createWorksheetForm('PAR')];
+  const parPageNumber = 2 + getWorksheetTemplate('CW-F').pages;
+  const lastPageNumber = parPageNumber + getWorksheetTemplate('PAR').pages;
+
+  const bytes = await buildPackageBytes(createPackage([fireForm, parForm], [parForm]));
+
+  expect(await readBookmarks(bytes)).toEqual([
+    ['Cover', 1],
+    [
+      expect.stringMatching(/^OP 1 /),
+      2,
+      [getFormTitle(fireForm), 2],
+      [getFormTitle(parForm), parPageNumber],
+    ],
+    [expect.stringMatching(/^OP 2 /), lastPageNumber, [getFormTitle(parForm), lastPageNumber]],
+  ]);
+});
+
+describe('a selection of forms', () => {
+  const fullPackage = createPackage([createWorksheetForm('CW-F'), createWorksheetForm('CW-L')], []);
+
+  it('does not call the whole package partial', async () => {
+    const [cover] = await buildPackagePages(filterPackage(fullPackage, FULL_SELECTION));
+
+    expect(cover.text).not.toMatch(/partial/i);
+  });
+
+  it.each([
+    [{ excludedCodes: ['CW-L'] }, '1 of 2 forms, from 2 of 2 operational periods'],
+    [{ excludedPeriodIds: ['period-2'] }, '2 of 2 forms, from 1 of 2 operational periods'],
+  ])('says on the cover that the package with %j is partial', async (exclusions, expectedText) => {
+    const [cover] = await buildPackagePages(
+      filterPackage(fullPackage, { ...FULL_SELECTION, ...exclusions }),
+    );
+
+    expect(cover.text).toContain(`This package is partial: it holds ${expectedText}.`);
+  });
+});
+
+// The transport log of CW-M also fills totals on its first page.
+it.each(WORKSHEET_CODES.filter(code => code !== 'CW-M'))(
+  'leaves out the pages of %s that have no entries',
+  async code => {
+    const lastField = getWorksheetTemplate(code).fields.findLast(
+      field => field.type === 'text' && !field.formula,
+    );
+    const form = createWorksheetForm(code, { [lastField.id]: 'xq' });
+
+    const pages = await buildPackagePages({ ...createPackage([form]), omitsEmptyPages: true });
+
+    expect(pages.map(page => page.text.includes('xq'))).toEqual([false, true]);
+  },
+);
 
 describe('all 14 forms in three periods, with a cover of two pages', () => {
   const forms = [

@@ -1,15 +1,15 @@
-import { IMAGE_FILE_SUFFIX } from '../../../src/export/pdf/sketch/imageFile';
+import { IMAGE_FILE_SUFFIX } from '../../../src/export/pdf/sketch/imageCache';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createFakeFiles } from '../../support/fakeServices';
 import { getField } from '../../templates/getField';
-import { buildFormBytes } from '../support/buildSamplePdf';
+import { buildFormBytes, buildPackageBytes, createPdfOptions } from '../support/buildSamplePdf';
 import {
   countImages,
   findHorizontalStrokes,
   renderDarkMask,
   renderPixels,
 } from '../support/readPdf';
-import { createWorksheetForm } from '../support/sampleForms';
+import { createPeriod, createWorksheetForm, INCIDENT } from '../support/sampleForms';
 import { renderSketchPng } from '../support/sampleSketch';
 
 const AREA = getField(getWorksheetTemplate('CW-F'), 'sketch.drawing');
@@ -78,6 +78,37 @@ it('embeds the PNG when its encoded form cannot be written', async () => {
   files.writeCacheFile.mockRejectedValue(new Error('ENOENT'));
 
   expect(await printSketch(files)).toEqual(AS_IMAGE);
+});
+
+describe('a package with a sketch in each of two periods', () => {
+  const SECOND_AREA = { ...AREA, page: 1 + getWorksheetTemplate('CW-F').pages + AREA.page };
+
+  function buildPackage(files, secondStroke) {
+    const periods = [createPeriod(1), createPeriod(2)];
+    const forms = [
+      { strokes: [STROKE], pngCache: PNG_PATH },
+      { strokes: [secondStroke], pngCache: 'sketches/missing.png' },
+    ].map((drawing, index) => ({
+      ...createWorksheetForm('CW-F'),
+      period: periods[index],
+      drawings: { [AREA.id]: drawing },
+    }));
+    return buildPackageBytes({ incident: INCIDENT, periods, forms }, createPdfOptions(files));
+  }
+
+  it('reuses the image of the first for an unchanged copy', async () => {
+    const bytes = await buildPackage(createFilesWithPng(), { ...STROKE, id: 'copy' });
+
+    expect(await countImages(bytes, SECOND_AREA.page)).toBe(1);
+  });
+
+  it('prints the strokes of the second when they differ', async () => {
+    const movedStroke = { ...STROKE, points: STROKE.points.map(([x]) => [x, 0.6]) };
+
+    const bytes = await buildPackage(createFilesWithPng(), movedStroke);
+
+    expect(await findHorizontalStrokes(bytes, SECOND_AREA)).toEqual([expect.closeTo(0.6, 1)]);
+  });
 });
 
 describe('prints vector strokes', () => {

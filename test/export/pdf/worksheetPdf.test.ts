@@ -2,9 +2,16 @@ import { isEditableField } from '../../../src/domain/fields/fieldLookup';
 import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { WORKSHEET_CODES } from '../../../src/domain/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { createScene } from '../../records/scene';
 import { getField } from '../../templates/getField';
 import { buildFormBytes, buildFormPages } from '../support/buildSamplePdf';
-import { getTextInBox, renderDarkMask } from '../support/readPdf';
+import {
+  getItemsInBox,
+  getTextInBox,
+  readPdfPages,
+  renderDarkMask,
+  renderPixels,
+} from '../support/readPdf';
 import { createFilledWorksheet, createWorksheetForm, INCIDENT } from '../support/sampleForms';
 
 const CODES_WITH_TABLES = WORKSHEET_CODES.filter(code => getWorksheetTemplate(code).tables.length);
@@ -40,26 +47,12 @@ it.each([
   ['decomposed accents', 'Nguyễn'.normalize('NFD'), 'Nguyễn'],
   ['smart quotes', '“O’Brien’s”', '“O’Brien’s”'],
   ['tabs and CRLF', 'Dock\t3\r\nrear', 'Dock 3 rear'],
-  ['characters that Lato lacks as code points', '火 🔥', '[U+706B] [U+1F525]'],
+  ['a character that no font has as its code point', '🔥', '[U+1F525]'],
   ['PDF syntax as text', ') Tj \\ <00> ET', ') Tj \\ <00> ET'],
 ])('prints %s', async (_description, enteredText, expectedText) => {
   const pages = await buildFormPages(createFireForm({ [addressField.id]: enteredText }));
 
   expect(getTextInBox(pages, addressField)).toBe(expectedText);
-});
-
-it('draws a glyph for each non-ASCII character', async () => {
-  const characters = ['₂', '≥', '→', 'ễ', 'И', '’'];
-  const bytes = await buildFormBytes(
-    createFireForm({ [addressField.id]: characters.join('    ') }),
-  );
-
-  const darkMask = await renderDarkMask(bytes, addressField);
-
-  const columns = darkMask[0]
-    .map((_, index) => (darkMask.some(row => row[index]) ? '#' : ' '))
-    .join('');
-  expect(columns.trim().split(/ {10,}/)).toHaveLength(characters.length);
 });
 
 it('draws a mark in a checked box', async () => {
@@ -90,6 +83,64 @@ describe('text longer than its box', () => {
 
     expect(pages[template.pages].text).toMatch(/Continuation.*SIZE-UP.*Address.*rear gate$/);
   });
+});
+
+it.each([
+  ['PAR', 'unaccounted.1.air', '1500-2000'],
+  ['CW-M', 'transportLog.1.tagNumber', 'MCI-0012345'],
+  ['CW-M', 'transportLog.1.sex', 'Female'],
+])('prints %s field %s with "%s" on one line', async (code, fieldId, text) => {
+  const pages = await buildFormPages(createWorksheetForm(code, { [fieldId]: text }));
+
+  const items = getItemsInBox(pages, getField(getWorksheetTemplate(code), fieldId));
+  expect(items.map(item => item.text)).toEqual([text]);
+});
+
+describe('an air pressure that is longer than its box', () => {
+  const field = getField(getWorksheetTemplate('PAR'), 'unaccounted.1.air');
+  const form = createWorksheetForm('PAR', { [field.id]: 'approx. 1500 at 14:32' });
+
+  it('ends in the box after a whole number', async () => {
+    expect(getTextInBox(await buildFormPages(form), field)).toBe('approx. 1500 (cont.)');
+  });
+
+  it('is repeated whole on the Continuation page', async () => {
+    expect((await buildFormPages(form)).at(-1).text).toContain('approx. 1500 at 14:32');
+  });
+});
+
+it('repeats a number that is too wide for its column of an added row', async () => {
+  const number = '1234567890'.repeat(6);
+
+  const pages = await buildFormPages(
+    createWorksheetForm('CW-M', { 'transportLog.99.age': number }),
+  );
+
+  expect(pages.at(-1).text).toContain(`No. 99, Age ${number}`);
+});
+
+it.each([1, 6])('prints a shortfall in PAR round %d in red', async round => {
+  const scene = await createScene();
+  scene.addUnits({ E4: '4' });
+  for (let number = 1; number <= round; number++) {
+    scene.callRound({ E4: number === round ? 3 : 4 });
+  }
+
+  const bytes = await buildFormBytes(createWorksheetForm('PAR', scene.getValues('PAR')));
+
+  const [box] = (await readPdfPages(bytes)).flatMap(({ items }, pageIndex) =>
+    items
+      .filter(item => item.text.includes('1 missing'))
+      .map(({ x, baseline, width }) => ({
+        page: pageIndex + 1,
+        x,
+        y: baseline - 7,
+        w: width,
+        h: 7,
+      })),
+  );
+  const pixels = (await renderPixels(bytes, box)).flat();
+  expect(pixels.some(([red, , blue]) => red > blue + 100)).toBe(true);
 });
 
 describe('a transport log of 100 patients', () => {

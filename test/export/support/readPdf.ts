@@ -63,6 +63,19 @@ export async function readLinkedPageNumbers(bytes: Uint8Array, pageNumber: numbe
   return pageIndexes.map(pageIndex => pageIndex + 1);
 }
 
+/** Returns each bookmark as `[title, pageNumber, ...children]`. */
+export async function readBookmarks(bytes: Uint8Array) {
+  const document = await openDocument(bytes);
+  const readBookmark = async ({ title, dest, items }) => [
+    title,
+    (await document.getPageIndex(dest[0])) + 1,
+    ...(await Promise.all(items.map(readBookmark))),
+  ];
+  const bookmarks = await Promise.all((await document.getOutline()).map(readBookmark));
+  await document.destroy();
+  return bookmarks;
+}
+
 export async function countImages(bytes: Uint8Array, pageNumber: number) {
   const document = await openDocument(bytes);
   const { fnArray } = await (await document.getPage(pageNumber)).getOperatorList();

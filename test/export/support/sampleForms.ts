@@ -86,6 +86,10 @@ function createSampleText(length: number, seed: number): string {
 }
 
 function createSampleValue({ type, format, order, w, h }: TemplateField): FieldValue {
+  // A box this narrow, such as Age, has no room for a word.
+  if (type === 'text' && w < 24) {
+    return '42';
+  }
   switch (format) {
     case 'time':
       return getTimestamp(order);

@@ -1,38 +1,63 @@
 import type { ContinuationTable } from '../../../domain/fields/continuationTables';
-import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
+import { CELL_PADDING, PAGE_BODY, PAPER_COLORS } from '../../../domain/paper';
 import { sumNumbers } from '../../../domain/sumNumbers';
+import { CONTINUATION_MARK } from '../../../domain/text/fitText';
 import { measureText } from '../../../domain/text/fontMetrics';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import type { TextStyle } from '../pageLayout';
 import { TEXT_STYLES } from '../tables/styles';
-import { createBodyRow, type Table } from '../tables/table';
-import { getWrapFontSize } from '../tables/tableRow';
+import { createFullTextTable, type Column, type Table } from '../tables/table';
+import { createRow, getWrapFontSize, type Cell } from '../tables/tableRow';
 
-/** Wide enough for a phone number. A longer word is split instead of narrowing other columns. */
-const MAX_UNSPLIT_WORD_WIDTH = 66;
+/** Wide enough for a phone number. A longer word does not narrow the other columns further. */
+const MAX_WORD_WIDTH = 66;
 
-/** Gives each column room for its longest word, at the cost of the columns that have room left. */
-export function createAddedRowTable(table: ContinuationTable): Table {
-  const { title, headings, columnWeights, rows } = table;
-  const widthPerWeight = PAGE_BODY.w / sumNumbers(columnWeights);
+/** Returns the table, and a second one with each entry that has a word too wide for its column. */
+export function createAddedRowTables(table: ContinuationTable): Table[] {
+  const { title, headings, warningFlags } = table;
+  const columns = getColumns(table);
+  const fullTexts: [label: string, text: string][] = [];
 
-  const measuredColumns = headings.map((heading, columnIndex) => {
-    const columnText = rows.map(texts => texts[columnIndex]).join(' ');
-    const minWidth = Math.max(
-      getMinCellWidth(heading, TEXT_STYLES.label),
-      getMinCellWidth(columnText, TEXT_STYLES.entry),
-    );
-    const spareWidth = Math.max(1, columnWeights[columnIndex]! * widthPerWeight - minWidth);
-    return { heading, minWidth, spareWidth };
+  const rows = table.rows.map((texts, rowIndex) => {
+    const cells = texts.map((text, columnIndex): Cell => ({
+      text,
+      weight: columns[columnIndex]!.weight,
+      style: warningFlags?.[rowIndex]?.[columnIndex] ? { color: PAPER_COLORS.warning } : undefined,
+    }));
+    const row = createRow('body', cells);
+    const splitIndexes = row.cells.flatMap((cell, index) => (cell.hasSplitWord ? [index] : []));
+    for (const index of splitIndexes) {
+      fullTexts.push([`${headings[0]} ${texts[0]}, ${headings[index]}`, texts[index]!]);
+      cells[index]!.text = CONTINUATION_MARK;
+    }
+    return splitIndexes.length > 0 ? createRow('body', cells) : row;
   });
+  return [{ title, columns, rows }, createFullTextTable(title, fullTexts)];
+}
 
-  const freeWidth = PAGE_BODY.w - sumNumbers(measuredColumns.map(column => column.minWidth));
-  const totalSpareWidth = sumNumbers(measuredColumns.map(column => column.spareWidth));
-  const columns = measuredColumns.map(({ heading, minWidth, spareWidth }) => ({
-    heading,
-    weight: minWidth + (Math.max(0, freeWidth) * spareWidth) / totalSpareWidth,
-  }));
-  return { title, columns, rows: rows.map(texts => createBodyRow(columns, texts)) };
+/**
+ * Each column gets room for its heading, then for its longest word as far as the page allows. The
+ * remaining width goes to the columns that are wider on the form.
+ */
+function getColumns({ headings, columnWeights, rows }: ContinuationTable): Column[] {
+  const widthPerWeight = PAGE_BODY.w / sumNumbers(columnWeights);
+  const formWidths = columnWeights.map(weight => weight * widthPerWeight);
+  const headingWidths = headings.map(heading =>
+    getMinCellWidth(`${heading} ${CONTINUATION_MARK}`, TEXT_STYLES.label),
+  );
+  const wordWidths = headings.map((_, columnIndex) =>
+    getMinCellWidth(rows.map(texts => texts[columnIndex]).join(' '), TEXT_STYLES.entry),
+  );
+  const widths = widenColumns(widenColumns(headingWidths, wordWidths), formWidths);
+  return headings.map((heading, index) => ({ heading, weight: widths[index]! }));
+}
+
+/** Moves every width the same fraction of the way up to its target, within the page's width. */
+function widenColumns(widths: number[], targetWidths: number[]): number[] {
+  const deficits = widths.map((width, index) => Math.max(0, targetWidths[index]! - width));
+  const freeWidth = Math.max(0, PAGE_BODY.w - sumNumbers(widths));
+  const fraction = freeWidth / Math.max(freeWidth, sumNumbers(deficits), 1);
+  return widths.map((width, index) => width + deficits[index]! * fraction);
 }
 
 function getMinCellWidth(text: string, style: TextStyle): number {
@@ -40,5 +65,5 @@ function getMinCellWidth(text: string, style: TextStyle): number {
   for (const word of text.split(/\s/)) {
     wordWidth = Math.max(wordWidth, measureText(word, getWrapFontSize(style), FONT_METRICS));
   }
-  return Math.min(wordWidth, MAX_UNSPLIT_WORD_WIDTH) + 2 * CELL_PADDING;
+  return Math.ceil(Math.min(wordWidth, MAX_WORD_WIDTH)) + 2 * CELL_PADDING;
 }

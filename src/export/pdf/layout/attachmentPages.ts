@@ -1,7 +1,6 @@
-import { getPrefillText } from '../../../domain/fields/prefill';
 import type { PrefillKey } from '../../../domain/template';
 import { getFormTemplate } from '../../../templates/catalog';
-import type { ExportForm } from '../../exportForm';
+import { getHeaderText, type ExportForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import type { Table } from '../tables/table';
 import { createRow, type Cell } from '../tables/tableRow';
@@ -14,7 +13,7 @@ export function layoutAttachment(form: ExportForm, name: string, tables: Table[]
   }
   const createCell = (label: string, prefillKey: PrefillKey, weight: number): Cell => ({
     label,
-    text: getPrefillText(prefillKey, form.incident, form.period),
+    text: getHeaderText(form, prefillKey),
     weight,
   });
   const headerRows = [
@@ -28,6 +27,14 @@ export function layoutAttachment(form: ExportForm, name: string, tables: Table[]
       createCell('Completed by', 'completedBy', 1),
     ]),
   ];
+  if (form.kind !== 'worksheet') {
+    headerRows.push(
+      createRow('shaded', [
+        createCell('Officer', 'officerName', 1),
+        createCell('Home agency', 'homeAgency', 2),
+      ]),
+    );
+  }
   const { shortTitle, notice } = getFormTemplate(form.code);
   return layoutReport({
     badge: form.code,

@@ -21,7 +21,7 @@ export function layoutChecklist(form: ChecklistForm): PageLayout[] {
   const hasUnprintedLogLines = getFormLogLines(form).some(line => line.kind !== 'check');
   return [
     ...overlay.pages,
-    ...layoutAttachment(form, 'Continuation', overlay.getRemainderTables()),
+    ...layoutAttachment(form, 'Continuation', overlay.getOverflowTables()),
     ...(hasUnprintedLogLines ? layoutActivityLog(form) : []),
   ];
 }

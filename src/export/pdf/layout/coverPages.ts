@@ -1,12 +1,12 @@
 import { PAPER_COLORS } from '../../../domain/paper';
-import { formatPeriodRange } from '../../../domain/periods';
+import { formatCount } from '../../../domain/plural';
 import { formatDateTime, formatDateTimeBeside, type Timestamp } from '../../../domain/timestamp';
-import { getFormTitle, type ExportForm } from '../../exportForm';
-import { formatFormCounts, getPeriodForms, type IncidentPackage } from '../../incidentPackage';
+import { describePackageForms, type IncidentPackage } from '../../incidentPackage';
 import type { PageLayout } from '../pageLayout';
 import { TEXT_STYLES } from '../tables/styles';
 import { createBodyRow, type Column, type Table } from '../tables/table';
-import { createRow, getRowHeight } from '../tables/tableRow';
+import { createRow, getRowHeight, type TableRow } from '../tables/tableRow';
+import { getContents, type ContentsGroup, type CountedPart } from './packageContents';
 import { layoutReport } from './reportPages';
 
 /** A name that needs more room prints at the size of other entries. */
@@ -25,14 +25,22 @@ const CONTENTS_COLUMNS: Column[] = [
   { heading: 'Page', weight: 1, style: { color: PAPER_COLORS.text, align: 'right' } },
 ];
 
-type PageNumberLookup = (form: ExportForm) => number;
-
 export function layoutCover(
   incidentPackage: IncidentPackage,
   generatedAt: Timestamp,
-  getPageNumber: PageNumberLookup,
+  parts: CountedPart[],
 ): PageLayout[] {
-  const { incident, forms } = incidentPackage;
+  // The page numbers depend on the length of the cover, but its length does not depend on them.
+  const pageCount = layoutCoverPages(incidentPackage, generatedAt, getContents(parts, 1)).length;
+  return layoutCoverPages(incidentPackage, generatedAt, getContents(parts, pageCount));
+}
+
+function layoutCoverPages(
+  incidentPackage: IncidentPackage,
+  generatedAt: Timestamp,
+  contents: ContentsGroup[],
+): PageLayout[] {
+  const { incident, fullCounts } = incidentPackage;
   const generatedText = formatDateTimeBeside(generatedAt, incidentPackage.periods.at(-1)!.start);
   const nameCell = { label: 'Incident name', text: incident.name, weight: 7 };
   const numberCell = { label: 'Incident number', text: incident.number ?? '', weight: 3 };
@@ -42,20 +50,43 @@ export function layoutCover(
     createRow('shaded', [
       numberCell,
       { label: 'Generated', text: generatedText, weight: 2 },
-      { label: 'Forms', text: formatFormCounts(forms).join(', ') || 'None filled in', weight: 5 },
+      {
+        label: 'Forms',
+        text: describePackageForms(incidentPackage) || 'None filled in',
+        weight: 5,
+      },
     ]),
+    ...createOmissionRows(incidentPackage),
   ];
   const laterPageRows = [createRow('shaded', [nameCell, numberCell])];
 
   return layoutReport({
     badge: 'COVER',
     title: 'Incident Package',
+    notice: fullCounts && 'Partial package',
     getHeaderRows: pageIndex => (pageIndex === 0 ? firstPageRows : laterPageRows),
-    tables: [
-      createPeriodTable(incidentPackage),
-      createContentsTable(incidentPackage, getPageNumber),
-    ],
+    tables: [createPeriodTable(incidentPackage), createContentsTable(contents)],
   });
+}
+
+/** Gives counts only, because even the title of a form that was left out can be sensitive. */
+function createOmissionRows({
+  periods,
+  forms,
+  fullCounts,
+  omitsEmptyPages,
+}: IncidentPackage): TableRow[] {
+  const sentences: string[] = [];
+  if (fullCounts) {
+    const formsText = `${forms.length} of ${formatCount(fullCounts.formCount, 'form')}`;
+    const periodsText = `${periods.length} of ${formatCount(fullCounts.periodCount, 'operational period')}`;
+    sentences.push(`This package is partial: it holds ${formsText}, from ${periodsText}.`);
+  }
+  if (omitsEmptyPages) {
+    sentences.push('Pages with no entries are left out.');
+  }
+  const cell = { label: 'Chosen by the sender', text: sentences.join(' '), weight: 1 };
+  return sentences.length > 0 ? [createRow('shaded', [cell])] : [];
 }
 
 function createPeriodTable({ periods }: IncidentPackage): Table {
@@ -70,18 +101,13 @@ function createPeriodTable({ periods }: IncidentPackage): Table {
   return { title: 'Operational periods', columns: PERIOD_COLUMNS, rows };
 }
 
-function createContentsTable(
-  { periods, forms }: IncidentPackage,
-  getPageNumber: PageNumberLookup,
-): Table {
-  const rows = periods.flatMap(period => {
-    const formRows = getPeriodForms(forms, period).map(form => {
-      const linkedPageNumber = getPageNumber(form);
-      const texts = [form.code, getFormTitle(form), String(linkedPageNumber)];
-      return { ...createBodyRow(CONTENTS_COLUMNS, texts), linkedPageNumber };
-    });
-    const groupCell = { text: `OP ${period.index} · ${formatPeriodRange(period)}`, weight: 1 };
-    return formRows.length > 0 ? [createRow('group', [groupCell]), ...formRows] : [];
-  });
+function createContentsTable(contents: ContentsGroup[]): Table {
+  const rows = contents.flatMap(group => [
+    createRow('group', [{ text: group.title, weight: 1 }]),
+    ...group.children.map(({ code, title, pageNumber }) => ({
+      ...createBodyRow(CONTENTS_COLUMNS, [code, title, String(pageNumber)]),
+      linkedPageNumber: pageNumber,
+    })),
+  ]);
   return { title: 'Contents', columns: CONTENTS_COLUMNS, rows };
 }

@@ -1,27 +1,20 @@
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { getPrefillText } from '../../../domain/fields/prefill';
 import type { PageRect } from '../../../domain/geometry';
 import { PAPER_COLORS } from '../../../domain/paper';
 import type { FormTemplate, TemplateField } from '../../../domain/template';
-import { CONTINUATION_MARK, fitText, type TextBox } from '../../../domain/text/fitText';
+import { fitText, type TextBox } from '../../../domain/text/fitText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
-import type { FormHeader } from '../../exportForm';
+import { getHeaderText, type ExportForm } from '../../exportForm';
 import type { PageElement, PageLayout, TextStyle } from '../pageLayout';
-import { TEXT_STYLES } from '../tables/styles';
-import { createBodyRow, type Column, type Table } from '../tables/table';
-
-const REMAINDER_COLUMNS: Column[] = [
-  { heading: 'Field', weight: 1, style: TEXT_STYLES.rowHeading },
-  { heading: `Text continued from the box marked “${CONTINUATION_MARK}”`, weight: 3.5 },
-];
+import { createFullTextTable, type Table } from '../tables/table';
 
 /** Collects what prints over the pages of one bundled form, starting with its prefill header. */
 export class FormOverlay {
   readonly pages: PageLayout[];
   private readonly template: FormTemplate;
-  private readonly remainders: { field: TemplateField; text: string }[] = [];
+  private readonly overflows: { field: TemplateField; text: string }[] = [];
 
-  constructor(template: FormTemplate, { incident, period }: FormHeader) {
+  constructor(template: FormTemplate, form: ExportForm) {
     this.template = template;
     this.pages = Array.from({ length: template.pages }, (_, pageIndex) => ({
       template: { pdfAsset: template.pdfAsset, pageIndex },
@@ -29,13 +22,18 @@ export class FormOverlay {
     }));
     for (const field of template.fields) {
       if (field.prefillKey) {
-        this.addFieldText(field, getPrefillText(field.prefillKey, incident, period));
+        this.addFieldText(field, getHeaderText(form, field.prefillKey));
       }
+    }
+    for (const page of this.pages) {
+      page.isEmpty = true;
     }
   }
 
   addElement(pageNumber: number, element: PageElement): void {
-    this.pages[pageNumber - 1]!.elements.push(element);
+    const page = this.pages[pageNumber - 1]!;
+    page.elements.push(element);
+    page.isEmpty = false;
   }
 
   /** Returns the part of `text` that does not fit. */
@@ -48,25 +46,25 @@ export class FormOverlay {
     return remainder;
   }
 
-  /** Keeps the part of `text` that does not fit for `getRemainderTables`. */
+  /** Keeps a `text` that does not fit for `getOverflowTables`. */
   addFieldText(field: TemplateField, text: string, color?: string): void {
     const remainder = this.addText(field, text, color);
     const isRepeatedHeader = field.type === 'prefill' && field.page > 1;
     if (remainder && !isRepeatedHeader) {
-      this.remainders.push({ field, text: remainder });
+      this.overflows.push({ field, text });
     }
   }
 
   /** Returns one table for each section that has a field with more text than its box holds. */
-  getRemainderTables(): Table[] {
+  getOverflowTables(): Table[] {
     return this.template.sections
-      .map(section => ({
-        title: section.title,
-        columns: REMAINDER_COLUMNS,
-        rows: this.remainders
-          .filter(({ field }) => field.section === section.id)
-          .map(({ field, text }) => createBodyRow(REMAINDER_COLUMNS, [getFieldName(field), text])),
-      }))
+      .map(section => {
+        const overflows = this.overflows.filter(({ field }) => field.section === section.id);
+        return createFullTextTable(
+          section.title,
+          overflows.map(({ field, text }) => [getFieldName(field), text]),
+        );
+      })
       .filter(table => table.rows.length > 0);
   }
 }

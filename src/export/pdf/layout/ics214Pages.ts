@@ -8,13 +8,25 @@ import {
 import { getFormSummary } from '../../../templates/formSummaries';
 import type { ChecklistForm, FormHeader } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
-import { createBandRow, createBodyRow, createTableHeader, GAP_ROW } from '../tables/table';
+import {
+  createBandRow,
+  createBodyRow,
+  createTableHeader,
+  GAP_ROW,
+  type Column,
+} from '../tables/table';
 import { createRow, type TableRow } from '../tables/tableRow';
-import { createLogTable, OFFICER_COLUMNS } from './activityLogPages';
+import { createLogTable } from './activityLogPages';
 import { createLongNameTable, truncateName } from './longNames';
 import { layoutReport } from './reportPages';
 
 const RESOURCE_ROW_COUNT = 8;
+
+const OFFICER_COLUMNS: Column[] = [
+  { heading: 'Name', weight: 1 },
+  { heading: 'ICS Position', weight: 1 },
+  { heading: 'Home Agency (and Unit)', weight: 1 },
+];
 
 /** Further pages repeat blocks 1, 2, 7 and 8. Block 6 and the signature are filled in by hand. */
 export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLayout[] {

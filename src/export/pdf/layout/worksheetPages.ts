@@ -4,7 +4,7 @@ import { PAPER_COLORS } from '../../../domain/paper';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import type { WorksheetForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
-import { createAddedRowTable } from './addedRowTable';
+import { createAddedRowTables } from './addedRowTable';
 import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
 
@@ -30,9 +30,9 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
     overlay.addText(table.overflowNote, getOverflowNote(table, values) ?? '');
   }
 
-  const addedRowTables = getContinuationTables(template, values, periodContext).map(
-    createAddedRowTable,
+  const addedRowTables = getContinuationTables(template, values, periodContext).flatMap(
+    createAddedRowTables,
   );
-  const tables = [...overlay.getRemainderTables(), ...addedRowTables];
+  const tables = [...overlay.getOverflowTables(), ...addedRowTables];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
 }

@@ -1,9 +1,19 @@
-import { decodePDFRawStream, mergeIntoTypedArray, PDFContext } from 'pdf-lib';
+import { arrayAsString, decodePDFRawStream, mergeIntoTypedArray, PDFContext } from 'pdf-lib';
 import type { Size } from '../../../domain/geometry';
-import { readPngChunks } from './pngChunks';
+import { computeCrc32 } from './crc32';
 import { CHANNEL_COUNT, unfilterRow } from './pngFilters';
 
 const RGBA_COLOR_TYPE = 6;
+
+const SIGNATURE_LENGTH = 8;
+
+/** The length, the type and the checksum of a chunk take four bytes each. */
+const FIELD_LENGTH = 4;
+
+interface PngChunk {
+  type: string;
+  data: Uint8Array;
+}
 
 export interface RgbaImage extends Size {
   /** Eight bits per channel, row by row. */
@@ -27,6 +37,26 @@ export function decodePng(png: Uint8Array): RgbaImage {
   const stream = PDFContext.create().stream(joinChunks('IDAT'), { Filter: 'FlateDecode' });
   const pixels = unfilterScanlines(decodePDFRawStream(stream).decode(), header);
   return { width: header.width, height: header.height, pixels };
+}
+
+/** Throws when the file ends before its IEND chunk or when a checksum does not match. */
+function readPngChunks(png: Uint8Array): PngChunk[] {
+  const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
+  const chunks: PngChunk[] = [];
+  let chunkStart = SIGNATURE_LENGTH;
+
+  while (chunks.at(-1)?.type !== 'IEND') {
+    const typeStart = chunkStart + FIELD_LENGTH;
+    const dataStart = typeStart + FIELD_LENGTH;
+    const dataEnd = dataStart + view.getUint32(chunkStart);
+    const type = arrayAsString(png.subarray(typeStart, dataStart));
+    if (view.getUint32(dataEnd) !== computeCrc32(png.subarray(typeStart, dataEnd))) {
+      throw new Error(`Checksum mismatch in PNG chunk "${type}" at offset ${chunkStart}`);
+    }
+    chunks.push({ type, data: png.slice(dataStart, dataEnd) });
+    chunkStart = dataEnd + FIELD_LENGTH;
+  }
+  return chunks;
 }
 
 function parseHeader(data: Uint8Array): PngHeader {

@@ -5,10 +5,13 @@ import { PEN_COLORS } from '../../../domain/sketch/stroke';
 import { parseColor } from '../writer/parseColor';
 import type { RgbaImage } from './decodePng';
 import { CHANNEL_COUNT } from './pngFilters';
-import { encodeRunLength } from './runLength';
 
 /** The PDF filters that decode both streams of an EncodedImage, in order. */
 export const IMAGE_FILTERS = ['FlateDecode', 'RunLengthDecode'];
+
+/** Both are defined by RunLengthDecode. */
+const MAX_RUN_LENGTH = 128;
+const END_OF_DATA = 128;
 
 /** Cached images hold indexes into this list, so a new pen color belongs at its end. */
 export const PALETTE = Object.values(PEN_COLORS);
@@ -28,18 +31,32 @@ export interface EncodedImage extends Size {
 export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage {
   const pixelCount = width * height;
   const packedPixels = new Int32Array(pixels.buffer, pixels.byteOffset, pixelCount);
-  const paletteIndexes = new Uint8Array(pixelCount);
-  const alphas = new Uint8Array(pixelCount);
   const getPaletteIndex = memoize(findNearestPaletteIndex);
-
+  const colorBytes: number[] = [];
+  const alphaBytes: number[] = [];
   let hasVisiblePixel = false;
-  for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex++) {
-    const alpha = pixels[pixelIndex * CHANNEL_COUNT + 3]!;
-    if (alpha > 0) {
-      paletteIndexes[pixelIndex] = getPaletteIndex(packedPixels[pixelIndex]!);
-      alphas[pixelIndex] = alpha;
-      hasVisiblePixel = true;
+
+  // Deflate is slow without a JIT. Run-length encoding first leaves it a fraction of the bytes.
+  let runStart = 0;
+  while (runStart < pixelCount) {
+    const runEnd = findRunEnd(packedPixels, runStart);
+    const runLength = runEnd - runStart;
+    if (packedPixels[runStart] === 0 && runLength > 1) {
+      // The prefix 257 - n repeats the next byte n times.
+      colorBytes.push(257 - runLength, 0);
+      alphaBytes.push(257 - runLength, 0);
+    } else {
+      // The prefix n - 1 copies the next n bytes.
+      colorBytes.push(runLength - 1);
+      alphaBytes.push(runLength - 1);
+      for (let pixelIndex = runStart; pixelIndex < runEnd; pixelIndex++) {
+        const alpha = pixels[pixelIndex * CHANNEL_COUNT + 3]!;
+        colorBytes.push(getPaletteIndex(packedPixels[pixelIndex]!));
+        alphaBytes.push(alpha);
+        hasVisiblePixel ||= alpha > 0;
+      }
     }
+    runStart = runEnd;
   }
   if (!hasVisiblePixel) {
     throw new Error(`The image of ${width}x${height} pixels is fully transparent`);
@@ -47,9 +64,25 @@ export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage 
   return {
     width,
     height,
-    colorStream: compressSamples(paletteIndexes),
-    alphaStream: compressSamples(alphas),
+    colorStream: deflateRuns(colorBytes),
+    alphaStream: deflateRuns(alphaBytes),
   };
+}
+
+/** The pixels of a run are either all zero or all nonzero. */
+function findRunEnd(packedPixels: Int32Array, runStart: number): number {
+  const limit = Math.min(runStart + MAX_RUN_LENGTH, packedPixels.length);
+  let runEnd = runStart;
+  if (packedPixels[runStart] === 0) {
+    while (runEnd < limit && packedPixels[runEnd] === 0) {
+      runEnd++;
+    }
+  } else {
+    while (runEnd < limit && packedPixels[runEnd] !== 0) {
+      runEnd++;
+    }
+  }
+  return runEnd;
 }
 
 function findNearestPaletteIndex(packedPixel: number): number {
@@ -60,7 +93,6 @@ function findNearestPaletteIndex(packedPixel: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** Deflate is slow without a JIT. Run-length encoding first leaves it a fraction of the bytes. */
-function compressSamples(samples: Uint8Array): Uint8Array {
-  return PDFContext.create().flateStream(encodeRunLength(samples)).contents;
+function deflateRuns(runBytes: number[]): Uint8Array {
+  return PDFContext.create().flateStream(new Uint8Array(runBytes.concat(END_OF_DATA))).contents;
 }

@@ -1,3 +1,5 @@
+import { CONTINUATION_MARK } from '../../../domain/text/fitText';
+import { TEXT_STYLES } from './styles';
 import { createRow, type Cell, type TableRow } from './tableRow';
 
 export interface Column extends Pick<Cell, 'weight' | 'style'> {
@@ -10,6 +12,11 @@ export interface Table {
   columns: Column[];
   rows: TableRow[];
 }
+
+const FULL_TEXT_COLUMNS: Column[] = [
+  { heading: 'Field', weight: 1, style: TEXT_STYLES.rowHeading },
+  { heading: `Full text of the box marked “${CONTINUATION_MARK}”`, weight: 3.5 },
+];
 
 /** The space between two sections. */
 export const GAP_ROW = createRow('gap', []);
@@ -36,4 +43,13 @@ export function createTableHeader(title: string, columns: Column[]): TableRow[] 
     style: { align: style?.align },
   }));
   return [GAP_ROW, createBandRow(title), createRow('headings', headingCells)];
+}
+
+/** Repeats, whole, the entries that did not fit their boxes. */
+export function createFullTextTable(
+  title: string,
+  entries: [label: string, text: string][],
+): Table {
+  const rows = entries.map(texts => createBodyRow(FULL_TEXT_COLUMNS, texts));
+  return { title, columns: FULL_TEXT_COLUMNS, rows };
 }

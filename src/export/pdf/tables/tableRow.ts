@@ -1,7 +1,8 @@
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
 import { sumNumbers } from '../../../domain/sumNumbers';
+import { MIN_FONT_SIZE } from '../../../domain/text/fitText';
 import { toPrintableText } from '../../../domain/text/printableText';
-import { wrapText } from '../../../domain/text/wrapText';
+import { BREAK_LEVELS, readLines } from '../../../domain/text/wrapText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type TextStyle } from '../pageLayout';
 import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';
@@ -23,6 +24,7 @@ interface WrappedCell extends Pick<Cell, 'label'> {
   lines: string[];
   width: number;
   style: TextStyle;
+  hasSplitWord: boolean;
 }
 
 /** Ruled cells across the width of the page. It is as high as its longest text needs. */
@@ -45,10 +47,26 @@ export function createRow(styleName: keyof typeof ROW_STYLES, cells: Cell[]): Ta
     const style = { ...rowStyle.textStyle, ...cell.style };
     const width = (PAGE_BODY.w * cell.weight) / totalWeight;
     const text = toPrintableText(cell.text, FONT_METRICS).trim();
-    const lines = wrapText(text, width - 2 * CELL_PADDING, getWrapFontSize(style), FONT_METRICS);
-    return { label: cell.label, lines, width, style };
+    return { label: cell.label, ...fitCell(text, width, style) };
   });
   return { cells: wrappedCells, style: rowStyle };
+}
+
+/** Shrinks the text, down to MIN_FONT_SIZE, where that keeps its longest word on one line. */
+function fitCell(text: string, width: number, style: TextStyle): WrappedCell {
+  for (let fontSize = style.fontSize; fontSize >= MIN_FONT_SIZE; fontSize -= 0.5) {
+    const cell = wrapCell(text, width, { ...style, fontSize });
+    if (!cell.hasSplitWord) {
+      return cell;
+    }
+  }
+  return wrapCell(text, width, style);
+}
+
+function wrapCell(text: string, width: number, style: TextStyle): WrappedCell {
+  const lines = readLines(text, (width - 2 * CELL_PADDING) / getWrapFontSize(style), FONT_METRICS);
+  const hasSplitWord = lines.some(line => line.breakLevel === BREAK_LEVELS.insideWord);
+  return { lines: lines.map(line => line.text), width, style, hasSplitWord };
 }
 
 export function getRowHeight({ cells, style }: TableRow): number {

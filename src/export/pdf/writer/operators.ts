@@ -2,7 +2,6 @@
  * Content stream operators (ISO 32000-1, annex A), formatted as text. A package holds tens of
  * thousands of values, and pdf-lib's drawing methods allocate dozens of objects for each.
  */
-import { drawSvgPath } from 'pdf-lib';
 import { PAGE_SIZE, roundToHundredths, type Rect } from '../../../domain/geometry';
 import { memoize } from '../../../domain/memoize';
 import {
@@ -11,17 +10,14 @@ import {
   PAPER_COLORS,
   RULE_WIDTH,
 } from '../../../domain/paper';
-import { mergeStrokes } from '../../../domain/sketch/mergeStrokes';
-import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
-import type { RectElement, TextElement, TextStyle } from '../pageLayout';
-import type { EmbeddedFont } from './embedFont';
+import type { RectElement, TextStyle } from '../pageLayout';
 import { parseColor } from './parseColor';
 
 /** The fraction of the text's width that lies left of its anchor. */
 export const ALIGN_FRACTIONS = { center: 0.5, right: 1 };
 const BADGE_RADIUS = 3;
 
-const formatColor = memoize((hexColor: string) => {
+export const formatColor = memoize((hexColor: string) => {
   const { red, green, blue } = parseColor(hexColor);
   return [red, green, blue].map(roundToHundredths).join(' ');
 });
@@ -40,16 +36,23 @@ export function formatRuleStyle(): string {
   return `${formatColor(PAPER_COLORS.rule)} RG ${RULE_WIDTH} w`;
 }
 
-/** Applies to all later text. The font's resource name is its weight. */
-export function formatTextStyle(style: TextStyle): string {
-  const { fontWeight, fontSize, letterSpacing = 0, color } = style;
-  return `/${fontWeight} ${fontSize} Tf ${letterSpacing} Tc ${formatColor(color)} rg`;
+/** Applies to all later text. */
+export function formatTextStyle({ letterSpacing = 0, color }: TextStyle): string {
+  return `${letterSpacing} Tc ${formatColor(color)} rg`;
 }
 
-export function formatText({ line, style }: TextElement, font: EmbeddedFont): string {
-  const { fontSize, align } = style;
-  const shift = align ? font.measureText(line.text, fontSize) * ALIGN_FRACTIONS[align] : 0;
-  return `BT ${formatPoint(line.x - shift, line.baseline)} Td <${font.encodeText(line.text)}> Tj ET`;
+/** Applies to all later text. */
+export function formatFont(resourceName: string, fontSize: number): string {
+  return `/${resourceName} ${fontSize} Tf`;
+}
+
+export function formatGlyphs(hexGlyphIds: string): string {
+  return `<${hexGlyphIds}> Tj`;
+}
+
+/** `textOperators` are results of `formatTextStyle`, `formatFont` and `formatGlyphs`. */
+export function formatText(left: number, baseline: number, textOperators: string[]): string {
+  return `BT ${formatPoint(left, baseline)} Td ${textOperators.join(' ')} ET`;
 }
 
 export function formatRect({ rect, fillColor }: RectElement): string {
@@ -76,22 +79,6 @@ export function formatTemplate(resourceName: string): string {
   return `/${resourceName} Do`;
 }
 
-export function formatImage(resourceName: string, { x, y, w, h }: Rect): string {
+export function formatSketch(resourceName: string, { x, y, w, h }: Rect): string {
   return `q ${w} 0 0 ${h} ${formatPoint(x, y + h)} cm /${resourceName} Do Q`;
-}
-
-/** Draws the strokes as vector paths, clipped to `area` as their image would be. */
-export function formatStrokes(strokes: Stroke[], area: Rect): string {
-  const paths = mergeStrokes(strokes, { width: area.w, height: area.h }).map(
-    ({ path, color, width }) =>
-      drawSvgPath(path, {
-        x: area.x,
-        y: PAGE_SIZE.height - area.y,
-        scale: 1,
-        color: undefined,
-        borderColor: parseColor(PEN_COLORS[color]),
-        borderWidth: width,
-      }).join('\n'),
-  );
-  return `q ${formatRectPath(area)} W n 1 J 1 j\n${paths.join('\n')}\nQ`;
 }

@@ -1,13 +1,16 @@
 import type { PDFRef } from 'pdf-lib';
-import type { FontWeight, LinkElement, PageLayout } from '../pageLayout';
+import type { LinkElement, PageLayout, SketchElement, TextElement } from '../pageLayout';
 import type { EmbeddedFont } from './embedFont';
+import { getFontRuns } from './fontRuns';
 import {
+  ALIGN_FRACTIONS,
   formatBadge,
   formatCheckMark,
-  formatImage,
+  formatFont,
+  formatGlyphs,
   formatRect,
   formatRuleStyle,
-  formatStrokes,
+  formatSketch,
   formatTemplate,
   formatText,
   formatTextStyle,
@@ -15,79 +18,90 @@ import {
 
 /** Embeds each resource in the document on its first use. */
 export interface ResourceLoader {
-  loadFont(fontWeight: FontWeight): Promise<EmbeddedFont>;
+  loadFont(fontName: string): Promise<EmbeddedFont>;
   loadTemplatePages(pdfAsset: string): Promise<PDFRef[]>;
-  /** Resolves with null when the cached PNG is missing or damaged. */
-  loadImage(pngPath: string): Promise<PDFRef | null>;
+  loadSketch(sketch: SketchElement): Promise<PDFRef>;
 }
 
-interface PageContent {
-  operators: string;
-  /** Keyed by the resource name that the operators use, as is `xObjectRefs`. */
-  fontRefs: Map<string, PDFRef>;
-  xObjectRefs: Map<string, PDFRef>;
-  links: LinkElement[];
+/** The name by which operators refer to a font or an XObject. */
+export function getResourceName(ref: PDFRef): string {
+  return `R${ref.objectNumber}`;
 }
 
-export async function createPageContent(
-  { template, elements }: PageLayout,
-  loader: ResourceLoader,
-): Promise<PageContent> {
-  const operators: string[] = [];
-  const fontRefs = new Map<string, PDFRef>();
-  const xObjectRefs = new Map<string, PDFRef>();
-  const links: LinkElement[] = [];
+/** Collects the operators of one content stream and the resources that they use. */
+export class PageContent {
+  readonly operators: string[] = [];
+  readonly fonts = new Map<string, EmbeddedFont>();
+  readonly xObjectRefs: PDFRef[] = [];
+  readonly links: LinkElement[] = [];
+  private readonly loader: ResourceLoader;
 
-  const addXObject = (ref: PDFRef): string => {
-    const resourceName = `X${ref.objectNumber}`;
-    xObjectRefs.set(resourceName, ref);
-    return resourceName;
-  };
+  // Both persist in the graphics state, so they are written only when they change.
+  private fontOperator = '';
+  private styleOperators = '';
 
-  if (template) {
-    const pageRefs = await loader.loadTemplatePages(template.pdfAsset);
-    operators.push(formatTemplate(addXObject(pageRefs[template.pageIndex]!)));
+  constructor(loader: ResourceLoader) {
+    this.loader = loader;
   }
 
-  const fonts: Partial<Record<FontWeight, EmbeddedFont>> = {};
-  let currentTextStyle = '';
-  operators.push(formatRuleStyle());
+  async addLayout({ template, elements }: PageLayout): Promise<void> {
+    const { operators, loader } = this;
+    if (template) {
+      const pageRefs = await loader.loadTemplatePages(template.pdfAsset);
+      operators.push(formatTemplate(this.addXObject(pageRefs[template.pageIndex]!)));
+    }
+    operators.push(formatRuleStyle());
 
-  for (const element of elements) {
-    switch (element.type) {
-      case 'text': {
-        const { fontWeight } = element.style;
-        const font = (fonts[fontWeight] ??= await loader.loadFont(fontWeight));
-        const textStyle = formatTextStyle(element.style);
-        if (textStyle !== currentTextStyle) {
-          fontRefs.set(fontWeight, font.ref);
-          operators.push(textStyle);
-          currentTextStyle = textStyle;
-        }
-        operators.push(formatText(element, font));
-        break;
-      }
-      case 'rect':
-        operators.push(formatRect(element));
-        break;
-      case 'link':
-        links.push(element);
-        break;
-      case 'badge':
-        operators.push(formatBadge(element.rect));
-        break;
-      case 'checkMark':
-        operators.push(formatCheckMark(element.rect));
-        break;
-      case 'sketch': {
-        const { rect, drawing } = element;
-        const imageRef = drawing.pngCache && (await loader.loadImage(drawing.pngCache));
-        operators.push(
-          imageRef ? formatImage(addXObject(imageRef), rect) : formatStrokes(drawing.strokes, rect),
-        );
-        break;
+    for (const element of elements) {
+      switch (element.type) {
+        case 'text':
+          await this.addText(element);
+          break;
+        case 'rect':
+          operators.push(formatRect(element));
+          break;
+        case 'link':
+          this.links.push(element);
+          break;
+        case 'badge':
+          operators.push(formatBadge(element.rect));
+          break;
+        case 'checkMark':
+          operators.push(formatCheckMark(element.rect));
+          break;
+        case 'sketch':
+          operators.push(
+            formatSketch(this.addXObject(await loader.loadSketch(element)), element.rect),
+          );
+          break;
       }
     }
   }
-  return { operators: `${operators.join('\n')}\n`, fontRefs, xObjectRefs, links };
+
+  private addXObject(ref: PDFRef): string {
+    this.xObjectRefs.push(ref);
+    return getResourceName(ref);
+  }
+
+  private async addText({ line, style }: TextElement): Promise<void> {
+    const styleOperators = formatTextStyle(style);
+    const textOperators = styleOperators === this.styleOperators ? [] : [styleOperators];
+    this.styleOperators = styleOperators;
+
+    let left = line.x;
+    for (const { fontName, clusters } of getFontRuns(line.text, style.fontWeight)) {
+      const font = this.fonts.get(fontName) ?? (await this.loader.loadFont(fontName));
+      const fontOperator = formatFont(getResourceName(font.ref), style.fontSize);
+      if (fontOperator !== this.fontOperator) {
+        this.fonts.set(fontName, font);
+        this.fontOperator = fontOperator;
+        textOperators.push(fontOperator);
+      }
+      textOperators.push(formatGlyphs(font.encodeClusters(clusters)));
+      if (style.align) {
+        left -= font.measureClusters(clusters) * style.fontSize * ALIGN_FRACTIONS[style.align];
+      }
+    }
+    this.operators.push(formatText(left, line.baseline, textOperators));
+  }
 }

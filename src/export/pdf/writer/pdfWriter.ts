@@ -5,13 +5,12 @@ import { memoize } from '../../../domain/memoize';
 import { findMissingCharacter } from '../../../domain/text/printableText';
 import type { FileService } from '../../../services/deviceServices';
 import { encodeBase64 } from '../base64';
-import type { LinkElement, PageLayout } from '../pageLayout';
-import { loadSketchImage } from '../sketch/loadSketchImage';
-import { addPageLink } from './addPageLink';
+import type { Bookmark, LinkElement, PageLayout } from '../pageLayout';
 import { createEmbeddedFont, embedFontSubset } from './embedFont';
-import { embedImage } from './embedImage';
+import { createSketchEmbedder } from './embedSketch';
 import { embedTemplate } from './embedTemplate';
-import { createPageContent, type ResourceLoader } from './pageContent';
+import { addBookmarks, addPageLink } from './navigation';
+import { getResourceName, PageContent, type ResourceLoader } from './pageContent';
 
 export interface BuiltPdf {
   base64: string;
@@ -23,11 +22,16 @@ interface PdfWriter {
   /** Appends the page, unless `pageIndex` is given. */
   addPage(layout: PageLayout, pageIndex?: number): Promise<void>;
   drawOnEveryPage(getLayout: (pageIndex: number, pageCount: number) => PageLayout): Promise<void>;
+  addBookmarks(bookmarks: Bookmark[]): void;
   saveDocument(): Promise<BuiltPdf>;
 }
 
-/** Writes one document, in which each font and each template is stored once. */
-export async function createPdfWriter(files: FileService, title: string): Promise<PdfWriter> {
+/** Writes one document, in which each font, template and sketch is stored once. */
+export async function createPdfWriter(
+  files: FileService,
+  title: string,
+  yieldIfDue: () => Promise<void>,
+): Promise<PdfWriter> {
   const document = await PDFDocument.create();
   document.registerFontkit(fontkit);
   document.setTitle(title);
@@ -36,25 +40,24 @@ export async function createPdfWriter(files: FileService, title: string): Promis
   const { context } = document;
 
   const loader: ResourceLoader = {
-    loadFont: memoize(fontWeight =>
-      embedFontSubset(document, files, fontWeight).then(createEmbeddedFont),
+    loadFont: memoize(fontName =>
+      embedFontSubset(document, files, fontName).then(createEmbeddedFont),
     ),
     loadTemplatePages: memoize(pdfAsset => embedTemplate(context, files, pdfAsset)),
-    async loadImage(pngPath) {
-      const image = await loadSketchImage(files, pngPath);
-      return image && embedImage(context, image);
-    },
+    loadSketch: createSketchEmbedder(context, files, yieldIfDue),
   };
 
   const pendingLinks: { page: PDFPage; link: LinkElement }[] = [];
   let missingCharacter: string | undefined;
 
   async function drawLayout(page: PDFPage, layout: PageLayout): Promise<void> {
-    const { operators, fontRefs, xObjectRefs, links } = await createPageContent(layout, loader);
-    fontRefs.forEach((ref, name) => page.node.setFontDictionary(PDFName.of(name), ref));
-    xObjectRefs.forEach((ref, name) => page.node.setXObject(PDFName.of(name), ref));
+    const content = new PageContent(loader);
+    await content.addLayout(layout);
+    const { operators, fonts, xObjectRefs, links } = content;
+    fonts.forEach(({ ref }) => page.node.setFontDictionary(PDFName.of(getResourceName(ref)), ref));
+    xObjectRefs.forEach(ref => page.node.setXObject(PDFName.of(getResourceName(ref)), ref));
     // The operators stay uncompressed, because deflate is slow without a JIT.
-    page.node.addContentStream(context.register(context.stream(operators)));
+    page.node.addContentStream(context.register(context.stream(`${operators.join('\n')}\n`)));
     pendingLinks.push(...links.map(link => ({ page, link })));
     for (const element of layout.elements) {
       if (element.type === 'text') {
@@ -75,10 +78,12 @@ export async function createPdfWriter(files: FileService, title: string): Promis
         await drawLayout(page, getLayout(pageIndex, document.getPageCount()));
       }
     },
+    addBookmarks: bookmarks => addBookmarks(document, bookmarks),
     async saveDocument() {
       pendingLinks.forEach(({ page, link }) => addPageLink(page, link));
       // By default pdf-lib waits for a timer every 50 objects and compresses the objects together.
       const bytes = await document.save({ objectsPerTick: Infinity, useObjectStreams: false });
+      await yieldIfDue();
       return { base64: encodeBase64(bytes), missingCharacter };
     },
   };

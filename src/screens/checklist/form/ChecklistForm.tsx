@@ -7,7 +7,8 @@ import type { TapTarget } from '../../../components/formPage/tapRecognizer';
 import { PrefillCaption, PrefillOverlay } from '../../../components/formPage/Prefill';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import { useLayout } from '../../../hooks/useLayout';
-import type { RunKey } from '../../../redux/checklists/selectors';
+import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
+import { useAppSelector } from '../../../redux/hooks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import type { TaskActions } from '../useTaskActions';
@@ -25,6 +26,8 @@ const CHECK_BOX_MARGIN = 12;
 export default function ChecklistForm(props: Props): ReactElement {
   const { runKey, actions, onOpenList } = props;
   const template = getChecklistTemplate(runKey.role);
+  const officerName = useAppSelector(state => selectRun(state, runKey)?.officerName ?? null);
+  const homeAgency = useAppSelector(state => selectRun(state, runKey)?.homeAgency ?? null);
   const { isLandscape } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [isEditingPeriod, setIsEditingPeriod] = useState(false);
@@ -46,7 +49,12 @@ export default function ChecklistForm(props: Props): ReactElement {
   function renderOverlay(page: number): ReactElement {
     return (
       <>
-        <PrefillOverlay template={template} page={page} periodId={runKey.periodId} />
+        <PrefillOverlay
+          template={template}
+          page={page}
+          periodId={runKey.periodId}
+          officer={{ officerName, homeAgency }}
+        />
         {template.tasks
           .filter(task => task.page === page)
           .map(task => (

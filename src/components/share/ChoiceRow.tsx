@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
+import { sizes, spacing } from '../../theme/metrics';
+import Icon from '../icons/Icon';
+import { AppText, CheckboxMark, Divider, Touchable } from '../ui';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  /** Follows the subtitle, with a lock icon. */
+  warning?: string;
+  /** The first row of a card has no divider above it. */
+  isFirst?: boolean;
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export default function ChoiceRow(props: Props): ReactElement {
+  const { title, subtitle, warning, isFirst, isChecked, isDisabled, onPress } = props;
+  return (
+    <>
+      {!isFirst && <Divider />}
+      <Touchable
+        role="checkbox"
+        aria-label={[title, subtitle, warning].filter(Boolean).join(', ')}
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[styles.row, isDisabled && styles.disabled]}
+      >
+        <CheckboxMark isChecked={isChecked} />
+        <View style={commonStyles.fill}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+            {warning !== undefined && (
+              <AppText variant="caption" color="warning">{` · ${warning}`}</AppText>
+            )}
+          </AppText>
+        </View>
+        {warning !== undefined && <Icon name="lock" size={18} color="warning" />}
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainButton,
+    paddingVertical: spacing.sm,
+  },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,66 @@
+import { hasValue } from '../domain/fields/fieldValue';
+import type { OperationalPeriod } from '../domain/incident';
+import type { FormCode } from '../domain/template';
+import type { FieldValues } from '../domain/worksheet';
+
+/** What the sender left out of an export. Exclusions are stored, so the default is everything. */
+export interface FormSelection {
+  excludedPeriodIds: readonly string[];
+  excludedCodes: readonly FormCode[];
+}
+
+/** One form of one period. Every ExportForm is one. */
+export interface SelectableForm {
+  period: OperationalPeriod;
+  code: FormCode;
+  /** Absent for a checklist. */
+  values?: FieldValues;
+}
+
+interface SensitiveContent {
+  description: string;
+  /** Limits the mark to a form with a value under this prefix. Otherwise any entry counts. */
+  fieldIdPrefix?: string;
+}
+
+export const FULL_SELECTION: FormSelection = { excludedPeriodIds: [], excludedCodes: [] };
+
+const SENSITIVE_CONTENTS: Partial<Record<FormCode, SensitiveContent>> = {
+  'CW-F': { description: 'Mayday details', fieldIdPrefix: 'mayday.' },
+  'CW-H': { description: 'medical details', fieldIdPrefix: 'medicalMonitoring.' },
+  'CW-L': { description: 'suspect details' },
+  'CW-M': { description: 'patient details' },
+  'CS-P': { description: 'unreleased information' },
+  'CS-S': { description: 'injury details' },
+};
+
+export function isFormSelected(
+  selection: FormSelection,
+  periodId: string,
+  code: FormCode,
+): boolean {
+  return !selection.excludedPeriodIds.includes(periodId) && !selection.excludedCodes.includes(code);
+}
+
+export function togglePeriod(selection: FormSelection, periodId: string): FormSelection {
+  return { ...selection, excludedPeriodIds: toggleItem(selection.excludedPeriodIds, periodId) };
+}
+
+export function toggleForm(selection: FormSelection, code: FormCode): FormSelection {
+  return { ...selection, excludedCodes: toggleItem(selection.excludedCodes, code) };
+}
+
+/** Returns what not every recipient of the form may see, for example "patient details". */
+export function describeSensitiveContent({ code, values = {} }: SelectableForm): string | null {
+  const { description = null, fieldIdPrefix } = SENSITIVE_CONTENTS[code] ?? {};
+  const isPresent =
+    !fieldIdPrefix ||
+    Object.keys(values).some(
+      fieldId => fieldId.startsWith(fieldIdPrefix) && hasValue(values[fieldId]),
+    );
+  return isPresent ? description : null;
+}
+
+function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}
