@@ -12,7 +12,9 @@ export const visitSearch: Scenario = async (page, inspectState) => {
   await getInput(page, 'Search').fill('collapse');
   await getInput(page, 'Search').blur();
   await inspectState('results');
-  await getButton(page, 'All incidents').click();
+  await getInput(page, 'Search').fill('27-000');
+  await getInput(page, 'Search').blur();
+  await inspectState('incidents');
   await getInput(page, 'Search').fill('er');
   await inspectState('hundreds-of-results');
   await getInput(page, 'Search').fill('battalion 5');

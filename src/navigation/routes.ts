@@ -35,7 +35,7 @@ export type RouteParams = {
     /** Opens the Log view with the officer's name highlighted. */
     targetsOfficer?: boolean;
   };
-  /** Without `incidentId` the scope is the last edited incident. */
+  /** Without `incidentId` the scope is all incidents. */
   Search: { incidentId?: string };
   Library: undefined;
   /** `targetId` is a field or task id. */

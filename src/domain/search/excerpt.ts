@@ -1,9 +1,4 @@
-import {
-  findBestMatchRange,
-  findMatchRanges,
-  foldSegments,
-  type SegmentRange,
-} from './matchRanges';
+import { foldSearchText } from './foldText';
 import { getSpellings } from './query';
 
 interface ExcerptSpan {
@@ -20,6 +15,56 @@ const CHARACTER_PATTERN = /.\p{M}*/gu;
 
 /** A chunk is longer than an excerpt, so an excerpt never reaches past a neighboring chunk. */
 const CHUNK_PATTERN = /.{1,200}/gu;
+
+/** A range of segment indexes. `end` is exclusive. */
+interface SegmentRange {
+  start: number;
+  end: number;
+}
+
+/** Folding changes lengths, so the offsets map a match in `foldedText` back to its segments. */
+interface FoldedSegments {
+  foldedText: string;
+  endOffsets: number[];
+}
+
+function foldSegments(segments: readonly string[]): FoldedSegments {
+  let foldedText = '';
+  const endOffsets: number[] = [];
+  for (const segment of segments) {
+    foldedText += foldSearchText(segment);
+    endOffsets.push(foldedText.length);
+  }
+  return { foldedText, endOffsets };
+}
+
+function toSegmentRange(
+  { endOffsets }: FoldedSegments,
+  offset: number,
+  term: string,
+): SegmentRange {
+  return {
+    start: endOffsets.findIndex(endOffset => endOffset > offset),
+    end: endOffsets.findIndex(endOffset => endOffset >= offset + term.length) + 1,
+  };
+}
+
+function findMatchRanges(folded: FoldedSegments, term: string): SegmentRange[] {
+  const ranges: SegmentRange[] = [];
+  let offset = folded.foldedText.indexOf(term);
+  while (offset !== -1) {
+    ranges.push(toSegmentRange(folded, offset, term));
+    offset = folded.foldedText.indexOf(term, offset + term.length);
+  }
+  return ranges;
+}
+
+/** Prefers the terms as one phrase, then the longest term, which is the most specific. */
+function findBestMatchRange(folded: FoldedSegments, terms: readonly string[]): SegmentRange {
+  const candidates = [terms.join(' '), ...terms].sort((a, b) => b.length - a.length);
+  const term = candidates.find(candidate => folded.foldedText.includes(candidate)) ?? '';
+  return toSegmentRange(folded, folded.foldedText.indexOf(term), term);
+}
 
 /** Drops all but the chunks around the best match: a long value is slow to fold by character. */
 function narrowText(text: string, terms: readonly string[]): string {

@@ -36,3 +36,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character] ?? character);
 }
+
+/** Also removes apostrophes, so that `obrien` matches `O'Brien`. */
+export function foldSearchText(text: string): string {
+  return foldText(text).replaceAll("'", '');
+}

@@ -1,6 +1,6 @@
 import type { OperationalPeriod } from '../incident';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../template';
-import { foldText } from './foldText';
+import { foldSearchText } from './foldText';
 
 interface WorksheetTarget {
   templateCode: WorksheetCode;
@@ -16,7 +16,11 @@ export interface ChecklistTarget {
 
 export type FormTarget = WorksheetTarget | ChecklistTarget;
 
-/** One searchable text: an entered value, or a title, label or task of a blank form. */
+interface IncidentTarget {
+  incidentId: string;
+}
+
+/** One searchable text: an incident, an entered value, or a title, label or task of a blank form. */
 export interface SearchDocument {
   text: string;
   /** Folded once, so that a keystroke only compares strings. */
@@ -24,7 +28,7 @@ export interface SearchDocument {
   /** Names the form and the field or section: "CW-F · Address". */
   location: string;
   /** Null for "Completed by", which belongs to the period and not to one form. */
-  target: FormTarget | null;
+  target: FormTarget | IncidentTarget | null;
   /** Absent for the text of a blank form. */
   period?: OperationalPeriod;
 }
@@ -35,7 +39,7 @@ export function createDocument(
   target: SearchDocument['target'],
   period?: OperationalPeriod,
 ): SearchDocument {
-  return { text, foldedText: foldText(text), location, target, period };
+  return { text, foldedText: foldSearchText(text), location, target, period };
 }
 
 export function getFormCode(target: FormTarget): FormCode {

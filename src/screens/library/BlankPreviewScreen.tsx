@@ -2,18 +2,26 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../components/formPage/FormPageViewer';
+import { getCellRect } from '../../components/formPage/hitTest';
+import type { PageFocus } from '../../components/formPage/pageView';
 import { useShareExport } from '../../components/share/useShareExport';
-import BottomBar from '../../components/ui/BottomBar';
-import Button from '../../components/ui/Button';
-import IconButton from '../../components/ui/IconButton';
-import Screen from '../../components/ui/Screen';
-import TopBar from '../../components/ui/TopBar';
+import { BottomBar, Button, IconButton, Screen, TopBar } from '../../components/ui';
+import type { ChecklistTemplate, FormTemplate } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportBlankForm } from '../../redux/share/thunks';
 import { getFormTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
-import { getPreviewFocus } from './previewFocus';
+
+/** `targetId` is a field or task id. */
+function getPreviewFocus(
+  template: FormTemplate | ChecklistTemplate,
+  targetId: string | undefined,
+): PageFocus | null {
+  const items = 'tasks' in template ? template.tasks : template.fields;
+  const target = items.find(({ id }) => id === targetId);
+  return target ? { rect: getCellRect(target), mode: 'zoom', isHighlighted: true } : null;
+}
 
 export default function BlankPreviewScreen({
   navigation,

@@ -3,18 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_TYPE_TABS } from '../../components/formTypeTabs';
 import { useShareExport } from '../../components/share/useShareExport';
-import Card from '../../components/ui/Card';
-import Divider from '../../components/ui/Divider';
-import Screen from '../../components/ui/Screen';
-import SectionLabel from '../../components/ui/SectionLabel';
-import Segments from '../../components/ui/Segments';
-import TopBar from '../../components/ui/TopBar';
+import { Card, Divider, Screen, SectionLabel, Segments, TopBar } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportBlankForm } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { LIBRARY_GROUPS, type LibraryTab } from './libraryGroups';
-import LibraryRow from './LibraryRow';
+import LibraryRow from './components/LibraryRow';
 
 export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const [tab, setTab] = useState<LibraryTab>('worksheets');

@@ -1,31 +1,28 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
-import Screen from '../../components/ui/Screen';
-import ScreenBanner from '../../components/ui/ScreenBanner';
+import { Screen, ScreenBanner } from '../../components/ui';
 import { parseQuery } from '../../domain/search/query';
-import type { SearchDocument } from '../../domain/search/searchDocument';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIncident, selectLastEditedIncidentId } from '../../redux/incidents/selectors';
+import { selectIncidentSummaries } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
-import NoResults from './NoResults';
-import { openFormTarget } from './openFormTarget';
-import ResultList from './ResultList';
+import NoResults from './components/NoResults';
+import ResultList from './components/ResultList';
+import ScopeChips from './components/ScopeChips';
+import SearchBar from './components/SearchBar';
 import { findResultSections } from './resultSections';
-import ScopeChips from './ScopeChips';
-import SearchBar from './SearchBar';
 import { useEntryDocuments } from './useEntryDocuments';
+import { useOpenResult } from './useOpenResult';
 
 export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const incident = useAppSelector(state => {
-    const incidentId = route.params.incidentId ?? selectLastEditedIncidentId(state);
-    return incidentId === undefined ? undefined : selectIncident(state, incidentId);
-  });
+  const { incidentId } = route.params;
+  const incidents = useAppSelector(selectIncidentSummaries);
+  const incident = incidents.find(({ id }) => id === incidentId) ?? incidents[0];
   const keyboardInset = useKeyboardInset();
   const [query, setQuery] = useState('');
-  const [isAllIncidents, setIsAllIncidents] = useState(false);
+  const [isAllIncidents, setIsAllIncidents] = useState(incidentId === undefined);
   const [editedPeriodId, setEditedPeriodId] = useState<string | null>(null);
   const scopeId = incident && !isAllIncidents ? incident.id : null;
   const { status, documents, reloadIndex } = useEntryDocuments(scopeId);
@@ -33,20 +30,11 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
   // The input shows a keystroke first; the results follow in an interruptible render.
   const deferredQuery = useDeferredValue(query);
   const terms = useMemo(() => parseQuery(deferredQuery), [deferredQuery]);
-  const sections = useMemo(() => findResultSections(documents, terms), [documents, terms]);
-
-  const currentPeriodId = incident?.currentPeriodId;
-  const openDocument = useCallback(
-    ({ target, period }: SearchDocument) => {
-      Keyboard.dismiss();
-      if (target) {
-        openFormTarget(navigation, target, period?.id ?? currentPeriodId, terms);
-      } else if (period) {
-        setEditedPeriodId(period.id);
-      }
-    },
-    [navigation, currentPeriodId, terms],
-  );
+  const sections = useMemo(() => {
+    const scopedIncidents = incidents.filter(({ id }) => scopeId === null || id === scopeId);
+    return findResultSections(documents, terms, scopedIncidents);
+  }, [documents, terms, incidents, scopeId]);
+  const openResult = useOpenResult(terms, incident?.currentPeriodId, setEditedPeriodId);
 
   function closePeriodSheet(): void {
     setEditedPeriodId(null);
@@ -68,7 +56,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
           tone="danger"
           icon="alert"
           title="Could not search your entries"
-          message="Only form fields and tasks are shown."
+          message="Only incidents, form fields and tasks are shown."
           action={{ label: 'Try again', onPress: reloadIndex }}
         />
       )}
@@ -83,7 +71,8 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
             sections={sections}
             terms={terms}
             showsIncident={isAllIncidents}
-            onOpen={openDocument}
+            defaultPeriod={incident?.currentPeriod}
+            onOpen={openResult}
           />
         ) : (
           <NoResults

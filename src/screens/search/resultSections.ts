@@ -1,3 +1,6 @@
+import type { IncidentSummary } from '../../domain/incident';
+import { memoizeByIdentity } from '../../domain/memoize';
+import { getIncidentDocument } from '../../domain/search/incidentDocument';
 import { filterDocuments } from '../../domain/search/query';
 import type { SearchDocument } from '../../domain/search/searchDocument';
 import {
@@ -14,6 +17,8 @@ export interface ResultSection {
   data: readonly SearchDocument[];
 }
 
+const getCachedIncidentDocument = memoizeByIdentity(getIncidentDocument);
+
 let templateSections: ResultSection[] | undefined;
 
 function buildTemplateSections(): ResultSection[] {
@@ -29,13 +34,18 @@ function buildTemplateSections(): ResultSection[] {
 export function findResultSections(
   entryDocuments: readonly SearchDocument[],
   terms: readonly string[],
+  incidents: readonly IncidentSummary[] = [],
 ): ResultSection[] {
   if (terms.length === 0) {
     return [];
   }
   // The bundled forms never change, so they are indexed once, at the first query.
   templateSections ??= buildTemplateSections();
-  return [{ key: 'Your entries', data: entryDocuments }, ...templateSections]
+  return [
+    { key: 'Incidents', data: incidents.map(getCachedIncidentDocument) },
+    { key: 'Your entries', data: entryDocuments },
+    ...templateSections,
+  ]
     .map(({ key, data }) => ({ key, data: filterDocuments(data, terms) }))
     .filter(section => section.data.length > 0);
 }

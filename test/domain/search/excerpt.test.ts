@@ -19,6 +19,9 @@ it.each([
   ['Straße closed', 'closed', 'Straße [closed]'],
   ['Straße closed', 'stras', '[Straß]e closed'],
   ['🔥🔥 İzmir Ave', 'ave', '🔥🔥 İzmir [Ave]'],
+  ['Capt. O’Brien', 'obrien', 'Capt. [O’Brien]'],
+  ['(555) 867-5309', '555-867-5309', '([555]) [867]-[5309]'],
+  ['14:30', '2:30 pm', '[14:30]'],
   ['Ladder', 'ladd dder', '[Ladder]'],
 ])('highlights %j for %j', (text, query, expected) => {
   expect(formatExcerpt(text, query)).toBe(expected);

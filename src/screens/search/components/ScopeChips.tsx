@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/ui/Chip';
-import { commonStyles } from '../../theme/commonStyles';
-import { spacing } from '../../theme/metrics';
+import { Chip } from '../../../components/ui';
+import { commonStyles } from '../../../theme/commonStyles';
+import { spacing } from '../../../theme/metrics';
 
 interface Props {
   incidentName: string;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import EmptyState from '../../components/ui/EmptyState';
-import LoadingState from '../../components/ui/LoadingState';
-import { MIN_QUERY_LENGTH } from '../../domain/search/query';
-import type { IndexStatus } from './useEntryDocuments';
+import { EmptyState, LoadingState } from '../../../components/ui';
+import { MIN_QUERY_LENGTH } from '../../../domain/search/query';
+import type { IndexStatus } from '../useEntryDocuments';
 
 interface Props {
   hasQuery: boolean;

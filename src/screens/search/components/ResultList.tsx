@@ -1,29 +1,23 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ComponentProps, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Button from '../../components/ui/Button';
-import CardSegment from '../../components/ui/CardSegment';
-import Divider from '../../components/ui/Divider';
-import SectionLabel from '../../components/ui/SectionLabel';
-import { formatCount, formatNumber } from '../../domain/plural';
-import type { SearchDocument } from '../../domain/search/searchDocument';
-import { commonStyles } from '../../theme/commonStyles';
-import { spacing } from '../../theme/metrics';
+import { Button, CardSegment, Divider, SectionLabel } from '../../../components/ui';
+import { formatCount, formatNumber } from '../../../domain/plural';
+import type { SearchDocument } from '../../../domain/search/searchDocument';
+import { commonStyles } from '../../../theme/commonStyles';
+import { spacing } from '../../../theme/metrics';
 import ResultRow from './ResultRow';
-import type { ResultSection } from './resultSections';
+import type { ResultSection } from '../resultSections';
 
-interface Props {
+interface Props extends Omit<ComponentProps<typeof ResultRow>, 'document'> {
   sections: readonly ResultSection[];
-  terms: readonly string[];
-  showsIncident: boolean;
-  onOpen: (document: SearchDocument) => void;
 }
 
 interface ShownSection extends ResultSection {
   resultCount: number;
 }
 
-/** A longer group is collapsed, so that hundreds of entries do not bury the groups after them. */
+/** A longer group is collapsed, so that hundreds of entries do not hide the later groups. */
 const COLLAPSED_ROW_COUNT = 8;
 
 function renderSectionHeader({ section }: { section: ShownSection }): ReactElement {

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import FormIcon from '../../components/ui/FormIcon';
-import IconButton from '../../components/ui/IconButton';
-import ListRow from '../../components/ui/ListRow';
-import { formatCount } from '../../domain/plural';
-import type { FormCode } from '../../domain/template';
-import { getFormSummary } from '../../templates/formSummaries';
-import { commonStyles } from '../../theme/commonStyles';
-import { spacing } from '../../theme/metrics';
+import { FormIcon, IconButton, ListRow } from '../../../components/ui';
+import { formatCount } from '../../../domain/plural';
+import type { FormCode } from '../../../domain/template';
+import { getFormSummary } from '../../../templates/formSummaries';
+import { commonStyles } from '../../../theme/commonStyles';
+import { spacing } from '../../../theme/metrics';
 
 interface Props {
   formCode: FormCode;

@@ -1,0 +1,21 @@
+import moment from 'moment';
+import type { IncidentSummary } from '../incident';
+import { formatDate } from '../timestamp';
+import { foldSearchText } from './foldText';
+import type { SearchDocument } from './searchDocument';
+
+/** The spellings in which a query can give a date. */
+const DATE_SPELLINGS_FORMAT = 'YYYY-MM-DD M/D/YYYY M/D/YY MM/DD/YYYY MM/DD/YY MMMM';
+
+/** Matches the incident's name, its number, and the dates of its creation and latest period. */
+export function getIncidentDocument(incident: IncidentSummary): SearchDocument {
+  const { id: incidentId, name, number, createdAt, currentPeriod: latestPeriod } = incident;
+  const dates = [...new Set([createdAt, latestPeriod.start].map(formatDate))].sort();
+  const dateSpellings = dates.map(date => moment.utc(date).format(DATE_SPELLINGS_FORMAT));
+  return {
+    text: name,
+    foldedText: foldSearchText([name, number, ...dateSpellings].join(' ')),
+    location: `${number ?? 'No number'} · ${dates.join(' – ')}`,
+    target: { incidentId },
+  };
+}
