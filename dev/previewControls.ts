@@ -5,6 +5,7 @@ import { files, listCachePaths } from './standIns/files';
 import { reportFontScale } from './standIns/fontScale';
 import { receiveFile } from './standIns/incomingFiles';
 import { simulateKeyboard } from './standIns/keyboard';
+import { readStoredIncidents } from './storedIncidents';
 
 /** What the preview frame and the end-to-end tests can do to the simulated phone. */
 export const deviceControls = {
@@ -16,6 +17,7 @@ export const deviceControls = {
   receiveFile: (text: string) => receiveFile(new Blob([text])),
   listCachePaths,
   deleteCachePath: files.deleteCachePath,
+  readStoredIncidents,
   queryRows: (sql: string) => sqliteWorker.executeSql(sql, []),
 };
 

@@ -107,7 +107,7 @@ test.describe('Mayday', () => {
 test.describe('on a tablet in landscape', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 
-  test('the page fills the screen under floating buttons', async ({ page }) => {
+  test('the page fills the screen', async ({ page }) => {
     const { x, y, width } = await openCanvas(page);
 
     expect([x, y, width]).toEqual([
@@ -115,9 +115,23 @@ test.describe('on a tablet in landscape', () => {
       expect.closeTo(0, 1),
       expect.closeTo(1180, 1),
     ]);
+  });
+
+  test('floating buttons replace the bars', async ({ page }) => {
+    await openCanvas(page);
+
     for (const name of ['Back', 'Edit in OP', 'Mayday', 'Field list', 'Share', 'Next page']) {
       await expect(getButton(page, name)).toBeVisible();
     }
+  });
+
+  test('the period is named while a field is edited', async ({ page }) => {
+    await openCanvas(page);
+
+    await tapPageRect(page, addressCell);
+    await getButton(page, 'Done').waitFor();
+
+    await expect(getVisibleText(page, 'OP 1')).toBeVisible();
   });
 
   test('a failed save is shown', async ({ page }) => {

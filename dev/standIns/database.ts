@@ -1,5 +1,6 @@
 import { wrap } from 'comlink';
 import type { DatabaseService } from '../../src/services/deviceServices';
+import type { Repository } from '../../src/storage/repository';
 import type { SqliteDriver, SqlValue } from '../../src/storage/sqlite/connection';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { throwIfFaultActive } from './faults';
@@ -29,10 +30,18 @@ const driver: SqliteDriver = {
   },
 };
 
+let repository: Repository;
+
+/** Returns the repository that the app uses, whose queue orders a read after its writes. */
+export function getOpenRepository(): Repository {
+  return repository;
+}
+
 export const database: DatabaseService = {
   async openRepository() {
     await sqliteWorker.openDatabase();
-    return openSqliteRepository(driver);
+    repository = await openSqliteRepository(driver);
+    return repository;
   },
 
   archiveDatabase: () => sqliteWorker.archiveDatabase(),

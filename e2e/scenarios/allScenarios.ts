@@ -1,7 +1,12 @@
 import { visitCopyForward } from './copyForwardScenario';
 import { visitChecklist } from './checklistScenarios';
 import { visitEntryLog, visitFieldList } from './fieldListScenarios';
-import { visitIncidentDetail, visitIncidentList, visitLongestText } from './incidentScenarios';
+import {
+  visitIncidentDetail,
+  visitIncidentList,
+  visitLongestText,
+  visitRestoredDraft,
+} from './incidentScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
@@ -13,6 +18,7 @@ export const SCENARIOS = {
   incidents: visitIncidentList,
   detail: visitIncidentDetail,
   'longest-text': visitLongestText,
+  'restored-draft': visitRestoredDraft,
   canvas: visitCanvas,
   'truncated-match': visitTruncatedMatch,
   'field-list': visitFieldList,

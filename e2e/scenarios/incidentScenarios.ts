@@ -4,6 +4,7 @@ import {
   getInput,
   goBack,
   loadSampleIncidents,
+  openApp,
   openWorksheet,
   pickDateTime,
   selectTab,
@@ -71,6 +72,20 @@ export const visitIncidentDetail: Scenario = async (page, inspectState) => {
   await inspectState('delete-period-confirmation');
 };
 
+export const visitRestoredDraft: Scenario = async (page, inspectState) => {
+  await getButton(page, 'New incident').click();
+  await getInput(page, 'Incident name').fill('Dock Street Warehouse Fire');
+  // The read is queued after the draft's write.
+  await page.evaluate(() => window.previewControls.readStoredIncidents());
+  await openApp(page);
+  await getButton(page, 'New incident').click();
+  await inspectState('editor');
+  await getInput(page, 'Completed by').fill('Battalion Chief Maria Okafor');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Next OP').waitFor();
+  await inspectState('saved');
+};
+
 export const visitLongestText: Scenario = async (page, inspectState) => {
   await createIncident(page, {
     name: LONGEST_NAME,
@@ -85,6 +100,7 @@ export const visitLongestText: Scenario = async (page, inspectState) => {
   await inspectState('field-list');
   await goBack(page);
   await getButton(page, 'More actions').click();
+  await inspectState('menu');
   await getButton(page, /^Delete incident/).click();
   await inspectState('delete-confirmation');
   await getButton(page, 'Cancel').click();

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { logError } from '../services/errorLog';
 
 interface AsyncAction<Args extends unknown[]> {
   runAction: (...args: Args) => void;
@@ -6,7 +7,7 @@ interface AsyncAction<Args extends unknown[]> {
   hasFailed: boolean;
 }
 
-/** Tracks an action's progress and ignores calls made while it runs, such as a double tap. */
+/** Tracks an action's progress, and guards it against re-entry: a call while it runs is ignored. */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
 ): AsyncAction<Args> {
@@ -23,7 +24,8 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      logError('runAction', error);
       setStatus('failed');
     }
     isRunningRef.current = false;

@@ -1,9 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
+import type { SaveStatus } from '../../storage/writeQueue';
+import type { ColorName } from '../../theme/themes';
 import { BarCaption, TopBar } from '../ui';
-import SaveStatusLabel from './SaveStatusLabel';
+
+const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
+  saving: { text: 'Saving', color: 'textSecondary' },
+  saved: { text: 'Saved', color: 'success' },
+  notSaved: { text: 'Not saved', color: 'danger' },
+};
 
 interface Props {
   periodId: string;
@@ -29,6 +37,12 @@ export default function FormTopBar({ periodId, title, onBack, children }: Props)
       {children}
     </TopBar>
   );
+}
+
+/** A separate component, so that a save re-renders only this label. */
+function SaveStatusLabel(): ReactElement {
+  const { text, color } = STATUS_LABELS[useSaveStatus()];
+  return <BarCaption color={color}>{text}</BarCaption>;
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,14 @@ import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIsPeriodLoaded } from '../../redux/periodContent/selectors';
 import { openPeriod } from '../../redux/records/loadThunks';
+import { logError } from '../../services/errorLog';
 
 export interface PeriodLoad {
   status: 'loading' | 'loaded' | 'failed' | 'deleted';
   retryLoad: () => void;
 }
 
-/** Loads the period, its incident's other periods and its content into the store. */
+/** Loads what the period's screens show into the store. */
 export function useOpenPeriod(periodId: string): PeriodLoad {
   const dispatch = useAppDispatch();
   const isLoaded = useAppSelector(state => selectIsPeriodLoaded(state, periodId));
@@ -20,7 +21,10 @@ export function useOpenPeriod(periodId: string): PeriodLoad {
     if (!isLoaded && !isSettled) {
       dispatch(openPeriod(periodId)).then(
         () => setResult({ periodId, hasFailed: false }),
-        () => setResult({ periodId, hasFailed: true }),
+        (error: unknown) => {
+          logError('openPeriod', error);
+          setResult({ periodId, hasFailed: true });
+        },
       );
     }
   }, [dispatch, periodId, isLoaded, isSettled]);

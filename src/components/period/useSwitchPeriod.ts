@@ -2,6 +2,7 @@ import type { OperationalPeriod } from '../../domain/incident';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../redux/hooks';
 import { switchPeriod } from '../../redux/incidents/thunks';
+import { logError } from '../../services/errorLog';
 import { showToast } from '../ui';
 
 /** Returns a function that makes a period current, or shows a toast if that cannot be stored. */
@@ -12,7 +13,10 @@ export function useSwitchPeriod(
   const { runAction } = useAsyncAction((period: OperationalPeriod) =>
     dispatch(switchPeriod(period.id)).then(
       () => onSwitched?.(period.id),
-      () => showToast(`Could not switch to OP ${period.index}. Try again.`, 'danger'),
+      (error: unknown) => {
+        logError('switchPeriod', error);
+        showToast(`Could not switch to OP ${period.index}. Try again.`, 'danger');
+      },
     ),
   );
   return runAction;

@@ -8,8 +8,3 @@ export const DOUBLE_TAP_TIMEOUT_MS = 300;
 export function getMonotonicMs(): number {
   return performance.now();
 }
-
-/** Resolves once a further tap can no longer be the second half of a double tap. */
-export function waitForDoubleTapTimeout(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
-}

@@ -1,6 +1,6 @@
 import type { IncidentSummary, OperationalPeriod } from '../../domain/incident';
 import { memoizeByArguments, memoizeByIdentity } from '../../domain/memoize';
-import { getEpochMs } from '../../domain/timestamp';
+import { getEpochMs, MS_PER_MINUTE } from '../../domain/timestamp';
 import type { RootState } from '../rootReducer';
 
 type IncidentsState = RootState['incidents'];
@@ -11,11 +11,21 @@ const applyStatus = memoizeByArguments(
   (summary: IncidentSummary, status: object): IncidentSummary => ({ ...summary, ...status }),
 );
 
+/** Tolerates a corrected clock or time zone. */
+const MAX_CLOCK_ERROR_MS = 24 * 60 * MS_PER_MINUTE;
+
+/** An `updatedAt` far in the future came from a wrong clock, and sorts last until the next edit. */
+function getSortKey({ updatedAt }: IncidentSummary): number {
+  const updatedAtMs = getEpochMs(updatedAt);
+  const isImplausible = updatedAtMs > Date.now() + MAX_CLOCK_ERROR_MS;
+  return isImplausible ? Number.MIN_SAFE_INTEGER + updatedAtMs : updatedAtMs;
+}
+
 const sortByLastEdit = memoizeByIdentity(({ summaries, statuses }: IncidentsState) =>
   Object.values(summaries)
     .map(summary => applyStatus(summary, statuses[summary.id] ?? summary))
-    .map(summary => ({ summary, updatedAtMs: getEpochMs(summary.updatedAt) }))
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
+    .map(summary => ({ summary, sortKey: getSortKey(summary) }))
+    .sort((first, second) => second.sortKey - first.sortKey)
     .map(item => item.summary),
 );
 

@@ -23,6 +23,7 @@ import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
 import type { FileService } from '../../services/deviceServices';
 import { flushChanges } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';
+import { deleteIncidentDrafts } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
 import { incidentDeleted, incidentSaved, incidentsLoaded } from './reducer';
 import { selectIncident, selectIncidentWithStatus, selectPeriod, selectPeriods } from './selectors';
@@ -110,6 +111,7 @@ export function deleteIncident(incidentId: string): AppThunk<Promise<void>> {
         getIncidentExportsDirectory(incidentId),
         getIncidentSketchesDirectory(incidentId),
       ]);
+      dispatch(deleteIncidentDrafts(incidentId));
       await repository.deleteIncident(incidentId);
       writeQueue.discardChanges(selectPeriods(getState(), incidentId).map(period => period.id));
       dispatch(incidentDeleted(incidentId));

@@ -1,8 +1,7 @@
 import type { IncidentSummary } from '../../domain/incident';
 import type { PeriodRecord } from '../../domain/periodContent';
-import { getRunDocuments } from '../../domain/search/runDocuments';
+import { getRunDocuments, getValueDocuments } from '../../domain/search/entryDocuments';
 import { createDocument, type SearchDocument } from '../../domain/search/searchDocument';
-import { getValueDocuments } from '../../domain/search/valueDocuments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
 import { selectIncidentSummaries } from '../incidents/selectors';

@@ -2,7 +2,7 @@ import type { Department } from '../../domain/department';
 import type { Settings } from '../../domain/settings';
 import { logError } from '../../services/errorLog';
 import type { AppThunk } from '../store';
-import { selectDepartment } from './selectors';
+import { selectDepartment, selectSettings } from './selectors';
 import { settingsChanged } from './slice';
 
 export function loadSettings(): AppThunk<Promise<void>> {
@@ -32,6 +32,16 @@ export function changeDepartment(
     } catch (error) {
       logError('changeDepartment', error);
       return false;
+    }
+  };
+}
+
+export function deleteIncidentDrafts(incidentId: string): AppThunk {
+  return (dispatch, getState) => {
+    const entries = Object.entries(selectSettings(getState()).drafts);
+    const otherEntries = entries.filter(([draftKey]) => !draftKey.startsWith(incidentId));
+    if (otherEntries.length < entries.length) {
+      dispatch(updateSettings({ drafts: Object.fromEntries(otherEntries) }));
     }
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { SearchDocument } from '../../domain/search/searchDocument';
 import { useAppDispatch } from '../../redux/hooks';
 import { readEntryDocuments } from '../../redux/search/thunks';
+import { logError } from '../../services/errorLog';
 
 export type IndexStatus = 'loading' | 'loaded' | 'failed';
 
@@ -36,7 +37,10 @@ export function useEntryDocuments(incidentId: string | null): EntryIndex & { rel
     if (isFocused) {
       dispatch(readEntryDocuments(incidentId)).then(
         documents => storeIndex({ status: 'loaded', documents }),
-        () => storeIndex(FAILED_INDEX),
+        (error: unknown) => {
+          logError('readEntryDocuments', error);
+          storeIndex(FAILED_INDEX);
+        },
       );
     }
     return () => {

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components/ui';
 import {
   getFormCode,
   type FormTarget,
   type SearchDocument,
 } from '../../domain/search/searchDocument';
 import type { AppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../redux/hooks';
-import { loadPeriods } from '../../redux/incidents/thunks';
 
 /** Reuses an Incident Detail beneath Search, so that the stack never holds two. */
 function openIncident(navigation: AppNavigation, incidentId: string): void {
@@ -40,7 +37,6 @@ export function useOpenResult(
   onEditPeriod: (periodId: string) => void,
 ): (document: SearchDocument) => void {
   const navigation = useNavigation<AppNavigation>();
-  const dispatch = useAppDispatch();
 
   return useCallback(
     ({ target, period }) => {
@@ -50,12 +46,9 @@ export function useOpenResult(
       } else if (target) {
         openForm(navigation, target, period?.id ?? defaultPeriodId, terms);
       } else if (period) {
-        dispatch(loadPeriods(period.incidentId)).then(
-          () => onEditPeriod(period.id),
-          () => showToast('Could not open this period — try again', 'danger'),
-        );
+        onEditPeriod(period.id);
       }
     },
-    [dispatch, navigation, terms, defaultPeriodId, onEditPeriod],
+    [navigation, terms, defaultPeriodId, onEditPeriod],
   );
 }

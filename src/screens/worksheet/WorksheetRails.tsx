@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import ButtonRail from '../../components/formPage/ButtonRail';
-import IconButton from '../../components/ui/IconButton';
+import { AppText, IconButton } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/metrics';
 import MaydayButton from './MaydayButton';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
@@ -9,6 +14,8 @@ import { getModeOptions, type WorksheetControlProps } from './worksheetControls'
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
   const { isEditing, onMayday } = props;
   const { isLandscapePhone } = useLayout();
+  const styles = useStyles();
+  const periodIndex = useAppSelector(state => selectPeriod(state, props.periodId)?.index);
   const otherModes = getModeOptions(props.template.code).filter(
     ({ value }) => value !== props.mode,
   );
@@ -30,6 +37,13 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
         {!isEditing && props.copyAction && (
           <IconButton {...props.copyAction} variant="secondary" icon="copy" />
         )}
+        <View style={styles.periodLabel}>
+          <AppText
+            variant="badge"
+            color="onFill"
+            allowFontScaling={false}
+          >{`OP ${periodIndex}`}</AppText>
+        </View>
       </ButtonRail>
       <ButtonRail corner="topRight">
         {onMayday && <MaydayButton onPress={onMayday} />}
@@ -50,3 +64,13 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  periodLabel: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.accentFill,
+  },
+}));

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDefaultPeriodRange } from '../../../src/domain/periods';
+import { buildIncident } from '../../../src/domain/records/incidentHeader';
 import { createFakeServices } from '../../support/fakeServices';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
@@ -35,7 +36,7 @@ it('mounts only the first rows of 1,000 incidents', async () => {
   for (let index = 0; index < 1000; index++) {
     const incident = { id: `incident-${index}`, name: `Drill ${index}`, number: null };
     const period = { ...range, id: `period-${index}`, incidentId: incident.id, completedBy: null };
-    await services.repository.createIncident(incident, period, range.start);
+    await services.repository.saveIncident(buildIncident(incident, period, range.start));
   }
 
   await renderApp(services);

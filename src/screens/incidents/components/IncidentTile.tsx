@@ -28,8 +28,8 @@ interface Props {
 
 export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
   const styles = useStyles();
-  const { currentPeriod } = incident;
-  const badge = PHASE_BADGES[getPeriodProgress(currentPeriod, nowMs).phase];
+  const { latestPeriod } = incident;
+  const badge = PHASE_BADGES[getPeriodProgress(latestPeriod, nowMs).phase];
   const editTime = formatRecentTime(incident.updatedAt, nowMs);
   const hasLargeText = useLayout().fontScale > MAX_BAR_FONT_SCALE;
   return (
@@ -48,7 +48,7 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
           >
             {incident.name}
           </AppText>
-          <Badge label={`OP ${currentPeriod.index} ${badge.text}`} tone={badge.tone} />
+          <Badge label={`OP ${latestPeriod.index} ${badge.text}`} tone={badge.tone} />
         </View>
         <AppText variant="caption" color="textSecondary">
           {`${incident.number ?? 'No number'} · edited ${editTime}`}
@@ -56,11 +56,11 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
       </View>
       <Divider />
       <View style={styles.periodSummary}>
-        <View style={[styles.currentPeriod, hasLargeText && styles.fullWidth]}>
+        <View style={[styles.latestPeriod, hasLargeText && styles.fullWidth]}>
           <AppText variant="caption" color="textSecondary">
             Current period
           </AppText>
-          <PeriodRangeText range={currentPeriod} />
+          <PeriodRangeText range={latestPeriod} />
         </View>
         <View style={styles.periodCount}>
           <AppText variant="caption" color="textSecondary">
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(theme => ({
   },
   name: { flexGrow: 1, flexBasis: '50%' },
   periodSummary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  currentPeriod: { flexGrow: 1, flexBasis: '72%' },
+  latestPeriod: { flexGrow: 1, flexBasis: '72%' },
   fullWidth: { flexBasis: '100%' },
   periodCount: { alignItems: 'flex-end' },
 }));
