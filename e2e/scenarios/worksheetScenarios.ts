@@ -50,7 +50,8 @@ export const visitTruncatedMatch: Scenario = async (page, inspectState) => {
   await tapPageRect(page, getFieldCell('sizeUp.address'));
   await getInput(page, 'Address').fill(
     '410 Dock Street, rear of the old cannery. Enter from Water Street past the rail spur, then ' +
-      'the second gate on the left. The Knox box is beside the north loading door.',
+      'the second gate on the left. The yard is too soft for aerials, so stage them on Dock. ' +
+      'The Knox box is beside the north loading door.',
   );
   await getButton(page, 'Done').click();
   await goBack(page);
