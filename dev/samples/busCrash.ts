@@ -122,6 +122,7 @@ export const busCrash: SampleIncident = {
   id: 'sample-bus-crash',
   name: 'Route 9 Bus Crash',
   number: '27-000301',
+  kind: 'massCasualty',
   daysAgo: 6,
   startTime: '16:00',
   periodHours: 4,
@@ -130,6 +131,32 @@ export const busCrash: SampleIncident = {
       completedBy: 'Battalion 5',
       lastEditTime: '18:05',
       worksheets: { 'CW-M': commandWorksheet },
+      boardUnits: [
+        {
+          name: 'Engine 15',
+          crewCount: 3,
+          arrivalTime: '16:02',
+          moves: [
+            ['16:03', 'Triage'],
+            ['16:31', 'Treatment', 'Red patients'],
+          ],
+        },
+        {
+          name: 'Rescue 1',
+          crewCount: 4,
+          arrivalTime: '16:09',
+          moves: [
+            ['16:10', 'Extrication'],
+            ['16:52', 'Rehab'],
+          ],
+        },
+        {
+          name: 'Engine 11',
+          crewCount: 3,
+          arrivalTime: '16:12',
+          moves: [['16:14', 'Transport', 'Loading']],
+        },
+      ],
       sketches: { 'CW-M': sitePlan },
     },
   ],

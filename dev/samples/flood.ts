@@ -75,6 +75,7 @@ export const flood: SampleIncident = {
   id: 'sample-flood',
   name: 'Cedar Creek Flood',
   number: '27-000388',
+  kind: 'other',
   daysAgo: 4,
   startTime: '08:00',
   periodHours: 12,

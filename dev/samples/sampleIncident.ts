@@ -1,4 +1,5 @@
 import type { Officer } from '../../src/domain/checklist';
+import type { IncidentKind } from '../../src/domain/incident';
 import type { Stroke } from '../../src/domain/sketch/stroke';
 import type { ChecklistRole, WorksheetCode } from '../../src/domain/template';
 import type { FieldValue, FieldValues } from '../../src/domain/worksheet';
@@ -10,11 +11,20 @@ interface SampleChecklist extends Officer {
   events: SampleEvent[];
 }
 
+/** A unit that is added and moved on the Board. */
+interface SampleUnit {
+  name: string;
+  crewCount: number;
+  arrivalTime: string;
+  moves?: [time: string, destination: string, task?: string][];
+}
+
 /** Every time is `HH:mm` and means its first occurrence from the period's start. */
 export interface SamplePeriod {
   completedBy: string;
   lastEditTime: string;
   worksheets: Partial<Record<WorksheetCode, FieldValues>>;
+  boardUnits?: SampleUnit[];
   sketches?: Partial<Record<WorksheetCode, Stroke[]>>;
   checklists?: Partial<Record<ChecklistRole, SampleChecklist>>;
 }
@@ -24,6 +34,8 @@ export interface SampleIncident {
   id: string;
   name: string;
   number: string;
+  kind: IncidentKind;
+  workPeriodMinutes?: number;
   daysAgo: number;
   startTime: string;
   periodHours: number;

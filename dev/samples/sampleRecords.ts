@@ -6,6 +6,9 @@ import { createEdit, type Edit } from '../../src/domain/records/edit';
 import type { IncidentData } from '../../src/domain/records/incidentData';
 import { writeStrokes } from '../../src/domain/records/strokeRecords';
 import { writeFieldValues } from '../../src/domain/records/worksheetEdits';
+import { addArrival } from '../../src/domain/roster/arrivals';
+import { moveUnit } from '../../src/domain/roster/moves';
+import { findUnitByName, getUnits } from '../../src/domain/roster/units';
 import {
   CHECKLIST_ROLES,
   WORKSHEET_CODES,
@@ -47,6 +50,25 @@ function getWorksheetEdits(
   ];
 }
 
+function getBoardEdits(
+  sample: SamplePeriod,
+  period: OperationalPeriod,
+  templateCode: WorksheetCode,
+): SampleEdit[] {
+  return (sample.boardUnits ?? []).flatMap(
+    ({ arrivalTime, moves = [], ...arrival }): SampleEdit[] => [
+      [resolveTime(arrivalTime, period), edit => addArrival(edit, period.id, arrival)],
+      ...moves.map(([time, destination, task]): SampleEdit => [
+        resolveTime(time, period),
+        edit => {
+          const unitId = findUnitByName(getUnits(edit.data), arrival.name)!.id;
+          moveUnit(edit, { periodId: period.id, templateCode }, { unitId, destination, task });
+        },
+      ]),
+    ],
+  );
+}
+
 function getChecklistEdits(
   sample: SamplePeriod,
   period: OperationalPeriod,
@@ -72,9 +94,11 @@ export function addSampleRecords(
   data: IncidentData,
   sample: SamplePeriod,
   period: OperationalPeriod,
+  commandWorksheetCode: WorksheetCode,
 ): IncidentData {
   return [
     ...WORKSHEET_CODES.flatMap(templateCode => getWorksheetEdits(sample, period, templateCode)),
+    ...getBoardEdits(sample, period, commandWorksheetCode),
     ...CHECKLIST_ROLES.flatMap(role => getChecklistEdits(sample, period, role)),
   ].reduce((result, [editedAt, writeEdit]) => {
     const edit = createEdit(result, editedAt);

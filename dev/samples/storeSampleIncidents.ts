@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { getCommandWorksheetCode } from '../../src/domain/board/kinds';
 import type { Incident } from '../../src/domain/incident';
 import { getIncidentAlerts } from '../../src/domain/records/alerts';
 import { createIncidentData, getAllRecords } from '../../src/domain/records/incidentData';
@@ -6,13 +7,14 @@ import { appendPeriod, buildIncident } from '../../src/domain/records/incidentHe
 import { toTimestamp } from '../../src/domain/timestamp';
 import type { Repository } from '../../src/storage/repository';
 import { busCrash } from './busCrash';
+import { sampleDepartment } from './department';
 import { flood } from './flood';
 import type { SampleIncident } from './sampleIncident';
 import { addSampleRecords, resolveTime } from './sampleRecords';
 import { structureFire } from './structureFire';
 
 function buildSampleIncident(sample: SampleIncident): Incident {
-  const { id, name, number } = sample;
+  const { id, name, number, kind, workPeriodMinutes = null } = sample;
   // Until 03:00 the samples count from yesterday, so that the 02:00 fire is not in the future.
   const startDate = moment().subtract({ days: sample.daysAgo, hours: 3 }).format('YYYY-MM-DD');
   const periodBound = moment(`${startDate} ${sample.startTime}`);
@@ -24,14 +26,20 @@ function buildSampleIncident(sample: SampleIncident): Incident {
   }));
   return laterPeriods.reduce(
     (incident, period) => appendPeriod(incident, period, period.start),
-    buildIncident({ id, name, number }, firstPeriod!, firstPeriod!.start),
+    buildIncident({ id, name, number, kind, workPeriodMinutes }, firstPeriod!, firstPeriod!.start),
   );
 }
 
 function storeSampleIncident(repository: Repository, sample: SampleIncident): Promise<void> {
   const incident = buildSampleIncident(sample);
   const data = incident.periods.reduce(
-    (result, period, periodIndex) => addSampleRecords(result, sample.periods[periodIndex]!, period),
+    (result, period, periodIndex) =>
+      addSampleRecords(
+        result,
+        sample.periods[periodIndex]!,
+        period,
+        getCommandWorksheetCode(sample.kind),
+      ),
     createIncidentData(incident.periods),
   );
   const updatedAt = resolveTime(sample.periods.at(-1)!.lastEditTime, incident.periods.at(-1)!);
@@ -41,8 +49,11 @@ function storeSampleIncident(repository: Repository, sample: SampleIncident): Pr
   );
 }
 
-/** Leaves a sample that is already stored as it is. */
+/** Leaves a sample or a department that is already stored as it is. */
 export async function storeSampleIncidents(repository: Repository): Promise<void> {
+  if (!(await repository.getSettings()).department) {
+    await repository.saveSettings({ department: sampleDepartment });
+  }
   const storedIds = (await repository.listIncidents()).map(incident => incident.id);
   for (const sample of [busCrash, flood, structureFire].filter(
     ({ id }) => !storedIds.includes(id),

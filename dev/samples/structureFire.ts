@@ -59,6 +59,11 @@ const commandWorksheet = {
     stagingLocation: 'Dock and 6th',
     rehabLocation: 'Bakery lot',
   }),
+  ...createTableValues(
+    'divisions',
+    ['name', 'supervisor', 'channel'],
+    [['Division D', 'Capt. Reyes', 'Tac 3']],
+  ),
   ...prefixValues('requests', { secondAlarm: '02:27', ems: '02:03', gasUtility: '02:07' }),
   ...prefixValues('mayday.1', {
     received: '02:26',
@@ -106,14 +111,14 @@ const parWorksheet = {
   ...prefixValues('setup', { officer: 'Lt. Haddad', channel: 'Tac 3', ric: 'Rescue 1, side A' }),
   ...createTableValues(
     'units',
-    ['unit', 'leader', 'assignment', 'crewCount'],
+    ['unit', 'leader', 'crewCount'],
     [
-      ['Engine 4', 'Capt. Lindqvist', 'Fire attack', '4'],
-      ['Engine 9', 'Lt. Marsh', 'Backup line', '3'],
-      ['Ladder 7', 'Lt. Nguyễn', 'Primary search', '4'],
-      ['Rescue 1', 'Capt. Abara', 'RIC', '4'],
-      ['Engine 12', 'Lt. Sorrel', 'Exposure D', '3'],
-      ['Ladder 2', 'Capt. Whitlock', 'Master stream', '4'],
+      ['Engine 4', 'Capt. Lindqvist', '4'],
+      ['Engine 9', 'Lt. Marsh', '3'],
+      ['Ladder 7', 'Lt. Nguyễn', '4'],
+      ['Rescue 1', 'Capt. Abara', '4'],
+      ['Engine 12', 'Lt. Sorrel', '3'],
+      ['Ladder 2', 'Capt. Whitlock', '4'],
     ],
   ),
   ...createRoundValues(1, ['02:20', 'Interval', '02:21'], fullCounts),
@@ -138,6 +143,8 @@ export const structureFire: SampleIncident = {
   id: 'sample-fire',
   name: 'Dock Street Fire',
   number: '27-000412',
+  kind: 'fire',
+  workPeriodMinutes: 30,
   daysAgo: 0,
   startTime: '02:00',
   periodHours: 12,
@@ -146,6 +153,16 @@ export const structureFire: SampleIncident = {
       completedBy: 'Battalion 2',
       lastEditTime: '02:45',
       worksheets: { 'CW-F': commandWorksheet, PAR: parWorksheet },
+      boardUnits: [
+        {
+          name: 'Engine 2',
+          crewCount: 4,
+          arrivalTime: '02:43',
+          moves: [['02:45', 'Side C', 'Master stream']],
+        },
+        { name: 'Squad 5', crewCount: 3, arrivalTime: '02:43', moves: [['02:44', 'RIC']] },
+        { name: 'Medic 8', crewCount: 2, arrivalTime: '02:45' },
+      ],
       sketches: { 'CW-F': tacticalSketch },
       checklists: {
         IC: {

@@ -1,4 +1,5 @@
 import { visitCopyForward } from './copyForwardScenario';
+import { visitBoard, visitDepartment, visitNewBoard } from './boardScenarios';
 import { visitChecklist } from './checklistScenarios';
 import { visitEntryLog, visitFieldList } from './fieldListScenarios';
 import {
@@ -19,6 +20,9 @@ export const SCENARIOS = {
   detail: visitIncidentDetail,
   'longest-text': visitLongestText,
   'restored-draft': visitRestoredDraft,
+  'new-board': visitNewBoard,
+  board: visitBoard,
+  department: visitDepartment,
   canvas: visitCanvas,
   'truncated-match': visitTruncatedMatch,
   'field-list': visitFieldList,

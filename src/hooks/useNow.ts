@@ -1,26 +1,43 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { MS_PER_MINUTE } from '../domain/timestamp';
+import type { DeviceServices } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
+
+/** Calls `onTick` now, at each multiple of `intervalMs` and on each app state change. */
+function subscribeToTicks(
+  systemEvents: DeviceServices['systemEvents'],
+  intervalMs: number,
+  onTick: (nowMs: number) => void,
+): () => void {
+  let timeout: ReturnType<typeof setTimeout>;
+  function emitTick(): void {
+    const nowMs = Date.now();
+    onTick(nowMs);
+    clearTimeout(timeout);
+    timeout = setTimeout(emitTick, intervalMs - (nowMs % intervalMs));
+  }
+  emitTick();
+  const unsubscribe = systemEvents.subscribeToAppActivity(emitTick);
+  return () => {
+    clearTimeout(timeout);
+    unsubscribe();
+  };
+}
 
 /** The epoch time in ms, refreshed at each multiple of `intervalMs` and on each app state change. */
 export function useNow(intervalMs: number): number {
   const { systemEvents } = useServices();
   const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    let timeout: ReturnType<typeof setTimeout>;
-    function refreshTime(): void {
-      const currentMs = Date.now();
-      setNowMs(currentMs);
-      clearTimeout(timeout);
-      timeout = setTimeout(refreshTime, intervalMs - (currentMs % intervalMs));
-    }
-    refreshTime();
-    const unsubscribe = systemEvents.subscribeToAppActivity(refreshTime);
-    return () => {
-      clearTimeout(timeout);
-      unsubscribe();
-    };
-  }, [intervalMs, systemEvents]);
-
+  useEffect(() => subscribeToTicks(systemEvents, intervalMs, setNowMs), [intervalMs, systemEvents]);
   return nowMs;
+}
+
+/** Checks at each full minute, and renders its component only when the answer changes. */
+export function useHasPassed(epochMs: number | null): boolean {
+  const { systemEvents } = useServices();
+  const subscribe = useCallback(
+    (onTick: () => void) => subscribeToTicks(systemEvents, MS_PER_MINUTE, onTick),
+    [systemEvents],
+  );
+  return useSyncExternalStore(subscribe, () => epochMs !== null && Date.now() >= epochMs);
 }

@@ -4,7 +4,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenAppearanceProvider } from '../components/formPage/screenLifecycle';
 import AboutScreen from '../screens/about/AboutScreen';
+import BoardScreen from '../screens/board/BoardScreen';
 import ChecklistScreen from '../screens/checklist/ChecklistScreen';
+import DepartmentScreen from '../screens/department/DepartmentScreen';
 import IncidentDetailScreen from '../screens/incidentDetail/IncidentDetailScreen';
 import IncidentEditorScreen from '../screens/incidents/IncidentEditorScreen';
 import IncidentsScreen from '../screens/incidents/IncidentsScreen';
@@ -42,8 +44,10 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="Incidents" component={IncidentsScreen} />
         <Stack.Screen name="IncidentEditor" component={IncidentEditorScreen} />
         <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
+        <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Department" component={DepartmentScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
         <Stack.Group

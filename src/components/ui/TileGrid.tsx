@@ -4,6 +4,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { getGridCellStyle, gridStyles } from '../../theme/gridStyles';
 import { spacing } from '../../theme/metrics';
 
+/** Returns how many columns a TileGrid of `columnCount` has at the system text size. */
+export function useScaledColumnCount(columnCount: number): number {
+  return Math.max(1, Math.round(columnCount / Math.max(1, useLayout().fontScale)));
+}
+
 interface Props {
   /** At the standard text size. Larger text gets fewer columns. */
   columnCount: number;
@@ -12,8 +17,7 @@ interface Props {
 
 /** Lays out `children` in columns of equal width. A child with `flexGrow` fills its row's height. */
 export default function TileGrid({ columnCount, children }: Props): ReactElement {
-  const { fontScale } = useLayout();
-  const { width } = getGridCellStyle(Math.max(1, Math.round(columnCount / Math.max(1, fontScale))));
+  const { width } = getGridCellStyle(useScaledColumnCount(columnCount));
   return (
     <View style={[gridStyles.rows, styles.grid]}>
       {Children.toArray(children)

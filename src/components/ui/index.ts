@@ -37,7 +37,7 @@ export { default as SectionLabel } from './SectionLabel';
 export { default as Segments } from './Segments';
 export { default as Sheet } from './Sheet';
 export { default as TextField } from './TextField';
-export { default as TileGrid } from './TileGrid';
+export { default as TileGrid, useScaledColumnCount } from './TileGrid';
 export { default as ToastHost } from './ToastHost';
 export { default as TopBar } from './TopBar';
 export { default as Touchable } from './Touchable';

@@ -1,10 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
-import { AppText, Button, ConfirmDialog, DiscardDialog, Sheet } from '../ui';
+import { addSavedUnits } from '../../domain/department';
+import { parseCount } from '../../domain/fields/count';
+import { releaseUnit } from '../../domain/roster/moves';
+import { collapseSpaces } from '../../domain/roster/unitNames';
+import { changeDepartment } from '../../redux/settings/thunks';
 import { hasErrors } from '../../domain/incidentValidation';
 import type { Edit } from '../../domain/records/edit';
 import { getPeriod } from '../../domain/records/incidentData';
-import { toUnitDraft, validateUnit, writeUnitDraft } from '../../domain/roster/unitDraft';
+import {
+  toUnitDraft,
+  validateUnit,
+  writeUnitDraft,
+  writeUnitValues,
+} from '../../domain/roster/unitDraft';
 import {
   canRemoveUnit,
   getReleaseValues,
@@ -16,6 +25,7 @@ import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { saveEdit } from '../../redux/records/editThunks';
 import { selectDataOfPeriod } from '../../redux/records/selectors';
+import { AppText, Button, ConfirmDialog, DiscardDialog, Sheet } from '../ui';
 import SameUnitSheet from './SameUnitSheet';
 import UnitFields from './UnitFields';
 
@@ -23,10 +33,15 @@ interface Props {
   periodId: string;
   /** Undefined for a new unit. */
   unitId?: string;
+  /** False leaves the PAR form as it is, for a sheet that is opened elsewhere. */
+  listsOnParForm?: boolean;
   onClose: () => void;
+  /** Shown beneath the fields. */
+  children?: ReactNode;
 }
 
-export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactElement {
+export default function UnitSheet(props: Props): ReactElement {
+  const { periodId, unitId, listsOnParForm = true, onClose, children } = props;
   const dispatch = useAppDispatch();
   const data = useAppSelector(state => selectDataOfPeriod(state, periodId))!;
   const unit = unitId === undefined ? undefined : getUnit(data, unitId);
@@ -37,6 +52,7 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
   const [dialog, setDialog] = useState<'discard' | 'remove' | null>(null);
   const [similarUnit, setSimilarUnit] = useState<Unit>();
   const errors = validateUnit(draft, data, unit);
+  const writeUnit = listsOnParForm ? writeUnitDraft : writeUnitValues;
   const closeDialog = (): void => setDialog(null);
 
   function closeSheet(): void {
@@ -55,20 +71,31 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
       setAreErrorsShown(true);
     } else if (match) {
       setSimilarUnit(match);
-    } else {
+    } else if (unit) {
       saveAndClose(edit => {
-        writeUnitDraft(edit, periodId, { draft, initialDraft, unitId });
-        if (unit && togglesReleased) {
-          updateUnit(edit, periodId, unit.id, getReleaseValues(edit, !unit.isReleased));
+        writeUnit(edit, periodId, { draft, initialDraft, unitId });
+        if (togglesReleased && unit.isReleased) {
+          updateUnit(edit, periodId, unit.id, getReleaseValues(edit, false));
+        } else if (togglesReleased) {
+          releaseUnit(edit, periodId, unit.id);
         }
       });
+    } else {
+      saveNewUnit();
     }
+  }
+
+  /** The unit is also offered at the next incident. */
+  function saveNewUnit(): void {
+    const arrival = { name: collapseSpaces(draft.name), crewCount: parseCount(draft.crew) || null };
+    dispatch(changeDepartment(department => addSavedUnits(department, [arrival])));
+    saveAndClose(edit => writeUnit(edit, periodId, { draft, initialDraft }));
   }
 
   /** The known unit keeps its name, takes whatever else was typed, and is on scene again. */
   function saveAsKnownUnit({ id }: Unit): void {
     saveAndClose(edit => {
-      writeUnitDraft(edit, periodId, { draft: { ...draft, name: '' }, initialDraft, unitId: id });
+      writeUnit(edit, periodId, { draft: { ...draft, name: '' }, initialDraft, unitId: id });
       updateUnit(edit, periodId, id, getReleaseValues(edit, false));
     });
   }
@@ -86,6 +113,7 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
           errors={areErrorsShown ? errors : {}}
           onSubmit={() => saveUnit()}
         />
+        {children}
         {unit && (
           <>
             <AppText variant="caption" color="textSecondary">
@@ -113,11 +141,7 @@ export default function UnitSheet({ periodId, unitId, onClose }: Props): ReactEl
         <SameUnitSheet
           name={draft.name.trim()}
           similarUnit={similarUnit}
-          onAnswer={isSameUnit =>
-            isSameUnit
-              ? saveAsKnownUnit(similarUnit)
-              : saveAndClose(edit => writeUnitDraft(edit, periodId, { draft, initialDraft }))
-          }
+          onAnswer={isSameUnit => (isSameUnit ? saveAsKnownUnit(similarUnit) : saveNewUnit())}
           onClose={() => setSimilarUnit(undefined)}
         />
       )}

@@ -62,17 +62,29 @@ export function validateUnit(
   };
 }
 
-/** Writes what differs from `initialDraft`, and lists the unit on the period's PAR form. */
-export function writeUnitDraft(
+interface UnitDraftEdit {
+  draft: UnitDraft;
+  initialDraft?: UnitDraft;
+  /** Undefined for a new unit. */
+  unitId?: string;
+}
+
+/** Writes what differs from `initialDraft`. Returns the unit's id. */
+export function writeUnitValues(
   edit: Edit,
   periodId: string,
-  { draft, initialDraft, unitId }: { draft: UnitDraft; initialDraft?: UnitDraft; unitId?: string },
-): void {
+  { draft, initialDraft, unitId }: UnitDraftEdit,
+): string {
   const initialValues = initialDraft ? toUnitValues(initialDraft) : {};
   const values = getChangedValues(initialValues, toUnitValues(draft)) as UnitValues;
   if (unitId !== undefined) {
     updateUnit(edit, periodId, unitId, values);
   }
-  const id = unitId ?? addUnit(edit, periodId, { ...values, arrivedAt: edit.now });
-  listUnits(edit, periodId, [getUnit(edit.data, id)]);
+  return unitId ?? addUnit(edit, periodId, { ...values, arrivedAt: edit.now });
+}
+
+/** Like `writeUnitValues`, and also lists the unit on the period's PAR form. */
+export function writeUnitDraft(edit: Edit, periodId: string, draftEdit: UnitDraftEdit): void {
+  const unitId = writeUnitValues(edit, periodId, draftEdit);
+  listUnits(edit, periodId, [getUnit(edit.data, unitId)]);
 }

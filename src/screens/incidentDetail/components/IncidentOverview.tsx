@@ -15,6 +15,7 @@ import type { AppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectLatestPeriod } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
+import BoardTiles from './BoardTiles';
 import FormTabs from './FormTabs';
 import IncidentOverlay, { type OverlayName } from './IncidentOverlay';
 import PeriodCard from './PeriodCard';
@@ -78,6 +79,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
           onSwitch={() => setOverlayName('switchPeriod')}
           onNext={() => setOverlayName('nextPeriod')}
         />
+        <BoardTiles incidentId={incidentId} />
         <FormTabs period={currentPeriod} load={load} nowMs={nowMs} />
         {!isDisclaimerPinned && disclaimer}
       </ScrollView>

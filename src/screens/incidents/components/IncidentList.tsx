@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
+import { SectionLabel } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident';
 import { MS_PER_MINUTE } from '../../../domain/timestamp';
 import { useColumnCount } from '../../../hooks/useColumnCount';
@@ -9,7 +10,9 @@ import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
 import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
+import { spacing } from '../../../theme/metrics';
 import IncidentRow from './IncidentRow';
+import StartNow from './StartNow';
 
 const MIN_COLUMN_WIDTH = 370;
 const MAX_COLUMN_COUNT = 3;
@@ -37,6 +40,7 @@ export default function IncidentList({ onOpen }: Props): ReactElement {
         initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={[gridStyles.gutters, { paddingBottom }]}
+        ListHeaderComponent={ListHeader}
         renderItem={({ item, index }) => (
           <View style={getGridCellStyle(columnCount)}>
             <IncidentRow
@@ -58,3 +62,20 @@ export default function IncidentList({ onOpen }: Props): ReactElement {
     </>
   );
 }
+
+function ListHeader(): ReactElement {
+  return (
+    <View style={styles.header}>
+      <StartNow />
+      <View style={styles.label}>
+        <SectionLabel>Open</SectionLabel>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the list's gutters.
+  header: { marginHorizontal: -gridStyles.gutters.paddingHorizontal },
+  label: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

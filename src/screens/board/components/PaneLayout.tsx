@@ -1,0 +1,125 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FormTopBar from '../../../components/period/FormTopBar';
+import Timeline from '../../../components/timeline/Timeline';
+import { AppText, BottomBar, Button } from '../../../components/ui';
+import { getRosterSummary } from '../../../domain/board/boardSections';
+import { useLayout } from '../../../hooks/useLayout';
+import { commonStyles } from '../../../theme/commonStyles';
+import { sizes, spacing } from '../../../theme/metrics';
+import type { BoardProps } from '../useBoardEdits';
+import BenchmarksPanel, { WorksheetButton } from './BenchmarksPanel';
+import BoardActions from './BoardActions';
+import ClockCard from './clock/ClockCard';
+import { KindQuestion } from './KindChoice';
+import AddUnitsSheet from './units/AddUnitsSheet';
+import UnitsPanel from './units/UnitsPanel';
+
+/** At the standard text size. In a narrower window the timeline lies beneath the benchmarks. */
+const MIN_THREE_COLUMN_WIDTH = 1100;
+
+interface Props extends BoardProps {
+  onBack: () => void;
+}
+
+/** Units, benchmarks and timeline at once, for a tablet. */
+export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
+  const { incident, data } = board;
+  const { width, fontScale } = useLayout();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isWide = width >= MIN_THREE_COLUMN_WIDTH * Math.max(1, fontScale);
+  const [isAddingUnits, setIsAddingUnits] = useState(false);
+  const openAddUnits = (): void => setIsAddingUnits(true);
+
+  return (
+    <>
+      <FormTopBar periodId={incident.latestPeriod.id} title="Board" onBack={onBack}>
+        <View style={styles.barItem}>
+          <ClockCard {...board} />
+        </View>
+        {isWide && (
+          <View style={styles.barItem}>
+            <BoardActions {...board} />
+          </View>
+        )}
+      </FormTopBar>
+      <View style={[styles.columns, isWide && { marginBottom: bottomInset }]}>
+        <View style={[styles.unitsColumn, isWide && styles.wideUnitsColumn]}>
+          {incident.kind ? (
+            <Pane
+              title={getRosterSummary(data)}
+              action={
+                <Button
+                  label="Add units"
+                  icon="plus"
+                  variant="tinted"
+                  isCompact
+                  onPress={openAddUnits}
+                />
+              }
+            >
+              <UnitsPanel {...board} columnCount={isWide ? 3 : 2} onAddUnits={openAddUnits} />
+            </Pane>
+          ) : (
+            <KindQuestion incident={incident} />
+          )}
+        </View>
+        <View style={isWide ? styles.columns : commonStyles.fill}>
+          {incident.kind && (
+            <View style={[commonStyles.fill, isWide && styles.sharedGutter]}>
+              <Pane title="Benchmarks" action={<WorksheetButton incident={incident} />}>
+                <BenchmarksPanel {...board} />
+              </Pane>
+            </View>
+          )}
+          <Pane title="Timeline">
+            <Timeline incidentId={incident.id} />
+          </Pane>
+        </View>
+      </View>
+      {!isWide && (
+        <BottomBar>
+          <BoardActions {...board} />
+        </BottomBar>
+      )}
+      {isAddingUnits && <AddUnitsSheet {...board} onClose={() => setIsAddingUnits(false)} />}
+    </>
+  );
+}
+
+interface PaneProps {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+function Pane({ title, action, children }: PaneProps): ReactElement {
+  return (
+    <View style={commonStyles.fill}>
+      <View style={styles.paneHeader}>
+        <AppText role="heading" variant="heading" numberOfLines={1} style={commonStyles.fill}>
+          {title}
+        </AppText>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  barItem: { width: 400 },
+  columns: { flex: 1, flexDirection: 'row' },
+  // Each panel brings a gutter on both sides, and two neighbors need only one.
+  sharedGutter: { marginRight: -spacing.md },
+  unitsColumn: { flex: 1.1, marginRight: -spacing.md },
+  wideUnitsColumn: { flex: 0.82 },
+  paneHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.mainButton,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, SectionLabel, Touchable } from '../../../../components/ui';
+import type { BoardSection } from '../../../../domain/board/boardSections';
+import { formatCount } from '../../../../domain/plural';
+import type { IncidentData } from '../../../../domain/records/incidentData';
+import { findDivision } from '../../../../domain/roster/divisions';
+import { sizes, spacing } from '../../../../theme/metrics';
+
+/** Low, so that more units are in view. The hit slop makes up a full touch target. */
+const HEIGHT = 32;
+const HIT_SLOP = (sizes.touchTarget - HEIGHT) / 2;
+
+interface Props {
+  data: IncidentData;
+  section: BoardSection;
+  areReleasedShown: boolean;
+  onToggleReleased: () => void;
+  onEditDivision: (name: string) => void;
+}
+
+export default function SectionHeading(props: Props): ReactElement {
+  const { data, section, areReleasedShown, onToggleReleased, onEditDivision } = props;
+  const { area, name, placements } = section;
+  const label = <SectionLabel>{name || 'No division'}</SectionLabel>;
+
+  if (area === 'released') {
+    return (
+      <Touchable aria-expanded={areReleasedShown} onPress={onToggleReleased} style={styles.row}>
+        {label}
+        <AppText variant="caption" color="accent" style={styles.detail}>
+          {`${areReleasedShown ? 'Hide' : 'Show'} ${formatCount(placements.length, 'unit')}`}
+        </AppText>
+      </Touchable>
+    );
+  }
+  if (area === 'division' && name !== '') {
+    const division = findDivision(data, name);
+    const details = [division?.supervisor, division?.channel].filter(Boolean).join(' · ');
+    return (
+      <Touchable hitSlop={HIT_SLOP} onPress={() => onEditDivision(name)} style={[styles.row, styles.low]}>
+        {label}
+        <AppText variant="caption" color={details ? 'textSecondary' : 'accent'} numberOfLines={1} style={styles.detail}>
+          {details || 'Add supervisor'}
+        </AppText>
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[styles.row, styles.low]}>
+      {label}
+      {area === 'staging' && (
+        <AppText variant="caption" color="textSecondary" style={styles.detail}>
+          {`${placements.length} available`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  low: { minHeight: HEIGHT, paddingTop: spacing.xs },
+  detail: { maxWidth: '60%', paddingHorizontal: spacing.xs },
+});

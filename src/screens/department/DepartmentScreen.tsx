@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceButton } from '../../components/ChoiceGrid';
+import { Card, FormScrollView, Screen, SectionLabel, TextField, TileGrid, TopBar } from '../../components/ui';
+import { getNameLengthError } from '../../domain/roster/unitNames';
+import { CHECKLIST_ROLES } from '../../domain/template';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { ScreenProps } from '../../navigation/routes';
+import { getFormSummary } from '../../templates/formSummaries';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
+import GroupsCard from './components/GroupsCard';
+import HospitalsCard from './components/HospitalsCard';
+import TimersCard from './components/TimersCard';
+import UnitsCard from './components/UnitsCard';
+import { useDepartment } from './useDepartment';
+
+export default function DepartmentScreen({ navigation }: ScreenProps<'Department'>): ReactElement {
+  const { department, saveDepartment } = useDepartment();
+  const paddingBottom = useBottomInset();
+  return (
+    <Screen>
+      <TopBar title="My department" subtitle="Optional. Used for each new incident" onBack={navigation.goBack} />
+      <View style={[commonStyles.fill, { paddingBottom }]}>
+        <FormScrollView contentStyle={[commonStyles.column, styles.content]}>
+          <Card title="Me">
+            <TextField
+              label="My name"
+              value={department.userName}
+              error={getNameLengthError(department.userName)}
+              autoCapitalize="words"
+              autoCorrect={false}
+              onChangeText={userName => saveDepartment({ userName })}
+            />
+            <TextField
+              label="Agency"
+              value={department.agency}
+              error={getNameLengthError(department.agency)}
+              autoCapitalize="words"
+              autoCorrect={false}
+              onChangeText={agency => saveDepartment({ agency })}
+            />
+            <SectionLabel hint="Log entries go here">Position</SectionLabel>
+            <TileGrid columnCount={2}>
+              {CHECKLIST_ROLES.map(position => (
+                <ChoiceButton
+                  key={position}
+                  label={getFormSummary(position).shortTitle}
+                  isSelected={position === department.position}
+                  onPress={() => saveDepartment({ position })}
+                />
+              ))}
+            </TileGrid>
+          </Card>
+          <UnitsCard />
+          <GroupsCard />
+          <TimersCard />
+          <HospitalsCard />
+        </FormScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
