@@ -36,12 +36,14 @@ export async function seedTransportLog(page: Page, patientCount: number) {
   await waitUntilSaved(page);
   await queryRows(
     page,
-    `WITH RECURSIVE patients (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM patients WHERE n < ${patientCount}),
-       columns (id, text) AS (VALUES ('tagNumber', 'T%d'), ('category.green', NULL), ('age', '34'), ('sex', 'F'),
-         ('injury', 'Fracture'), ('unit', 'Medic 3'), ('destination', 'Ward%d'), ('departed', '14:30'))
-     INSERT INTO field_values (entry_id, field_id, text, checked, updated_at)
-     SELECT entries.id, 'transportLog.' || n || '.' || columns.id, format(text, n), iif(text IS NULL, 1, NULL), updated_at
-     FROM worksheet_entries AS entries, patients, columns`,
+    `WITH RECURSIVE patients (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM patients WHERE n < ${patientCount})
+     INSERT INTO records (period_id, collection, id, sequence, position, record_values, revisions)
+     SELECT periods.id, 'CW-M/transportLog', 'patient-' || n, 100 + n, n,
+       json_object('tagNumber', 'T' || n, 'category', json_array('green'), 'age', '34', 'sex', 'F',
+         'injury', 'Fracture', 'unit', 'Medic 3', 'destination', 'Ward' || n,
+         'departed', '2027-01-09T14:30:00.000-06:00'),
+       '[]'
+     FROM operational_periods AS periods, patients`,
   );
   await openApp(page);
   await getButton(page, /^Warehouse Fire/).click();

@@ -1,6 +1,8 @@
 import type { Field } from '../template';
 import { formatTime, parseTimestamp } from '../timestamp';
 import type { FieldValue } from '../worksheet';
+import { hasValue } from './fieldValue';
+import { parseMinuteOfDay } from './timeOfDay';
 
 export function isTextField({ type }: Field): boolean {
   return type === 'text' || type === 'multiline';
@@ -8,6 +10,16 @@ export function isTextField({ type }: Field): boolean {
 
 export function isTimeField(field: Field): boolean {
   return !field.formula && field.format === 'time';
+}
+
+/** Whether a time field holds text that cannot be resolved to a time. */
+export function isInvalidTime(field: Field, value: FieldValue | undefined): boolean {
+  return (
+    isTimeField(field) &&
+    hasValue(value) &&
+    !parseTimestamp(value) &&
+    parseMinuteOfDay(String(value)) === null
+  );
 }
 
 /** Returns what the field's input shows. A dated time is edited as `HH:mm`. */

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import TextField from '../../../components/ui/TextField';
+import { TextField } from '../../../components/ui';
 import { isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';

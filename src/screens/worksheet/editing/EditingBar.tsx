@@ -9,8 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import BottomBar from '../../../components/ui/BottomBar';
-import Button from '../../../components/ui/Button';
+import { BottomBar, Button } from '../../../components/ui';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { useBackPress } from '../../../hooks/useBackPress';
@@ -21,7 +20,9 @@ import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import CheckboxToggle from './CheckboxToggle';
+import DateStepper from './DateStepper';
 import { enterCurrentTime } from './fieldThunks';
+import NameSuggestions from './NameSuggestions';
 import { useReservedKeyboardInset } from './useReservedKeyboardInset';
 
 /** In dp. The shortcut bar of a hardware keyboard is shorter. */
@@ -73,8 +74,9 @@ export default function EditingBar(props: Props): ReactElement {
   const { fontScale, isLandscapePhone } = useLayout();
   const hasIcons = fontScale <= 1;
   const reservedInset = useReservedKeyboardInset(isTextField(field));
-  const vacantHeight = reservedInset - useBottomInset();
+  const spacerHeight = reservedInset - useBottomInset();
   const isControlBelow = reservedInset >= MIN_INSET_FOR_CONTROL;
+  const fieldProps = { periodId, templateCode, field };
   const acceptsTime = isTimeField(field) || (isTextField(field) && !field.format);
 
   function finishEditing(): void {
@@ -86,9 +88,7 @@ export default function EditingBar(props: Props): ReactElement {
 
   const control = (
     <>
-      {field.type === 'checkbox' && (
-        <CheckboxToggle periodId={periodId} templateCode={templateCode} field={field} />
-      )}
+      {field.type === 'checkbox' && <CheckboxToggle {...fieldProps} />}
       {field.type === 'drawing' && (
         <Button
           label="Open sketch"
@@ -104,6 +104,10 @@ export default function EditingBar(props: Props): ReactElement {
     <BottomBar style={styles.bar}>
       <View style={[styles.controls, isLandscapePhone && styles.sideBySide]}>
         <View style={[styles.controls, isLandscapePhone && commonStyles.fill]}>
+          {field.suggests && (
+            <NameSuggestions key={field.id} {...fieldProps} kind={field.suggests} />
+          )}
+          {isTimeField(field) && <DateStepper key={field.id} {...fieldProps} />}
           {props.children}
           {!isControlBelow && control}
         </View>
@@ -131,8 +135,8 @@ export default function EditingBar(props: Props): ReactElement {
           <BarButton label="Done" variant="primary" onPress={finishEditing} />
         </View>
       </View>
-      {vacantHeight > 0 && (
-        <View style={[styles.keyboardArea, { height: vacantHeight }]}>
+      {spacerHeight > 0 && (
+        <View style={[styles.keyboardArea, { height: spacerHeight }]}>
           {isControlBelow && control}
         </View>
       )}

@@ -1,11 +1,11 @@
-import { showToast } from '../../../components/ui/toast';
+import { showToast } from '../../../components/ui';
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { getInputText, isTimeField } from '../../../domain/fields/input';
+import { getInputText, isInvalidTime, isTimeField } from '../../../domain/fields/input';
 import { getReentry } from '../../../domain/fields/reentry';
 import { getToggledValues } from '../../../domain/fields/toggle';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { formatTime, getCurrentTimestamp } from '../../../domain/timestamp';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { selectFieldValue, selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { AppThunk } from '../../../redux/store';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
@@ -40,9 +40,24 @@ export function enterCurrentTime(
     const value = isTimeField(field) ? now : `${oldText}${separator}${time} `;
     dispatch(setFieldValues(periodId, templateCode, { [field.id]: value }));
 
-    // Names the replaced time, so that an accidental tap can be corrected.
     if (isTimeField(field) && oldText !== '' && oldText !== time) {
-      showToast(`${getFieldName(field)} changed from ${oldText} to ${time}`);
+      const oldValues = { [field.id]: values[field.id] ?? '' };
+      showToast(`${getFieldName(field)} changed from ${oldText} to ${time}`, 'accent', {
+        label: 'Undo',
+        onPress: () => dispatch(setFieldValues(periodId, templateCode, oldValues)),
+      });
+    }
+  };
+}
+
+export function warnIfInvalidTime(
+  periodId: string,
+  templateCode: WorksheetCode,
+  field: Field,
+): AppThunk {
+  return (_dispatch, getState) => {
+    if (isInvalidTime(field, selectFieldValue(getState(), periodId, templateCode, field.id))) {
+      showToast(`${getFieldName(field)} is not a time. It is kept as typed.`, 'warning');
     }
   };
 }

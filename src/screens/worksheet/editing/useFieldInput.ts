@@ -14,6 +14,7 @@ import { selectSuggestedText } from '../../../redux/worksheets/selectors';
 import { typeFieldText } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { useTheme } from '../../../theme/useTheme';
+import { warnIfInvalidTime } from './fieldThunks';
 import { getKeyboardProps } from './keyboardProps';
 
 /** Returns the value that applies while the field is blank: a derived one, or the PAR interval. */
@@ -53,10 +54,11 @@ export function useFieldInput(
       hasTypedRef.current = false;
       setWhitespace('');
       dispatch(flushChanges());
+      dispatch(warnIfInvalidTime(periodId, templateCode, field));
     }
-  }, [dispatch]);
+  }, [dispatch, periodId, templateCode, field]);
 
-  useEffect(() => finishTyping, [finishTyping, field.id]);
+  useEffect(() => finishTyping, [finishTyping]);
 
   function changeText(text: string): void {
     if (!warnIfTooLong('A field', text)) {

@@ -11,17 +11,19 @@ const RING_WIDTH = 2;
 interface GridProps {
   label: string;
   hint?: string;
+  /** Replaces `hint`, so that the options do not move. */
+  error?: string;
   children: ReactNode;
 }
 
-export function OptionGrid({ label, hint, children }: GridProps): ReactElement {
+export function OptionGrid({ label, hint, error, children }: GridProps): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.group}>
       <View style={styles.heading}>
         <FieldLabel>{label}</FieldLabel>
         {hint !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {hint}
+          <AppText variant="caption" color={error ? 'danger' : 'textSecondary'}>
+            {error ?? hint}
           </AppText>
         )}
       </View>

@@ -67,12 +67,14 @@ export function UnitChoices({ draft, names, onChange }: Props & { names: string[
 
 interface HospitalProps extends Props {
   hospitals: HospitalOption[];
+  error: string | undefined;
   onSend: (destination: string) => void;
 }
 
 export function HospitalChoices({
   draft,
   hospitals,
+  error,
   onChange,
   onSend,
 }: HospitalProps): ReactElement {
@@ -82,7 +84,7 @@ export function HospitalChoices({
   const fullColors = { fill: colors.dangerTint, text: colors.danger };
   return (
     <>
-      <OptionGrid label="Send to" hint="Saves with the time">
+      <OptionGrid label="Send to" hint="Saves with the time" error={error}>
         {hospitals.map(({ name, bedsText, isFull }) => (
           <Option
             key={name}

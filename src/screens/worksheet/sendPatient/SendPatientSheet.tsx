@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Button, DiscardDialog, Sheet, TextField } from '../../../components/ui';
+import { Button, DiscardDialog, Sheet, TextField } from '../../../components/ui';
 import { warnIfTooLong } from '../../../components/warnIfTooLong';
+import { getUnits } from '../../../domain/roster/units';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectPeriodContext } from '../../../redux/formulas/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
-import { commonStyles } from '../../../theme/commonStyles';
-import { sizes, spacing } from '../../../theme/metrics';
+import { selectDataOfPeriod } from '../../../redux/records/selectors';
+import { selectDepartment } from '../../../redux/settings/selectors';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { getDigitsKeyboardType } from '../editing/keyboardProps';
 import { CategoryChoices, HospitalChoices, UnitChoices } from './PatientChoices';
@@ -16,7 +16,13 @@ import {
   getNextPatientNumber,
   getTransportUnitNames,
 } from './patientTransport';
-import { hasTypedText, usePatientDraft, useSendPatient, type PatientDraft } from './useSendPatient';
+import {
+  hasTypedText,
+  usePatientDraft,
+  useSendPatient,
+  type PatientDraft,
+  type PatientSender,
+} from './useSendPatient';
 
 interface Props {
   periodId: string;
@@ -27,6 +33,9 @@ interface Props {
 /** Logs a departure in CW-M's transport log, and stays open for the next patient. */
 export default function SendPatientSheet({ periodId, onSend, onClose }: Props): ReactElement {
   const { draft, clearDraft } = usePatientDraft(periodId);
+  const sender = useSendPatient(periodId, onSend);
+  const subtitle = sender.lastSent?.message ?? 'Tag, age, sex and injury can follow';
+  useAnnouncement(sender.error ?? subtitle);
   const [isConfirming, setIsConfirming] = useState(false);
   const patientNumber = useAppSelector(state =>
     getNextPatientNumber(selectFieldValues(state, periodId, 'CW-M')),
@@ -41,9 +50,10 @@ export default function SendPatientSheet({ periodId, onSend, onClose }: Props): 
     <>
       <Sheet
         title={`Patient ${patientNumber}`}
+        subtitle={subtitle}
         onClose={hasTypedText(draft) ? () => setIsConfirming(true) : discardDraft}
       >
-        <PatientForm periodId={periodId} onSend={onSend} />
+        <PatientForm periodId={periodId} {...sender} />
       </Sheet>
       {isConfirming && (
         <DiscardDialog onDiscard={discardDraft} onClose={() => setIsConfirming(false)} />
@@ -52,12 +62,16 @@ export default function SendPatientSheet({ periodId, onSend, onClose }: Props): 
   );
 }
 
-function PatientForm({ periodId, onSend }: Omit<Props, 'onClose'>): ReactElement {
+function PatientForm(props: PatientSender & { periodId: string }): ReactElement {
+  const { periodId, lastSent, error, sendPatient } = props;
   const values = useAppSelector(state => selectFieldValues(state, periodId, 'CW-M'));
   const period = useAppSelector(state => selectPeriodContext(state, periodId));
   const { draft, updateDraft } = usePatientDraft(periodId);
-  const { status, sendPatient } = useSendPatient(periodId, onSend);
-  useAnnouncement(status.message);
+  const data = useAppSelector(state => selectDataOfPeriod(state, periodId));
+  const department = useAppSelector(selectDepartment);
+  const rosterNames = (data ? getUnits(data) : []).flatMap(unit =>
+    unit.isReleased ? [] : unit.name,
+  );
 
   function changeDraft(patch: Partial<PatientDraft>): void {
     if (!warnIfTooLong('A field', patch.tagNumber ?? patch.unit ?? patch.typedDestination ?? '')) {
@@ -67,26 +81,6 @@ function PatientForm({ periodId, onSend }: Omit<Props, 'onClose'>): ReactElement
 
   return (
     <>
-      <View style={styles.status}>
-        <AppText
-          variant="caption"
-          color={status.color}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={commonStyles.fill}
-        >
-          {status.message}
-        </AppText>
-        {status.undoSend && (
-          <Button
-            label="Undo"
-            variant="tinted"
-            isCompact
-            maxFontScale={MAX_BAR_FONT_SCALE}
-            onPress={status.undoSend}
-          />
-        )}
-      </View>
       <TextField
         label="Tag number"
         value={draft.tagNumber}
@@ -95,30 +89,32 @@ function PatientForm({ periodId, onSend }: Omit<Props, 'onClose'>): ReactElement
         autoCorrect={false}
         returnKeyType="done"
         onChangeText={tagNumber => changeDraft({ tagNumber })}
+        trailing={
+          lastSent && (
+            <Button
+              label={`Undo Patient ${lastSent.patientNumber}`}
+              icon="undo"
+              variant="tinted"
+              isCompact
+              maxFontScale={MAX_BAR_FONT_SCALE}
+              onPress={lastSent.undoSend}
+            />
+          )
+        }
       />
       <CategoryChoices draft={draft} onChange={changeDraft} />
       <UnitChoices
         draft={draft}
-        names={getTransportUnitNames(values, period)}
+        names={getTransportUnitNames(values, period, rosterNames)}
         onChange={changeDraft}
       />
       <HospitalChoices
         draft={draft}
-        hospitals={getHospitalOptions(values, period, draft.category)}
+        hospitals={getHospitalOptions(values, period, draft.category, department.hospitals)}
+        error={error}
         onChange={changeDraft}
         onSend={sendPatient}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height is the same with and without Undo, so that sending moves no button.
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    marginBottom: -spacing.sm,
-  },
-});

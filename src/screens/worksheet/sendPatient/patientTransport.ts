@@ -2,12 +2,14 @@ import { getText, hasValue } from '../../../domain/fields/fieldValue';
 import { getUsedRowCount, getUsedRowNumbers } from '../../../domain/fields/tableRows';
 import type { PeriodContext } from '../../../domain/formulas/periodContext';
 import { getCasualtyHistory, getOpenBeds } from '../../../domain/formulas/transportLog';
+import { groupItems } from '../../../domain/groupItems';
 import { getDistinctNames, getNameKey } from '../../../domain/nameKey';
 import type { Timestamp } from '../../../domain/timestamp';
 import type { FieldValues } from '../../../domain/worksheet';
 
 /** The id of both the section and its table in CW-M. */
 export const TRANSPORT_LOG_ID = 'transportLog';
+const HOSPITALS_TABLE_ID = 'hospitals';
 const VEHICLES_TABLE_ID = 'vehicles';
 
 export const CATEGORY_LABELS = { red: 'Red', yellow: 'Yellow', green: 'Green', gray: 'Gray' };
@@ -39,16 +41,22 @@ function getRowIds(tableId: string, values: FieldValues): string[] {
   return getUsedRowNumbers(tableId, values).map(rowNumber => `${tableId}.${rowNumber}`);
 }
 
-/** Returns the listed vehicles, then the log's other units. Sending a patient never reorders them. */
-export function getTransportUnitNames(values: FieldValues, period: PeriodContext): string[] {
-  const history = getCasualtyHistory(values, period);
-  return getDistinctNames(
-    [VEHICLES_TABLE_ID, TRANSPORT_LOG_ID].flatMap(tableId =>
-      history.flatMap(periodValues =>
-        getRowIds(tableId, periodValues).map(rowId => getText(periodValues, `${rowId}.unit`)),
-      ),
-    ),
-  );
+/**
+ * Returns the listed vehicles, or else `defaultNames`, and then the log's other units. Sending a
+ * patient never reorders them.
+ */
+export function getTransportUnitNames(
+  values: FieldValues,
+  period: PeriodContext,
+  defaultNames: readonly string[],
+): string[] {
+  const getNames = (tableId: string): string[] =>
+    getCasualtyHistory(values, period).flatMap(periodValues =>
+      getRowIds(tableId, periodValues).map(rowId => getText(periodValues, `${rowId}.unit`)),
+    );
+  const vehicleNames = getNames(VEHICLES_TABLE_ID);
+  const listedNames = vehicleNames.length > 0 ? vehicleNames : defaultNames;
+  return getDistinctNames([...listedNames, ...getNames(TRANSPORT_LOG_ID)]);
 }
 
 function formatBeds(openCount: number | null, category: PatientCategory | null): string {
@@ -62,24 +70,31 @@ function formatBeds(openCount: number | null, category: PatientCategory | null):
   return openCount > 0 ? `${openCount} ${label} open` : `Full for ${label}`;
 }
 
-/** Without a `category`, a hospital shows the sum of its known open beds. */
+/**
+ * Without a `category`, a hospital shows the sum of its known open beds. `defaultNames` are offered
+ * while the Hospitals table is empty.
+ */
 export function getHospitalOptions(
   values: FieldValues,
   period: PeriodContext,
   category: PatientCategory | null,
+  defaultNames: readonly string[],
 ): HospitalOption[] {
-  const openCounts = new Map<string, number | null>();
-  for (const countedCategory of category ? [category] : PATIENT_CATEGORIES) {
-    for (const { name, openCount } of getOpenBeds(values, period, countedCategory)) {
-      const sum = openCounts.get(name) ?? null;
-      openCounts.set(name, openCount === null ? sum : (sum ?? 0) + openCount);
-    }
-  }
-  return Array.from(openCounts, ([name, openCount]) => ({
-    name,
-    bedsText: formatBeds(openCount, category),
-    isFull: openCount === 0,
-  }));
+  const beds = (category ? [category] : PATIENT_CATEGORIES).flatMap(countedCategory =>
+    getOpenBeds(values, period, countedCategory),
+  );
+  const bedsByKey = groupItems(beds, ({ name }) => getNameKey(name));
+  const hasHospitals = getCasualtyHistory(values, period).some(
+    periodValues => getRowIds(HOSPITALS_TABLE_ID, periodValues).length > 0,
+  );
+  const names = [...(hasHospitals ? [] : defaultNames), ...beds.map(({ name }) => name)];
+
+  return getDistinctNames(names).map(name => {
+    const counts =
+      bedsByKey.get(getNameKey(name))?.flatMap(({ openCount }) => openCount ?? []) ?? [];
+    const openCount = counts.length > 0 ? counts.reduce((sum, count) => sum + count) : null;
+    return { name, bedsText: formatBeds(openCount, category), isFull: openCount === 0 };
+  });
 }
 
 /** Returns the values of a new log row, and the Committed time of its vehicle if that is blank. */

@@ -8,7 +8,6 @@ import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
-import type { ColorName } from '../../../theme/themes';
 import { getDepartureValues, getNextPatientNumber, type PatientCategory } from './patientTransport';
 
 export interface PatientDraft {
@@ -20,10 +19,12 @@ export interface PatientDraft {
   typedDestination: string | null;
 }
 
-export interface SendStatus {
+export interface SentPatient {
+  patientNumber: number;
+  /** "Patient 7 left at 14:32 for St. Anne". */
   message: string;
-  color: ColorName;
-  undoSend?: () => void;
+  /** Clears what was logged, and restores the draft. */
+  undoSend: () => void;
 }
 
 const EMPTY_DRAFT: PatientDraft = {
@@ -32,11 +33,6 @@ const EMPTY_DRAFT: PatientDraft = {
   unit: '',
   isUnitTyped: false,
   typedDestination: null,
-};
-
-const INITIAL_STATUS: SendStatus = {
-  message: 'Tag, age, sex and injury can follow',
-  color: 'textSecondary',
 };
 
 export function hasTypedText(draft: PatientDraft): boolean {
@@ -50,8 +46,10 @@ export function usePatientDraft(periodId: string): ReturnType<typeof useStoredDr
   return useStoredDraft(`${incidentId}/sendPatient`, EMPTY_DRAFT);
 }
 
-interface PatientSender {
-  status: SendStatus;
+export interface PatientSender {
+  lastSent: SentPatient | null;
+  /** Why the draft was not sent. It applies until the draft changes. */
+  error: string | undefined;
   /** Logs the drafted patient as departed now, and clears the draft for the next one. */
   sendPatient: (destination: string) => void;
 }
@@ -62,20 +60,19 @@ export function useSendPatient(
 ): PatientSender {
   const store = useAppStore();
   const { draft, updateDraft, clearDraft } = usePatientDraft(periodId);
-  const [status, setStatus] = useState(INITIAL_STATUS);
-  /** Applies until the draft changes. */
-  const [refusal, setRefusal] = useState<{ draft: PatientDraft; message: string } | null>(null);
+  const [lastSent, setLastSent] = useState<SentPatient | null>(null);
+  const [failure, setFailure] = useState<{ draft: PatientDraft; message: string } | null>(null);
 
   function sendPatient(destination: string): void {
     const values = selectFieldValues(store.getState(), periodId, 'CW-M');
     const patientNumber = getNextPatientNumber(values);
     const { category } = draft;
     if (patientNumber > MAX_TABLE_ROW_COUNT) {
-      setRefusal({ draft, message: `A table can have at most ${MAX_TABLE_ROW_COUNT} rows` });
+      setFailure({ draft, message: `A table can have at most ${MAX_TABLE_ROW_COUNT} rows` });
       return;
     }
     if (!category) {
-      setRefusal({ draft, message: 'Choose a category first' });
+      setFailure({ draft, message: 'Choose a category first' });
       return;
     }
     const departedAt = getCurrentTimestamp();
@@ -85,24 +82,20 @@ export function useSendPatient(
       const blankEntries = Object.keys(patch).map(fieldId => [fieldId, '']);
       store.dispatch(setFieldValues(periodId, 'CW-M', Object.fromEntries(blankEntries)));
       updateDraft(draft);
-      setStatus({ message: `Patient ${patientNumber} was not sent`, color: 'textSecondary' });
+      setLastSent(null);
     }
 
     store.dispatch(setFieldValues(periodId, 'CW-M', patch));
     clearDraft();
     Keyboard.dismiss();
-    setRefusal(null);
-    setStatus({
+    setFailure(null);
+    setLastSent({
+      patientNumber,
       message: `Patient ${patientNumber} left at ${formatTime(departedAt)} for ${destination.trim()}`,
-      color: 'success',
       undoSend,
     });
     onSend(patientNumber);
   }
 
-  return {
-    status:
-      refusal?.draft === draft ? { ...status, message: refusal.message, color: 'danger' } : status,
-    sendPatient,
-  };
+  return { lastSent, error: failure?.draft === draft ? failure.message : undefined, sendPatient };
 }

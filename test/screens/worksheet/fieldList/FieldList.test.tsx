@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { updatePeriod } from '../../../../src/redux/incidents/thunks';
+import { startNextPeriod, updatePeriod } from '../../../../src/redux/incidents/thunks';
+import { setFieldValues } from '../../../../src/redux/worksheets/thunks';
+import { createIncidentFixture } from '../../../support/incidentFixture';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { focusInput, renderFieldList, setWindowSize } from './renderFieldList';
 
@@ -59,15 +61,28 @@ it('warns when a hospital is sent more than it can take', async () => {
   expect(screen.getByText('Red open: More sent than this hospital can take')).toBeOnTheScreen();
 });
 
-it('offers the previous Expected count of a PAR unit', async () => {
+it('offers the crew of a PAR unit as its Expected count', async () => {
   await renderFieldList('PAR', 'rounds.2.calledAt', {
     'units.1.unit': 'Engine 4',
-    'rounds.1.units.1.expectedCount': '4',
+    'units.1.crewCount': '4',
   });
 
   await pressControl('Use 4, Round 2, Engine 4 expected');
 
   expect(screen.getByLabelText('Round 2, Engine 4 expected')).toHaveDisplayValue('4');
+});
+
+it('steps the blank PAR interval of a later period from the running interval', async () => {
+  const fixture = await createIncidentFixture();
+  const { store, incidentId } = fixture;
+  store.dispatch(setFieldValues(fixture.periodId, 'PAR', { 'setup.intervalMinutes': '20' }));
+  const range = { start: '2027-01-09T20:00:00.000-06:00', end: '2027-01-10T08:00:00.000-06:00' };
+  await store.dispatch(startNextPeriod(incidentId, 'period-2', { ...range, completedBy: null }));
+  await renderFieldList('PAR', null, {}, { ...fixture, periodId: 'period-2' });
+
+  await pressControl(/^Increase .*nterval/);
+
+  expect(screen.getByDisplayValue('21')).toBeOnTheScreen();
 });
 
 it('shows the logged departures in a blank Transported box', async () => {

@@ -16,9 +16,9 @@ export function setWindowSize(size) {
 }
 
 /** Opens the list on a phone, at the section and row of `fieldId`. */
-export async function renderFieldList(templateCode, fieldId, values = {}) {
+export async function renderFieldList(templateCode, fieldId, values = {}, incidentFixture?) {
   setWindowSize(PHONE_WINDOW);
-  const fixture = await createIncidentFixture();
+  const fixture = incidentFixture ?? (await createIncidentFixture());
   const { store, periodId } = fixture;
   store.dispatch(setFieldValues(periodId, templateCode, values));
   await store.dispatch(flushChanges());

@@ -84,6 +84,12 @@ it('counts every listed unit in a PAR round added past the printed ones', async 
   expect(getValues()['rounds.6.units.2.countedCount']).toBe('4');
 });
 
+it('offers no Clear for a PAR round, which could erase a shortfall without naming it', async () => {
+  await renderFieldList('PAR', 'rounds.1.trigger', { 'rounds.1.trigger': 'Interval' });
+
+  expect(screen.queryByRole('button', { name: /^Clear/ })).toBeNull();
+});
+
 describe('with two filled rows', () => {
   beforeEach(async () => {
     await renderFieldList('CW-F', null, { 'search.1.area': 'Floor 1', 'search.2.area': 'Floor 2' });

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DEFAULT_DEPARTMENT } from '../../../../src/domain/department';
+import { updateSettings } from '../../../../src/redux/settings/thunks';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { renderFieldList } from '../fieldList/renderFieldList';
 
@@ -105,10 +107,20 @@ it('offers a typed unit and hospital for the next patient', async () => {
   expect(screen.getByRole('button', { name: /^Valley/ })).toBeOnTheScreen();
 });
 
+it('offers the hospitals of My department while the Hospitals table is empty', async () => {
+  const { store } = await renderFieldList('CW-M', 'transportLog.1.tagNumber');
+  const department = { ...DEFAULT_DEPARTMENT, hospitals: ['Valley'] };
+  await act(async () => store.dispatch(updateSettings({ department })));
+
+  await tapInSheet();
+
+  expect(screen.getByRole('button', { name: 'Valley, Beds unknown' })).toBeOnTheScreen();
+});
+
 it('restores the worksheet with Undo', async () => {
   const { getValues } = await openTransportLog();
 
-  await tapInSheet('Red', 'Medic 9', 'St. Anne', 'Undo');
+  await tapInSheet('Red', 'Medic 9', 'St. Anne', 'Undo Patient 1');
 
   expect(getValues()).toEqual(RESOURCES);
 });

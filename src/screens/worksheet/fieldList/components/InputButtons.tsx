@@ -37,7 +37,7 @@ interface StepProps extends Props {
 
 /**
  * Minus or plus. PAR's blank Interval steps from the running interval. On a blank Expected count,
- * plus offers the unit's previous count instead.
+ * plus offers the unit's crew instead.
  */
 export const StepButton = memo(function Step({ field, step }: StepProps): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,9 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText, TextField } from '../../../../components/ui';
-import { hasValue } from '../../../../domain/fields/fieldValue';
-import { isTimeField } from '../../../../domain/fields/input';
-import { parseMinuteOfDay } from '../../../../domain/fields/timeOfDay';
+import { isInvalidTime, isTimeField } from '../../../../domain/fields/input';
 import type { Field } from '../../../../domain/template';
 import { parseTimestamp } from '../../../../domain/timestamp';
 import { commonStyles } from '../../../../theme/commonStyles';
@@ -111,13 +109,10 @@ interface TimeNote {
 /** Returns the date or offset that a time's input omits, or that its text is not a time. */
 function getTimeNote(field: Field, isEditing: boolean, reader: FieldReader): TimeNote | null {
   const value = reader.values[field.id];
-  if (!isTimeField(field) || !hasValue(value)) {
-    return null;
-  }
-  if (!parseTimestamp(value)) {
-    // Text that parses stays raw until its input has lost the focus.
-    const isTime = parseMinuteOfDay(reader.getText(field)) !== null;
-    return isEditing || isTime ? null : { text: 'Not a time', color: 'warning' };
+  if (!isTimeField(field) || !parseTimestamp(value)) {
+    return !isEditing && isInvalidTime(field, value)
+      ? { text: 'Not a time', color: 'warning' }
+      : null;
   }
   const text = reader.getText(field).replace(TIME_OF_DAY_PATTERN, '').trim();
   return text === '' ? null : { text, color: 'accent' };

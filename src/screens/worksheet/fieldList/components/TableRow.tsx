@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ConfirmDialog } from '../../../../components/ui';
 import { getTableRowFields } from '../../../../domain/fields/tableRowFields';
 import { createTableRow, getUsedRowNumbers } from '../../../../domain/fields/tableRows';
+import { ROUNDS_TABLE_ID } from '../../../../domain/rollCall/parFields';
 import type { Field, TemplateTable } from '../../../../domain/template';
 import { useAppStore } from '../../../../redux/hooks';
 import { selectFieldValues } from '../../../../redux/periodContent/selectors';
@@ -56,7 +57,8 @@ function RowEditor({ table, rowNumber, cursor }: RowProps & Pick<Props, 'cursor'
   return (
     <View style={styles.editor}>
       <FieldGroup fields={fields} cursor={cursor} />
-      <ClearRowButton table={table} rowNumber={rowNumber} />
+      {/* A round is canceled in Roll call, which names its missing members first. */}
+      {table.id !== ROUNDS_TABLE_ID && <ClearRowButton table={table} rowNumber={rowNumber} />}
     </View>
   );
 }
