@@ -76,7 +76,7 @@ test('editing an incident moves it to the top of the list', async ({ page }) => 
   await startNextPeriod(page);
   await goBack(page);
 
-  await expect(getButton(page, /Current period/)).toHaveText([/^Warehouse/, /^Cedar Creek/]);
+  await expect(getButton(page, / · \d+ OPs?/)).toHaveText([/^Warehouse/, /^Cedar Creek/]);
 });
 
 test('opening an incident does not reorder the list', async ({ page }) => {
@@ -85,7 +85,7 @@ test('opening an incident does not reorder the list', async ({ page }) => {
   await getButton(page, /^Warehouse Fire/).click();
   await goBack(page);
 
-  await expect(getButton(page, /Current period/)).toHaveText([/^Cedar Creek/, /^Warehouse/]);
+  await expect(getButton(page, / · \d+ OPs?/)).toHaveText([/^Cedar Creek/, /^Warehouse/]);
 });
 
 test('the delete confirmation names the incident and its period count', async ({ page }) => {
@@ -108,7 +108,7 @@ test('swipe to delete removes only the swiped incident', async ({ page }) => {
   await getButton(page, 'Delete').click();
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
 
-  await expect(getButton(page, /Current period/)).toHaveText([/^Cedar Creek/]);
+  await expect(getButton(page, / · \d+ OPs?/)).toHaveText([/^Cedar Creek/]);
 });
 
 test('deleting from Incident Detail returns to the list', async ({ page }) => {

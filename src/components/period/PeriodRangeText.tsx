@@ -9,15 +9,18 @@ import { AppText } from '../ui';
 const MAX_FONT_SCALE = 1.8;
 
 interface Props {
+  /** Starts the first line: "OP 1 ·". */
+  prefix?: string;
   range: PeriodRange;
   color?: ColorName;
 }
 
 /** Wraps at the dash, never inside a date or between a date and its time. */
-export default function PeriodRangeText({ range, color }: Props): ReactElement {
+export default function PeriodRangeText({ prefix, range, color }: Props): ReactElement {
+  const parts = [prefix, ...formatPeriodRangeParts(range)].filter(Boolean);
   return (
     <View style={styles.parts}>
-      {formatPeriodRangeParts(range).map(part => (
+      {parts.map(part => (
         <AppText
           key={part}
           color={color}

@@ -8,13 +8,16 @@ import AppText from './AppText';
 interface Props {
   label: string;
   tone?: Tone;
+  /** Solid red, for what needs action now. It overrides `tone`. */
+  isAlert?: boolean;
 }
 
-export default function Badge({ label, tone = 'neutral' }: Props): ReactElement {
-  const { tones } = useTheme();
-  const color = getToneColorName(tone);
+export default function Badge({ label, tone = 'neutral', isAlert }: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  const color = isAlert ? 'onFill' : getToneColorName(tone);
+  const backgroundColor = isAlert ? colors.dangerFill : tones[tone].tint;
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <AppText variant="badge" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -8,13 +8,15 @@ import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'tinted' | 'inverse' | 'danger' | 'dangerTinted' | 'plain';
+type Variant =
+  'primary' | 'secondary' | 'tinted' | 'inverse' | 'card' | 'danger' | 'dangerTinted' | 'plain';
 
 const VARIANT_COLORS: Record<Variant, { text: ColorName; fill?: ColorName }> = {
   primary: { text: 'onFill', fill: 'accentFill' },
   secondary: { text: 'text', fill: 'neutralTint' },
   tinted: { text: 'accent', fill: 'accentTint' },
   inverse: { text: 'accentFill', fill: 'onFill' },
+  card: { text: 'accent', fill: 'card' },
   danger: { text: 'onFill', fill: 'dangerFill' },
   dangerTinted: { text: 'danger', fill: 'dangerTint' },
   plain: { text: 'accent' },

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

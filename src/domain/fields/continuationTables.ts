@@ -131,6 +131,19 @@ function getGridTables(
   );
 }
 
+/** Returns the rows of `table` past its `printedRowCount`, with the grids that belong to them. */
+export function getRowTables(
+  template: WorksheetTemplate,
+  table: TemplateTable,
+  values: FieldValues,
+  period: PeriodContext,
+): ContinuationTable[] {
+  return [
+    getAddedRowsTable(template, table, values, period),
+    ...getGridTables(template, table, values, period),
+  ];
+}
+
 /** Returns every table value that the printed form has no box for. */
 export function getContinuationTables(
   template: WorksheetTemplate,
@@ -140,8 +153,7 @@ export function getContinuationTables(
   return template.tables
     .flatMap(table => [
       ...(table.id === ROUNDS_TABLE_ID ? getRollCallTables(values) : []),
-      getAddedRowsTable(template, table, values, period),
-      ...getGridTables(template, table, values, period),
+      ...getRowTables(template, table, values, period),
     ])
     .filter(({ rows }) => rows.length > 0);
 }

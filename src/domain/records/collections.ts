@@ -27,6 +27,7 @@ export const COMMAND_WORKSHEET_CODES = WORKSHEET_CODES.filter(code => code.start
 export const FIELDS = 'fields';
 export const FIELD_VALUE_KEY = 'value';
 
+export const ASSIGNMENTS = 'assignments';
 export const DIVISIONS = 'divisions';
 export const MAYDAYS = 'mayday';
 export const STRATEGIES = 'strategies';

@@ -1,9 +1,10 @@
 import { createId } from '../id';
 import type { FieldValue, FieldValues } from '../worksheet';
+import { getCollection, STRATEGIES } from './collections';
 import { isChangedBy, writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type RecordList } from './incidentData';
 import { readIds, readText, type IncidentRecord } from './record';
-import { isRowFilled, type TableKey } from './rows';
+import { getBoxValues, isRowFilled, type TableKey } from './rows';
 
 /**
  * A strategy has a `mode`, `['offensive']` or `['defensive']`, and a time `at`. CW-F has boxes for
@@ -23,16 +24,29 @@ function findShownStrategy(
     .at(-1);
 }
 
-export function getStrategyValues(strategies: RecordList): FieldValues {
+function getStrategyBoxValues(strategies: RecordList): FieldValues {
   const values: Record<string, FieldValue> = {};
   for (const boxes of [INITIAL_BOXES, CHANGE_BOXES]) {
-    const strategy = findShownStrategy(strategies.filter(isRowFilled), boxes);
+    const strategy = findShownStrategy(strategies, boxes);
     readIds(strategy, 'mode').forEach(mode => (values[`${boxes.groupId}.${mode}`] = true));
     if (strategy?.values.at) {
       values[boxes.timeId] = readText(strategy, 'at');
     }
   }
   return values;
+}
+
+/** Where the boxes cannot show every strategy, all are also the rows of an attached table. */
+export function getStrategyValues(records: RecordList): FieldValues {
+  const strategies = records.filter(isRowFilled);
+  const hasBoxes = records[0]?.collection === getCollection('CW-F', STRATEGIES);
+  const changeCount = strategies.filter(({ position }) => position !== 1).length;
+  const attachedRows = hasBoxes && changeCount <= 1 ? [] : strategies;
+  return Object.assign(
+    {},
+    hasBoxes && getStrategyBoxValues(strategies),
+    ...attachedRows.map(row => getBoxValues(row)),
+  );
 }
 
 function findBoxes(fieldId: string): StrategyBoxes | undefined {

@@ -1,6 +1,6 @@
 import { parseQuantity, sumQuantities } from '../formulas/quantity';
 import { memoizeByArguments, memoizeByIdentity } from '../memoize';
-import { COMMAND_WORKSHEET_CODES, getCollection } from '../records/collections';
+import { ASSIGNMENTS, COMMAND_WORKSHEET_CODES, getCollection } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { compareBySequence, readText, type IncidentRecord } from '../records/record';
 import type { WorksheetCode } from '../template';
@@ -39,7 +39,7 @@ const DEFAULT_COLUMNS: AssignmentColumns = {
 };
 
 export function getAssignmentsCollection(templateCode: WorksheetCode): string {
-  return templateCode === 'CW-L' ? TEAMS_COLLECTION : getCollection(templateCode, 'assignments');
+  return templateCode === 'CW-L' ? TEAMS_COLLECTION : getCollection(templateCode, ASSIGNMENTS);
 }
 
 export const ASSIGNMENT_COLLECTIONS = COMMAND_WORKSHEET_CODES.map(getAssignmentsCollection);

@@ -5,6 +5,8 @@ import { foldSearchText } from './foldText';
 interface WorksheetTarget {
   templateCode: WorksheetCode;
   targetFieldId?: string;
+  /** Set for text that the worksheet only prints, and the Board shows. */
+  boardTab?: 'units' | 'timeline';
 }
 
 export interface ChecklistTarget {

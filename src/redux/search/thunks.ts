@@ -1,3 +1,4 @@
+import { getAttachedDocuments } from '../../domain/board/attachedTables';
 import type { IncidentSummary } from '../../domain/incident';
 import type { PeriodRecord } from '../../domain/periodContent';
 import { getRunDocuments, getValueDocuments } from '../../domain/search/entryDocuments';
@@ -16,6 +17,7 @@ function getPeriodDocuments(record: PeriodRecord): SearchDocument[] {
   const { period } = record;
   return [
     ...WORKSHEET_CODES.flatMap(code => getValueDocuments(getWorksheetTemplate(code), record)),
+    ...WORKSHEET_CODES.flatMap(code => getAttachedDocuments(code, record, getWorksheetTemplate)),
     ...CHECKLIST_ROLES.flatMap(role => getRunDocuments(getChecklistTemplate(role), record)),
     ...(period.completedBy
       ? [createDocument(period.completedBy, 'Completed by', null, period)]

@@ -43,6 +43,8 @@ export function useOpenResult(
       Keyboard.dismiss();
       if (target && 'incidentId' in target) {
         openIncident(navigation, target.incidentId);
+      } else if (target && 'boardTab' in target && period) {
+        navigation.navigate('Board', { incidentId: period.incidentId, tab: target.boardTab });
       } else if (target) {
         openForm(navigation, target, period?.id ?? defaultPeriodId, terms);
       } else if (period) {

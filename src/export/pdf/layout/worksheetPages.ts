@@ -1,3 +1,4 @@
+import { getAttachedTables } from '../../../domain/board/attachedTables';
 import { getContinuationTables, getOverflowNote } from '../../../domain/fields/continuationTables';
 import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../domain/paper';
@@ -30,9 +31,10 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
     overlay.addText(table.overflowNote, getOverflowNote(table, values) ?? '');
   }
 
-  const addedRowTables = getContinuationTables(template, values, periodContext).flatMap(
-    createAddedRowTables,
-  );
+  const addedRowTables = [
+    ...getContinuationTables(template, values, periodContext),
+    ...getAttachedTables(form.code, values, periodContext, getWorksheetTemplate),
+  ].flatMap(createAddedRowTables);
   const tables = [...overlay.getOverflowTables(), ...addedRowTables];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
 }

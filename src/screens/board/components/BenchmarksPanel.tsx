@@ -4,7 +4,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import StampTile from '../../../components/StampTile';
 import TimeCorrectionSheet from '../../../components/timeline/TimeCorrectionSheet';
 import { Button, SectionLabel, TileGrid } from '../../../components/ui';
-import { findStamp, formatStamp, getStampSections, isEvacuationField, stampField } from '../../../domain/board/benchmarks';
+import {
+  findStamp,
+  formatStamp,
+  getStampSections,
+  isEvacuationField,
+  stampField,
+} from '../../../domain/board/benchmarks';
 import { getBoardTarget } from '../../../domain/board/kinds';
 import { FIELD_VALUE_KEY } from '../../../domain/records/collections';
 import { readTime } from '../../../domain/records/record';
@@ -39,7 +45,11 @@ export default function BenchmarksPanel({ hasWorksheetButton, ...board }: Props)
       setCorrectedField(field);
     } else {
       // Text that is not a time, such as "approx 14:35", is edited where it was typed.
-      navigation.navigate('Worksheet', { periodId: stamp.periodId, templateCode, targetFieldId: field.id });
+      navigation.navigate('Worksheet', {
+        periodId: stamp.periodId,
+        templateCode,
+        targetFieldId: field.id,
+      });
     }
   }
 
@@ -70,7 +80,9 @@ export default function BenchmarksPanel({ hasWorksheetButton, ...board }: Props)
           onClose={() => setCorrectedField(null)}
         />
       )}
-      {isOfferingPar && <ParOfferDialog {...board} trigger="Evacuation" onClose={() => setIsOfferingPar(false)} />}
+      {isOfferingPar && (
+        <ParOfferDialog {...board} trigger="Evacuation" onClose={() => setIsOfferingPar(false)} />
+      )}
     </ScrollView>
   );
 }
@@ -82,7 +94,7 @@ export function WorksheetButton({ incident }: Pick<BoardProps, 'incident'>): Rea
     <Button
       label={`Open ${target.templateCode}`}
       trailingIcon="chevronRight"
-      variant="tinted"
+      variant="card"
       isCompact
       onPress={() => navigation.navigate('Worksheet', target)}
     />

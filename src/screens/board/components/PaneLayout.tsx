@@ -53,7 +53,7 @@ export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
                 <Button
                   label="Add units"
                   icon="plus"
-                  variant="tinted"
+                  variant="card"
                   isCompact
                   onPress={openAddUnits}
                 />
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.mainButton,
     paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
   },
 });

@@ -3,8 +3,8 @@ import { ConfirmDialog, showToast } from '../../../components/ui';
 import { useParControls, type BoardProps } from '../useBoardEdits';
 
 const MESSAGES = {
-  'Strategy change': 'The strategy is now defensive. Confirm that every crew is out and whole.',
-  Evacuation: 'An evacuation is ordered. Confirm that every crew is out and whole.',
+  'Strategy change': 'The strategy is now defensive. Confirm that every member is accounted for.',
+  Evacuation: 'An evacuation is ordered. Confirm that every member is accounted for.',
 };
 
 interface Props extends BoardProps {

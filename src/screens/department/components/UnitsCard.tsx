@@ -2,12 +2,17 @@ import { useState, type ReactElement } from 'react';
 import DraftSheet from '../../../components/DraftSheet';
 import Icon from '../../../components/icons/Icon';
 import { AppText, Button, Card, TileGrid, Touchable } from '../../../components/ui';
-import { addSavedUnits, findByName, putItem, removeSavedUnit, type SavedUnit } from '../../../domain/department';
+import {
+  addSavedUnits,
+  findByName,
+  putItem,
+  removeSavedUnit,
+  type SavedUnit,
+} from '../../../domain/department';
 import { parseCount } from '../../../domain/fields/count';
 import { UNKNOWN_TEXT } from '../../../domain/formulas/quantity';
 import { collapseSpaces, getNameLengthError } from '../../../domain/roster/unitNames';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
-import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 import { useDepartment } from '../useDepartment';
@@ -19,7 +24,12 @@ export default function UnitsCard(): ReactElement {
   const [editedUnit, setEditedUnit] = useState<SavedUnit | null>(null);
 
   function addUnits(names: string[]): void {
-    saveDepartment(addSavedUnits(department, names.map(name => ({ name, crewCount: null }))));
+    saveDepartment(
+      addSavedUnits(
+        department,
+        names.map(name => ({ name, crewCount: null })),
+      ),
+    );
   }
 
   return (
@@ -39,7 +49,7 @@ export default function UnitsCard(): ReactElement {
               onPress={() => setEditedUnit(unit)}
               style={styles.tile}
             >
-              <AppText variant="subheading" numberOfLines={2} style={commonStyles.fill}>
+              <AppText variant="subheading" numberOfLines={2} style={styles.name}>
                 {unit.name}
               </AppText>
               <Icon name="users" size={15} />
@@ -60,7 +70,10 @@ function SavedUnitSheet({ unit, onClose }: { unit: SavedUnit; onClose: () => voi
   const { clearDraft } = useStoredDraft(draftKey, initialDraft);
 
   function getNameError(name: string): string | undefined {
-    const otherUnit = findByName(department.units.filter(({ id }) => id !== unit.id), name);
+    const otherUnit = findByName(
+      department.units.filter(({ id }) => id !== unit.id),
+      name,
+    );
     if (otherUnit) {
       return `${otherUnit.name} is already saved`;
     }
@@ -68,7 +81,11 @@ function SavedUnitSheet({ unit, onClose }: { unit: SavedUnit; onClose: () => voi
   }
 
   function saveUnit({ name, crew }: typeof initialDraft): void {
-    const savedUnit = { id: unit.id, name: collapseSpaces(name), crewCount: parseCount(crew) || null };
+    const savedUnit = {
+      id: unit.id,
+      name: collapseSpaces(name),
+      crewCount: parseCount(crew) || null,
+    };
     saveDepartment({ units: putItem(department.units, savedUnit) });
   }
 
@@ -86,11 +103,19 @@ function SavedUnitSheet({ unit, onClose }: { unit: SavedUnit; onClose: () => voi
       initialDraft={initialDraft}
       fields={[
         { name: 'name', label: 'Unit' },
-        { name: 'crew', label: 'Usual crew', keyboardType: 'number-pad', autoFocus: unit.crewCount === null },
+        {
+          name: 'crew',
+          label: 'Usual crew',
+          keyboardType: 'number-pad',
+          autoFocus: unit.crewCount === null,
+        },
       ]}
       validateDraft={({ name, crew }) => ({
         name: getNameError(name),
-        crew: crew.trim() && parseCount(crew) === null ? 'Enter a whole number, or leave it blank' : undefined,
+        crew:
+          crew.trim() && parseCount(crew) === null
+            ? 'Enter a whole number, or leave it blank'
+            : undefined,
       })}
       onSubmit={saveUnit}
       onClose={onClose}
@@ -101,6 +126,7 @@ function SavedUnitSheet({ unit, onClose }: { unit: SavedUnit; onClose: () => voi
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  name: { flex: 1, minWidth: 0 },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Icon from '../../../components/icons/Icon';
 import PeriodRangeText from '../../../components/period/PeriodRangeText';
 import { AppText, Badge, Divider, Touchable } from '../../../components/ui';
-import type { IncidentSummary } from '../../../domain/incident';
+import type { IncidentAlerts, IncidentSummary } from '../../../domain/incident';
 import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
 import { formatCount } from '../../../domain/plural';
-import { formatRecentTime } from '../../../domain/timestamp';
+import { getMissingHeadline, getMissingUnitsText } from '../../../domain/rollCall/missingMembers';
 import { useLayout } from '../../../hooks/useLayout';
 import { getCardStyle } from '../../../theme/cardStyle';
+import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
@@ -19,6 +21,12 @@ const PHASE_BADGES: Record<PeriodPhase, { text: string; tone: Tone }> = {
   ended: { text: 'ended', tone: 'neutral' },
 };
 
+/** The most urgent first. */
+function getAlertLabels({ openMaydayCount, missingUnits }: IncidentAlerts): string[] {
+  const maydayLabel = openMaydayCount === 1 ? 'Mayday' : formatCount(openMaydayCount, 'Mayday');
+  return [openMaydayCount > 0 ? maydayLabel : '', getMissingHeadline(missingUnits)].filter(Boolean);
+}
+
 interface Props {
   incident: IncidentSummary;
   nowMs: number;
@@ -28,9 +36,9 @@ interface Props {
 
 export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
   const styles = useStyles();
-  const { latestPeriod } = incident;
-  const badge = PHASE_BADGES[getPeriodProgress(latestPeriod, nowMs).phase];
-  const editTime = formatRecentTime(incident.updatedAt, nowMs);
+  const { latestPeriod, alerts } = incident;
+  const phaseBadge = PHASE_BADGES[getPeriodProgress(latestPeriod, nowMs).phase];
+  const alertLabels = getAlertLabels(alerts);
   const hasLargeText = useLayout().fontScale > MAX_BAR_FONT_SCALE;
   return (
     <Touchable
@@ -40,51 +48,45 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
       style={styles.card}
     >
       <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <AppText
-            variant="heading"
-            numberOfLines={3}
-            style={[styles.name, hasLargeText && styles.fullWidth]}
-          >
+        <View style={[styles.titles, hasLargeText && styles.fullWidth]}>
+          <AppText variant="heading" numberOfLines={3}>
             {incident.name}
           </AppText>
-          <Badge label={`OP ${latestPeriod.index} ${badge.text}`} tone={badge.tone} />
+          <AppText variant="caption" color="textSecondary">
+            {`${incident.number ?? 'No number'} · ${formatCount(incident.periodCount, 'OP')}`}
+          </AppText>
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {`${incident.number ?? 'No number'} · edited ${editTime}`}
-        </AppText>
+        {alertLabels.map(label => (
+          <Badge key={label} label={label} isAlert />
+        ))}
+        {alertLabels.length === 0 && (
+          <Badge label={`OP ${latestPeriod.index} ${phaseBadge.text}`} tone={phaseBadge.tone} />
+        )}
       </View>
+      {alerts.missingUnits.length > 0 && (
+        <View style={styles.missingUnits}>
+          <Icon name="alert" size={18} color="danger" />
+          <AppText variant="subheading" color="danger" numberOfLines={4} style={commonStyles.fill}>
+            {getMissingUnitsText(alerts.missingUnits)}
+          </AppText>
+        </View>
+      )}
       <Divider />
-      <View style={styles.periodSummary}>
-        <View style={[styles.latestPeriod, hasLargeText && styles.fullWidth]}>
-          <AppText variant="caption" color="textSecondary">
-            Current period
-          </AppText>
-          <PeriodRangeText range={latestPeriod} />
-        </View>
-        <View style={styles.periodCount}>
-          <AppText variant="caption" color="textSecondary">
-            On file
-          </AppText>
-          <AppText>{formatCount(incident.periodCount, 'OP')}</AppText>
-        </View>
-      </View>
+      <PeriodRangeText prefix={`OP ${latestPeriod.index} ·`} range={latestPeriod} />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
   card: { ...getCardStyle(theme), flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  header: { flexGrow: 1 },
-  titleRow: {
+  header: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.xs,
   },
-  name: { flexGrow: 1, flexBasis: '50%' },
-  periodSummary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  latestPeriod: { flexGrow: 1, flexBasis: '72%' },
+  titles: { flexGrow: 1, flexBasis: '45%' },
   fullWidth: { flexBasis: '100%' },
-  periodCount: { alignItems: 'flex-end' },
+  missingUnits: { flexDirection: 'row', gap: spacing.sm },
 }));

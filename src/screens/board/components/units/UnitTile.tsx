@@ -5,7 +5,6 @@ import { AppText, Touchable } from '../../../../components/ui';
 import { UNKNOWN_TEXT } from '../../../../domain/formulas/quantity';
 import { MS_PER_MINUTE, type Timestamp } from '../../../../domain/timestamp';
 import { useHasPassed, useNow } from '../../../../hooks/useNow';
-import { commonStyles } from '../../../../theme/commonStyles';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import type { ColorName } from '../../../../theme/themes';
@@ -24,7 +23,7 @@ function UnitTile(props: Props): ReactElement {
   return (
     <Touchable onPress={() => onPress(unitId)} style={[styles.tile, tone && styles[tone]]}>
       <View style={styles.line}>
-        <AppText variant="heading" color={tone} numberOfLines={2} style={commonStyles.fill}>
+        <AppText variant="heading" color={tone} numberOfLines={2} style={styles.text}>
           {name}
         </AppText>
         <View role="img" aria-label="crew">
@@ -35,7 +34,12 @@ function UnitTile(props: Props): ReactElement {
         </AppText>
       </View>
       <View style={styles.line}>
-        <AppText variant="caption" color={tone ?? 'textSecondary'} numberOfLines={1} style={commonStyles.fill}>
+        <AppText
+          variant="caption"
+          color={tone ?? 'textSecondary'}
+          numberOfLines={1}
+          style={styles.text}
+        >
           {caption}
         </AppText>
         {isPastWorkPeriod && (
@@ -73,5 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   warning: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   danger: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+  text: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -58,7 +58,11 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
         )}
         <TileGrid columnCount={columnCount}>
           {placements.map(placement => (
-            <UnitTile key={placement.unit.id} {...getTileContent(board, placement)} onPress={setMovedUnitId} />
+            <UnitTile
+              key={placement.unit.id}
+              {...getTileContent(board, placement)}
+              onPress={setMovedUnitId}
+            />
           ))}
         </TileGrid>
       </View>
@@ -72,7 +76,7 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
         title="No units yet"
         message="Add them as they arrive, then tap one to assign it. Each move is saved with its time."
       >
-        <Button label="Add the first units" icon="plus" variant="tinted" onPress={onAddUnits} />
+        <Button label="Add the first units" icon="plus" onPress={onAddUnits} />
       </EmptyState>
     );
   }
@@ -85,8 +89,12 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
         contentContainerStyle={styles.content}
         renderItem={({ item }) => renderLine(item)}
       />
-      {movedPlacement && <MoveSheet {...board} placement={movedPlacement} onClose={() => setMovedUnitId(null)} />}
-      {editedDivision !== null && <DivisionSheet {...board} name={editedDivision} onClose={() => setEditedDivision(null)} />}
+      {movedPlacement && (
+        <MoveSheet {...board} placement={movedPlacement} onClose={() => setMovedUnitId(null)} />
+      )}
+      {editedDivision !== null && (
+        <DivisionSheet {...board} name={editedDivision} onClose={() => setEditedDivision(null)} />
+      )}
     </>
   );
 }
