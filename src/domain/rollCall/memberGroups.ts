@@ -34,7 +34,6 @@ export function getMemberGroups(data: IncidentData, { members }: Round): MemberG
     status === 'unanswered' && expectedCount !== null && !missingUnitIds.has(unitId);
 
   const assigned = members.filter(member => !member.wasShort && member.division !== '');
-  const unassigned = members.filter(member => !member.wasShort && member.division === '');
   const divisions = Array.from(
     groupItems(assigned, member => getUnitKey(member.division)),
     ([key, divisionMembers]): MemberGroup => {
@@ -48,13 +47,16 @@ export function getMemberGroups(data: IncidentData, { members }: Round): MemberG
         confirmableMembers: divisionMembers.filter(isConfirmable),
       };
     },
-  );
+    // A heading over one unit would only repeat that unit's location.
+  ).filter(group => group.members.length > 1 || group.supervisor !== '');
+  const groupedMembers = new Set(divisions.flatMap(group => group.members));
+  const others = members.filter(member => !member.wasShort && !groupedMembers.has(member));
   return [
     createPlainGroup(
       'Short at an earlier PAR',
       members.filter(member => member.wasShort),
     ),
     ...divisions,
-    createPlainGroup(unassigned.length < members.length ? 'Not assigned' : '', unassigned),
+    createPlainGroup(others.length < members.length ? 'Other units' : '', others),
   ].filter(group => group.members.length > 0);
 }

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../../App';
 import { flushChanges } from '../../../src/redux/records/editThunks';
+import { openPeriod } from '../../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { openStore } from '../../../src/screens/recovery/openStore';
 import { DamagedDatabaseError, NewerDatabaseError } from '../../../src/storage/errors';
@@ -40,6 +41,7 @@ it('keeps unsaved changes when the app is remounted in the same runtime', async 
   services.database.openRepository.mockResolvedValue(services.repository);
   const store = await openStore(services);
   services.repository.failWrites();
+  await store.dispatch(openPeriod(periodId));
   store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '410 Dock Street' }));
   await store.dispatch(flushChanges());
   services.repository.stopFailing();

@@ -35,10 +35,12 @@ export default function MissingUnitsCard({ units, ...ids }: Props): ReactElement
             <Icon name="alert" size={22} color="onFill" strokeWidth={2.2} />
             <View style={commonStyles.fill}>
               <AppText variant="heading" color="onFill">
-                {`${unit.name}: ${unit.missingCount ? getMissingHeadline([unit]) : 'not answered'}`}
+                {unit.name}
               </AppText>
-              <AppText variant="caption" color="onFill">
-                {unit.location || 'No assignment'}
+              <AppText variant="subheading" color="onFill">
+                {[unit.missingCount ? getMissingHeadline([unit]) : 'Not answered', unit.location]
+                  .filter(Boolean)
+                  .join(' · ')}
               </AppText>
             </View>
           </View>
