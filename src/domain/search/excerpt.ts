@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { foldSearchText } from './foldText';
 import { getSpellings } from './query';
 
@@ -28,11 +29,14 @@ interface FoldedSegments {
   endOffsets: number[];
 }
 
+/** Each keystroke folds every character of each visible result. */
+const foldCharacter = memoize(foldSearchText);
+
 function foldSegments(segments: readonly string[]): FoldedSegments {
   let foldedText = '';
   const endOffsets: number[] = [];
   for (const segment of segments) {
-    foldedText += foldSearchText(segment);
+    foldedText += segment.length === 1 ? foldCharacter(segment) : foldSearchText(segment);
     endOffsets.push(foldedText.length);
   }
   return { foldedText, endOffsets };

@@ -12,11 +12,12 @@ import {
   updatePeriod,
 } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/records/editThunks';
+import { openPeriod } from '../../../src/redux/records/loadThunks';
 import { readEntryDocuments } from '../../../src/redux/search/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { NIGHT_PERIOD } from '../support/storeFixture';
+import { launchStore, NIGHT_PERIOD } from '../support/storeFixture';
 
 const [task] = getChecklistTemplate('SOFR').tasks;
 
@@ -31,8 +32,10 @@ async function createSearchFixture() {
     dispatch,
     runKey: { periodId: fixture.periodId, role: 'SOFR' },
     readDocuments: (incidentId = fixture.incidentId) => dispatch(readEntryDocuments(incidentId)),
-    setAddress: (text, periodId = fixture.periodId) =>
-      dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': text })),
+    setAddress: async (text, periodId = fixture.periodId) => {
+      await dispatch(openPeriod(periodId));
+      dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': text }));
+    },
   };
 }
 
@@ -50,8 +53,8 @@ async function createTwoIncidentFixture() {
   const flood = await fixture.dispatch(
     createIncident('flood', { name: 'Flood', number: null }, NIGHT_PERIOD),
   );
-  fixture.setAddress('River Road', flood.currentPeriodId);
-  fixture.setAddress('Dock Street');
+  await fixture.setAddress('River Road', flood.currentPeriodId);
+  await fixture.setAddress('Dock Street');
   return fixture;
 }
 
@@ -59,7 +62,7 @@ describe('worksheet values', () => {
   it('names the period, form and field of a value typed a moment ago', async () => {
     const { setAddress, readDocuments } = await createSearchFixture();
 
-    setAddress('Dock Street');
+    await setAddress('Dock Street');
 
     expect(await readDocuments()).toMatchObject([
       { text: 'Dock Street', location: 'CW-F · Address', period: { index: 1 } },
@@ -70,7 +73,7 @@ describe('worksheet values', () => {
     const { services, setAddress, readDocuments } = await createSearchFixture();
     services.repository.failWrites();
 
-    setAddress('Dock Street');
+    await setAddress('Dock Street');
 
     expect(await readDocuments()).toMatchObject([{ text: 'Dock Street' }]);
   });
@@ -138,8 +141,8 @@ describe('scope', () => {
     const { dispatch, incidentId, setAddress, readDocuments } = await createSearchFixture();
     await dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
 
-    setAddress('Dock Street');
-    setAddress('Pier 4', 'period-2');
+    await setAddress('Dock Street');
+    await setAddress('Pier 4', 'period-2');
 
     expect(await readDocuments()).toMatchObject([{ text: 'Pier 4' }, { text: 'Dock Street' }]);
   });
@@ -147,7 +150,7 @@ describe('scope', () => {
   it('excludes a deleted period', async () => {
     const { dispatch, incidentId, setAddress, readDocuments } = await createSearchFixture();
     await dispatch(startNextPeriod(incidentId, 'period-2', NIGHT_PERIOD));
-    setAddress('Pier 4', 'period-2');
+    await setAddress('Pier 4', 'period-2');
 
     await dispatch(deletePeriod('period-2'));
 
@@ -172,25 +175,24 @@ describe('all of 45 incidents', () => {
 
   beforeEach(async () => {
     fixture = await createSearchFixture();
-    fixture.setAddress(fixture.incidentId);
+    await fixture.setAddress(fixture.incidentId);
     for (let index = 1; index < 45; index++) {
       jest.setSystemTime(Date.now() + 60_000);
       const incident = await fixture.dispatch(
         createIncident(`flood-${index}`, { name: 'Flood', number: null }, NIGHT_PERIOD),
       );
-      fixture.setAddress(incident.id, incident.currentPeriodId);
+      await fixture.setAddress(incident.id, incident.currentPeriodId);
     }
     await fixture.dispatch(flushChanges());
   });
 
   it('are read in batches of at most 20 periods', async () => {
-    const listPeriodText = jest.spyOn(fixture.services.repository, 'listPeriodText');
+    const { dispatch } = await launchStore(fixture.services);
+    const readValues = jest.spyOn(fixture.services.repository, 'readValues');
 
-    await fixture.readDocuments(null);
+    await dispatch(readEntryDocuments(null));
 
-    expect(listPeriodText.mock.calls.map(([incidentIds]) => incidentIds.length)).toEqual([
-      20, 20, 5,
-    ]);
+    expect(readValues.mock.calls.map(([incidentIds]) => incidentIds.length)).toEqual([20, 20, 5]);
   });
 
   it('are indexed in the order of the incident list', async () => {
