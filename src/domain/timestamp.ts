@@ -51,8 +51,9 @@ export function formatDate(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('YYYY-MM-DD');
 }
 
+/** Returns `HH:mm`. Search formats every stored time, for which `moment` is too slow. */
 export function formatTime(timestamp: Timestamp): string {
-  return moment.parseZone(timestamp).format('HH:mm');
+  return timestamp.slice(11, 16);
 }
 
 /** The time for a timestamp of today, otherwise the date. Both are in the device's time zone. */
