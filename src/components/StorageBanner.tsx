@@ -3,7 +3,7 @@ import { useHasSaveFailed } from '../hooks/useSaveStatus';
 import { selectIsDatabaseDamaged } from '../redux/database/selectors';
 import { useAppSelector } from '../redux/hooks';
 import { RecoveryContext } from './RecoveryContext';
-import ScreenBanner from './ui/ScreenBanner';
+import { ScreenBanner } from './ui';
 
 /** Reports failing writes on the screens whose top bar has no save status. */
 export default function StorageBanner(): ReactElement | null {

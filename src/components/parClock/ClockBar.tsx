@@ -7,9 +7,7 @@ import { radius, sizes, spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import Icon from '../icons/Icon';
-import AppText from '../ui/AppText';
-import ScreenRow from '../ui/ScreenRow';
-import Touchable from '../ui/Touchable';
+import { AppText, ScreenRow, Touchable } from '../ui';
 
 const TEXT_COLORS: Record<Countdown['phase'], ColorName> = {
   running: 'accent',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, sizes, spacing } from '../../theme/metrics';
@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
+import { ScreenRow } from './Screen';
 import Touchable from './Touchable';
 
 /** The action wraps to its own line when the text would be narrower than this. */
@@ -64,6 +65,16 @@ export default function Banner(props: Props): ReactElement {
         </Touchable>
       )}
     </View>
+  );
+}
+
+type ScreenBannerProps = ComponentProps<typeof Banner>;
+
+export function ScreenBanner(props: ScreenBannerProps): ReactElement {
+  return (
+    <ScreenRow>
+      <Banner {...props} />
+    </ScreenRow>
   );
 }
 

@@ -67,6 +67,24 @@ export default function ConfirmDialog(props: Props): ReactElement {
   );
 }
 
+interface DiscardDialogProps {
+  onDiscard: () => void;
+  onClose: () => void;
+}
+
+export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): ReactElement {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl },
   texts: { gap: spacing.sm },

@@ -5,6 +5,7 @@ import { sizes, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/themes';
 import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
+import Button from './Button';
 import IconTile from './IconTile';
 
 /** In dp. In a shorter view the text and buttons need the room. */
@@ -39,6 +40,20 @@ export default function EmptyState({ icon, tone, title, message, children }: Pro
       )}
       <View style={styles.actions}>{children}</View>
     </ScrollView>
+  );
+}
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState icon="alert" tone="danger" title={title} message={message}>
+      <Button label="Try again" icon="repeat" onPress={onRetry} />
+    </EmptyState>
   );
 }
 

@@ -12,7 +12,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { useDoubleTapGuard } from './DoubleTapGuard';
-import Portal from './Portal';
+import { Portal } from './OverlayHost';
 
 const ENTRY_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 const ENTRY_DISTANCE = 32;

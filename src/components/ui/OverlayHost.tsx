@@ -1,5 +1,14 @@
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 
 interface OverlayRegistry {
@@ -48,4 +57,30 @@ export default function OverlayHost({ children }: Props): ReactElement {
       ))}
     </OverlayContext>
   );
+}
+
+interface PortalProps {
+  children: ReactNode;
+}
+
+/**
+ * Renders `children` in the OverlayHost, which is outside the navigator's contexts. PortalProps arrive
+ * there one commit late, so the state of a text input must live inside `children`.
+ */
+export function Portal({ children }: PortalProps): null {
+  const id = useId();
+  const registry = useContext(OverlayContext);
+  if (!registry) {
+    throw new Error('Portal was rendered outside an OverlayHost');
+  }
+
+  // This runs before the host mounts `children`, so an input among them can still take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  useLayoutEffect(() => registry.setOverlay(id, children), [registry, id, children]);
+  useLayoutEffect(() => () => registry.removeOverlay(id), [registry, id]);
+
+  return null;
 }

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RowWidthContext } from './RowWidthContext';
+import { spacing } from '../../theme/metrics';
 import ScreenGradient from './ScreenGradient';
+
+/** Whether a ScreenRow is a centered column, spans a tablet, or shares one line with others. */
+export const RowWidthContext = createContext<'column' | 'full' | 'shared'>('column');
 
 interface Props {
   /** Makes banners and tabs span a tablet, to match a grid beneath them. */
@@ -26,6 +29,20 @@ export default function Screen({ isFullWidth = false, children }: Props): ReactE
   );
 }
 
+interface ScreenRowProps {
+  children: ReactNode;
+}
+
+/** A row beneath the top bar, as wide as its screen's content. */
+export function ScreenRow({ children }: ScreenRowProps): ReactElement {
+  const styles = useStyles();
+  const rowWidth = useContext(RowWidthContext);
+  return <View style={[commonStyles.screenRow, styles[rowWidth]]}>{children}</View>;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  column: commonStyles.column,
+  full: {},
+  shared: { flex: 1, paddingHorizontal: spacing.xs },
 }));

@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
-import ScreenRow from './ScreenRow';
+import { ScreenRow } from './Screen';
 import Touchable from './Touchable';
 
 interface Props<Value extends string> {

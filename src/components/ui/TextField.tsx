@@ -1,18 +1,22 @@
 import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
-import type { StyleProp, TextInputProps, TextStyle, ViewStyle } from 'react-native';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { countCharacters } from '../../domain/incidentValidation';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/metrics';
+import { radius, sizes, spacing } from '../../theme/metrics';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import { useDoubleTapGuard } from './DoubleTapGuard';
-import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
 import { FocusedFieldContext } from './FormScrollView';
-import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -81,6 +85,32 @@ export default function TextField(props: Props): ReactElement {
     </View>
   );
 }
+
+interface FieldLabelProps {
+  children: string;
+}
+
+export function FieldLabel({ children }: FieldLabelProps): ReactElement {
+  return (
+    <AppText variant="label" color="textSecondary">
+      {children}
+    </AppText>
+  );
+}
+
+/** The box that text inputs and picker buttons share. */
+export const useFieldBoxStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    minHeight: sizes.touchTarget,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.accent, backgroundColor: colors.fieldFocused },
+  invalid: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+}));
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.sm },

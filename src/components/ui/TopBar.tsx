@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
+import type { ColorName } from '../../theme/themes';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
-import BarCaption from './BarCaption';
 import IconButton from './IconButton';
 
 const BACK_BUTTONS = {
@@ -50,6 +50,31 @@ export default function TopBar(props: Props): ReactElement {
   );
 }
 
+interface BarCaptionProps {
+  color?: ColorName;
+  /** Whether this caption gives way when its row is too narrow. */
+  isShrinkable?: boolean;
+  children: string;
+}
+
+/** One line of small text in a top bar. */
+export function BarCaption(props: BarCaptionProps): ReactElement {
+  const { color = 'textSecondary', isShrinkable, children } = props;
+  return (
+    <AppText
+      variant="caption"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={isShrinkable ? styles.shrinkable : styles.fixed}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   indented: { paddingLeft: spacing.xs },
+  shrinkable: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
 });

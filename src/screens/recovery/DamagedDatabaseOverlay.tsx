@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Portal from '../../components/ui/Portal';
+import { Portal } from '../../components/ui';
 import { useBackPress } from '../../hooks/useBackPress';
 import DamagedDatabaseScreen from './DamagedDatabaseScreen';
 

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import EmptyState from '../../components/ui/EmptyState';
-import ErrorState from '../../components/ui/ErrorState';
-import Screen from '../../components/ui/Screen';
+import { EmptyState, ErrorState, Screen } from '../../components/ui';
 import { DamagedDatabaseError, MigrationError, NewerDatabaseError } from '../../storage/errors';
 import DamagedDatabaseScreen from './DamagedDatabaseScreen';
 

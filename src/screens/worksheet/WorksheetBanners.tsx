@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PeriodBanners from '../../components/period/PeriodBanners';
-import ScreenBanner from '../../components/ui/ScreenBanner';
+import { ScreenBanner } from '../../components/ui';
 import type { WorksheetCode } from '../../domain/template';
 import { useLayout } from '../../hooks/useLayout';
 import { useHasSaveFailed } from '../../hooks/useSaveStatus';
