@@ -13,9 +13,7 @@ import { sizes, spacing } from '../../theme/metrics';
 import { PeriodLoadState } from '../period/PeriodLoader';
 import { useOpenPeriod } from '../period/useOpenPeriod';
 import { AppText, Button, Chip, Sheet, showToast, TextField } from '../ui';
-import { useLogDraft } from './useLogDraft';
-
-export const LOG_INPUT_LABEL = 'Log an event or decision';
+import { LOG_INPUT_LABEL, useLogDraft } from './useLogDraft';
 
 interface Props {
   incidentId: string;

@@ -9,6 +9,8 @@ import { selectPeriod } from '../../redux/incidents/selectors';
 import { flushChanges } from '../../redux/records/editThunks';
 import { warnIfTooLong } from '../warnIfTooLong';
 
+export const LOG_INPUT_LABEL = 'Log an event or decision';
+
 /** Long enough for a radio exchange in mid-sentence. Later typing is another event. */
 export const IDLE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
 

@@ -21,15 +21,21 @@ export function getDefaultOfficerName(
   return role === 'IC' ? (run?.inheritedName ?? period.completedBy) : null;
 }
 
+export function applyDefaultName(
+  officers: readonly OfficerTerm[] | undefined,
+  defaultName: string | null,
+): OfficerTerm[] {
+  const [first = UNNAMED_OFFICER, ...reliefs] = officers ?? [];
+  return [{ ...first, officerName: first.officerName ?? defaultName }, ...reliefs];
+}
+
 /** Returns the period's officers in the order of relief, as they show and print. Never empty. */
 export function getOfficers(
   run: ChecklistRun | undefined,
   period: PeriodInput,
   role: ChecklistRole,
 ): OfficerTerm[] {
-  const [first = UNNAMED_OFFICER, ...reliefs] = run?.officers ?? [];
-  const officerName = first.officerName ?? getDefaultOfficerName(run, period, role);
-  return [{ ...first, officerName }, ...reliefs];
+  return applyDefaultName(run?.officers, getDefaultOfficerName(run, period, role));
 }
 
 /** Returns what the header of a checklist prints for all of its `officers`. */

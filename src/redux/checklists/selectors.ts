@@ -1,6 +1,14 @@
-import type { ActivityLogEntry, ChecklistRun, TaskCheck } from '../../domain/checklist';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { applyDefaultName, getDefaultOfficerName } from '../../domain/activityLog/officers';
+import type {
+  ActivityLogEntry,
+  ChecklistRun,
+  OfficerTerm,
+  TaskCheck,
+} from '../../domain/checklist';
 import type { ChecklistRole } from '../../domain/template';
 import { getChecklistRun, type RunKey } from '../../domain/records/checklistRecords';
+import { selectPeriod } from '../incidents/selectors';
 import { selectDataOfPeriod } from '../records/selectors';
 import type { RootState } from '../store';
 
@@ -19,6 +27,21 @@ export function selectTaskCheck(
   taskId: string,
 ): TaskCheck | undefined {
   return selectRun(state, runKey)?.checks[taskId];
+}
+
+const resolveOfficers = weakMapMemoize(applyDefaultName);
+
+export function selectDefaultOfficerName(state: RootState, runKey: RunKey): string | null {
+  const period = selectPeriod(state, runKey.periodId);
+  return period ? getDefaultOfficerName(selectRun(state, runKey), period, runKey.role) : null;
+}
+
+/** In the order of relief, and never empty. The result keeps its identity as the log grows. */
+export function selectOfficers(state: RootState, runKey: RunKey): readonly OfficerTerm[] {
+  return resolveOfficers(
+    selectRun(state, runKey)?.officers,
+    selectDefaultOfficerName(state, runKey),
+  );
 }
 
 export function selectLog(state: RootState, runKey: RunKey): readonly ActivityLogEntry[] {

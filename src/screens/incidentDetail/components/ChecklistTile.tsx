@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText, FormIcon, ProgressBar, Touchable } from '../../../components/ui';
-import { getCheckedCount } from '../../../domain/activityLog/progress';
+import { countTasks } from '../../../domain/activityLog/tasks';
 import type { ChecklistRole } from '../../../domain/template';
 import { selectRun } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -20,10 +21,11 @@ interface Props {
 export default function ChecklistTile({ periodId, checklistRole, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { shortTitle, tasks } = getChecklistTemplate(checklistRole);
-  const checkedCount = useAppSelector(state =>
-    getCheckedCount(tasks, selectRun(state, { periodId, role: checklistRole })),
+  const { checkedCount, totalCount } = useAppSelector(
+    state => countTasks(tasks, selectRun(state, { periodId, role: checklistRole })),
+    shallowEqual,
   );
-  const countText = `${checkedCount}/${tasks.length}`;
+  const countText = `${checkedCount}/${totalCount}`;
   return (
     <Touchable
       aria-label={`${shortTitle}, ${countText} done`}
@@ -34,7 +36,10 @@ export default function ChecklistTile({ periodId, checklistRole, onPress }: Prop
       <View style={styles.details}>
         <AppText variant="heading">{shortTitle}</AppText>
         <View style={styles.progress}>
-          <ProgressBar fraction={checkedCount / tasks.length} style={commonStyles.fill} />
+          <ProgressBar
+            fraction={totalCount && checkedCount / totalCount}
+            style={commonStyles.fill}
+          />
           <AppText color="textSecondary" style={styles.count}>
             {countText}
           </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardInset } from '../../hooks/useKeyboardInset';
-import { useLayout } from '../../hooks/useLayout';
+import { useKeyboardInset } from '../../../hooks/useKeyboardInset';
+import { useLayout } from '../../../hooks/useLayout';
 
 interface Props {
   isEnabled?: boolean;

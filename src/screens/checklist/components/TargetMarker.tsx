@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Highlight from '../../components/ui/Highlight';
-import { radius, spacing } from '../../theme/metrics';
+import { Highlight } from '../../../components/ui';
+import { radius, spacing } from '../../../theme/metrics';
 
 interface Props {
   /** Called after the first layout only, so that a later edit does not scroll the list. */

@@ -1,15 +1,14 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useLogDraft } from '../../../components/log/useLogDraft';
 import { EmptyState } from '../../../components/ui';
 import { getLogLines } from '../../../domain/activityLog/logLines';
 import { useLayout } from '../../../hooks/useLayout';
-import { selectLog, type RunKey } from '../../../redux/checklists/selectors';
+import { selectLog, selectOfficers, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
-import KeyboardHiddenView from '../KeyboardHiddenView';
-import { useNoteDraft } from '../useNoteDraft';
+import KeyboardHiddenView from './KeyboardHiddenView';
 import LogInput from './LogInput';
 import LogList from './LogList';
 import OfficerCard from './OfficerCard';
@@ -24,7 +23,8 @@ interface Props {
 export default function LogView(props: Props): ReactElement {
   const { runKey, targetEntryId, targetsOfficer, onTypingChange } = props;
   const { isLandscapePhone } = useLayout();
-  const draft = useNoteDraft(runKey, null);
+  const draft = useLogDraft(runKey);
+  const officers = useAppSelector(state => selectOfficers(state, runKey));
   // The entry being typed is already in the log, but shows only in the input.
   const finishedEntries = useAppSelector(
     state => selectLog(state, runKey).filter(entry => entry.id !== draft.entryId),
@@ -43,12 +43,13 @@ export default function LogView(props: Props): ReactElement {
       <View style={[commonStyles.fill, isLandscapePhone && styles.columns]}>
         <KeyboardHiddenView>
           <View style={isLandscapePhone && styles.officerColumn}>
-            <OfficerCard runKey={runKey} isHighlighted={targetsOfficer} />
+            <OfficerCard runKey={runKey} officers={officers} isHighlighted={targetsOfficer} />
           </View>
         </KeyboardHiddenView>
         {lines.length > 0 ? (
           <LogList
-            template={getChecklistTemplate(runKey.role)}
+            runKey={runKey}
+            officers={officers}
             lines={lines}
             targetEntryId={targetEntryId}
           />
@@ -60,12 +61,12 @@ export default function LogView(props: Props): ReactElement {
           />
         )}
       </View>
-      <LogInput runKey={runKey} draft={draft} />
+      <LogInput draft={draft} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  officerColumn: { width: 264 },
+  officerColumn: { width: 320 },
 });

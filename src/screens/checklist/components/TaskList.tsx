@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../../../components/ui/AppText';
-import Card from '../../../components/ui/Card';
-import Divider from '../../../components/ui/Divider';
+import { shallowEqual } from 'react-redux';
+import { AppText, Badge, Card, Divider } from '../../../components/ui';
+import { countTasks } from '../../../domain/activityLog/tasks';
 import { SHORT_DISCLAIMER } from '../../../domain/disclaimer';
-import type { TemplateSection } from '../../../domain/template';
-import type { RunKey } from '../../../redux/checklists/selectors';
+import type { ChecklistTask, TemplateSection } from '../../../domain/template';
+import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
+import { useAppSelector } from '../../../redux/hooks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
-import TargetMarker from '../TargetMarker';
 import { useScrollToView } from '../useScrollToView';
 import type { TaskActions } from '../useTaskActions';
-import SectionHeader from './SectionHeader';
+import TargetMarker from './TargetMarker';
 import TaskRow from './TaskRow';
 
 interface Props {
@@ -65,7 +65,39 @@ function TaskList({ runKey, actions, targetTaskId }: Props): ReactElement {
 
 export default memo(TaskList);
 
+interface HeaderProps {
+  runKey: RunKey;
+  title: string;
+  tasks: readonly ChecklistTask[];
+}
+
+function SectionHeader({ runKey, title, tasks }: HeaderProps): ReactElement {
+  const { checkedCount, totalCount } = useAppSelector(
+    state => countTasks(tasks, selectRun(state, runKey)),
+    shallowEqual,
+  );
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`${title}, ${checkedCount} of ${totalCount} checked`}
+      style={styles.header}
+    >
+      <AppText variant="heading" style={commonStyles.fill}>
+        {title}
+      </AppText>
+      <Badge label={`${checkedCount}/${totalCount}`} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { gap: 0, paddingBottom: spacing.xs },
   footnote: { textAlign: 'center', paddingHorizontal: spacing.lg },

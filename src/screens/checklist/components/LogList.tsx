@@ -6,19 +6,24 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import Button from '../../../components/ui/Button';
-import { isScrolledToEnd } from '../../../components/ui/scrollEvent';
-import { groupLinesByDay } from '../../../domain/activityLog/logDays';
+import TimeCorrectionSheet from '../../../components/timeline/TimeCorrectionSheet';
+import { Button, Card, Divider, isScrolledToEnd, SectionLabel } from '../../../components/ui';
+import { groupLinesByDay, type LogDay } from '../../../domain/activityLog/logDays';
 import type { LogLine } from '../../../domain/activityLog/logLines';
+import { getTaskText } from '../../../domain/activityLog/tasks';
+import type { OfficerTerm } from '../../../domain/checklist';
 import { formatCount } from '../../../domain/plural';
-import type { ChecklistTemplate } from '../../../domain/template';
+import { getLogEntryKey, type RunKey } from '../../../domain/records/checklistRecords';
+import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { useScrollToView } from '../useScrollToView';
-import LogDayCard from './LogDayCard';
+import LogRow from './LogRow';
+import TargetMarker from './TargetMarker';
 
 interface Props {
-  template: ChecklistTemplate;
+  runKey: RunKey;
+  officers: readonly OfficerTerm[];
   lines: readonly LogLine[];
   targetEntryId?: string;
 }
@@ -32,7 +37,9 @@ function getInitialHiddenCount(lines: readonly LogLine[], targetEntryId?: string
   return targetIndex === -1 ? hiddenCount : Math.min(hiddenCount, targetIndex);
 }
 
-function LogList({ template, lines, targetEntryId }: Props): ReactElement {
+function LogList({ runKey, officers, lines, targetEntryId }: Props): ReactElement {
+  const template = getChecklistTemplate(runKey.role);
+  const [correctedLine, setCorrectedLine] = useState<LogLine | null>(null);
   const { scrollRef, contentRef, scrollToView } = useScrollToView();
   const [hiddenCount, setHiddenCount] = useState(() => getInitialHiddenCount(lines, targetEntryId));
   // Reading earlier lines suspends scrolling to the end until another line is logged.
@@ -54,6 +61,31 @@ function LogList({ template, lines, targetEntryId }: Props): ReactElement {
     setHiddenCount(hiddenCount - nextPageCount);
   }
 
+  function renderDay(day: LogDay): ReactElement {
+    const officer = officers.find(({ id }) => id === day.officerId);
+    const officerName = officers.length > 1 ? (officer?.officerName ?? 'First officer') : undefined;
+    return (
+      <View key={day.id} style={styles.day}>
+        <SectionLabel hint={officerName}>{day.date}</SectionLabel>
+        <Card style={styles.card}>
+          <View role="list" aria-label={`Log for ${day.date}`}>
+            {day.lines.map((line, index) => (
+              <View key={line.id} role="listitem" testID="log-line">
+                {index > 0 && <Divider />}
+                {line.id === targetEntryId && <TargetMarker onFirstLayout={scrollToView} />}
+                <LogRow
+                  line={line}
+                  taskText={getTaskText(template, line.taskId)}
+                  onPress={setCorrectedLine}
+                />
+              </View>
+            ))}
+          </View>
+        </Card>
+      </View>
+    );
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -72,16 +104,16 @@ function LogList({ template, lines, targetEntryId }: Props): ReactElement {
             onPress={showEarlierLines}
           />
         )}
-        {groupLinesByDay(lines.slice(hiddenCount)).map(day => (
-          <LogDayCard
-            key={day.id}
-            template={template}
-            day={day}
-            targetEntryId={targetEntryId}
-            onTargetLayout={scrollToView}
-          />
-        ))}
+        {groupLinesByDay(lines.slice(hiddenCount)).map(renderDay)}
       </View>
+      {correctedLine && (
+        <TimeCorrectionSheet
+          recordKey={getLogEntryKey(runKey, correctedLine.correctableId)}
+          valueKey="at"
+          description={correctedLine.text || getTaskText(template, correctedLine.taskId)}
+          onClose={() => setCorrectedLine(null)}
+        />
+      )}
     </ScrollView>
   );
 }
@@ -90,4 +122,6 @@ export default memo(LogList);
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  day: { gap: spacing.sm },
+  card: { paddingVertical: spacing.xs },
 });

@@ -1,24 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../../components/icons/iconPaths';
-import AppText from '../../../components/ui/AppText';
-import Badge from '../../../components/ui/Badge';
-import IconTile from '../../../components/ui/IconTile';
+import { AppText, Badge, IconTile, Touchable } from '../../../components/ui';
 import {
   getLineLabel,
   isCorrection,
   type LogLine,
   type LogLineKind,
 } from '../../../domain/activityLog/logLines';
+import { getTimeMarks } from '../../../domain/records/timeHistory';
 import { formatTime } from '../../../domain/timestamp';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
-import NoteBubble from '../NoteBubble';
+import NoteBubble from './NoteBubble';
 
 interface Props {
   line: LogLine;
   taskText: string;
+  onPress: (line: LogLine) => void;
 }
 
 const KIND_ICONS: Record<LogLineKind, { icon: IconName; tone: Tone }> = {
@@ -33,34 +33,41 @@ const KIND_ICONS: Record<LogLineKind, { icon: IconName; tone: Tone }> = {
   freeText: { icon: 'textFile', tone: 'accent' },
 };
 
-export default function LogRow({ line, taskText }: Props): ReactElement {
+function LogRow({ line, taskText, onPress }: Props): ReactElement {
   const styles = useStyles();
   const isFreeText = line.kind === 'freeText';
   const hasNote = !isFreeText && line.text !== '';
+  const isStruckOut = Boolean(line.struckOutAt);
+  const { icon, tone } = KIND_ICONS[line.kind];
 
   return (
-    <View style={styles.row}>
-      <IconTile {...KIND_ICONS[line.kind]} size={32} />
+    <Touchable
+      accessibilityHint="Corrects the time"
+      onPress={() => onPress(line)}
+      style={styles.row}
+    >
+      <IconTile icon={icon} tone={isStruckOut ? 'neutral' : tone} size={32} />
       <View style={styles.body}>
         <View style={styles.heading}>
           <AppText variant="subheading">{formatTime(line.at) + line.offsetSuffix}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {getLineLabel(line)}
+            {[getLineLabel(line), ...getTimeMarks(line)].join(' · ')}
           </AppText>
           {isCorrection(line) && <Badge tone="warning" label="Correction" />}
         </View>
         <AppText
           variant="paragraph"
-          selectable={isFreeText}
-          style={line.isSuperseded && !hasNote && styles.superseded}
+          style={(isStruckOut || (line.isSuperseded && !hasNote)) && styles.superseded}
         >
           {isFreeText ? line.text : taskText}
         </AppText>
-        {hasNote && <NoteBubble text={line.text} isSuperseded={line.isSuperseded} />}
+        {hasNote && <NoteBubble text={line.text} isSuperseded={isStruckOut || line.isSuperseded} />}
       </View>
-    </View>
+    </Touchable>
   );
 }
+
+export default memo(LogRow);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import KeepMountedView from '../../components/formPage/KeepMountedView';
-import type { ChecklistTarget } from '../../domain/search/searchDocument';
-import type { ChecklistTask } from '../../domain/template';
-import { useLayout } from '../../hooks/useLayout';
-import type { RunKey } from '../../redux/checklists/selectors';
-import { commonStyles } from '../../theme/commonStyles';
+import KeepMountedView from '../../../components/formPage/KeepMountedView';
+import type { ChecklistTarget } from '../../../domain/search/searchDocument';
+import type { ChecklistTask } from '../../../domain/template';
+import { useLayout } from '../../../hooks/useLayout';
+import type { RunKey } from '../../../redux/checklists/selectors';
+import { commonStyles } from '../../../theme/commonStyles';
 import ChecklistProgress from './ChecklistProgress';
-import ChecklistForm from './form/ChecklistForm';
-import TaskList from './list/TaskList';
-import LogView from './log/LogView';
+import ChecklistForm from '../form/ChecklistForm';
+import TaskList from './TaskList';
+import LogView from './LogView';
 import UncheckDialog from './UncheckDialog';
-import { useTaskActions } from './useTaskActions';
+import { useTaskActions } from '../useTaskActions';
 
 export type ChecklistView = 'list' | 'form' | 'log';
 

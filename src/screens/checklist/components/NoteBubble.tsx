@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/ui/AppText';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/metrics';
+import { AppText } from '../../../components/ui';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radius, spacing } from '../../../theme/metrics';
 
 interface Props {
   text: string;
@@ -13,7 +13,7 @@ export default function NoteBubble({ text, isSuperseded }: Props): ReactElement 
   const styles = useStyles();
   return (
     <View style={styles.bubble}>
-      <AppText variant="paragraph" selectable style={isSuperseded && styles.superseded}>
+      <AppText variant="paragraph" style={isSuperseded && styles.superseded}>
         {text}
       </AppText>
     </View>

@@ -1,0 +1,55 @@
+import type { ActivityLogEntry, ChecklistRun } from '../checklist';
+import { memoizeByIdentity } from '../memoize';
+import { getTimeMarks } from '../records/timeHistory';
+import type { ChecklistTask, ChecklistTemplate } from '../template';
+import { formatDateTime } from '../timestamp';
+import { getOffsetSuffix } from './logLines';
+
+export interface TaskCounts {
+  checkedCount: number;
+  /** Without the tasks that are not applicable. */
+  totalCount: number;
+}
+
+/** Falls back to `taskId`, so that a stored entry stays readable if its task is ever retired. */
+export function getTaskText(template: ChecklistTemplate, taskId: string | null): string {
+  if (taskId === null) {
+    return '';
+  }
+  return template.tasks.find(task => task.id === taskId)?.text ?? taskId;
+}
+
+/** A recurring task counts once, however often it was logged. */
+export function countTasks(
+  tasks: readonly ChecklistTask[],
+  run: ChecklistRun | undefined,
+): TaskCounts {
+  const checks = tasks.map(task => run?.checks[task.id]);
+  return {
+    checkedCount: checks.filter(check => check?.checked).length,
+    totalCount: checks.filter(check => !check?.isNotApplicable).length,
+  };
+}
+
+/** Every checked task on screen formats its time after each edit, and parsing one is slow. */
+const formatEntryTime = memoizeByIdentity((entry: ActivityLogEntry) => formatDateTime(entry.at));
+
+/** Returns "2027-01-09 14:19 (entered 14:27)" for the task's latest occurrence, or '' without one. */
+export function formatOccurrenceTime(run: ChecklistRun | undefined, taskId: string): string {
+  const entry = run?.checks[taskId]?.occurrences.at(-1);
+  if (!run || !entry) {
+    return '';
+  }
+  const marks = getTimeMarks(entry).map(mark => ` (${mark})`);
+  return formatEntryTime(entry) + getOffsetSuffix(run.log, entry.at) + marks.join('');
+}
+
+/** Returns the text of the form's time column: "2027-01-09 08:06 (×3)", or '' for an open task. */
+export function formatCheckTime(run: ChecklistRun | undefined, taskId: string): string {
+  const { occurrences = [], isNotApplicable } = run?.checks[taskId] ?? {};
+  const timeText = formatOccurrenceTime(run, taskId);
+  if (isNotApplicable) {
+    return `Not applicable\n${timeText}`;
+  }
+  return occurrences.length > 1 ? `${timeText} (×${occurrences.length})` : timeText;
+}
