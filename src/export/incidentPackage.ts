@@ -1,4 +1,4 @@
-import { getCheckedCount } from '../domain/activityLog/progress';
+import { countTasks } from '../domain/activityLog/tasks';
 import type { Incident, OperationalPeriod } from '../domain/incident';
 import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
 import { formatCount } from '../domain/plural';
@@ -80,7 +80,7 @@ function removeRoundTimes(form: ExportForm): ExportForm {
 function getStartedChecklists(header: FormHeader, content: PeriodContent): ExportForm[] {
   return CHECKLIST_ROLES.flatMap((code): ExportForm[] => {
     const run = content.checklists[code];
-    if (run && getCheckedCount(getChecklistTemplate(code).tasks, run) > 0) {
+    if (run && countTasks(getChecklistTemplate(code).tasks, run).checkedCount > 0) {
       return [{ ...header, kind: 'checklist', code, run }];
     }
     const hasTypedText = getFormLogLines({ run }).some(line => line.text !== '');

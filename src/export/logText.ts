@@ -1,6 +1,6 @@
 import { getLineMark, isCorrection, type LogLine } from '../domain/activityLog/logLines';
 import { getOfficerName } from '../domain/activityLog/officer';
-import { getTaskText } from '../domain/activityLog/taskText';
+import { getTaskText } from '../domain/activityLog/tasks';
 import { LINE_BREAK_PATTERN } from '../domain/text/printableText';
 import { formatDateTime } from '../domain/timestamp';
 import { getChecklistTemplate } from '../templates/catalog';

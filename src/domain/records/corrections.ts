@@ -13,9 +13,11 @@ import { findRecord, type IncidentData } from './incidentData';
 import type { IncidentRecord, RecordKey, RecordPatch } from './record';
 import { findRow, getNextPosition } from './rows';
 import {
-  findChoiceStrikeOutKey,
+  getChoiceChanges,
+  getChoiceStrikeOutKey,
   getStrikeOutKey,
   getTimeRevisions,
+  isChoiceTimeKey,
   readRecordedTime,
   STRUCK_OUT_KEY,
   type TimeTarget,
@@ -93,22 +95,50 @@ function updateRelease(edit: Edit, target: TimeTarget, isReleased: boolean): voi
   }
 }
 
-/**
- * A struck-out stamp leaves its box, so that no form, total or alert uses it, and stays in the
- * revisions. A struck-out move leaves the unit in the assignment before it.
- */
-export function strikeOutTime(edit: Edit, target: TimeTarget): void {
-  const { valueKey } = target;
+/** Returns the values with which an assignment ends. */
+function getEnding({ values }: IncidentRecord): RecordPatch {
+  return { out: values.out ?? null, rehab: values.rehab ?? null };
+}
+
+/** A struck-out move leaves the unit in the assignment before it. */
+function strikeOutRecord(edit: Edit, target: TimeTarget): void {
   const record = getRecord(edit.data, target.recordKey);
-  const choiceKey = findChoiceStrikeOutKey(valueKey);
-  if (choiceKey || isRecordTime(target)) {
-    const vacatedAssignment = findVacatedAssignment(edit.data, target);
-    if (vacatedAssignment) {
-      writeAllVersions(edit, vacatedAssignment, 'out', { out: record.values.out ?? null });
-    }
-    writeAllVersions(edit, record, valueKey, { [choiceKey ?? STRUCK_OUT_KEY]: edit.now });
-    return;
+  const vacatedAssignment = findVacatedAssignment(edit.data, target);
+  if (vacatedAssignment) {
+    writeAllVersions(edit, vacatedAssignment, 'out', getEnding(record));
   }
+  writeAllVersions(edit, record, target.valueKey, { [STRUCK_OUT_KEY]: edit.now });
+}
+
+/** The assignment before the move ends at it again, and the move takes over that one's ending. */
+function restoreMove(edit: Edit, move: IncidentRecord): void {
+  const strikeOutId = move.revisions.filter(({ values }) => values[STRUCK_OUT_KEY]).at(-1)?.id;
+  const extendedAssignment = getAssignments(edit.data).find(({ record }) =>
+    record.revisions.some(({ id }) => id === strikeOutId),
+  )?.record;
+  if (extendedAssignment) {
+    writeAllVersions(edit, move, 'in', getEnding(extendedAssignment));
+    writeAllVersions(edit, extendedAssignment, 'out', { out: move.values.in, rehab: null });
+  }
+}
+
+function restoreRecord(edit: Edit, target: TimeTarget): void {
+  const record = getRecord(edit.data, target.recordKey);
+  const rowAtPosition =
+    record.position === null ? undefined : findRow(edit, record, record.position);
+  if (rowAtPosition && rowAtPosition !== record) {
+    writeRecord(edit, record, {}, getNextPosition(edit.data, record));
+  }
+  if (isMove(target)) {
+    restoreMove(edit, record);
+  }
+  writeAllVersions(edit, record, STRUCK_OUT_KEY, { [STRUCK_OUT_KEY]: null });
+}
+
+/** A struck-out stamp leaves its box, so that no form, total or alert uses it. */
+function strikeOutStamp(edit: Edit, target: TimeTarget): void {
+  const { recordKey, valueKey } = target;
+  const record = getRecord(edit.data, recordKey);
   const revision = getTimeRevisions(record, valueKey).at(-1);
   if (revision) {
     const patch = { [valueKey]: null, [getStrikeOutKey(valueKey, revision.id)]: edit.now };
@@ -117,37 +147,46 @@ export function strikeOutTime(edit: Edit, target: TimeTarget): void {
   }
 }
 
-/** The unit's assignment before the move ends at it again, and the move takes over that one's Out. */
-function restoreMove(edit: Edit, move: IncidentRecord): void {
-  const strikeOutId = move.revisions.filter(({ values }) => values[STRUCK_OUT_KEY]).at(-1)?.id;
-  const extendedAssignment = getAssignments(edit.data).find(
-    ({ record, unitId }) =>
-      unitId === move.values.unitId && record.revisions.some(({ id }) => id === strikeOutId),
-  )?.record;
-  if (extendedAssignment) {
-    writeAllVersions(edit, move, 'in', { out: extendedAssignment.values.out ?? null });
-    writeAllVersions(edit, extendedAssignment, 'out', { out: move.values.in });
+/** A box holds one time, so a time that was entered in it meanwhile is struck out in exchange. */
+function restoreStamp(edit: Edit, target: TimeTarget, struckRevisionId: string): void {
+  const { recordKey, valueKey } = target;
+  const record = getRecord(edit.data, recordKey);
+  const struckKey = getStrikeOutKey(valueKey, struckRevisionId);
+  const at = readRecordedTime(record, valueKey, struckRevisionId)?.at;
+  strikeOutStamp(edit, target);
+  writeAllVersions(edit, record, struckKey, { [valueKey]: at, [struckKey]: null });
+  updateRelease(edit, target, true);
+}
+
+/** The form then shows the latest choice that is not struck out. */
+function setChoiceStrikeOut(edit: Edit, target: TimeTarget, struckOutAt: Timestamp | null): void {
+  const { recordKey, valueKey } = target;
+  writeRecord(edit, recordKey, { [getChoiceStrikeOutKey(valueKey)]: struckOutAt });
+  const changes = getChoiceChanges(getRecord(edit.data, recordKey));
+  const { choiceKey } = changes.find(({ timeKey }) => timeKey === valueKey)!;
+  const latest = changes
+    .filter(change => change.choiceKey === choiceKey && !change.time.struckOutAt)
+    .at(-1);
+  writeRecord(edit, recordKey, { [choiceKey]: latest ? [latest.optionId] : null });
+}
+
+/** Nothing is erased: the time stays in the record or its revisions, and on the timeline. */
+export function strikeOutTime(edit: Edit, target: TimeTarget): void {
+  if (isChoiceTimeKey(target.valueKey)) {
+    setChoiceStrikeOut(edit, target, edit.now);
+  } else if (isRecordTime(target)) {
+    strikeOutRecord(edit, target);
+  } else {
+    strikeOutStamp(edit, target);
   }
 }
 
-/** A box holds one time, so a time that was entered in it meanwhile is struck out in exchange. */
 export function restoreTime(edit: Edit, target: TimeTarget): void {
-  const { recordKey, valueKey, struckRevisionId } = target;
-  const record = getRecord(edit.data, recordKey);
-  if (struckRevisionId) {
-    const struckKey = getStrikeOutKey(valueKey, struckRevisionId);
-    const at = readRecordedTime(record, valueKey, struckRevisionId)?.at;
-    strikeOutTime(edit, { recordKey, valueKey });
-    writeAllVersions(edit, record, struckKey, { [valueKey]: at, [struckKey]: null });
-    updateRelease(edit, target, true);
-    return;
+  if (isChoiceTimeKey(target.valueKey)) {
+    setChoiceStrikeOut(edit, target, null);
+  } else if (target.struckRevisionId) {
+    restoreStamp(edit, target, target.struckRevisionId);
+  } else {
+    restoreRecord(edit, target);
   }
-  if (record.position !== null && (findRow(edit, record, record.position) ?? record) !== record) {
-    writeRecord(edit, record, {}, getNextPosition(edit.data, record));
-  }
-  if (isMove(target)) {
-    restoreMove(edit, record);
-  }
-  const struckKey = findChoiceStrikeOutKey(valueKey) ?? STRUCK_OUT_KEY;
-  writeAllVersions(edit, record, struckKey, { [struckKey]: null });
 }

@@ -5,13 +5,13 @@ import { FIELD_VALUE_KEY, FIELDS, MAYDAYS, parseCollection } from './collections
 import { isChangedBy, writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData } from './incidentData';
 import type { IncidentRecord, RecordKey, RecordPatch } from './record';
-import { CHOICE_TIME_PREFIX, STRUCK_OUT_KEY } from './timeHistory';
+import { isChoiceTimeKey, STRUCK_OUT_KEY } from './timeHistory';
 
 export type TableKey = Omit<RecordKey, 'id'>;
 
 /** Values that a row holds beside those of its boxes. */
 function isHiddenKey(key: string): boolean {
-  return key === 'unitId' || key.startsWith(STRUCK_OUT_KEY) || key.startsWith(CHOICE_TIME_PREFIX);
+  return key === 'unitId' || key.startsWith(STRUCK_OUT_KEY) || isChoiceTimeKey(key);
 }
 
 /** A struck-out row leaves its form and frees its position. A Mayday keeps its number. */

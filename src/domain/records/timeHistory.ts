@@ -6,7 +6,7 @@ import { readTime, type IncidentRecord, type RecordKey, type Revision } from './
 export const STRUCK_OUT_KEY = 'struckOutAt';
 
 /** Followed by a revision's id, this is the value key of the time at which it changed a choice. */
-export const CHOICE_TIME_PREFIX = 'chosenAt.';
+const CHOICE_TIME_PREFIX = 'chosenAt.';
 
 /** Addresses one time of one record. */
 export interface TimeTarget {
@@ -66,27 +66,41 @@ export function getTimeRevisions(
   return history;
 }
 
-/** Returns the key that strikes out a change of choice, or null if `valueKey` is a box. */
-export function findChoiceStrikeOutKey(valueKey: string): string | null {
-  return valueKey.startsWith(CHOICE_TIME_PREFIX) ? `${STRUCK_OUT_KEY}.${valueKey}` : null;
+export function isChoiceTimeKey(valueKey: string): boolean {
+  return valueKey.startsWith(CHOICE_TIME_PREFIX);
+}
+
+export function getChoiceStrikeOutKey(timeKey: string): string {
+  return `${STRUCK_OUT_KEY}.${timeKey}`;
+}
+
+/** One selection of an option in a one-of group. */
+interface ChoiceChange {
+  choiceKey: string;
+  optionId: string;
+  sequence: number;
+  /** The `valueKey` of the change's TimeTarget. */
+  timeKey: string;
+  time: RecordedTime;
 }
 
 /** A choice has no time box. Its revision dates it, and only a correction is stored. */
-function readChoiceTime(record: IncidentRecord, valueKey: string): RecordedTime | null {
-  const enteredAt = record.revisions.find(
-    ({ id }) => CHOICE_TIME_PREFIX + id === valueKey,
-  )?.recordedAt;
-  if (!enteredAt) {
-    return null;
-  }
-  const at = readTime(record, valueKey) ?? enteredAt;
-  const struckOutAt = readTime(record, findChoiceStrikeOutKey(valueKey)!);
-  return {
-    at,
-    originalAt: isSameMinute(at, enteredAt) ? null : enteredAt,
-    wasStamped: true,
-    struckOutAt,
-  };
+export function getChoiceChanges(record: IncidentRecord): ChoiceChange[] {
+  return record.revisions
+    .filter(({ values }) => !Object.keys(values).some(key => key.startsWith(STRUCK_OUT_KEY)))
+    .flatMap(({ id, sequence, recordedAt, values }) => {
+      const timeKey = CHOICE_TIME_PREFIX + id;
+      const at = readTime(record, timeKey) ?? recordedAt;
+      const time = {
+        at,
+        originalAt: isSameMinute(at, recordedAt) ? null : recordedAt,
+        wasStamped: true,
+        struckOutAt: readTime(record, getChoiceStrikeOutKey(timeKey)),
+      };
+      return Object.entries(values).flatMap(([choiceKey, value]) =>
+        Array.isArray(value) ? { choiceKey, optionId: value[0], sequence, timeKey, time } : [],
+      );
+    });
 }
 
 /** Returns null when the box is blank or holds text that is not a time. */
@@ -95,8 +109,8 @@ export function readRecordedTime(
   valueKey: string,
   struckRevisionId?: string,
 ): RecordedTime | null {
-  if (valueKey.startsWith(CHOICE_TIME_PREFIX)) {
-    return readChoiceTime(record, valueKey);
+  if (isChoiceTimeKey(valueKey)) {
+    return getChoiceChanges(record).find(({ timeKey }) => timeKey === valueKey)?.time ?? null;
   }
   const history = getTimeRevisions(record, valueKey, struckRevisionId);
   const at = parseTimestamp((struckRevisionId ? history.at(-1) : record)?.values[valueKey]);

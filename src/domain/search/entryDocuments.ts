@@ -1,5 +1,5 @@
 import { getLogLines, type LogLine } from '../activityLog/logLines';
-import { getTaskText } from '../activityLog/taskText';
+import { getTaskText } from '../activityLog/tasks';
 import type { ChecklistRun } from '../checklist';
 import { findField } from '../fields/fieldLookup';
 import { getFieldName } from '../fields/fieldName';

@@ -1,6 +1,6 @@
 import { classifyEntries, getLineLabel, type LogLine } from '../activityLog/logLines';
 import { FIRST_OFFICER_ID, getOfficers } from '../activityLog/officers';
-import { getTaskText } from '../activityLog/taskText';
+import { getTaskText } from '../activityLog/tasks';
 import type { ChecklistRun } from '../checklist';
 import type { OperationalPeriod } from '../incident';
 import { memoizeByArguments, memoizeByIdentity } from '../memoize';

@@ -3,6 +3,7 @@ import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { getChecklistRun } from '../records/checklistRecords';
 import {
   FIELDS,
+  getCollection,
   getOfficersCollection,
   MAYDAYS,
   parseCollection,
@@ -45,6 +46,21 @@ const ROSTER_COLLECTIONS = [...ASSIGNMENT_COLLECTIONS, UNITS_COLLECTION, ROUNDS_
 
 const INCIDENT_EVENT = { category: 'command', source: 'Incident', formCodes: [] } as const;
 
+/** The Board also writes a strategy to CW-H's Mode, and a PAR to CW-F's "PAR after change". */
+function isCopy({ timeTarget, at }: TimelineEvent, data: IncidentData): boolean {
+  const hasSameTime = (event: TimelineEvent): boolean => (event.originalAt ?? event.at) === at;
+  switch (timeTarget?.recordKey.id) {
+    case 'protectiveActions.mode': {
+      const strategies = getCollectionRecords(data, getCollection('CW-H', STRATEGIES));
+      return getStrategyEvents(data.periods, strategies).some(hasSameTime);
+    }
+    case 'strategy.parAfterChange':
+      return getRollCallEvents(data).some(hasSameTime);
+    default:
+      return false;
+  }
+}
+
 function getWorksheetEvents(
   data: IncidentData,
   collectionName: string,
@@ -61,7 +77,7 @@ function getWorksheetEvents(
   }
   const template = catalog.getWorksheetTemplate(name === MAYDAYS ? 'CW-F' : code);
   if (name === FIELDS) {
-    return getFieldEvents(template, data.periods, collection);
+    return getFieldEvents(template, data.periods, collection).filter(event => !isCopy(event, data));
   }
   const table = template.tables.find(({ id }) => id === name);
   return table ? getTableEvents(template, table, data.periods, collection) : [];

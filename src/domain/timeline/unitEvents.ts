@@ -63,15 +63,19 @@ const readRowEvents = memoizeByIdentity((row: IncidentRecord) => ({
 /** An Out at the time of the unit's next In, or of its release, is part of that event. */
 function findImpliedOuts(rows: IncidentRecord[], units: IncidentRecord[]): Set<IncidentRecord> {
   const movesByTime = groupItems(
-    [...rows.filter(row => !row.values.struckOutAt), ...units],
-    ({ values }) => values.in ?? values.releasedAt,
+    rows.filter(row => !row.values.struckOutAt),
+    row => row.values.in,
   );
-  const isImplied = ({ id, values: { out, unitId } }: IncidentRecord): boolean | undefined =>
-    out !== undefined &&
-    movesByTime
+  const releasesByTime = groupItems(units, unit => unit.values.releasedAt);
+
+  function isImplied({ sequence, values: { out, unitId, rehab } }: IncidentRecord): boolean {
+    const nextMove = movesByTime
       .get(out)
-      ?.some(move => move.id !== id && (move.values.unitId ?? move.id) === unitId);
-  return new Set(rows.filter(isImplied));
+      ?.find(move => move.values.unitId === unitId && move.sequence > sequence);
+    const release = releasesByTime.get(out)?.find(({ id }) => id === unitId);
+    return !rehab && (nextMove ?? release) !== undefined;
+  }
+  return new Set(rows.filter(row => row.values.out && isImplied(row)));
 }
 
 const readUnitEvents = memoizeByArguments(

@@ -6,7 +6,7 @@ import { FIELD_VALUE_KEY, getCollection, parseCollection } from '../records/coll
 import type { Collection, IncidentData, RecordList } from '../records/incidentData';
 import { readIds, readText, type IncidentRecord } from '../records/record';
 import { isRowFilled } from '../records/rows';
-import { CHOICE_TIME_PREFIX, readRecordedTime } from '../records/timeHistory';
+import { getChoiceChanges } from '../records/timeHistory';
 import type { Field, TemplateTable, WorksheetCode, WorksheetTemplate } from '../template';
 import {
   createEvent,
@@ -78,23 +78,21 @@ function readChoiceEvents(
   const events = [];
   let previousOptionId: string | undefined;
   for (const record of versions) {
-    for (const { id, sequence, values } of record.revisions) {
-      const value = values[valueKey];
-      const optionId = Array.isArray(value) ? value[0] : previousOptionId;
-      if (optionId !== previousOptionId) {
-        const timeTarget = { recordKey: record, valueKey: CHOICE_TIME_PREFIX + id };
+    const changes = getChoiceChanges(record).filter(({ choiceKey }) => choiceKey === valueKey);
+    for (const { optionId, sequence, timeKey, time } of changes) {
+      if (optionId !== previousOptionId || time.struckOutAt) {
         events.push(
           createEvent({
             ...describeChoice(record, optionId),
-            ...readRecordedTime(record, timeTarget.valueKey)!,
-            id: `${record.id}/${id}`,
+            ...time,
+            id: `${record.id}/${timeKey}`,
             periodId: record.periodId,
             sequence,
-            timeTarget,
+            timeTarget: { recordKey: record, valueKey: timeKey },
           }),
         );
       }
-      previousOptionId = optionId;
+      previousOptionId = time.struckOutAt ? previousOptionId : optionId;
     }
   }
   return events;
@@ -216,9 +214,12 @@ function describeStrategy(record: IncidentRecord, mode: string | undefined): Eve
 function readStrategyEvents(record: IncidentRecord): TimelineEvent[] {
   const [mode] = readIds(record, 'mode');
   const timedEvents = readTimeEvents(record, 'at', () => describeStrategy(record, mode));
-  return timedEvents.length === 0 && mode
-    ? readChoiceEvents([record], 'mode', describeStrategy).slice(-1)
-    : timedEvents;
+  if (timedEvents.length > 0) {
+    return timedEvents;
+  }
+  const checkEvents = readChoiceEvents([record], 'mode', describeStrategy);
+  const currentEvent = mode && checkEvents.filter(event => !event.struckOutAt).at(-1);
+  return checkEvents.filter(event => event.struckOutAt || event === currentEvent);
 }
 
 export const getStrategyEvents = memoizeByArguments((periods: Periods, collection: Collection) =>

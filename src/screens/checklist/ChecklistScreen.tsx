@@ -7,8 +7,8 @@ import { IconButton, Screen, Segments } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChecklistTemplate } from '../../templates/catalog';
-import ChecklistViews, { type ChecklistView } from './ChecklistViews';
-import KeyboardHiddenView from './KeyboardHiddenView';
+import ChecklistViews, { type ChecklistView } from './components/ChecklistViews';
+import KeyboardHiddenView from './components/KeyboardHiddenView';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },

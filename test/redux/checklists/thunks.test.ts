@@ -1,4 +1,4 @@
-import { formatCheckTime } from '../../../src/domain/activityLog/checkTime';
+import { formatCheckTime } from '../../../src/domain/activityLog/tasks';
 import { groupLinesByDay } from '../../../src/domain/activityLog/logDays';
 import { getLogLines } from '../../../src/domain/activityLog/logLines';
 import { formatTime } from '../../../src/domain/timestamp';

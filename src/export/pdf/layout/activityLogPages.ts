@@ -1,5 +1,5 @@
 import { getLineMark, isCorrection, type LogLine } from '../../../domain/activityLog/logLines';
-import { getTaskText } from '../../../domain/activityLog/taskText';
+import { getTaskText } from '../../../domain/activityLog/tasks';
 import { PAPER_COLORS } from '../../../domain/paper';
 import type { ChecklistTemplate } from '../../../domain/template';
 import { formatDateTime } from '../../../domain/timestamp';

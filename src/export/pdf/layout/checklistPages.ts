@@ -1,4 +1,4 @@
-import { formatCheckTime } from '../../../domain/activityLog/checkTime';
+import { formatCheckTime } from '../../../domain/activityLog/tasks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { getFormLogLines, type ChecklistForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';

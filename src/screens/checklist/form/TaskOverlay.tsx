@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PageCheckMark } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
-import { formatCheckTime } from '../../../domain/activityLog/checkTime';
+import { formatCheckTime } from '../../../domain/activityLog/tasks';
 import type { ChecklistTask } from '../../../domain/template';
 import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
