@@ -1,10 +1,14 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
-import type { ChecklistRun } from '../domain/checklist';
+import { getEntryOfficerId, getOfficers, joinOfficers } from '../domain/activityLog/officers';
+import type { ActivityLogEntry, ChecklistRun, OfficerTerm } from '../domain/checklist';
 import { getPrefillText } from '../domain/fields/prefill';
 import { createPeriodContext, type PeriodContext } from '../domain/formulas/periodContext';
+import { groupItems } from '../domain/groupItems';
 import type { Incident, OperationalPeriod } from '../domain/incident';
 import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
 import type { ChecklistRole, PrefillKey, WorksheetCode } from '../domain/template';
+import type { TimelineEvent } from '../domain/timeline/event';
+import { getEpochMs } from '../domain/timestamp';
 import type { WorksheetEntry } from '../domain/worksheet';
 import { getFormSummary } from '../templates/formSummaries';
 
@@ -22,6 +26,8 @@ export interface WorksheetForm extends FormHeader, Pick<WorksheetEntry, 'values'
   kind: 'worksheet';
   code: WorksheetCode;
   periodContext: PeriodContext;
+  /** The form's times that were corrected or struck out. */
+  correctedEvents?: readonly TimelineEvent[];
 }
 
 export interface ChecklistForm extends FormHeader {
@@ -29,6 +35,14 @@ export interface ChecklistForm extends FormHeader {
   kind: 'checklist' | 'activityLog' | 'ics214';
   code: ChecklistRole;
   run: ChecklistRun | undefined;
+  /** Printed among the log's own lines. Oldest first. */
+  commandEvents?: readonly TimelineEvent[];
+}
+
+/** The part of a position's log that one officer kept. */
+export interface OfficerLog {
+  officer: OfficerTerm;
+  lines: LogLine[];
 }
 
 /** One form of one operational period, with everything that it prints. */
@@ -54,7 +68,7 @@ export function createChecklistForm(
 }
 
 export function getHeaderText(form: ExportForm, prefillKey: PrefillKey): string {
-  const officer = form.kind === 'worksheet' ? undefined : form.run;
+  const officer = form.kind === 'worksheet' ? undefined : joinOfficers(getFormOfficers(form));
   return getPrefillText(prefillKey, form.incident, form.period, officer);
 }
 
@@ -63,6 +77,54 @@ export function getFormTitle({ kind, code }: ExportForm): string {
   return kind === 'worksheet' || kind === 'checklist' ? title : `${shortTitle} Activity Log`;
 }
 
-export function getFormLogLines({ run }: Pick<ChecklistForm, 'run'>): LogLine[] {
-  return getLogLines(run?.log ?? []);
+/** `timeline` holds the events of the whole incident. */
+export function addCorrectedEvents(
+  form: ExportForm,
+  timeline: readonly TimelineEvent[],
+): ExportForm {
+  if (form.kind !== 'worksheet') {
+    return form;
+  }
+  const correctedEvents = timeline
+    .filter(event => (event.originalAt || event.struckOutAt) && event.periodId === form.period.id)
+    .filter(event => event.formCodes.every(code => code === form.code));
+  return { ...form, correctedEvents };
+}
+
+function getFormOfficers({ run, period, code }: ChecklistForm): OfficerTerm[] {
+  return getOfficers(run, period, code);
+}
+
+/** An event belongs to the officer who held the position at its time. */
+function toLogEntry(event: TimelineEvent, officers: OfficerTerm[]): ActivityLogEntry {
+  const officer = officers
+    .filter(({ startedAt }) => !startedAt || getEpochMs(startedAt) <= event.epochMs)
+    .at(-1);
+  return { ...event, taskId: null, action: 'note', officerId: officer?.id };
+}
+
+/** The log keeps its insertion order. A command event precedes the first entry that is later. */
+export function getFormLogLines(form: ChecklistForm): LogLine[] {
+  const officers = getFormOfficers(form);
+  const pendingEvents = [...(form.commandEvents ?? [])];
+  const entries: ActivityLogEntry[] = [];
+  for (const entry of form.run?.log ?? []) {
+    while (pendingEvents[0] && pendingEvents[0].epochMs < getEpochMs(entry.at)) {
+      entries.push(toLogEntry(pendingEvents.shift()!, officers));
+    }
+    entries.push(entry);
+  }
+  return getLogLines(entries.concat(pendingEvents.map(event => toLogEntry(event, officers))));
+}
+
+/** In the order of relief. A first officer with neither a name nor a line is omitted after a relief. */
+export function getOfficerLogs(form: ChecklistForm): OfficerLog[] {
+  const linesByOfficerId = groupItems(getFormLogLines(form), getEntryOfficerId);
+  const officers = getFormOfficers(form);
+  return officers
+    .map(officer => ({ officer, lines: linesByOfficerId.get(officer.id) ?? [] }))
+    .filter(
+      ({ officer, lines }) =>
+        officer === officers.at(-1) || officer.officerName || lines.length > 0,
+    );
 }

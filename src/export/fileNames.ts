@@ -6,6 +6,7 @@ import { formatDate } from '../domain/timestamp';
 import { getFormSummary } from '../templates/formSummaries';
 import type { ChecklistForm, ExportForm, FormHeader } from './exportForm';
 import type { IncidentPackage } from './incidentPackage';
+import type { TimelineExport } from './timelineExport';
 
 const MAX_PART_LENGTH = 60;
 
@@ -23,6 +24,13 @@ export function getExportPath(incident: Incident, fileName: string): string {
 
 export function getPackageFileName({ incident, periods }: IncidentPackage): string {
   return `${getIncidentPrefix({ incident, period: periods[0]! })}_package.pdf`;
+}
+
+export function getTimelineFileName(
+  { incident, periods }: TimelineExport,
+  extension: string,
+): string {
+  return `${getIncidentPrefix({ incident, period: periods[0]! })}_timeline.${extension}`;
 }
 
 export function getFormFileName(form: ExportForm): string {

@@ -1,16 +1,17 @@
-import { countTasks } from '../domain/activityLog/tasks';
 import type { Incident, OperationalPeriod } from '../domain/incident';
 import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
 import { formatCount } from '../domain/plural';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../domain/template';
-import { getChecklistTemplate } from '../templates/catalog';
+import type { TimelineEvent } from '../domain/timeline/event';
 import {
+  addCorrectedEvents,
   createWorksheetForm,
   getFormLogLines,
   type ExportForm,
   type FormHeader,
 } from './exportForm';
 import { isFormSelected, type FormSelection } from './formSelection';
+import { filterEvents } from './timelineExport';
 
 export interface IncidentPackage {
   incident: Incident;
@@ -21,6 +22,9 @@ export interface IncidentPackage {
   /** The size of the whole package. Present only when the sender left periods or forms out. */
   fullCounts?: { periodCount: number; formCount: number };
   omitsEmptyPages?: boolean;
+  /** The events of `periods` and `forms`, oldest first. They print only with `hasTimeline`. */
+  events?: readonly TimelineEvent[];
+  hasTimeline?: boolean;
 }
 
 const FORM_NOUNS = { worksheet: 'worksheet', checklist: 'checklist', activityLog: 'activity log' };
@@ -28,16 +32,20 @@ const FORM_NOUNS = { worksheet: 'worksheet', checklist: 'checklist', activityLog
 export function createIncidentPackage(
   incident: Incident,
   records: PeriodRecord[],
+  events: readonly TimelineEvent[] = [],
 ): IncidentPackage {
   return {
     incident,
     periods: records.map(({ period }) => period),
-    forms: records.flatMap(({ period, content }) => [
-      ...WORKSHEET_CODES.filter(code => content.worksheets[code]?.status === 'inProgress').map(
-        code => createWorksheetForm({ incident, period, content }, code, records),
-      ),
-      ...getStartedChecklists({ incident, period }, content),
-    ]),
+    forms: records
+      .flatMap(({ period, content }) => [
+        ...WORKSHEET_CODES.filter(code => content.worksheets[code]?.status === 'inProgress').map(
+          code => createWorksheetForm({ incident, period, content }, code, records),
+        ),
+        ...getStartedChecklists({ incident, period }, content),
+      ])
+      .map(form => addCorrectedEvents(form, events)),
+    events,
   };
 }
 
@@ -54,7 +62,8 @@ export function filterPackage(
     formCount: fullPackage.forms.length,
   };
   const isPartial = periods.length < fullCounts.periodCount || forms.length < fullCounts.formCount;
-  return isPartial ? { ...fullPackage, periods, forms, fullCounts } : fullPackage;
+  const events = filterEvents(fullPackage.events ?? [], selection, fullPackage.forms);
+  return isPartial ? { ...fullPackage, periods, forms, events, fullCounts } : fullPackage;
 }
 
 /** Returns "2 worksheets, 1 checklist", or "3 of 10 forms" when forms were left out. */
@@ -80,10 +89,15 @@ function removeRoundTimes(form: ExportForm): ExportForm {
 function getStartedChecklists(header: FormHeader, content: PeriodContent): ExportForm[] {
   return CHECKLIST_ROLES.flatMap((code): ExportForm[] => {
     const run = content.checklists[code];
-    if (run && countTasks(getChecklistTemplate(code).tasks, run).checkedCount > 0) {
-      return [{ ...header, kind: 'checklist', code, run }];
+    const form = { ...header, kind: 'checklist', code, run } as const;
+    if (Object.values(run?.checks ?? {}).some(check => check.checked)) {
+      return [form];
     }
-    const hasTypedText = getFormLogLines({ run }).some(line => line.text !== '');
-    return hasTypedText ? [{ ...header, kind: 'activityLog', code, run }] : [];
+    const hasLog =
+      (run?.officers.length ?? 0) > 1 ||
+      getFormLogLines(form).some(
+        line => line.text !== '' || (line.kind === 'notApplicable' && !line.isSuperseded),
+      );
+    return hasLog ? [{ ...form, kind: 'activityLog' }] : [];
   });
 }

@@ -1,14 +1,25 @@
 import { getLineMark, isCorrection, type LogLine } from '../domain/activityLog/logLines';
-import { getOfficerName } from '../domain/activityLog/officer';
 import { getTaskText } from '../domain/activityLog/tasks';
+import { formatTimeMarks } from '../domain/records/timeHistory';
 import { LINE_BREAK_PATTERN } from '../domain/text/printableText';
 import { formatDateTime } from '../domain/timestamp';
 import { getChecklistTemplate } from '../templates/catalog';
-import { getFormLogLines, type ChecklistForm } from './exportForm';
+import { getOfficerLogs, type ChecklistForm, type OfficerLog } from './exportForm';
 
-/** Returns a header, then `YYYY-MM-DD HH:mm | ROLE | action | task text | note` for each entry. */
+/**
+ * Returns, for each officer, a header and then `YYYY-MM-DD HH:mm | ROLE | action | task text | note`
+ * for each entry.
+ */
 export function buildLogText(form: ChecklistForm): string {
-  const { incident, period, code, run } = form;
+  return getOfficerLogs(form)
+    .map(officerLog => buildOfficerText(form, officerLog))
+    .join('\n');
+}
+
+function buildOfficerText(
+  { incident, period, code }: ChecklistForm,
+  { officer, lines }: OfficerLog,
+): string {
   const template = getChecklistTemplate(code);
 
   const periodRange = `${formatDateTime(period.start)} to ${formatDateTime(period.end)}`;
@@ -18,15 +29,16 @@ export function buildLogText(form: ChecklistForm): string {
     `Incident number: ${incident.number ?? ''}`,
     `Operational period: OP ${period.index}, ${periodRange}`,
     `Position: ${template.shortTitle}`,
-    `Completed by: ${getOfficerName(run, period)}`,
-    `Home agency: ${run?.homeAgency ?? ''}`,
+    `Completed by: ${officer.officerName ?? ''}`,
+    `Home agency: ${officer.homeAgency ?? ''}`,
+    ...(officer.startedAt ? [`Took over: ${formatDateTime(officer.startedAt)}`] : []),
   ].map(line => removeSeparators(line).trimEnd());
 
-  const entryLines = getFormLogLines(form).map(line =>
+  const entryLines = lines.map(line =>
     [
       formatDateTime(line.at) + line.offsetSuffix,
       code,
-      line.action,
+      line.action === 'notApplicable' ? 'not applicable' : line.action,
       getTaskText(template, line.taskId),
       formatNoteColumn(line),
     ]
@@ -40,7 +52,9 @@ export function buildLogText(form: ChecklistForm): string {
 /** The action column already names a line that is not a repeat, a correction or corrected. */
 function formatNoteColumn(line: LogLine): string {
   const hasMark = line.kind === 'repeat' || isCorrection(line) || line.isSuperseded;
-  return hasMark ? `[${getLineMark(line)}] ${line.text}`.trimEnd() : line.text;
+  return [...formatTimeMarks(line), hasMark && `[${getLineMark(line)}]`, line.text]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function removeSeparators(text: string): string {

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { ChecklistRole } from '../../domain/template';
 import { exportChecklist, exportLogText } from '../../redux/share/thunks';
+import ChoiceRow from './ChoiceRow';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
 
 export default function ChecklistShareSheet(props: Props): ReactElement {
   const { periodId, checklistRole, onClose } = props;
+  const [includesCommandEvents, setIncludesCommandEvents] = useState(false);
   const options: ShareOption[] = [
     {
       label: 'Checklist PDF',
@@ -22,14 +24,25 @@ export default function ChecklistShareSheet(props: Props): ReactElement {
       label: '214 log (text)',
       description: 'One line per entry, to paste or import',
       icon: 'textFile',
-      thunk: exportLogText(periodId, checklistRole),
+      thunk: exportLogText(periodId, checklistRole, { includesCommandEvents }),
     },
     {
       label: 'ICS 214 (PDF)',
       description: 'The activity log, ready to sign and file',
       icon: 'document',
-      thunk: exportChecklist(periodId, checklistRole, 'ics214'),
+      thunk: exportChecklist(periodId, checklistRole, 'ics214', { includesCommandEvents }),
     },
   ];
-  return <ShareOptionsSheet title="Share checklist" options={options} onClose={onClose} />;
+  return (
+    <ShareOptionsSheet title="Share checklist" options={options} onClose={onClose}>
+      {checklistRole === 'IC' && (
+        <ChoiceRow
+          title="Include command events"
+          subtitle="Adds moves, PARs, Maydays, strategy and benchmarks to the 214"
+          isChecked={includesCommandEvents}
+          onPress={() => setIncludesCommandEvents(!includesCommandEvents)}
+        />
+      )}
+    </ShareOptionsSheet>
+  );
 }

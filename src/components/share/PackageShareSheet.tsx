@@ -25,6 +25,7 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
   const { job, shareExport } = useShareExport(onClose);
   const [selection, setSelection] = useState(FULL_SELECTION);
   const [omitsEmptyPages, setOmitsEmptyPages] = useState(false);
+  const [hasTimeline, setHasTimeline] = useState(false);
 
   if (hasFailed) {
     return (
@@ -45,11 +46,14 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
     );
   }
 
-  const selectedPackage = { ...filterPackage(incidentPackage, selection), omitsEmptyPages };
-  const summary =
-    selectedPackage.forms.length > 0
-      ? `Cover, ${describePackageForms(selectedPackage)}`
-      : 'Cover only';
+  const selectedPackage = {
+    ...filterPackage(incidentPackage, selection),
+    omitsEmptyPages,
+    hasTimeline,
+  };
+  const parts = [describePackageForms(selectedPackage), hasTimeline && 'timeline'].filter(Boolean);
+  const isCoverOnly = selectedPackage.forms.length === 0 && !hasTimeline;
+  const summary = isCoverOnly ? 'Cover only' : `Cover, ${parts.join(', ')}`;
 
   if (job) {
     return (
@@ -89,6 +93,12 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
           selection={selection}
           onChange={setSelection}
         >
+          <ChoiceRow
+            title="Timeline"
+            subtitle="Only events from the chosen forms"
+            isChecked={hasTimeline}
+            onPress={() => setHasTimeline(!hasTimeline)}
+          />
           <ChoiceRow
             title="Leave out empty pages"
             subtitle="Pages of a form with no entries"

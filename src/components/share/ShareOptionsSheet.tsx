@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ExportThunk } from '../../redux/share/thunks';
 import type { IconName } from '../icons/iconPaths';
@@ -17,10 +17,13 @@ interface Props {
   title: string;
   options: ShareOption[];
   onClose: () => void;
+  /** Choices that apply to the options, shown after them. */
+  children?: ReactNode;
 }
 
 /** Stays open during an export and after a failure, so that it can be canceled or retried. */
-export default function ShareOptionsSheet({ title, options, onClose }: Props): ReactElement {
+export default function ShareOptionsSheet(props: Props): ReactElement {
+  const { title, options, onClose, children } = props;
   const { job, shareExport } = useShareExport(onClose);
   return (
     <Sheet title={title} onClose={onClose} footer={job && <ExportProgressPanel job={job} />}>
@@ -38,6 +41,7 @@ export default function ShareOptionsSheet({ title, options, onClose }: Props): R
             />
           </Fragment>
         ))}
+        {children}
       </View>
     </Sheet>
   );

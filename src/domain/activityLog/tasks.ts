@@ -1,6 +1,6 @@
 import type { ActivityLogEntry, ChecklistRun } from '../checklist';
 import { memoizeByIdentity } from '../memoize';
-import { getTimeMarks } from '../records/timeHistory';
+import { formatTimeMarks } from '../records/timeHistory';
 import type { ChecklistTask, ChecklistTemplate } from '../template';
 import { formatDateTime } from '../timestamp';
 import { getOffsetSuffix } from './logLines';
@@ -40,8 +40,8 @@ export function formatOccurrenceTime(run: ChecklistRun | undefined, taskId: stri
   if (!run || !entry) {
     return '';
   }
-  const marks = getTimeMarks(entry).map(mark => ` (${mark})`);
-  return formatEntryTime(entry) + getOffsetSuffix(run.log, entry.at) + marks.join('');
+  const timeText = formatEntryTime(entry) + getOffsetSuffix(run.log, entry.at);
+  return [timeText, ...formatTimeMarks(entry)].join(' ');
 }
 
 /** Returns the text of the form's time column: "2027-01-09 08:06 (×3)", or '' for an open task. */

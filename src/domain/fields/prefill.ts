@@ -1,4 +1,3 @@
-import { getOfficerName } from '../activityLog/officer';
 import type { Officer } from '../checklist';
 import type { IncidentInput, PeriodInput } from '../incident';
 import type { PrefillKey } from '../template';
@@ -23,7 +22,7 @@ export function getPrefillText(
     case 'completedBy':
       return period.completedBy ?? '';
     case 'officerName':
-      return getOfficerName(officer, period);
+      return officer?.officerName ?? '';
     case 'homeAgency':
       return officer?.homeAgency ?? '';
   }

@@ -153,3 +153,8 @@ export function getTimeMarks(time: Pick<RecordedTime, 'at'> & Partial<RecordedTi
   }
   return marks;
 }
+
+/** Returns the marks as they follow a time in running text: "(entered 14:27)". */
+export function formatTimeMarks(time: Parameters<typeof getTimeMarks>[0]): string[] {
+  return getTimeMarks(time).map(mark => `(${mark})`);
+}

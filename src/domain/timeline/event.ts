@@ -1,3 +1,4 @@
+import { COMMAND_WORKSHEET_CODES, FIELDS, getCollection } from '../records/collections';
 import type { Collection, IncidentData, RecordList } from '../records/incidentData';
 import { formatRecordKey, getChangeSequence, type IncidentRecord } from '../records/record';
 import {
@@ -112,4 +113,13 @@ function isSameEvent(earlier: TimelineEvent, later: TimelineEvent): boolean {
     earlier.timeTarget!.valueKey === valueKey &&
     (earlier.at === later.at || isCorrection)
   );
+}
+
+/** What the IC's ICS 214 can include: no log line, and no table row such as a patient's. */
+export function isCommandEvent({ category, timeTarget }: TimelineEvent): boolean {
+  if (category !== 'worksheets') {
+    return category !== 'log';
+  }
+  const collection = timeTarget?.recordKey.collection;
+  return COMMAND_WORKSHEET_CODES.some(code => collection === getCollection(code, FIELDS));
 }

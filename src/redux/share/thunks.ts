@@ -4,12 +4,16 @@
  */
 import { BLANK_EXPORTS_DIRECTORY } from '../../domain/cachePaths';
 import type { PeriodRecord } from '../../domain/periodContent';
+import type { RunKey } from '../../domain/records/checklistRecords';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/template';
+import { isCommandEvent } from '../../domain/timeline/event';
 import { getCurrentTimestamp } from '../../domain/timestamp';
 import { runStage, type ExportFile } from '../../export/exportFile';
 import {
+  addCorrectedEvents,
   createChecklistForm,
   createWorksheetForm,
+  type ChecklistForm,
   type ExportForm,
   type ExportPeriod,
   type FormHeader,
@@ -21,12 +25,15 @@ import {
   getLogTextFileName,
   getNewsReleaseFileName,
   getPackageFileName,
+  getTimelineFileName,
 } from '../../export/fileNames';
 import { createIncidentPackage, type IncidentPackage } from '../../export/incidentPackage';
 import { buildLogText } from '../../export/logText';
 import { buildNewsReleaseText, type NewsRelease } from '../../export/newsRelease';
 import { layoutFormDocument } from '../../export/pdf/layout/layoutForm';
 import { layoutNewsRelease } from '../../export/pdf/layout/newsReleasePages';
+import { layoutTimeline } from '../../export/pdf/layout/timelinePages';
+import { buildTimelineCsv, type TimelineExport } from '../../export/timelineExport';
 import { getFormTemplate } from '../../templates/catalog';
 import {
   selectIncident,
@@ -36,15 +43,36 @@ import {
 } from '../incidents/selectors';
 import { readEnteredText, readPeriodContent } from '../records/loadThunks';
 import type { AppThunk } from '../store';
+import { selectTimeline } from '../timeline/selectors';
 
 export type ExportThunk = AppThunk<ExportFile | Promise<ExportFile>>;
 
 export function exportWorksheet(periodId: string, code: WorksheetCode): ExportThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const exportPeriod = await dispatch(readExportPeriod(periodId));
     const incidentIds = [exportPeriod.incident.id];
     const records = await runStage('read', () => dispatch(readEnteredText(incidentIds)));
-    return createFormFile(createWorksheetForm(exportPeriod, code, records));
+    const form = createWorksheetForm(exportPeriod, code, records);
+    return createFormFile(addCorrectedEvents(form, selectTimeline(getState(), form.incident.id)));
+  };
+}
+
+interface LogOptions {
+  includesCommandEvents?: boolean;
+}
+
+function readChecklistForm(
+  { periodId, role }: RunKey,
+  kind: ChecklistForm['kind'],
+  { includesCommandEvents }: LogOptions,
+): AppThunk<Promise<ChecklistForm>> {
+  return async (dispatch, getState) => {
+    const form = createChecklistForm(await dispatch(readExportPeriod(periodId)), role, kind);
+    const events = includesCommandEvents ? selectTimeline(getState(), form.incident.id) : [];
+    const commandEvents = events.filter(
+      event => event.periodId === periodId && isCommandEvent(event),
+    );
+    return { ...form, commandEvents };
   };
 }
 
@@ -52,20 +80,31 @@ export function exportChecklist(
   periodId: string,
   role: ChecklistRole,
   kind: 'checklist' | 'ics214',
+  options: LogOptions = {},
 ): ExportThunk {
-  return async dispatch => {
-    const exportPeriod = await dispatch(readExportPeriod(periodId));
-    return createFormFile(createChecklistForm(exportPeriod, role, kind));
-  };
+  return async dispatch =>
+    createFormFile(await dispatch(readChecklistForm({ periodId, role }, kind, options)));
 }
 
-export function exportLogText(periodId: string, role: ChecklistRole): ExportThunk {
+export function exportLogText(
+  periodId: string,
+  role: ChecklistRole,
+  options: LogOptions = {},
+): ExportThunk {
   return async dispatch => {
-    const exportPeriod = await dispatch(readExportPeriod(periodId));
-    const form = createChecklistForm(exportPeriod, role, 'activityLog');
+    const form = await dispatch(readChecklistForm({ periodId, role }, 'activityLog', options));
     const cachePath = getExportPath(form.incident, getLogTextFileName(form));
     return { cachePath, type: 'text', text: buildLogText(form), mimeType: 'text/plain' };
   };
+}
+
+export function exportTimeline(timeline: TimelineExport, extension: 'pdf' | 'csv'): ExportThunk {
+  const cachePath = getExportPath(timeline.incident, getTimelineFileName(timeline, extension));
+  const title = `${timeline.incident.name}: Incident Timeline`;
+  return () =>
+    extension === 'pdf'
+      ? { cachePath, type: 'pages', title, pages: layoutTimeline(timeline, getCurrentTimestamp()) }
+      : { cachePath, type: 'text', text: buildTimelineCsv(timeline), mimeType: 'text/csv' };
 }
 
 export function exportPackage(incidentPackage: IncidentPackage): ExportThunk {
@@ -113,7 +152,7 @@ export function readIncidentPackage(incidentId: string): AppThunk<Promise<Incide
     for (const period of selectPeriods(getState(), incidentId)) {
       records.push({ period, content: await dispatch(readPeriodContent(period.id)) });
     }
-    return createIncidentPackage(incident, records);
+    return createIncidentPackage(incident, records, selectTimeline(getState(), incidentId));
   };
 }
 

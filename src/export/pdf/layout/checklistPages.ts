@@ -11,14 +11,15 @@ export function layoutChecklist(form: ChecklistForm): PageLayout[] {
   const overlay = new FormOverlay(template, form);
 
   for (const task of template.tasks) {
-    const checkTime = formatCheckTime(form.run, task.id);
-    if (checkTime) {
+    if (form.run?.checks[task.id]?.checked) {
       overlay.addElement(task.page, { type: 'checkMark', rect: task });
-      overlay.addText({ ...task.timeBox, page: task.page }, checkTime);
     }
+    overlay.addText({ ...task.timeBox, page: task.page }, formatCheckTime(form.run, task.id));
   }
 
-  const hasUnprintedLogLines = getFormLogLines(form).some(line => line.kind !== 'check');
+  const hasUnprintedLogLines = getFormLogLines(form).some(
+    line => line.kind !== 'check' || line.originalAt || line.struckOutAt || line.officerId,
+  );
   return [
     ...overlay.pages,
     ...layoutAttachment(form, 'Continuation', overlay.getOverflowTables()),

@@ -1,12 +1,17 @@
-import { getOfficerName } from '../../../domain/activityLog/officer';
 import {
   formatDate,
+  formatDateTime,
   formatDateTimeBeside,
   formatTime,
   type Timestamp,
 } from '../../../domain/timestamp';
 import { getFormSummary } from '../../../templates/formSummaries';
-import type { ChecklistForm, FormHeader } from '../../exportForm';
+import {
+  getOfficerLogs,
+  type ChecklistForm,
+  type FormHeader,
+  type OfficerLog,
+} from '../../exportForm';
 import type { PageLayout } from '../pageLayout';
 import {
   createBandRow,
@@ -28,11 +33,22 @@ const OFFICER_COLUMNS: Column[] = [
   { heading: 'Home Agency (and Unit)', weight: 1 },
 ];
 
-/** Further pages repeat blocks 1, 2, 7 and 8. Block 6 and the signature are filled in by hand. */
+/** Each officer gets a form of their own. */
 export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLayout[] {
-  const name = getOfficerName(form.run, form.period);
+  return getOfficerLogs(form).flatMap(officerLog =>
+    layoutOfficerForm(form, officerLog, preparedAt),
+  );
+}
+
+/** Further pages repeat blocks 1, 2, 7 and 8. Block 6 and the signature are filled in by hand. */
+function layoutOfficerForm(
+  form: ChecklistForm,
+  { officer, lines }: OfficerLog,
+  preparedAt: Timestamp,
+): PageLayout[] {
+  const name = officer.officerName ?? '';
   const position = getFormSummary(form.code).shortTitle;
-  const homeAgency = form.run?.homeAgency ?? '';
+  const homeAgency = officer.homeAgency ?? '';
   const longNameTable = createLongNameTable({
     'Incident name': form.incident.name,
     'Incident number': form.incident.number ?? '',
@@ -46,7 +62,15 @@ export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLa
     ...createTableHeader('6. Resources Assigned', OFFICER_COLUMNS),
     ...Array.from({ length: RESOURCE_ROW_COUNT }, () => createBodyRow(OFFICER_COLUMNS, [])),
   ];
-  const logTable = createLogTable(form, '7. Activity Log');
+  const logTable = createLogTable(form, lines, '7. Activity Log');
+  if (officer.startedAt) {
+    logTable.rows.unshift(
+      createBodyRow(logTable.columns, [
+        formatDateTime(officer.startedAt),
+        `Took over as ${position}`,
+      ]),
+    );
+  }
   const blankRow = createBodyRow(logTable.columns, []);
 
   return layoutReport({

@@ -7,6 +7,7 @@ import type { IncidentPackage } from '../../incidentPackage';
 import type { Bookmark, PageLayout } from '../pageLayout';
 import { layoutForm } from './layoutForm';
 import { layoutPageNumber } from './reportPages';
+import { layoutTimeline } from './timelinePages';
 
 /** Consecutive pages after the cover, with one row in its contents and one bookmark. */
 export interface PackagePart {
@@ -29,19 +30,32 @@ export interface ContentsGroup extends Bookmark {
 
 /** Returns the parts in print order. */
 export function getPackageParts(
-  { forms, omitsEmptyPages }: IncidentPackage,
+  incidentPackage: IncidentPackage,
   generatedAt: Timestamp,
 ): PackagePart[] {
-  return forms.map(form => ({
+  const { incident, periods, forms, events = [], fullCounts } = incidentPackage;
+  const formParts = forms.map(form => ({
     groupTitle: `OP ${form.period.index} · ${formatPeriodRange(form.period)}`,
     code: form.code,
     title: getFormTitle(form),
     progressLabel: `OP ${form.period.index} · ${getFormSummary(form.code).shortTitle}`,
     layoutPages() {
       const pages = layoutForm(form, generatedAt);
-      return omitsEmptyPages ? removeEmptyPages(pages) : pages;
+      return incidentPackage.omitsEmptyPages ? removeEmptyPages(pages) : pages;
     },
   }));
+  const timelinePart = {
+    groupTitle: 'Across the periods',
+    code: 'LOG',
+    title: 'Incident Timeline',
+    progressLabel: 'Timeline',
+    layoutPages: () =>
+      layoutTimeline(
+        { incident, periods, events, isPartial: fullCounts !== undefined },
+        generatedAt,
+      ),
+  };
+  return incidentPackage.hasTimeline ? [...formParts, timelinePart] : formParts;
 }
 
 /** Numbers the parts from the page after the cover. */

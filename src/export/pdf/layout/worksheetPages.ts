@@ -8,6 +8,7 @@ import type { PageLayout } from '../pageLayout';
 import { createAddedRowTables } from './addedRowTable';
 import { layoutAttachment } from './attachmentPages';
 import { FormOverlay } from './formOverlay';
+import { createCorrectionTables } from './timelinePages';
 
 export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
   const { values, drawings, periodContext } = form;
@@ -35,6 +36,10 @@ export function layoutWorksheet(form: WorksheetForm): PageLayout[] {
     ...getContinuationTables(template, values, periodContext),
     ...getAttachedTables(form.code, values, periodContext, getWorksheetTemplate),
   ].flatMap(createAddedRowTables);
-  const tables = [...overlay.getOverflowTables(), ...addedRowTables];
+  const tables = [
+    ...overlay.getOverflowTables(),
+    ...addedRowTables,
+    ...createCorrectionTables(form.correctedEvents ?? []),
+  ];
   return [...overlay.pages, ...layoutAttachment(form, 'Continuation', tables)];
 }

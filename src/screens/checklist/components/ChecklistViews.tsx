@@ -1,17 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import KeepMountedView from '../../../components/formPage/KeepMountedView';
 import type { ChecklistTarget } from '../../../domain/search/searchDocument';
 import type { ChecklistTask } from '../../../domain/template';
 import { useLayout } from '../../../hooks/useLayout';
-import type { RunKey } from '../../../redux/checklists/selectors';
+import { selectTaskCheck, type RunKey } from '../../../redux/checklists/selectors';
+import { checkTask } from '../../../redux/checklists/thunks';
+import { useAppStore } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';
 import ChecklistProgress from './ChecklistProgress';
-import ChecklistForm from '../form/ChecklistForm';
+import ChecklistForm from './ChecklistForm';
 import TaskList from './TaskList';
 import LogView from './LogView';
 import UncheckDialog from './UncheckDialog';
-import { useTaskActions } from '../useTaskActions';
 
 export type ChecklistView = 'list' | 'form' | 'log';
 
@@ -27,10 +28,22 @@ export default function ChecklistViews(props: Props): ReactElement {
   const { runKey, view, target, onOpenList } = props;
   const { isTablet, isLandscape } = useLayout();
   const [taskToUncheck, setTaskToUncheck] = useState<ChecklistTask | null>(null);
-  const actions = useTaskActions(runKey, setTaskToUncheck);
+  const store = useAppStore();
   const [isTypingLogEntry, setIsTypingLogEntry] = useState(false);
   // Unmounting the log in a rotation would make a partly typed entry immutable.
   const isLogBesideList = view === 'list' && ((isTablet && isLandscape) || isTypingLogEntry);
+
+  const toggleTask = useCallback(
+    (task: ChecklistTask) => {
+      const check = selectTaskCheck(store.getState(), runKey, task.id);
+      if (check?.checked || check?.isNotApplicable) {
+        setTaskToUncheck(task);
+      } else {
+        store.dispatch(checkTask(runKey, task.id));
+      }
+    },
+    [store, runKey],
+  );
 
   return (
     <View style={commonStyles.fill}>
@@ -38,14 +51,18 @@ export default function ChecklistViews(props: Props): ReactElement {
         <View style={styles.columns}>
           <View style={styles.taskColumn}>
             <ChecklistProgress runKey={runKey} />
-            <TaskList runKey={runKey} actions={actions} targetTaskId={target?.targetTaskId} />
+            <TaskList
+              runKey={runKey}
+              onToggleTask={toggleTask}
+              targetTaskId={target?.targetTaskId}
+            />
           </View>
           {isLogBesideList && <LogView runKey={runKey} onTypingChange={setIsTypingLogEntry} />}
         </View>
       </KeepMountedView>
       <KeepMountedView isHidden={view !== 'form'}>
         <ChecklistProgress runKey={runKey} />
-        <ChecklistForm runKey={runKey} actions={actions} onOpenList={onOpenList} />
+        <ChecklistForm runKey={runKey} onToggleTask={toggleTask} onOpenList={onOpenList} />
       </KeepMountedView>
       {view === 'log' && (
         <LogView

@@ -12,17 +12,16 @@ import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { useScrollToView } from '../useScrollToView';
-import type { TaskActions } from '../useTaskActions';
 import TargetMarker from './TargetMarker';
 import TaskRow from './TaskRow';
 
 interface Props {
   runKey: RunKey;
-  actions: TaskActions;
+  onToggleTask: (task: ChecklistTask) => void;
   targetTaskId?: string;
 }
 
-function TaskList({ runKey, actions, targetTaskId }: Props): ReactElement {
+function TaskList({ runKey, onToggleTask, targetTaskId }: Props): ReactElement {
   const template = getChecklistTemplate(runKey.role);
   const { bottom } = useSafeAreaInsets();
   const { scrollRef, contentRef, scrollToView } = useScrollToView();
@@ -40,7 +39,7 @@ function TaskList({ runKey, actions, targetTaskId }: Props): ReactElement {
           <View key={task.id}>
             <Divider />
             {task.id === targetTaskId && <TargetMarker onFirstLayout={scrollToView} />}
-            <TaskRow runKey={runKey} task={task} actions={actions} />
+            <TaskRow runKey={runKey} task={task} onToggleTask={onToggleTask} />
           </View>
         ))}
       </Card>

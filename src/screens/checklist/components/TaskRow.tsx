@@ -8,16 +8,15 @@ import { markNotApplicable, uncheckTask } from '../../../redux/checklists/thunks
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import type { TaskActions } from '../useTaskActions';
 import TaskDetails from './TaskDetails';
 
 interface Props {
   runKey: RunKey;
   task: ChecklistTask;
-  actions: TaskActions;
+  onToggleTask: (task: ChecklistTask) => void;
 }
 
-function TaskRow({ runKey, task, actions }: Props): ReactElement {
+function TaskRow({ runKey, task, onToggleTask }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const check = useAppSelector(state => selectTaskCheck(state, runKey, task.id));
   const { checked = false, isNotApplicable = false } = check ?? {};
@@ -37,7 +36,7 @@ function TaskRow({ runKey, task, actions }: Props): ReactElement {
         role="checkbox"
         aria-checked={checked}
         accessibilityHint={task.isRecurring ? 'Recurring task' : undefined}
-        onPress={() => actions.toggleTask(task)}
+        onPress={() => onToggleTask(task)}
         style={styles.row}
       >
         {isNotApplicable ? (

@@ -4,19 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../../components/formPage/FormPageViewer';
 import { findDirectHit, type PageTap } from '../../../components/formPage/hitTest';
 import type { TapTarget } from '../../../components/formPage/tapRecognizer';
+import { PageCheckMark } from '../../../components/formPage/PageMarks';
+import PageText from '../../../components/formPage/PageText';
 import { PrefillCaption, PrefillOverlay } from '../../../components/formPage/Prefill';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
+import { joinOfficers } from '../../../domain/activityLog/officers';
+import { formatCheckTime } from '../../../domain/activityLog/tasks';
+import type { ChecklistTask } from '../../../domain/template';
 import { useLayout } from '../../../hooks/useLayout';
-import { selectRun, type RunKey } from '../../../redux/checklists/selectors';
+import { selectOfficers, selectRun, type RunKey } from '../../../redux/checklists/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
-import type { TaskActions } from '../useTaskActions';
-import TaskOverlay from './TaskOverlay';
 
 interface Props {
   runKey: RunKey;
-  actions: TaskActions;
+  onToggleTask: (task: ChecklistTask) => void;
   onOpenList: () => void;
 }
 
@@ -24,10 +27,9 @@ interface Props {
 const CHECK_BOX_MARGIN = 12;
 
 export default function ChecklistForm(props: Props): ReactElement {
-  const { runKey, actions, onOpenList } = props;
+  const { runKey, onToggleTask, onOpenList } = props;
   const template = getChecklistTemplate(runKey.role);
-  const officerName = useAppSelector(state => selectRun(state, runKey)?.officerName ?? null);
-  const homeAgency = useAppSelector(state => selectRun(state, runKey)?.homeAgency ?? null);
+  const officers = useAppSelector(state => selectOfficers(state, runKey));
   const { isLandscape } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [isEditingPeriod, setIsEditingPeriod] = useState(false);
@@ -42,7 +44,7 @@ export default function ChecklistForm(props: Props): ReactElement {
     return {
       kind: isOnCheckBox ? 'taskCheckBox' : 'taskText',
       rect: task.cell,
-      activate: () => actions.toggleTask(task),
+      activate: () => onToggleTask(task),
     };
   }
 
@@ -53,7 +55,7 @@ export default function ChecklistForm(props: Props): ReactElement {
           template={template}
           page={page}
           periodId={runKey.periodId}
-          officer={{ officerName, homeAgency }}
+          officer={joinOfficers(officers)}
         />
         {template.tasks
           .filter(task => task.page === page)
@@ -78,5 +80,21 @@ export default function ChecklistForm(props: Props): ReactElement {
         <EditPeriodSheet periodId={runKey.periodId} onClose={() => setIsEditingPeriod(false)} />
       )}
     </View>
+  );
+}
+
+interface OverlayProps {
+  runKey: RunKey;
+  task: ChecklistTask;
+}
+
+function TaskOverlay({ runKey, task }: OverlayProps): ReactElement {
+  const isChecked = useAppSelector(state => selectRun(state, runKey)?.checks[task.id]?.checked);
+  const timeText = useAppSelector(state => formatCheckTime(selectRun(state, runKey), task.id));
+  return (
+    <>
+      {isChecked && <PageCheckMark box={task} />}
+      {timeText !== '' && <PageText text={timeText} box={task.timeBox} />}
+    </>
   );
 }
