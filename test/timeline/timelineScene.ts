@@ -54,3 +54,8 @@ export function moveNamedUnit(scene, unitName, destination, task?) {
   const move = { unitId: scene.getUnit(unitName).id, destination, task };
   scene.saveEdit((edit, periodId) => moveUnit(edit, { periodId, templateCode: 'CW-F' }, move));
 }
+
+/** Returns the text that each page of an ExportFile draws. */
+export function getPageTexts({ pages }) {
+  return pages.map(page => page.elements.flatMap(element => element.line?.text ?? []).join(' '));
+}

@@ -46,7 +46,8 @@ export function getValueDocuments(
 /** A note that its task still shows opens at the task; any other line opens in the log. */
 function getLineTarget(role: ChecklistRole, run: ChecklistRun, line: LogLine): ChecklistTarget {
   const check = line.taskId === null ? undefined : run.checks[line.taskId];
-  const isShownOnTask = check?.checked && check.note === line.text && !line.isSuperseded;
+  const isShownOnTask =
+    check?.checked && check.note === line.text && !line.isSuperseded && !line.struckOutAt;
   return isShownOnTask ? { role, targetTaskId: check.taskId } : { role, targetLogEntryId: line.id };
 }
 
@@ -73,12 +74,15 @@ export function getRunDocuments(
     .map(line =>
       createDocument(
         line.text,
-        getLineLocation(template, line),
+        getLineLocation(template, line) + (line.struckOutAt ? ' · struck out' : ''),
         getLineTarget(role, run, line),
         period,
       ),
     );
-  const officerText = [run.officerName, run.homeAgency].filter(Boolean).join(', ');
+  const officerText = run.officers
+    .flatMap(officer => [officer.officerName, officer.homeAgency])
+    .filter(Boolean)
+    .join(', ');
   if (officerText) {
     const location = `${shortTitle} · Name and home agency`;
     documents.push(createDocument(officerText, location, { role, targetsOfficer: true }, period));

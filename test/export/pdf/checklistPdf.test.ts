@@ -55,7 +55,10 @@ it.each([
   'names the officer and agency on every page of a checklist with %s',
   async (_description, entries) => {
     const form = createChecklistForm('IC', entries);
-    const run = { ...form.run, officerName: 'Capt. Reyes', homeAgency: 'Cedar FD' };
+    const run = {
+      ...form.run,
+      officers: [{ id: 'first', officerName: 'Capt. Reyes', homeAgency: 'Cedar FD' }],
+    };
 
     const pages = await buildFormPages({ ...form, run });
 

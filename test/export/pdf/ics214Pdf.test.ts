@@ -7,7 +7,11 @@ const EVENTS = Array.from({ length: 70 }, (_, index) => ({ text: `Event ${index 
 
 function buildIcs214Pages(entries, officer = {}) {
   const form = createChecklistForm('SOFR', entries);
-  return buildFormPages({ ...form, kind: 'ics214', run: { ...form.run, ...officer } });
+  return buildFormPages({
+    ...form,
+    kind: 'ics214',
+    run: { ...form.run, officers: [{ id: 'first', ...officer }] },
+  });
 }
 
 function getBlockNumbers({ items }) {
@@ -56,8 +60,9 @@ describe.each([
     const incident = { ...INCIDENT, name: character.repeat(120), number: character.repeat(40) };
     const run = {
       ...form.run,
-      officerName: character.repeat(80),
-      homeAgency: character.repeat(80),
+      officers: [
+        { id: 'first', officerName: character.repeat(80), homeAgency: character.repeat(80) },
+      ],
     };
     pages = await buildFormPages({ ...form, kind: 'ics214', incident, run });
   });

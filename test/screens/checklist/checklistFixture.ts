@@ -1,9 +1,15 @@
+import { screen } from '@testing-library/react-native';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
+import { readStoredContent } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp } from '../../support/renderApp';
 
 export const [FIRST_TASK] = getChecklistTemplate('IC').tasks;
+
+export function getLogRows() {
+  return screen.getAllByHintText('Corrects the time');
+}
 
 /** Opens the IC checklist after storing the thunks that `getSeedThunks(runKey)` returns. */
 export async function renderChecklist(getSeedThunks = _runKey => []) {
@@ -17,7 +23,7 @@ export async function renderChecklist(getSeedThunks = _runKey => []) {
   await pressControl(/^Incident Commander/);
 
   async function readStoredRun() {
-    return (await services.repository.getPeriodRecord(periodId)).content.checklists.IC;
+    return (await readStoredContent(services.repository, periodId)).checklists.IC;
   }
 
   return { readStoredRun };

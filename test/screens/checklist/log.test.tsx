@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { IDLE_TIMEOUT_MS } from '../../../src/components/log/useLogDraft';
 import { checkTask, saveNote, uncheckTask } from '../../../src/redux/checklists/thunks';
+import { setClock } from '../../records/scene';
 import { blurInput, pressControl, typeText } from '../../support/renderApp';
-import { FIRST_TASK, renderChecklist } from './checklistFixture';
+import { FIRST_TASK, getLogRows, renderChecklist } from './checklistFixture';
 
 const LOG_INPUT = 'Log an event or decision';
 
@@ -18,7 +20,7 @@ describe('entries', () => {
       uncheckTask(runKey, FIRST_TASK.id),
     ]);
 
-    const [checkRow, uncheckRow] = screen.getAllByRole('listitem');
+    const [checkRow, uncheckRow] = getLogRows();
     expect(checkRow).toHaveTextContent(/Checked, later corrected/);
     expect(uncheckRow).toHaveTextContent(/Correction/);
   });
@@ -32,7 +34,7 @@ describe('entries', () => {
       await blurInput(LOG_INPUT);
     }
 
-    const [firstRow, secondRow] = screen.getAllByRole('listitem');
+    const [firstRow, secondRow] = getLogRows();
     expect(firstRow).toHaveTextContent(/01:50 UTC-05:00/);
     expect(secondRow).toHaveTextContent(/01:10 UTC-06:00/);
   });
@@ -45,7 +47,7 @@ describe('entries', () => {
     await typeText(LOG_INPUT, 'Second alarm');
     await blurInput(LOG_INPUT);
 
-    expect(screen.getAllByRole('listitem')).toHaveLength(1);
+    expect(getLogRows()).toHaveLength(1);
   });
 
   it('moves the typed text from the input to the list on blur', async () => {
@@ -54,7 +56,7 @@ describe('entries', () => {
     await typeText(LOG_INPUT, 'Second', 'Second alarm');
     await blurInput(LOG_INPUT);
 
-    expect(screen.getByRole('listitem')).toHaveTextContent(/Second alarm/);
+    expect(getLogRows()[0]).toHaveTextContent(/Second alarm/);
     expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('');
   });
 
@@ -85,6 +87,60 @@ describe('entries', () => {
     await pressControl('Show 2 earlier entries');
 
     expect(screen.getByText('Event 1')).toBeOnTheScreen();
+  });
+});
+
+describe('an idle entry', () => {
+  let readStoredRun;
+
+  beforeEach(async () => {
+    ({ readStoredRun } = await renderLog());
+    await typeText(LOG_INPUT, 'Evacuation ordered');
+  });
+
+  it('moves from the input to the list after the timeout', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS));
+
+    expect(getLogRows()[0]).toHaveTextContent(/^14:00.*Evacuation ordered$/);
+    expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['replaced', 'Roof collapsed'],
+    ['extended', 'Evacuation ordered Roof collapsed'],
+  ])('keeps its text when it is %s after a sleep that stopped the timer', async (_name, text) => {
+    setClock('14:30');
+
+    await typeText(LOG_INPUT, text);
+    await blurInput(LOG_INPUT);
+
+    const { log } = await readStoredRun();
+    expect(log.map(entry => `${entry.at.slice(11, 16)} ${entry.text.trim()}`)).toEqual([
+      '14:00 Evacuation ordered',
+      '14:30 Roof collapsed',
+    ]);
+  });
+});
+
+describe('times', () => {
+  it('logs at the time that the text starts with', async () => {
+    await renderLog();
+
+    await typeText(LOG_INPUT, '0911 water on the fire');
+    await pressControl('Log at 09:11');
+
+    expect(getLogRows()[0]).toHaveTextContent('09:11Entry · entered 14:00water on the fire');
+  });
+
+  it('strikes out a line and restores it', async () => {
+    await renderLog(runKey => [checkTask(runKey, FIRST_TASK.id)]);
+
+    await pressControl(/^14:00/);
+    await pressControl('Strike out');
+    await pressControl(/struck out 14:00/);
+    await pressControl('Restore');
+
+    expect(getLogRows()[0]).toHaveTextContent(`14:00Checked${FIRST_TASK.text}`);
   });
 });
 

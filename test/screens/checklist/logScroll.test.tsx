@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { checkTask } from '../../../src/redux/checklists/thunks';
 import { blurInput, pressControl, typeText } from '../../support/renderApp';
-import { FIRST_TASK, renderChecklist } from './checklistFixture';
+import { FIRST_TASK, getLogRows, renderChecklist } from './checklistFixture';
 
 const LOG_INPUT = 'Log an event or decision';
 const END_OFFSET = 900;
@@ -11,7 +11,7 @@ const { scrollToEnd } = ScrollView.prototype;
 
 /** Events bubble from the row to its scroll view. */
 function dragLogTo(offset) {
-  fireEvent(screen.getByRole('listitem'), 'scrollEndDrag', {
+  fireEvent(getLogRows()[0], 'scrollEndDrag', {
     nativeEvent: {
       contentOffset: { y: offset },
       contentSize: { height: END_OFFSET + 500 },
@@ -21,7 +21,7 @@ function dragLogTo(offset) {
 }
 
 function resizeLog() {
-  fireEvent(screen.getByRole('listitem'), 'layout');
+  fireEvent(getLogRows()[0], 'layout');
 }
 
 beforeEach(async () => {
@@ -46,7 +46,7 @@ it('follows the latest entry again after a drag back to the end', () => {
 });
 
 it('leaves an earlier entry to show a new one', async () => {
-  const firstRow = screen.getByRole('listitem');
+  const firstRow = getLogRows()[0];
 
   await typeText(LOG_INPUT, 'Second alarm');
   await blurInput(LOG_INPUT);

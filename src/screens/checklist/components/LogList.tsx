@@ -70,7 +70,7 @@ function LogList({ runKey, officers, lines, targetEntryId }: Props): ReactElemen
         <Card style={styles.card}>
           <View role="list" aria-label={`Log for ${day.date}`}>
             {day.lines.map((line, index) => (
-              <View key={line.id} role="listitem" testID="log-line">
+              <View key={line.id} role="listitem">
                 {index > 0 && <Divider />}
                 {line.id === targetEntryId && <TargetMarker onFirstLayout={scrollToView} />}
                 <LogRow

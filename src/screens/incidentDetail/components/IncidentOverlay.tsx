@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
+import ReliefSheet from '../../../components/log/ReliefSheet';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import PackageShareSheet from '../../../components/share/PackageShareSheet';
 import { ActionMenu, type MenuAction } from '../../../components/ui';
@@ -15,6 +16,7 @@ export type OverlayName =
   | 'switchPeriod'
   | 'nextPeriod'
   | 'editPeriod'
+  | 'transferCommand'
   | 'deletePeriod'
   | 'deleteIncident'
   | 'sharePackage';
@@ -38,6 +40,10 @@ export default function IncidentOverlay(props: Props): ReactElement {
       return <NextPeriodSheet latestPeriod={latestPeriod} onClose={closeOverlay} />;
     case 'editPeriod':
       return <EditPeriodSheet periodId={incident.currentPeriodId} onClose={closeOverlay} />;
+    case 'transferCommand':
+      return (
+        <ReliefSheet runKey={{ periodId: latestPeriod.id, role: 'IC' }} onClose={closeOverlay} />
+      );
     case 'deletePeriod':
       return <DeletePeriodDialog currentPeriod={incident.currentPeriod} onClose={closeOverlay} />;
     case 'deleteIncident':
@@ -57,6 +63,11 @@ function IncidentMenu({ incident, onOpenOverlay, onClose }: MenuProps): ReactEle
   const navigation = useNavigation<AppNavigation>();
   const hasOnePeriod = incident.periodCount === 1;
   const actions: MenuAction[] = [
+    {
+      label: 'Transfer of command',
+      icon: 'users',
+      onPress: () => onOpenOverlay('transferCommand'),
+    },
     { label: 'Edit OP', icon: 'clock', onPress: () => onOpenOverlay('editPeriod') },
     {
       label: 'Edit incident',

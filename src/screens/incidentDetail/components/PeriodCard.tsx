@@ -7,6 +7,8 @@ import type { OperationalPeriod } from '../../../domain/incident';
 import { getPeriodProgress } from '../../../domain/periodProgress';
 import { formatPeriodRange } from '../../../domain/periods';
 import { useLayout } from '../../../hooks/useLayout';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectCommanderName } from '../../../redux/timeline/selectors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 
@@ -21,6 +23,7 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
   const styles = useStyles();
   const { fraction, elapsedText, remainingText } = getPeriodProgress(period, nowMs);
   const { isNarrow } = useLayout();
+  const commanderName = useAppSelector(state => selectCommanderName(state, period.incidentId));
   const title = `OP ${period.index}`;
   return (
     <View style={[styles.card, isNarrow && styles.narrowCard]}>
@@ -47,8 +50,23 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
           style={!isNarrow && styles.next}
         />
       </View>
-      {period.completedBy !== null && (
-        <AppText variant="caption" color="onFill">{`Completed by ${period.completedBy}`}</AppText>
+      {(commanderName ?? period.completedBy) !== null && (
+        <View style={[styles.row, styles.names]}>
+          {commanderName !== null && (
+            <AppText
+              variant="subheading"
+              color="onFill"
+              style={styles.name}
+            >{`Command: ${commanderName}`}</AppText>
+          )}
+          {period.completedBy !== null && (
+            <AppText
+              variant="caption"
+              color="onFill"
+              style={styles.name}
+            >{`Completed by ${period.completedBy}`}</AppText>
+          )}
+        </View>
       )}
       <ProgressBar label="Time elapsed in this period" fraction={fraction} isOnFill />
       <View style={styles.row}>
@@ -82,6 +100,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  names: { columnGap: spacing.lg },
+  name: { flexShrink: 1 },
   switcher: { flexGrow: 1, flexBasis: '55%' },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   next: { paddingHorizontal: spacing.lg },
