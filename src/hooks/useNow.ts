@@ -4,7 +4,7 @@ import type { DeviceServices } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
 
 /** Calls `onTick` now, at each multiple of `intervalMs` and on each app state change. */
-function subscribeToTicks(
+export function subscribeToTicks(
   systemEvents: DeviceServices['systemEvents'],
   intervalMs: number,
   onTick: (nowMs: number) => void,

@@ -12,6 +12,7 @@ import IncidentEditorScreen from '../screens/incidents/IncidentEditorScreen';
 import IncidentsScreen from '../screens/incidents/IncidentsScreen';
 import BlankPreviewScreen from '../screens/library/BlankPreviewScreen';
 import LibraryScreen from '../screens/library/LibraryScreen';
+import MaydayScreen from '../screens/mayday/MaydayScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import SketchScreen from '../screens/sketch/SketchScreen';
 import WorksheetScreen from '../screens/worksheet/WorksheetScreen';
@@ -45,6 +46,7 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="IncidentEditor" component={IncidentEditorScreen} />
         <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="Mayday" component={MaydayScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Department" component={DepartmentScreen} />

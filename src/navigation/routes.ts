@@ -14,6 +14,8 @@ export type RouteParams = {
   IncidentDetail: { incidentId: string };
   /** Shows the whole incident, and writes to its latest period. */
   Board: { incidentId: string; tab?: BoardTab };
+  /** Shows a Mayday that is already recorded. */
+  Mayday: { incidentId: string; maydayId: string };
   Worksheet: {
     periodId: string;
     templateCode: WorksheetCode;

@@ -4,7 +4,10 @@ import { useSaveStatus } from '../../hooks/useSaveStatus';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
 import type { SaveStatus } from '../../storage/writeQueue';
+import { spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
+import StatusButton from '../status/StatusButton';
+import { useHasStatusItem, type StatusFilter } from '../status/useStatusItems';
 import { BarCaption, TopBar } from '../ui';
 
 const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
@@ -16,15 +19,20 @@ const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
 interface Props {
   periodId: string;
   title: string;
+  /** For a screen without the status strip: the items that take the title's place, so that nothing moves. */
+  alertFilter?: StatusFilter;
   onBack: () => void;
   /** Trailing icon buttons. */
   children?: ReactNode;
 }
 
 /** Truncates the incident's name first, so the period and the save status stay visible. */
-export default function FormTopBar({ periodId, title, onBack, children }: Props): ReactElement {
+export default function FormTopBar(props: Props): ReactElement {
+  const { periodId, title, alertFilter, onBack, children } = props;
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId ?? '');
   const periodIndex = useAppSelector(state => selectPeriod(state, periodId)?.index);
   const incidentName = useAppSelector(state => selectPeriodIncident(state, periodId)?.name);
+  const hasAlert = useHasStatusItem(incidentId, alertFilter);
   const subtitle = incidentName !== undefined && (
     <View style={styles.subtitle}>
       <BarCaption isShrinkable>{incidentName}</BarCaption>
@@ -32,8 +40,17 @@ export default function FormTopBar({ periodId, title, onBack, children }: Props)
       <SaveStatusLabel />
     </View>
   );
+  const alert = hasAlert && (
+    <View style={styles.alert}>
+      <View role="heading" aria-label={title} style={styles.periodColumn}>
+        <BarCaption color="text">{`OP ${periodIndex}`}</BarCaption>
+        <SaveStatusLabel />
+      </View>
+      <StatusButton incidentId={incidentId} filter={alertFilter} isCompact />
+    </View>
+  );
   return (
-    <TopBar title={title} subtitle={subtitle} onBack={onBack}>
+    <TopBar title={title} subtitle={subtitle} titleReplacement={alert} onBack={onBack}>
       {children}
     </TopBar>
   );
@@ -47,4 +64,7 @@ function SaveStatusLabel(): ReactElement {
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexShrink: 1, gap: 3 },
+  alert: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // As wide as "Saving", so that a save does not resize the alert.
+  periodColumn: { minWidth: 42 },
 });

@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
 import { flushChanges } from '../../redux/records/editThunks';
+import { MaydayButton } from '../status/StripButtons';
 import { ErrorState, LoadingState, TopBar } from '../ui';
 import { useOpenPeriod } from './useOpenPeriod';
 
@@ -15,6 +17,7 @@ interface Props {
 export default function PeriodLoader({ periodId, onBack, children }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { status, retryLoad } = useOpenPeriod(periodId);
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
 
   useFocusEffect(
     useCallback(
@@ -33,7 +36,9 @@ export default function PeriodLoader({ periodId, onBack, children }: Props): Rea
   }
   return (
     <>
-      <TopBar title="Operational period" onBack={onBack} />
+      <TopBar title="Operational period" onBack={onBack}>
+        {incidentId !== undefined && <MaydayButton incidentId={incidentId} />}
+      </TopBar>
       <PeriodLoadState hasFailed={status === 'failed'} onRetry={retryLoad} />
     </>
   );

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/metrics';
 import ScreenGradient from './ScreenGradient';
 
-/** Whether a ScreenRow is a centered column, spans a tablet, or shares one line with others. */
-export const RowWidthContext = createContext<'column' | 'full' | 'shared'>('column');
+/** Whether a ScreenRow is a centered column or spans a tablet. */
+export const RowWidthContext = createContext<'column' | 'full'>('column');
 
 interface Props {
   /** Makes banners and tabs span a tablet, to match a grid beneath them. */
@@ -44,5 +43,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   column: commonStyles.column,
   full: {},
-  shared: { flex: 1, paddingHorizontal: spacing.xs },
 }));

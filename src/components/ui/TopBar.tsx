@@ -21,6 +21,8 @@ interface Props {
   /** For a title that the user typed: a long one is smaller and takes up to two lines. */
   wrapsTitle?: boolean;
   subtitle?: ReactNode;
+  /** Shown in place of the title and subtitle. */
+  titleReplacement?: ReactNode;
   onBack: () => void;
   backKind?: keyof typeof BACK_BUTTONS;
   /** Trailing icon buttons. */
@@ -28,23 +30,26 @@ interface Props {
 }
 
 export default function TopBar(props: Props): ReactElement {
-  const { title, wrapsTitle, subtitle, onBack, backKind = 'back', children } = props;
+  const { title, wrapsTitle, subtitle, titleReplacement } = props;
+  const { onBack, backKind = 'back', children } = props;
   const { isNarrow, isTablet } = useLayout();
   const isLongTitle = wrapsTitle && !isTablet && title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={commonStyles.topBar}>
       <IconButton {...BACK_BUTTONS[backKind]} onPress={onBack} />
-      <View style={[commonStyles.fill, !isNarrow && styles.indented]}>
-        <AppText
-          role="heading"
-          variant={isNarrow || isLongTitle ? 'heading' : 'title'}
-          numberOfLines={wrapsTitle ? 2 : 1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {typeof subtitle === 'string' ? <BarCaption>{subtitle}</BarCaption> : subtitle}
-      </View>
+      {titleReplacement || (
+        <View style={[commonStyles.fill, !isNarrow && styles.indented]}>
+          <AppText
+            role="heading"
+            variant={isNarrow || isLongTitle ? 'heading' : 'title'}
+            numberOfLines={wrapsTitle ? 2 : 1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {typeof subtitle === 'string' ? <BarCaption>{subtitle}</BarCaption> : subtitle}
+        </View>
+      )}
       {children}
     </View>
   );

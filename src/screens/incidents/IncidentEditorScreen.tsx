@@ -3,6 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import PeriodFields from '../../components/period/PeriodFields';
 import RestoredDraftBanner from '../../components/RestoredDraftBanner';
+import StatusButton from '../../components/status/StatusButton';
+import { MaydayButton } from '../../components/status/StripButtons';
+import { useHasStatusItem } from '../../components/status/useStatusItems';
 import {
   BottomBar,
   Card,
@@ -13,6 +16,7 @@ import {
   TopBar,
 } from '../../components/ui';
 import { getOverlapWarning } from '../../domain/periods';
+import { isRedAlert } from '../../domain/status/statusItems';
 import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
@@ -33,6 +37,7 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
   const form = useIncidentForm(incident);
   const { draft, errors, inputRefs, savedIncidentId } = form;
   const isFooterShown = useIsFooterShown();
+  const hasRedAlert = useHasStatusItem(incidentId ?? '', isRedAlert);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   // Intercepts Close, Back and the back swipe.
@@ -52,9 +57,14 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
       <TopBar
         title={isNew ? 'New incident' : 'Edit incident'}
         subtitle={isNew ? 'Only the name is required' : `Name, number and OP ${periodIndex}`}
+        titleReplacement={
+          !isNew && hasRedAlert && <StatusButton incidentId={incidentId} filter={isRedAlert} />
+        }
         backKind="close"
         onBack={navigation.goBack}
-      />
+      >
+        {!isNew && <MaydayButton incidentId={incidentId} />}
+      </TopBar>
       <FormScrollView contentStyle={[commonStyles.column, commonStyles.screenRow, styles.cards]}>
         <RestoredDraftBanner hasStoredDraft={form.hasStoredDraft} onClear={form.clearDraft} />
         <Card title="Incident">

@@ -1,9 +1,11 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
+import StatusStrip from '../../components/status/StatusStrip';
 import { Screen, ScreenBanner } from '../../components/ui';
 import { parseQuery } from '../../domain/search/query';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';
@@ -21,6 +23,7 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
   const incidents = useAppSelector(selectIncidentSummaries);
   const incident = incidents.find(({ id }) => id === incidentId) ?? incidents[0];
   const keyboardInset = useKeyboardInset();
+  const { isLandscapePhone } = useLayout();
   const [query, setQuery] = useState('');
   const [isAllIncidents, setIsAllIncidents] = useState(incidentId === undefined);
   const [editedPeriodId, setEditedPeriodId] = useState<string | null>(null);
@@ -36,6 +39,10 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
   }, [documents, terms, incidents, scopeId]);
   const openResult = useOpenResult(terms, incident?.currentPeriodId, setEditedPeriodId);
 
+  const statusStrip = incidentId !== undefined && (
+    <StatusStrip incidentId={incidentId} isInline={isLandscapePhone} />
+  );
+
   function closePeriodSheet(): void {
     setEditedPeriodId(null);
     reloadIndex();
@@ -43,7 +50,10 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
 
   return (
     <Screen>
-      <SearchBar query={query} onQueryChange={setQuery} onBack={navigation.goBack} />
+      <SearchBar query={query} onQueryChange={setQuery} onBack={navigation.goBack}>
+        {isLandscapePhone && statusStrip}
+      </SearchBar>
+      {!isLandscapePhone && statusStrip}
       {incident && (
         <ScopeChips
           incidentName={incident.name}

@@ -5,11 +5,10 @@ import KeepMountedView from '../../components/formPage/KeepMountedView';
 import { useNavigateAfterFlush } from '../../components/formPage/screenLifecycle';
 import EditPeriodSheet from '../../components/period/EditPeriodSheet';
 import WorksheetShareSheet from '../../components/share/WorksheetShareSheet';
-import { findNextMaydayField, getMaydayFields } from '../../domain/fields/maydayFields';
 import { useLayout } from '../../hooks/useLayout';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
-import { useAppStore } from '../../redux/hooks';
-import { selectFieldValues } from '../../redux/periodContent/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
 import Canvas from './canvas/Canvas';
@@ -34,14 +33,13 @@ export default function Worksheet({ params }: Props): ReactElement {
   const template = getWorksheetTemplate(templateCode);
   const navigation = useNavigation<AppNavigation>();
   const navigateAfterFlush = useNavigateAfterFlush();
-  const { getState } = useAppStore();
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId ?? '');
   const { mode, target, showView, setPosition } = useWorksheetViews(params);
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'editPeriod' | null>(null);
   const { copyAction, copySheetProps } = useCopyForward(periodId, template);
   const { isLandscape, isLandscapePhone } = useLayout();
   const isFullScreen = (isLandscape && mode === 'form') || (isLandscapePhone && isEditing);
-  const [firstMaydayField] = getMaydayFields(template);
 
   const editPeriod = useCallback(() => setSheet('editPeriod'), []);
   const closeSheet = useCallback(() => setSheet(null), []);
@@ -53,15 +51,8 @@ export default function Worksheet({ params }: Props): ReactElement {
     [navigateAfterFlush, navigation, periodId, templateCode],
   );
 
-  function showMayday(): void {
-    const values = selectFieldValues(getState(), periodId, templateCode);
-    // The Form view's open editor moves to the field, where typing would replace an earlier entry.
-    const movesEditor = mode === 'form' && isEditing;
-    const field = movesEditor ? findNextMaydayField(template, values) : firstMaydayField;
-    showView(mode, field?.id);
-  }
-
   const controlProps: WorksheetControlProps = {
+    incidentId,
     periodId,
     template,
     mode,
@@ -71,7 +62,6 @@ export default function Worksheet({ params }: Props): ReactElement {
     onBack: navigation.goBack,
     onShare: () => setSheet('share'),
     onEditPeriod: editPeriod,
-    onMayday: firstMaydayField && showMayday,
   };
   const viewProps: WorksheetViewProps = {
     periodId,
@@ -86,12 +76,7 @@ export default function Worksheet({ params }: Props): ReactElement {
   return (
     <>
       {!isFullScreen && <WorksheetTopBar {...controlProps} />}
-      <WorksheetBanners
-        periodId={periodId}
-        templateCode={templateCode}
-        isEditing={isEditing}
-        isFullScreen={isFullScreen}
-      />
+      <WorksheetBanners {...controlProps} isFullScreen={isFullScreen} />
       <View style={commonStyles.fill}>
         <KeepMountedView isHidden={mode !== 'form'}>
           <Canvas

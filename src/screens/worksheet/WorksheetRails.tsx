@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import ButtonRail from '../../components/formPage/ButtonRail';
+import ButtonRail, { BUTTON_RAIL_WIDTH } from '../../components/formPage/ButtonRail';
+import StatusButton from '../../components/status/StatusButton';
+import { LogButton, MaydayButton, RedAlertButton } from '../../components/status/StripButtons';
+import { useHasStatusItem } from '../../components/status/useStatusItems';
 import { AppText, IconButton } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
+import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
-import MaydayButton from './MaydayButton';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
-/** Stands in for the top bar and the tabs while the page fills the screen. */
+/** Stands in for the top bar and the tabs while the page fills the screen, and on a phone for the status strip. */
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
-  const { isEditing, onMayday } = props;
+  const { incidentId, isEditing } = props;
   const { isLandscapePhone } = useLayout();
   const styles = useStyles();
   const periodIndex = useAppSelector(state => selectPeriod(state, props.periodId)?.index);
+  const hasStatus = useHasStatusItem(incidentId, ({ kind }) => kind !== 'elapsed');
   const otherModes = getModeOptions(props.template.code).filter(
     ({ value }) => value !== props.mode,
   );
@@ -44,9 +48,20 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
             allowFontScaling={false}
           >{`OP ${periodIndex}`}</AppText>
         </View>
+        {isLandscapePhone && isEditing && <RedAlertButton incidentId={incidentId} />}
       </ButtonRail>
+      {isLandscapePhone && !isEditing && (
+        <View style={[commonStyles.opaqueToGestures, styles.floatingStrip]}>
+          {hasStatus && (
+            <View style={styles.status}>
+              <StatusButton incidentId={incidentId} isCompact />
+            </View>
+          )}
+          <LogButton incidentId={incidentId} />
+        </View>
+      )}
       <ButtonRail corner="topRight">
-        {onMayday && <MaydayButton onPress={onMayday} />}
+        {isLandscapePhone && <MaydayButton incidentId={incidentId} />}
         {!isEditing &&
           otherModes.map(({ value, icon, label }) => (
             <IconButton
@@ -66,6 +81,14 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  floatingStrip: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: BUTTON_RAIL_WIDTH + spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  status: { flexDirection: 'row', width: 232 },
   periodLabel: {
     alignSelf: 'stretch',
     alignItems: 'center',

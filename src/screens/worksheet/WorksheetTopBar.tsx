@@ -1,29 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FormTopBar from '../../components/period/FormTopBar';
-import IconButton from '../../components/ui/IconButton';
-import Segments from '../../components/ui/Segments';
+import StatusStrip from '../../components/status/StatusStrip';
+import { MaydayButton } from '../../components/status/StripButtons';
+import { IconButton, Segments } from '../../components/ui';
+import { isRedAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import CopyButton from './copyForward/CopyButton';
-import MaydayButton from './MaydayButton';
-import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
+import {
+  getModeOptions,
+  useAreRowsCollapsed,
+  type WorksheetControlProps,
+} from './worksheetControls';
 
 export default function WorksheetTopBar(props: WorksheetControlProps): ReactElement {
-  const { template, copyAction, onMayday } = props;
+  const { incidentId, template, copyAction, isEditing } = props;
+  const { isLandscapePhone } = useLayout();
+  const areRowsCollapsed = useAreRowsCollapsed(isEditing);
   const modeOptions = getModeOptions(template.code);
-  // In a narrow window two trailing buttons leave the title no room.
-  const isShareBesideTabs = useLayout().isNarrow && onMayday !== undefined;
-  const shareButton = <IconButton icon="share" label="Share" onPress={props.onShare} />;
 
   return (
     <>
-      <FormTopBar periodId={props.periodId} title={template.shortTitle} onBack={props.onBack}>
-        {onMayday && <MaydayButton onPress={onMayday} />}
-        {!isShareBesideTabs && shareButton}
+      <FormTopBar
+        periodId={props.periodId}
+        title={template.shortTitle}
+        alertFilter={areRowsCollapsed ? isRedAlert : undefined}
+        onBack={props.onBack}
+      >
+        {isLandscapePhone && <StatusStrip incidentId={incidentId} isInline />}
+        {areRowsCollapsed ? (
+          <MaydayButton incidentId={incidentId} />
+        ) : (
+          <IconButton icon="share" label="Share" onPress={props.onShare} />
+        )}
       </FormTopBar>
-      {!props.isEditing && (
+      {!isLandscapePhone && !areRowsCollapsed && <StatusStrip incidentId={incidentId} />}
+      {!isEditing && (
         <View style={styles.tabRow}>
           <View style={commonStyles.fill}>
             <Segments
@@ -38,7 +52,6 @@ export default function WorksheetTopBar(props: WorksheetControlProps): ReactElem
               <CopyButton {...copyAction} tabCount={modeOptions.length} />
             </View>
           )}
-          {isShareBesideTabs && <View style={styles.besideTabs}>{shareButton}</View>}
         </View>
       )}
     </>

@@ -1,7 +1,11 @@
 import type { IconName } from '../../components/icons/iconPaths';
 import type { WorksheetCode, WorksheetTemplate } from '../../domain/template';
+import { useLayout } from '../../hooks/useLayout';
 import type { CopyAction } from './copyForward/useCopyForward';
 import type { ViewMode } from './viewMode';
+
+/** In dp. A shorter window has room for only one bar above the editor and the keyboard. */
+const MIN_HEIGHT_WHILE_EDITING = 800;
 
 interface ModeOption {
   value: ViewMode;
@@ -11,6 +15,7 @@ interface ModeOption {
 
 /** Shared by the top bar and by the floating buttons that replace it in landscape. */
 export interface WorksheetControlProps {
+  incidentId: string;
   periodId: string;
   template: WorksheetTemplate;
   mode: ViewMode;
@@ -20,8 +25,6 @@ export interface WorksheetControlProps {
   onBack: () => void;
   onShare: () => void;
   onEditPeriod: () => void;
-  /** Undefined on a worksheet without a Mayday section. */
-  onMayday: (() => void) | undefined;
 }
 
 const MODE_OPTIONS: ModeOption[] = [
@@ -32,4 +35,10 @@ const MODE_OPTIONS: ModeOption[] = [
 
 export function getModeOptions(templateCode: WorksheetCode): ModeOption[] {
   return MODE_OPTIONS.filter(({ value }) => value !== 'rollCall' || templateCode === 'PAR');
+}
+
+/** Whether the status strip and the banners give their rows to the editor. */
+export function useAreRowsCollapsed(isEditing: boolean): boolean {
+  const { height, isTablet } = useLayout();
+  return isEditing && !isTablet && height < MIN_HEIGHT_WHILE_EDITING;
 }

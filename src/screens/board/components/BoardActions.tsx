@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LogSheet from '../../../components/log/LogSheet';
 import ParReasonSheet from '../../../components/rollCall/ParReasonSheet';
+import { useStatusNavigation } from '../../../components/status/useStatusNavigation';
 import { Button, showToast } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme/metrics';
@@ -12,6 +13,7 @@ import { useParControls, type BoardProps } from '../useBoardEdits';
 export default function BoardActions(board: BoardProps): ReactElement {
   const { incident } = board;
   const { hasOpenRound, startError, startPar, openRollCall } = useParControls(board);
+  const { openMayday } = useStatusNavigation(incident.id);
   const [sheet, setSheet] = useState<'log' | 'parReason' | null>(null);
   const { isNarrow, fontScale } = useLayout();
   const hasIcons = !isNarrow && fontScale <= 1;
@@ -44,6 +46,16 @@ export default function BoardActions(board: BoardProps): ReactElement {
         onPress={handleParPress}
         style={styles.button}
       />
+      {!incident.closedAt && (
+        <Button
+          label="Mayday"
+          icon={hasIcons ? 'alert' : undefined}
+          variant="danger"
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          onPress={openMayday}
+          style={styles.button}
+        />
+      )}
       {sheet === 'log' && <LogSheet incidentId={incident.id} onClose={closeSheet} />}
       {sheet === 'parReason' && (
         <ParReasonSheet

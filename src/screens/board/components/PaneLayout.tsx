@@ -5,6 +5,7 @@ import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
 import { AppText, BottomBar, Button } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
+import { isRedAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes, spacing } from '../../../theme/metrics';
@@ -34,7 +35,12 @@ export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
 
   return (
     <>
-      <FormTopBar periodId={incident.latestPeriod.id} title="Board" onBack={onBack}>
+      <FormTopBar
+        periodId={incident.latestPeriod.id}
+        title="Board"
+        alertFilter={isRedAlert}
+        onBack={onBack}
+      >
         <View style={styles.barItem}>
           <ClockCard {...board} />
         </View>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
 import { BottomBar, IconButton, ScreenRow, Segments } from '../../../components/ui';
+import { isRedAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
 import type { BoardTab } from '../../../navigation/routes';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -55,7 +56,12 @@ export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props)
 
   return (
     <>
-      <FormTopBar periodId={incident.latestPeriod.id} title="Board" onBack={onBack}>
+      <FormTopBar
+        periodId={incident.latestPeriod.id}
+        title="Board"
+        alertFilter={isRedAlert}
+        onBack={onBack}
+      >
         {incident.kind && <IconButton icon="plus" label="Add units" onPress={openAddUnits} />}
       </FormTopBar>
       {!isLandscapePhone && (

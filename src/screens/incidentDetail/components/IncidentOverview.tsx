@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import PeriodBanners from '../../../components/period/PeriodBanners';
+import EarlierPeriodBanner from '../../../components/period/EarlierPeriodBanner';
 import { PeriodLoadState } from '../../../components/period/PeriodLoader';
 import { useOpenPeriod } from '../../../components/period/useOpenPeriod';
+import StatusStrip from '../../../components/status/StatusStrip';
 import StorageBanner from '../../../components/StorageBanner';
 import { AppText, BottomBar, Button, IconButton, TopBar } from '../../../components/ui';
 import { SHORT_DISCLAIMER } from '../../../domain/disclaimer';
@@ -34,7 +35,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
   const latestPeriod = useAppSelector(state => selectLatestPeriod(state, incidentId));
   const load = useOpenPeriod(currentPeriod.id);
   const nowMs = useNow(MS_PER_MINUTE);
-  const { height, fontScale } = useLayout();
+  const { height, fontScale, isLandscapePhone } = useLayout();
   const isDisclaimerPinned = height >= MIN_PINNED_DISCLAIMER_HEIGHT * fontScale;
   const disclaimer = (
     <AppText
@@ -63,6 +64,7 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
         subtitle={incident.number ?? 'No number'}
         onBack={navigation.goBack}
       >
+        {isLandscapePhone && <StatusStrip incidentId={incidentId} isInline />}
         <IconButton
           icon="search"
           label="Search"
@@ -70,7 +72,8 @@ export default function IncidentOverview({ incident }: Props): ReactElement {
         />
         <IconButton icon="more" label="More actions" onPress={() => setOverlayName('menu')} />
       </TopBar>
-      <PeriodBanners periodId={currentPeriod.id} />
+      {!isLandscapePhone && <StatusStrip incidentId={incidentId} />}
+      <EarlierPeriodBanner periodId={currentPeriod.id} />
       <ScrollView contentContainerStyle={styles.content}>
         <StorageBanner />
         <PeriodCard

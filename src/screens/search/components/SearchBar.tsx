@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import { IconButton } from '../../../components/ui';
@@ -12,9 +12,11 @@ interface Props {
   query: string;
   onQueryChange: (query: string) => void;
   onBack: () => void;
+  /** Shown after the input. */
+  children?: ReactNode;
 }
 
-export default function SearchBar({ query, onQueryChange, onBack }: Props): ReactElement {
+export default function SearchBar({ query, onQueryChange, onBack, children }: Props): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
@@ -48,6 +50,7 @@ export default function SearchBar({ query, onQueryChange, onBack }: Props): Reac
           <IconButton icon="close" label="Clear" variant="plain" onPress={clearQuery} />
         )}
       </View>
+      {children}
     </View>
   );
 }

@@ -2,7 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormTopBar from '../../../components/period/FormTopBar';
+import { MaydayButton } from '../../../components/status/StripButtons';
 import { AppText } from '../../../components/ui';
+import { isRedAlert } from '../../../domain/status/statusItems';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectPeriod } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -30,6 +34,7 @@ interface Props {
 export default function SketchLayout(props: Props): ReactElement {
   const { periodId, title, prompt, isLandscape, onBack } = props;
   const { banners, pad, padControls, palette, actions } = props;
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId ?? '');
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const adjoinsBackGesture = Platform.OS === 'android' && !isLandscape;
   const marginHorizontal = adjoinsBackGesture ? ANDROID_BACK_GESTURE_WIDTH : spacing.md;
@@ -39,8 +44,9 @@ export default function SketchLayout(props: Props): ReactElement {
     <View style={[isLandscape ? styles.landscape : commonStyles.fill, { paddingBottom }]}>
       {isLandscape && palette}
       <View style={styles.body}>
-        <FormTopBar periodId={periodId} title={title} onBack={onBack}>
+        <FormTopBar periodId={periodId} title={title} alertFilter={isRedAlert} onBack={onBack}>
           {isLandscape && padControls}
+          <MaydayButton incidentId={incidentId} />
         </FormTopBar>
         {banners}
         <View style={[commonStyles.fill, { marginHorizontal }]}>{pad}</View>

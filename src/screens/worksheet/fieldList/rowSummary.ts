@@ -1,5 +1,6 @@
 import { hasValue } from '../../../domain/fields/fieldValue';
 import { getTurnBackTime } from '../../../domain/formulas/timeFormulas';
+import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
 import type { Field, FieldRow, WorksheetCode } from '../../../domain/template';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../../domain/timestamp';
 import type { Tone } from '../../../theme/themes';
@@ -9,7 +10,6 @@ import type { FieldReader } from './FieldListContext';
 import { SUMMARY_FORMATS } from './summaryFormats';
 
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/;
-const TURN_BACK_WARNING_MINUTES = 5;
 
 export interface RowSummary {
   /** The row number, or a patient's tag number. */
@@ -21,7 +21,7 @@ export interface RowSummary {
   tone: Tone;
   triageColorName?: TriageColorName;
   warning?: string;
-  /** When a hazmat entrant who is still on air must turn back. */
+  /** When a hazmat entrant who is on air and not yet out must turn back. */
   turnBackAt?: Timestamp | null;
 }
 
@@ -102,7 +102,7 @@ export function getRowSummary(
     return { ...summary, detail: formatParts(finishedFormat, readColumn) };
   }
   if (row.tableId === 'entryLog' && filledFields.length > 0) {
-    const turnBackAt = getTurnBackTime(reader.values, row.number ?? 0);
+    const turnBackAt = readColumn('out') ? null : getTurnBackTime(reader.values, row.number ?? 0);
     return { ...summary, detail: detail || 'Not on air', turnBackAt };
   }
   return summary;

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findOpenRound, getRounds } from '../../../domain/rollCall/rounds';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDataOfPeriod } from '../../../redux/records/selectors';
+import { useKeepScreenOn } from '../../../services/useKeepScreenOn';
 import { commonStyles } from '../../../theme/commonStyles';
 import Overview from './overview/Overview';
 import RoundView from './round/RoundView';
@@ -15,6 +17,7 @@ interface Props {
 export default function RollCall({ periodId }: Props): ReactElement | null {
   const data = useAppSelector(state => selectDataOfPeriod(state, periodId));
   const [correctedRoundId, setCorrectedRoundId] = useState<string | null>(null);
+  useKeepScreenOn(useIsFocused());
   if (!data) {
     return null;
   }

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import type { PressableProps } from 'react-native';
+import { isRedAlert, type StatusKind } from '../../domain/status/statusItems';
+import { useAppSelector } from '../../redux/hooks';
+import { selectIncident } from '../../redux/incidents/selectors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, sizes } from '../../theme/metrics';
+import Icon from '../icons/Icon';
+import type { IconName } from '../icons/iconPaths';
+import LogSheet from '../log/LogSheet';
+import { AppText, Touchable } from '../ui';
+import { useStatusItems } from './useStatusItems';
+import { useStatusNavigation } from './useStatusNavigation';
+
+const SHORT_ALERT_LABELS: Partial<Record<StatusKind, string>> = {
+  mayday: 'Mayday open',
+  missing: 'Crew missing',
+  turnBack: 'Turn back',
+  par: 'PAR overdue',
+};
+
+interface Props {
+  incidentId: string;
+}
+
+export function LogButton({ incidentId }: Props): ReactElement {
+  const [isLogging, setIsLogging] = useState(false);
+  return (
+    <>
+      <SquareButton label="Log" icon="pencil" onPress={() => setIsLogging(true)} />
+      {isLogging && <LogSheet incidentId={incidentId} onClose={() => setIsLogging(false)} />}
+    </>
+  );
+}
+
+/** Renders nothing for a closed incident. */
+export function MaydayButton({ incidentId }: Props): ReactElement | null {
+  const isOpen = useAppSelector(state => selectIncident(state, incidentId)?.closedAt === null);
+  const { openMayday } = useStatusNavigation(incidentId);
+  return isOpen ? (
+    <SquareButton
+      label="Mayday"
+      icon="alert"
+      isRed
+      accessibilityHint="Records a Mayday, or returns to the open one"
+      onPress={openMayday}
+    />
+  ) : null;
+}
+
+/** The most urgent red alert in two words, for a screen that has no room for a line of text. */
+export function RedAlertButton({ incidentId }: Props): ReactElement | null {
+  const item = useStatusItems(incidentId).find(isRedAlert);
+  const { openItem } = useStatusNavigation(incidentId);
+  return item ? (
+    <SquareButton
+      label={SHORT_ALERT_LABELS[item.kind] ?? item.title}
+      isRed
+      aria-label={[item.title, item.detail].filter(Boolean).join(', ')}
+      onPress={() => openItem(item)}
+    />
+  ) : null;
+}
+
+interface SquareButtonProps extends Pick<PressableProps, 'aria-label' | 'accessibilityHint'> {
+  label: string;
+  icon?: IconName;
+  isRed?: boolean;
+  onPress: () => void;
+}
+
+function SquareButton({ label, icon, isRed, ...touchableProps }: SquareButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isRed ? 'onFill' : 'text';
+  return (
+    <Touchable {...touchableProps} style={[styles.button, isRed ? styles.red : styles.card]}>
+      {icon && <Icon name={icon} size={18} color={color} strokeWidth={2.2} />}
+      <AppText variant="badge" color={color} allowFontScaling={false} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.mainButton,
+    borderRadius: radius.button,
+  },
+  red: { backgroundColor: colors.dangerFill },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  label: { textAlign: 'center' },
+}));
