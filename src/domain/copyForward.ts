@@ -20,7 +20,7 @@ import {
 } from './records/incidentData';
 import { hasValues, readText, readTime, type IncidentRecord } from './records/record';
 import { areValuesEqual } from './records/revisions';
-import { getBoxValues, getNextPosition } from './records/rows';
+import { getBoxValues, getNextPosition, isRowFilled } from './records/rows';
 import { getWorksheetValues } from './records/worksheetView';
 import { getNameKey } from './nameKey';
 import type { Field, TemplateSection, WorksheetTemplate } from './template';
@@ -80,6 +80,7 @@ function findStandingRecords(
   const fields = template.fields.filter(isCarried);
   const records = [...new Set(fields.map(field => getFieldCollection(template, field)))]
     .flatMap(collection => getPeriodRecords(data, periodId, collection))
+    .filter(isRowFilled)
     .map(record => filterValues(template, record, isCarried))
     .filter(hasValues);
   if (records.length === 0 && !fields.some(isFinished)) {

@@ -1,4 +1,5 @@
 import type { ChecklistRun } from './checklist';
+import type { PeriodContext } from './formulas/periodContext';
 import type { OperationalPeriod } from './incident';
 import type { ChecklistRole, WorksheetCode } from './template';
 import type { WorksheetEntry } from './worksheet';
@@ -7,6 +8,7 @@ import type { WorksheetEntry } from './worksheet';
 export interface PeriodContent {
   worksheets: Partial<Record<WorksheetCode, WorksheetEntry>>;
   checklists: Partial<Record<ChecklistRole, ChecklistRun>>;
+  context: PeriodContext;
 }
 
 export interface PeriodRecord {

@@ -2,10 +2,10 @@ import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
 import { getEntryOfficerId, getOfficers, joinOfficers } from '../domain/activityLog/officers';
 import type { ActivityLogEntry, ChecklistRun, OfficerTerm } from '../domain/checklist';
 import { getPrefillText } from '../domain/fields/prefill';
-import { createPeriodContext, type PeriodContext } from '../domain/formulas/periodContext';
+import type { PeriodContext } from '../domain/formulas/periodContext';
 import { groupItems } from '../domain/groupItems';
 import type { Incident, OperationalPeriod } from '../domain/incident';
-import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
+import type { PeriodContent } from '../domain/periodContent';
 import type { ChecklistRole, PrefillKey, WorksheetCode } from '../domain/template';
 import type { TimelineEvent } from '../domain/timeline/event';
 import { getEpochMs } from '../domain/timestamp';
@@ -48,14 +48,12 @@ export interface OfficerLog {
 /** One form of one operational period, with everything that it prints. */
 export type ExportForm = WorksheetForm | ChecklistForm;
 
-/** `records` holds every period of the incident, because some totals depend on other forms. */
 export function createWorksheetForm(
   { incident, period, content }: ExportPeriod,
   code: WorksheetCode,
-  records: PeriodRecord[],
 ): WorksheetForm {
   const { values = {}, drawings = {} } = content.worksheets[code] ?? {};
-  const periodContext = createPeriodContext(period, records);
+  const periodContext = content.context;
   return { incident, period, kind: 'worksheet', code, values, drawings, periodContext };
 }
 

@@ -40,7 +40,7 @@ export function createIncidentPackage(
     forms: records
       .flatMap(({ period, content }) => [
         ...WORKSHEET_CODES.filter(code => content.worksheets[code]?.status === 'inProgress').map(
-          code => createWorksheetForm({ incident, period, content }, code, records),
+          code => createWorksheetForm({ incident, period, content }, code),
         ),
         ...getStartedChecklists({ incident, period }, content),
       ])

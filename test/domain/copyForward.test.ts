@@ -1,4 +1,5 @@
 import { copySections, getCopyableSections, undoCopy } from '../../src/domain/copyForward';
+import { strikeOutTime } from '../../src/domain/records/corrections';
 import { getPeriodRecords } from '../../src/domain/records/incidentData';
 import { selectDrawing, selectFieldValues } from '../../src/redux/periodContent/selectors';
 import { saveEdit } from '../../src/redux/records/editThunks';
@@ -71,6 +72,21 @@ describe('what carries over', () => {
   ])('leaves out %s', async (_, code, values) => {
     expect(await getValuesAfterCopy(code, [values, {}])).toEqual({});
   });
+});
+
+it('leaves out a row that was struck out', async () => {
+  const requests = createRows('requests', [{ time: TIME, request: 'Cots' }]);
+  const { store, periodId, copyAll, getValues } = await createCopyFixture('CS-L', [requests, {}]);
+  store.dispatch(
+    saveEdit(periodId, edit => {
+      const [recordKey] = getPeriodRecords(edit.data, periodId, 'CS-L/requests');
+      strikeOutTime(edit, { recordKey, valueKey: 'time' });
+    }),
+  );
+
+  copyAll();
+
+  expect(getValues()).toEqual({});
 });
 
 describe('the source period', () => {

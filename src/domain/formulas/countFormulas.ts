@@ -2,7 +2,6 @@ import { findField } from '../fields/fieldLookup';
 import { getText, hasValue } from '../fields/fieldValue';
 import { getUsedRowNumbers } from '../fields/tableRows';
 import { getNameKey } from '../nameKey';
-import type { FieldValues } from '../worksheet';
 import {
   resolveOperand,
   type CountFormula,
@@ -37,14 +36,18 @@ function readOperand(operand: Operand, context: FormulaContext): Quantity {
 
 /**
  * Returns the row ids of each selected item, or null when the table is empty. An item is one row,
- * or all rows that share a `distinctBy` name; it is selected if any of its rows matches `where`.
+ * or all rows that name the same unit in `distinctBy`. It is selected if any row matches `where`.
  */
-function selectItems(selection: RowSelection, values: FieldValues): string[][] | null {
+function selectItems(
+  selection: RowSelection,
+  { values, period }: FormulaContext,
+): string[][] | null {
   const { tableId, distinctBy, where: { filled = [], blank = [] } = {} } = selection;
   const items = new Map<string, string[]>();
   for (const rowNumber of getUsedRowNumbers(tableId, values)) {
     const rowId = `${tableId}.${rowNumber}`;
-    const key = (distinctBy && getNameKey(getText(values, `${rowId}.${distinctBy}`))) || rowId;
+    const nameKey = distinctBy && getNameKey(getText(values, `${rowId}.${distinctBy}`));
+    const key = nameKey ? period.unitIds?.[rowId] || nameKey : rowId;
     items.set(key, [...(items.get(key) ?? []), rowId]);
   }
   const isMatch = (rowId: string): boolean => {
@@ -63,7 +66,7 @@ function getItemCount(rowIds: string[], columnIds: string[], context: FormulaCon
 }
 
 function sumColumns(formula: FormulaOfKind<'columnSum'>, context: FormulaContext): Quantity {
-  const items = selectItems(formula, context.values);
+  const items = selectItems(formula, context);
   if (!items?.length) {
     return items && toQuantity(0);
   }
@@ -103,7 +106,7 @@ export function evaluateCount(formula: Formula, context: FormulaContext): Quanti
     case 'columnSum':
       return sumColumns(formula, context);
     case 'rowCount': {
-      const items = selectItems(formula, context.values);
+      const items = selectItems(formula, context);
       return items && toQuantity(items.length);
     }
     case 'answerCount':

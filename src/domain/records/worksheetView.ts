@@ -1,3 +1,4 @@
+import { getPeriodContext } from '../formulas/periodContext';
 import { groupItems } from '../groupItems';
 import { memoize, memoizeByArguments, memoizeByIdentity } from '../memoize';
 import type { PeriodContent } from '../periodContent';
@@ -6,7 +7,7 @@ import { CHECKLIST_ROLES, WORKSHEET_CODES, type WorksheetCode } from '../templat
 import type { Drawing, FieldValues, WorksheetEntry, WorksheetStatus } from '../worksheet';
 import { getChecklistRun } from './checklistRecords';
 import { FIELDS, parseCollection, SKETCH_IMAGES, STRATEGIES, STROKES } from './collections';
-import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
+import { getPeriod, getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
 import { compareBySequence, type Revision } from './record';
 import { getBoxValues } from './rows';
 import { getStrategyValues } from './strategies';
@@ -127,6 +128,7 @@ const getContentLookup = memoizeByIdentity((data: IncidentData) =>
         codes.map(code => [code, getWorksheetEntry(data, periodId, code)]),
       ),
       checklists: Object.fromEntries(runs.filter(([, run]) => run)),
+      context: getPeriodContext(data, getPeriod(data, periodId)),
     };
   }),
 );

@@ -25,7 +25,7 @@ function readUnit(row: IncidentRecord, columns: UnitColumns): UnitDraft {
   };
 }
 
-/** Returns each unit that a command worksheet's table names and the roster lacks. */
+/** Returns each unreleased unit that a command worksheet's table names and the roster lacks. */
 export function getUnitSuggestions(
   data: IncidentData,
   getTemplate: TemplateLookup,
@@ -37,7 +37,9 @@ export function getUnitSuggestions(
   const suggestions = new Map<string, UnitSuggestion>();
   for (const templateCode of usedCodes) {
     for (const { id, unitColumns } of getTemplate(templateCode).tables) {
-      const rows = getLiveRecords(data, getCollection(templateCode, id));
+      const rows = getLiveRecords(data, getCollection(templateCode, id)).filter(
+        row => !row.values.released,
+      );
       for (const unit of unitColumns ? rows.map(row => readUnit(row, unitColumns)) : []) {
         const key = getUnitKey(unit.name);
         // A later row is a reassignment, and an earlier one fills its blanks.

@@ -41,7 +41,7 @@ import {
   selectPeriodIncident,
   selectPeriods,
 } from '../incidents/selectors';
-import { readEnteredText, readPeriodContent } from '../records/loadThunks';
+import { readPeriodContent } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 import { selectTimeline } from '../timeline/selectors';
 
@@ -50,9 +50,7 @@ export type ExportThunk = AppThunk<ExportFile | Promise<ExportFile>>;
 export function exportWorksheet(periodId: string, code: WorksheetCode): ExportThunk {
   return async (dispatch, getState) => {
     const exportPeriod = await dispatch(readExportPeriod(periodId));
-    const incidentIds = [exportPeriod.incident.id];
-    const records = await runStage('read', () => dispatch(readEnteredText(incidentIds)));
-    const form = createWorksheetForm(exportPeriod, code, records);
+    const form = createWorksheetForm(exportPeriod, code);
     return createFormFile(addCorrectedEvents(form, selectTimeline(getState(), form.incident.id)));
   };
 }

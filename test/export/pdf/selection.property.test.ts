@@ -53,7 +53,7 @@ function isSameBox(first, second) {
 }
 
 function createPeriodRecord(period, allEntries) {
-  const content = { worksheets: {}, checklists: {} };
+  const content = { worksheets: {}, checklists: {}, context: period };
   for (const { code, fieldId, text } of allEntries.filter(
     ({ periodId }) => periodId === period.id,
   )) {

@@ -1,5 +1,8 @@
 import { getDisplayText } from '../../../src/domain/fields/displayText';
+import { appendRow } from '../../../src/domain/records/rows';
+import { addUnit } from '../../../src/domain/roster/unitEdits';
 import { selectDisplayText } from '../../../src/redux/formulas/selectors';
+import { saveEdit } from '../../../src/redux/records/editThunks';
 import { readIncidentPackage } from '../../../src/redux/share/thunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
@@ -37,4 +40,29 @@ it('fills the incident clock from a PAR round', async () => {
   const texts = await readTexts(fixture, 'CW-F', 'clock.par.after20');
 
   expect(texts).toEqual({ shown: ['13:51'], printed: ['13:51'] });
+});
+
+it('counts two roster units that share a name in Personnel listed', async () => {
+  const fixture = await createPeriodsFixture('CW-F', [{}]);
+  const { store, periodId } = fixture;
+  const unit = { unit: 'E4', crewCount: 4 };
+  const assignNewUnit = saveEdit(periodId, edit => {
+    const unitId = addUnit(edit, periodId, unit);
+    appendRow(edit, { periodId, collection: 'CW-F/assignments' }, { ...unit, unitId });
+  });
+  store.dispatch(assignNewUnit);
+  store.dispatch(assignNewUnit);
+
+  const texts = await readTexts(fixture, 'CW-F', 'assignments.personnelTotal');
+
+  expect(texts).toEqual({ shown: ['8'], printed: ['8'] });
+});
+
+it('counts a unit typed in two assignments once in Personnel listed', async () => {
+  const rows = ['E4', 'e-4'].map(unit => ({ unit, crewCount: '4' }));
+  const fixture = await createPeriodsFixture('CW-F', [createRows('assignments', rows)]);
+
+  const texts = await readTexts(fixture, 'CW-F', 'assignments.personnelTotal');
+
+  expect(texts).toEqual({ shown: ['4'], printed: ['4'] });
 });
