@@ -1,4 +1,5 @@
 import { DEFAULT_DEPARTMENT, type Department } from './department';
+import type { Timestamp } from './timestamp';
 
 export type WorksheetMode = 'form' | 'fieldList';
 
@@ -10,6 +11,9 @@ export interface Settings {
   /** Unsubmitted form input by key. The keys of an incident's drafts start with its id. */
   drafts: Record<string, unknown>;
   department: Department;
+  lastBackupAt: Timestamp | null;
+  /** The `getPeriodIdentifiers` of every period that was deleted here. A merge asks about these. */
+  deletedPeriodIds: readonly string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -17,4 +21,6 @@ export const DEFAULT_SETTINGS: Settings = {
   isRollCallPreferred: false,
   drafts: {},
   department: DEFAULT_DEPARTMENT,
+  lastBackupAt: null,
+  deletedPeriodIds: [],
 };

@@ -1,4 +1,5 @@
 import type { Incident, IncidentStatus } from '../domain/incident';
+import type { IncidentSnapshot } from '../domain/incidentFile/incidentFile';
 import type { IncidentRecord } from '../domain/records/record';
 import type { Settings } from '../domain/settings';
 
@@ -18,6 +19,15 @@ export interface Repository {
     periodId: string,
     incident: Incident,
     records: readonly IncidentRecord[],
+  ): Promise<void>;
+  /**
+   * Like `saveIncident` for each snapshot and then `saveSettings`. `onProgress` is awaited inside
+   * the transaction, which rolls back if it rejects.
+   */
+  importIncidents(
+    snapshots: readonly IncidentSnapshot[],
+    settings: Partial<Settings>,
+    onProgress: (writtenRecordCount: number) => Promise<void>,
   ): Promise<void>;
 
   /** Every record of the incident, except strokes. */

@@ -97,6 +97,14 @@ export function createMemoryRepository(): MemoryRepository {
         incidents.set(incident.id, incident);
         putRecords(newRecords);
       }),
+    importIncidents: async (snapshots, patch, onProgress) => {
+      await onProgress(snapshots.flatMap(snapshot => snapshot.records).length);
+      await runWrite(() => {
+        snapshots.forEach(({ incident }) => incidents.set(incident.id, incident));
+        snapshots.forEach(snapshot => putRecords(snapshot.records));
+        settings = { ...settings, ...patch };
+      });
+    },
 
     readRecords: incidentId =>
       runRead(() => selectRecords([incidentId]).filter(record => !isStroke(record))),

@@ -35,7 +35,7 @@ export function getFormChoices(forms: SelectableForm[]): FormChoice[] {
 }
 
 /** A Command Staff worksheet (CS) has the same short title as its position's checklist. */
-function getChoiceTitle(code: FormCode): string {
+export function getChoiceTitle(code: FormCode): string {
   const { shortTitle, taskCount } = getFormSummary(code);
   if (taskCount > 0) {
     return `${shortTitle} checklist`;
@@ -43,7 +43,7 @@ function getChoiceTitle(code: FormCode): string {
   return code.startsWith('CS-') ? `${shortTitle} worksheet` : shortTitle;
 }
 
-function formatPeriodNumbers(numbers: number[]): string {
+export function formatPeriodNumbers(numbers: number[]): string {
   const isConsecutive = numbers.every((number, index) => number === numbers[0]! + index);
   return isConsecutive && numbers.length > MAX_LISTED_PERIOD_COUNT
     ? `${numbers[0]}–${numbers.at(-1)}`

@@ -1,7 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
+import { IncidentFileError, MAX_FILE_MEGABYTES } from '../../domain/incidentFile/incidentFile';
 import { formatCodePoint } from '../../domain/text/printableText';
 import { ExportError, runStage, writeExportFile, type ExportStage } from '../../export/exportFile';
-import { waitForPendingEvents, type ExportProgress } from '../../export/progress';
+import {
+  waitForPendingEvents,
+  type ExportMonitor,
+  type ExportProgress,
+} from '../../export/progress';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppStore } from '../../redux/hooks';
 import { missingCharacterReported } from '../../redux/share/slice';
@@ -12,6 +17,8 @@ import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../ui';
 
 const BUILD_FAILURE_MESSAGE = 'Could not build the PDF — your entries are safe, try again';
+
+const SIZE_FAILURE_MESSAGE = `A file holds at most ${MAX_FILE_MEGABYTES} MB — send incidents one by one`;
 
 const STAGE_FAILURE_MESSAGES: Record<ExportStage, string> = {
   read: 'Could not read the saved entries — try again',
@@ -26,11 +33,15 @@ export interface ExportJob {
   cancelExport: () => void;
 }
 
+type ThunkCreator = (monitor: ExportMonitor) => ExportThunk;
+
 interface ShareControls {
   /** Null while no export runs. */
   job: ExportJob | null;
   /** Writes the thunk's file, opens the system share sheet, and shows any failure. */
   shareExport: (thunk: ExportThunk) => void;
+  /** For a thunk that reads long enough to report its own progress. */
+  shareMonitoredExport: (createThunk: ThunkCreator) => void;
 }
 
 /**
@@ -45,14 +56,14 @@ export function useShareExport(onExported?: () => void): ShareControls {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const { runAction, isRunning } = useAsyncAction(async (thunk: ExportThunk) => {
+  const { runAction, isRunning } = useAsyncAction(async (createThunk: ThunkCreator) => {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const monitor = { signal, onProgress: setProgress };
     setProgress(undefined);
     try {
       await waitForPendingEvents(signal);
-      const file = await store.dispatch(thunk);
+      const file = await store.dispatch(createThunk(monitor));
       const { sharedFile, missingCharacter } = await writeExportFile(file, services.files, monitor);
       if (!signal.aborted) {
         onExported?.();
@@ -68,21 +79,27 @@ export function useShareExport(onExported?: () => void): ShareControls {
   });
 
   function shareExport(thunk: ExportThunk): void {
-    runAction(thunk);
+    runAction(() => thunk);
   }
 
   function cancelExport(): void {
     controllerRef.current?.abort();
   }
 
-  return { job: isRunning ? { progress, cancelExport } : null, shareExport };
+  const job = isRunning ? { progress, cancelExport } : null;
+  return { job, shareExport, shareMonitoredExport: runAction };
+}
+
+function getFailureMessage(error: unknown): string {
+  if (error instanceof IncidentFileError) {
+    return SIZE_FAILURE_MESSAGE;
+  }
+  return error instanceof ExportError ? STAGE_FAILURE_MESSAGES[error.stage] : BUILD_FAILURE_MESSAGE;
 }
 
 function showFailure(error: unknown): void {
   logError('shareExport', error);
-  const message =
-    error instanceof ExportError ? STAGE_FAILURE_MESSAGES[error.stage] : BUILD_FAILURE_MESSAGE;
-  showToast(message, 'danger');
+  showToast(getFailureMessage(error), 'danger');
 }
 
 function reportMissingCharacter(store: AppStore, character: string | undefined): void {

@@ -41,6 +41,11 @@ export function getPeriodValues({ start, end, completedBy }: PeriodInput): Perio
   return { start, end, completedBy };
 }
 
+/** A period can have another id on another device, but then shares a revision with it. */
+export function getPeriodIdentifiers({ id, revisions }: OperationalPeriod): string[] {
+  return [id, ...revisions.map(revision => revision.id)];
+}
+
 export function buildIncident(
   input: IncidentInput & Partial<IncidentValues> & { id: string },
   firstPeriod: PeriodInput & { id: string },

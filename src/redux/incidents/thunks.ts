@@ -1,4 +1,5 @@
 import {
+  BACKUP_EXPORTS_DIRECTORY,
   getIncidentExportsDirectory,
   getIncidentSketchesDirectory,
   getPeriodSketchesDirectory,
@@ -23,7 +24,7 @@ import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
 import type { FileService } from '../../services/deviceServices';
 import { flushChanges } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';
-import { deleteIncidentDrafts } from '../settings/thunks';
+import { deleteIncidentDrafts, recordPeriodDeletion } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
 import { incidentDeleted, incidentSaved, incidentsLoaded } from './reducer';
 import { selectIncident, selectIncidentWithStatus, selectPeriod, selectPeriods } from './selectors';
@@ -108,6 +109,7 @@ export function deleteIncident(incidentId: string): AppThunk<Promise<void>> {
     runExclusively(async () => {
       await dispatch(flushChanges());
       await deleteCachePaths(files, [
+        BACKUP_EXPORTS_DIRECTORY,
         getIncidentExportsDirectory(incidentId),
         getIncidentSketchesDirectory(incidentId),
       ]);
@@ -160,6 +162,7 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
       await dispatch(flushChanges());
       // A cached package holds every period, so all of the incident's exports are deleted.
       await deleteCachePaths(files, [
+        BACKUP_EXPORTS_DIRECTORY,
         getIncidentExportsDirectory(incidentId),
         getPeriodSketchesDirectory(incidentId, periodId),
       ]);
@@ -168,6 +171,7 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
       const incident = removePeriod(getIncident(getState(), incidentId), periodId, edit.now);
       removePeriodRecords(edit, periodId);
       const records = [...edit.changedRecords.values()];
+      dispatch(recordPeriodDeletion(getPeriod(getState(), periodId)));
       await repository.deletePeriod(periodId, incident, records);
       writeQueue.discardChanges([periodId]);
       dispatch(incidentSaved({ incident, records }));

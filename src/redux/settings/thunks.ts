@@ -1,4 +1,6 @@
 import type { Department } from '../../domain/department';
+import type { OperationalPeriod } from '../../domain/incident';
+import { getPeriodIdentifiers } from '../../domain/records/incidentHeader';
 import type { Settings } from '../../domain/settings';
 import { logError } from '../../services/errorLog';
 import type { AppThunk } from '../store';
@@ -43,5 +45,13 @@ export function deleteIncidentDrafts(incidentId: string): AppThunk {
     if (otherEntries.length < entries.length) {
       dispatch(updateSettings({ drafts: Object.fromEntries(otherEntries) }));
     }
+  };
+}
+
+/** Has no effect while the period exists, so it needs no undoing if the deletion fails. */
+export function recordPeriodDeletion(period: OperationalPeriod): AppThunk {
+  return (dispatch, getState) => {
+    const ids = [...selectSettings(getState()).deletedPeriodIds, ...getPeriodIdentifiers(period)];
+    dispatch(updateSettings({ deletedPeriodIds: [...new Set(ids)] }));
   };
 }

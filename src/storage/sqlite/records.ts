@@ -3,7 +3,7 @@ import type { IncidentRecord } from '../../domain/records/record';
 import { getRow, parseStoredJson, type SqliteConnection, type SqlValue } from './connection';
 
 /** Bounds the size of the string that one native call receives. */
-const MAX_RECORDS_PER_STATEMENT = 1000;
+export const MAX_RECORDS_PER_STATEMENT = 1000;
 
 const IS_STROKE = `collection GLOB '*/${STROKES}/*'`;
 

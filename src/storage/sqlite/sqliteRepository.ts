@@ -1,9 +1,16 @@
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import { MIGRATIONS } from '../migrations/migrations';
 import type { Repository } from '../repository';
 import type { SqliteDriver } from './connection';
 import { readIncidents, writeIncident, writeIncidentStatus } from './incidents';
 import { openDatabase } from './openDatabase';
-import { readRecords, readStrokes, readValues, writeRecords } from './records';
+import {
+  MAX_RECORDS_PER_STATEMENT,
+  readRecords,
+  readStrokes,
+  readValues,
+  writeRecords,
+} from './records';
 import { readSettings, writeSettings } from './settings';
 import { runDeletion, runPendingVacuum } from './vacuum';
 
@@ -35,6 +42,20 @@ export async function openSqliteRepository(driver: SqliteDriver): Promise<Reposi
         await connection.runAsync('DELETE FROM operational_periods WHERE id = ?', [periodId]);
         await writeIncident(connection, incident);
         await writeRecords(connection, records);
+      }),
+
+    importIncidents: (snapshots, settings, onProgress) =>
+      runTransaction(async connection => {
+        let writtenRecordCount = 0;
+        for (const { incident, records } of snapshots) {
+          await writeIncident(connection, incident);
+          for (const chunk of splitIntoChunks(records, MAX_RECORDS_PER_STATEMENT)) {
+            await writeRecords(connection, chunk);
+            writtenRecordCount += chunk.length;
+            await onProgress(writtenRecordCount);
+          }
+        }
+        await writeSettings(connection, settings);
       }),
 
     readRecords: incidentId => runTask(connection => readRecords(connection, incidentId)),
