@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Point } from '../../domain/geometry';
@@ -42,6 +50,8 @@ interface Props {
  */
 export default function DoubleTapGuard({ children }: Props): ReactElement {
   const [guardedTap, setGuardedTap] = useState<GuardedTap | null>(null);
+  // Handlers can be replaced later than the commit that adds or removes the blocking view.
+  const committedTapRef = useRef(guardedTap);
   const unhandledTouchRef = useRef<Point | null>(null);
 
   const guardTap = useCallback<GuardTap>(onRepeat => {
@@ -51,6 +61,10 @@ export default function DoubleTapGuard({ children }: Props): ReactElement {
       setGuardedTap({ point, onRepeat });
     }
   }, []);
+
+  useLayoutEffect(() => {
+    committedTapRef.current = guardedTap;
+  }, [guardedTap]);
 
   // The timeout starts after the commit, so a slow render of the next screen does not consume it.
   useEffect(() => {
@@ -63,10 +77,11 @@ export default function DoubleTapGuard({ children }: Props): ReactElement {
 
   function captureRepeatedTouch({ nativeEvent }: GestureResponderEvent): boolean {
     const point = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    const isRepeated = guardedTap !== null && isWithinGuard(point, guardedTap.point);
+    const firstTap = committedTapRef.current;
+    const isRepeated = firstTap !== null && isWithinGuard(point, firstTap.point);
     if (isRepeated) {
       // A new object restarts the timeout.
-      setGuardedTap({ ...guardedTap });
+      setGuardedTap({ ...firstTap });
     } else {
       unhandledTouchRef.current = point;
     }
@@ -77,7 +92,7 @@ export default function DoubleTapGuard({ children }: Props): ReactElement {
     <View
       testID="double-tap-guard"
       onStartShouldSetResponderCapture={captureRepeatedTouch}
-      onResponderRelease={() => guardedTap?.onRepeat?.()}
+      onResponderRelease={() => committedTapRef.current?.onRepeat?.()}
       style={styles.root}
     >
       <GuardTapContext value={guardTap}>{children}</GuardTapContext>
