@@ -2,8 +2,8 @@ import type { IncidentInput, PeriodInput, PeriodRange } from './incident';
 import { formatCount } from './plural';
 import { getEpochMs } from './timestamp';
 
-const MAX_NAME_LENGTH = 120;
-const MAX_NUMBER_LENGTH = 40;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NUMBER_LENGTH = 40;
 export const MAX_COMPLETED_BY_LENGTH = 80;
 
 /** The incident's header as typed. */

@@ -12,8 +12,8 @@ export interface Settings {
   drafts: Record<string, unknown>;
   department: Department;
   lastBackupAt: Timestamp | null;
-  /** The `getPeriodIdentifiers` of every period that was deleted here. A merge asks about these. */
-  deletedPeriodIds: readonly string[];
+  /** The `getTombstoneIds` of every period that was deleted here. They outlast its purge. */
+  tombstoneIds: readonly string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -22,5 +22,5 @@ export const DEFAULT_SETTINGS: Settings = {
   drafts: {},
   department: DEFAULT_DEPARTMENT,
   lastBackupAt: null,
-  deletedPeriodIds: [],
+  tombstoneIds: [],
 };

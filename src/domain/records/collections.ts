@@ -37,6 +37,7 @@ export const STROKES = 'strokes';
 export const SKETCH_IMAGES = 'sketchImages';
 
 export const UNITS_COLLECTION = 'PAR/units';
+export const SAME_UNITS_COLLECTION = 'PAR/sameUnits';
 export const STANDBYS_COLLECTION = 'PAR/standbys';
 export const ROUNDS_COLLECTION = 'PAR/rounds';
 export const ACCOUNTINGS_COLLECTION = 'PAR/accountings';

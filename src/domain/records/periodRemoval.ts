@@ -2,7 +2,7 @@ import { createId } from '../id';
 import { getOpenShortfalls } from '../rollCall/missingMembers';
 import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock';
 import { listUnits } from '../rollCall/roundEdits';
-import { getPeriodRounds, type Round } from '../rollCall/rounds';
+import { getCalledUnitIds, getPeriodRounds } from '../rollCall/rounds';
 import { getAssignments } from '../roster/assignments';
 import { getUnit } from '../roster/units';
 import {
@@ -11,6 +11,7 @@ import {
   DIVISIONS,
   ENTRANTS_COLLECTION,
   getCollection,
+  SAME_UNITS_COLLECTION,
   UNITS_COLLECTION,
 } from './collections';
 import { storeRecords, writeRecord, type Edit } from './edit';
@@ -22,7 +23,7 @@ import {
   type RecordList,
 } from './incidentData';
 import { getOpenMaydays } from './maydays';
-import type { IncidentRecord } from './record';
+import { readIds, type IncidentRecord } from './record';
 import { getNextPosition, isRowFilled } from './rows';
 
 /** Keeps the record's id, sequence and revisions, and the row of a version that it replaces. */
@@ -49,18 +50,19 @@ function getActiveRows(data: IncidentData): RecordList {
   ];
 }
 
-function getCalledUnitIds(round: Round): string[] {
-  return [...round.members, ...round.excusedMembers].map(member => member.unitId);
-}
-
 function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
   const shortRounds = new Set(getOpenShortfalls(before).map(shortfall => shortfall.round));
   const rounds = getPeriodRounds(before, periodId).filter(
     round => !round.isFinished || shortRounds.has(round),
   );
+  const sameUnitLinks = getLiveRecords(before, SAME_UNITS_COLLECTION);
+  sameUnitLinks
+    .filter(link => link.periodId === periodId)
+    .forEach(link => moveRecord(edit, link, { needsRow: false }));
   // A released unit moves too if another period refers to it, or it would return to the scene.
   const referencedIds = new Set([
-    ...rounds.flatMap(getCalledUnitIds),
+    ...rounds.flatMap(round => getCalledUnitIds(round.record)),
+    ...sameUnitLinks.flatMap(link => readIds(link, 'unitIds')),
     ...getLiveRecords(edit.data, UNITS_COLLECTION).map(unit => unit.id),
   ]);
   getLiveRecords(before, UNITS_COLLECTION)
@@ -71,7 +73,7 @@ function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
   for (const round of rounds) {
     moveRecord(edit, round.record);
     round.answers.forEach(answer => moveRecord(edit, answer, { needsRow: false }));
-    const units = getCalledUnitIds(round).map(unitId => getUnit(edit.data, unitId));
+    const units = getCalledUnitIds(round.record).map(unitId => getUnit(edit.data, unitId));
     listUnits(edit, getLatestPeriodId(edit.data), units);
   }
 }

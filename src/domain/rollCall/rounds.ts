@@ -68,6 +68,14 @@ export function getMemberKey(unitId: string, property: MemberProperty): string {
   return `${unitId}.${property}`;
 }
 
+/** Returns the ids of the round's members, excused ones included. */
+export function getCalledUnitIds(round: IncidentRecord): string[] {
+  const nameSuffix = getMemberKey('', 'name');
+  return Object.keys(round.values)
+    .filter(key => key.endsWith(nameSuffix))
+    .map(key => key.slice(0, -nameSuffix.length));
+}
+
 function getMemberStatus({ counted, unaccounted }: HeadCounts): MemberStatus {
   if (!counted) {
     return 'unanswered';
@@ -106,11 +114,9 @@ function isExcused({ expectedCount, status }: RoundMember): boolean {
 
 const readRound = memoizeByArguments((record: IncidentRecord, answers: RecordList): Round => {
   const latestAnswers = new Map(answers.map(answer => [answer.values.unitId, answer]));
-  const nameSuffix = getMemberKey('', 'name');
-  const allMembers = Object.keys(record.values)
-    .filter(key => key.endsWith(nameSuffix))
-    .map(key => key.slice(0, -nameSuffix.length))
-    .map(unitId => readMember(record, unitId, latestAnswers.get(unitId)));
+  const allMembers = getCalledUnitIds(record).map(unitId =>
+    readMember(record, unitId, latestAnswers.get(unitId)),
+  );
   const members = allMembers.filter(member => !isExcused(member));
   const statuses = new Set(members.map(member => member.status));
   return {

@@ -78,7 +78,7 @@ export function canRemoveUnit(data: IncidentData, unitId: string): boolean {
   );
 }
 
-function clearRecord(edit: Edit, record: IncidentRecord): void {
+export function clearRecord(edit: Edit, record: IncidentRecord): void {
   const patch = Object.fromEntries(Object.keys(record.values).map(key => [key, null]));
   writeRecord(edit, record, patch, null);
 }

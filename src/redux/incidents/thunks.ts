@@ -169,9 +169,9 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
 
       const edit = createEdit(await dispatch(loadIncidentData(incidentId)), getCurrentTimestamp());
       const incident = removePeriod(getIncident(getState(), incidentId), periodId, edit.now);
+      dispatch(recordPeriodDeletion(edit.data, periodId));
       removePeriodRecords(edit, periodId);
       const records = [...edit.changedRecords.values()];
-      dispatch(recordPeriodDeletion(getPeriod(getState(), periodId)));
       await repository.deletePeriod(periodId, incident, records);
       writeQueue.discardChanges([periodId]);
       dispatch(incidentSaved({ incident, records }));

@@ -1,6 +1,6 @@
 import type { Department } from '../../domain/department';
-import type { OperationalPeriod } from '../../domain/incident';
-import { getPeriodIdentifiers } from '../../domain/records/incidentHeader';
+import { getTombstoneIds } from '../../domain/merge/deletedPeriods';
+import type { IncidentData } from '../../domain/records/incidentData';
 import type { Settings } from '../../domain/settings';
 import { logError } from '../../services/errorLog';
 import type { AppThunk } from '../store';
@@ -49,9 +49,9 @@ export function deleteIncidentDrafts(incidentId: string): AppThunk {
 }
 
 /** Has no effect while the period exists, so it needs no undoing if the deletion fails. */
-export function recordPeriodDeletion(period: OperationalPeriod): AppThunk {
+export function recordPeriodDeletion(data: IncidentData, periodId: string): AppThunk {
   return (dispatch, getState) => {
-    const ids = [...selectSettings(getState()).deletedPeriodIds, ...getPeriodIdentifiers(period)];
-    dispatch(updateSettings({ deletedPeriodIds: [...new Set(ids)] }));
+    const ids = [...selectSettings(getState()).tombstoneIds, ...getTombstoneIds(data, periodId)];
+    dispatch(updateSettings({ tombstoneIds: [...new Set(ids)] }));
   };
 }

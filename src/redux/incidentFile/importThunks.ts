@@ -1,0 +1,174 @@
+import type { Department } from '../../domain/department';
+import { createId } from '../../domain/id';
+import { MAX_NAME_LENGTH } from '../../domain/incidentValidation';
+import {
+  checkFileSize,
+  IncidentFileError,
+  type FileHeader,
+  type IncidentSnapshot,
+} from '../../domain/incidentFile/incidentFile';
+import { readIncidentFile } from '../../domain/incidentFile/readFile';
+import { mergeDepartment } from '../../domain/merge/mergeDepartment';
+import { mergeIncident, type MergeResult } from '../../domain/merge/mergeIncident';
+import type { Answers } from '../../domain/merge/questions';
+import { reviseIncident } from '../../domain/records/incidentHeader';
+import { sumNumbers } from '../../domain/sumNumbers';
+import { getCurrentTimestamp } from '../../domain/timestamp';
+import { createProgressReporter, type ExportMonitor } from '../../export/progress';
+import type { IncomingFile } from '../../services/deviceServices';
+import { getWorksheetTemplate } from '../../templates/catalog';
+import { incidentSaved, incidentsLoaded } from '../incidents/reducer';
+import { selectIncident, selectIncidentSummaries, selectPeriod } from '../incidents/selectors';
+import { flushChanges } from '../records/editThunks';
+import { selectIncidentData } from '../records/selectors';
+import { selectDepartment, selectSettings } from '../settings/selectors';
+import { settingsChanged } from '../settings/slice';
+import type { AppThunk, RootState } from '../store';
+import { readSnapshot } from './exportThunks';
+
+/** What importing one incident of a file would do. */
+export interface IncidentPlan extends MergeResult {
+  remote: IncidentSnapshot;
+  /** Null for an incident that is new to this device. */
+  local: IncidentSnapshot | null;
+}
+
+export interface OpenedFile extends FileHeader {
+  plans: IncidentPlan[];
+}
+
+/** Record ids stay, because they are unique within their period only. */
+function assignNewIds(
+  { incident, records }: IncidentSnapshot,
+  incidentId: string,
+): IncidentSnapshot {
+  const periodIds = new Map(incident.periods.map(({ id }) => [id, createId()]));
+  const periods = incident.periods.map(period => ({
+    ...period,
+    id: periodIds.get(period.id)!,
+    incidentId,
+  }));
+  return {
+    incident: { ...incident, id: incidentId, periods, currentPeriodId: periods.at(-1)!.id },
+    records: records.map(record => ({ ...record, periodId: periodIds.get(record.periodId)! })),
+  };
+}
+
+/** For Keep separate. The name tells the two incidents apart in the list. */
+export function planSeparateCopy({ remote }: IncidentPlan): IncidentPlan {
+  const { incident, records } = assignNewIds(remote, createId());
+  const name = `${incident.name} (copy)`;
+  const patch = name.length <= MAX_NAME_LENGTH ? { name } : {};
+  const copy = { incident: reviseIncident(incident, patch, getCurrentTimestamp()), records };
+  return { remote: copy, local: null, changes: copy, questions: [] };
+}
+
+export function planImport(
+  state: RootState,
+  { local, remote }: Pick<IncidentPlan, 'local' | 'remote'>,
+  answers: Answers = {},
+): IncidentPlan {
+  if (!local) {
+    // A file must not write into a period of another incident.
+    const hasUsedId = remote.incident.periods.some(({ id }) => selectPeriod(state, id));
+    const changes = hasUsedId ? assignNewIds(remote, remote.incident.id) : remote;
+    return { local, remote, changes, questions: [] };
+  }
+  const options = {
+    answers,
+    tombstoneIds: new Set(selectSettings(state).tombstoneIds),
+    now: getCurrentTimestamp(),
+    getTemplate: getWorksheetTemplate,
+  };
+  return { local, remote, ...mergeIncident({ local, remote }, options) };
+}
+
+export function getAnswers({ questions }: IncidentPlan): Answers {
+  return Object.fromEntries(questions.map(({ id, answer }) => [id, answer]));
+}
+
+/** Returns My department with the additions of `file`, or null when there are none. */
+export function planDepartment(state: RootState, { department }: FileHeader): Department | null {
+  return department && mergeDepartment({ local: selectDepartment(state), remote: department });
+}
+
+function readPlan(remote: IncidentSnapshot, answers?: Answers): AppThunk<Promise<IncidentPlan>> {
+  return async (dispatch, getState) => {
+    const { id } = remote.incident;
+    const local = selectIncident(getState(), id) ? await dispatch(readSnapshot(id)) : null;
+    return planImport(getState(), { local, remote }, answers);
+  };
+}
+
+async function readFileText(file: IncomingFile): Promise<string> {
+  try {
+    checkFileSize(file.byteCount);
+    return await file.readText().catch(error => {
+      throw new IncidentFileError('unreadable', `readText failed: ${String(error)}`);
+    });
+  } finally {
+    await file.discard();
+  }
+}
+
+/** Writes nothing. Rejects with IncidentFileError when the file is refused. */
+export function openFile(
+  file: IncomingFile,
+  monitor: ExportMonitor,
+): AppThunk<Promise<OpenedFile>> {
+  return async dispatch => {
+    const { reportProgress } = createProgressReporter(monitor);
+    const { snapshots, ...header } = await readIncidentFile(
+      await readFileText(file),
+      (stepNumber, stepCount) => reportProgress({ label: 'Reading', stepNumber, stepCount }),
+    );
+    const plans: IncidentPlan[] = [];
+    for (const remote of snapshots) {
+      const stepNumber = plans.length + 1;
+      await reportProgress({ label: 'Comparing', stepNumber, stepCount: snapshots.length });
+      plans.push(await dispatch(readPlan(remote)));
+    }
+    return { ...header, plans };
+  };
+}
+
+function publishImport(snapshots: readonly IncidentSnapshot[]): AppThunk {
+  return (dispatch, getState) => {
+    snapshots
+      .filter(({ incident }) => selectIncidentData(getState(), incident.id))
+      .forEach(snapshot => dispatch(incidentSaved(snapshot)));
+    // One action for the list, which sorts again after each.
+    const incidents = snapshots.map(snapshot => snapshot.incident);
+    dispatch(incidentsLoaded([...selectIncidentSummaries(getState()), ...incidents]));
+  };
+}
+
+/**
+ * Merges again with the plans' answers, in case this device has changed since, and stores the
+ * result in one transaction. After a failure or a cancellation it rejects, and nothing has changed.
+ */
+export function importFile(file: OpenedFile, monitor: ExportMonitor): AppThunk<Promise<void>> {
+  return (dispatch, getState, { repository, writeQueue, runExclusively }) =>
+    runExclusively(async () => {
+      const { reportProgress, yieldIfDue } = createProgressReporter(monitor);
+      await dispatch(flushChanges());
+      if (writeQueue.getSaveStatus() === 'notSaved') {
+        throw new Error('The retry of a pending change would overwrite imported records');
+      }
+
+      const snapshots: IncidentSnapshot[] = [];
+      for (const plan of file.plans.filter(({ changes }) => changes)) {
+        await yieldIfDue();
+        const { changes } = await dispatch(readPlan(plan.remote, getAnswers(plan)));
+        snapshots.push(...(changes ? [changes] : []));
+      }
+      const department = planDepartment(getState(), file);
+      const settings = department ? { department } : {};
+      const stepCount = sumNumbers(snapshots.map(({ records }) => records.length));
+      await repository.importIncidents(snapshots, settings, stepNumber =>
+        reportProgress({ label: 'Saving entries', stepNumber, stepCount }),
+      );
+      dispatch(publishImport(snapshots));
+      dispatch(settingsChanged(settings));
+    });
+}
