@@ -12,6 +12,7 @@ import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
 import { visitShareChoices, visitShareSheets } from './shareScenarios';
+import { visitRelief, visitTimeline } from './timelineScenarios';
 import { visitCanvas, visitSketch, visitTruncatedMatch } from './worksheetScenarios';
 
 /** The screenshots and the accessibility test both cover every state that these reach. */
@@ -31,6 +32,8 @@ export const SCENARIOS = {
   sketch: visitSketch,
   'roll-call': visitRollCall,
   checklist: visitChecklist,
+  timeline: visitTimeline,
+  relief: visitRelief,
   search: visitSearch,
   library: visitLibraryAndAbout,
   share: visitShareSheets,

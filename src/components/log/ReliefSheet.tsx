@@ -1,109 +1,74 @@
 import { useState, type ReactElement } from 'react';
 import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../domain/incidentValidation';
-import { formatTime, getCurrentTimestamp } from '../../domain/timestamp';
-import { useStoredDraft, type StoredDraft } from '../../hooks/useStoredDraft';
+import { formatTime, getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
 import { selectOfficers, type RunKey } from '../../redux/checklists/selectors';
 import { relieveOfficer } from '../../redux/checklists/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
 import { getFormSummary } from '../../templates/formSummaries';
-import RestoredDraftBanner from '../RestoredDraftBanner';
-import TimeEditor, { useTimeDraft } from '../timeline/TimeEditor';
-import { Button, DiscardDialog, FieldLabel, Sheet, showToast, TextField } from '../ui';
+import DraftSheet from '../DraftSheet';
+import TimeEditor from '../timeline/TimeEditor';
+import { FieldLabel, showToast } from '../ui';
 
 const EMPTY_DRAFT = { name: '', agency: '' };
+
+type ReliefDraft = typeof EMPTY_DRAFT;
 
 interface Props {
   runKey: RunKey;
   onClose: () => void;
 }
 
-function useReliefDraft({ periodId, role }: RunKey): StoredDraft<typeof EMPTY_DRAFT> {
-  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId);
-  return useStoredDraft(`${incidentId}/relief/${role}`, EMPTY_DRAFT);
-}
-
 /** Hands a position to another officer within its period. For the IC, it transfers command. */
 export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
-  const currentName = useAppSelector(state => selectOfficers(state, runKey).at(-1)?.officerName);
-  const { hasStoredDraft, clearDraft } = useReliefDraft(runKey);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { shortTitle } = getFormSummary(runKey.role);
-
-  function clearAndClose(): void {
-    clearDraft();
-    onClose();
-  }
-
-  return (
-    <>
-      <Sheet
-        title={runKey.role === 'IC' ? 'Transfer of command' : `Relieve the ${shortTitle}`}
-        subtitle={currentName ? `From ${currentName}` : undefined}
-        onClose={hasStoredDraft ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        <ReliefForm runKey={runKey} onClose={clearAndClose} />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={clearAndClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
-    </>
-  );
-}
-
-function ReliefForm({ runKey, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { draft, updateDraft, hasStoredDraft, clearDraft } = useReliefDraft(runKey);
+  const incidentId = useAppSelector(state => selectPeriod(state, runKey.periodId)?.incidentId);
+  const currentName = useAppSelector(state => selectOfficers(state, runKey).at(-1)?.officerName);
   const [openedAt] = useState(getCurrentTimestamp);
-  const timeDraft = useTimeDraft(openedAt);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [time, setTime] = useState<Timestamp | null>(openedAt);
   const isCommand = runKey.role === 'IC';
-  const officerName = draft.name.trim();
-  const nameError = officerName
-    ? getLengthError('The name', draft.name, MAX_COMPLETED_BY_LENGTH)
-    : 'Enter who takes over';
-  const agencyError = getLengthError('Home agency', draft.agency, MAX_COMPLETED_BY_LENGTH);
-  const inputProps = {
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    returnKeyType: 'done',
-  } as const;
 
-  function submitRelief(): void {
-    const { time } = timeDraft;
-    setWasSubmitted(true);
-    if (time && !nameError && !agencyError) {
-      dispatch(relieveOfficer(runKey, { officerName, homeAgency: draft.agency.trim() }, time));
-      showToast(`${officerName} took over at ${formatTime(time)}.`, 'success');
-      onClose();
-    }
+  function validateDraft({ name, agency }: ReliefDraft): Record<string, string | undefined> {
+    return {
+      name: name.trim()
+        ? getLengthError('The name', name, MAX_COMPLETED_BY_LENGTH)
+        : 'Enter who takes over',
+      agency: getLengthError('Home agency', agency, MAX_COMPLETED_BY_LENGTH),
+      // TimeEditor shows its own message.
+      time: time ? undefined : 'Invalid time',
+    };
+  }
+
+  function saveRelief({ name, agency }: ReliefDraft): void {
+    dispatch(
+      relieveOfficer(runKey, { officerName: name.trim(), homeAgency: agency.trim() }, time!),
+    );
+    showToast(`${name.trim()} took over at ${formatTime(time!)}.`, 'success');
   }
 
   return (
-    <>
-      <RestoredDraftBanner hasStoredDraft={hasStoredDraft} onClear={clearDraft} />
-      <TextField
-        {...inputProps}
-        label="Who takes over"
-        placeholder="Name or unit"
-        value={draft.name}
-        onChangeText={name => updateDraft({ name })}
-        error={wasSubmitted || officerName ? nameError : undefined}
-      />
-      <TextField
-        {...inputProps}
-        label="Home agency"
-        placeholder="Optional, for the ICS 214"
-        value={draft.agency}
-        onChangeText={agency => updateDraft({ agency })}
-        error={agencyError}
-      />
+    <DraftSheet
+      title={
+        isCommand ? 'Transfer of command' : `Relieve the ${getFormSummary(runKey.role).shortTitle}`
+      }
+      subtitle={currentName ? `From ${currentName}` : undefined}
+      draftKey={`${incidentId}/relief/${runKey.role}`}
+      initialDraft={EMPTY_DRAFT}
+      fields={[
+        { name: 'name', label: 'Who takes over', placeholder: 'Name or unit' },
+        { name: 'agency', label: 'Home agency', placeholder: 'Optional, for the ICS 214' },
+      ]}
+      submitLabel={isCommand ? 'Transfer command' : 'Relieve officer'}
+      validateDraft={validateDraft}
+      onSubmit={saveRelief}
+      onClose={onClose}
+    >
       <FieldLabel>When</FieldLabel>
       <TimeEditor
-        {...timeDraft}
+        initialTime={openedAt}
         hint="What is already logged stays on the earlier officer’s ICS 214."
+        onChange={setTime}
       />
-      <Button label={isCommand ? 'Transfer command' : 'Relieve officer'} onPress={submitRelief} />
-    </>
+    </DraftSheet>
   );
 }

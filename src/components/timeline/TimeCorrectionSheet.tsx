@@ -31,10 +31,7 @@ interface Props extends TimeTarget {
 
 /** Corrects, strikes out or restores one recorded time. Renders nothing if the value is no time. */
 export default function TimeCorrectionSheet(props: Props): ReactElement | null {
-  const { description, onClose, ...target } = props;
-  const { recordKey, valueKey, struckRevisionId } = target;
-  const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { recordKey, valueKey, struckRevisionId } = props;
   const record = useAppSelector(state => {
     const data = selectDataOfPeriod(state, recordKey.periodId);
     return data && findRecord(data, recordKey);
@@ -43,93 +40,100 @@ export default function TimeCorrectionSheet(props: Props): ReactElement | null {
   if (!time) {
     return null;
   }
+  return time.struckOutAt ? (
+    <RestoreSheet {...props} time={time} />
+  ) : (
+    <EditSheet {...props} time={time} />
+  );
+}
 
-  function saveAndClose(writeEdit: (edit: Edit) => void): void {
-    dispatch(saveEdit(recordKey.periodId, writeEdit));
+interface SheetProps extends Props {
+  time: RecordedTime;
+}
+
+function RestoreSheet({ time, description, onClose, ...target }: SheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const struckOutText = formatTimeRelativeTo(time.struckOutAt!, time.at);
+
+  function restoreEntry(): void {
+    dispatch(saveEdit(target.recordKey.periodId, edit => restoreTime(edit, target)));
     onClose();
   }
 
-  function strikeOut(): void {
-    saveAndClose(edit => strikeOutTime(edit, target));
-    showToast('Struck out. It stays on the timeline, where you can restore it.');
+  return (
+    <Sheet
+      title="Struck out"
+      subtitle={description}
+      onClose={onClose}
+      footer={<Button label="Restore" icon="undo" onPress={restoreEntry} />}
+    >
+      <AppText variant="title" color="textSecondary" style={styles.struckTime}>
+        {formatDateTime(time.at)}
+      </AppText>
+      <AppText color="textSecondary">
+        {`Struck out at ${struckOutText}. It stays on the record, and counts again once you restore it.`}
+      </AppText>
+    </Sheet>
+  );
+}
+
+function EditSheet({ time, description, onClose, ...target }: SheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [newTime, setNewTime] = useState<Timestamp | null>(time.at);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { periodId } = target.recordKey;
+  const originalText = formatTimeRelativeTo(time.originalAt ?? time.at, time.at);
+
+  function saveTime(): void {
+    if (newTime && !isSameMinute(newTime, time.at)) {
+      dispatch(saveEdit(periodId, edit => correctTime(edit, target, newTime)));
+    }
+    onClose();
   }
+
+  function strikeOutEntry(): void {
+    dispatch(saveEdit(periodId, edit => strikeOutTime(edit, target)));
+    showToast('Struck out. You can restore it from the timeline.');
+    onClose();
+  }
+
+  const buttons = (
+    <View style={styles.buttons}>
+      {canStrikeOut(target) && (
+        <Button
+          label="Strike out"
+          variant="secondary"
+          onPress={isMaydayDeclaration(target) ? () => setIsConfirming(true) : strikeOutEntry}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label={newTime ? `Use ${formatTime(newTime)}` : 'Use time'}
+        isDisabled={!newTime}
+        onPress={saveTime}
+        style={styles.button}
+      />
+    </View>
+  );
 
   return (
     <>
-      <Sheet
-        title={time.struckOutAt ? 'Struck out' : 'Correct the time'}
-        subtitle={description}
-        onClose={onClose}
-      >
-        {time.struckOutAt ? (
-          <>
-            <AppText variant="title" color="textSecondary" style={styles.struckTime}>
-              {formatDateTime(time.at)}
-            </AppText>
-            <AppText color="textSecondary">
-              {`Struck out at ${formatTimeRelativeTo(time.struckOutAt, time.at)}. It stays on the record, and counts again once you restore it.`}
-            </AppText>
-            <Button
-              label="Restore"
-              icon="undo"
-              onPress={() => saveAndClose(edit => restoreTime(edit, target))}
-            />
-          </>
-        ) : (
-          <CorrectionForm
-            time={time}
-            onCorrect={at => saveAndClose(edit => correctTime(edit, target, at))}
-            onStrikeOut={isMaydayDeclaration(target) ? () => setIsConfirming(true) : strikeOut}
-            hasStrikeOut={canStrikeOut(target)}
-          />
-        )}
+      <Sheet title="Correct the time" subtitle={description} onClose={onClose} footer={buttons}>
+        <TimeEditor
+          initialTime={time.at}
+          hint={`The record also keeps the time it was entered, ${originalText}.`}
+          onChange={setNewTime}
+        />
       </Sheet>
       {isConfirming && (
         <ConfirmDialog
           title="Strike out this Mayday?"
           message={`${description}\n\nIts alert ends. Do this only if it was declared by mistake.`}
           confirmLabel="Strike out"
-          onConfirm={strikeOut}
+          onConfirm={strikeOutEntry}
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </>
-  );
-}
-
-interface FormProps {
-  time: RecordedTime;
-  hasStrikeOut: boolean;
-  onCorrect: (at: Timestamp) => void;
-  onStrikeOut: () => void;
-}
-
-function CorrectionForm({ time, hasStrikeOut, onCorrect, onStrikeOut }: FormProps): ReactElement {
-  const timeDraft = useTimeDraft(time.at);
-  const newTime = timeDraft.time;
-  const originalText = formatTimeRelativeTo(time.originalAt ?? time.at, time.at);
-  return (
-    <>
-      <TimeEditor
-        {...timeDraft}
-        hint={`The record also keeps the time it was entered, ${originalText}.`}
-      />
-      <View style={styles.buttons}>
-        {hasStrikeOut && (
-          <Button
-            label="Strike out"
-            variant="secondary"
-            onPress={onStrikeOut}
-            style={styles.button}
-          />
-        )}
-        <Button
-          label={newTime ? `Use ${formatTime(newTime)}` : 'Use this time'}
-          isDisabled={!newTime}
-          onPress={() => onCorrect(isSameMinute(newTime!, time.at) ? time.at : newTime!)}
-          style={styles.button}
-        />
-      </View>
     </>
   );
 }

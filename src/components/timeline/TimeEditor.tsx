@@ -38,59 +38,39 @@ function createTimeDraft(time: Timestamp): TimeDraft {
   };
 }
 
-interface TimeDraftState {
-  draft: TimeDraft;
-  /** Null while the texts are not a date and a time. */
-  time: Timestamp | null;
-  changeTexts: (texts: Partial<Pick<TimeDraft, 'dateText' | 'timeText'>>) => void;
-  addMinutes: (minutes: number) => void;
-}
-
-export function useTimeDraft(initialTime: Timestamp): TimeDraftState {
-  const [draft, setDraft] = useState(() => createTimeDraft(initialTime));
-
-  const changeTexts: TimeDraftState['changeTexts'] = texts => {
-    const next = { ...draft, ...texts, isDateTyped: draft.isDateTyped || 'dateText' in texts };
-    const text = next.isDateTyped
-      ? `${normalizeDate(next.dateText)} ${next.timeText}`
-      : next.timeText;
-    const period = { start: initialTime, end: initialTime };
-    const time = resolveTypedTime(text, {
-      typedAt: initialTime,
-      period,
-      replacedTime: initialTime,
-    });
-    setDraft({
-      ...next,
-      dateText: time && !next.isDateTyped ? formatDate(time) : next.dateText,
-      lastValidTime: time ?? draft.lastValidTime,
-      isValid: time !== null,
-    });
-  };
-
-  function addMinutes(minutes: number): void {
-    setDraft(({ lastValidTime }) =>
-      createTimeDraft(toTimestamp(moment.parseZone(lastValidTime).add(minutes, 'minutes'))),
-    );
-  }
-
-  return { draft, time: draft.isValid ? draft.lastValidTime : null, changeTexts, addMinutes };
-}
-
 /** Accepts `2027-1-9`, `20270109` and `1/9/2027` too. Returns "Invalid date" for other text. */
 function normalizeDate(text: string): string {
   const formats = ['YYYY-MM-DD', 'YYYY-M-D', 'YYYYMMDD', 'MM/DD/YYYY', 'M/D/YYYY'];
   return moment.utc(text.trim(), formats, true).format('YYYY-MM-DD');
 }
 
-interface Props extends TimeDraftState {
+/** Without a typed date, a time is the one nearest to `initialTime`. */
+function resolveTexts(draft: TimeDraft, initialTime: Timestamp): TimeDraft {
+  const { dateText, timeText, isDateTyped } = draft;
+  const time = resolveTypedTime(isDateTyped ? `${normalizeDate(dateText)} ${timeText}` : timeText, {
+    typedAt: initialTime,
+    period: { start: initialTime, end: initialTime },
+    replacedTime: initialTime,
+  });
+  return {
+    ...draft,
+    dateText: time && !isDateTyped ? formatDate(time) : dateText,
+    lastValidTime: time ?? draft.lastValidTime,
+    isValid: time !== null,
+  };
+}
+
+interface Props {
+  initialTime: Timestamp;
   /** Shown while the time has no error or warning. */
   hint: string;
+  /** Receives null while the texts are not a date and a time. */
+  onChange: (time: Timestamp | null) => void;
 }
 
 /** Edits an event's date and time by typing, or in steps of 1 and 5 minutes. */
-export default function TimeEditor(props: Props): ReactElement {
-  const { draft, time, changeTexts, addMinutes, hint } = props;
+export default function TimeEditor({ initialTime, hint, onChange }: Props): ReactElement {
+  const [draft, setDraft] = useState(() => createTimeDraft(initialTime));
   const nextMinuteMs = (Math.floor(useNow(MS_PER_MINUTE) / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;
   const inputProps = {
     isLabelHidden: true,
@@ -101,15 +81,29 @@ export default function TimeEditor(props: Props): ReactElement {
     style: styles.field,
   } as const;
 
+  function changeDraft(nextDraft: TimeDraft): void {
+    setDraft(nextDraft);
+    onChange(nextDraft.isValid ? nextDraft.lastValidTime : null);
+  }
+
+  function changeTexts(patch: Partial<TimeDraft>): void {
+    changeDraft(resolveTexts({ ...draft, ...patch }, initialTime));
+  }
+
+  function addMinutes(minutes: number): void {
+    const time = moment.parseZone(draft.lastValidTime).add(minutes, 'minutes');
+    changeDraft(createTimeDraft(toTimestamp(time)));
+  }
+
   function renderMessage(): ReactElement {
-    if (!time) {
+    if (!draft.isValid) {
       const isTimeValid = parseMinuteOfDay(draft.timeText) !== null;
       const example = isTimeValid
         ? `date such as ${formatDate(draft.lastValidTime)}`
         : 'time such as 14:30';
       return <FieldMessage message={`Enter a ${example}.`} />;
     }
-    return getEpochMs(time) >= nextMinuteMs ? (
+    return getEpochMs(draft.lastValidTime) >= nextMinuteMs ? (
       <FieldMessage tone="warning" message="This time is in the future." />
     ) : (
       <AppText color="textSecondary">{hint}</AppText>
@@ -123,7 +117,7 @@ export default function TimeEditor(props: Props): ReactElement {
           {...inputProps}
           label="Date"
           value={draft.dateText}
-          onChangeText={dateText => changeTexts({ dateText })}
+          onChangeText={dateText => changeTexts({ dateText, isDateTyped: true })}
           inputStyle={styles.dateInput}
         />
         <TextField

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { hasMixedOffsets } from '../../domain/fields/timeText';
 import type { EventCategory, TimelineEvent } from '../../domain/timeline/event';
 import { MS_PER_MINUTE } from '../../domain/timestamp';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import type { AppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
@@ -47,39 +48,22 @@ const FILTERS: Filter[] = [
   },
 ];
 
-/** A screen beneath another keeps its last events, so that typing on a form does not sort them. */
-function useEventsWhileFocused(incidentId: string): readonly TimelineEvent[] {
-  const isFocused = useIsFocused();
-  const currentEvents = useAppSelector(state =>
-    isFocused ? selectTimeline(state, incidentId) : null,
-  );
-  const [lastEvents, setLastEvents] = useState(currentEvents ?? []);
-  if (currentEvents && currentEvents !== lastEvents) {
-    setLastEvents(currentEvents);
-  }
-  return currentEvents ?? lastEvents;
-}
-
 function isSameGroup(event: TimelineEvent, neighbor: TimelineEvent | undefined): boolean {
   return neighbor?.periodId === event.periodId && neighbor.at.startsWith(event.at.slice(0, 10));
 }
 
 interface Props {
   incidentId: string;
-  /** The space on both sides of the list, in dp. */
-  horizontalPadding?: number;
 }
 
 /** The incident's events, newest first. It fills its parent and scrolls by itself. */
-export default function Timeline({
-  incidentId,
-  horizontalPadding = spacing.lg,
-}: Props): ReactElement {
+export default function Timeline({ incidentId }: Props): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const periods = useAppSelector(state => selectPeriods(state, incidentId));
-  const allEvents = useEventsWhileFocused(incidentId);
+  const allEvents = useFocusedSelector(state => selectTimeline(state, incidentId));
   const [filter, setFilter] = useState(FILTERS[0]!);
   const [editedEvent, setEditedEvent] = useState<TimelineEvent | null>(null);
+  // An event can be newer than the last tick, also after the device clock was set forward.
   const futureStartMs = Math.max(useNow(MS_PER_MINUTE), Date.now()) + MS_PER_MINUTE;
   const events = useMemo(
     () => allEvents.filter(({ category }) => category === (filter.category ?? category)).reverse(),
@@ -87,7 +71,6 @@ export default function Timeline({
   );
   const showsOffset = useMemo(() => hasMixedOffsets(events), [events]);
   const hasRecordedEvents = events.some(event => event.timeTarget);
-  const padding = { paddingHorizontal: horizontalPadding };
   const closeEditor = (): void => setEditedEvent(null);
 
   const openSource = useCallback(
@@ -129,7 +112,7 @@ export default function Timeline({
         aria-label="Timeline filter"
         showsHorizontalScrollIndicator={false}
         style={styles.filterBar}
-        contentContainerStyle={[styles.filters, padding]}
+        contentContainerStyle={styles.filters}
       >
         {FILTERS.map(option => (
           <Chip
@@ -146,7 +129,7 @@ export default function Timeline({
         renderItem={renderEvent}
         initialNumToRender={12}
         windowSize={5}
-        contentContainerStyle={[styles.list, padding]}
+        contentContainerStyle={styles.list}
         ListFooterComponent={
           hasRecordedEvents ? null : (
             <AppText color="textSecondary" style={styles.hint}>
@@ -171,7 +154,7 @@ export default function Timeline({
 
 const styles = StyleSheet.create({
   filterBar: { flexGrow: 0, flexShrink: 0 },
-  filters: { gap: spacing.sm },
-  list: { paddingBottom: spacing.lg },
+  filters: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   hint: { padding: spacing.xxl, textAlign: 'center' },
 });

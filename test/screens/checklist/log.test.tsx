@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { IDLE_TIMEOUT_MS } from '../../../src/components/log/useLogDraft';
 import { checkTask, saveNote, uncheckTask } from '../../../src/redux/checklists/thunks';
 import { setClock } from '../../records/scene';
@@ -84,7 +84,7 @@ describe('entries', () => {
       texts.map(text => saveNote(runKey, { entryId: text, taskId: null, text })),
     );
 
-    await pressControl('Show 2 earlier entries');
+    fireEvent.press(screen.getByText('Show 2 earlier entries'));
 
     expect(screen.getByText('Event 1')).toBeOnTheScreen();
   });
