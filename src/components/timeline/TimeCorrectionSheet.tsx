@@ -21,7 +21,7 @@ import { saveEdit } from '../../redux/records/editThunks';
 import { selectDataOfPeriod } from '../../redux/records/selectors';
 import { spacing } from '../../theme/metrics';
 import { AppText, Button, ConfirmDialog, Sheet, showToast } from '../ui';
-import TimeEditor, { useTimeDraft } from './TimeEditor';
+import TimeEditor from './TimeEditor';
 
 interface Props extends TimeTarget {
   /** What happened at the time: "Gas off". */

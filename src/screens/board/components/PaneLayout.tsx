@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
+import TimelineShareButton from '../../../components/timeline/TimelineShareButton';
 import { AppText, BottomBar, Button } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
 import { isRedAlert } from '../../../domain/status/statusItems';
@@ -79,7 +80,7 @@ export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
               </Pane>
             </View>
           )}
-          <Pane title="Timeline">
+          <Pane title="Timeline" action={<TimelineShareButton incidentId={incident.id} hasLabel />}>
             <Timeline incidentId={incident.id} />
           </Pane>
         </View>

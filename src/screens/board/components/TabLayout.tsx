@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
+import TimelineShareButton from '../../../components/timeline/TimelineShareButton';
 import { BottomBar, IconButton, ScreenRow, Segments } from '../../../components/ui';
 import { isRedAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
@@ -62,7 +63,10 @@ export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props)
         alertFilter={isRedAlert}
         onBack={onBack}
       >
-        {incident.kind && <IconButton icon="plus" label="Add units" onPress={openAddUnits} />}
+        {tab === 'timeline' && <TimelineShareButton incidentId={incident.id} />}
+        {tab !== 'timeline' && incident.kind && (
+          <IconButton icon="plus" label="Add units" onPress={openAddUnits} />
+        )}
       </FormTopBar>
       {!isLandscapePhone && (
         <ScreenRow>
