@@ -13,6 +13,7 @@ import IncidentsScreen from '../screens/incidents/IncidentsScreen';
 import BlankPreviewScreen from '../screens/library/BlankPreviewScreen';
 import LibraryScreen from '../screens/library/LibraryScreen';
 import MaydayScreen from '../screens/mayday/MaydayScreen';
+import OpenFileScreen from '../screens/openFile/OpenFileScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import SketchScreen from '../screens/sketch/SketchScreen';
 import WorksheetScreen from '../screens/worksheet/WorksheetScreen';
@@ -50,6 +51,7 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Department" component={DepartmentScreen} />
+        <Stack.Screen name="OpenFile" component={OpenFileScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
         <Stack.Group

@@ -43,6 +43,8 @@ export type RouteParams = {
   /** `targetId` is a field or task id. */
   BlankPreview: { formCode: FormCode; targetId?: string };
   Department: undefined;
+  /** `fileId` is a key of `takePendingFile`. */
+  OpenFile: { fileId: string };
   About: undefined;
 };
 

@@ -28,7 +28,7 @@ export function setClock(time) {
 }
 
 /** One incident in the real store, driven through the thunks that screens call. */
-class Scene {
+export class Scene {
   repository = createMemoryRepository();
   store;
   /** The period that the methods work in. */

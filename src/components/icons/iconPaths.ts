@@ -46,6 +46,7 @@ export const iconPaths = {
     'M7 8V3h10v5M7 17H5a2 2 0 0 1 -2 -2v-5a2 2 0 0 1 2 -2h14a2 2 0 0 1 2 2v5a2 2 0 0 1 -2 2h-2M7 13.5h10V21H7z',
   radio:
     'M9 8h6a2 2 0 0 1 2 2v9.5a2 2 0 0 1 -2 2H9a2 2 0 0 1 -2 -2V10a2 2 0 0 1 2 -2zM9.5 8V2.5M14.5 8V6M10.3 12.5h3.4M10.3 16h3.4',
+  receive: 'M12 3v12M8 11l4 4l4-4M5 14v7h14v-7',
   redo: 'M15.5 4.5L20 9l-4.5 4.5M20 9H9.5a5.25 5.25 0 0 0 0 10.5H13',
   repeat: 'M19.5 14.5A8 8 0 1 1 18.5 7.3L20 9.5M20 4v5.5h-5.5',
   search: MAGNIFIER_PATH,

@@ -1,22 +1,24 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Department } from '../../domain/department';
 import type { ContentSummary } from '../../domain/incidentFile/contents';
+import { formatCount } from '../../domain/plural';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { formatPeriodNumbers, getChoiceTitle } from '../share/formChoices';
 import { AppText, Divider, IconTile } from '../ui';
 
-interface RowProps {
+type TileProps = Omit<ComponentProps<typeof IconTile>, 'size'>;
+
+interface RowProps extends TileProps {
   title: string;
   subtitle: string;
-  /** An IconTile. */
-  leading: ReactNode;
 }
 
-export function ContentRow({ title, subtitle, leading }: RowProps): ReactElement {
+export function ContentRow({ title, subtitle, ...tileProps }: RowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      {leading}
+      <IconTile {...tileProps} size={sizes.touchTarget} />
       <View style={commonStyles.fill}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -27,9 +29,23 @@ export function ContentRow({ title, subtitle, leading }: RowProps): ReactElement
   );
 }
 
-interface Props {
+interface DepartmentProps extends Pick<TileProps, 'tone'> {
+  department: Department;
+}
+
+export function DepartmentRow({ department, tone }: DepartmentProps): ReactElement {
+  const { agency, units, groups, hospitals } = department;
+  const countText = [
+    formatCount(units.length, 'unit'),
+    formatCount(groups.length, 'group'),
+    formatCount(hospitals.length, 'hospital'),
+  ].join(', ');
+  const subtitle = [agency, countText].filter(Boolean).join(' · ');
+  return <ContentRow icon="hardHat" tone={tone} title="My department" subtitle={subtitle} />;
+}
+
+interface Props extends Pick<TileProps, 'tone'> {
   contents: readonly ContentSummary[];
-  tone: 'accent' | 'success';
 }
 
 export default function ContentList({ contents, tone }: Props): ReactElement {
@@ -39,16 +55,13 @@ export default function ContentList({ contents, tone }: Props): ReactElement {
         <Fragment key={source}>
           {index > 0 && <Divider />}
           {source === 'board' ? (
-            <ContentRow
-              title="Board"
-              subtitle={countText}
-              leading={<IconTile icon="users" tone={tone} size={sizes.touchTarget} />}
-            />
+            <ContentRow icon="users" tone={tone} title="Board" subtitle={countText} />
           ) : (
             <ContentRow
+              text={source}
+              tone={tone}
               title={getChoiceTitle(source)}
               subtitle={`OP ${formatPeriodNumbers(periodNumbers)} · ${countText}`}
-              leading={<IconTile text={source} tone={tone} size={sizes.touchTarget} />}
             />
           )}
         </Fragment>

@@ -7,14 +7,19 @@ import type { ExportJob } from './useShareExport';
 
 interface Props {
   job: ExportJob;
+  /** The accessible name of the bar. */
+  label?: string;
 }
 
-export default function ExportProgressPanel({ job }: Props): ReactElement {
+export default function ExportProgressPanel({
+  job,
+  label = 'Export progress',
+}: Props): ReactElement {
   const { progress, cancelExport } = job;
   return (
     <View style={styles.panel}>
       <ProgressBar
-        label="Export progress"
+        label={label}
         fraction={progress ? progress.stepNumber / progress.stepCount : 0}
       />
       <View style={styles.step}>

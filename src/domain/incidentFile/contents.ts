@@ -1,7 +1,8 @@
 import { groupItems } from '../groupItems';
+import { getUnseenRevisions } from '../merge/mergeValues';
 import { formatCount } from '../plural';
 import { DIVISIONS, MAYDAYS, parseCollection, STRATEGIES, STROKES } from '../records/collections';
-import { hasValues, type IncidentRecord } from '../records/record';
+import { formatRecordKey, hasValues, type IncidentRecord } from '../records/record';
 import { getBoxValues } from '../records/rows';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../template';
@@ -91,7 +92,7 @@ function formatCounts(items: CountedItem[]): string {
 }
 
 /** Returns the forms in package order, and then the Board. */
-export function summarizeContents({ incident, records }: IncidentSnapshot): ContentSummary[] {
+function summarizeContents({ incident, records }: IncidentSnapshot): ContentSummary[] {
   const itemsBySource = groupItems(records.flatMap(getCountedItems), item => item.source);
   return [...WORKSHEET_CODES, ...CHECKLIST_ROLES, 'board' as const]
     .filter(source => itemsBySource.has(source))
@@ -107,4 +108,21 @@ export function summarizeContents({ incident, records }: IncidentSnapshot): Cont
 /** Leaves out the cleared records, which matter only to a merge. */
 export function summarizeEntries({ incident, records }: IncidentSnapshot): ContentSummary[] {
   return summarizeContents({ incident, records: records.filter(hasValues) });
+}
+
+/** Counts only the values that `changes` alters in `local`, and no row that merely moves. */
+export function summarizeChanges(
+  changes: IncidentSnapshot,
+  local: IncidentSnapshot,
+): ContentSummary[] {
+  const localRecords = new Map(local.records.map(record => [formatRecordKey(record), record]));
+  const records = changes.records.flatMap(record => {
+    const seenRevisions = localRecords.get(formatRecordKey(record))?.revisions ?? [];
+    const changedKeys = getUnseenRevisions(record.revisions, seenRevisions).flatMap(revision =>
+      Object.keys(revision.values),
+    );
+    const entries = Object.entries(record.values).filter(([key]) => changedKeys.includes(key));
+    return changedKeys.length > 0 ? { ...record, values: Object.fromEntries(entries) } : [];
+  });
+  return summarizeContents({ ...changes, records });
 }

@@ -4,7 +4,7 @@ import { MAX_VALUE_LENGTH } from '../fields/fieldValue';
 import { FIELDS, MAYDAYS, parseCollection, UNITS_COLLECTION } from '../records/collections';
 import type { TemplateLookup } from '../records/completeEdit';
 import { readText, type IncidentRecord, type RecordValue } from '../records/record';
-import { findChoiceStrikeOutKey } from '../records/timeHistory';
+import { isChoiceTimeKey } from '../records/timeHistory';
 import { ASSIGNMENT_COLLECTIONS, getAssignmentColumns } from '../roster/assignments';
 import { WORKSHEET_CODES, type Field, type WorksheetTemplate } from '../template';
 import type { ConflictWording } from './mergeValues';
@@ -26,7 +26,7 @@ function formatIdentifier(identifier: string): string {
 }
 
 function getKeyLabel(key: string): string {
-  const labeledKey = findChoiceStrikeOutKey(key) ? 'at' : key;
+  const labeledKey = isChoiceTimeKey(key) ? 'at' : key;
   return KEY_LABELS.get(labeledKey) ?? formatIdentifier(key);
 }
 

@@ -1,4 +1,5 @@
 import { getCommandWorksheetCode } from '../board/kinds';
+import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
 import type { Incident } from '../incident';
 import type { IncidentSnapshot } from '../incidentFile/incidentFile';
 import { getIncidentAlerts } from '../records/alerts';
@@ -44,6 +45,8 @@ export interface MergeResult {
   changes: IncidentSnapshot | null;
   /** Answering one can add or remove later ones. */
   questions: Question[];
+  /** Whether a table would have rows that no form shows. Such a merge must not be stored. */
+  exceedsRowLimit?: boolean;
 }
 
 function reconcileRecords(
@@ -98,6 +101,10 @@ function getChangedRecords(data: IncidentData, local: IncidentSnapshot): Inciden
   });
 }
 
+function getLastPosition({ records }: IncidentSnapshot): number {
+  return records.reduce((last, record) => Math.max(last, record.position ?? 0), 0);
+}
+
 function mergeSnapshots(
   context: MergeContext,
   snapshots: Sides<IncidentSnapshot>,
@@ -147,5 +154,10 @@ export function mergeIncident(
     return answer;
   };
   const changes = mergeSnapshots({ now, getTemplate, askQuestion }, snapshots, tombstoneIds);
-  return { changes, questions: [...questionsById.values()] };
+  const rowLimit = Math.max(
+    MAX_TABLE_ROW_COUNT,
+    ...SIDES.map(side => getLastPosition(snapshots[side])),
+  );
+  const exceedsRowLimit = changes !== null && getLastPosition(changes) > rowLimit;
+  return { changes, questions: [...questionsById.values()], exceedsRowLimit };
 }

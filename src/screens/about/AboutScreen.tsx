@@ -42,7 +42,8 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>): React
           <Divider />
           <Statement icon="share" title="Keep your own copy">
             Incidents are left out of iCloud, Android backup and transfers to a new device, and
-            removing the app deletes them. To keep a copy, open the incident and tap Share package.
+            removing the app deletes them. To keep a copy, use Back up all incidents or Send
+            incident.
           </Statement>
         </Card>
         <ErrorLogCard />

@@ -1,11 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceButton } from '../../components/ChoiceGrid';
-import { Card, FormScrollView, Screen, SectionLabel, TextField, TileGrid, TopBar } from '../../components/ui';
+import { useShareExport } from '../../components/share/useShareExport';
+import {
+  Card,
+  FormScrollView,
+  IconButton,
+  Screen,
+  SectionLabel,
+  TextField,
+  TileGrid,
+  TopBar,
+} from '../../components/ui';
 import { getNameLengthError } from '../../domain/roster/unitNames';
 import { CHECKLIST_ROLES } from '../../domain/template';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { ScreenProps } from '../../navigation/routes';
+import { exportDepartment } from '../../redux/incidentFile/exportThunks';
 import { getFormSummary } from '../../templates/formSummaries';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
@@ -17,10 +28,21 @@ import { useDepartment } from './useDepartment';
 
 export default function DepartmentScreen({ navigation }: ScreenProps<'Department'>): ReactElement {
   const { department, saveDepartment } = useDepartment();
+  const { shareExport } = useShareExport();
   const paddingBottom = useBottomInset();
   return (
     <Screen>
-      <TopBar title="My department" subtitle="Optional. Used for each new incident" onBack={navigation.goBack} />
+      <TopBar
+        title="My department"
+        subtitle="Optional. Used for each new incident"
+        onBack={navigation.goBack}
+      >
+        <IconButton
+          icon="share"
+          label="Send My department"
+          onPress={() => shareExport(exportDepartment())}
+        />
+      </TopBar>
       <View style={[commonStyles.fill, { paddingBottom }]}>
         <FormScrollView contentStyle={[commonStyles.column, styles.content]}>
           <Card title="Me">

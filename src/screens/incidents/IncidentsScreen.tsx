@@ -1,18 +1,21 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFilePicker, useReceivedFiles } from '../../components/incidentFile/incomingFiles';
 import StorageBanner from '../../components/StorageBanner';
-import { ActionMenu, AppText, Button, EmptyState, IconButton, Screen } from '../../components/ui';
+import { AppText, Button, EmptyState, IconButton, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
 import IncidentList from './components/IncidentList';
+import ListMenu from './components/ListMenu';
 import NewIncidentButton from './components/NewIncidentButton';
 import StartNow from './components/StartNow';
 
 export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>): ReactElement {
   const hasIncidents = useAppSelector(state => selectIncidentSummaries(state).length > 0);
-  const [isMenuShown, setIsMenuShown] = useState(false);
+  useReceivedFiles();
+  const pickFile = useFilePicker(params => navigation.navigate('OpenFile', params));
   const openEditor = (): void => navigation.navigate('IncidentEditor', {});
   const openLibrary = (): void => navigation.navigate('Library');
   const openIncident = useCallback(
@@ -38,7 +41,7 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
           onPress={() => navigation.navigate('Search', {})}
         />
         <IconButton icon="book" label="Blank library" onPress={openLibrary} />
-        <IconButton icon="more" label="Menu" onPress={() => setIsMenuShown(true)} />
+        <ListMenu hasIncidents={hasIncidents} onOpenFile={pickFile} />
       </View>
       <StorageBanner />
       {hasIncidents ? (
@@ -58,21 +61,6 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
             <Button label="Browse blank forms" variant="plain" onPress={openLibrary} />
           </EmptyState>
         </>
-      )}
-      {isMenuShown && (
-        <ActionMenu
-          title="Menu"
-          actions={[
-            {
-              label: 'My department',
-              description: 'Your name, units, groups, hospitals and usual timers',
-              icon: 'users',
-              onPress: () => navigation.navigate('Department'),
-            },
-            { label: 'About', icon: 'info', onPress: () => navigation.navigate('About') },
-          ]}
-          onClose={() => setIsMenuShown(false)}
-        />
       )}
     </Screen>
   );

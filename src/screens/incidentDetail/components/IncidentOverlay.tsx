@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
+import SendIncidentSheet from '../../../components/incidentFile/SendIncidentSheet';
 import ReliefSheet from '../../../components/log/ReliefSheet';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import PackageShareSheet from '../../../components/share/PackageShareSheet';
@@ -17,6 +18,7 @@ export type OverlayName =
   | 'nextPeriod'
   | 'editPeriod'
   | 'transferCommand'
+  | 'sendIncident'
   | 'deletePeriod'
   | 'deleteIncident'
   | 'sharePackage';
@@ -44,6 +46,8 @@ export default function IncidentOverlay(props: Props): ReactElement {
       return (
         <ReliefSheet runKey={{ periodId: latestPeriod.id, role: 'IC' }} onClose={closeOverlay} />
       );
+    case 'sendIncident':
+      return <SendIncidentSheet incidentId={incident.id} onClose={closeOverlay} />;
     case 'deletePeriod':
       return <DeletePeriodDialog currentPeriod={incident.currentPeriod} onClose={closeOverlay} />;
     case 'deleteIncident':
@@ -68,6 +72,7 @@ function IncidentMenu({ incident, onOpenOverlay, onClose }: MenuProps): ReactEle
       icon: 'users',
       onPress: () => onOpenOverlay('transferCommand'),
     },
+    { label: 'Send incident', icon: 'share', onPress: () => onOpenOverlay('sendIncident') },
     { label: 'Edit OP', icon: 'clock', onPress: () => onOpenOverlay('editPeriod') },
     {
       label: 'Edit incident',

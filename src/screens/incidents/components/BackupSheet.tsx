@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ContentRow, DepartmentRow } from '../../../components/incidentFile/ContentList';
+import ExportProgressPanel from '../../../components/share/ExportProgressPanel';
+import { useShareExport } from '../../../components/share/useShareExport';
+import { Banner, Button, Divider, Sheet } from '../../../components/ui';
+import { formatCount } from '../../../domain/plural';
+import { formatDateTime, getCurrentTimestamp } from '../../../domain/timestamp';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { exportBackup } from '../../../redux/incidentFile/exportThunks';
+import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
+import { selectDepartment, selectSettings } from '../../../redux/settings/selectors';
+import { updateSettings } from '../../../redux/settings/thunks';
+
+export function useLastBackupText(): string {
+  const lastBackupAt = useAppSelector(state => selectSettings(state).lastBackupAt);
+  return lastBackupAt ? `Last backup ${formatDateTime(lastBackupAt)}` : 'No backup yet';
+}
+
+interface Props {
+  onClose: () => void;
+}
+
+export default function BackupSheet({ onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const incidentCount = useAppSelector(state => selectIncidentSummaries(state).length);
+  const department = useAppSelector(selectDepartment);
+  const lastBackupText = useLastBackupText();
+  const { job, shareMonitoredExport } = useShareExport(() => {
+    dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() }));
+    onClose();
+  });
+
+  const footer = job ? (
+    <ExportProgressPanel job={job} />
+  ) : (
+    <Button label="Save backup" icon="share" onPress={() => shareMonitoredExport(exportBackup)} />
+  );
+  return (
+    <Sheet
+      title="Back up all incidents"
+      subtitle={lastBackupText}
+      onClose={onClose}
+      footer={footer}
+    >
+      <View>
+        <ContentRow
+          icon="document"
+          title={formatCount(incidentCount, 'incident')}
+          subtitle="Every period, form, sketch and log"
+        />
+        <Divider />
+        <DepartmentRow department={department} />
+      </View>
+      <Banner
+        tone="warning"
+        icon="lock"
+        title="Keep it off this device, somewhere private"
+        message="Anyone who has the file can read it. Open incident file restores it."
+      />
+    </Sheet>
+  );
+}

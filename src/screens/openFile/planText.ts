@@ -1,0 +1,76 @@
+import type { Incident } from '../../domain/incident';
+import {
+  summarizeChanges,
+  summarizeEntries,
+  type ContentSummary,
+} from '../../domain/incidentFile/contents';
+import { formatCount } from '../../domain/plural';
+import { getIncidentValues, getPeriodValues } from '../../domain/records/incidentHeader';
+import { getMissingHeadline, getMissingUnitsText } from '../../domain/rollCall/missingMembers';
+import type { IncidentPlan } from '../../redux/incidentFile/importThunks';
+
+/** "Already on this device · 27-000412". */
+export function getPlanCaption({ local, remote: { incident } }: IncidentPlan): string {
+  const parts = local
+    ? ['Already on this device', incident.number]
+    : ['New incident', incident.number, formatCount(incident.periods.length, 'OP')];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getPlanContents({ local, changes }: IncidentPlan): ContentSummary[] {
+  if (!changes) {
+    return [];
+  }
+  return local ? summarizeChanges(changes, local) : summarizeEntries(changes);
+}
+
+function serializeDetails(incident: Incident, periodIds: readonly string[]): string {
+  const periods = incident.periods.filter(({ id }) => periodIds.includes(id));
+  return JSON.stringify([
+    getIncidentValues({ ...incident, closedAt: null }),
+    periods.map(getPeriodValues),
+  ]);
+}
+
+/** "OP 2 started · Closed". Blank when a merge changes only records. */
+export function getHeaderChangesText({ local, changes }: IncidentPlan): string {
+  if (!local || !changes) {
+    return '';
+  }
+  const [before, after] = [local.incident, changes.incident];
+  const periodIds = before.periods.map(period => period.id);
+  const addedPeriods = after.periods.filter(({ id }) => !periodIds.includes(id));
+  const parts = [
+    addedPeriods.length > 0 && `OP ${addedPeriods.map(period => period.index).join(', ')} started`,
+    serializeDetails(before, periodIds) !== serializeDetails(after, periodIds) && 'Details changed',
+    !before.closedAt && after.closedAt && 'Closed',
+    before.closedAt && !after.closedAt && 'Reopened',
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the alerts that are open after the import, or null when there are none. */
+export function getAlertTexts({
+  changes,
+}: IncidentPlan): { title: string; message?: string } | null {
+  const { openMaydayCount = 0, missingUnits = [] } = changes?.incident.alerts ?? {};
+  const title = [
+    openMaydayCount > 0 && `${formatCount(openMaydayCount, 'Mayday')} open`,
+    getMissingHeadline(missingUnits),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return title ? { title, message: getMissingUnitsText(missingUnits) || undefined } : null;
+}
+
+export function getImportTexts(plans: readonly IncidentPlan[]): { label: string; toast: string } {
+  if (plans.length === 0) {
+    return { label: 'Add to My department', toast: 'Added to My department' };
+  }
+  if (plans.length > 1) {
+    return { label: 'Restore backup', toast: 'Backup restored' };
+  }
+  return plans[0]!.local
+    ? { label: 'Merge', toast: 'Incident merged' }
+    : { label: 'Add incident', toast: 'Incident added' };
+}
