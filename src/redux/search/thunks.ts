@@ -53,9 +53,12 @@ function readBatchDocuments(incidentIds: string[]): AppThunk<Promise<SearchDocum
 
 /**
  * Indexes everything entered in one incident, or in all when `incidentId` is null. The last edited
- * incident comes first, and within an incident the latest period.
+ * incident comes first, and within an incident the latest period. `signal` stops further batches.
  */
-export function readEntryDocuments(incidentId: string | null): AppThunk<Promise<SearchDocument[]>> {
+export function readEntryDocuments(
+  incidentId: string | null,
+  signal?: AbortSignal,
+): AppThunk<Promise<SearchDocument[]>> {
   return async (dispatch, getState) => {
     if (incidentId !== null) {
       return dispatch(readBatchDocuments([incidentId]));
@@ -64,6 +67,9 @@ export function readEntryDocuments(incidentId: string | null): AppThunk<Promise<
     await dispatch(flushChanges());
     const batchDocuments: SearchDocument[][] = [];
     for (const incidentIds of splitIntoBatches(selectIncidentSummaries(getState()))) {
+      if (signal?.aborted) {
+        break;
+      }
       batchDocuments.push(await dispatch(readBatchDocuments(incidentIds)));
     }
     return batchDocuments.flat();

@@ -26,16 +26,16 @@ export function useEntryDocuments(incidentId: string | null): EntryIndex & { rel
   const [result, setResult] = useState<{ incidentId: string | null; index: EntryIndex }>();
 
   useEffect(() => {
-    let isCurrent = true;
+    const controller = new AbortController();
 
     function storeIndex(index: EntryIndex): void {
-      if (isCurrent) {
+      if (!controller.signal.aborted) {
         setResult({ incidentId, index });
       }
     }
 
     if (isFocused) {
-      dispatch(readEntryDocuments(incidentId)).then(
+      dispatch(readEntryDocuments(incidentId, controller.signal)).then(
         documents => storeIndex({ status: 'loaded', documents }),
         (error: unknown) => {
           logError('readEntryDocuments', error);
@@ -43,9 +43,7 @@ export function useEntryDocuments(incidentId: string | null): EntryIndex & { rel
         },
       );
     }
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [dispatch, incidentId, isFocused, reloadCount]);
 
   return {

@@ -195,6 +195,15 @@ describe('all of 45 incidents', () => {
     expect(readValues.mock.calls.map(([incidentIds]) => incidentIds.length)).toEqual([20, 20, 5]);
   });
 
+  it('are not indexed once the signal is aborted', async () => {
+    const controller = new AbortController();
+
+    const documents = fixture.dispatch(readEntryDocuments(null, controller.signal));
+    controller.abort();
+
+    expect(await documents).toEqual([]);
+  });
+
   it('are indexed in the order of the incident list', async () => {
     const expectedIds = selectIncidentSummaries(fixture.store.getState()).map(({ id }) => id);
 
