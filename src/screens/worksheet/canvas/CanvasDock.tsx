@@ -68,6 +68,7 @@ export default function CanvasDock(props: Props): ReactElement {
       onOpenSketch={props.onOpenSketch}
     >
       <FieldCaption
+        periodId={periodId}
         template={template}
         field={field}
         fieldNumber={fieldIndex + 1}

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/ui/AppText';
+import { AppText, Badge } from '../../../components/ui';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import type { Field, WorksheetTemplate } from '../../../domain/template';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLayout } from '../../../hooks/useLayout';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectPeriod } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -11,6 +14,7 @@ import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 const MAX_SHORT_NAME_LENGTH = 24;
 
 interface Props {
+  periodId: string;
   template: WorksheetTemplate;
   field: Field;
   fieldNumber: number;
@@ -25,18 +29,18 @@ function getCaption(template: WorksheetTemplate, field: Field): string {
   return needsTitle ? `${title} · ${name}` : name;
 }
 
-export default function FieldCaption({
-  template,
-  field,
-  fieldNumber,
-  fieldCount,
-}: Props): ReactElement {
+export default function FieldCaption(props: Props): ReactElement {
+  const { periodId, template, field, fieldNumber, fieldCount } = props;
+  const { isLandscape } = useLayout();
+  const periodIndex = useAppSelector(state => selectPeriod(state, periodId)?.index);
   const caption = getCaption(template, field);
   useAnnouncement(caption);
   const textProps = { color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
   return (
     <View style={styles.caption}>
+      {/* In landscape the top bar, which names the period, can be hidden. */}
+      {isLandscape && <Badge label={`OP ${periodIndex}`} tone="accent" />}
       <AppText {...textProps} variant="label" numberOfLines={2} style={commonStyles.fill}>
         {caption}
       </AppText>
@@ -48,5 +52,10 @@ export default function FieldCaption({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
 });

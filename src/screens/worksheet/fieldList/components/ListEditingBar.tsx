@@ -49,7 +49,9 @@ export default function ListEditingBar({ field, focusHolderRef }: Props): ReactE
         onDone={stopEditing}
         onOpenSketch={onOpenSketch}
       >
-        {hasCaption && <FieldCaption template={template} field={field} {...position} />}
+        {hasCaption && (
+          <FieldCaption periodId={periodId} template={template} field={field} {...position} />
+        )}
       </EditingBar>
     </>
   );
