@@ -16,7 +16,6 @@ import {
   shareLogLines,
   startCommanderChecklist,
   uncheckTask,
-  waitForDoubleTapInterval,
 } from './support/checklist';
 import { setDeviceClock, simulateKeyboard } from './support/device';
 import { getScreenCenter, tapPageRect } from './support/formPage';
@@ -70,7 +69,6 @@ test('acceptance 7: a tap in the Form view updates the count in the list', async
 
 test('canceling the confirmation keeps the check and logs nothing', async ({ page }) => {
   await getTaskCheckbox(page, firstTask).click();
-  await waitForDoubleTapInterval(page);
 
   await getTaskCheckbox(page, firstTask).click();
   await getButton(page, 'Cancel').click();
@@ -81,7 +79,7 @@ test('canceling the confirmation keeps the check and logs nothing', async ({ pag
 test('the Form view asks before it unchecks', async ({ page }) => {
   await selectTab(page, 'Form');
   await tapPageRect(page, firstTask);
-  await waitForDoubleTapInterval(page);
+  await page.clock.runFor(1000);
 
   await tapPageRect(page, firstTask);
 
@@ -90,7 +88,6 @@ test('the Form view asks before it unchecks', async ({ page }) => {
 
 test('"Log again" shows the latest time and the count', async ({ page }) => {
   await getTaskCheckbox(page, recurringTask).click();
-  await waitForDoubleTapInterval(page);
 
   await setDeviceClock(page, '2027-01-09 09:20');
   await getButton(page, 'Log again').click();
@@ -116,7 +113,6 @@ test.describe('a double tap logs one check', () => {
 
   test('on "Log again", after the clock has gone back', async ({ page }) => {
     await getTaskCheckbox(page, recurringTask).click();
-    await waitForDoubleTapInterval(page);
 
     await setDeviceClock(page, '2027-01-09 07:00');
     await getButton(page, 'Log again').dblclick();
@@ -127,7 +123,6 @@ test.describe('a double tap logs one check', () => {
 
 test('a double tap on "Uncheck" does not check the task beneath the dialog', async ({ page }) => {
   await getTaskCheckbox(page, firstTask).click();
-  await waitForDoubleTapInterval(page);
   await getTaskCheckbox(page, firstTask).click();
 
   await getButton(page, 'Uncheck').dblclick({ delay: 30 });

@@ -18,7 +18,7 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
   'New incident': ['New incident', '4 h', 'Close', 'Keep editing', 'Save', 'Close', 'Discard'],
   'Library and About': [
     'Blank library', 'Checklists', /^Safety Officer,/, 'Back', 'Back',
-    'About', 'Open-source licenses', 'Back',
+    'Menu', /^About/, 'Open-source licenses', 'Back',
   ],
   'Incident Detail': [
     SAMPLE_INCIDENT, 'Next OP', '8 h', 'Start OP 2', /switch period$/, /^OP 1 ·/, 'Go to OP 2',
@@ -40,6 +40,11 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
     SAMPLE_INCIDENT, /, CW-F,/, 'Field list', 'Tactical sketch', /Open sketch/,
     'Red', 'Eraser', 'Clear', 'Clear', 'Done',
   ],
+  Board: [
+    SAMPLE_INCIDENT, /^Board,/, 'Add units', 'Second alarm', /^Add \d+ units?$/,
+    /^Engine 12\b/, 'Ventilation', 'Rehab', 'Benchmarks', /^Under control/, 'Start PAR',
+  ],
+  'Start now': [/^Hazmat/, 'Back'],
   'Roll call': [
     SAMPLE_INCIDENT, /, PAR,/, 'Roll call', 'Start PAR', 'Interval', /^Engine 4\b/,
     'Finish', 'Finish PAR',
@@ -87,6 +92,12 @@ async function readOutcome(page: Page) {
   };
 }
 
+/** The first read waits for a commit in progress, after which the tap's action can write again. */
+async function readFinalOutcome(page: Page) {
+  await readOutcome(page);
+  return readOutcome(page);
+}
+
 test.use({ hasTouch: true });
 
 // With the clock paused, the interval between two taps does not depend on the machine's load.
@@ -104,7 +115,7 @@ for (const [sweepName, controlNames] of Object.entries(SWEEPS)) {
       await test.step(String(name), async () => {
         const tapPosition = await createTapper(page, getControl(page, name));
         await tapPosition(MAX_DOUBLE_TAP_INTERVAL_MS);
-        const expectedOutcome = await readOutcome(page);
+        const expectedOutcome = await readFinalOutcome(page);
 
         await tapPosition(SETTLE_MS);
 

@@ -28,13 +28,7 @@ export function getTaskCheckbox(page: Page, task: ChecklistTask) {
   return page.getByRole('checkbox', { name: task.text, exact: true });
 }
 
-/** A tap on a task within half a second of its check counts as part of a double tap. */
-export function waitForDoubleTapInterval(page: Page) {
-  return page.waitForTimeout(600);
-}
-
 export async function uncheckTask(page: Page, task: ChecklistTask) {
-  await waitForDoubleTapInterval(page);
   await getTaskCheckbox(page, task).click();
   await getButton(page, 'Uncheck').click();
   await expect(getTaskCheckbox(page, task)).not.toBeChecked();
