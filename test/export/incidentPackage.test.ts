@@ -66,8 +66,12 @@ it.each([
 ])(
   'with the forms %j left out, gives the CW-F incident clock the PAR times %j',
   (excludedCodes, expectedTimes) => {
-    const parEntry = { ...FILLED_ENTRY, values: { 'rounds.1.calledAt': getTimestamp(20) } };
-    const content = { worksheets: { 'CW-F': FILLED_ENTRY, PAR: parEntry }, checklists: {} };
+    const context = { roundTimes: [getTimestamp(20)] };
+    const content = {
+      worksheets: { 'CW-F': FILLED_ENTRY, PAR: FILLED_ENTRY },
+      checklists: {},
+      context,
+    };
     const fullPackage = createIncidentPackage(INCIDENT, [{ period: createPeriod(1), content }]);
 
     const { forms } = filterPackage(fullPackage, { ...FULL_SELECTION, excludedCodes });

@@ -213,6 +213,12 @@ it('suggests only the units of other tables that the roster lacks', () => {
   ]);
 });
 
+it('does not suggest a resource that CW-A has released', () => {
+  scene.typeValues('CW-A', { 'resources.1.resource': 'Dozer', 'resources.1.released': '1330' });
+
+  expect(getUnitSuggestions(scene.data, getWorksheetTemplate)).toEqual([]);
+});
+
 describe('Now on the In of a team that has come out', () => {
   beforeEach(() => {
     scene.typeValues('CW-L', {
