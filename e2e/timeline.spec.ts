@@ -40,6 +40,7 @@ test('a transfer of command shows on Incident Detail', async ({ page }) => {
 
   await getInput(page, 'Who takes over').fill('Deputy Chief Wu');
   await getButton(page, 'Transfer command').click();
+  await getButton(page, 'Done').click();
 
   await expect(getVisibleText(page, 'Command: Deputy Chief Wu')).toBeVisible();
 });

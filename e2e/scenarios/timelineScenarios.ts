@@ -36,10 +36,12 @@ export const visitRelief: Scenario = async (page, inspectState) => {
   await getInput(page, 'Who takes over').fill('Deputy Chief Wu');
   await dismissKeyboard(page);
   await getButton(page, 'Transfer command').click();
-  await inspectState('detail');
+  await inspectState('transferred');
+  await getButton(page, 'Done').click();
 
   await openChecklist(page, 'Incident Commander');
   await getButton(page, 'Not applicable').first().click();
+  await getButton(page, 'Not applicable').nth(1).scrollIntoViewIfNeeded();
   await inspectState('not-applicable');
   await selectTab(page, 'Log');
   await inspectState('log');

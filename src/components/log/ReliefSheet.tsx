@@ -1,14 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../domain/incidentValidation';
-import { formatTime, getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
+import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
 import { selectOfficers, type RunKey } from '../../redux/checklists/selectors';
 import { relieveOfficer } from '../../redux/checklists/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
 import { getFormSummary } from '../../templates/formSummaries';
 import DraftSheet from '../DraftSheet';
+import SendIncidentSheet from '../incidentFile/SendIncidentSheet';
 import TimeEditor from '../timeline/TimeEditor';
-import { FieldLabel, showToast } from '../ui';
+import { AppText, Button, FieldLabel, Sheet } from '../ui';
 
 const EMPTY_DRAFT = { name: '', agency: '' };
 
@@ -26,6 +27,8 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
   const currentName = useAppSelector(state => selectOfficers(state, runKey).at(-1)?.officerName);
   const [openedAt] = useState(getCurrentTimestamp);
   const [time, setTime] = useState<Timestamp | null>(openedAt);
+  const [isOfferShown, setIsOfferShown] = useState(false);
+  const hasTransferredRef = useRef(false);
   const isCommand = runKey.role === 'IC';
 
   function validateDraft({ name, agency }: ReliefDraft): Record<string, string | undefined> {
@@ -43,9 +46,14 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
     dispatch(
       relieveOfficer(runKey, { officerName: name.trim(), homeAgency: agency.trim() }, time!),
     );
-    showToast(`${name.trim()} took over at ${formatTime(time!)}.`, 'success');
+    hasTransferredRef.current = isCommand;
   }
 
+  if (isOfferShown && incidentId) {
+    return (
+      <SendOffer incidentId={incidentId} title={`${currentName} has command`} onClose={onClose} />
+    );
+  }
   return (
     <DraftSheet
       title={
@@ -61,7 +69,7 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
       submitLabel={isCommand ? 'Transfer command' : 'Relieve officer'}
       validateDraft={validateDraft}
       onSubmit={saveRelief}
-      onClose={onClose}
+      onClose={() => (hasTransferredRef.current ? setIsOfferShown(true) : onClose())}
     >
       <FieldLabel>When</FieldLabel>
       <TimeEditor
@@ -70,5 +78,36 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
         onChange={setTime}
       />
     </DraftSheet>
+  );
+}
+
+interface OfferProps {
+  incidentId: string;
+  title: string;
+  onClose: () => void;
+}
+
+function SendOffer({ incidentId, title, onClose }: OfferProps): ReactElement {
+  const [isSending, setIsSending] = useState(false);
+  if (isSending) {
+    return <SendIncidentSheet incidentId={incidentId} onClose={onClose} />;
+  }
+  const buttons = (
+    <>
+      <Button
+        label="Send incident"
+        icon="share"
+        variant="tinted"
+        onPress={() => setIsSending(true)}
+      />
+      <Button label="Done" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <AppText color="textSecondary">
+        If they work on their own device, send them the incident with everything recorded so far.
+      </AppText>
+    </Sheet>
   );
 }

@@ -1,6 +1,11 @@
 import { COMMAND_WORKSHEET_CODES, FIELDS, getCollection } from '../records/collections';
 import type { Collection, IncidentData, RecordList } from '../records/incidentData';
-import { formatRecordKey, getChangeSequence, type IncidentRecord } from '../records/record';
+import {
+  compareBySequence,
+  formatRecordKey,
+  getChangeSequence,
+  type IncidentRecord,
+} from '../records/record';
 import {
   getStruckRevisionIds,
   readRecordedTime,
@@ -46,7 +51,20 @@ export function createEvent(event: Omit<TimelineEvent, 'epochMs'>): TimelineEven
 }
 
 export function compareEvents(first: TimelineEvent, second: TimelineEvent): number {
-  return first.epochMs - second.epochMs || first.sequence - second.sequence;
+  return first.epochMs - second.epochMs || compareBySequence(first, second);
+}
+
+/** Merges two lists that are sorted by `compareEvents`. */
+export function mergeEvents(first: TimelineEvent[], second: TimelineEvent[]): TimelineEvent[] {
+  const merged = [];
+  let secondIndex = 0;
+  for (const event of first) {
+    while (secondIndex < second.length && compareEvents(second[secondIndex]!, event) < 0) {
+      merged.push(second[secondIndex++]!);
+    }
+    merged.push(event);
+  }
+  return merged.concat(second.slice(secondIndex));
 }
 
 /** Returns an event for the time at `valueKey`, and one for each time that was struck out there. */

@@ -28,7 +28,7 @@ import {
   type WorksheetTemplate,
 } from '../template';
 import { parseTimestamp } from '../timestamp';
-import { compareEvents, createEvent, type TimelineEvent } from './event';
+import { compareEvents, createEvent, mergeEvents, type TimelineEvent } from './event';
 import { getRunEvents } from './logEvents';
 import { getRollCallEvents } from './rollCallEvents';
 import { getUnitEvents } from './unitEvents';
@@ -158,8 +158,18 @@ export function countEvents(
   return sumNumbers(getEventLists(catalog, incident, data).map(events => events.length));
 }
 
+/** An edit changes few events, and sorting all of them again would be most of its cost. */
+const previousTimelines = new WeakMap<Incident, EventList>();
+
 /** Returns every event of the incident, oldest first. */
 export const getTimeline = memoizeByArguments(
-  (catalog: TemplateCatalog, incident: Incident, data: IncidentData): EventList =>
-    getEventLists(catalog, incident, data).flat().sort(compareEvents),
+  (catalog: TemplateCatalog, incident: Incident, data: IncidentData): EventList => {
+    const addedEvents = new Set(getEventLists(catalog, incident, data).flat());
+    const unchangedEvents = (previousTimelines.get(incident) ?? []).filter(event =>
+      addedEvents.delete(event),
+    );
+    const timeline = mergeEvents(unchangedEvents, [...addedEvents].sort(compareEvents));
+    previousTimelines.set(incident, timeline);
+    return timeline;
+  },
 );
