@@ -4,6 +4,8 @@ import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock
 import { listUnits } from '../rollCall/roundEdits';
 import { getCalledUnitIds, getPeriodRounds } from '../rollCall/rounds';
 import { getAssignments } from '../roster/assignments';
+import { addStandby } from '../roster/moves';
+import { findPlacement, getPlacements, isStandbyArea } from '../roster/placements';
 import { getUnit } from '../roster/units';
 import {
   ACCOUNTINGS_COLLECTION,
@@ -86,6 +88,16 @@ function keepShortfallsCleared(edit: Edit, before: IncidentData): void {
   writeRecord(edit, { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() }, { clears });
 }
 
+/** A unit in Staging or Rehab stays there, although its move was recorded in the removed period. */
+function keepStandbys(edit: Edit, before: IncidentData): void {
+  for (const { unit, area, since } of getPlacements(before)) {
+    const remaining = findPlacement(edit.data, unit.id);
+    if (isStandbyArea(area) && (remaining?.area !== area || remaining.since !== since)) {
+      addStandby(edit, getLatestPeriodId(edit.data), { unitId: unit.id, area, at: since });
+    }
+  }
+}
+
 function keepClock(edit: Edit, before: IncidentData): void {
   const periodId = getLatestPeriodId(edit.data);
   const { intervalMinutes, startedAt, stoppedAt } = getParClock(before);
@@ -111,5 +123,6 @@ export function removePeriodRecords(edit: Edit, periodId: string): void {
     .forEach(row => moveRecord(edit, row));
   moveRoster(edit, before, periodId);
   keepShortfallsCleared(edit, before);
+  keepStandbys(edit, before);
   keepClock(edit, before);
 }

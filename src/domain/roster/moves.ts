@@ -3,8 +3,15 @@ import { createId } from '../id';
 import { STANDBYS_COLLECTION } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
 import { appendRow } from '../records/rows';
+import type { Timestamp } from '../timestamp';
 import { getAssignmentColumns, getAssignments, getAssignmentsCollection } from './assignments';
-import { findPlacement, getArea, isStandbyArea, type Placement } from './placements';
+import {
+  findPlacement,
+  getArea,
+  isStandbyArea,
+  type Placement,
+  type StandbyArea,
+} from './placements';
 import { getReleaseValues, updateUnit } from './unitEdits';
 import { getUnitKey } from './unitNames';
 import type { Unit } from './units';
@@ -55,6 +62,15 @@ function openAssignment(edit: Edit, target: BoardTarget, unit: Unit, move: Move)
   );
 }
 
+export function addStandby(
+  edit: Edit,
+  periodId: string,
+  { unitId, area, at }: { unitId: string; area: StandbyArea; at: Timestamp | null },
+): void {
+  const key = { periodId, collection: STANDBYS_COLLECTION, id: createId() };
+  writeRecord(edit, key, { unitId, area: [area], at });
+}
+
 /**
  * A move to a division is a new assignment. A move to Staging or Rehab is the Out of the assignment
  * that it ends, or else a standby record. Moving a released unit returns it to the scene.
@@ -71,8 +87,7 @@ export function moveUnit(edit: Edit, target: BoardTarget, move: Move): void {
   if (!isStandbyArea(area)) {
     openAssignment(edit, target, unit, move);
   } else if (closedCount === 0) {
-    const key = { periodId, collection: STANDBYS_COLLECTION, id: createId() };
-    writeRecord(edit, key, { unitId: unit.id, area: [area], at: edit.now });
+    addStandby(edit, periodId, { unitId: unit.id, area, at: edit.now });
   }
   if (unit.isReleased || unit.record.values.assignment) {
     updateUnit(edit, periodId, unit.id, { ...getReleaseValues(edit, false), assignment: '' });

@@ -43,3 +43,17 @@ it('mounts only the first rows of 1,000 incidents', async () => {
 
   expect(screen.getAllByText(/^Drill/).length).toBeLessThan(50);
 });
+
+it('names an open Mayday, and the unit and location of a missing member', async () => {
+  const { services } = await createIncidentFixture();
+  const [incident] = await services.repository.listIncidents();
+  const missingUnit = { unitId: 'l7', name: 'Ladder 7', location: 'Roof', missingCount: 1 };
+  const alerts = { openMaydayCount: 1, missingUnits: [missingUnit] };
+  await services.repository.saveIncident({ ...incident, alerts });
+
+  await renderApp(services);
+
+  expect(screen.getByRole('button', { name: /Warehouse Fire/ })).toHaveTextContent(
+    /Mayday1 missingLadder 7 · Roof/,
+  );
+});
