@@ -34,7 +34,7 @@ export const visitCanvas: Scenario = async (page, inspectState) => {
   await waitForFormPage(page);
   await inspectState('sketch-page');
   await setFault(page, 'databaseWrite', true);
-  await getButton(page, 'Mayday').click();
+  await getButton(page, 'Next page').click();
   await waitForFormPage(page);
   await inspectState('mayday');
   await tapPageRect(page, getFieldCell('mayday.1.received'));

@@ -50,9 +50,10 @@ export function getWorksheetTile(page: Page, templateCode: string) {
   return getButton(page, new RegExp(`, ${templateCode},`));
 }
 
-/** In landscape, the Form view has buttons in place of its tabs. */
+/** In landscape, the Form view has buttons in place of its tabs. "Log" is also a button of the strip. */
 export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).or(getButton(page, name)).click();
+  const tab = page.getByRole('tab', { name, exact: true });
+  await (name === 'Log' ? tab : tab.or(getButton(page, name))).click();
 }
 
 export async function openWorksheet(page: Page, templateCode: string, tabName?: string) {

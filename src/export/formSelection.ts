@@ -25,8 +25,13 @@ interface SensitiveContent {
 
 export const FULL_SELECTION: FormSelection = { excludedPeriodIds: [], excludedCodes: [] };
 
+/** Any command worksheet can hold a Mayday. */
+const MAYDAY_CONTENT: SensitiveContent = {
+  description: 'Mayday details',
+  fieldIdPrefix: 'mayday.',
+};
+
 const SENSITIVE_CONTENTS: Partial<Record<FormCode, SensitiveContent>> = {
-  'CW-F': { description: 'Mayday details', fieldIdPrefix: 'mayday.' },
   'CW-H': { description: 'medical details', fieldIdPrefix: 'medicalMonitoring.' },
   'CW-L': { description: 'suspect details' },
   'CW-M': { description: 'patient details' },
@@ -52,13 +57,13 @@ export function toggleForm(selection: FormSelection, code: FormCode): FormSelect
 
 /** Returns what not every recipient of the form may see, for example "patient details". */
 export function describeSensitiveContent({ code, values = {} }: SelectableForm): string | null {
-  const { description = null, fieldIdPrefix } = SENSITIVE_CONTENTS[code] ?? {};
-  const isPresent =
+  const isPresent = ({ fieldIdPrefix }: SensitiveContent): boolean =>
     !fieldIdPrefix ||
     Object.keys(values).some(
       fieldId => fieldId.startsWith(fieldIdPrefix) && hasValue(values[fieldId]),
     );
-  return isPresent ? description : null;
+  const contents = [SENSITIVE_CONTENTS[code] ?? [], MAYDAY_CONTENT].flat().filter(isPresent);
+  return contents.map(({ description }) => description).join(' and ') || null;
 }
 
 function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {

@@ -23,7 +23,9 @@ function defineVitalSigns(idSuffix: string, headingGroup: string): TextCell[] {
 export const entryLog: SectionDefinition = {
   id: 'entryLog',
   title: 'Entry log',
-  prompt: 'The team sets allowed minutes after deducting air for exit, decon and reserve.',
+  prompt:
+    'The team sets allowed minutes after deducting air for exit, decon and reserve. ' +
+    'Alerts work only while the app is open, and make no sound.',
   blocks: [
     defineTable({
       id: 'entryLog',

@@ -52,7 +52,7 @@ export default function Segments<Value extends string>(props: Props<Value>): Rea
 
 const useStyles = createThemedStyles(theme => ({
   list: { ...getCardStyle(theme), flexDirection: 'row', borderRadius: radius.button },
-  inlineList: { width: '36%' },
+  inlineList: { width: '26%' },
   target: { flex: 1, padding: spacing.xs },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
   selectedTab: { backgroundColor: theme.colors.accentTint },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
@@ -11,8 +12,9 @@ import Button from './Button';
 import IconTile from './IconTile';
 import type { ToastAction, ToastTone } from './toast';
 
-/** Clears the top bar, which shows the save status. */
-const TOP_OFFSET = 64;
+// A toast lies beneath both, so that its action never covers the Mayday button.
+const TOP_BAR_HEIGHT = 64;
+const STATUS_STRIP_HEIGHT = 60;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   accent: 'info',
@@ -27,7 +29,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export default function ToastHost(): ReactElement {
-  const topOffset = useSafeAreaInsets().top + TOP_OFFSET;
+  const stripHeight = useLayout().isLandscapePhone ? 0 : STATUS_STRIP_HEIGHT;
+  const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT + stripHeight;
   return <Toast config={TOAST_CONFIG} type="message" topOffset={topOffset} />;
 }
 

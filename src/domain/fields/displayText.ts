@@ -4,11 +4,13 @@ import { getRecountStartValues } from '../formulas/patientFormulas';
 import type { PeriodContext } from '../formulas/periodContext';
 import { getMinutesBetween } from '../formulas/timeFormulas';
 import { memoizeByIdentity } from '../memoize';
+import { MAYDAYS } from '../records/collections';
+import { STRUCK_OUT_KEY } from '../records/timeHistory';
 import type { Field, FormTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
 import { parseCount } from './count';
 import { getText, hasValue } from './fieldValue';
-import { parseTimestamp } from '../timestamp';
+import { parseTimestamp, type Timestamp } from '../timestamp';
 import { formatWorksheetTime, getUtcOffset } from './timeText';
 
 interface DerivedCache {
@@ -71,6 +73,13 @@ function getUtcOffsets(
   return offsets;
 }
 
+/** Returns null unless `field` is the Problem box of a Mayday that was declared by mistake. */
+function getMaydayStrikeOutTime({ id, row }: Field, values: FieldValues): Timestamp | null {
+  return row?.tableId === MAYDAYS && id === `${row.id}.problem`
+    ? parseTimestamp(values[`${row.id}.${STRUCK_OUT_KEY}`])
+    : null;
+}
+
 /** Returns what a text field shows and prints; empty for a check box, drawing or prefill field. */
 export function getDisplayText(
   template: FormTemplate,
@@ -82,10 +91,14 @@ export function getDisplayText(
   const text = isTyped
     ? getText(values, field.id)
     : getFormulaResult(template, field, values, period).text;
+  const formatTime = (time: Timestamp): string =>
+    formatWorksheetTime(time, period, getUtcOffsets(template, values, period));
+  const struckOutAt = getMaydayStrikeOutTime(field, values);
+  if (struckOutAt) {
+    return `DECLARED BY MISTAKE, struck out ${formatTime(struckOutAt)}. ${text}`.trim();
+  }
   const timestamp = field.format === 'time' ? parseTimestamp(text) : null;
-  return timestamp
-    ? formatWorksheetTime(timestamp, period, getUtcOffsets(template, values, period))
-    : text;
+  return timestamp ? formatTime(timestamp) : text;
 }
 
 /** Returns why a field's value needs attention. A warning never blocks entry. */

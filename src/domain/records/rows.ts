@@ -32,6 +32,10 @@ export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldVal
       boxValues[fieldId] = value === true || String(value);
     }
   }
+  // No box has this id. `getDisplayText` marks the Mayday by it.
+  if (STRUCK_OUT_KEY in record.values && isRowFilled(record)) {
+    boxValues[prefix + STRUCK_OUT_KEY] = String(record.values[STRUCK_OUT_KEY]);
+  }
   return boxValues;
 });
 

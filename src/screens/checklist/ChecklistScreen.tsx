@@ -1,14 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import PeriodBanners from '../../components/period/PeriodBanners';
+import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
 import FormTopBar from '../../components/period/FormTopBar';
 import PeriodLoader from '../../components/period/PeriodLoader';
 import ChecklistShareSheet from '../../components/share/ChecklistShareSheet';
+import StatusStrip from '../../components/status/StatusStrip';
+import { MaydayButton } from '../../components/status/StripButtons';
 import { IconButton, Screen, Segments } from '../../components/ui';
+import { isRedAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPeriod } from '../../redux/incidents/selectors';
 import { getChecklistTemplate } from '../../templates/catalog';
 import ChecklistViews, { type ChecklistView } from './components/ChecklistViews';
-import KeyboardHiddenView from './components/KeyboardHiddenView';
+import KeyboardHiddenView, { useIsShortAboveKeyboard } from './components/KeyboardHiddenView';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
@@ -27,6 +32,8 @@ export default function ChecklistScreen({
   const [selectedView, setSelectedView] = useState<ChecklistView>();
   const view = selectedView ?? (targetLogEntryId || targetsOfficer ? 'log' : 'list');
   const { isLandscapePhone } = useLayout();
+  const incidentId = useAppSelector(state => selectPeriod(state, periodId)?.incidentId ?? '');
+  const isStripHidden = useIsShortAboveKeyboard() && !isLandscapePhone;
   const viewTabs = (
     <Segments
       label="Checklist view"
@@ -43,14 +50,27 @@ export default function ChecklistScreen({
         <FormTopBar
           periodId={periodId}
           title={getChecklistTemplate(role).shortTitle}
+          alertFilter={isStripHidden ? isRedAlert : undefined}
           onBack={navigation.goBack}
         >
           {isLandscapePhone && viewTabs}
-          <IconButton icon="share" label="Share" onPress={() => setIsSharing(true)} />
+          {isLandscapePhone && (
+            <StatusStrip incidentId={incidentId} isInline hasLogButton={false} />
+          )}
+          {isStripHidden ? (
+            <MaydayButton incidentId={incidentId} />
+          ) : (
+            <IconButton icon="share" label="Share" onPress={() => setIsSharing(true)} />
+          )}
         </FormTopBar>
+        {!isLandscapePhone && (
+          <KeyboardHiddenView>
+            <StatusStrip incidentId={incidentId} />
+          </KeyboardHiddenView>
+        )}
         <KeyboardHiddenView isEnabled={view === 'log'}>
           {!isLandscapePhone && viewTabs}
-          <PeriodBanners
+          <EarlierPeriodBanner
             periodId={periodId}
             onOpenLatest={latestId => navigation.replace('Checklist', { periodId: latestId, role })}
           />

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EarlierPeriodBanner from '../../components/period/EarlierPeriodBanner';
-import StatusStrip from '../../components/status/StatusStrip';
 import { ScreenBanner } from '../../components/ui';
-import { useLayout } from '../../hooks/useLayout';
 import { useHasSaveFailed } from '../../hooks/useSaveStatus';
 import type { AppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
@@ -14,11 +12,10 @@ interface Props extends WorksheetControlProps {
   isFullScreen: boolean;
 }
 
-/** The rows above the worksheet. Without a top bar, they include its save status and a tablet's strip. */
+/** The rows above the worksheet. Without a top bar, they include its save status. */
 export default function WorksheetBanners(props: Props): ReactElement {
-  const { incidentId, periodId, template, isEditing, isFullScreen } = props;
+  const { periodId, template, isEditing, isFullScreen } = props;
   const navigation = useNavigation<AppNavigation>();
-  const { isTablet } = useLayout();
   const hasSaveFailed = useHasSaveFailed();
   const areRowsCollapsed = useAreRowsCollapsed(isEditing);
 
@@ -28,7 +25,6 @@ export default function WorksheetBanners(props: Props): ReactElement {
 
   return (
     <View style={isFullScreen && styles.fullScreen}>
-      {isFullScreen && isTablet && <StatusStrip incidentId={incidentId} />}
       {isFullScreen && hasSaveFailed && (
         <ScreenBanner
           tone="danger"

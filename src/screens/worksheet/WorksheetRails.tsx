@@ -13,10 +13,10 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
-/** Stands in for the top bar and the tabs while the page fills the screen, and on a phone for the status strip. */
+/** Stands in for the top bar, the status strip and the tabs while the page fills the screen. */
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
   const { incidentId, isEditing } = props;
-  const { isLandscapePhone } = useLayout();
+  const isHeightShort = useLayout().isLandscapePhone && isEditing;
   const styles = useStyles();
   const periodIndex = useAppSelector(state => selectPeriod(state, props.periodId)?.index);
   const hasStatus = useHasStatusItem(incidentId, ({ kind }) => kind !== 'elapsed');
@@ -27,7 +27,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
   return (
     <>
       <ButtonRail corner="topLeft">
-        {!(isEditing && isLandscapePhone) && (
+        {!isHeightShort && (
           <IconButton variant="secondary" icon="chevronLeft" label="Back" onPress={props.onBack} />
         )}
         {!isEditing && (
@@ -48,9 +48,9 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
             allowFontScaling={false}
           >{`OP ${periodIndex}`}</AppText>
         </View>
-        {isLandscapePhone && isEditing && <RedAlertButton incidentId={incidentId} />}
+        {isHeightShort && <RedAlertButton incidentId={incidentId} />}
       </ButtonRail>
-      {isLandscapePhone && !isEditing && (
+      {!isHeightShort && (
         <View style={[commonStyles.opaqueToGestures, styles.floatingStrip]}>
           {hasStatus && (
             <View style={styles.status}>
@@ -61,7 +61,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
         </View>
       )}
       <ButtonRail corner="topRight">
-        {isLandscapePhone && <MaydayButton incidentId={incidentId} />}
+        <MaydayButton incidentId={incidentId} />
         {!isEditing &&
           otherModes.map(({ value, icon, label }) => (
             <IconButton

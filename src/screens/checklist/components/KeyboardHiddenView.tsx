@@ -11,12 +11,15 @@ interface Props {
 /** The height above the keyboard that fits the bars, the input and a few log lines. */
 const MIN_VISIBLE_HEIGHT = 600;
 
-/** Hides its children, without unmounting them, while the keyboard leaves too little room. */
-export default function KeyboardHiddenView({ isEnabled = true, children }: Props): ReactElement {
+export function useIsShortAboveKeyboard(): boolean {
   const keyboardInset = useKeyboardInset();
   const { height } = useLayout();
-  const isHidden = isEnabled && keyboardInset > 0 && height - keyboardInset < MIN_VISIBLE_HEIGHT;
+  return keyboardInset > 0 && height - keyboardInset < MIN_VISIBLE_HEIGHT;
+}
 
+/** Hides its children, without unmounting them, while the keyboard leaves too little room. */
+export default function KeyboardHiddenView({ isEnabled = true, children }: Props): ReactElement {
+  const isHidden = useIsShortAboveKeyboard() && isEnabled;
   return <View style={isHidden && styles.hidden}>{children}</View>;
 }
 

@@ -1,5 +1,6 @@
 import { hasValue } from '../../../domain/fields/fieldValue';
 import { getTurnBackTime } from '../../../domain/formulas/timeFormulas';
+import { STRUCK_OUT_KEY } from '../../../domain/records/timeHistory';
 import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
 import type { Field, FieldRow, WorksheetCode } from '../../../domain/template';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../../domain/timestamp';
@@ -87,6 +88,9 @@ export function getRowSummary(
     warning,
   };
 
+  if (`${row.id}.${STRUCK_OUT_KEY}` in reader.values) {
+    return { ...summary, detail: 'Declared by mistake', tone: 'neutral' };
+  }
   if (row.tableId === 'transportLog') {
     const triageColorName = filledFields.map(({ id }) => findTriageColorName(id)).find(Boolean);
     const tagNumber = readColumn('tagNumber');

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ConfirmDialog } from '../../../../components/ui';
+import { findField } from '../../../../domain/fields/fieldLookup';
 import { getTableRowFields } from '../../../../domain/fields/tableRowFields';
 import { createTableRow, getUsedRowNumbers } from '../../../../domain/fields/tableRows';
 import { ROUNDS_TABLE_ID } from '../../../../domain/rollCall/parFields';
@@ -79,7 +80,7 @@ const ClearRowButton = memo(function ClearRow({ table, rowNumber }: RowProps): R
 
   function clearRow(): void {
     const blankEntries = Object.keys(selectFieldValues(store.getState(), periodId, template.code))
-      .filter(fieldId => fieldId.startsWith(`${row.id}.`))
+      .filter(fieldId => fieldId.startsWith(`${row.id}.`) && findField(template, fieldId))
       .map(fieldId => [fieldId, '']);
     store.dispatch(setFieldValues(periodId, template.code, Object.fromEntries(blankEntries)));
     toggleRow(row);
