@@ -41,3 +41,16 @@ it('gives each pixel the nearest pen color', () => {
 
   expect(colors).toEqual([PEN_COLORS.red, PEN_COLORS.blue, PEN_COLORS.black]);
 });
+
+it('keeps the color of every pixel, whatever the run lengths', () => {
+  const run = fc
+    .tuple(fc.constantFrom(1, 2, 127, 128, 129, 300), fc.constantFrom(...PALETTE))
+    .map(([length, color]) => Array(length).fill(color));
+
+  const property = fc.property(fc.array(run, { minLength: 1 }), runs => {
+    const image = encodeRow(runs.flat().map(color => [...Buffer.from(color.slice(1), 'hex'), 255]));
+    expect(decodeStream(image.colorStream).map(index => PALETTE[index])).toEqual(runs.flat());
+  });
+
+  fc.assert(property, { seed: 214 });
+});

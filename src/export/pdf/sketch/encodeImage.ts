@@ -41,20 +41,27 @@ export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage 
   while (runStart < pixelCount) {
     const runEnd = findRunEnd(packedPixels, runStart);
     const runLength = runEnd - runStart;
-    if (packedPixels[runStart] === 0 && runLength > 1) {
-      // The prefix 257 - n repeats the next byte n times.
-      colorBytes.push(257 - runLength, 0);
-      alphaBytes.push(257 - runLength, 0);
+    if (packedPixels[runStart] === 0) {
+      colorBytes.push(getRepeatPrefix(runLength), 0);
+      alphaBytes.push(getRepeatPrefix(runLength), 0);
     } else {
       // The prefix n - 1 copies the next n bytes.
-      colorBytes.push(runLength - 1);
       alphaBytes.push(runLength - 1);
+      let colorStart = runStart;
+      let paletteIndex = getPaletteIndex(packedPixels[runStart]!);
       for (let pixelIndex = runStart; pixelIndex < runEnd; pixelIndex++) {
         const alpha = pixels[pixelIndex * CHANNEL_COUNT + 3]!;
-        colorBytes.push(getPaletteIndex(packedPixels[pixelIndex]!));
         alphaBytes.push(alpha);
         hasVisiblePixel ||= alpha > 0;
+
+        const nextPaletteIndex = getPaletteIndex(packedPixels[pixelIndex]!);
+        if (nextPaletteIndex !== paletteIndex) {
+          colorBytes.push(getRepeatPrefix(pixelIndex - colorStart), paletteIndex);
+          colorStart = pixelIndex;
+          paletteIndex = nextPaletteIndex;
+        }
       }
+      colorBytes.push(getRepeatPrefix(runEnd - colorStart), paletteIndex);
     }
     runStart = runEnd;
   }
@@ -67,6 +74,11 @@ export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage 
     colorStream: deflateRuns(colorBytes),
     alphaStream: deflateRuns(alphaBytes),
   };
+}
+
+/** Returns the RunLengthDecode prefix that yields the next byte `count` times. */
+function getRepeatPrefix(count: number): number {
+  return count > 1 ? 257 - count : 0;
 }
 
 /** The pixels of a run are either all zero or all nonzero. */
