@@ -1,4 +1,11 @@
-import { getButton, getVisibleText, goBack, openChecklist, openWorksheet } from '../support/app';
+import {
+  getButton,
+  getVisibleText,
+  goBack,
+  openChecklist,
+  openWorksheet,
+  switchPeriod,
+} from '../support/app';
 import { pauseAssetReads, pressAndroidBack, setFault } from '../support/device';
 import { openSampleIncident, type Scenario } from './scenario';
 
@@ -32,6 +39,14 @@ export const visitShareChoices: Scenario = async (page, inspectState) => {
   await getButton(page, 'Share').click();
   await inspectState('public-information');
   await getButton(page, 'News release').click();
+  await inspectState('empty-news-release');
+  await pressAndroidBack(page);
+  await goBack(page);
+
+  await switchPeriod(page, 5);
+  await openWorksheet(page, 'CS-P');
+  await getButton(page, 'Share').click();
+  await getButton(page, 'News release').click();
   await inspectState('news-release');
   await pressAndroidBack(page);
   await goBack(page);
@@ -40,12 +55,4 @@ export const visitShareChoices: Scenario = async (page, inspectState) => {
   await page.getByRole('checkbox', { name: /^Public Information Officer worksheet/ }).click();
   await page.getByRole('checkbox', { name: 'OP 1', exact: true }).click();
   await inspectState('partial-package');
-  await pressAndroidBack(page);
-  await goBack(page);
-
-  await getButton(page, /^Dock Street/).click();
-  await openWorksheet(page, 'CS-P');
-  await getButton(page, 'Share').click();
-  await getButton(page, 'News release').click();
-  await inspectState('empty-news-release');
 };

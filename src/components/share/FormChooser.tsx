@@ -39,7 +39,7 @@ export default function FormChooser(props: Props): ReactElement {
   return (
     <View>
       {periods.length > 1 && (
-        <>
+        <View style={styles.periodSection}>
           <SectionLabel>Periods</SectionLabel>
           <View role="group" aria-label="Periods" style={styles.periods}>
             {periods.map(period => (
@@ -53,7 +53,7 @@ export default function FormChooser(props: Props): ReactElement {
               />
             ))}
           </View>
-        </>
+        </View>
       )}
       <View style={styles.formsHeader}>
         <SectionLabel>Forms</SectionLabel>
@@ -81,7 +81,8 @@ export default function FormChooser(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
+  periodSection: { gap: spacing.xs, paddingTop: spacing.md },
+  periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   formsHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   selectAll: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   card: { gap: 0, paddingVertical: 0 },

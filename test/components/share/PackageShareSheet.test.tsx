@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { pressControl } from '../../support/renderApp';
 import { openIncident, waitForSharedFile } from './shareFixture';
 
@@ -14,6 +14,10 @@ function pauseNextExport({ files }) {
   const resumeEvent = new Promise(resolve => (resumeExport = resolve));
   files.readAsset.mockImplementationOnce(path => resumeEvent.then(() => readAsset(path)));
   return resumeExport;
+}
+
+function togglePeriod(name) {
+  fireEvent.press(within(screen.getByLabelText('Periods')).getByRole('checkbox', { name }));
 }
 
 it('says what the package holds', async () => {
@@ -59,7 +63,7 @@ it('restores every period and form with Select all', async () => {
   await openIncident(WORKSHEETS, { hasSecondPeriod: true });
   await pressControl('Share package');
   await pressControl(/^Mass Casualty/, 'checkbox');
-  await pressControl('OP 1', 'checkbox');
+  togglePeriod('OP 1');
 
   await pressControl('Select all');
 
@@ -70,8 +74,8 @@ it('disables sharing while no period is selected', async () => {
   await openIncident(WORKSHEETS, { hasSecondPeriod: true });
   await pressControl('Share package');
 
-  await pressControl('OP 1', 'checkbox');
-  await pressControl('OP 2', 'checkbox');
+  togglePeriod('OP 1');
+  togglePeriod('OP 2');
 
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });

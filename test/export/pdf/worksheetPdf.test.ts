@@ -121,7 +121,7 @@ it('repeats a number that is too wide for its column of an added row', async () 
 
 it.each([1, 6])('prints a shortfall in PAR round %d in red', async round => {
   const scene = await createScene();
-  scene.addUnits({ E4: '4' });
+  scene.addUnits({ E4: 4 });
   for (let number = 1; number <= round; number++) {
     scene.callRound({ E4: number === round ? 3 : 4 });
   }

@@ -142,9 +142,9 @@ describe('version1Full.db, with every field filled and PAR rounds in three perio
 
     const { sharedFile } = await writeExportFile(file, files, monitor);
 
-    const printedWords = new Set(
-      (await readPdfText(files.cacheFiles.get(sharedFile.cachePath))).split(/[\s,]+/),
-    );
+    const printedText = await readPdfText(files.cacheFiles.get(sharedFile.cachePath));
+    // A narrow box breaks a word after its hyphen.
+    const printedWords = new Set(printedText.replace(/\b- /g, '-').split(/[\s,]+/));
     // Each text in the fixture is one distinct word. The next test covers times and counts.
     const words = [...cells, ...logTexts].flatMap(
       ({ text }) => text?.trim().match(/^(?!2027)\S*[^\d\s:.]\S*$/) ?? [],

@@ -5,6 +5,7 @@ import { createFullTextTable, type Table } from '../tables/table';
 
 /** A valid name exceeds this only when its characters print as code points. */
 const MAX_PRINTED_LENGTH = 120;
+const TRUNCATED_LENGTH = 40;
 const PARTIAL_CODE_POINT_PATTERN = /\[[U+\dA-F]*$/;
 
 function isLongName(name: string): boolean {
@@ -16,7 +17,7 @@ export function truncateName(name: string): string {
   if (!isLongName(name)) {
     return name;
   }
-  const prefix = toPrintableText(name, FONT_METRICS).slice(0, MAX_PRINTED_LENGTH);
+  const prefix = toPrintableText(name, FONT_METRICS).slice(0, TRUNCATED_LENGTH);
   return `${prefix.replace(PARTIAL_CODE_POINT_PATTERN, '')} ${CONTINUATION_MARK}`;
 }
 
