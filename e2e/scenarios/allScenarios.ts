@@ -8,6 +8,7 @@ import {
   visitLongestText,
   visitRestoredDraft,
 } from './incidentScenarios';
+import { visitAlerts, visitMayday } from './maydayScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
@@ -24,6 +25,8 @@ export const SCENARIOS = {
   'new-board': visitNewBoard,
   board: visitBoard,
   department: visitDepartment,
+  mayday: visitMayday,
+  alerts: visitAlerts,
   canvas: visitCanvas,
   'truncated-match': visitTruncatedMatch,
   'field-list': visitFieldList,

@@ -48,14 +48,14 @@ export const visitMayday: Scenario = async (page, inspectState) => {
 export const visitAlerts: Scenario = async (page, inspectState) => {
   await openSampleIncident(page, 'Dock Street');
   await openWorksheet(page, 'PAR', 'Roll call');
-  await setParInterval(page, '20 min');
+  await setParInterval(page, '30 min');
   await goBack(page);
   await inspectState('countdown');
   await getButton(page, /^PAR due/).click();
   await startRound(page);
   await getButton(page, 'Decrease Ladder 7').click();
   await goBack(page);
-  await setDeviceClock(page, '2027-01-09 03:25');
+  await setDeviceClock(page, '2027-01-09 03:35');
   await getButton(page, '+2').click();
   await inspectState('list');
   await getButton(page, 'Close').click();

@@ -14,6 +14,8 @@ export interface Settings {
   lastBackupAt: Timestamp | null;
   /** The `getTombstoneIds` of every period that was deleted here. They outlast its purge. */
   tombstoneIds: readonly string[];
+  /** The overdue PARs and turn-backs that no longer vibrate, oldest first. */
+  acknowledgedAlarmIds: readonly string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,4 +25,5 @@ export const DEFAULT_SETTINGS: Settings = {
   department: DEFAULT_DEPARTMENT,
   lastBackupAt: null,
   tombstoneIds: [],
+  acknowledgedAlarmIds: [],
 };

@@ -1,8 +1,14 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenAppearanceProvider } from '../components/formPage/screenLifecycle';
+import { useAlarms } from '../components/status/useAlarms';
 import AboutScreen from '../screens/about/AboutScreen';
 import BoardScreen from '../screens/board/BoardScreen';
 import ChecklistScreen from '../screens/checklist/ChecklistScreen';
@@ -35,9 +41,12 @@ export default function AppNavigator(): ReactElement {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [isDark, colors]);
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  useAlarms(navigationRef);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       initialState={retainedState}
       onStateChange={retainState}

@@ -6,6 +6,7 @@ import type { AppNavigation, RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
 import { selectLatestPeriod } from '../../redux/incidents/selectors';
 import { findOrAddMayday } from '../../redux/mayday/thunks';
+import { acknowledgeAlarm } from '../../redux/status/alarms';
 import { logError } from '../../services/errorLog';
 import { useNavigateAfterFlush } from '../formPage/screenLifecycle';
 import { showToast } from '../ui';
@@ -66,6 +67,7 @@ export function useStatusNavigation(incidentId: string): StatusNavigation {
 
   function openItem(item: StatusItem): void {
     Keyboard.dismiss();
+    dispatch(acknowledgeAlarm(incidentId, item));
     navigateAfterFlush(() => showItem(item));
   }
 

@@ -81,8 +81,8 @@ function MaydayLayout(props: MaydayProps): ReactElement {
   const actions = <MaydayActions {...props} onShowMayday={showMayday} />;
   const header = (
     <View style={styles.header}>
-      <MaydaySwitcher {...props} onShowMayday={showMayday} />
       <TimerCard {...props} times={times} onUnitPress={() => setIsChoosingUnit(!isChoosingUnit)} />
+      <MaydaySwitcher {...props} onShowMayday={showMayday} />
     </View>
   );
 
@@ -126,7 +126,7 @@ function MaydayLayout(props: MaydayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
+  header: { gap: spacing.sm },
   stack: { gap: spacing.md },
   columns: { flexDirection: 'row', gap: spacing.lg },
   hidden: { display: 'none' },

@@ -25,7 +25,7 @@ export default function MaydayStamps({ incident, data, mayday, times }: Props): 
   const caller = readText(mayday, 'name') || readText(mayday, 'unit') || 'the caller';
 
   function stampTime(valueKey: string, label: string): void {
-    stampEvent(label, edit => stampMayday(edit, mayday.id, valueKey));
+    stampEvent(`${title}: ${label}`, edit => stampMayday(edit, mayday.id, valueKey));
   }
 
   function renderTiles(labels: Record<string, string>, columnCount = 2): ReactElement {
@@ -66,7 +66,7 @@ export default function MaydayStamps({ incident, data, mayday, times }: Props): 
           title={`Clear ${title}?`}
           message={`Its timer stops and its alert leaves every screen. Do this only once ${caller} is safe.`}
           confirmLabel="Clear Mayday"
-          onConfirm={() => stampTime('cleared', `${title} cleared`)}
+          onConfirm={() => stampTime('cleared', 'Cleared')}
           onClose={() => setIsClearing(false)}
         />
       )}

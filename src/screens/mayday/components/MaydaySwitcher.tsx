@@ -70,7 +70,7 @@ export default function MaydaySwitcher({ data, mayday, onShowMayday }: Props): R
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.xs },
+  content: { flexGrow: 1 },
   list: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tab: {
     flexGrow: 1,
