@@ -44,6 +44,7 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
     SAMPLE_INCIDENT, /^Board,/, 'Add units', 'Second alarm', /^Add \d+ units?$/,
     /^Engine 12\b/, 'Ventilation', 'Rehab', 'Benchmarks', /^Under control/, 'Start PAR',
   ],
+  Mayday: [SAMPLE_INCIDENT, 'Log', 'Close', 'Mayday', 'Back'],
   'Start now': [/^Hazmat/, 'Back'],
   'Roll call': [
     SAMPLE_INCIDENT, /, PAR,/, 'Roll call', 'Start PAR', 'Interval', /^Engine 4\b/,
