@@ -41,13 +41,13 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
         {!isEditing && props.copyAction && (
           <IconButton {...props.copyAction} variant="secondary" icon="copy" />
         )}
-        <View style={styles.periodLabel}>
-          <AppText
-            variant="badge"
-            color="onFill"
-            allowFontScaling={false}
-          >{`OP ${periodIndex}`}</AppText>
-        </View>
+        {!isEditing && (
+          <View style={styles.periodLabel}>
+            <AppText variant="badge" color="onFill" allowFontScaling={false}>
+              {`OP ${periodIndex}`}
+            </AppText>
+          </View>
+        )}
         {isHeightShort && <RedAlertButton incidentId={incidentId} />}
       </ButtonRail>
       {!isHeightShort && (
