@@ -1,6 +1,6 @@
 import { MAX_VALUE_LENGTH } from '../domain/fields/fieldValue';
 import { getLengthError } from '../domain/incidentValidation';
-import { showToast } from './ui/toast';
+import { showToast } from './ui';
 
 /** Returns true, after telling the user, when `text` is longer than a stored value may be. */
 export function warnIfTooLong(subject: string, text: string): boolean {

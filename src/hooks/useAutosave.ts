@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { showToast } from '../components/ui/toast';
+import { showToast } from '../components/ui';
 import { startAutosave } from '../redux/autosave';
 import { selectIsDatabaseDamaged } from '../redux/database/selectors';
 import { useAppSelector, useAppStore } from '../redux/hooks';

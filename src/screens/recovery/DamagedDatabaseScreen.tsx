@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import Button from '../../components/ui/Button';
-import ConfirmDialog from '../../components/ui/ConfirmDialog';
-import EmptyState from '../../components/ui/EmptyState';
-import Screen from '../../components/ui/Screen';
+import { Button, ConfirmDialog, EmptyState, Screen } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
 
 const UNREADABLE_MESSAGE =

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { RecoveryContext } from '../../components/RecoveryContext';
-import OverlayHost from '../../components/ui/OverlayHost';
+import { OverlayHost } from '../../components/ui';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useRetainedState } from '../../navigation/useRetainedState';
 import { selectIsDatabaseDamaged } from '../../redux/database/selectors';

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import Screen from '../../components/ui/Screen';
+import { Button, EmptyState, Screen } from '../../components/ui';
 import type { SaveStatus } from '../../storage/writeQueue';
 import { useSaveStatus } from '../../hooks/useSaveStatus';
 

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import LoadingState from '../../components/ui/LoadingState';
-import OverlayHost from '../../components/ui/OverlayHost';
-import Screen from '../../components/ui/Screen';
+import { LoadingState, OverlayHost, Screen } from '../../components/ui';
 import OpenFailureScreen from './OpenFailureScreen';
 import RecoveryBoundary from './RecoveryBoundary';
 import { useStartup } from './useStartup';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import PeriodLoader from '../../components/period/PeriodLoader';
-import Screen from '../../components/ui/Screen';
+import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import Worksheet from './Worksheet';
 

@@ -1,11 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
-import AppText from '../../../components/ui/AppText';
-import Card from '../../../components/ui/Card';
-import Divider from '../../../components/ui/Divider';
-import IconTile from '../../../components/ui/IconTile';
-import Touchable from '../../../components/ui/Touchable';
+import { AppText, Card, Divider, IconTile, Touchable } from '../../../components/ui';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { LICENSE_NOTICES } from '../licenses';

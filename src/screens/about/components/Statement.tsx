@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../../components/icons/iconPaths';
-import AppText from '../../../components/ui/AppText';
-import IconTile from '../../../components/ui/IconTile';
+import { AppText, IconTile } from '../../../components/ui';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
 

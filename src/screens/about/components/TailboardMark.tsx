@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import AccentGradient from '../../../components/ui/AccentGradient';
+import { AccentGradient } from '../../../components/ui';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';

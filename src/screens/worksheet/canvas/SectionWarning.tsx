@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import FieldMessage from '../../../components/ui/FieldMessage';
+import { FieldMessage } from '../../../components/ui';
 import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
 import { selectFieldWarning } from '../../../redux/formulas/selectors';
 import { useAppSelector } from '../../../redux/hooks';

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import AppText from '../../../components/ui/AppText';
-import CheckboxMark from '../../../components/ui/CheckboxMark';
-import Touchable from '../../../components/ui/Touchable';
+import { AppText, CheckboxMark, Touchable } from '../../../components/ui';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { commonStyles } from '../../../theme/commonStyles';
