@@ -2,6 +2,27 @@ import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** This list replaces Playwright's own, so it repeats the features that the tests need off. */
+const DISABLED_FEATURES = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'AimEnabled',
+  'LensOverlay',
+  // Chromium renders its toolbar even when headless, which costs a second of CPU time per test.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -15,5 +36,9 @@ function findChromium(): string {
 export const launchOptions = {
   executablePath: findChromium(),
   // Only localhost resolves, so the browser's own services stay offline too.
-  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+  args: [
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
 };
