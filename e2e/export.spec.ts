@@ -109,6 +109,7 @@ test('text typed just before Share is in the PDF', async ({ page }) => {
 test('a name in Chinese shows on the page view and prints in the PDF', async ({ page }) => {
   await openNewFieldList(page, 'CW-F');
   await getInput(page, 'Address').fill('王伟');
+  await getButton(page, 'Done').click();
 
   await selectTab(page, 'Form');
 

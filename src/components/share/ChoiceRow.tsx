@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import Icon from '../icons/Icon';
 import { AppText, CheckboxMark, Divider, Touchable } from '../ui';
 
@@ -19,6 +20,7 @@ interface Props {
 
 export default function ChoiceRow(props: Props): ReactElement {
   const { title, subtitle, warning, isFirst, isChecked, isDisabled, onPress } = props;
+  const { colors } = useTheme();
   return (
     <>
       {!isFirst && <Divider />}
@@ -36,7 +38,7 @@ export default function ChoiceRow(props: Props): ReactElement {
           <AppText variant="caption" color="textSecondary">
             {subtitle}
             {warning !== undefined && (
-              <AppText variant="caption" color="warning">{` · ${warning}`}</AppText>
+              <Text style={{ color: colors.warning }}>{` · ${warning}`}</Text>
             )}
           </AppText>
         </View>
