@@ -65,3 +65,23 @@ test('Stop PAR clock removes the countdown', async ({ page }) => {
   await expect(getButton(page, /^Clock stopped/)).toBeVisible();
   await expect(page.getByText(/PAR due/)).toHaveCount(0);
 });
+
+test('an overdue PAR vibrates on the incident list after a restart', async ({ page }) => {
+  await openApp(page);
+
+  await page.clock.setFixedTime('2027-01-10T00:20:00-06:00');
+
+  await expect(page.getByRole('alert')).toHaveText('PAR overdue · Warehouse Fire');
+  expect(await page.evaluate(() => window.previewControls.getVibrationCount())).toBe(1);
+});
+
+test('a red alert moves no control of the Board', async ({ page }) => {
+  await getButton(page, /^Board,/).click();
+  const tabList = page.getByRole('tablist', { name: 'Board' });
+  const expectedBox = await tabList.boundingBox();
+
+  await page.clock.setFixedTime('2027-01-10T00:20:00-06:00');
+  await getButton(page, /^PAR overdue/).waitFor();
+
+  expect(await tabList.boundingBox()).toEqual(expectedBox);
+});

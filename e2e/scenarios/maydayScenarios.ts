@@ -53,7 +53,7 @@ export const visitAlerts: Scenario = async (page, inspectState) => {
   await inspectState('countdown');
   await getButton(page, /^PAR due/).click();
   await startRound(page);
-  await getButton(page, 'Decrease Ladder 7').click();
+  await getButton(page, 'Decrease Engine 12').click();
   await goBack(page);
   await setDeviceClock(page, '2027-01-09 03:35');
   await getButton(page, '+2').click();

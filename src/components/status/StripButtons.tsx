@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { PressableProps } from 'react-native';
-import { isRedAlert, type StatusKind } from '../../domain/status/statusItems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncident } from '../../redux/incidents/selectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -9,15 +7,7 @@ import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 import LogSheet from '../log/LogSheet';
 import { AppText, Touchable } from '../ui';
-import { useStatusItems } from './useStatusItems';
 import { useStatusNavigation } from './useStatusNavigation';
-
-const SHORT_ALERT_LABELS: Partial<Record<StatusKind, string>> = {
-  mayday: 'Mayday open',
-  missing: 'Crew missing',
-  turnBack: 'Turn back',
-  par: 'PAR overdue',
-};
 
 interface Props {
   incidentId: string;
@@ -48,24 +38,11 @@ export function MaydayButton({ incidentId }: Props): ReactElement | null {
   ) : null;
 }
 
-/** The most urgent red alert in two words, for a screen that has no room for a line of text. */
-export function RedAlertButton({ incidentId }: Props): ReactElement | null {
-  const item = useStatusItems(incidentId).find(isRedAlert);
-  const { openItem } = useStatusNavigation(incidentId);
-  return item ? (
-    <SquareButton
-      label={SHORT_ALERT_LABELS[item.kind] ?? item.title}
-      isRed
-      aria-label={[item.title, item.detail].filter(Boolean).join(', ')}
-      onPress={() => openItem(item)}
-    />
-  ) : null;
-}
-
-interface SquareButtonProps extends Pick<PressableProps, 'aria-label' | 'accessibilityHint'> {
+interface SquareButtonProps {
   label: string;
-  icon?: IconName;
+  icon: IconName;
   isRed?: boolean;
+  accessibilityHint?: string;
   onPress: () => void;
 }
 
@@ -74,7 +51,7 @@ function SquareButton({ label, icon, isRed, ...touchableProps }: SquareButtonPro
   const color = isRed ? 'onFill' : 'text';
   return (
     <Touchable {...touchableProps} style={[styles.button, isRed ? styles.red : styles.card]}>
-      {icon && <Icon name={icon} size={18} color={color} strokeWidth={2.2} />}
+      <Icon name={icon} size={18} color={color} strokeWidth={2.2} />
       <AppText variant="badge" color={color} allowFontScaling={false} style={styles.label}>
         {label}
       </AppText>

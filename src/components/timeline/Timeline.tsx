@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { hasMixedOffsets } from '../../domain/fields/timeText';
+import { isMaydayDeclaration } from '../../domain/records/corrections';
 import type { EventCategory, TimelineEvent } from '../../domain/timeline/event';
 import { MS_PER_MINUTE } from '../../domain/timestamp';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -75,8 +76,10 @@ export default function Timeline({ incidentId }: Props): ReactElement {
 
   const openSource = useCallback(
     (event: TimelineEvent) => {
-      const { periodId, formTarget } = event;
-      if (!formTarget || event.struckOutAt) {
+      const { periodId, formTarget, timeTarget } = event;
+      if (timeTarget && isMaydayDeclaration(timeTarget)) {
+        navigation.navigate('Mayday', { incidentId, maydayId: timeTarget.recordKey.id });
+      } else if (!formTarget || event.struckOutAt) {
         setEditedEvent(event);
       } else if ('role' in formTarget) {
         navigation.push('Checklist', { periodId, ...formTarget });
@@ -84,7 +87,7 @@ export default function Timeline({ incidentId }: Props): ReactElement {
         navigation.push('Worksheet', { periodId, ...formTarget });
       }
     },
-    [navigation],
+    [navigation, incidentId],
   );
 
   function renderEvent({ item: event, index }: ListRenderItemInfo<TimelineEvent>): ReactElement {

@@ -102,15 +102,19 @@ function MaydayLayout(props: MaydayProps): ReactElement {
         {/* The key scrolls to the top, where the unit picker opens. */}
         <FormScrollView
           key={String(isChoosingUnit)}
-          contentStyle={[commonStyles.screenRow, styles.stack, hasColumns && styles.columns]}
+          contentStyle={[commonStyles.screenRow, styles.stack]}
         >
-          <View style={[styles.stack, hasColumns && commonStyles.fill]}>
-            {isHeightShort && header}
-            {isChoosingUnit && <UnitPicker {...props} onChosen={() => setIsChoosingUnit(false)} />}
-            <DetailsCard {...props} />
-          </View>
-          <View style={[styles.stack, hasColumns && commonStyles.fill]}>
-            <MaydayStamps {...props} times={times} />
+          {isHeightShort && header}
+          <View style={[styles.stack, hasColumns && styles.columns]}>
+            <View style={[styles.stack, hasColumns && commonStyles.fill]}>
+              {isChoosingUnit && (
+                <UnitPicker {...props} onChosen={() => setIsChoosingUnit(false)} />
+              )}
+              <DetailsCard {...props} />
+            </View>
+            <View style={[styles.stack, hasColumns && commonStyles.fill]}>
+              <MaydayStamps {...props} times={times} />
+            </View>
           </View>
         </FormScrollView>
       </View>

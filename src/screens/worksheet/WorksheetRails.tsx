@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import ButtonRail, { BUTTON_RAIL_WIDTH } from '../../components/formPage/ButtonRail';
 import StatusButton from '../../components/status/StatusButton';
-import { LogButton, MaydayButton, RedAlertButton } from '../../components/status/StripButtons';
-import { useHasStatusItem } from '../../components/status/useStatusItems';
+import { LogButton, MaydayButton } from '../../components/status/StripButtons';
+import { useHasStatusItem, type StatusFilter } from '../../components/status/useStatusItems';
 import { AppText, IconButton } from '../../components/ui';
+import { isRedAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
@@ -16,49 +17,27 @@ import { getModeOptions, type WorksheetControlProps } from './worksheetControls'
 /** Stands in for the top bar, the status strip and the tabs while the page fills the screen. */
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
   const { incidentId, isEditing } = props;
-  const isHeightShort = useLayout().isLandscapePhone && isEditing;
+  const { isLandscapePhone } = useLayout();
   const styles = useStyles();
-  const periodIndex = useAppSelector(state => selectPeriod(state, props.periodId)?.index);
-  const hasStatus = useHasStatusItem(incidentId, ({ kind }) => kind !== 'elapsed');
   const otherModes = getModeOptions(props.template.code).filter(
     ({ value }) => value !== props.mode,
   );
 
   return (
     <>
-      <ButtonRail corner="topLeft">
-        {!isHeightShort && (
-          <IconButton variant="secondary" icon="chevronLeft" label="Back" onPress={props.onBack} />
-        )}
-        {!isEditing && (
-          <IconButton
-            variant="secondary"
-            icon="calendar"
-            label="Edit in OP"
-            onPress={props.onEditPeriod}
-          />
-        )}
-        {!isEditing && props.copyAction && (
-          <IconButton {...props.copyAction} variant="secondary" icon="copy" />
-        )}
-        {!isEditing && (
-          <View style={styles.periodLabel}>
-            <AppText variant="badge" color="onFill" allowFontScaling={false}>
-              {`OP ${periodIndex}`}
-            </AppText>
-          </View>
-        )}
-        {isHeightShort && <RedAlertButton incidentId={incidentId} />}
-      </ButtonRail>
-      {!isHeightShort && (
-        <View style={[commonStyles.opaqueToGestures, styles.floatingStrip]}>
-          {hasStatus && (
-            <View style={styles.status}>
-              <StatusButton incidentId={incidentId} isCompact />
-            </View>
-          )}
-          <LogButton incidentId={incidentId} />
+      {/* Above a phone's keyboard there is one row, and the editing bar names the period. */}
+      {isLandscapePhone && isEditing ? (
+        <View style={[styles.floatingRow, styles.leftRow]}>
+          <FloatingStatus incidentId={incidentId} filter={isRedAlert} />
         </View>
+      ) : (
+        <>
+          <PeriodRail {...props} />
+          <View style={[commonStyles.opaqueToGestures, styles.floatingRow, styles.rightRow]}>
+            <FloatingStatus incidentId={incidentId} filter={({ kind }) => kind !== 'elapsed'} />
+            <LogButton incidentId={incidentId} />
+          </View>
+        </>
       )}
       <ButtonRail corner="topRight">
         <MaydayButton incidentId={incidentId} />
@@ -80,15 +59,41 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
   );
 }
 
+function PeriodRail(props: WorksheetControlProps): ReactElement {
+  const { periodId, isEditing, copyAction, onBack, onEditPeriod } = props;
+  const styles = useStyles();
+  const periodIndex = useAppSelector(state => selectPeriod(state, periodId)?.index);
+  return (
+    <ButtonRail corner="topLeft">
+      <IconButton variant="secondary" icon="chevronLeft" label="Back" onPress={onBack} />
+      {!isEditing && (
+        <IconButton variant="secondary" icon="calendar" label="Edit in OP" onPress={onEditPeriod} />
+      )}
+      {!isEditing && copyAction && <IconButton {...copyAction} variant="secondary" icon="copy" />}
+      <View style={styles.periodLabel}>
+        <AppText variant="badge" color="onFill" allowFontScaling={false}>
+          {`OP ${periodIndex}`}
+        </AppText>
+      </View>
+    </ButtonRail>
+  );
+}
+
+/** Covers none of the page unless an item passes `filter`. */
+function FloatingStatus(props: { incidentId: string; filter: StatusFilter }): ReactElement | null {
+  const styles = useStyles();
+  return useHasStatusItem(props.incidentId, props.filter) ? (
+    <View style={styles.status}>
+      <StatusButton {...props} isCompact />
+    </View>
+  ) : null;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  floatingStrip: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: BUTTON_RAIL_WIDTH + spacing.xs,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
-  status: { flexDirection: 'row', width: 232 },
+  floatingRow: { position: 'absolute', top: spacing.sm, flexDirection: 'row', gap: spacing.sm },
+  leftRow: { left: spacing.sm },
+  rightRow: { right: BUTTON_RAIL_WIDTH + spacing.xs },
+  status: { flexDirection: 'row', width: 200 },
   periodLabel: {
     alignSelf: 'stretch',
     alignItems: 'center',
