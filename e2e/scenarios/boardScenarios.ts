@@ -41,7 +41,9 @@ export const visitBoard: Scenario = async (page, inspectState) => {
   await getButton(page, 'Add units').click();
   await getButton(page, 'Second alarm').click();
   await inspectState('add-units');
-  await getButton(page, 'Close').click();
+  await getInput(page, 'Others, separated by commas').fill('County 31, County 44, County 52');
+  await dismissKeyboard(page);
+  await getButton(page, 'Add 8 units').click();
   await getUnitTile(page, 'Engine 12').click();
   await getButton(page, 'Ventilation').click();
   await inspectState('move');

@@ -34,4 +34,4 @@ export { default as ToastHost } from './ToastHost';
 export { default as TopBar, BarCaption } from './TopBar';
 export { default as Touchable } from './Touchable';
 export { isScrolledToEnd } from './scrollEvent';
-export { showToast, type ToastAction, type ToastTone } from './toast';
+export { hideActionToast, showToast, type ToastAction, type ToastTone } from './toast';

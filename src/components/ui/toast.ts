@@ -12,8 +12,11 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+let hasVisibleAction = false;
+
 /** Replaces the visible toast. Pressing `action` also hides it. */
 export function showToast(message: string, tone: ToastTone = 'accent', action?: ToastAction): void {
+  hasVisibleAction = action !== undefined;
   Toast.show({
     type: 'message',
     text1: message,
@@ -21,4 +24,12 @@ export function showToast(message: string, tone: ToastTone = 'accent', action?: 
     visibilityTime: action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Hides the latest toast if it has an action, whose button would cover a control that appears. */
+export function hideActionToast(): void {
+  if (hasVisibleAction) {
+    hasVisibleAction = false;
+    Toast.hide();
+  }
 }

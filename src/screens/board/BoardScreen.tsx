@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import PeriodLoader from '../../components/period/PeriodLoader';
-import { Screen } from '../../components/ui';
+import { hideActionToast, Screen } from '../../components/ui';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,6 +22,8 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
   const { isTablet, width, fontScale } = useLayout();
   const hasPanes = isTablet && width >= MIN_PANE_LAYOUT_WIDTH * fontScale;
   useKeepScreenOn(useIsFocused());
+
+  useEffect(() => navigation.addListener('blur', hideActionToast), [navigation]);
 
   function renderLayout(): ReactElement | undefined {
     if (!incident || !data) {

@@ -124,6 +124,15 @@ describe('units', () => {
     expect(screen.getByText('1 available')).toBeOnTheScreen();
   });
 
+  it('hide the previous Undo when their sheet opens', async () => {
+    await renderBoard();
+    await addTypedUnits('E4');
+
+    await pressControl(/^E4/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('are folded away once released', async () => {
     await renderBoard();
     await addTypedUnits('E4');

@@ -102,5 +102,5 @@ export function WorksheetButton({ incident }: Pick<BoardProps, 'incident'>): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
 import TimelineShareButton from '../../../components/timeline/TimelineShareButton';
-import { AppText, BottomBar, Button } from '../../../components/ui';
+import { AppText, BottomBar, Button, Divider } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
 import { isRedAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
@@ -80,6 +80,11 @@ export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
               </Pane>
             </View>
           )}
+          {!isWide && incident.kind && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
           <Pane title="Timeline" action={<TimelineShareButton incidentId={incident.id} hasLabel />}>
             <Timeline incidentId={incident.id} />
           </Pane>
@@ -122,6 +127,7 @@ const styles = StyleSheet.create({
   sharedGutter: { marginRight: -spacing.md },
   unitsColumn: { flex: 1.1, marginRight: -spacing.md },
   wideUnitsColumn: { flex: 0.82 },
+  divider: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   paneHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -80,8 +80,8 @@ export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props)
         </View>
         {isLandscapePhone && (
           <ScrollView style={styles.sideColumn} contentContainerStyle={styles.sideContent}>
-            <BoardActions {...board} />
             <ClockCard {...board} />
+            <BoardActions {...board} />
           </ScrollView>
         )}
       </View>
@@ -98,5 +98,11 @@ export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props)
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   sideColumn: { flex: 1 },
-  sideContent: { gap: spacing.md, paddingRight: spacing.lg, paddingBottom: spacing.xxl },
+  sideContent: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.xxl,
+  },
 });

@@ -25,6 +25,12 @@ export default function ClockCard(board: BoardProps): ReactElement {
   const [isSettingTimers, setIsSettingTimers] = useState(false);
   const clock = getParClock(board.data);
   const dueAtMs = getDueAtMs(clock);
+  const parReading =
+    dueAtMs === null ? (
+      <Reading label="PAR clock" value={clock.stoppedAt ? 'Stopped' : 'Set'} isSetting />
+    ) : (
+      <CountdownReading dueAtMs={dueAtMs} />
+    );
   return (
     <View style={styles.card}>
       <AccentGradient />
@@ -34,11 +40,7 @@ export default function ClockCard(board: BoardProps): ReactElement {
         style={styles.readings}
       >
         <ElapsedReading incident={board.incident} />
-        {dueAtMs === null ? (
-          <Reading label="PAR clock" value={clock.stoppedAt ? 'Stopped' : 'Set'} isSetting />
-        ) : (
-          <CountdownReading dueAtMs={dueAtMs} />
-        )}
+        {!board.incident.closedAt && parReading}
       </Touchable>
       <StrategyButton {...board} />
       {isSettingTimers && <TimersSheet {...board} onClose={() => setIsSettingTimers(false)} />}
@@ -50,7 +52,12 @@ function ElapsedReading({ incident }: { incident: IncidentSummary }): ReactEleme
   const nowMs = useNow(MS_PER_MINUTE);
   const endMs = incident.closedAt ? getEpochMs(incident.closedAt) : nowMs;
   const minutes = Math.floor((endMs - getEpochMs(incident.periods[0]!.start)) / MS_PER_MINUTE);
-  return <Reading label={minutes < 0 ? 'Starts in' : 'Elapsed'} value={formatDuration(Math.abs(minutes))} />;
+  return (
+    <Reading
+      label={minutes < 0 ? 'Starts in' : 'Elapsed'}
+      value={formatDuration(Math.abs(minutes))}
+    />
+  );
 }
 
 function CountdownReading({ dueAtMs }: { dueAtMs: number }): ReactElement {
@@ -75,7 +82,12 @@ function Reading({ label, value, isSetting }: ReadingProps): ReactElement {
   const isLarge = value.length <= MAX_LARGE_VALUE_LENGTH && !isNarrow && fontScale <= 1;
   return (
     <View style={styles.reading}>
-      <AppText variant="badge" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <AppText
+        variant="badge"
+        color="onFill"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
       <View style={styles.valueRow}>

@@ -1,14 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ChoiceButton } from '../../../../components/ChoiceGrid';
 import DraftSheet from '../../../../components/DraftSheet';
-import { Button, SectionLabel, Sheet, showToast, TileGrid } from '../../../../components/ui';
+import {
+  Button,
+  hideActionToast,
+  SectionLabel,
+  Sheet,
+  showToast,
+  TileGrid,
+} from '../../../../components/ui';
 import { getDivisionChoices, getTaskChoices } from '../../../../domain/board/boardSections';
 import { getKindProfile } from '../../../../domain/board/kinds';
 import { addSavedUnits } from '../../../../domain/department';
 import { moveUnit, releaseUnit } from '../../../../domain/roster/moves';
 import { STANDBY_NAMES, type Placement } from '../../../../domain/roster/placements';
 import { updateUnit } from '../../../../domain/roster/unitEdits';
-import { collapseSpaces, getNameLengthError, getUnitKey, removeDuplicateNames } from '../../../../domain/roster/unitNames';
+import {
+  collapseSpaces,
+  getNameLengthError,
+  getUnitKey,
+  removeDuplicateNames,
+} from '../../../../domain/roster/unitNames';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { saveEdit } from '../../../../redux/records/editThunks';
 import { changeDepartment } from '../../../../redux/settings/thunks';
@@ -51,6 +63,8 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
   const divisions = getDivisionChoices(data, profile);
   const closeOverlay = (): void => setOverlay(null);
 
+  useEffect(hideActionToast, []);
+
   function saveCrew(crewCount: number): void {
     dispatch(saveEdit(periodId, edit => updateUnit(edit, periodId, unit.id, { crewCount })));
   }
@@ -80,13 +94,23 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
 
   return (
     <>
-      <Sheet title={unit.name} subtitle={describePlacement(placement, openedAtMs)} onClose={closeSheet}>
+      <Sheet
+        title={unit.name}
+        subtitle={describePlacement(placement, openedAtMs)}
+        onClose={closeSheet}
+      >
         {isCrewAsked && (
           <>
             <SectionLabel hint="Needed for a PAR">Crew</SectionLabel>
             <TileGrid columnCount={CREW_COUNTS.length}>
               {CREW_COUNTS.map(count => (
-                <ChoiceButton key={count} label={String(count)} accessibleName={`Crew of ${count}`} isSelected={count === unit.crewCount} onPress={() => saveCrew(count)} />
+                <ChoiceButton
+                  key={count}
+                  label={String(count)}
+                  accessibleName={`Crew of ${count}`}
+                  isSelected={count === unit.crewCount}
+                  onPress={() => saveCrew(count)}
+                />
               ))}
             </TileGrid>
           </>
@@ -94,16 +118,30 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
         <SectionLabel hint="Optional">Task</SectionLabel>
         <TileGrid columnCount={3}>
           {tasks.map(choice => (
-            <ChoiceButton key={choice} label={choice} isSelected={choice === task} onPress={() => setTask(choice === task ? '' : choice)} />
+            <ChoiceButton
+              key={choice}
+              label={choice}
+              isSelected={choice === task}
+              onPress={() => setTask(choice === task ? '' : choice)}
+            />
           ))}
-          <ChoiceButton label="Other…" accessibleName="Other… task" onPress={() => setOverlay('task')} />
+          <ChoiceButton
+            label="Other…"
+            accessibleName="Other… task"
+            onPress={() => setOverlay('task')}
+          />
         </TileGrid>
         <SectionLabel hint="Saves with the time">Send to</SectionLabel>
         <TileGrid columnCount={3}>
           {divisions.map(name => (
             <ChoiceButton key={name} label={name} variant="tinted" onPress={() => sendUnit(name)} />
           ))}
-          <ChoiceButton label="Other…" accessibleName="Other… destination" variant="tinted" onPress={() => setOverlay('destination')} />
+          <ChoiceButton
+            label="Other…"
+            accessibleName="Other… destination"
+            variant="tinted"
+            onPress={() => setOverlay('destination')}
+          />
         </TileGrid>
         <TileGrid columnCount={3}>
           {Object.values(STANDBY_NAMES).map(name => (
@@ -111,7 +149,13 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
           ))}
           {!unit.isReleased && <ChoiceButton label="Release" onPress={saveRelease} />}
         </TileGrid>
-        <Button label="Crew, leader and history" icon="pencil" variant="plain" isCompact onPress={() => setOverlay('details')} />
+        <Button
+          label="Crew, leader and history"
+          icon="pencil"
+          variant="plain"
+          isCompact
+          onPress={() => setOverlay('details')}
+        />
       </Sheet>
       {overlay === 'details' && <UnitDetails {...board} unit={unit} onClose={closeOverlay} />}
       {(overlay === 'task' || overlay === 'destination') && (
@@ -120,10 +164,23 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
           subtitle="Offered again for this incident"
           draftKey={`${incident.id}/other/${overlay}`}
           initialDraft={BLANK_DRAFT}
-          fields={[{ name: 'name', label: OTHER_TEXTS[overlay].label, autoFocus: true, autoCapitalize: 'sentences' }]}
+          fields={[
+            {
+              name: 'name',
+              label: OTHER_TEXTS[overlay].label,
+              autoFocus: true,
+              autoCapitalize: 'sentences',
+            },
+          ]}
           submitLabel={OTHER_TEXTS[overlay].submitLabel}
-          validateDraft={({ name }) => ({ name: name.trim() ? getNameLengthError(name) : `Enter a ${overlay}` })}
-          onSubmit={({ name }) => overlay === 'task' ? setTask(resolveChoice(tasks, name)) : sendUnit(resolveChoice(divisions, name))}
+          validateDraft={({ name }) => ({
+            name: name.trim() ? getNameLengthError(name) : `Enter a ${overlay}`,
+          })}
+          onSubmit={({ name }) =>
+            overlay === 'task'
+              ? setTask(resolveChoice(tasks, name))
+              : sendUnit(resolveChoice(divisions, name))
+          }
           onClose={closeOverlay}
         />
       )}

@@ -38,9 +38,18 @@ export default function SectionHeading(props: Props): ReactElement {
     const division = findDivision(data, name);
     const details = [division?.supervisor, division?.channel].filter(Boolean).join(' · ');
     return (
-      <Touchable hitSlop={HIT_SLOP} onPress={() => onEditDivision(name)} style={[styles.row, styles.low]}>
+      <Touchable
+        hitSlop={HIT_SLOP}
+        onPress={() => onEditDivision(name)}
+        style={[styles.row, styles.low]}
+      >
         {label}
-        <AppText variant="caption" color={details ? 'textSecondary' : 'accent'} numberOfLines={1} style={styles.detail}>
+        <AppText
+          variant="caption"
+          color={details ? 'textSecondary' : 'accent'}
+          numberOfLines={1}
+          style={styles.detail}
+        >
           {details || 'Add supervisor'}
         </AppText>
       </Touchable>
@@ -61,5 +70,5 @@ export default function SectionHeading(props: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   low: { minHeight: HEIGHT, paddingTop: spacing.xs },
-  detail: { maxWidth: '60%', paddingHorizontal: spacing.xs },
+  detail: { flex: 1, minWidth: '30%', textAlign: 'right', paddingHorizontal: spacing.xs },
 });

@@ -1,32 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, TileGrid, useScaledColumnCount } from '../../../../components/ui';
-import { getBoardSections, type BoardSection } from '../../../../domain/board/boardSections';
-import { findPlacement, type Placement } from '../../../../domain/roster/placements';
-import { splitIntoChunks } from '../../../../domain/splitIntoChunks';
+import { FlatList, View } from 'react-native';
+import { Button, EmptyState, useScaledColumnCount } from '../../../../components/ui';
+import { getBoardSections } from '../../../../domain/board/boardSections';
+import { findPlacement } from '../../../../domain/roster/placements';
+import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { spacing } from '../../../../theme/metrics';
+import { getTileLines, type Segment } from '../../tileLines';
 import { getTileContent } from '../../unitText';
 import type { BoardProps } from '../../useBoardEdits';
 import DivisionSheet from './DivisionSheet';
 import MoveSheet from './MoveSheet';
 import SectionHeading from './SectionHeading';
 import UnitTile from './UnitTile';
-
-/** One line of tiles. The first line of a section also has its heading. */
-interface Line {
-  key: string;
-  section: BoardSection | null;
-  placements: Placement[];
-}
-
-function getLines(section: BoardSection, columnCount: number, isFolded: boolean): Line[] {
-  const chunks = isFolded ? [[]] : splitIntoChunks(section.placements, columnCount);
-  return chunks.map((placements, index) => ({
-    key: `${section.key}/${index}`,
-    section: index === 0 ? section : null,
-    placements,
-  }));
-}
 
 interface Props extends BoardProps {
   /** At the standard text size. */
@@ -35,36 +20,36 @@ interface Props extends BoardProps {
 }
 
 export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props): ReactElement {
+  const styles = useStyles();
   const [movedUnitId, setMovedUnitId] = useState<string | null>(null);
   const [editedDivision, setEditedDivision] = useState<string | null>(null);
   const [areReleasedShown, setAreReleasedShown] = useState(false);
   const scaledColumnCount = useScaledColumnCount(columnCount);
   const movedPlacement = movedUnitId === null ? undefined : findPlacement(board.data, movedUnitId);
-  const lines = getBoardSections(board.data).flatMap(section =>
-    getLines(section, scaledColumnCount, section.area === 'released' && !areReleasedShown),
-  );
+  const lines = getTileLines(getBoardSections(board.data), scaledColumnCount, areReleasedShown);
 
-  function renderLine({ section, placements }: Line): ReactElement {
+  function renderSegment({ key, section, placements, span }: Segment, index: number): ReactElement {
     return (
-      <View style={!section && styles.furtherLine}>
+      <View key={key} style={[{ flex: span }, !section && styles.continuation]}>
+        {index > 0 && <View style={styles.separator} />}
         {section && (
-          <SectionHeading
-            data={board.data}
-            section={section}
-            areReleasedShown={areReleasedShown}
-            onToggleReleased={() => setAreReleasedShown(!areReleasedShown)}
-            onEditDivision={setEditedDivision}
-          />
-        )}
-        <TileGrid columnCount={columnCount}>
-          {placements.map(placement => (
-            <UnitTile
-              key={placement.unit.id}
-              {...getTileContent(board, placement)}
-              onPress={setMovedUnitId}
+          <View style={styles.cell}>
+            <SectionHeading
+              data={board.data}
+              section={section}
+              areReleasedShown={areReleasedShown}
+              onToggleReleased={() => setAreReleasedShown(!areReleasedShown)}
+              onEditDivision={setEditedDivision}
             />
+          </View>
+        )}
+        <View style={styles.row}>
+          {placements.map(placement => (
+            <View key={placement.unit.id} style={[styles.cell, { width: `${100 / span}%` }]}>
+              <UnitTile {...getTileContent(board, placement)} onPress={setMovedUnitId} />
+            </View>
           ))}
-        </TileGrid>
+        </View>
       </View>
     );
   }
@@ -87,7 +72,8 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
         initialNumToRender={12}
         windowSize={5}
         contentContainerStyle={styles.content}
-        renderItem={({ item }) => renderLine(item)}
+        keyExtractor={line => line[0]!.key}
+        renderItem={({ item }) => <View style={styles.row}>{item.map(renderSegment)}</View>}
       />
       {movedPlacement && (
         <MoveSheet {...board} placement={movedPlacement} onClose={() => setMovedUnitId(null)} />
@@ -99,7 +85,18 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  furtherLine: { paddingTop: spacing.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.lg - spacing.xs, paddingBottom: spacing.xxxl },
+  row: { flexDirection: 'row' },
+  cell: { paddingHorizontal: spacing.xs },
+  continuation: { paddingTop: spacing.sm },
+  separator: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: 0,
+    left: -1,
+    width: 2,
+    borderRadius: 1,
+    backgroundColor: colors.controlBorder,
+  },
+}));
