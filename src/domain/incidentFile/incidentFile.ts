@@ -68,7 +68,7 @@ function toAsciiJson(value: unknown): string {
   );
 }
 
-/** Sorted, so that equal records give equal text. */
+/** Sorted, so that the order does not depend on which records are loaded. */
 function toFileRecords(records: readonly IncidentRecord[]): object[] {
   const recordsByCollection = groupItems(records, record => record.collection);
   return [...recordsByCollection.keys()]

@@ -19,7 +19,6 @@ import {
   checkUnique,
   checkValue,
   readDirectoryId,
-  readKey,
   readList,
   readNatural,
   readNullable,
@@ -57,6 +56,9 @@ function parseJson(text: string): unknown {
 }
 
 function parseRoot(text: string): Record<string, unknown> {
+  if (text === '') {
+    throw new IncidentFileError('truncated', 'The text is empty');
+  }
   const foreignError = new IncidentFileError('foreign', `Expected format "${FILE_FORMAT}"`);
   if (!/^\s*\{/.test(text) || !SIGNATURE_PATTERN.test(text)) {
     throw foreignError;
@@ -132,7 +134,7 @@ function readIncident(value: unknown): IncidentSnapshot {
 function readSavedUnit(value: unknown, path: string): SavedUnit {
   const { id, name, crewCount } = readObject(value, path);
   return {
-    id: readKey(id, 'unit.id'),
+    id: readString(id, 'unit.id'),
     name: readString(name, 'unit.name'),
     crewCount: readNullable(crewCount, 'unit.crewCount', readNatural),
   };
@@ -141,9 +143,9 @@ function readSavedUnit(value: unknown, path: string): SavedUnit {
 function readUnitGroup(value: unknown, path: string): UnitGroup {
   const { id, name, unitIds } = readObject(value, path);
   return {
-    id: readKey(id, 'group.id'),
+    id: readString(id, 'group.id'),
     name: readString(name, 'group.name'),
-    unitIds: readList(unitIds, 'group.unitIds', readKey),
+    unitIds: readList(unitIds, 'group.unitIds', readString),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   ROUNDS_COLLECTION,
   UNITS_COLLECTION,
 } from '../records/collections';
-import type { IncidentRecord, RecordValue } from '../records/record';
+import { hasValues, type IncidentRecord, type RecordValue } from '../records/record';
 import { getStrikeOutKey, STRUCK_OUT_KEY } from '../records/timeHistory';
 import { isSameMinute, parseTimestamp } from '../timestamp';
 import { getConflictWording, isAssignedUnitName } from './conflictWording';
@@ -77,10 +77,18 @@ export function resolveConflicts(
     ...records.local,
     values: { ...records.remote.values, ...records.local.values },
   };
+  // A unit that one side removed, or linked to another, takes the other side's edits.
+  const isClearedUnit =
+    record.collection === UNITS_COLLECTION &&
+    !(hasValues(records.local) && hasValues(records.remote));
   const ruledValues: Resolutions = {};
   const answeredValues: Resolutions = {};
   for (const conflict of conflicts) {
     const { key } = conflict;
+    if (isClearedUnit) {
+      ruledValues[key] = conflict.local.value ?? conflict.remote.value;
+      continue;
+    }
     if (!needsQuestion(record, conflict)) {
       ruledValues[key] = resolveByRule(record, conflict);
       continue;

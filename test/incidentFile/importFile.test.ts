@@ -1,0 +1,105 @@
+import { DEFAULT_DEPARTMENT } from '../../src/domain/department';
+import { exportDepartment } from '../../src/redux/incidentFile/exportThunks';
+import { importFile, planSeparateCopy } from '../../src/redux/incidentFile/importThunks';
+import { selectIncident, selectIncidentSummaries } from '../../src/redux/incidents/selectors';
+import { selectDepartment } from '../../src/redux/settings/selectors';
+import { changeDepartment } from '../../src/redux/settings/thunks';
+import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
+import { openLibsqlConnection } from '../fakes/libsqlConnection';
+import { createMemoryRepository } from '../fakes/memoryRepository';
+import { launchStore } from '../redux/support/storeFixture';
+import {
+  createDevice,
+  createDevices,
+  exportText,
+  importText,
+  MONITOR,
+  openText,
+} from './support/devices';
+import { editSample, SAMPLE_TEXT } from './support/sampleFile';
+
+it('rolls back when it is canceled after records were written', async () => {
+  const repository = await openSqliteRepository(openLibsqlConnection());
+  const store = await launchStore({ repository });
+  const { plans } = await openText(store, SAMPLE_TEXT);
+  const cancelImport = () => Promise.reject(new Error('Canceled'));
+
+  const result = repository.importIncidents([plans[0].changes], {}, cancelImport);
+
+  await expect(result).rejects.toThrow('Canceled');
+  expect(await repository.listIncidents()).toEqual([]);
+});
+
+it('shows nothing of a file whose write failed', async () => {
+  const [local, remote] = await createDevices();
+  remote.setValues('CW-F', { 'sizeUp.wind': 'NW' });
+  local.repository.failWrites();
+
+  await expect(local.mergeFrom(remote)).rejects.toThrow('disk is full');
+
+  expect(local.getValues('CW-F')).toEqual({});
+});
+
+it('sends a value that could not be saved', async () => {
+  const [sender] = await createDevices();
+  sender.repository.failWrites();
+
+  sender.setValues('CW-F', { 'sizeUp.wind': 'Gusting' });
+
+  expect(await exportText(sender.store)).toContain('Gusting');
+});
+
+it('keeps a separate copy under its own name, and the original as it was', async () => {
+  const [local, remote] = await createDevices();
+  remote.setValues('CW-F', { 'sizeUp.wind': 'Gusting' });
+  const file = await openText(local.store, await exportText(remote.store));
+
+  await local.dispatch(importFile({ ...file, plans: file.plans.map(planSeparateCopy) }, MONITOR));
+
+  await local.restart();
+  const copy = selectIncidentSummaries(local.store.getState()).find(({ id }) => id !== 'fire');
+  expect(copy.name).toBe('Warehouse Fire (copy)');
+  expect(await exportText(local.store, copy.id)).toContain('Gusting');
+  expect(local.getValues('CW-F')).toEqual({});
+});
+
+it("gives new ids to periods that claim another incident's", async () => {
+  const { store, firstPeriodId } = await createDevice(SAMPLE_TEXT);
+
+  await importText(
+    store,
+    editSample(({ incident }) => (incident.id = 'other')),
+  );
+
+  expect(selectIncident(store.getState(), 'other').periods[0].id).not.toBe(firstPeriodId);
+});
+
+describe('My department', () => {
+  it('is restored from a backup', async () => {
+    const device = await createDevice(SAMPLE_TEXT);
+
+    await device.restart();
+
+    const department = selectDepartment(device.store.getState());
+    expect(department).toMatchObject({
+      userName: 'Capt. Peña',
+      groups: [{ name: 'First alarm', unitIds: [department.units[0].id] }],
+    });
+  });
+
+  it("adds to a colleague's units, and gives them no name", async () => {
+    const { text } = (await createDevice(SAMPLE_TEXT)).dispatch(exportDepartment());
+    const store = await launchStore({ repository: createMemoryRepository() });
+    const units = [{ id: 'own', name: 'engine-4', crewCount: 3 }];
+    await store.dispatch(changeDepartment(() => ({ ...DEFAULT_DEPARTMENT, units })));
+
+    await importText(store, text);
+
+    expect(selectDepartment(store.getState())).toMatchObject({
+      userName: '',
+      units,
+      groups: [{ name: 'First alarm', unitIds: ['own'] }],
+      hospitals: ['Mercy General'],
+    });
+  });
+});
