@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { AppText, FormIcon, ProgressBar, Touchable } from '../../../components/ui';
 import { countTasks } from '../../../domain/activityLog/tasks';
 import type { ChecklistRole } from '../../../domain/template';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectRun } from '../../../redux/checklists/selectors';
-import { useAppSelector } from '../../../redux/hooks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { getCardStyle } from '../../../theme/cardStyle';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -21,10 +20,8 @@ interface Props {
 export default function ChecklistTile({ periodId, checklistRole, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { shortTitle, tasks } = getChecklistTemplate(checklistRole);
-  const { checkedCount, totalCount } = useAppSelector(
-    state => countTasks(tasks, selectRun(state, { periodId, role: checklistRole })),
-    shallowEqual,
-  );
+  const run = useFocusedSelector(state => selectRun(state, { periodId, role: checklistRole }));
+  const { checkedCount, totalCount } = countTasks(tasks, run);
   const countText = `${checkedCount}/${totalCount}`;
   return (
     <Touchable

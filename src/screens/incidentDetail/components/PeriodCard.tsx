@@ -6,8 +6,8 @@ import { AccentGradient, AppText, Button, ProgressBar, Touchable } from '../../.
 import type { OperationalPeriod } from '../../../domain/incident';
 import { getPeriodProgress } from '../../../domain/periodProgress';
 import { formatPeriodRange } from '../../../domain/periods';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLayout } from '../../../hooks/useLayout';
-import { useAppSelector } from '../../../redux/hooks';
 import { selectCommanderName } from '../../../redux/timeline/selectors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
@@ -23,7 +23,7 @@ export default function PeriodCard({ period, nowMs, onSwitch, onNext }: Props): 
   const styles = useStyles();
   const { fraction, elapsedText, remainingText } = getPeriodProgress(period, nowMs);
   const { isNarrow } = useLayout();
-  const commanderName = useAppSelector(state => selectCommanderName(state, period.incidentId));
+  const commanderName = useFocusedSelector(state => selectCommanderName(state, period.incidentId));
   const title = `OP ${period.index}`;
   return (
     <View style={[styles.card, isNarrow && styles.narrowCard]}>

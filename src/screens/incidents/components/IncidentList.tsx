@@ -6,8 +6,8 @@ import { SectionLabel } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident';
 import { MS_PER_MINUTE } from '../../../domain/timestamp';
 import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../redux/hooks';
 import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
 import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
 import { spacing } from '../../../theme/metrics';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export default function IncidentList({ onOpen }: Props): ReactElement {
-  const incidents = useAppSelector(selectIncidentSummaries);
+  const incidents = useFocusedSelector(selectIncidentSummaries);
   const [incidentToDelete, setIncidentToDelete] = useState<IncidentSummary | null>(null);
   const nowMs = useNow(MS_PER_MINUTE);
   const columnCount = useColumnCount(MIN_COLUMN_WIDTH, MAX_COLUMN_COUNT);
