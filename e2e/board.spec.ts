@@ -149,5 +149,5 @@ test('a tablet shows 16 units beside the benchmarks and the timeline', async ({ 
   await expect(tiles.first()).toBeInViewport({ ratio: 1 });
   await expect(tiles.last()).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Water on fire')).toBeInViewport();
-  await expect(getButton(page, /Rescue 1 to Rehab/)).toBeInViewport();
+  await expect(getButton(page, /^Rescue 1 to Rehab/)).toBeInViewport();
 });
