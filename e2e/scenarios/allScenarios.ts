@@ -9,6 +9,7 @@ import {
   visitRestoredDraft,
 } from './incidentScenarios';
 import { visitAlerts, visitMayday } from './maydayScenarios';
+import { visitIncidentFile } from './incidentFileScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
@@ -39,6 +40,7 @@ export const SCENARIOS = {
   relief: visitRelief,
   search: visitSearch,
   library: visitLibraryAndAbout,
+  'incident-file': visitIncidentFile,
   share: visitShareSheets,
   'share-choices': visitShareChoices,
   recovery: visitRecovery,

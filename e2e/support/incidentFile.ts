@@ -19,6 +19,6 @@ export async function pickIncidentFile(page: Page, bytes: Buffer) {
 }
 
 /** As a tap on the file in another app does. */
-export function receiveFile(page: Page, bytes: Buffer) {
-  return page.evaluate(text => window.previewControls.receiveFile(text), String(bytes));
+export function receiveFile(page: Page, content: Buffer | string) {
+  return page.evaluate(text => window.previewControls.receiveFile(text), String(content));
 }
