@@ -4,6 +4,8 @@ import { pressAndroidBack, setFault } from '../support/device';
 import { receiveFile } from '../support/incidentFile';
 import type { Scenario } from './scenario';
 
+const TOAST_DURATION_MS = 5000;
+
 /** The sample as another device would have filled it at the same time. */
 const CONCURRENT_TEXT = editSample(({ root, incident, findRecord }) => {
   const { records } = incident.periods[0];
@@ -12,15 +14,28 @@ const CONCURRENT_TEXT = editSample(({ root, incident, findRecord }) => {
     Object.assign(record, { id, revisions, values: { ...record.values, ...values } });
   }
   Object.assign(root, { sentBy: 'Capt. Reyes', department: null });
-  forkRecord(records.find(({ id }) => id.endsWith('stagingLocation')), { value: 'School lot on 5th' });
+  forkRecord(
+    records.find(({ id }) => id.endsWith('stagingLocation')),
+    { value: 'School lot on 5th' },
+  );
   forkRecord(findRecord('CW-F/assignments'), { division: 'Roof' }, 'assignment-b');
   forkRecord(findRecord('CS-S/fields'), {}, 'procedures.escapeRoutes');
   forkRecord(findRecord('IC/log'), {}, 'check-b');
 });
 
 const BACKUP_TEXT = editSample(({ root, incident }) => {
-  const periods = incident.periods.map(period => ({ ...period, id: `flood-${period.index}`, records: [] }));
-  root.incidents.push({ ...incident, id: 'flood', name: 'Cedar Creek Flood', number: null, periods });
+  const periods = incident.periods.map(period => ({
+    ...period,
+    id: `flood-${period.index}`,
+    records: [],
+  }));
+  root.incidents.push({
+    ...incident,
+    id: 'flood',
+    name: 'Cedar Creek Flood',
+    number: null,
+    periods,
+  });
 });
 
 export const visitIncidentFile: Scenario = async (page, inspectState) => {
@@ -35,6 +50,7 @@ export const visitIncidentFile: Scenario = async (page, inspectState) => {
   await setFault(page, 'databaseWrite', false);
   await getButton(page, 'Add incident').click();
   await getButton(page, 'Next OP').waitFor();
+  await page.clock.fastForward(TOAST_DURATION_MS);
 
   await receiveFile(page, CONCURRENT_TEXT);
   await inspectState('merge');

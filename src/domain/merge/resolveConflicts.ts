@@ -14,7 +14,7 @@ import type { MergeContext, Sides } from './questions';
 /** The other values of a round are the app's own, or its members' as they were called. */
 const TYPED_ROUND_KEYS = ['calledAt', 'trigger', 'completedAt'];
 
-const LINK_KEYS = ['unitId', 'clears', 'checkId', 'officerId'];
+const HIDDEN_KEYS = ['unitId', 'unitIds', 'clears', 'action', 'taskId', 'checkId', 'officerId'];
 
 const RELEASE_KEYS = ['released', 'releasedAt'];
 
@@ -35,7 +35,7 @@ function needsQuestion(record: IncidentRecord, conflict: Conflict): boolean {
   const isAnswerOrStroke = parseCollection(record.collection).parentId !== '';
   const isInternal =
     isAnswerOrStroke ||
-    LINK_KEYS.includes(key) ||
+    HIDDEN_KEYS.includes(key) ||
     key.startsWith(STRUCK_OUT_KEY) ||
     (record.collection === ROUNDS_COLLECTION && !TYPED_ROUND_KEYS.includes(key));
   return !isInternal && !isSameTime(conflict) && !isDisputedRelease(record, conflict);

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ExportProgressPanel from '../../../components/share/ExportProgressPanel';
 import { Banner, BottomBar, Button } from '../../../components/ui';
 import { MAX_TABLE_ROW_COUNT } from '../../../domain/fields/tableRows';
 import type { Answer } from '../../../domain/merge/questions';
+import { formatCount } from '../../../domain/plural';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   planDepartment,
@@ -29,18 +30,24 @@ export default function FileReview({ file, onAnswer, onImported, onClose }: Prop
   const { plans } = file;
   // The summary ignores answers, so that answering moves nothing above the question.
   const [initialFile] = useState(file);
+  const scrollRef = useRef<ScrollView>(null);
+  const questionsOffsetRef = useRef(0);
   const { job, hasFailed, startImport } = useImport(onImported);
   const changesDepartment = useAppSelector(state => planDepartment(state, file) !== null);
   const hasChanges = changesDepartment || plans.some(plan => plan.changes);
-  const hasQuestions = plans.some(plan => plan.questions.length > 0);
+  const questionCount = plans.flatMap(plan => plan.questions).length;
   const exceedsRowLimit = plans.some(plan => plan.exceedsRowLimit);
   const knownPlan = plans.length === 1 && plans[0]!.local ? plans[0] : undefined;
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={[commonStyles.column, styles.content]}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        contentContainerStyle={[commonStyles.column, styles.content]}
+      >
         <FileSummary file={initialFile} />
-        {!hasChanges && !hasQuestions && (
+        {!hasChanges && questionCount === 0 && (
           <Banner
             tone="success"
             icon="check"
@@ -48,19 +55,32 @@ export default function FileReview({ file, onAnswer, onImported, onClose }: Prop
             message="This device already has everything in this file."
           />
         )}
-        {plans
-          .filter(plan => plan.questions.length > 0)
-          .map(plan => (
-            <QuestionList
-              key={plan.remote.incident.id}
-              questions={plan.questions}
-              senderName={file.sentBy ?? 'In the file'}
-              hint={plans.length > 1 ? plan.remote.incident.name : undefined}
-              onAnswer={(questionId, answer) => onAnswer(plan, questionId, answer)}
-            />
-          ))}
+        <View
+          style={styles.questions}
+          onLayout={event => (questionsOffsetRef.current = event.nativeEvent.layout.y)}
+        >
+          {plans
+            .filter(plan => plan.questions.length > 0)
+            .map(plan => (
+              <QuestionList
+                key={plan.remote.incident.id}
+                questions={plan.questions}
+                senderName={file.sentBy ?? 'In the file'}
+                hint={plans.length > 1 ? plan.remote.incident.name : undefined}
+                onAnswer={(questionId, answer) => onAnswer(plan, questionId, answer)}
+              />
+            ))}
+        </View>
       </ScrollView>
       <BottomBar>
+        {questionCount > 0 && !job && (
+          <Banner
+            tone="warning"
+            icon="info"
+            title={`Check ${formatCount(questionCount, 'difference')} first`}
+            onPress={() => scrollRef.current?.scrollTo({ y: questionsOffsetRef.current })}
+          />
+        )}
         {exceedsRowLimit && (
           <Banner
             tone="warning"
@@ -104,6 +124,7 @@ export default function FileReview({ file, onAnswer, onImported, onClose }: Prop
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  questions: { gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
 });
