@@ -67,14 +67,14 @@ test('switching from Form opens at a field in a row that is not yet used', async
 });
 
 test('rotation keeps the edited input of a long table focused and in view', async ({ page }) => {
-  await openTransportLog(page, 40);
-  await getTableRow(page, 'Patient 40').click();
-  await getInput(page, 'Patient 40, Destination').click();
+  await openTransportLog(page, 20);
+  await getTableRow(page, 'Patient 20').click();
+  await getInput(page, 'Patient 20, Destination').click();
 
   await rotateScreen(page);
 
-  await expect(getInput(page, 'Patient 40, Destination')).toBeFocused();
-  await expect(getInput(page, 'Patient 40, Destination')).toBeInViewport({ ratio: 1 });
+  await expect(getInput(page, 'Patient 20, Destination')).toBeFocused();
+  await expect(getInput(page, 'Patient 20, Destination')).toBeInViewport({ ratio: 1 });
 });
 
 test('a tablet shows 12 rows at once, under column headings', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsHidden } from '../../../components/formPage/KeepMountedView';
 import { LAYOUT_SCALE } from '../../../components/formPage/pageLayout';
 import { PageBox } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
@@ -93,7 +94,11 @@ interface Props {
 }
 
 /** Everything that has been entered on one page. Each part subscribes to its own values. */
-function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
+function CanvasOverlay({ periodId, template, page }: Props): ReactElement | null {
+  // Beneath another view, the page would otherwise follow each keystroke.
+  if (useIsHidden()) {
+    return null;
+  }
   const fields = template.fields.filter(field => field.page === page);
   const valueFields = fields.filter(field => field.type !== 'prefill' && field.type !== 'drawing');
   const sketchFields = fields.filter(field => field.type === 'drawing');

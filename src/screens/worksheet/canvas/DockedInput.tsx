@@ -1,10 +1,13 @@
-import { type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../../components/ui';
-import { isTimeField } from '../../../domain/fields/input';
+import { showToast, TextField } from '../../../components/ui';
+import { getFieldName } from '../../../domain/fields/fieldName';
+import { isInvalidTime, isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { useLayout } from '../../../hooks/useLayout';
+import { useAppStore } from '../../../redux/hooks';
+import { selectFieldValue } from '../../../redux/periodContent/selectors';
 import { sizes } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useFieldInput } from '../editing/useFieldInput';
@@ -21,6 +24,20 @@ interface Props {
   onSubmit: () => void;
 }
 
+/** A box on the page has no space for a note, so leaving text that is not a time shows a toast. */
+function useInvalidTimeToast({ periodId, templateCode, field }: Props): void {
+  const store = useAppStore();
+  useEffect(() => {
+    const initialValue = selectFieldValue(store.getState(), periodId, templateCode, field.id);
+    return () => {
+      const value = selectFieldValue(store.getState(), periodId, templateCode, field.id);
+      if (value !== initialValue && isInvalidTime(field, value)) {
+        showToast(`${getFieldName(field)}: not a time. It is kept as typed.`, 'warning');
+      }
+    };
+  }, [store, periodId, templateCode, field]);
+}
+
 export default function DockedInput(props: Props): ReactElement {
   const { field, isHidden } = props;
   const inputProps = useFieldInput(props.periodId, props.templateCode, field);
@@ -29,6 +46,7 @@ export default function DockedInput(props: Props): ReactElement {
   // Typing replaces a time or count. On Android, `selectTextOnFocus` selects again after a layout.
   const isReplaced = isTimeField(field) || field.format === 'count';
   const selectionProps = useInitialSelection(isReplaced ? 0 : textLength, textLength);
+  useInvalidTimeToast(props);
 
   function handleFocus(): void {
     selectionProps.onFocus();

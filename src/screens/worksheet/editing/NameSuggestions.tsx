@@ -13,7 +13,7 @@ import { radius, sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { filterNames, getKnownNames } from './knownNames';
 
-const MAX_SUGGESTION_COUNT = 12;
+const MAX_SUGGESTION_COUNT = 8;
 
 /** Longer text in a name box is a note, not a name. */
 const MAX_NAME_LENGTH = 60;

@@ -1,11 +1,11 @@
 import { showToast } from '../../../components/ui';
 import { getFieldName } from '../../../domain/fields/fieldName';
-import { getInputText, isInvalidTime, isTimeField } from '../../../domain/fields/input';
+import { getInputText, isTimeField } from '../../../domain/fields/input';
 import { getReentry } from '../../../domain/fields/reentry';
 import { getToggledValues } from '../../../domain/fields/toggle';
 import type { Field, WorksheetCode } from '../../../domain/template';
 import { formatTime, getCurrentTimestamp } from '../../../domain/timestamp';
-import { selectFieldValue, selectFieldValues } from '../../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { AppThunk } from '../../../redux/store';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
@@ -46,18 +46,6 @@ export function enterCurrentTime(
         label: 'Undo',
         onPress: () => dispatch(setFieldValues(periodId, templateCode, oldValues)),
       });
-    }
-  };
-}
-
-export function warnIfInvalidTime(
-  periodId: string,
-  templateCode: WorksheetCode,
-  field: Field,
-): AppThunk {
-  return (_dispatch, getState) => {
-    if (isInvalidTime(field, selectFieldValue(getState(), periodId, templateCode, field.id))) {
-      showToast(`${getFieldName(field)} is not a time. It is kept as typed.`, 'warning');
     }
   };
 }

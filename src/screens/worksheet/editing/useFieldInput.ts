@@ -14,7 +14,6 @@ import { selectSuggestedText } from '../../../redux/worksheets/selectors';
 import { typeFieldText } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { useTheme } from '../../../theme/useTheme';
-import { warnIfInvalidTime } from './fieldThunks';
 import { getKeyboardProps } from './keyboardProps';
 
 /** Returns the value that applies while the field is blank: a derived one, or the PAR interval. */
@@ -54,11 +53,10 @@ export function useFieldInput(
       hasTypedRef.current = false;
       setWhitespace('');
       dispatch(flushChanges());
-      dispatch(warnIfInvalidTime(periodId, templateCode, field));
     }
-  }, [dispatch, periodId, templateCode, field]);
+  }, [dispatch]);
 
-  useEffect(() => finishTyping, [finishTyping]);
+  useEffect(() => finishTyping, [finishTyping, field.id]);
 
   function changeText(text: string): void {
     if (!warnIfTooLong('A field', text)) {

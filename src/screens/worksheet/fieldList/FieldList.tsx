@@ -2,15 +2,16 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElemen
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import type { WorksheetTemplate } from '../../../domain/template';
+import { useLayout } from '../../../hooks/useLayout';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
+import { sizes } from '../../../theme/metrics';
 import SendPatientSheet from '../sendPatient/SendPatientSheet';
 import type { WorksheetViewProps } from '../worksheetView';
 import ListEditingBar from './components/ListEditingBar';
 import { SectionFooter, SectionHeader } from './components/SectionBars';
-import SectionChips from './components/SectionChips';
 import SectionContent from './components/SectionContent';
-import { SectionRail, useHasSectionRail } from './components/SectionIndex';
+import { SectionChips, SectionRail, useHasSectionRail } from './components/SectionIndex';
 import SectionScrollView from './components/SectionScrollView';
 import { createReaderSelector, FieldListContext } from './FieldListContext';
 import { getListSection } from './sections';
@@ -37,6 +38,7 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
   const section = getListSection(template, state.sectionId);
   const editedField = state.cursor?.isEditing ? state.cursor.field : null;
   const isEditing = editedField !== null;
+  const isFullScreen = useLayout().isLandscapePhone && isEditing;
   const positionFieldId = findPositionFieldId(template, state);
 
   useEffect(() => {
@@ -71,8 +73,8 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
 
   return (
     <FieldListContext value={context}>
-      <View style={styles.columns}>
-        {hasRail && <SectionRail selectedId={section.id} />}
+      <View style={[styles.columns, isFullScreen && styles.fullScreen]}>
+        {hasRail && !isFullScreen && <SectionRail selectedId={section.id} />}
         <View style={commonStyles.fill}>
           {!isEditing && hasRail && <SectionHeader {...barProps} />}
           {!isEditing && !hasRail && <SectionChips selectedId={section.id} />}
@@ -96,4 +98,6 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  // Clears the buttons that replace the top bar.
+  fullScreen: { paddingHorizontal: sizes.mainButton },
 });

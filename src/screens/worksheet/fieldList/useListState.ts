@@ -12,7 +12,7 @@ import { findAdjacentField, type Step } from './fieldOrder';
 import { getListSection, getSectionTables } from './sections';
 
 /** A longer table is split into pages, so the list needs no virtualization. */
-export const ROWS_PER_PAGE = 50;
+export const ROWS_PER_PAGE = 20;
 
 /** The field that the list is at. Each new object is a new request to scroll to it. */
 export interface Cursor {

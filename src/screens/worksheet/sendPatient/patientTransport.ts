@@ -12,6 +12,8 @@ export const TRANSPORT_LOG_ID = 'transportLog';
 const HOSPITALS_TABLE_ID = 'hospitals';
 const VEHICLES_TABLE_ID = 'vehicles';
 
+const NON_TRANSPORT_UNIT_PATTERN = /^(engine|ladder|truck|tower|battalion|e|l|t|bc)\W*\d/i;
+
 export const CATEGORY_LABELS = { red: 'Red', yellow: 'Yellow', green: 'Green', gray: 'Gray' };
 
 export type PatientCategory = keyof typeof CATEGORY_LABELS;
@@ -42,8 +44,8 @@ function getRowIds(tableId: string, values: FieldValues): string[] {
 }
 
 /**
- * Returns the listed vehicles, or else `defaultNames`, and then the log's other units. Sending a
- * patient never reorders them.
+ * Returns the listed vehicles, or else those of `defaultNames` that can transport, and then the
+ * log's other units. Sending a patient never reorders them.
  */
 export function getTransportUnitNames(
   values: FieldValues,
@@ -55,7 +57,10 @@ export function getTransportUnitNames(
       getRowIds(tableId, periodValues).map(rowId => getText(periodValues, `${rowId}.unit`)),
     );
   const vehicleNames = getNames(VEHICLES_TABLE_ID);
-  const listedNames = vehicleNames.length > 0 ? vehicleNames : defaultNames;
+  const listedNames =
+    vehicleNames.length > 0
+      ? vehicleNames
+      : defaultNames.filter(name => !NON_TRANSPORT_UNIT_PATTERN.test(name));
   return getDistinctNames([...listedNames, ...getNames(TRANSPORT_LOG_ID)]);
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { blurInput, pressControl, typeText } from '../../../support/renderApp';
+import { pressControl, typeText } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from '../fieldList/renderFieldList';
 import { renderWorksheet, tapField } from '../renderWorksheet';
 
@@ -57,15 +57,15 @@ describe('in the Form view', () => {
     expect(screen.getByText('Friday, 2027-01-08')).toBeOnTheScreen();
   });
 
-  it('says on blur that the text is not a time', async () => {
+  it('says on Done that the text is not a time', async () => {
     await renderWorksheet('CW-F');
     await tapField('sizeUp.onScene');
 
     await typeText('On scene', '2590');
-    await blurInput('On scene');
+    await pressControl('Done');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'On scene is not a time. It is kept as typed.',
+      'On scene: not a time. It is kept as typed.',
     );
   });
 

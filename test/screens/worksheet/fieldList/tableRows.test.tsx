@@ -135,10 +135,10 @@ describe('with two filled rows', () => {
   });
 });
 
-it('lists the rows past 50 on a second page', async () => {
-  await renderFieldList('CW-F', 'search.1.area', { 'search.52.area': 'Attic' });
+it('lists the rows past 20 on a second page', async () => {
+  await renderFieldList('CW-F', 'search.1.area', { 'search.22.area': 'Attic' });
 
-  await pressControl('Show 51–52');
+  await pressControl('Show 21–22');
 
   expect(screen.getByText('Attic')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ import SketchField from './SketchField';
 import { TotalField } from './Totals';
 
 /** In dp at the default text size. Controls wrap below this width and grow to fill their line. */
-const MIN_CONTROL_WIDTHS = { short: 140, regular: 292 };
+const MIN_CONTROL_WIDTHS = { short: 140, regular: 360 };
 
 /** Returns null for a cursor outside `fields`, so that a memoized component does not re-render. */
 export function findCursorIn(fields: Field[], cursor: Cursor | null): Cursor | null {

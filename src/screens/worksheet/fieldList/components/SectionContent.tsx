@@ -41,12 +41,16 @@ export default function SectionContent({ section, state }: Props): ReactElement 
 
 type SectionProps = Pick<Props, 'section'>;
 
+function isPromptLast(section: ListSection): boolean {
+  return section.totalBlocks.length > 0 || getSectionTables(section).length > 0;
+}
+
 const SectionStart = memo(function Start({ section }: SectionProps): ReactElement {
   const { template } = useFieldListContext();
   return (
     <>
       {section === getListSections(template)[0] && <PrefillCard />}
-      {getSectionTables(section).length === 0 && <Prompt section={section} />}
+      {!isPromptLast(section) && <Prompt section={section} />}
       {section.totalBlocks.map(block => (
         <TotalsCard key={block.id} block={block} />
       ))}
@@ -62,7 +66,7 @@ const SectionEnd = memo(function End({ section }: SectionProps): ReactElement {
   return (
     <>
       <FieldWarnings fields={section.totalBlocks.flatMap(block => block.fields)} />
-      {getSectionTables(section).length > 0 && <Prompt section={section} />}
+      {isPromptLast(section) && <Prompt section={section} />}
       {nextSection && (
         <Button
           label={`Go to ${nextSection.title}`}

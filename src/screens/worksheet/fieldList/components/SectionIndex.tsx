@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
-import { AppText, Badge, Sheet, Touchable } from '../../../../components/ui';
+import { AppText, Badge, IconButton, Sheet, Touchable } from '../../../../components/ui';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectWorksheetEntry } from '../../../../redux/periodContent/selectors';
@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import { FieldListContext, useFieldListContext } from '../FieldListContext';
 import { getListSections, getSectionProgress, type ListSection } from '../sections';
+import ChipRow from './ChipRow';
 
 /** In dp at the default text size. */
 export const RAIL_WIDTH = 184;
@@ -58,11 +59,11 @@ function SectionRow({ section, isSelected, isInRail, onSelect }: SectionRowProps
   );
 }
 
-interface RailProps {
+interface Props {
   selectedId: string;
 }
 
-export const SectionRail = memo(function Rail({ selectedId }: RailProps): ReactElement {
+export const SectionRail = memo(function Rail({ selectedId }: Props): ReactElement {
   const styles = useStyles();
   const { template, showSection } = useFieldListContext();
   const width = RAIL_WIDTH * useLayout().fontScale - spacing.lg;
@@ -89,11 +90,36 @@ export const SectionRail = memo(function Rail({ selectedId }: RailProps): ReactE
   );
 });
 
-interface SheetProps extends RailProps {
+export function SectionChips({ selectedId }: Props): ReactElement {
+  const styles = useStyles();
+  const { template, showSection } = useFieldListContext();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View style={styles.chips}>
+      <IconButton
+        icon="list"
+        label="All sections"
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.allSections}
+      />
+      <ChipRow
+        label="Sections"
+        chips={getListSections(template)}
+        selectedId={selectedId}
+        onSelect={showSection}
+      />
+      {isSheetOpen && (
+        <AllSectionsSheet selectedId={selectedId} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+interface SheetProps extends Props {
   onClose: () => void;
 }
 
-export function AllSectionsSheet({ selectedId, onClose }: SheetProps): ReactElement {
+function AllSectionsSheet({ selectedId, onClose }: SheetProps): ReactElement {
   const context = useFieldListContext();
 
   function selectSection(sectionId: string): void {
@@ -122,6 +148,15 @@ export function AllSectionsSheet({ selectedId, onClose }: SheetProps): ReactElem
 
 const useStyles = createThemedStyles(theme => ({
   rail: { ...getCardStyle(theme), marginLeft: spacing.lg, overflow: 'hidden' },
+  chips: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  allSections: { borderRadius: radius.pill },
   railContent: { padding: spacing.xs },
   row: {
     justifyContent: 'center',

@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, Chip } from '../../../../components/ui';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card } from '../../../../components/ui';
 import { getUsedRowCount } from '../../../../domain/fields/tableRows';
 import type { TemplateTable } from '../../../../domain/template';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -8,6 +8,7 @@ import { spacing } from '../../../../theme/metrics';
 import { useFieldListContext, useFieldSelector } from '../FieldListContext';
 import { getTableColumns, type TableColumn } from '../tableColumns';
 import { getPageIndex, ROWS_PER_PAGE, type ListState } from '../useListState';
+import ChipRow from './ChipRow';
 import { ColumnHeadings, getRowInsetWidth } from './RowLine';
 import { RAIL_WIDTH, useHasSectionRail } from './SectionIndex';
 import TableRow from './TableRow';
@@ -55,18 +56,7 @@ export default function Table({ table, state }: Props): ReactElement {
 
   return (
     <>
-      {pageCount > 1 && (
-        <View role="toolbar" aria-label="Rows" style={styles.pageChips}>
-          {Array.from({ length: pageCount }, (_, index) => (
-            <Chip
-              key={index}
-              label={formatPageLabel(index, rowCount)}
-              isSelected={index === pageIndex}
-              onPress={() => showPage(index)}
-            />
-          ))}
-        </View>
-      )}
+      {pageCount > 1 && <PageChips pageIndex={pageIndex} rowCount={rowCount} />}
       <Card style={styles.card}>
         {columns && <ColumnHeadings tableId={table.id} columns={columns} />}
         {getPageRowNumbers(pageIndex, rowCount).map((rowNumber, index) => (
@@ -92,7 +82,20 @@ export default function Table({ table, state }: Props): ReactElement {
   );
 }
 
+interface PageChipsProps {
+  pageIndex: number;
+  rowCount: number;
+}
+
+const PageChips = memo(function Chips({ pageIndex, rowCount }: PageChipsProps): ReactElement {
+  const { showPage } = useFieldListContext();
+  const chips = Array.from({ length: getPageIndex(rowCount) + 1 }, (_, index) => ({
+    id: index,
+    title: formatPageLabel(index, rowCount),
+  }));
+  return <ChipRow label="Rows" chips={chips} selectedId={pageIndex} onSelect={showPage} />;
+});
+
 const styles = StyleSheet.create({
-  pageChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   card: { gap: 0, paddingVertical: spacing.xs },
 });

@@ -17,6 +17,7 @@ import { useFieldSelector } from '../FieldListContext';
 import type { FieldBlock } from '../sections';
 
 const BLANK_TEXT = '–';
+const MAX_TILE_COLUMN_COUNT = 3;
 
 interface Total {
   label: string;
@@ -124,11 +125,16 @@ function TotalTile({ total, fieldId = '', tileCount }: TileProps): ReactElement 
   const styles = useStyles();
   const { label, text, warning, accessibleName } = total;
   const { fontScale, isTablet } = useLayout();
-  const maxColumnCount = fontScale > MAX_BAR_FONT_SCALE && !isTablet ? 1 : 3;
-  const width = `${Math.floor(100 / Math.min(tileCount, maxColumnCount))}%` as const;
+  const isFullWidth = fontScale > MAX_BAR_FONT_SCALE && !isTablet;
+  const width = `${Math.floor(100 / Math.min(tileCount, MAX_TILE_COLUMN_COUNT))}%` as const;
   return (
-    <View accessible role="group" aria-label={accessibleName} style={[styles.tile, { width }]}>
-      <AppText variant="caption" color="textSecondary">
+    <View
+      accessible
+      role="group"
+      aria-label={accessibleName}
+      style={[styles.tile, isFullWidth ? styles.fullWidthTile : { width }]}
+    >
+      <AppText variant="caption" color="textSecondary" style={styles.shrinkable}>
         {label}
       </AppText>
       <View style={styles.value}>
@@ -182,6 +188,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   tile: { justifyContent: 'space-between', paddingRight: spacing.xs },
+  fullWidthTile: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   triageMark: {
