@@ -9,12 +9,15 @@ const SETTLE_MS = 600;
 
 const SAMPLE_INCIDENT = /^Dock Street/;
 
+/** `tab` selects a tab that has the same name as a button. */
+type ControlName = string | RegExp | { tab: string };
+
 /**
  * Each sweep starts on the sample incident list and double-taps its controls in order. A step is
  * the accessible name of a button, tab, check box or input. Add a sweep for each new screen.
  */
 // prettier-ignore
-const SWEEPS: Record<string, (string | RegExp)[]> = {
+const SWEEPS: Record<string, ControlName[]> = {
   'New incident': ['New incident', '4 h', 'Close', 'Keep editing', 'Save', 'Close', 'Discard'],
   'Library and About': [
     'Blank library', 'Checklists', /^Safety Officer,/, 'Back', 'Back',
@@ -29,7 +32,7 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
   Checklist: [
     SAMPLE_INCIDENT, 'Checklists', /^Incident Commander,/, /^Get a briefing/, 'Cancel',
     /^Get a briefing/, 'Uncheck', /^Get a briefing/, 'Add note', 'Done', 'Log again',
-    'Log', /^Name and home agency/, 'Home agency', 'Done', 'Share', 'Close', 'Back',
+    { tab: 'Log' }, /^Name and home agency/, 'Home agency', 'Done', 'Share', 'Close', 'Back',
   ],
   'Field list': [
     SAMPLE_INCIDENT, /, CW-F,/, 'Field list', 'Address', 'Now', 'Done',
@@ -44,7 +47,10 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
     SAMPLE_INCIDENT, /^Board,/, 'Add units', 'Second alarm', /^Add \d+ units?$/,
     /^Engine 12\b/, 'Ventilation', 'Rehab', 'Benchmarks', /^Under control/, 'Start PAR',
   ],
-  Mayday: [SAMPLE_INCIDENT, 'Log', 'Close', 'Mayday', 'Back'],
+  Mayday: [
+    SAMPLE_INCIDENT, 'Log', 'Close', 'Mayday',
+    'Ladder 7', /^RIC deployed/, 'Another', 'More actions', /^Declared by mistake/, 'Strike out', 'Back',
+  ],
   'Start now': [/^Hazmat/, 'Back'],
   'Roll call': [
     SAMPLE_INCIDENT, /, PAR,/, 'Roll call', 'Start PAR', 'Interval', /^Engine 4\b/,
@@ -52,7 +58,10 @@ const SWEEPS: Record<string, (string | RegExp)[]> = {
   ],
 };
 
-function getControl(page: Page, name: string | RegExp) {
+function getControl(page: Page, name: ControlName) {
+  if (typeof name === 'object' && 'tab' in name) {
+    return page.getByRole('tab', { name: name.tab, exact: true });
+  }
   const roles = ['button', 'tab', 'checkbox', 'textbox'] as const;
   return roles
     .map(role => page.getByRole(role, { name, exact: true }))
@@ -71,7 +80,7 @@ async function createTapper(page: Page, control: Locator) {
   };
 }
 
-async function tapControls(page: Page, names: (string | RegExp)[]) {
+async function tapControls(page: Page, names: ControlName[]) {
   for (const name of names) {
     await getControl(page, name).tap();
     await page.clock.runFor(SETTLE_MS);

@@ -63,7 +63,7 @@ test('Stop PAR clock removes the countdown', async ({ page }) => {
   await getButton(page, 'Stop PAR clock').click();
 
   await expect(getButton(page, /^Clock stopped/)).toBeVisible();
-  await expect(page.getByText(/PAR due/)).toHaveCount(0);
+  await expect(getVisibleText(page, /PAR due/)).toHaveCount(0);
 });
 
 test('an overdue PAR vibrates on the incident list after a restart', async ({ page }) => {

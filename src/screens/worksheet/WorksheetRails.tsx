@@ -25,7 +25,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
 
   return (
     <>
-      {/* Above a phone's keyboard there is one row, and the editing bar names the period. */}
+      {/* Above a phone's keyboard there is room for one row. */}
       {isLandscapePhone && isEditing ? (
         <View style={[styles.floatingRow, styles.leftRow]}>
           <FloatingStatus incidentId={incidentId} filter={isRedAlert} />
@@ -59,6 +59,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
   );
 }
 
+/** While a field is edited, the editing bar names the period. */
 function PeriodRail(props: WorksheetControlProps): ReactElement {
   const { periodId, isEditing, copyAction, onBack, onEditPeriod } = props;
   const styles = useStyles();
@@ -70,11 +71,13 @@ function PeriodRail(props: WorksheetControlProps): ReactElement {
         <IconButton variant="secondary" icon="calendar" label="Edit in OP" onPress={onEditPeriod} />
       )}
       {!isEditing && copyAction && <IconButton {...copyAction} variant="secondary" icon="copy" />}
-      <View style={styles.periodLabel}>
-        <AppText variant="badge" color="onFill" allowFontScaling={false}>
-          {`OP ${periodIndex}`}
-        </AppText>
-      </View>
+      {!isEditing && (
+        <View style={styles.periodLabel}>
+          <AppText variant="badge" color="onFill" allowFontScaling={false}>
+            {`OP ${periodIndex}`}
+          </AppText>
+        </View>
+      )}
     </ButtonRail>
   );
 }

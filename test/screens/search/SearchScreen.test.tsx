@@ -6,10 +6,14 @@ import { NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
-async function renderWithValues(values) {
+/** The app loads only recently edited incidents at start-up. */
+const UNLOADED_INCIDENT_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+async function renderWithValues(values, ageMs = 0) {
   const { services, store, periodId } = await createIncidentFixture();
   store.dispatch(setFieldValues(periodId, 'CW-F', values));
   await store.dispatch(flushChanges());
+  jest.setSystemTime(Date.now() + ageMs);
   return renderApp(services);
 }
 
@@ -61,7 +65,10 @@ it('collapses a long group so that the next one is rendered', async () => {
 });
 
 it('reports a failed read instead of "No matches"', async () => {
-  const { repository } = await renderWithValues({ 'sizeUp.address': 'Zeppelin hangar' });
+  const { repository } = await renderWithValues(
+    { 'sizeUp.address': 'Zeppelin hangar' },
+    UNLOADED_INCIDENT_AGE_MS,
+  );
   repository.failReads();
 
   await searchText('zeppelin');
@@ -71,7 +78,10 @@ it('reports a failed read instead of "No matches"', async () => {
 });
 
 it('finds the value when a failed read is retried', async () => {
-  const { repository } = await renderWithValues({ 'sizeUp.address': 'Zeppelin hangar' });
+  const { repository } = await renderWithValues(
+    { 'sizeUp.address': 'Zeppelin hangar' },
+    UNLOADED_INCIDENT_AGE_MS,
+  );
   repository.failReads();
   await searchText('zeppelin');
 

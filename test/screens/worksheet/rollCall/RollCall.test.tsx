@@ -1,3 +1,5 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { OverlayHost } from '../../../../src/components/ui';
 import { openPeriod } from '../../../../src/redux/records/loadThunks';
@@ -25,10 +27,18 @@ const SHORT_ROUND = {
   'rounds.1.completedAt': '13:52',
 };
 
+const Stack = createNativeStackNavigator();
+
 function renderFixture(fixture) {
   renderWithStore(
     <OverlayHost>
-      <RollCall periodId={fixture.periodId} />
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Worksheet">
+            {() => <RollCall periodId={fixture.periodId} />}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
       <FoundMemberDialog periodId={fixture.periodId} />
     </OverlayHost>,
     fixture,
@@ -41,6 +51,12 @@ async function renderRollCall(values) {
   renderFixture(fixture);
   return fixture;
 }
+
+it('keeps the screen on', async () => {
+  const { services } = await renderRollCall({});
+
+  expect(services.isScreenKeptOn()).toBe(true);
+});
 
 async function startRound() {
   await pressControl('Start PAR');
