@@ -3,12 +3,14 @@ import { expose } from 'comlink';
 import type { SqlValue } from '../../src/storage/sqlite/connection';
 
 const DATABASE_PATH = '/tailboard.db';
+const ARCHIVE_PATH = '/damaged.db';
 
 // SQLite warns at start that its other OPFS VFS, which the preview does not use, is unavailable.
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
 
 let pool: SAHPoolUtil;
 let database: Database | undefined;
+let archive: Database | undefined;
 
 /** Only one worker can open the pool's files. The lock is held until this worker ends. */
 function acquireLock(): Promise<void> {
@@ -21,6 +23,13 @@ function acquireLock(): Promise<void> {
   });
 }
 
+function openPoolDatabase(path: string): Database {
+  const poolDatabase = new pool.OpfsSAHPoolDb(path);
+  // This VFS has no shared memory, and supports WAL only under an exclusive lock.
+  poolDatabase.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return poolDatabase;
+}
+
 const sqliteWorker = {
   async initialize(): Promise<void> {
     await acquireLock();
@@ -29,24 +38,40 @@ const sqliteWorker = {
 
   openDatabase(): void {
     database?.close();
-    database = new pool.OpfsSAHPoolDb(DATABASE_PATH);
-    // This VFS has no shared memory, and supports WAL only under an exclusive lock.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    database = openPoolDatabase(DATABASE_PATH);
   },
 
+  /** The preview keeps only the latest damaged database. */
   async archiveDatabase(): Promise<void> {
     database?.close();
-    const directory = await navigator.storage.getDirectory();
-    const file = await directory.getFileHandle(`damaged-${Date.now()}.db`, { create: true });
-    const stream = await file.createWritable();
-    await stream.write(new Uint8Array(await pool.exportFile(DATABASE_PATH)));
-    await stream.close();
+    const bytes = await pool.exportFile(DATABASE_PATH);
     pool.getFileNames().forEach(fileName => pool.unlink(fileName));
+    await pool.importDb(ARCHIVE_PATH, bytes);
   },
 
-  executeSql(sql: string, params: SqlValue[]): unknown[] {
+  listArchives: (): string[] => pool.getFileNames().filter(name => name === ARCHIVE_PATH),
+  exportArchive: (): Promise<Uint8Array> => pool.exportFile(ARCHIVE_PATH),
+
+  openArchive(): void {
+    archive = openPoolDatabase(ARCHIVE_PATH);
+  },
+
+  closeArchive(): void {
+    archive?.close();
+  },
+
+  deleteArchive(): void {
+    pool.unlink(ARCHIVE_PATH);
+  },
+
+  executeSql(sql: string, params: SqlValue[], { isArchive = false } = {}): unknown[] {
     const bind = params.length > 0 ? params : undefined;
-    return database!.exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' });
+    return (isArchive ? archive : database)!.exec({
+      sql,
+      bind,
+      rowMode: 'object',
+      returnValue: 'resultRows',
+    });
   },
 };
 

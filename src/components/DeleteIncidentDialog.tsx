@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { IncidentSummary } from '../domain/incident';
 import { formatCount } from '../domain/plural';
+import { RETENTION_DAY_COUNT } from '../domain/retention';
 import { useAppDispatch } from '../redux/hooks';
 import { deleteIncident } from '../redux/incidents/thunks';
 import { ConfirmDialog } from './ui';
@@ -17,7 +18,7 @@ export default function DeleteIncidentDialog({ incident, onClose }: Props): Reac
   return (
     <ConfirmDialog
       title={`Delete ${incident.name}?`}
-      message={`Its ${periods} and all ${pronoun} worksheets, sketches and checklists will be deleted. This cannot be undone.`}
+      message={`Its ${periods} and all ${pronoun} worksheets, sketches and checklists will be deleted. You can restore it from Recently deleted for ${RETENTION_DAY_COUNT} days.`}
       confirmLabel="Delete"
       failureMessage="Could not delete the incident. Try again."
       onConfirm={() => dispatch(deleteIncident(incident.id))}

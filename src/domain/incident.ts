@@ -73,3 +73,13 @@ export interface IncidentSummary extends Incident {
   currentPeriod: OperationalPeriod;
   latestPeriod: OperationalPeriod;
 }
+
+/** An incident or a period in Recently deleted. */
+export interface DeletedItem {
+  /** The id of the period, or else of the incident. */
+  id: string;
+  /** Without its deleted periods. */
+  incident: Incident;
+  period?: OperationalPeriod;
+  deletedAt: Timestamp;
+}

@@ -1,7 +1,20 @@
 import { DEFAULT_DEPARTMENT, type Department } from './department';
+import type { Retention } from './retention';
 import type { Timestamp } from './timestamp';
 
 export type WorksheetMode = 'form' | 'fieldList';
+
+export interface SalvageResult {
+  incidentCount: number;
+  /** What could not be read, such as "Dock Street Fire · OP 2 · Fire/Structural". */
+  gaps: string[];
+}
+
+export interface RecoveryReport extends SalvageResult {
+  /** The set-aside database that was copied. */
+  archiveName: string;
+  isDismissed: boolean;
+}
 
 export interface Settings {
   /** The mode last used. */
@@ -12,6 +25,8 @@ export interface Settings {
   drafts: Record<string, unknown>;
   department: Department;
   lastBackupAt: Timestamp | null;
+  retention: Retention;
+  recoveryReport: RecoveryReport | null;
   /** The `getTombstoneIds` of every period that was deleted here. They outlast its purge. */
   tombstoneIds: readonly string[];
   /** The overdue PARs and turn-backs that no longer vibrate, oldest first. */
@@ -24,6 +39,8 @@ export const DEFAULT_SETTINGS: Settings = {
   drafts: {},
   department: DEFAULT_DEPARTMENT,
   lastBackupAt: null,
+  retention: { checkedAtMs: 0, postponements: {} },
+  recoveryReport: null,
   tombstoneIds: [],
   acknowledgedAlarmIds: [],
 };

@@ -22,6 +22,8 @@ export interface IncidentPackage {
   /** The size of the whole package. Present only when the sender left periods or forms out. */
   fullCounts?: { periodCount: number; formCount: number };
   omitsEmptyPages?: boolean;
+  /** What is missing because of damage, such as "the sketches of OP 2". */
+  unreadableParts?: string[];
   /** The events of `periods` and `forms`, oldest first. They print only with `hasTimeline`. */
   events?: readonly TimelineEvent[];
   hasTimeline?: boolean;
@@ -64,6 +66,12 @@ export function filterPackage(
   const isPartial = periods.length < fullCounts.periodCount || forms.length < fullCounts.formCount;
   const events = filterEvents(fullPackage.events ?? [], selection, fullPackage.forms);
   return isPartial ? { ...fullPackage, periods, forms, events, fullCounts } : fullPackage;
+}
+
+export function describeUnreadableParts({ unreadableParts = [] }: IncidentPackage): string | null {
+  return unreadableParts.length > 0
+    ? `Damaged, and so not included: ${unreadableParts.join(', ')}.`
+    : null;
 }
 
 /** Returns "2 worksheets, 1 checklist", or "3 of 10 forms" when forms were left out. */

@@ -3,6 +3,7 @@ import { showToast } from '../components/ui';
 import { startAutosave } from '../redux/autosave';
 import { selectIsDatabaseDamaged } from '../redux/database/selectors';
 import { useAppSelector, useAppStore } from '../redux/hooks';
+import { startMaintenance } from '../redux/maintenance';
 import { useServices } from '../services/ServicesContext';
 import { useHasSaveFailed } from './useSaveStatus';
 
@@ -18,6 +19,7 @@ export function useAutosave(): void {
   const isFailing = useHasSaveFailed() && !isDamaged;
 
   useEffect(() => startAutosave(store, systemEvents), [store, systemEvents]);
+  useEffect(() => startMaintenance(store, systemEvents), [store, systemEvents]);
 
   useEffect(() => {
     if (isFailing) {

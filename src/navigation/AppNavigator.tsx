@@ -20,6 +20,7 @@ import BlankPreviewScreen from '../screens/library/BlankPreviewScreen';
 import LibraryScreen from '../screens/library/LibraryScreen';
 import MaydayScreen from '../screens/mayday/MaydayScreen';
 import OpenFileScreen from '../screens/openFile/OpenFileScreen';
+import RecentlyDeletedScreen from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import SketchScreen from '../screens/sketch/SketchScreen';
 import WorksheetScreen from '../screens/worksheet/WorksheetScreen';
@@ -61,6 +62,7 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Department" component={DepartmentScreen} />
         <Stack.Screen name="OpenFile" component={OpenFileScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
         <Stack.Group

@@ -45,6 +45,7 @@ export type RouteParams = {
   Department: undefined;
   /** `fileId` is a key of `takePendingFile`. */
   OpenFile: { fileId: string };
+  RecentlyDeleted: undefined;
   About: undefined;
 };
 

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 import type { Size } from '../domain/geometry';
 import type { Repository } from '../storage/repository';
+import type { SqliteDriver } from '../storage/sqlite/connection';
 
 export type Unsubscribe = () => void;
 
@@ -10,6 +11,15 @@ export interface DatabaseService {
   openRepository(): Promise<Repository>;
   /** Renames the database files, so that the next `openRepository` creates an empty database. */
   archiveDatabase(): Promise<void>;
+  /** Resolves with the names of the set-aside databases, oldest first. */
+  listArchives(): Promise<string[]>;
+  /** Keeps the set-aside database open while `readDatabase` runs. */
+  readArchive<Result>(
+    archiveName: string,
+    readDatabase: (driver: SqliteDriver) => Promise<Result>,
+  ): Promise<Result>;
+  copyArchiveToCache(archiveName: string, cachePath: string): Promise<void>;
+  deleteArchives(): Promise<void>;
 }
 
 export type FileEncoding = 'base64' | 'utf8';
@@ -33,7 +43,12 @@ export const INCIDENT_FILE_MIME_TYPE = 'application/vnd.tailboard+json';
 
 export interface SharedFile {
   cachePath: string;
-  mimeType: 'application/pdf' | 'text/plain' | 'text/csv' | typeof INCIDENT_FILE_MIME_TYPE;
+  mimeType:
+    | 'application/pdf'
+    | 'text/plain'
+    | 'text/csv'
+    | 'application/vnd.sqlite3'
+    | typeof INCIDENT_FILE_MIME_TYPE;
 }
 
 /** A file from outside the app. Its name and type are not reliable, so neither is exposed. */

@@ -5,6 +5,14 @@ export class DamagedDatabaseError extends Error {
   }
 }
 
+/** The file exists but holds no database, as after its truncation to 0 bytes. */
+export class EmptiedDatabaseError extends DamagedDatabaseError {
+  constructor() {
+    super('a database that was in use has no tables');
+    this.name = 'EmptiedDatabaseError';
+  }
+}
+
 export class NewerDatabaseError extends Error {
   constructor(databaseVersion: number, supportedVersion: number) {
     super(`Database version ${databaseVersion} exceeds the supported version ${supportedVersion}`);

@@ -1,4 +1,4 @@
-import type { Incident, IncidentStatus } from '../domain/incident';
+import type { DeletedItem, Incident, IncidentStatus } from '../domain/incident';
 import type { IncidentSnapshot } from '../domain/incidentFile/incidentFile';
 import type { IncidentRecord } from '../domain/records/record';
 import type { Settings } from '../domain/settings';
@@ -8,18 +8,21 @@ import type { Settings } from '../domain/settings';
  * has no further effect.
  */
 export interface Repository {
-  /** In no particular order. Reads no record. */
+  /** In no particular order, and without deleted incidents and periods. Reads no record. */
   listIncidents(): Promise<Incident[]>;
-  /** Adds or replaces the incident, each of its periods, and each of `records`. */
-  saveIncident(incident: Incident, records?: readonly IncidentRecord[]): Promise<void>;
-  /** Deletes everything beneath the incident. An unknown id is not an error. */
-  deleteIncident(incidentId: string): Promise<void>;
-  /** Deletes the period with its records, and saves `incident` and `records` as they are after it. */
-  deletePeriod(
-    periodId: string,
+  /** Adds, replaces or restores the incident, each of its periods, and each of `records`. */
+  saveIncident(
     incident: Incident,
-    records: readonly IncidentRecord[],
+    records?: readonly IncidentRecord[],
+    deletedKeys?: readonly RecordKey[],
   ): Promise<void>;
+
+  listDeletedItems(): Promise<DeletedItem[]>;
+  /** Saves `item.incident` and `records`, and moves the item to Recently deleted. */
+  markDeleted(item: DeletedItem, records?: readonly IncidentRecord[]): Promise<void>;
+  /** Erases the items, with everything beneath them, from every database file. */
+  purgeDeletedItems(itemIds: readonly string[]): Promise<void>;
+
   /**
    * Like `saveIncident` for each snapshot and then `saveSettings`. `onProgress` is awaited inside
    * the transaction, which rolls back if it rejects.
@@ -30,10 +33,10 @@ export interface Repository {
     onProgress: (writtenRecordCount: number) => Promise<void>,
   ): Promise<void>;
 
-  /** Every record of the incident, except strokes. */
-  readRecords(incidentId: string): Promise<IncidentRecord[]>;
+  /** Every record of the periods, except strokes. */
+  readRecords(periodIds: readonly string[]): Promise<IncidentRecord[]>;
   /** Like `readRecords`, but each record's `revisions` is empty, which is faster. */
-  readValues(incidentIds: readonly string[]): Promise<IncidentRecord[]>;
+  readValues(periodIds: readonly string[]): Promise<IncidentRecord[]>;
   readStrokes(periodId: string): Promise<IncidentRecord[]>;
   /** Adds or replaces `records`. `statuses` is keyed by incident id. */
   saveRecords(
@@ -41,6 +44,8 @@ export interface Repository {
     statuses: Readonly<Record<string, IncidentStatus>>,
   ): Promise<void>;
 
+  /** Moves the WAL into the database file, so that neither damage nor erased text stays in it. */
+  checkpoint(): Promise<void>;
   getSettings(): Promise<Partial<Settings>>;
   saveSettings(settings: Partial<Settings>): Promise<void>;
   /** `listener` runs once a call has found the database corrupt. Writes reject from then on. */

@@ -1,6 +1,10 @@
-import type { Incident } from '../../src/domain/incident';
+import type { DeletedItem, Incident } from '../../src/domain/incident';
 import { parseCollection, STROKES } from '../../src/domain/records/collections';
-import { formatRecordKey, type IncidentRecord } from '../../src/domain/records/record';
+import {
+  formatRecordKey,
+  type IncidentRecord,
+  type RecordKey,
+} from '../../src/domain/records/record';
 import type { Settings } from '../../src/domain/settings';
 import { DamagedDatabaseError } from '../../src/storage/errors';
 import type { Repository } from '../../src/storage/repository';
@@ -32,6 +36,7 @@ function isStroke(record: IncidentRecord): boolean {
 export function createMemoryRepository(): MemoryRepository {
   const incidents = new Map<string, Incident>();
   const records = new Map<string, IncidentRecord>();
+  const deletedItems = new Map<string, DeletedItem>();
   const damageListeners: (() => void)[] = [];
   const diskFullError = new Error('database or disk is full');
   const enqueueCall = createTaskQueue();
@@ -60,61 +65,72 @@ export function createMemoryRepository(): MemoryRepository {
     });
   }
 
-  function selectRecords(incidentIds: readonly string[]): IncidentRecord[] {
-    const periodIds = incidentIds
-      .flatMap(id => incidents.get(id)?.periods ?? [])
-      .map(({ id }) => id);
+  function selectRecords(periodIds: readonly string[]): IncidentRecord[] {
     return [...records.values()].filter(record => periodIds.includes(record.periodId));
   }
 
-  function selectPeriodRecords(periodId: string): IncidentRecord[] {
-    return [...records.values()].filter(record => record.periodId === periodId);
+  function putIncident(incident: Incident): void {
+    incidents.set(incident.id, incident);
+    [incident, ...incident.periods].forEach(({ id }) => deletedItems.delete(id));
   }
 
   function putRecords(newRecords: readonly IncidentRecord[]): void {
     newRecords.forEach(record => records.set(formatRecordKey(record), record));
   }
 
-  function deleteRecords(oldRecords: readonly IncidentRecord[]): void {
+  function deleteRecords(oldRecords: readonly RecordKey[]): void {
     oldRecords.forEach(record => records.delete(formatRecordKey(record)));
   }
 
   return {
-    listIncidents: () => runRead(() => [...incidents.values()]),
-    saveIncident: (incident, newRecords = []) =>
+    listIncidents: () =>
+      runRead(() => [...incidents.values()].filter(({ id }) => !deletedItems.has(id))),
+    saveIncident: (incident, newRecords = [], deletedKeys = []) =>
       runWrite(() => {
-        incidents.set(incident.id, incident);
+        putIncident(incident);
         putRecords(newRecords);
+        deleteRecords(deletedKeys);
       }),
-    deleteIncident: incidentId =>
+
+    listDeletedItems: () => runRead(() => [...deletedItems.values()]),
+    markDeleted: (item, newRecords = []) =>
       runWrite(() => {
-        deleteRecords(selectRecords([incidentId]));
-        incidents.delete(incidentId);
-      }),
-    deletePeriod: (periodId, incident, newRecords) =>
-      runWrite(() => {
-        deleteRecords(selectPeriodRecords(periodId));
-        incidents.set(incident.id, incident);
+        putIncident(item.incident);
         putRecords(newRecords);
+        deletedItems.set(item.id, item);
       }),
+    purgeDeletedItems: itemIds =>
+      runWrite(() => {
+        for (const { id, incident, period } of deletedItems.values()) {
+          if (itemIds.includes(id) || itemIds.includes(incident.id)) {
+            deleteRecords(
+              selectRecords((period ? [period] : incident.periods).map(item => item.id)),
+            );
+            incidents.delete(id);
+            deletedItems.delete(id);
+          }
+        }
+      }),
+    checkpoint: async () => {},
+
     importIncidents: async (snapshots, patch, onProgress) => {
       await onProgress(snapshots.flatMap(snapshot => snapshot.records).length);
       await runWrite(() => {
-        snapshots.forEach(({ incident }) => incidents.set(incident.id, incident));
+        snapshots.forEach(({ incident }) => putIncident(incident));
         snapshots.forEach(snapshot => putRecords(snapshot.records));
         settings = { ...settings, ...patch };
       });
     },
 
-    readRecords: incidentId =>
-      runRead(() => selectRecords([incidentId]).filter(record => !isStroke(record))),
-    readValues: incidentIds =>
+    readRecords: periodIds =>
+      runRead(() => selectRecords(periodIds).filter(record => !isStroke(record))),
+    readValues: periodIds =>
       runRead(() =>
-        selectRecords(incidentIds).flatMap(record =>
+        selectRecords(periodIds).flatMap(record =>
           isStroke(record) ? [] : { ...record, revisions: [] },
         ),
       ),
-    readStrokes: periodId => runRead(() => selectPeriodRecords(periodId).filter(isStroke)),
+    readStrokes: periodId => runRead(() => selectRecords([periodId]).filter(isStroke)),
     saveRecords: (newRecords, statuses) =>
       runWrite(() => {
         if (faults.isFailingRecord && newRecords.some(faults.isFailingRecord)) {

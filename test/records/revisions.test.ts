@@ -60,7 +60,7 @@ it.each(['Marisol Quintero', '867530911'])('keeps no trace of the erased text "%
   scene.typeValues('CW-F', { 'closeout.releasedTo': '' });
   await scene.dispatch(flushChanges());
 
-  expect(JSON.stringify(await scene.repository.readRecords('fire'))).not.toContain(text);
+  expect(JSON.stringify(await scene.repository.readRecords([scene.periodId]))).not.toContain(text);
 });
 
 it.each([

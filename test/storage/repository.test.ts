@@ -35,7 +35,7 @@ describe.each([
       reviseIncident(incident, { kind: 'fire' }, buildTimestamp('09:00')),
     );
 
-    expect(await repository.readRecords('fire')).toEqual([address]);
+    expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([address]);
   });
 
   it.each(['H₂S "≥" 10 %s %d\n🔥', "'); DROP TABLE records; --", '400\0 Elm', '\\u0041 \\', '0'])(
@@ -45,14 +45,14 @@ describe.each([
 
       await repository.saveRecords([record], {});
 
-      expect(await repository.readRecords('fire')).toEqual([record]);
+      expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([record]);
     },
   );
 
   it('keeps the later of two versions in one call', async () => {
     await repository.saveRecords([buildFieldRecord(address.id, '4'), address], {});
 
-    expect(await repository.readRecords('fire')).toEqual([address]);
+    expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([address]);
   });
 
   it('stores more records than one statement takes', async () => {
@@ -62,14 +62,14 @@ describe.each([
 
     await repository.saveRecords(records, {});
 
-    expect(await repository.readRecords('fire')).toHaveLength(2500);
+    expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toHaveLength(2500);
   });
 
   it('reads strokes apart from the other records', async () => {
     await repository.saveRecords([address, stroke], {});
 
     const results = [
-      await repository.readRecords('fire'),
+      await repository.readRecords(['fire-op1', 'fire-op2']),
       await repository.readStrokes('fire-op1'),
     ];
 
@@ -80,7 +80,7 @@ describe.each([
     await insertIncident(repository, 'flood');
     await repository.saveRecords([address, { ...address, periodId: 'flood-op1' }], {});
 
-    expect(await repository.readValues(['fire'])).toEqual([{ ...address, revisions: [] }]);
+    expect(await repository.readValues(['fire-op1'])).toEqual([{ ...address, revisions: [] }]);
   });
 
   it('stores a status whose time is earlier than the last one', async () => {
@@ -104,7 +104,7 @@ describe.each([
       [movedRecord],
     );
 
-    expect(await repository.readRecords('fire')).toEqual([movedRecord]);
+    expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([movedRecord]);
   });
 
   it('deletes one incident and no other', async () => {

@@ -105,6 +105,9 @@ export function createFakeServices(repository = createMemoryRepository()) {
       // A new object, because the app keeps its store for as long as the repository is the same.
       openRepository: jest.fn(async () => ({ ...repository })),
       archiveDatabase: jest.fn(async () => {}),
+      listArchives: jest.fn(async () => []),
+      copyArchiveToCache: jest.fn(async () => {}),
+      deleteArchives: jest.fn(async () => {}),
     },
     files: createFakeFiles(),
     incomingFiles: createFakeIncomingFiles(),

@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPackageFileName } from '../../export/fileNames';
 import { FULL_SELECTION } from '../../export/formSelection';
-import { describePackageForms, filterPackage } from '../../export/incidentPackage';
+import {
+  describePackageForms,
+  describeUnreadableParts,
+  filterPackage,
+} from '../../export/incidentPackage';
 import { exportPackage } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
@@ -71,6 +75,7 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
     );
   }
 
+  const unreadableText = describeUnreadableParts(incidentPackage);
   const hasPeriod = selectedPackage.periods.length > 0;
   return (
     <Sheet
@@ -86,6 +91,14 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
         />
       }
     >
+      {unreadableText && (
+        <Banner
+          tone="warning"
+          icon="alert"
+          title="Part of it is not readable"
+          message={unreadableText}
+        />
+      )}
       {incidentPackage.forms.length > 0 ? (
         <FormChooser
           periods={incidentPackage.periods}

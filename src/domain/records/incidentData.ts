@@ -29,10 +29,10 @@ export function createIncidentData(
 }
 
 function replaceById(records: RecordList, replacements: readonly IncidentRecord[]): RecordList {
-  const replacedIds = new Set(replacements.map(record => record.id));
+  const replacementsById = new Map(replacements.map(record => [record.id, record]));
   return records
-    .filter(record => !replacedIds.has(record.id))
-    .concat(replacements)
+    .filter(record => !replacementsById.has(record.id))
+    .concat([...replacementsById.values()])
     .sort(compareBySequence);
 }
 

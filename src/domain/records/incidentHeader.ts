@@ -132,6 +132,20 @@ export function removePeriod(incident: Incident, periodId: string, now: Timestam
   return { ...incident, periods, currentPeriodId: currentPeriod.id, updatedAt: now };
 }
 
+/** A period whose number has been taken meanwhile gets the next one. */
+export function reinsertPeriod(
+  incident: Incident,
+  period: OperationalPeriod,
+  now: Timestamp,
+): Incident {
+  const isTaken = incident.periods.some(({ index }) => index === period.index);
+  const index = isTaken ? incident.periods.at(-1)!.index + 1 : period.index;
+  const periods = [...incident.periods, { ...period, index }].sort(
+    (first, second) => first.index - second.index,
+  );
+  return { ...incident, periods, updatedAt: now };
+}
+
 export function summarizeIncident(incident: Incident): IncidentSummary {
   const { periods, currentPeriodId } = incident;
   const latestPeriod = periods.at(-1)!;

@@ -14,9 +14,13 @@ import { runStage, type ExportFile } from '../../export/exportFile';
 import { getExportPath, getIncidentPrefix } from '../../export/fileNames';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
 import { INCIDENT_FILE_MIME_TYPE } from '../../services/deviceServices';
-import { selectIncidentSummaries, selectIncidentWithStatus } from '../incidents/selectors';
+import {
+  selectIncidentSummaries,
+  selectIncidentWithStatus,
+  selectPeriods,
+} from '../incidents/selectors';
 import { flushChanges } from '../records/editThunks';
-import { loadIncidentData } from '../records/loadThunks';
+import { loadIncidentData, throwIfUnreadable } from '../records/loadThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from '../records/selectors';
 import { selectDepartment } from '../settings/selectors';
 import type { ExportThunk } from '../share/thunks';
@@ -26,7 +30,9 @@ import type { AppThunk } from '../store';
 function readCurrentRecords(incidentId: string): AppThunk<Promise<IncidentRecord[]>> {
   return async (dispatch, getState, { repository }) => {
     if (!selectIncidentData(getState(), incidentId)) {
-      const records = await repository.readRecords(incidentId);
+      const records = await repository.readRecords(
+        selectPeriods(getState(), incidentId).map(({ id }) => id),
+      );
       if (!records.some(record => record.revisions.at(-1)?.isOpen)) {
         return records;
       }
@@ -45,6 +51,7 @@ export function readSnapshot(incidentId: string): AppThunk<Promise<IncidentSnaps
       throw new Error(`Unknown incidentId "${incidentId}"`);
     }
     const state = getState();
+    incident.periods.forEach(({ id }) => throwIfUnreadable(state, id));
     for (const period of incident.periods.filter(({ id }) => !selectIsPeriodLoaded(state, id))) {
       recordLists.push(await repository.readStrokes(period.id));
     }

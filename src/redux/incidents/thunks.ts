@@ -5,6 +5,7 @@ import {
   getPeriodSketchesDirectory,
 } from '../../domain/cachePaths';
 import type {
+  DeletedItem,
   Incident,
   IncidentInput,
   IncidentValues,
@@ -12,6 +13,7 @@ import type {
   PeriodInput,
 } from '../../domain/incident';
 import { createEdit } from '../../domain/records/edit';
+import { getLatestPeriodId } from '../../domain/records/incidentData';
 import {
   appendPeriod,
   buildIncident,
@@ -20,9 +22,12 @@ import {
   revisePeriod,
 } from '../../domain/records/incidentHeader';
 import { removePeriodRecords } from '../../domain/records/periodRemoval';
+import { getDueAtMs, getParClock, stopParClock } from '../../domain/rollCall/parClock';
 import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
 import type { FileService } from '../../services/deviceServices';
-import { flushChanges } from '../records/editThunks';
+import { logError } from '../../services/errorLog';
+import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';
+import { flushChanges, saveEdit } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';
 import { deleteIncidentDrafts, recordPeriodDeletion } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
@@ -104,19 +109,43 @@ export function updateIncident(
   return changeIncident(incidentId, (incident, now) => reviseIncident(incident, patch, now));
 }
 
+/** Stops the PAR clock too, so that a reopened incident is not overdue at once. */
+export function closeIncident(incidentId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const data = await dispatch(loadIncidentData(incidentId));
+    await dispatch(updateIncident(incidentId, { closedAt: getCurrentTimestamp() }));
+    if (getDueAtMs(getParClock(data)) !== null) {
+      const periodId = getLatestPeriodId(data);
+      dispatch(saveEdit(periodId, edit => stopParClock(edit, periodId)));
+    }
+  };
+}
+
+function addDeletedItem(item: DeletedItem): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(deletedItemsChanged([item, ...selectDeletedItems(getState())]));
+  };
+}
+
+/** Moves the incident to Recently deleted. */
 export function deleteIncident(incidentId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { repository, files, writeQueue, runExclusively }) =>
+  return (dispatch, getState, { repository, files, runExclusively }) =>
     runExclusively(async () => {
       await dispatch(flushChanges());
+      const incident = selectIncidentWithStatus(getState(), incidentId);
+      if (!incident) {
+        return;
+      }
       await deleteCachePaths(files, [
         BACKUP_EXPORTS_DIRECTORY,
         getIncidentExportsDirectory(incidentId),
         getIncidentSketchesDirectory(incidentId),
       ]);
       dispatch(deleteIncidentDrafts(incidentId));
-      await repository.deleteIncident(incidentId);
-      writeQueue.discardChanges(selectPeriods(getState(), incidentId).map(period => period.id));
+      const item = { id: incidentId, incident, deletedAt: getCurrentTimestamp() };
+      await repository.markDeleted(item);
       dispatch(incidentDeleted(incidentId));
+      dispatch(addDeletedItem(item));
     });
 }
 
@@ -142,18 +171,21 @@ export function updatePeriod(periodId: string, input: PeriodInput): AppThunk<Pro
     );
 }
 
+/** Viewing a period must work while writes fail, so a failure only loses the choice at a restart. */
 export function switchPeriod(periodId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) =>
-    dispatch(
-      changeIncident(getPeriod(getState(), periodId).incidentId, incident => ({
-        ...incident,
-        currentPeriodId: periodId,
-      })),
-    );
+  return (dispatch, getState, { repository, runExclusively }) =>
+    runExclusively(async () => {
+      await dispatch(flushChanges());
+      const { incidentId } = getPeriod(getState(), periodId);
+      const incident = { ...getIncident(getState(), incidentId), currentPeriodId: periodId };
+      dispatch(incidentSaved({ incident }));
+      await repository.saveIncident(incident).catch(error => logError('switchPeriod', error));
+    });
 }
 
+/** Moves the period to Recently deleted. */
 export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { repository, files, writeQueue, runExclusively }) =>
+  return (dispatch, getState, { repository, files, runExclusively }) =>
     runExclusively(async () => {
       const incidentId = selectPeriod(getState(), periodId)?.incidentId;
       if (!incidentId) {
@@ -172,8 +204,14 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
       dispatch(recordPeriodDeletion(edit.data, periodId));
       removePeriodRecords(edit, periodId);
       const records = [...edit.changedRecords.values()];
-      await repository.deletePeriod(periodId, incident, records);
-      writeQueue.discardChanges([periodId]);
+      const item = {
+        id: periodId,
+        incident,
+        period: getPeriod(getState(), periodId),
+        deletedAt: edit.now,
+      };
+      await repository.markDeleted(item, records);
       dispatch(incidentSaved({ incident, records }));
+      dispatch(addDeletedItem(item));
     });
 }

@@ -13,9 +13,11 @@ export interface OpenEdit {
   recordKeys: Record<string, RecordKey>;
 }
 
-export const recordsLoaded = createAction<{ incidentId: string; data: IncidentData }>(
-  'records/recordsLoaded',
-);
+export const recordsLoaded = createAction<{
+  incidentId: string;
+  data: IncidentData;
+  unreadablePeriodIds: string[];
+}>('records/recordsLoaded');
 
 export const strokesLoaded = createAction<{
   incidentId: string;

@@ -7,25 +7,65 @@ import {
   type IncidentData,
 } from '../../domain/records/incidentData';
 import { getPeriodContent } from '../../domain/records/worksheetView';
+import type { IncidentRecord } from '../../domain/records/record';
+import { DamagedDatabaseError } from '../../storage/errors';
+import type { Repository } from '../../storage/repository';
+import { selectIsPeriodUnreadable } from '../database/selectors';
 import { selectIncident, selectPeriod, selectPeriods } from '../incidents/selectors';
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { recordsLoaded, strokesLoaded } from './actions';
 import { closeEdit, flushChanges } from './editThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from './selectors';
 
+/** Resolves with null for damage, which trying again cannot cure. Any other failure rejects. */
+export async function readUnlessDamaged<Result>(read: Promise<Result>): Promise<Result | null> {
+  try {
+    return await read;
+  } catch (error) {
+    if (error instanceof DamagedDatabaseError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export function throwIfUnreadable(state: RootState, periodId: string): void {
+  if (selectIsPeriodUnreadable(state, periodId)) {
+    throw new DamagedDatabaseError(`The records of periodId "${periodId}" cannot be read`);
+  }
+}
+
+/** Reads period by period, so that damage to one leaves the others readable. */
+async function readIntactRecords(
+  repository: Repository,
+  periodIds: string[],
+): Promise<{ records: IncidentRecord[]; unreadablePeriodIds: string[] }> {
+  const lists = await Promise.all(
+    periodIds.map(id => readUnlessDamaged(repository.readRecords([id]))),
+  );
+  return {
+    records: lists.flatMap(list => list ?? []),
+    unreadablePeriodIds: periodIds.filter((_id, index) => !lists[index]),
+  };
+}
+
+function selectPeriodIds(state: RootState, incidentId: string): string[] {
+  return selectPeriods(state, incidentId).map(period => period.id);
+}
+
 /** Loads every record of the incident except strokes, and resolves text that a kill left raw. */
 export function loadIncidentData(incidentId: string): AppThunk<Promise<IncidentData>> {
   return async (dispatch, getState, { repository }) => {
-    const records = selectIncidentData(getState(), incidentId)
-      ? []
-      : await repository.readRecords(incidentId);
+    const isLoaded = selectIncidentData(getState(), incidentId) !== undefined;
+    const periodIds = isLoaded ? [] : selectPeriodIds(getState(), incidentId);
+    const { records, unreadablePeriodIds } = await readIntactRecords(repository, periodIds);
     const incident = selectIncident(getState(), incidentId);
     if (!incident) {
       throw new Error(`Unknown incidentId "${incidentId}"`);
     }
     if (!selectIncidentData(getState(), incidentId)) {
       const data = createIncidentData(incident.periods, records);
-      dispatch(recordsLoaded({ incidentId, data }));
+      dispatch(recordsLoaded({ incidentId, data, unreadablePeriodIds }));
       const openRecords = getAllRecords(data).filter(record => record.revisions.at(-1)?.isOpen);
       for (const [editId, keys] of groupItems(openRecords, record => record.revisions.at(-1)!.id)) {
         dispatch(closeEdit(incidentId, editId, keys));
@@ -41,6 +81,7 @@ export function openPeriod(periodId: string): AppThunk<Promise<void>> {
     const incidentId = selectPeriod(getState(), periodId)?.incidentId;
     if (incidentId && !selectIsPeriodLoaded(getState(), periodId)) {
       await dispatch(loadIncidentData(incidentId));
+      throwIfUnreadable(getState(), periodId);
       const records = await repository.readStrokes(periodId);
       dispatch(strokesLoaded({ incidentId, periodId, records }));
     }
@@ -57,6 +98,7 @@ export function readPeriodContent(periodId: string): AppThunk<Promise<PeriodCont
     }
     const hasStrokes = selectIsPeriodLoaded(getState(), periodId);
     const data = await dispatch(loadIncidentData(period.incidentId));
+    throwIfUnreadable(getState(), periodId);
     return getPeriodContent(
       hasStrokes ? data : putRecords(data, await repository.readStrokes(periodId)),
       periodId,
@@ -68,8 +110,11 @@ export function readPeriodContent(periodId: string): AppThunk<Promise<PeriodCont
 export function readEnteredText(incidentIds: string[]): AppThunk<Promise<PeriodRecord[]>> {
   return async (dispatch, getState, { repository }) => {
     await dispatch(flushChanges());
-    const unloadedIds = incidentIds.filter(id => !selectIncidentData(getState(), id));
-    const records = unloadedIds.length > 0 ? await repository.readValues(unloadedIds) : [];
+    const unloadedPeriodIds = incidentIds
+      .filter(id => !selectIncidentData(getState(), id))
+      .flatMap(id => selectPeriodIds(getState(), id));
+    const records =
+      unloadedPeriodIds.length > 0 ? await repository.readValues(unloadedPeriodIds) : [];
     const recordsByPeriodId = groupItems(records, record => record.periodId);
     return incidentIds.flatMap(incidentId => {
       const periods = selectPeriods(getState(), incidentId);

@@ -17,7 +17,7 @@ export function updateSettings(patch: Partial<Settings>): AppThunk {
   return (dispatch, _getState, { repository }) => {
     dispatch(settingsChanged(patch));
     // A setting is not the user's work: after a failed write it lasts until the app closes.
-    repository.saveSettings(patch).catch(() => {});
+    repository.saveSettings(patch).catch(error => logError('saveSettings', error));
   };
 }
 

@@ -4,6 +4,7 @@
  */
 import { BLANK_EXPORTS_DIRECTORY } from '../../domain/cachePaths';
 import type { PeriodRecord } from '../../domain/periodContent';
+import { getPeriodContent } from '../../domain/records/worksheetView';
 import type { RunKey } from '../../domain/records/checklistRecords';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/template';
 import { isCommandEvent } from '../../domain/timeline/event';
@@ -35,13 +36,14 @@ import { layoutNewsRelease } from '../../export/pdf/layout/newsReleasePages';
 import { layoutTimeline } from '../../export/pdf/layout/timelinePages';
 import { buildTimelineCsv, type TimelineExport } from '../../export/timelineExport';
 import { getFormTemplate } from '../../templates/catalog';
+import { selectIsPeriodUnreadable } from '../database/selectors';
 import {
   selectIncident,
   selectPeriod,
   selectPeriodIncident,
   selectPeriods,
 } from '../incidents/selectors';
-import { readPeriodContent } from '../records/loadThunks';
+import { loadIncidentData, readPeriodContent, readUnlessDamaged } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 import { selectTimeline } from '../timeline/selectors';
 
@@ -147,10 +149,20 @@ export function readIncidentPackage(incidentId: string): AppThunk<Promise<Incide
       throw new Error(`Unknown incidentId "${incidentId}"`);
     }
     const records: PeriodRecord[] = [];
+    const unreadableParts: string[] = [];
     for (const period of selectPeriods(getState(), incidentId)) {
-      records.push({ period, content: await dispatch(readPeriodContent(period.id)) });
+      let content = await readUnlessDamaged(dispatch(readPeriodContent(period.id)));
+      if (!content) {
+        const isWholePeriod = selectIsPeriodUnreadable(getState(), period.id);
+        unreadableParts.push(
+          `${isWholePeriod ? 'the forms' : 'the sketches'} of OP ${period.index}`,
+        );
+        content = getPeriodContent(await dispatch(loadIncidentData(incidentId)), period.id);
+      }
+      records.push({ period, content });
     }
-    return createIncidentPackage(incident, records, selectTimeline(getState(), incidentId));
+    const events = selectTimeline(getState(), incidentId);
+    return { ...createIncidentPackage(incident, records, events), unreadableParts };
   };
 }
 

@@ -4,6 +4,7 @@ import { writeFieldValues } from '../../domain/records/worksheetEdits';
 import type { Stroke } from '../../domain/sketch/stroke';
 import type { WorksheetCode } from '../../domain/template';
 import type { FieldValues } from '../../domain/worksheet';
+import { logError } from '../../services/errorLog';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { selectDrawing } from '../periodContent/selectors';
 import { saveCacheRecord, saveEdit, saveKeystroke } from '../records/editThunks';
@@ -40,7 +41,15 @@ export function setStrokes(
   strokes: readonly Stroke[],
 ): AppThunk {
   const key = { periodId, templateCode, fieldId };
-  return saveEdit(periodId, edit => writeStrokes(edit, key, strokes), { isDebounced: true });
+  return (dispatch, getState, { files }) => {
+    const { pngCache } = selectDrawing(getState(), periodId, templateCode, fieldId);
+    dispatch(saveEdit(periodId, edit => writeStrokes(edit, key, strokes), { isDebounced: true }));
+    if (pngCache && !selectDrawing(getState(), periodId, templateCode, fieldId).pngCache) {
+      // The PNG can show strokes that were just erased. Its directory also holds its encoded form.
+      const directory = pngCache.slice(0, pngCache.lastIndexOf('/'));
+      files.deleteCachePath(directory).catch(error => logError('deleteSketchPng', error));
+    }
+  };
 }
 
 /** A capture is asynchronous, so its path is dropped if the strokes have changed meanwhile. */

@@ -7,9 +7,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncidentSummaries } from '../../redux/incidents/selectors';
 import { commonStyles } from '../../theme/commonStyles';
-import IncidentList from './components/IncidentList';
+import IncidentList, { RecentlyDeletedRow } from './components/IncidentList';
 import ListMenu from './components/ListMenu';
 import NewIncidentButton from './components/NewIncidentButton';
+import { RecoveryReportBanner } from './components/RecoveryReportSheet';
 import StartNow from './components/StartNow';
 
 export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>): ReactElement {
@@ -44,6 +45,7 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
         <ListMenu hasIncidents={hasIncidents} onOpenFile={pickFile} />
       </View>
       <StorageBanner />
+      <RecoveryReportBanner />
       {hasIncidents ? (
         <>
           <IncidentList onOpen={openIncident} />
@@ -59,6 +61,7 @@ export default function IncidentsScreen({ navigation }: ScreenProps<'Incidents'>
           >
             <Button label="New incident" icon="plus" onPress={openEditor} />
             <Button label="Browse blank forms" variant="plain" onPress={openLibrary} />
+            <RecentlyDeletedRow />
           </EmptyState>
         </>
       )}

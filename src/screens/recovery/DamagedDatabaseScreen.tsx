@@ -1,56 +1,65 @@
-import { useState, type ReactElement } from 'react';
-import { Button, ConfirmDialog, EmptyState, Screen } from '../../components/ui';
+import { useRef, type ReactElement } from 'react';
+import { Button, EmptyState, FieldMessage, Screen } from '../../components/ui';
+import type { IncidentRecord } from '../../domain/records/record';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
+import { recoverLatestArchive } from './openStore';
 
-const UNREADABLE_MESSAGE =
-  'The file that holds your incidents cannot be read. It has not been deleted. To keep working, ' +
-  'set it aside and start with an empty list.';
-
-const PARTLY_READABLE_MESSAGE =
-  'Part of the file that holds your incidents cannot be read, and new entries cannot be saved. ' +
-  'First go back and share a package of each incident that you need. Then start with an empty list.';
+const TEXTS = {
+  damaged: {
+    title: 'Saved records are damaged',
+    message:
+      'Tailboard can copy everything that is still readable into a new file, and list what is not. The damaged file is kept.',
+    actionLabel: 'Recover incidents',
+  },
+  emptied: {
+    title: 'Saved records were lost',
+    message:
+      'The file that held your incidents is empty. If you have a backup or an incident file, open it from the incident list.',
+    actionLabel: 'Continue',
+  },
+};
 
 interface Props {
+  cause?: keyof typeof TEXTS;
   onRestart: () => void;
-  /** Given when the damage showed after opening, so some incidents may still be readable. */
+  /** Given when the damage showed after opening, as is `getUnsavedRecords`. */
   onDismiss?: () => void;
+  getUnsavedRecords?: () => IncidentRecord[];
 }
 
-export default function DamagedDatabaseScreen({ onRestart, onDismiss }: Props): ReactElement {
+export default function DamagedDatabaseScreen(props: Props): ReactElement {
+  const { cause = 'damaged', onRestart, onDismiss, getUnsavedRecords } = props;
+  const { title, message, actionLabel } = TEXTS[cause];
   const { database } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function startEmptyDatabase(): Promise<void> {
-    await database.archiveDatabase();
+  const isArchivedRef = useRef(false);
+  const { runAction, isRunning, hasFailed } = useAsyncAction(async () => {
+    // A second attempt must not set the new database aside too.
+    if (!isArchivedRef.current) {
+      await database.archiveDatabase();
+      isArchivedRef.current = true;
+    }
+    await recoverLatestArchive(database, await database.openRepository(), getUnsavedRecords?.());
     onRestart();
-  }
+  });
 
   return (
     <Screen>
       <EmptyState
         icon="alert"
         tone="danger"
-        title="Saved records are damaged"
-        message={onDismiss ? PARTLY_READABLE_MESSAGE : UNREADABLE_MESSAGE}
+        title={title}
+        message={onDismiss ? `New entries cannot be saved. ${message}` : message}
       >
-        {onDismiss && <Button label="Go back and share" onPress={onDismiss} />}
+        {hasFailed && <FieldMessage message="That did not work. Free up space and try again." />}
+        <Button label={actionLabel} isBusy={isRunning} onPress={runAction} />
         <Button
-          label="Set aside and start empty"
-          variant={onDismiss ? 'plain' : 'primary'}
-          onPress={() => setIsConfirming(true)}
+          label={onDismiss ? 'Go back' : 'Try again'}
+          variant="plain"
+          isDisabled={isRunning}
+          onPress={onDismiss ?? onRestart}
         />
-        {!onDismiss && <Button label="Try again" variant="plain" onPress={onRestart} />}
       </EmptyState>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Start with an empty list?"
-          message="The damaged file stays on this device, but its incidents and any unsaved entries will no longer appear in Tailboard."
-          confirmLabel="Start empty"
-          failureMessage="Could not set the file aside. Try again."
-          onConfirm={startEmptyDatabase}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Screen } from '../../components/ui';
-import { DamagedDatabaseError, MigrationError, NewerDatabaseError } from '../../storage/errors';
+import {
+  DamagedDatabaseError,
+  EmptiedDatabaseError,
+  MigrationError,
+  NewerDatabaseError,
+} from '../../storage/errors';
 import DamagedDatabaseScreen from './DamagedDatabaseScreen';
 
 interface Props {
@@ -10,7 +15,12 @@ interface Props {
 
 export default function OpenFailureScreen({ error, onRestart }: Props): ReactElement {
   if (error instanceof DamagedDatabaseError) {
-    return <DamagedDatabaseScreen onRestart={onRestart} />;
+    return (
+      <DamagedDatabaseScreen
+        cause={error instanceof EmptiedDatabaseError ? 'emptied' : 'damaged'}
+        onRestart={onRestart}
+      />
+    );
   }
   return (
     <Screen>

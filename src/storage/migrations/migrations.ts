@@ -102,6 +102,7 @@ const VERSION_2 = `
     current_period_id TEXT NOT NULL,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
+    deleted_at TEXT,
     alerts TEXT NOT NULL,
     revisions TEXT NOT NULL
   ) STRICT;
@@ -115,6 +116,7 @@ const VERSION_2 = `
     completed_by TEXT,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
+    deleted_at TEXT,
     revisions TEXT NOT NULL
   ) STRICT;
 

@@ -19,7 +19,10 @@ const DROP_TABLES = `
   DROP TABLE version1_incidents;
 `;
 
-async function readContent(connection: SqliteConnection, periodId: string): Promise<PeriodContent> {
+export async function readContent(
+  connection: SqliteConnection,
+  periodId: string,
+): Promise<PeriodContent> {
   const readRows = <Row>(sql: string): Promise<Row[]> => connection.getAllAsync(sql, [periodId]);
 
   const cells = await readRows<Omit<Cell, 'value'> & { text: string | null }>(
@@ -48,33 +51,39 @@ async function readContent(connection: SqliteConnection, periodId: string): Prom
   };
 }
 
-async function readPeriods(
+export function readPeriodRows(
   connection: SqliteConnection,
+  tableName: string,
   incidentId: string,
-): Promise<Version1Period[]> {
-  const rows = await connection.getAllAsync<Omit<Version1Period, keyof PeriodContent>>(
+): Promise<Omit<Version1Period, keyof PeriodContent>[]> {
+  return connection.getAllAsync(
     `SELECT id, period_index AS "index", start_at AS start, end_at AS "end",
        completed_by AS completedBy, created_at AS createdAt, updated_at AS updatedAt
-     FROM version1_periods WHERE incident_id = ? ORDER BY period_index`,
+     FROM ${tableName} WHERE incident_id = ? ORDER BY period_index`,
     [incidentId],
   );
-  const periods: Version1Period[] = [];
-  for (const row of rows) {
-    periods.push({ ...row, ...(await readContent(connection, row.id)) });
-  }
-  return periods;
+}
+
+/** `sourceSql` is the table's name, optionally with a WHERE clause. */
+export function readIncidentRows(
+  connection: SqliteConnection,
+  sourceSql: string,
+): Promise<Omit<Version1Incident, 'periods'>[]> {
+  return connection.getAllAsync(
+    `SELECT id, name, number, current_period_id AS currentPeriodId, created_at AS createdAt,
+       updated_at AS updatedAt
+     FROM ${sourceSql}`,
+    [],
+  );
 }
 
 /** Converts one incident at a time, so that memory use does not grow with the database. */
 export async function convertVersion1Data(connection: SqliteConnection): Promise<void> {
-  const rows = await connection.getAllAsync<Omit<Version1Incident, 'periods'>>(
-    `SELECT id, name, number, current_period_id AS currentPeriodId, created_at AS createdAt,
-       updated_at AS updatedAt
-     FROM version1_incidents`,
-    [],
-  );
-  for (const row of rows) {
-    const periods = await readPeriods(connection, row.id);
+  for (const row of await readIncidentRows(connection, 'version1_incidents')) {
+    const periods: Version1Period[] = [];
+    for (const period of await readPeriodRows(connection, 'version1_periods', row.id)) {
+      periods.push({ ...period, ...(await readContent(connection, period.id)) });
+    }
     const { incident, records } = convertIncident({ ...row, periods });
     await writeIncident(connection, incident);
     await writeRecords(connection, records);

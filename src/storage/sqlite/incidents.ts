@@ -1,21 +1,39 @@
 import { groupItems } from '../../domain/groupItems';
-import type { Incident, IncidentStatus, OperationalPeriod } from '../../domain/incident';
+import type {
+  DeletedItem,
+  Incident,
+  IncidentStatus,
+  OperationalPeriod,
+} from '../../domain/incident';
+import type { Timestamp } from '../../domain/timestamp';
 import { DamagedDatabaseError } from '../errors';
 import { parseStoredJson, type SqliteConnection } from './connection';
 
-type PeriodRow = Omit<OperationalPeriod, 'revisions'> & { revisions: string };
+interface Deletable {
+  deletedAt: Timestamp | null;
+}
 
-type IncidentRow = Omit<Incident, 'periods' | 'alerts' | 'revisions'> & {
-  alerts: string;
-  revisions: string;
-};
+export type PeriodRow = OperationalPeriod & Deletable;
+export type IncidentRow = Omit<Incident, 'periods'> & Deletable;
 
-async function readPeriods(connection: SqliteConnection): Promise<OperationalPeriod[]> {
-  const rows = await connection.getAllAsync<PeriodRow>(
+type WithJsonText<Row, Key extends keyof Row> = Omit<Row, Key> & Record<Key, string>;
+
+export function splitDeletedAt<Row extends Deletable>({
+  deletedAt,
+  ...values
+}: Row): [Omit<Row, 'deletedAt'>, Timestamp | null] {
+  return [values, deletedAt];
+}
+
+export async function selectPeriodRows(
+  connection: SqliteConnection,
+  whereSql: string,
+): Promise<PeriodRow[]> {
+  const rows = await connection.getAllAsync<WithJsonText<PeriodRow, 'revisions'>>(
     `SELECT id, incident_id AS incidentId, period_index AS "index", start_at AS start,
        end_at AS "end", completed_by AS completedBy, created_at AS createdAt,
-       updated_at AS updatedAt, revisions
-     FROM operational_periods ORDER BY period_index`,
+       updated_at AS updatedAt, deleted_at AS deletedAt, revisions
+     FROM operational_periods WHERE ${whereSql} ORDER BY period_index`,
     [],
   );
   return rows.map(row => ({
@@ -24,29 +42,58 @@ async function readPeriods(connection: SqliteConnection): Promise<OperationalPer
   }));
 }
 
-export async function readIncidents(connection: SqliteConnection): Promise<Incident[]> {
-  const rows = await connection.getAllAsync<IncidentRow>(
+export async function selectIncidentRows(
+  connection: SqliteConnection,
+  whereSql: string,
+): Promise<IncidentRow[]> {
+  const rows = await connection.getAllAsync<WithJsonText<IncidentRow, 'alerts' | 'revisions'>>(
     `SELECT id, name, number, kind, work_period_minutes AS workPeriodMinutes, closed_at AS closedAt,
        current_period_id AS currentPeriodId, created_at AS createdAt, updated_at AS updatedAt,
-       alerts, revisions
-     FROM incidents`,
+       deleted_at AS deletedAt, alerts, revisions
+     FROM incidents WHERE ${whereSql}`,
     [],
   );
-  const periodsByIncidentId = groupItems(
-    await readPeriods(connection),
-    period => period.incidentId,
-  );
-  return rows.map(row => {
-    const periods = periodsByIncidentId.get(row.id);
-    if (!periods) {
-      throw new DamagedDatabaseError(`Incident "${row.id}" has no period`);
-    }
-    return {
-      ...row,
-      periods,
-      alerts: parseStoredJson(row.alerts, 'incidents'),
-      revisions: parseStoredJson(row.revisions, 'incidents'),
-    };
+  return rows.map(row => ({
+    ...row,
+    alerts: parseStoredJson(row.alerts, 'incidents'),
+    revisions: parseStoredJson(row.revisions, 'incidents'),
+  }));
+}
+
+function toIncident(row: IncidentRow, periodRows: PeriodRow[] = []): Incident {
+  const periods = periodRows
+    .map(splitDeletedAt)
+    .flatMap(([period, deletedAt]) => (deletedAt ? [] : period));
+  if (periods.length === 0) {
+    throw new DamagedDatabaseError(`Incident "${row.id}" has no period`);
+  }
+  const [values] = splitDeletedAt(row);
+  return { ...values, periods };
+}
+
+export async function readIncidents(connection: SqliteConnection): Promise<Incident[]> {
+  const rows = await selectIncidentRows(connection, 'deleted_at IS NULL');
+  const periodRows = await selectPeriodRows(connection, 'deleted_at IS NULL');
+  const periodRowsByIncidentId = groupItems(periodRows, period => period.incidentId);
+  return rows.map(row => toIncident(row, periodRowsByIncidentId.get(row.id)));
+}
+
+export async function readDeletedItems(connection: SqliteConnection): Promise<DeletedItem[]> {
+  const incidentIdsSql = `SELECT id FROM incidents WHERE deleted_at IS NOT NULL
+    UNION SELECT incident_id FROM operational_periods WHERE deleted_at IS NOT NULL`;
+  const rows = await selectIncidentRows(connection, `id IN (${incidentIdsSql})`);
+  const allPeriodRows = await selectPeriodRows(connection, `incident_id IN (${incidentIdsSql})`);
+  return rows.flatMap(row => {
+    const periodRows = allPeriodRows.filter(period => period.incidentId === row.id);
+    const incident = toIncident(row, periodRows);
+    const periodItems = periodRows
+      .map(splitDeletedAt)
+      .flatMap(([period, deletedAt]) =>
+        deletedAt ? { id: period.id, incident, period, deletedAt } : [],
+      );
+    return row.deletedAt
+      ? [{ id: row.id, incident, deletedAt: row.deletedAt }, ...periodItems]
+      : periodItems;
   });
 }
 
@@ -56,7 +103,7 @@ function writePeriod(connection: SqliteConnection, period: OperationalPeriod): P
        completed_by, updated_at, revisions)
      VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
      ON CONFLICT (id) DO UPDATE SET period_index = ?4, start_at = ?5, end_at = ?6,
-       completed_by = ?7, updated_at = ?8, revisions = ?9`,
+       completed_by = ?7, updated_at = ?8, revisions = ?9, deleted_at = NULL`,
     [
       period.id,
       period.incidentId,
@@ -81,7 +128,8 @@ export async function writeIncident(
        current_period_id, updated_at, alerts, revisions)
      VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11)
      ON CONFLICT (id) DO UPDATE SET name = ?3, number = ?4, kind = ?5, work_period_minutes = ?6,
-       closed_at = ?7, current_period_id = ?8, updated_at = ?9, alerts = ?10, revisions = ?11`,
+       closed_at = ?7, current_period_id = ?8, updated_at = ?9, alerts = ?10, revisions = ?11,
+       deleted_at = NULL`,
     [
       incident.id,
       incident.createdAt,
@@ -111,4 +159,26 @@ export function writeIncidentStatus(
     JSON.stringify(alerts),
     incidentId,
   ]);
+}
+
+export function writeDeletedAt(connection: SqliteConnection, item: DeletedItem): Promise<void> {
+  const tableName = item.period ? 'operational_periods' : 'incidents';
+  return connection.runAsync(`UPDATE ${tableName} SET deleted_at = ? WHERE id = ?`, [
+    item.deletedAt,
+    item.id,
+  ]);
+}
+
+/** Skips an item that has been restored. */
+export async function deleteMarkedRows(
+  connection: SqliteConnection,
+  itemIds: readonly string[],
+): Promise<void> {
+  for (const tableName of ['incidents', 'operational_periods']) {
+    await connection.runAsync(
+      `DELETE FROM ${tableName}
+       WHERE deleted_at IS NOT NULL AND id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(itemIds)],
+    );
+  }
 }

@@ -1,4 +1,9 @@
-import { DamagedDatabaseError, MigrationError, NewerDatabaseError } from '../errors';
+import {
+  DamagedDatabaseError,
+  EmptiedDatabaseError,
+  MigrationError,
+  NewerDatabaseError,
+} from '../errors';
 import { createConnection, getRow, type SqliteConnection, type SqliteDriver } from './connection';
 import { createDatabase, type Database } from './database';
 
@@ -26,10 +31,14 @@ const PRAGMAS = `
 export async function openDatabase(
   driver: SqliteDriver,
   migrations: readonly Migration[],
+  { wasInUse = false } = {},
 ): Promise<Database> {
   const connection = createConnection(driver);
   const database = createDatabase(connection);
   const storedVersion = await database.runTask(() => validateFile(connection, migrations));
+  if (wasInUse && storedVersion === 0) {
+    throw new EmptiedDatabaseError();
+  }
   await database.runWriteTask(() => connection.execAsync(PRAGMAS));
   if (storedVersion < migrations.length) {
     await migrateDatabase(database, migrations, storedVersion);

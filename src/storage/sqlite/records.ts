@@ -1,5 +1,5 @@
 import { STROKES } from '../../domain/records/collections';
-import type { IncidentRecord } from '../../domain/records/record';
+import type { IncidentRecord, RecordKey } from '../../domain/records/record';
 import { getRow, parseStoredJson, type SqliteConnection, type SqlValue } from './connection';
 
 /** Bounds the size of the string that one native call receives. */
@@ -7,14 +7,13 @@ export const MAX_RECORDS_PER_STATEMENT = 1000;
 
 const IS_STROKE = `collection GLOB '*/${STROKES}/*'`;
 
-const IS_IN_INCIDENTS = `period_id IN (
-  SELECT id FROM operational_periods WHERE incident_id IN (SELECT value FROM json_each(?)))`;
+const IS_IN_PERIODS = 'period_id IN (SELECT value FROM json_each(?))';
 
 /**
  * SQLite joins the rows into one JSON text, which reaches JavaScript several times faster than the
  * rows would. The two JSON columns are spliced in as they are.
  */
-async function selectRecords(
+export async function selectRecords(
   connection: SqliteConnection,
   { revisionsSql = 'revisions', whereSql }: { revisionsSql?: string; whereSql: string },
   params: SqlValue[],
@@ -33,20 +32,18 @@ async function selectRecords(
 
 export function readRecords(
   connection: SqliteConnection,
-  incidentId: string,
+  periodIds: readonly string[],
 ): Promise<IncidentRecord[]> {
-  const whereSql = `${IS_IN_INCIDENTS} AND NOT ${IS_STROKE}`;
-  return selectRecords(connection, { whereSql }, [JSON.stringify([incidentId])]);
+  const whereSql = `${IS_IN_PERIODS} AND NOT ${IS_STROKE}`;
+  return selectRecords(connection, { whereSql }, [JSON.stringify(periodIds)]);
 }
 
 export function readValues(
   connection: SqliteConnection,
-  incidentIds: readonly string[],
+  periodIds: readonly string[],
 ): Promise<IncidentRecord[]> {
-  const whereSql = `${IS_IN_INCIDENTS} AND NOT ${IS_STROKE}`;
-  return selectRecords(connection, { revisionsSql: `'[]'`, whereSql }, [
-    JSON.stringify(incidentIds),
-  ]);
+  const whereSql = `${IS_IN_PERIODS} AND NOT ${IS_STROKE}`;
+  return selectRecords(connection, { revisionsSql: `'[]'`, whereSql }, [JSON.stringify(periodIds)]);
 }
 
 export function readStrokes(
@@ -68,6 +65,18 @@ export async function writeRecords(
          value ->> 'position', value -> 'values', value -> 'revisions'
        FROM json_each(?)`,
       [JSON.stringify(records.slice(offset, offset + MAX_RECORDS_PER_STATEMENT))],
+    );
+  }
+}
+
+export async function deleteRecords(
+  connection: SqliteConnection,
+  keys: readonly RecordKey[],
+): Promise<void> {
+  for (const { periodId, collection, id } of keys) {
+    await connection.runAsync(
+      'DELETE FROM records WHERE period_id = ? AND collection = ? AND id = ?',
+      [periodId, collection, id],
     );
   }
 }

@@ -2,9 +2,17 @@ import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import { MIGRATIONS } from '../migrations/migrations';
 import type { Repository } from '../repository';
 import type { SqliteDriver } from './connection';
-import { readIncidents, writeIncident, writeIncidentStatus } from './incidents';
+import {
+  deleteMarkedRows,
+  readDeletedItems,
+  readIncidents,
+  writeDeletedAt,
+  writeIncident,
+  writeIncidentStatus,
+} from './incidents';
 import { openDatabase } from './openDatabase';
 import {
+  deleteRecords,
   MAX_RECORDS_PER_STATEMENT,
   readRecords,
   readStrokes,
@@ -18,31 +26,35 @@ import { runDeletion, runPendingVacuum } from './vacuum';
  * Rejects with DamagedDatabaseError, NewerDatabaseError or MigrationError, and then leaves the
  * file's content as it was. The caller owns `driver` and closes it.
  */
-export async function openSqliteRepository(driver: SqliteDriver): Promise<Repository> {
-  const database = await openDatabase(driver, MIGRATIONS);
+export async function openSqliteRepository(
+  driver: SqliteDriver,
+  { wasInUse = false } = {},
+): Promise<Repository> {
+  const database = await openDatabase(driver, MIGRATIONS, { wasInUse });
   await runPendingVacuum(database);
-  const { runTask, runTransaction, addDamageListener } = database;
+  const { runTask, runWriteTask, runTransaction, addDamageListener } = database;
 
   return {
     listIncidents: () => runTask(readIncidents),
 
-    saveIncident: (incident, records = []) =>
+    saveIncident: (incident, records = [], deletedKeys = []) =>
       runTransaction(async connection => {
         await writeIncident(connection, incident);
         await writeRecords(connection, records);
+        await deleteRecords(connection, deletedKeys);
       }),
 
-    deleteIncident: incidentId =>
-      runDeletion(database, connection =>
-        connection.runAsync('DELETE FROM incidents WHERE id = ?', [incidentId]),
-      ),
+    listDeletedItems: () => runTask(readDeletedItems),
 
-    deletePeriod: (periodId, incident, records) =>
-      runDeletion(database, async connection => {
-        await connection.runAsync('DELETE FROM operational_periods WHERE id = ?', [periodId]);
-        await writeIncident(connection, incident);
+    markDeleted: (item, records = []) =>
+      runTransaction(async connection => {
+        await writeIncident(connection, item.incident);
         await writeRecords(connection, records);
+        await writeDeletedAt(connection, item);
       }),
+
+    purgeDeletedItems: itemIds =>
+      runDeletion(database, connection => deleteMarkedRows(connection, itemIds)),
 
     importIncidents: (snapshots, settings, onProgress) =>
       runTransaction(async connection => {
@@ -58,8 +70,8 @@ export async function openSqliteRepository(driver: SqliteDriver): Promise<Reposi
         await writeSettings(connection, settings);
       }),
 
-    readRecords: incidentId => runTask(connection => readRecords(connection, incidentId)),
-    readValues: incidentIds => runTask(connection => readValues(connection, incidentIds)),
+    readRecords: periodIds => runTask(connection => readRecords(connection, periodIds)),
+    readValues: periodIds => runTask(connection => readValues(connection, periodIds)),
     readStrokes: periodId => runTask(connection => readStrokes(connection, periodId)),
 
     saveRecords: (records, statuses) =>
@@ -70,6 +82,8 @@ export async function openSqliteRepository(driver: SqliteDriver): Promise<Reposi
         }
       }),
 
+    checkpoint: () =>
+      runWriteTask(connection => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
     getSettings: () => runTask(readSettings),
     saveSettings: settings => runTransaction(connection => writeSettings(connection, settings)),
     addDamageListener,

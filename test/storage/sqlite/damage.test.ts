@@ -135,6 +135,6 @@ describe.each([
   it('leaves an intact incident readable', async () => {
     await repository.readStrokes('fire-op1').catch(() => {});
 
-    expect(await repository.readRecords('flood')).toEqual([]);
+    expect(await repository.readRecords(['flood-op1', 'flood-op2'])).toEqual([]);
   });
 });

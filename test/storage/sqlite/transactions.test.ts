@@ -18,7 +18,7 @@ it("stores no record when its incident's status cannot be written", async () => 
 
   await expect(repository.saveRecords([address], { fire: incident })).rejects.toThrow('I/O');
 
-  expect(await repository.readRecords('fire')).toEqual([]);
+  expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([]);
 });
 
 it('reads no uncommitted row after both the commit and the rollback have failed', async () => {
@@ -27,7 +27,7 @@ it('reads no uncommitted row after both the commit and the rollback have failed'
 
   shouldFail.mockReturnValue(false);
 
-  expect(await repository.readRecords('fire')).toEqual([]);
+  expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([]);
 });
 
 it('keeps a record that is saved while a failing transaction is open', async () => {
@@ -36,7 +36,7 @@ it('keeps a record that is saved while a failing transaction is open', async () 
     repository.saveRecords([address], {}),
   ]);
 
-  expect(await repository.readRecords('fire')).toEqual([address]);
+  expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([address]);
 });
 
 it("keeps the text after a NUL character pasted into an incident's name", async () => {

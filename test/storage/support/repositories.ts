@@ -2,9 +2,12 @@ import { createIncidentData } from '../../../src/domain/records/incidentData';
 import { getPeriodContent } from '../../../src/domain/records/worksheetView';
 
 /** Reads the incident's committed records, strokes included, without a store. */
-export async function readStoredData(repository, { id, periods }) {
+export async function readStoredData(repository, { periods }) {
   const strokes = await Promise.all(periods.map(period => repository.readStrokes(period.id)));
-  return createIncidentData(periods, [...(await repository.readRecords(id)), ...strokes.flat()]);
+  return createIncidentData(periods, [
+    ...(await repository.readRecords(periods.map(({ id }) => id))),
+    ...strokes.flat(),
+  ]);
 }
 
 export async function readStoredContent(repository, periodId) {

@@ -1,7 +1,11 @@
 import { PAPER_COLORS } from '../../../domain/paper';
 import { formatCount } from '../../../domain/plural';
 import { formatDateTime, formatDateTimeBeside, type Timestamp } from '../../../domain/timestamp';
-import { describePackageForms, type IncidentPackage } from '../../incidentPackage';
+import {
+  describePackageForms,
+  describeUnreadableParts,
+  type IncidentPackage,
+} from '../../incidentPackage';
 import type { PageLayout } from '../pageLayout';
 import { TEXT_STYLES } from '../tables/styles';
 import { createBodyRow, type Column, type Table } from '../tables/table';
@@ -45,6 +49,7 @@ function layoutCoverPages(
   const nameCell = { label: 'Incident name', text: incident.name, weight: 7 };
   const numberCell = { label: 'Incident number', text: incident.number ?? '', weight: 3 };
   const headlineRow = createRow('headline', [nameCell]);
+  const unreadableText = describeUnreadableParts(incidentPackage);
   const firstPageRows = [
     getRowHeight(headlineRow) > MAX_HEADLINE_HEIGHT ? createRow('shaded', [nameCell]) : headlineRow,
     createRow('shaded', [
@@ -57,13 +62,16 @@ function layoutCoverPages(
       },
     ]),
     ...createOmissionRows(incidentPackage),
+    ...(unreadableText
+      ? [createRow('shaded', [{ label: 'Not readable', text: unreadableText, weight: 1 }])]
+      : []),
   ];
   const laterPageRows = [createRow('shaded', [nameCell, numberCell])];
 
   return layoutReport({
     badge: 'COVER',
     title: 'Incident Package',
-    notice: fullCounts && 'Partial package',
+    notice: fullCounts || unreadableText ? 'Partial package' : undefined,
     getHeaderRows: pageIndex => (pageIndex === 0 ? firstPageRows : laterPageRows),
     tables: [createPeriodTable(incidentPackage), createContentsTable(contents)],
   });

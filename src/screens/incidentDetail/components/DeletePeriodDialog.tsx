@@ -5,10 +5,16 @@ import type { ChecklistRun } from '../../../domain/checklist';
 import type { OperationalPeriod } from '../../../domain/incident';
 import type { PeriodContent } from '../../../domain/periodContent';
 import { formatCount } from '../../../domain/plural';
+import { createEdit } from '../../../domain/records/edit';
+import type { IncidentData } from '../../../domain/records/incidentData';
+import { removePeriodRecords } from '../../../domain/records/periodRemoval';
+import { RETENTION_DAY_COUNT } from '../../../domain/retention';
+import { getCurrentTimestamp } from '../../../domain/timestamp';
 import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../../../domain/template';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { deletePeriod } from '../../../redux/incidents/thunks';
 import { selectPeriodContent } from '../../../redux/periodContent/selectors';
+import { selectDataOfPeriod } from '../../../redux/records/selectors';
 import { getFormSummary } from '../../../templates/formSummaries';
 
 interface Props {
@@ -38,18 +44,36 @@ function describePeriodContent({ worksheets, checklists }: PeriodContent): strin
     : 'Its worksheets and checklists are empty.';
 }
 
+/** Blank when the deletion would move nothing. */
+function describeMovedRecords(data: IncidentData, periodId: string): string {
+  const trialEdit = createEdit(data, getCurrentTimestamp());
+  removePeriodRecords(trialEdit, periodId);
+  return trialEdit.changedRecords.size > 0
+    ? `Its units on scene, divisions, open assignments, PAR clock and open alerts move to OP ${trialEdit.data.periods.at(-1)?.index}.`
+    : '';
+}
+
 export default function DeletePeriodDialog({ currentPeriod, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   // Another period becomes `currentPeriod` just before the dialog closes.
   const [period] = useState(currentPeriod);
   const content = useAppSelector(state => selectPeriodContent(state, period.id));
+  const data = useAppSelector(state => selectDataOfPeriod(state, period.id));
+  const [movedText] = useState(() => data && describeMovedRecords(data, period.id));
   const contentText = content
     ? describePeriodContent(content)
     : 'All its worksheets, sketches and checklists will be deleted.';
   return (
     <ConfirmDialog
       title={`Delete OP ${period.index}?`}
-      message={`${contentText} Other periods keep their numbers. This cannot be undone.`}
+      message={[
+        contentText,
+        movedText,
+        'Other periods keep their numbers.',
+        `You can restore it from Recently deleted for ${RETENTION_DAY_COUNT} days.`,
+      ]
+        .filter(Boolean)
+        .join(' ')}
       confirmLabel="Delete"
       failureMessage={`Could not delete OP ${period.index}. Try again.`}
       onConfirm={() => dispatch(deletePeriod(period.id))}

@@ -8,6 +8,7 @@ import PackageShareSheet from '../../../components/share/PackageShareSheet';
 import { ActionMenu, type MenuAction } from '../../../components/ui';
 import type { IncidentSummary, OperationalPeriod } from '../../../domain/incident';
 import type { AppNavigation } from '../../../navigation/routes';
+import CloseIncidentSheet from './CloseIncidentSheet';
 import DeletePeriodDialog from './DeletePeriodDialog';
 import NextPeriodSheet from './NextPeriodSheet';
 import PeriodSwitcherSheet from './PeriodSwitcherSheet';
@@ -19,6 +20,7 @@ export type OverlayName =
   | 'editPeriod'
   | 'transferCommand'
   | 'sendIncident'
+  | 'closeIncident'
   | 'deletePeriod'
   | 'deleteIncident'
   | 'sharePackage';
@@ -48,6 +50,15 @@ export default function IncidentOverlay(props: Props): ReactElement {
       );
     case 'sendIncident':
       return <SendIncidentSheet incidentId={incident.id} onClose={closeOverlay} />;
+    case 'closeIncident':
+      return (
+        <CloseIncidentSheet
+          incident={incident}
+          onSharePackage={() => onChange('sharePackage')}
+          onSendIncident={() => onChange('sendIncident')}
+          onClose={closeOverlay}
+        />
+      );
     case 'deletePeriod':
       return <DeletePeriodDialog currentPeriod={incident.currentPeriod} onClose={closeOverlay} />;
     case 'deleteIncident':
@@ -78,6 +89,11 @@ function IncidentMenu({ incident, onOpenOverlay, onClose }: MenuProps): ReactEle
       label: 'Edit incident',
       icon: 'pencil',
       onPress: () => navigation.navigate('IncidentEditor', { incidentId: incident.id }),
+    },
+    {
+      label: incident.closedAt ? 'Reopen incident' : 'Close incident',
+      icon: incident.closedAt ? 'undo' : 'check',
+      onPress: () => onOpenOverlay('closeIncident'),
     },
     {
       label: 'Delete OP',

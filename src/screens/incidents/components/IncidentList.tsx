@@ -1,14 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
-import { SectionLabel } from '../../../components/ui';
+import Icon from '../../../components/icons/Icon';
+import { Card, IconTile, ListRow, SectionLabel } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident';
+import { formatCount } from '../../../domain/plural';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks';
 import { MS_PER_MINUTE } from '../../../domain/timestamp';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useNow } from '../../../hooks/useNow';
+import type { AppNavigation } from '../../../navigation/routes';
+import { useAppSelector } from '../../../redux/hooks';
 import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
+import { selectDeletedItems } from '../../../redux/recentlyDeleted/slice';
 import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
 import { spacing } from '../../../theme/metrics';
 import IncidentRow from './IncidentRow';
@@ -24,6 +31,27 @@ interface Props {
   onOpen: (incidentId: string) => void;
 }
 
+interface ListRowData {
+  key: string;
+  /** Set on the first row of a section. */
+  label?: string;
+  incidents: IncidentSummary[];
+}
+
+function getListRows(incidents: IncidentSummary[], columnCount: number): ListRowData[] {
+  const sections = {
+    Open: incidents.filter(incident => !incident.closedAt),
+    Closed: incidents.filter(incident => incident.closedAt),
+  };
+  return Object.entries(sections).flatMap(([label, sectionIncidents]) =>
+    splitIntoChunks(sectionIncidents, columnCount).map((rowIncidents, index) => ({
+      key: `${label}-${index}`,
+      label: index === 0 ? label : undefined,
+      incidents: rowIncidents,
+    })),
+  );
+}
+
 export default function IncidentList({ onOpen }: Props): ReactElement {
   const incidents = useFocusedSelector(selectIncidentSummaries);
   const [incidentToDelete, setIncidentToDelete] = useState<IncidentSummary | null>(null);
@@ -33,24 +61,37 @@ export default function IncidentList({ onOpen }: Props): ReactElement {
   return (
     <>
       <FlatList
-        // FlatList cannot change `numColumns` while mounted.
-        key={columnCount}
-        numColumns={columnCount}
-        data={incidents}
+        data={getListRows(incidents, columnCount)}
         initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={[gridStyles.gutters, { paddingBottom }]}
         ListHeaderComponent={ListHeader}
-        renderItem={({ item, index }) => (
+        ListFooterComponent={
           <View style={getGridCellStyle(columnCount)}>
-            <IncidentRow
-              incident={item}
-              nowMs={nowMs}
-              hasLeftNeighbor={index % columnCount > 0}
-              onOpen={onOpen}
-              onDelete={setIncidentToDelete}
-            />
+            <RecentlyDeletedRow />
           </View>
+        }
+        renderItem={({ item: row }) => (
+          <>
+            {row.label && (
+              <View style={styles.label}>
+                <SectionLabel>{row.label}</SectionLabel>
+              </View>
+            )}
+            <View style={styles.row}>
+              {row.incidents.map((incident, index) => (
+                <View key={incident.id} style={getGridCellStyle(columnCount)}>
+                  <IncidentRow
+                    incident={incident}
+                    nowMs={nowMs}
+                    hasLeftNeighbor={index > 0}
+                    onOpen={onOpen}
+                    onDelete={setIncidentToDelete}
+                  />
+                </View>
+              ))}
+            </View>
+          </>
         )}
       />
       {incidentToDelete && (
@@ -67,15 +108,40 @@ function ListHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <StartNow />
-      <View style={styles.label}>
-        <SectionLabel>Open</SectionLabel>
-      </View>
     </View>
+  );
+}
+
+/** Renders nothing while Recently deleted is empty. */
+export function RecentlyDeletedRow(): ReactElement | null {
+  const navigation = useNavigation<AppNavigation>();
+  const items = useAppSelector(selectDeletedItems);
+  const periodCount = items.filter(item => item.period).length;
+  const incidentCount = items.length - periodCount;
+  const counts = [
+    incidentCount > 0 && formatCount(incidentCount, 'incident'),
+    periodCount > 0 && formatCount(periodCount, 'period'),
+  ];
+  return items.length === 0 ? null : (
+    <Card style={styles.recentlyDeleted}>
+      <ListRow
+        title="Recently deleted"
+        subtitle={counts.filter(Boolean).join(', ')}
+        leading={<IconTile icon="trash" tone="neutral" />}
+        trailing={<Icon name="chevronRight" size={18} color="textSecondary" />}
+        onPress={() => navigation.navigate('RecentlyDeleted')}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   // Cancels the list's gutters.
   header: { marginHorizontal: -gridStyles.gutters.paddingHorizontal },
-  label: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row' },
+  recentlyDeleted: { paddingVertical: spacing.xs },
+  label: {
+    paddingHorizontal: spacing.lg - gridStyles.gutters.paddingHorizontal,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -6,6 +6,8 @@ import { AppText, Badge, Divider, Touchable } from '../../../components/ui';
 import type { IncidentAlerts, IncidentSummary } from '../../../domain/incident';
 import { getPeriodProgress, type PeriodPhase } from '../../../domain/periodProgress';
 import { formatCount } from '../../../domain/plural';
+import { NO_ALERTS } from '../../../domain/records/incidentHeader';
+import { formatDate } from '../../../domain/timestamp';
 import { getMissingHeadline, getMissingUnitsText } from '../../../domain/rollCall/missingMembers';
 import { useLayout } from '../../../hooks/useLayout';
 import { getCardStyle } from '../../../theme/cardStyle';
@@ -36,7 +38,8 @@ interface Props {
 
 export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Props): ReactElement {
   const styles = useStyles();
-  const { latestPeriod, alerts } = incident;
+  const { latestPeriod, closedAt } = incident;
+  const alerts = closedAt ? NO_ALERTS : incident.alerts;
   const phaseBadge = PHASE_BADGES[getPeriodProgress(latestPeriod, nowMs).phase];
   const alertLabels = getAlertLabels(alerts);
   const hasLargeText = useLayout().fontScale > MAX_BAR_FONT_SCALE;
@@ -59,7 +62,8 @@ export default function IncidentTile({ incident, nowMs, onOpen, onDelete }: Prop
         {alertLabels.map(label => (
           <Badge key={label} label={label} isAlert />
         ))}
-        {alertLabels.length === 0 && (
+        {closedAt && <Badge label={`Closed ${formatDate(closedAt)}`} />}
+        {!closedAt && alertLabels.length === 0 && (
           <Badge label={`OP ${latestPeriod.index} ${phaseBadge.text}`} tone={phaseBadge.tone} />
         )}
       </View>

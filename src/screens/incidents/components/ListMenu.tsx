@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, IconButton, type MenuAction } from '../../../components/ui';
 import type { AppNavigation } from '../../../navigation/routes';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectSettings } from '../../../redux/settings/selectors';
 import BackupSheet, { useLastBackupText } from './BackupSheet';
+import RecoveryReportSheet from './RecoveryReportSheet';
 
 interface Props {
   hasIncidents: boolean;
@@ -13,7 +16,8 @@ interface Props {
 export default function ListMenu({ hasIncidents, onOpenFile }: Props): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const lastBackupText = useLastBackupText();
-  const [sheetName, setSheetName] = useState<'menu' | 'backup' | null>(null);
+  const recoveryReport = useAppSelector(state => selectSettings(state).recoveryReport);
+  const [sheetName, setSheetName] = useState<'menu' | 'backup' | 'recovery' | null>(null);
   const closeSheet = (): void => setSheetName(null);
 
   const actions: MenuAction[] = [
@@ -36,12 +40,25 @@ export default function ListMenu({ hasIncidents, onOpenFile }: Props): ReactElem
       icon: 'users',
       onPress: () => navigation.navigate('Department'),
     },
+    ...(recoveryReport
+      ? [
+          {
+            label: 'Damaged file',
+            description: 'See what was recovered, share it or delete it',
+            icon: 'alert' as const,
+            onPress: () => setSheetName('recovery'),
+          },
+        ]
+      : []),
     { label: 'About', icon: 'info', onPress: () => navigation.navigate('About') },
   ];
   return (
     <>
       <IconButton icon="more" label="Menu" onPress={() => setSheetName('menu')} />
       {sheetName === 'menu' && <ActionMenu title="Menu" actions={actions} onClose={closeSheet} />}
+      {sheetName === 'recovery' && recoveryReport && (
+        <RecoveryReportSheet report={recoveryReport} onClose={closeSheet} />
+      )}
       {sheetName === 'backup' && <BackupSheet onClose={closeSheet} />}
     </>
   );

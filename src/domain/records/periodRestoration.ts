@@ -1,0 +1,53 @@
+import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
+import {
+  ENTRANTS_COLLECTION,
+  getAnswersCollection,
+  MAYDAYS,
+  parseCollection,
+  ROUNDS_COLLECTION,
+} from './collections';
+import { storeRecords, type Edit } from './edit';
+import { findRecord, getAllRecords, getPeriod } from './incidentData';
+import type { IncidentRecord, RecordKey } from './record';
+
+/** Such a record is in a second period only because a deletion moved it there. */
+function isSinglePeriodRecord({ collection }: IncidentRecord): boolean {
+  const { name, parentId } = parseCollection(collection);
+  const collections = [
+    ...ASSIGNMENT_COLLECTIONS,
+    ENTRANTS_COLLECTION,
+    ROUNDS_COLLECTION,
+    getAnswersCollection(parentId),
+  ];
+  return name === MAYDAYS || collections.includes(collection);
+}
+
+function isDescendant(record: IncidentRecord, ancestor: IncidentRecord): boolean {
+  const revisionId = ancestor.revisions.at(-1)?.id;
+  return record.revisions.some(revision => revision.id === revisionId);
+}
+
+/**
+ * Reverses `removePeriodRecords`, for an `edit.data` that has the period again. What was moved
+ * returns as it is now, so the live state does not change. Returns the copies to delete.
+ */
+export function restorePeriodRecords(edit: Edit, periodId: string): RecordKey[] {
+  const { data } = edit;
+  const { index } = getPeriod(data, periodId);
+  const movedCopies: RecordKey[] = [];
+  for (const copy of getAllRecords(data).filter(record => record.periodId !== periodId)) {
+    const original = findRecord(data, { ...copy, periodId });
+    if (!original || !isDescendant(copy, original)) {
+      continue;
+    }
+    const isMovedBack = isSinglePeriodRecord(copy);
+    // The original in a later period would otherwise hide the changes made to its copy.
+    if (isMovedBack || getPeriod(data, copy.periodId).index < index) {
+      storeRecords(edit, [{ ...copy, periodId, position: original.position }]);
+    }
+    if (isMovedBack) {
+      movedCopies.push(copy);
+    }
+  }
+  return movedCopies;
+}
