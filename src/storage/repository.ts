@@ -1,6 +1,6 @@
 import type { DeletedItem, Incident, IncidentStatus } from '../domain/incident';
 import type { IncidentSnapshot } from '../domain/incidentFile/incidentFile';
-import type { IncidentRecord } from '../domain/records/record';
+import type { IncidentRecord, RecordKey } from '../domain/records/record';
 import type { Settings } from '../domain/settings';
 
 /**

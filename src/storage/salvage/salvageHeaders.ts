@@ -1,5 +1,4 @@
 import { groupItems } from '../../domain/groupItems';
-import { createId } from '../../domain/id';
 import { getDefaultPeriodRange } from '../../domain/periods';
 import { buildIncident } from '../../domain/records/incidentHeader';
 import { getCurrentTimestamp } from '../../domain/timestamp';
@@ -94,7 +93,7 @@ export async function salvageHeaders(
   const periodsById = new Map(periods.map(period => [period.id, period]));
   const groups = groupItems(
     [...incidentIdsByPeriodId.keys()],
-    id => incidentIdsByPeriodId.get(id) ?? createId(),
+    id => incidentIdsByPeriodId.get(id) ?? `${id}-recovered`,
   );
   return Array.from(groups, ([id, periodIds]) =>
     replaceLostRows(id, periodIds, incidentsById.get(id), periodsById),

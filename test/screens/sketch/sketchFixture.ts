@@ -28,7 +28,7 @@ export async function renderSketch(strokeCount: number) {
 
   async function readStoredDrawing() {
     const records = [
-      ...(await services.repository.readRecords(incidentId)),
+      ...(await services.repository.readRecords([periodId])),
       ...(await services.repository.readStrokes(periodId)),
     ];
     const data = createIncidentData(selectPeriods(store.getState(), incidentId), records);

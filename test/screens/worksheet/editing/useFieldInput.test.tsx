@@ -36,12 +36,12 @@ it('normalizes the text of an input that unmounts without a blur', async () => {
 });
 
 it('writes the text on blur without waiting for the debounce', async () => {
-  const { services, incidentId } = await renderFieldList('CW-F', 'sizeUp.address');
+  const { services, periodId } = await renderFieldList('CW-F', 'sizeUp.address');
 
   await typeText('Address', '410 Dock Street');
   await blurInput('Address');
 
-  const records = await services.repository.readRecords(incidentId);
+  const records = await services.repository.readRecords([periodId]);
   expect(records.map(({ values }) => values)).toEqual([{ value: '410 Dock Street' }]);
 });
 
