@@ -5,6 +5,11 @@ import { radius, sizes, spacing } from '../theme/metrics';
 import Icon from './icons/Icon';
 import { AppText, Touchable } from './ui';
 
+/** Without a zero-width space, "Evacuation/sheltering" wraps in the middle of a word. */
+function allowBreakAfterSlash(text: string): string {
+  return text.replace(/\//g, '/\u200B');
+}
+
 interface Props {
   label: string;
   /** The recorded time as it is shown, or blank before the first tap. */
@@ -27,7 +32,7 @@ export default function StampTile({ label, timeText, onPress }: Props): ReactEle
         color={isStamped ? 'success' : 'text'}
         style={!isStamped && styles.centeredLabel}
       >
-        {label}
+        {allowBreakAfterSlash(label)}
       </AppText>
       <View style={styles.time}>
         {isStamped && <Icon name="check" size={14} color="success" strokeWidth={2.4} />}
