@@ -26,7 +26,7 @@ export const visitRollCall: Scenario = async (page, inspectState) => {
   await getButton(page, 'Accounted for, Ladder 7').click();
   await inspectState('accounted-for');
   await getButton(page, 'Accounted for').click();
-  await getButton(page, /^1 missing, \d+ units not answered/).click();
+  await getButton(page, /^1 missing, 7 units not answered/).click();
   await inspectState('finished-round');
   await getButton(page, 'Close').click();
   await goBack(page);
