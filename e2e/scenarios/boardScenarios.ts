@@ -71,7 +71,7 @@ export const visitBoard: Scenario = async (page, inspectState) => {
 
 export const visitDepartment: Scenario = async (page, inspectState) => {
   async function openDepartment() {
-    await getButton(page, 'Menu').click();
+    await getButton(page, 'More actions').click();
     await getButton(page, /^My department/).click();
   }
 

@@ -67,7 +67,7 @@ export const visitIncidentFile: Scenario = async (page, inspectState) => {
   await inspectState('send');
   await pressAndroidBack(page);
   await goBack(page);
-  await getButton(page, 'Menu').click();
+  await getButton(page, 'More actions').click();
   await inspectState('menu');
   await getButton(page, /^Back up all incidents/).click();
   await inspectState('backup');

@@ -32,7 +32,7 @@ export const visitLibraryAndAbout: Scenario = async (page, inspectState) => {
   await inspectState('preview');
   await goBack(page);
   await goBack(page);
-  await getButton(page, 'Menu').click();
+  await getButton(page, 'More actions').click();
   await getButton(page, 'About').click();
   await inspectState('about');
   await getButton(page, 'Open-source licenses').click();

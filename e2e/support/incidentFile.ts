@@ -10,7 +10,7 @@ export async function sendIncident(page: Page) {
 
 /** Starts on Incidents. The file has neither its name nor its type, as after some mail apps. */
 export async function pickIncidentFile(page: Page, bytes: Buffer) {
-  await getButton(page, 'Menu').click();
+  await getButton(page, 'More actions').click();
   const chooserEvent = page.waitForEvent('filechooser');
   await getButton(page, /^Open incident file/).click();
   await (

@@ -2,6 +2,8 @@ import { DEFAULT_DEPARTMENT } from '../../src/domain/department';
 import { exportDepartment } from '../../src/redux/incidentFile/exportThunks';
 import { importFile, planSeparateCopy } from '../../src/redux/incidentFile/importThunks';
 import { selectIncident, selectIncidentSummaries } from '../../src/redux/incidents/selectors';
+import { deleteIncident } from '../../src/redux/incidents/thunks';
+import { selectDeletedItems } from '../../src/redux/recentlyDeleted/slice';
 import { selectDepartment } from '../../src/redux/settings/selectors';
 import { changeDepartment } from '../../src/redux/settings/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
@@ -72,6 +74,27 @@ it("gives new ids to periods that claim another incident's", async () => {
   );
 
   expect(selectIncident(store.getState(), 'other').periods[0].id).not.toBe(firstPeriodId);
+});
+
+describe('an incident in Recently deleted', () => {
+  async function importOverDeletion() {
+    const [local, remote] = await createDevices();
+    local.setValues('CW-F', { 'sizeUp.wind': 'NW' });
+    await local.dispatch(deleteIncident('fire'));
+    await local.mergeFrom(remote);
+    return local;
+  }
+
+  it('returns with the work that the file lacks', async () => {
+    expect((await importOverDeletion()).getValues('CW-F')).toEqual({ 'sizeUp.wind': 'NW' });
+  });
+
+  it('leaves that list', async () => {
+    const { store, repository } = await importOverDeletion();
+
+    expect(selectDeletedItems(store.getState())).toEqual([]);
+    expect(await repository.listDeletedItems()).toEqual([]);
+  });
 });
 
 describe('My department', () => {

@@ -1,5 +1,6 @@
 import type { Department } from '../../domain/department';
 import { createId } from '../../domain/id';
+import type { Incident } from '../../domain/incident';
 import { MAX_NAME_LENGTH } from '../../domain/incidentValidation';
 import {
   checkFileSize,
@@ -19,6 +20,7 @@ import type { IncomingFile } from '../../services/deviceServices';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { incidentSaved, incidentsLoaded } from '../incidents/reducer';
 import { selectIncident, selectIncidentSummaries, selectPeriod } from '../incidents/selectors';
+import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';
 import { flushChanges } from '../records/editThunks';
 import { selectIncidentData } from '../records/selectors';
 import { selectDepartment, selectSettings } from '../settings/selectors';
@@ -31,6 +33,8 @@ export interface IncidentPlan extends MergeResult {
   remote: IncidentSnapshot;
   /** Null for an incident that is new to this device. */
   local: IncidentSnapshot | null;
+  /** Whether `local` is in Recently deleted, from which the import restores it. */
+  isDeleted?: boolean;
 }
 
 export interface OpenedFile extends FileHeader {
@@ -63,6 +67,15 @@ export function planSeparateCopy({ remote }: IncidentPlan): IncidentPlan {
   return { remote: copy, local: null, changes: copy, questions: [] };
 }
 
+function isPeriodIdUsed(state: RootState, periodId: string): boolean {
+  const deletedPeriods = selectDeletedItems(state).flatMap(
+    item => item.period ?? item.incident.periods,
+  );
+  return (
+    selectPeriod(state, periodId) !== undefined || deletedPeriods.some(({ id }) => id === periodId)
+  );
+}
+
 export function planImport(
   state: RootState,
   { local, remote }: Pick<IncidentPlan, 'local' | 'remote'>,
@@ -70,7 +83,7 @@ export function planImport(
 ): IncidentPlan {
   if (!local) {
     // A file must not write into a period of another incident.
-    const hasUsedId = remote.incident.periods.some(({ id }) => selectPeriod(state, id));
+    const hasUsedId = remote.incident.periods.some(({ id }) => isPeriodIdUsed(state, id));
     const changes = hasUsedId ? assignNewIds(remote, remote.incident.id) : remote;
     return { local, remote, changes, questions: [] };
   }
@@ -80,7 +93,10 @@ export function planImport(
     now: getCurrentTimestamp(),
     getTemplate: getWorksheetTemplate,
   };
-  return { local, remote, ...mergeIncident({ local, remote }, options) };
+  const plan = { local, remote, ...mergeIncident({ local, remote }, options) };
+  return selectIncident(state, local.incident.id)
+    ? plan
+    : { ...plan, isDeleted: true, changes: plan.changes ?? { ...local, records: [] } };
 }
 
 export function getAnswers({ questions }: IncidentPlan): Answers {
@@ -92,10 +108,32 @@ export function planDepartment(state: RootState, { department }: FileHeader): De
   return department && mergeDepartment({ local: selectDepartment(state), remote: department });
 }
 
+function readDeletedSnapshot(incident: Incident): AppThunk<Promise<IncidentSnapshot>> {
+  return async (_dispatch, _getState, { repository }) => {
+    const periodIds = incident.periods.map(period => period.id);
+    const recordLists = await Promise.all([
+      repository.readRecords(periodIds),
+      ...periodIds.map(periodId => repository.readStrokes(periodId)),
+    ]);
+    return { incident, records: recordLists.flat() };
+  };
+}
+
+function readLocalSnapshot(incidentId: string): AppThunk<Promise<IncidentSnapshot | null>> {
+  return async (dispatch, getState) => {
+    if (selectIncident(getState(), incidentId)) {
+      return dispatch(readSnapshot(incidentId));
+    }
+    const deletedItem = selectDeletedItems(getState()).find(({ id }) => id === incidentId);
+    return deletedItem && !deletedItem.period
+      ? dispatch(readDeletedSnapshot(deletedItem.incident))
+      : null;
+  };
+}
+
 function readPlan(remote: IncidentSnapshot, answers?: Answers): AppThunk<Promise<IncidentPlan>> {
   return async (dispatch, getState) => {
-    const { id } = remote.incident;
-    const local = selectIncident(getState(), id) ? await dispatch(readSnapshot(id)) : null;
+    const local = await dispatch(readLocalSnapshot(remote.incident.id));
     return planImport(getState(), { local, remote }, answers);
   };
 }
@@ -140,6 +178,10 @@ function publishImport(snapshots: readonly IncidentSnapshot[]): AppThunk {
     // One action for the list, which sorts again after each.
     const incidents = snapshots.map(snapshot => snapshot.incident);
     dispatch(incidentsLoaded([...selectIncidentSummaries(getState()), ...incidents]));
+    const deletedItems = selectDeletedItems(getState()).filter(
+      ({ id, period }) => period || !selectIncident(getState(), id),
+    );
+    dispatch(deletedItemsChanged(deletedItems));
   };
 }
 

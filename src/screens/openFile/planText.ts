@@ -9,19 +9,26 @@ import { getIncidentValues, getPeriodValues } from '../../domain/records/inciden
 import { getMissingHeadline, getMissingUnitsText } from '../../domain/rollCall/missingMembers';
 import type { IncidentPlan } from '../../redux/incidentFile/importThunks';
 
+/** Whether the incident is in the list, so that the user chooses Merge or Keep separate. */
+export function isKnownIncident({ local, isDeleted }: IncidentPlan): boolean {
+  return local !== null && !isDeleted;
+}
+
 /** "Already on this device · 27-000412". */
-export function getPlanCaption({ local, remote: { incident } }: IncidentPlan): string {
-  const parts = local
+export function getPlanCaption(plan: IncidentPlan): string {
+  const { incident } = plan.remote;
+  const status = plan.isDeleted ? 'Comes back from Recently deleted' : 'New incident';
+  const parts = isKnownIncident(plan)
     ? ['Already on this device', incident.number]
-    : ['New incident', incident.number, formatCount(incident.periods.length, 'OP')];
+    : [status, incident.number, formatCount(incident.periods.length, 'OP')];
   return parts.filter(Boolean).join(' · ');
 }
 
-export function getPlanContents({ local, changes }: IncidentPlan): ContentSummary[] {
-  if (!changes) {
-    return [];
+export function getPlanContents(plan: IncidentPlan): ContentSummary[] {
+  if (!isKnownIncident(plan)) {
+    return summarizeEntries(plan.remote);
   }
-  return local ? summarizeChanges(changes, local) : summarizeEntries(changes);
+  return plan.changes ? summarizeChanges(plan.changes, plan.local!) : [];
 }
 
 function serializeDetails(incident: Incident, periodIds: readonly string[]): string {
@@ -70,7 +77,7 @@ export function getImportTexts(plans: readonly IncidentPlan[]): { label: string;
   if (plans.length > 1) {
     return { label: 'Restore backup', toast: 'Backup restored' };
   }
-  return plans[0]!.local
+  return isKnownIncident(plans[0]!)
     ? { label: 'Merge', toast: 'Incident merged' }
     : { label: 'Add incident', toast: 'Incident added' };
 }

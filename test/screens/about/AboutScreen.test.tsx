@@ -7,7 +7,7 @@ import { pressControl, renderApp } from '../../support/renderApp';
 it('shows the version of package.json', async () => {
   await renderApp();
 
-  await pressControl('Menu');
+  await pressControl('More actions');
   await pressControl('About');
 
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
@@ -15,7 +15,7 @@ it('shows the version of package.json', async () => {
 
 it('shows the license of Lato when the list is expanded', async () => {
   await renderApp();
-  await pressControl('Menu');
+  await pressControl('More actions');
   await pressControl('About');
 
   await pressControl('Open-source licenses');

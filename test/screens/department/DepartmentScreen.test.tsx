@@ -15,7 +15,7 @@ async function addNames(noun, text) {
 
 beforeEach(async () => {
   ({ repository } = await renderApp());
-  await pressControls('Menu', /^My department/);
+  await pressControls('More actions', /^My department/);
   await addNames('units', 'E4, L7');
 });
 

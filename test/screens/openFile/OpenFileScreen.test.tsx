@@ -74,12 +74,12 @@ it('names the cause of a refusal', async () => {
 it('shows when the last backup was made', async () => {
   const [device] = await createDevices();
   const { shareFile } = await renderApp(createFakeServices(device.repository));
-  fireEvent.press(screen.getByLabelText('Menu'));
+  fireEvent.press(screen.getByLabelText('More actions'));
   await pressText('Back up all incidents');
 
   await pressText('Save backup');
 
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
-  fireEvent.press(await screen.findByLabelText('Menu'));
+  fireEvent.press(await screen.findByLabelText('More actions'));
   expect(await screen.findByText(/^Last backup 2027-01-09 14:0\d$/)).toBeOnTheScreen();
 });

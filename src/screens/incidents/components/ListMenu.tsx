@@ -54,8 +54,10 @@ export default function ListMenu({ hasIncidents, onOpenFile }: Props): ReactElem
   ];
   return (
     <>
-      <IconButton icon="more" label="Menu" onPress={() => setSheetName('menu')} />
-      {sheetName === 'menu' && <ActionMenu title="Menu" actions={actions} onClose={closeSheet} />}
+      <IconButton icon="more" label="More actions" onPress={() => setSheetName('menu')} />
+      {sheetName === 'menu' && (
+        <ActionMenu title="More actions" actions={actions} onClose={closeSheet} />
+      )}
       {sheetName === 'recovery' && recoveryReport && (
         <RecoveryReportSheet report={recoveryReport} onClose={closeSheet} />
       )}

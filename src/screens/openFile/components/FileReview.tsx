@@ -14,7 +14,7 @@ import {
 } from '../../../redux/incidentFile/importThunks';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
-import { getImportTexts } from '../planText';
+import { getImportTexts, isKnownIncident } from '../planText';
 import { useImport } from '../useOpenedFile';
 import FileSummary from './FileSummary';
 import QuestionList from './QuestionList';
@@ -37,7 +37,7 @@ export default function FileReview({ file, onAnswer, onImported, onClose }: Prop
   const hasChanges = changesDepartment || plans.some(plan => plan.changes);
   const questionCount = plans.flatMap(plan => plan.questions).length;
   const exceedsRowLimit = plans.some(plan => plan.exceedsRowLimit);
-  const knownPlan = plans.length === 1 && plans[0]!.local ? plans[0] : undefined;
+  const knownPlan = plans.length === 1 ? plans.find(isKnownIncident) : undefined;
 
   return (
     <>

@@ -8,7 +8,13 @@ import { Banner, Card, Divider, SectionLabel } from '../../../components/ui';
 import { formatCount } from '../../../domain/plural';
 import type { IncidentPlan, OpenedFile } from '../../../redux/incidentFile/importThunks';
 import { spacing } from '../../../theme/metrics';
-import { getAlertTexts, getHeaderChangesText, getPlanCaption, getPlanContents } from '../planText';
+import {
+  getAlertTexts,
+  getHeaderChangesText,
+  getPlanCaption,
+  getPlanContents,
+  isKnownIncident,
+} from '../planText';
 
 const MAX_LISTED_INCIDENT_COUNT = 20;
 
@@ -44,7 +50,7 @@ function IncidentSummary({ plan }: { plan: IncidentPlan }): ReactElement {
 
 function BackupSummary({ plans }: Pick<OpenedFile, 'plans'>): ReactElement {
   const changedPlans = plans.filter(plan => plan.changes);
-  const newCount = changedPlans.filter(plan => !plan.local).length;
+  const newCount = changedPlans.filter(plan => !isKnownIncident(plan)).length;
   const counts = {
     new: newCount,
     'to merge': changedPlans.length - newCount,
