@@ -1,12 +1,12 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { WORKSHEET_CODES } from '../src/domain/template';
-import { getButton, getInput, goBack, openWorksheet } from './support/app';
+import { getButton, getInput, goBack, openWorksheet, startNextPeriod } from './support/app';
 import { pressAndroidBack, simulateKeyboard } from './support/device';
 import { getFieldList, getSectionChip, openNewFieldList } from './support/fieldList';
 import { simulateFontScale } from './support/fontScale';
 
 /** iOS's largest text size. */
-const MAX_FONT_SCALE = 3.57;
+const MAX_SYSTEM_FONT_SCALE = 3.57;
 
 /** Returns the text that extends past its control, or past the right edge of the list. */
 function findOverflowingTexts(page: Page) {
@@ -110,7 +110,7 @@ test('every section renders without overflow after a text-size change and a resi
 }) => {
   test.slow();
   await openNewFieldList(page, 'CW-A');
-  await simulateFontScale(page, MAX_FONT_SCALE);
+  await simulateFontScale(page, MAX_SYSTEM_FONT_SCALE);
   await page.setViewportSize({ width: 320, height: 568 });
   const chips = page.getByRole('toolbar', { name: 'Sections' }).getByRole('button');
 
@@ -130,6 +130,21 @@ test('every section renders without overflow after a text-size change and a resi
   }
 });
 
+test('four quick taps on plus count four in an empty OP 2 that can copy from OP 1', async ({
+  page,
+}) => {
+  await openNewFieldList(page, 'CW-M');
+  await getInput(page, 'Location').fill('Route 9');
+  await goBack(page);
+  await startNextPeriod(page);
+  await openWorksheet(page, 'CW-M');
+  await getSectionChip(page, 'Patient counts').click();
+
+  await tapRepeatedly(page, getButton(page, 'Increase First count, Immediate (Red)'), 4);
+
+  await expect(getInput(page, 'First count, Immediate (Red)')).toHaveValue('4');
+});
+
 test.describe('in Patient counts', () => {
   const getRedCount = (page: Page) => getInput(page, 'First count, Immediate (Red)');
   const getYellowCount = (page: Page) => getInput(page, 'First count, Delayed (Yellow)');
@@ -137,12 +152,6 @@ test.describe('in Patient counts', () => {
   test.beforeEach(async ({ page }) => {
     await openNewFieldList(page, 'CW-M');
     await getSectionChip(page, 'Patient counts').click();
-  });
-
-  test('four quick taps on plus count four', async ({ page }) => {
-    await tapRepeatedly(page, getButton(page, 'Increase First count, Immediate (Red)'), 4);
-
-    await expect(getRedCount(page)).toHaveValue('4');
   });
 
   test('an input does not move when the editing bar opens or closes', async ({ page }) => {

@@ -2,11 +2,26 @@ import type { ReactElement } from 'react';
 import { AppText, CheckboxMark, Touchable } from '../../../components/ui';
 import { getFieldName } from '../../../domain/fields/fieldName';
 import type { Field, WorksheetCode } from '../../../domain/template';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectFieldValue } from '../../../redux/periodContent/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { useCheckbox } from './useCheckbox';
+import { toggleField } from './fieldThunks';
+
+interface Checkbox {
+  isChecked: boolean;
+  toggleCheckbox: () => void;
+}
+
+export function useCheckbox(periodId: string, templateCode: WorksheetCode, field: Field): Checkbox {
+  const dispatch = useAppDispatch();
+  const isChecked = useAppSelector(
+    state => selectFieldValue(state, periodId, templateCode, field.id) === true,
+  );
+  return { isChecked, toggleCheckbox: () => dispatch(toggleField(periodId, templateCode, field)) };
+}
 
 interface Props {
   periodId: string;

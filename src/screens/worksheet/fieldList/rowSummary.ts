@@ -2,6 +2,7 @@ import { hasValue } from '../../../domain/fields/fieldValue';
 import { getTurnBackTime } from '../../../domain/formulas/timeFormulas';
 import { STRUCK_OUT_KEY } from '../../../domain/records/timeHistory';
 import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
+import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
 import type { Field, FieldRow, WorksheetCode } from '../../../domain/template';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../../domain/timestamp';
 import type { Tone } from '../../../theme/themes';
@@ -104,6 +105,9 @@ export function getRowSummary(
   if (row.tableId === 'entryLog' && isFinished) {
     const finishedFormat = 'off air {offAir}|{minutesOnAir} min on air';
     return { ...summary, detail: formatParts(finishedFormat, readColumn) };
+  }
+  if (row.tableId === 'entryLog' && readColumn('out') !== '') {
+    return { ...summary, detail: formatParts('on air {onAir}|out {out}', readColumn) };
   }
   if (row.tableId === 'entryLog' && filledFields.length > 0) {
     const turnBackAt = readColumn('out') ? null : getTurnBackTime(reader.values, row.number ?? 0);

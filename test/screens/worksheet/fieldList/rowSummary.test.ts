@@ -92,6 +92,12 @@ describe('a hazmat entrant', () => {
     });
   });
 
+  it('has no turn-back time once out', () => {
+    const summary = summarizeRow('CW-H', 'entryLog', { ...cells, out: toTimestamp('14:25') });
+
+    expect([summary.detail, summary.turnBackAt]).toEqual(['On air 14:10 · out 14:25', undefined]);
+  });
+
   it('has no turn-back time once off air', () => {
     const summary = summarizeRow('CW-H', 'entryLog', { ...cells, offAir: toTimestamp('14:31') });
 

@@ -6,7 +6,7 @@ import type { Field } from '../../../../domain/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
-import { useCheckbox } from '../../editing/useCheckbox';
+import { useCheckbox } from '../../editing/CheckboxToggle';
 import { useFieldListContext } from '../FieldListContext';
 import type { Cursor } from '../useListState';
 import { CursorMarker } from './SectionScrollView';
