@@ -44,7 +44,7 @@ test('a free-text entry takes the time at which typing began', async ({ page }) 
 
   await setDeviceClock(page, '2027-01-09 09:00');
   await getInput(page, LOG_INPUT).fill('Command');
-  await setDeviceClock(page, '2027-01-09 09:05');
+  await setDeviceClock(page, '2027-01-09 09:01');
   await addLogEntry(page, 'Command transferred to Battalion 4');
 
   await expect(logRows).toHaveText([/^09:00.*Command transferred to Battalion 4$/]);

@@ -45,7 +45,7 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
   const department = useAppSelector(selectDepartment);
   const runKey = { periodId, role: department.position };
   const draft = useLogDraft(runKey);
-  const { startedAt, leadingTime } = draft;
+  const { startedAt, leadingTime, idleEntryAt } = draft;
   const logName = `${getFormSummary(runKey.role).shortTitle} log`;
 
   useEffect(() => () => interruptedInput?.focus(), [interruptedInput]);
@@ -81,7 +81,11 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
       <TextField
         label={LOG_INPUT_LABEL}
         isLabelHidden
-        placeholder={LOG_INPUT_LABEL}
+        placeholder={
+          idleEntryAt
+            ? `Your entry of ${formatTime(idleEntryAt)} is logged. Type the next one.`
+            : LOG_INPUT_LABEL
+        }
         value={draft.text}
         onChangeText={draft.changeText}
         onSubmitEditing={() => closeWithConfirmation()}

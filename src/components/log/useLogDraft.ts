@@ -22,6 +22,8 @@ export interface LogDraft {
   startedAt: Timestamp | undefined;
   /** The time that `text` starts with. */
   leadingTime: Timestamp | undefined;
+  /** The time of the entry that last finished by the idle timeout. */
+  idleEntryAt: Timestamp | undefined;
   changeText: (text: string) => void;
   /** Makes the entry immutable and empties the input. */
   finishEntry: () => void;
@@ -33,6 +35,7 @@ export interface LogDraft {
 export function useLogDraft(runKey: RunKey): LogDraft {
   const dispatch = useAppDispatch();
   const [{ entryId, text }, setEntry] = useState(() => ({ entryId: createId(), text: '' }));
+  const [idleEntryAt, setIdleEntryAt] = useState<Timestamp>();
   const lastKeystrokeMsRef = useRef(0);
   const period = useAppSelector(state => selectPeriod(state, runKey.periodId));
   const startedAt = useAppSelector(state =>
@@ -46,9 +49,13 @@ export function useLogDraft(runKey: RunKey): LogDraft {
   }, [dispatch]);
 
   useEffect(() => {
-    const timeout = text ? setTimeout(finishEntry, IDLE_TIMEOUT_MS) : undefined;
+    function finishIdleEntry(): void {
+      setIdleEntryAt(startedAt);
+      finishEntry();
+    }
+    const timeout = text ? setTimeout(finishIdleEntry, IDLE_TIMEOUT_MS) : undefined;
     return () => clearTimeout(timeout);
-  }, [text, finishEntry]);
+  }, [text, startedAt, finishEntry]);
 
   // An input that unmounts sends no blur event.
   useEffect(
@@ -80,5 +87,14 @@ export function useLogDraft(runKey: RunKey): LogDraft {
   }
 
   const leadingTime = timedEntry ? timedEntry.at : undefined;
-  return { entryId, text, startedAt, leadingTime, changeText, finishEntry, finishAtLeadingTime };
+  return {
+    entryId,
+    text,
+    startedAt,
+    leadingTime,
+    idleEntryAt,
+    changeText,
+    finishEntry,
+    finishAtLeadingTime,
+  };
 }

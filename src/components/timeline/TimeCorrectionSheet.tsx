@@ -7,7 +7,6 @@ import {
   restoreTime,
   strikeOutTime,
 } from '../../domain/records/corrections';
-import type { Edit } from '../../domain/records/edit';
 import { findRecord } from '../../domain/records/incidentData';
 import {
   formatTimeRelativeTo,

@@ -6,7 +6,6 @@ import type {
   OfficerTerm,
   TaskCheck,
 } from '../../domain/checklist';
-import type { ChecklistRole } from '../../domain/template';
 import { getChecklistRun, type RunKey } from '../../domain/records/checklistRecords';
 import { selectPeriod } from '../incidents/selectors';
 import { selectDataOfPeriod } from '../records/selectors';

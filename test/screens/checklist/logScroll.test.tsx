@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { checkTask } from '../../../src/redux/checklists/thunks';
 import { blurInput, pressControl, typeText } from '../../support/renderApp';
