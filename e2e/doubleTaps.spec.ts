@@ -34,6 +34,10 @@ const SWEEPS: Record<string, ControlName[]> = {
     /^Get a briefing/, 'Uncheck', /^Get a briefing/, 'Add note', 'Done', 'Log again',
     { tab: 'Log' }, /^Name and home agency/, 'Home agency', 'Done', 'Share', 'Close', 'Back',
   ],
+  Timeline: [
+    SAMPLE_INCIDENT, /^Timeline,/, 'Worksheets', /correct the time/, 'Strike out',
+    /struck out/, 'Restore', /correct the time/, /^Use/, 'Share', 'Close',
+  ],
   'Field list': [
     SAMPLE_INCIDENT, /, CW-F,/, 'Field list', 'Address', 'Now', 'Done',
     /^Basement.*Yes$/, 'Share', 'Close', 'Back',
