@@ -9,6 +9,7 @@ import {
   openApp,
   openWorksheet,
 } from './support/app';
+import { getLogButton } from './support/board';
 import { LOG_INPUT } from './support/checklist';
 import { setDeviceClock } from './support/device';
 
@@ -61,7 +62,7 @@ test.describe('on the timeline', () => {
   test.beforeEach(({ page }) => getButton(page, /^Timeline,/).click());
 
   test('an entry moves to the position that is chosen while it is typed', async ({ page }) => {
-    await getButton(page, 'Log').last().click();
+    await getLogButton(page).click();
     await getInput(page, LOG_INPUT).fill('Wall bulging');
 
     await getButton(page, 'SOFR').click();

@@ -1,4 +1,5 @@
 import { getButton, getInput, openChecklist, selectTab } from '../support/app';
+import { getLogButton } from '../support/board';
 import { LOG_INPUT } from '../support/checklist';
 import { dismissKeyboard } from '../support/device';
 import { waitForFormPage } from '../support/formPage';
@@ -7,7 +8,7 @@ import { openSampleIncident, type Scenario } from './scenario';
 export const visitTimeline: Scenario = async (page, inspectState) => {
   await openSampleIncident(page, 'Dock Street');
   await getButton(page, /^Timeline,/).click();
-  await getButton(page, 'Log').last().click();
+  await getLogButton(page).click();
   await getInput(page, LOG_INPUT).fill('0252 Side C wall is bulging; collapse zone set');
   await inspectState('log-sheet');
   await getButton(page, 'Log at 02:52').click();

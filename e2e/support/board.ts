@@ -28,3 +28,8 @@ export async function showPanel(page: Page, name: string) {
     await tab.click();
   }
 }
+
+/** The timeline has a filter chip of the same name. */
+export function getLogButton(page: Page) {
+  return getButton(page, 'Log').and(page.locator(':not([aria-pressed])'));
+}

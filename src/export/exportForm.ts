@@ -1,5 +1,5 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
-import { getEntryOfficerId, getOfficers, joinOfficers } from '../domain/activityLog/officers';
+import { getOfficers, joinOfficers } from '../domain/activityLog/officers';
 import type { ActivityLogEntry, ChecklistRun, OfficerTerm } from '../domain/checklist';
 import { getPrefillText } from '../domain/fields/prefill';
 import type { PeriodContext } from '../domain/formulas/periodContext';
@@ -117,10 +117,13 @@ export function getFormLogLines(form: ChecklistForm): LogLine[] {
 
 /** In the order of relief. A first officer with neither a name nor a line is omitted after a relief. */
 export function getOfficerLogs(form: ChecklistForm): OfficerLog[] {
-  const linesByOfficerId = groupItems(getFormLogLines(form), getEntryOfficerId);
   const officers = getFormOfficers(form);
+  const linesByOfficer = groupItems(
+    getFormLogLines(form),
+    line => officers.find(({ id }) => id === line.officerId) ?? officers[0],
+  );
   return officers
-    .map(officer => ({ officer, lines: linesByOfficerId.get(officer.id) ?? [] }))
+    .map(officer => ({ officer, lines: linesByOfficer.get(officer) ?? [] }))
     .filter(
       ({ officer, lines }) =>
         officer === officers.at(-1) || officer.officerName || lines.length > 0,

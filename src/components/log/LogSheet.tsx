@@ -12,7 +12,7 @@ import { getFormSummary } from '../../templates/formSummaries';
 import { sizes, spacing } from '../../theme/metrics';
 import { PeriodLoadState } from '../period/PeriodLoader';
 import { useOpenPeriod } from '../period/useOpenPeriod';
-import { AppText, Button, Chip, Sheet, showToast, TextField } from '../ui';
+import { Button, Chip, Sheet, showToast, TextField } from '../ui';
 import { LOG_INPUT_LABEL, useLogDraft } from './useLogDraft';
 
 interface Props {
@@ -23,10 +23,15 @@ interface Props {
 /** Logs to the user's own position in the latest period, then returns to the focused field. */
 export default function LogSheet({ incidentId, onClose }: Props): ReactElement | null {
   const periodId = useAppSelector(state => selectLatestPeriod(state, incidentId)?.id);
+  const { position } = useAppSelector(selectDepartment);
   const [interruptedInput] = useState(() => TextInput.State.currentlyFocusedInput());
 
   return periodId ? (
-    <Sheet title="Log" onClose={onClose}>
+    <Sheet
+      title="Log"
+      subtitle={`${getFormSummary(position).shortTitle} · saves as you type`}
+      onClose={onClose}
+    >
       <LogForm periodId={periodId} interruptedInput={interruptedInput} onClose={onClose} />
     </Sheet>
   ) : null;
@@ -67,17 +72,6 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
   }
   return (
     <>
-      <View role="group" aria-label="Position" style={styles.row}>
-        {CHECKLIST_ROLES.map(role => (
-          <Chip
-            key={role}
-            label={role}
-            isOnCard
-            isSelected={role === runKey.role}
-            onPress={() => changePosition(role)}
-          />
-        ))}
-      </View>
       <TextField
         label={LOG_INPUT_LABEL}
         isLabelHidden
@@ -95,11 +89,6 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
         returnKeyType="done"
         inputStyle={isLandscapePhone ? styles.shortInput : styles.input}
       />
-      <AppText variant="caption" color="textSecondary">
-        {[logName, startedAt && formatTime(startedAt), 'saves as you type']
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
       <View style={styles.row}>
         {leadingTime && (
           <Button
@@ -109,6 +98,7 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
               draft.finishAtLeadingTime();
               closeWithConfirmation(leadingTime);
             }}
+            isCompact={isLandscapePhone}
             style={styles.button}
           />
         )}
@@ -116,8 +106,20 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
           label="Add to log"
           isDisabled={!startedAt}
           onPress={() => closeWithConfirmation()}
+          isCompact={isLandscapePhone}
           style={styles.button}
         />
+      </View>
+      <View role="group" aria-label="Position" style={styles.row}>
+        {CHECKLIST_ROLES.map(role => (
+          <Chip
+            key={role}
+            label={role}
+            isOnCard
+            isSelected={role === runKey.role}
+            onPress={() => changePosition(role)}
+          />
+        ))}
       </View>
     </>
   );
@@ -125,7 +127,7 @@ function LogForm({ periodId, interruptedInput, onClose }: FormProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  input: { height: 88 },
+  input: { height: 80 },
   shortInput: { minHeight: sizes.touchTarget, height: sizes.touchTarget },
   button: { flexGrow: 1, minWidth: '40%' },
 });
