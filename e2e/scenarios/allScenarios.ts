@@ -10,6 +10,7 @@ import {
 } from './incidentScenarios';
 import { visitAlerts, visitMayday } from './maydayScenarios';
 import { visitIncidentFile } from './incidentFileScenarios';
+import { visitClosing } from './closingScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
@@ -43,5 +44,6 @@ export const SCENARIOS = {
   'incident-file': visitIncidentFile,
   share: visitShareSheets,
   'share-choices': visitShareChoices,
+  closing: visitClosing,
   recovery: visitRecovery,
 };

@@ -1,4 +1,10 @@
-import { getButton, getVisibleText, loadSampleIncidents, openWorksheet } from '../support/app';
+import {
+  captureSharedFile,
+  getButton,
+  getVisibleText,
+  loadSampleIncidents,
+  openWorksheet,
+} from '../support/app';
 import { queryRows, setFault } from '../support/device';
 import type { Scenario } from './scenario';
 
@@ -19,14 +25,23 @@ export const visitRecovery: Scenario = async (page, inspectState) => {
   await getButton(page, 'Back to incidents').waitFor();
   await inspectState('render-error');
 
-  await queryRows(page, `PRAGMA writable_schema = ON; UPDATE sqlite_master SET sql = 'damaged'`);
+  await queryRows(
+    page,
+    `UPDATE records SET record_values = 'damaged' WHERE collection LIKE '%/strokes/%';
+     CREATE TABLE unexpected (id)`,
+  );
   await page.reload();
   await getVisibleText(page, 'Saved records are damaged').waitFor();
   await inspectState('damaged-database');
-  await getButton(page, 'Set aside and start empty').click();
-  await inspectState('damaged-database-confirmation');
-  await getButton(page, 'Start empty').click();
-  await getButton(page, 'New incident').waitFor();
+  await getButton(page, 'Recover incidents').click();
+  await getButton(page, /^Recovered 3 incidents/).waitFor();
+  await inspectState('recovered');
+  await getButton(page, /^Recovered 3 incidents/).click();
+  await inspectState('recovery-report');
+  await captureSharedFile(page, 'Share damaged file');
+  await getButton(page, 'Delete damaged file').click();
+  await getButton(page, 'Delete').click();
+  await page.getByRole('alertdialog').waitFor({ state: 'hidden' });
 
   await queryRows(page, 'PRAGMA user_version = 9999');
   await page.reload();

@@ -1,5 +1,6 @@
 import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
+import { purgeDeletedItems } from '../../src/redux/recentlyDeleted/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { openPeriod, readPeriodContent } from '../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../src/redux/worksheets/thunks';
@@ -65,8 +66,9 @@ it('stores everything once space is available', async () => {
   expect((await readEntry(repository)).values).toEqual(expectedValues);
 });
 
-it('stores everything once an old incident is deleted', async () => {
+it('stores everything once an old incident is erased', async () => {
   await store.dispatch(deleteIncident('flood'));
+  await store.dispatch(purgeDeletedItems(await repository.listDeletedItems()));
 
   await store.dispatch(flushChanges());
 

@@ -1,8 +1,10 @@
-import { removePeriod, reviseIncident } from '../../src/domain/records/incidentHeader';
+import { reviseIncident } from '../../src/domain/records/incidentHeader';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { createMemoryRepository } from '../fakes/memoryRepository';
 import {
+  buildDeletedIncident,
+  buildDeletedPeriod,
   buildFieldRecord,
   buildStrokeRecord,
   buildTimestamp,
@@ -98,11 +100,8 @@ describe.each([
     await repository.saveRecords([address, buildFieldRecord('sizeUp.channel', 'Tac 3')], {});
     const movedRecord = { ...address, periodId: 'fire-op2' };
 
-    await repository.deletePeriod(
-      'fire-op1',
-      removePeriod(incident, 'fire-op1', buildTimestamp('10:00')),
-      [movedRecord],
-    );
+    await repository.markDeleted(buildDeletedPeriod(incident), [movedRecord]);
+    await repository.purgeDeletedItems(['fire-op1']);
 
     expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([movedRecord]);
   });
@@ -110,9 +109,24 @@ describe.each([
   it('deletes one incident and no other', async () => {
     const flood = await insertIncident(repository, 'flood');
 
-    await repository.deleteIncident('fire');
+    await repository.markDeleted(buildDeletedIncident(incident));
 
     expect(await repository.listIncidents()).toEqual([flood]);
+  });
+
+  it.each([buildDeletedIncident, buildDeletedPeriod])('lists the item of %p', async buildItem => {
+    await repository.markDeleted(buildItem(incident));
+
+    expect(await repository.listDeletedItems()).toEqual([buildItem(incident)]);
+  });
+
+  it('does not purge an item that was restored', async () => {
+    await repository.markDeleted(buildDeletedPeriod(incident));
+    await repository.saveIncident(incident);
+
+    await repository.purgeDeletedItems(['fire-op1']);
+
+    expect(await repository.listIncidents()).toEqual([incident]);
   });
 
   it('merges saved settings', async () => {

@@ -71,7 +71,6 @@ it.each([
   ['updateIncident', ({ incidentId }) => updateIncident(incidentId, FLOOD)],
   ['startNextPeriod', ({ incidentId }) => startNextPeriod(incidentId, 'op2', NIGHT_PERIOD)],
   ['updatePeriod', ({ periodId }) => updatePeriod(periodId, NIGHT_PERIOD)],
-  ['switchPeriod', ({ periodId }) => switchPeriod(periodId)],
 ])('%s rejects and changes no state when its write fails', async (_name, createThunk) => {
   const { services, store, ...ids } = await createIncidentFixture();
   const expectedState = store.getState();
@@ -80,4 +79,14 @@ it.each([
   await expect(store.dispatch(createThunk(ids))).rejects.toThrow('disk is full');
 
   expect(store.getState()).toBe(expectedState);
+});
+
+it('switches to another period while writes fail', async () => {
+  const { services, store, incidentId, periodId } = await createIncidentFixture();
+  await store.dispatch(startNextPeriod(incidentId, 'op2', NIGHT_PERIOD));
+  services.repository.failWrites();
+
+  await store.dispatch(switchPeriod(periodId));
+
+  expect(selectIncident(store.getState(), incidentId).currentPeriodId).toBe(periodId);
 });

@@ -1,4 +1,5 @@
 import { loadIncidents } from '../../../src/redux/incidents/thunks';
+import { loadDeletedItems } from '../../../src/redux/recentlyDeleted/thunks';
 import { loadSettings } from '../../../src/redux/settings/thunks';
 import { createAppStore } from '../../../src/redux/store';
 
@@ -12,6 +13,7 @@ export const NIGHT_PERIOD = {
 export async function launchStore({ repository, files = { deleteCachePath: async () => {} } }) {
   const store = createAppStore({ repository, files });
   await store.dispatch(loadIncidents());
+  await store.dispatch(loadDeletedItems());
   await store.dispatch(loadSettings());
   return store;
 }

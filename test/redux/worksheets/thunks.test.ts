@@ -5,10 +5,10 @@ import { OTHER_STROKE, STROKE } from '../../storage/support/builders';
 import { createIncidentFixture } from '../../support/incidentFixture';
 
 const strokes = [STROKE];
-let store, periodId;
+let services, store, periodId;
 
 beforeEach(async () => {
-  ({ store, periodId } = await createIncidentFixture());
+  ({ services, store, periodId } = await createIncidentFixture());
 });
 
 afterEach(() => store.dispatch(flushChanges()));
@@ -76,4 +76,15 @@ it('keeps the identity of a drawing when a field changes', () => {
   store.dispatch(setFieldValues(periodId, 'CW-F', { 'sizeUp.address': '400 Elm St' }));
 
   expect(getDrawing()).toBe(drawing);
+});
+
+it('deletes the cached PNG of a cleared sketch', async () => {
+  const pngPath = 'sketches/incident-1/op1/CW-F-sketch/capture.png';
+  await services.files.writeCacheFile(pngPath, '', 'base64');
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', strokes));
+  store.dispatch(setSketchPng(periodId, 'CW-F', 'sketch', getDrawing().strokes, pngPath));
+
+  store.dispatch(setStrokes(periodId, 'CW-F', 'sketch', []));
+
+  expect(services.files.cacheFiles.size).toBe(0);
 });

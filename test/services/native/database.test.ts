@@ -1,10 +1,17 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { recoverLatestArchive } from '../../../src/screens/recovery/openStore';
 import { createDatabaseService } from '../../../src/services/native/database';
-import { DamagedDatabaseError } from '../../../src/storage/errors';
+import { DamagedDatabaseError, EmptiedDatabaseError } from '../../../src/storage/errors';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
+import { insertIncident } from '../../storage/support/builders';
 import { setPlatform } from './support/platform';
-import { clearFileSystem, DocumentDirectoryPath, mkdir } from './support/reactNativeFs';
+import {
+  CachesDirectoryPath,
+  clearFileSystem,
+  DocumentDirectoryPath,
+  mkdir,
+} from './support/reactNativeFs';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./support/reactNativeFs'));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -79,6 +86,14 @@ it('closes the connection to a damaged database', async () => {
   expect(openConnections.size).toBe(0);
 });
 
+it('reports a database file that was truncated to 0 bytes', async () => {
+  await (await createDatabaseService().openRepository()).checkpoint();
+  await Promise.all([...openConnections].map(connection => connection.closeAsync()));
+  writeFileSync(`${SQLITE_DIRECTORY}/current/tailboard.db`, '');
+
+  await expect(createDatabaseService().openRepository()).rejects.toThrow(EmptiedDatabaseError);
+});
+
 describe.each(['ios', 'android'])('archiveDatabase on %s', platform => {
   beforeEach(() => setPlatform(platform));
 
@@ -88,6 +103,34 @@ describe.each(['ios', 'android'])('archiveDatabase on %s', platform => {
     await createDatabaseService().archiveDatabase();
 
     expect(readFileSync(`${getArchiveDirectory()}/${fileName}`, 'utf8')).toBe(DAMAGED_CONTENT);
+  });
+
+  it('copies the set-aside file to the cache, also a second time', async () => {
+    const database = createDatabaseService();
+    writeDatabaseFile('tailboard.db');
+    await database.archiveDatabase();
+    const [archiveName] = await database.listArchives();
+
+    await database.copyArchiveToCache(archiveName, 'exports/damaged.db');
+    await database.copyArchiveToCache(archiveName, 'exports/damaged.db');
+
+    expect(readFileSync(`${CachesDirectoryPath}/exports/damaged.db`, 'utf8')).toBe(DAMAGED_CONTENT);
+  });
+
+  it('recovers the set-aside incidents at the next launch, and only then', async () => {
+    const database = createDatabaseService();
+    await insertIncident(await database.openRepository());
+    await database.archiveDatabase();
+    const repository = await database.openRepository();
+    await recoverLatestArchive(database, repository);
+    const [incident] = await repository.listIncidents();
+    await repository.saveIncident({ ...incident, name: 'Renamed after the recovery' });
+
+    await recoverLatestArchive(database, repository);
+
+    expect(await repository.listIncidents()).toMatchObject([
+      { name: 'Renamed after the recovery' },
+    ]);
   });
 
   it('closes an open connection', async () => {

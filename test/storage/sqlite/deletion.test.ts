@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { removePeriod } from '../../../src/domain/records/incidentHeader';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { injectFaults } from '../../fakes/faultyConnection';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
 import {
+  buildDeletedIncident,
+  buildDeletedPeriod,
   buildFieldRecord,
   buildStrokeRecord,
-  buildTimestamp,
   insertIncident,
   STROKE,
 } from '../support/builders';
@@ -14,12 +14,18 @@ import { countRows, createDatabasePath, findFilesContaining } from '../support/d
 
 const PRIVATE_TEXT = 'Marisol Quintero';
 
+async function deleteAndPurge(repository, buildItem) {
+  const item = buildItem((await repository.listIncidents()).find(({ id }) => id === 'fire'));
+  await repository.markDeleted(item);
+  await repository.purgeDeletedItems([item.id]);
+}
+
 async function createFixture() {
   const databasePath = createDatabasePath();
   const shouldFail = jest.fn(_sql => false);
   const connection = injectFaults(openLibsqlConnection(databasePath), shouldFail);
   const repository = await openSqliteRepository(connection);
-  const incident = await insertIncident(repository);
+  await insertIncident(repository);
   await repository.saveRecords(
     [
       buildFieldRecord('patient', PRIVATE_TEXT),
@@ -28,13 +34,13 @@ async function createFixture() {
     ],
     {},
   );
-  return { databasePath, connection, repository, incident, shouldFail };
+  return { databasePath, connection, repository, shouldFail };
 }
 
 it('leaves zero rows in every table after the only incident is deleted', async () => {
   const { connection, repository } = await createFixture();
 
-  await repository.deleteIncident('fire');
+  await deleteAndPurge(repository, buildDeletedIncident);
 
   expect(new Set(Object.values(await countRows(connection)))).toEqual(new Set([0]));
 });
@@ -43,20 +49,16 @@ it("leaves a deleted incident's name and text in no database file", async () => 
   const { databasePath, repository } = await createFixture();
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual(['tailboard.db-wal']);
 
-  await repository.deleteIncident('fire');
+  await deleteAndPurge(repository, buildDeletedIncident);
 
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
   expect(findFilesContaining(databasePath, 'Warehouse Fire')).toEqual([]);
 });
 
 it("leaves a deleted period's text in no database file", async () => {
-  const { databasePath, repository, incident } = await createFixture();
+  const { databasePath, repository } = await createFixture();
 
-  await repository.deletePeriod(
-    'fire-op1',
-    removePeriod(incident, 'fire-op1', buildTimestamp('10:00')),
-    [],
-  );
+  await deleteAndPurge(repository, buildDeletedPeriod);
 
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
 });
@@ -79,7 +81,7 @@ it("leaves no copy of deleted text that shared pages with another incident's", a
     );
   await repository.saveRecords(records, {});
 
-  await repository.deleteIncident('fire');
+  await deleteAndPurge(repository, buildDeletedIncident);
 
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
 });
@@ -87,7 +89,7 @@ it("leaves no copy of deleted text that shared pages with another incident's", a
 it('finishes an interrupted erasure at the next launch', async () => {
   const { databasePath, connection, repository, shouldFail } = await createFixture();
   shouldFail.mockImplementation(sql => /VACUUM|wal_checkpoint/.test(sql));
-  await repository.deleteIncident('fire');
+  await deleteAndPurge(repository, buildDeletedIncident);
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).not.toEqual([]);
 
   shouldFail.mockReturnValue(false);

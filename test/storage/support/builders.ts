@@ -1,4 +1,8 @@
-import { appendPeriod, buildIncident } from '../../../src/domain/records/incidentHeader';
+import {
+  appendPeriod,
+  buildIncident,
+  removePeriod,
+} from '../../../src/domain/records/incidentHeader';
 
 export const STROKE = { id: 'stroke-1', color: 'red', width: 2, points: [[0.25, 0.5]] };
 export const OTHER_STROKE = { id: 'stroke-2', color: 'blue', width: 4, points: [[0.75, 0.125]] };
@@ -25,6 +29,22 @@ export async function insertIncident(repository, incidentId = 'fire', name = 'Wa
   );
   await repository.saveIncident(incident);
   return incident;
+}
+
+export function buildDeletedIncident(incident) {
+  return { id: incident.id, incident, deletedAt: buildTimestamp('10:00') };
+}
+
+/** Deletes the first period. */
+export function buildDeletedPeriod(incident) {
+  const [period] = incident.periods;
+  const deletedAt = buildTimestamp('10:00');
+  return {
+    id: period.id,
+    incident: removePeriod(incident, period.id, deletedAt),
+    period,
+    deletedAt,
+  };
 }
 
 export function buildFieldRecord(id, value, overrides = {}) {

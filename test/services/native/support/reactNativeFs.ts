@@ -54,3 +54,7 @@ export const readFileAssets = jest.fn((assetPath, encoding) =>
 export const copyFileAssets = jest.fn(async (assetPath, targetPath) =>
   fs.copyFileSync(`${apkAssetsDirectory}/${assetPath}`, targetPath),
 );
+
+export const copyFile = jest.fn(async (sourcePath, targetPath) =>
+  fs.copyFileSync(sourcePath, targetPath, Platform.OS === 'ios' ? fs.constants.COPYFILE_EXCL : 0),
+);

@@ -1,0 +1,171 @@
+import { getIncidentAlerts } from '../../src/domain/records/alerts';
+import { getDueAtMs, getParClock, setParInterval } from '../../src/domain/rollCall/parClock';
+import { selectIncident, selectPeriods } from '../../src/redux/incidents/selectors';
+import {
+  closeIncident,
+  deleteIncident,
+  deletePeriod,
+  startNextPeriod,
+} from '../../src/redux/incidents/thunks';
+import { selectDeletedItems } from '../../src/redux/recentlyDeleted/slice';
+import {
+  purgeDeletedItems,
+  purgeExpiredItems,
+  restoreDeletedItem,
+} from '../../src/redux/recentlyDeleted/thunks';
+import { openPeriod } from '../../src/redux/records/loadThunks';
+import { NIGHT_PERIOD } from '../redux/support/storeFixture';
+import { TEST_START_MS } from '../support/clock';
+import { createScene } from './scene';
+
+const MS_PER_DAY = 86_400_000;
+
+let scene;
+
+function getDeletedItems() {
+  return selectDeletedItems(scene.store.getState());
+}
+
+async function restoreItem(itemId) {
+  await scene.dispatch(restoreDeletedItem(itemId));
+  await scene.dispatch(openPeriod(scene.firstPeriodId));
+}
+
+beforeEach(async () => {
+  scene = await createScene();
+  scene.typeValues('CW-F', {
+    'assignments.1.unit': 'L7',
+    'assignments.1.crewCount': '4',
+    'mayday.1.received': '1330',
+  });
+  scene.callRound({ L7: 3 });
+});
+
+it('restores a deleted incident whole after a restart', async () => {
+  const expectedData = scene.data;
+  await scene.dispatch(deleteIncident('fire'));
+  await scene.restart();
+
+  await restoreItem('fire');
+
+  expect(scene.data).toEqual(expectedData);
+});
+
+it('erases the records with Delete now', async () => {
+  await scene.dispatch(deleteIncident('fire'));
+
+  await scene.dispatch(purgeDeletedItems(getDeletedItems()));
+
+  expect(await scene.repository.readRecords([scene.periodId])).toEqual([]);
+});
+
+describe('a restored period', () => {
+  beforeEach(() => scene.startNextPeriod());
+
+  it.each(['CW-F', 'PAR'])('prints %s as before', async templateCode => {
+    const expectedValues = scene.getValues(templateCode, scene.firstPeriodId);
+    await scene.dispatch(deletePeriod(scene.firstPeriodId));
+
+    await restoreItem(scene.firstPeriodId);
+
+    expect(scene.getValues(templateCode, scene.firstPeriodId)).toEqual(expectedValues);
+  });
+
+  it('takes back the rows that its deletion moved', async () => {
+    await scene.dispatch(deletePeriod(scene.firstPeriodId));
+
+    await restoreItem(scene.firstPeriodId);
+
+    expect(scene.getValues('CW-F')).toEqual({});
+  });
+
+  it('does not reopen a Mayday that was cleared meanwhile', async () => {
+    await scene.dispatch(deletePeriod(scene.firstPeriodId));
+    scene.typeValues('CW-F', { 'mayday.1.cleared': '1345' });
+
+    await restoreItem(scene.firstPeriodId);
+
+    expect(getIncidentAlerts(scene.data).openMaydayCount).toBe(0);
+  });
+
+  it('does not bring back a unit that was released meanwhile', async () => {
+    const deletedId = scene.periodId;
+    scene.addUnits({ E4: 3 });
+    await scene.dispatch(deletePeriod(deletedId));
+    scene.periodId = scene.firstPeriodId;
+    scene.updateUnit('E4', { released: true });
+
+    await restoreItem(deletedId);
+
+    expect(scene.getUnit('E4').isReleased).toBe(true);
+  });
+
+  it('takes the next number when its own is in use', async () => {
+    const deletedId = scene.periodId;
+    await scene.dispatch(deletePeriod(deletedId));
+    await scene.dispatch(startNextPeriod('fire', 'replacement', NIGHT_PERIOD));
+
+    await restoreItem(deletedId);
+
+    expect(selectPeriods(scene.store.getState(), 'fire').at(-1)).toMatchObject({
+      id: deletedId,
+      index: 3,
+    });
+  });
+
+  it('brings back its deleted incident', async () => {
+    await scene.dispatch(deletePeriod(scene.periodId));
+    await scene.dispatch(deleteIncident('fire'));
+
+    await restoreItem(scene.periodId);
+
+    expect(selectPeriods(scene.store.getState(), 'fire')).toHaveLength(2);
+  });
+});
+
+it.each([
+  ['keeps it for 29 days of daily use', Array.from({ length: 29 }, (_, index) => index + 1), 1],
+  [
+    'purges it on the 30th day of daily use',
+    Array.from({ length: 30 }, (_, index) => index + 1),
+    0,
+  ],
+  ['keeps it when the clock jumps a year ahead and stays', [365, 366, 380], 1],
+  ['keeps it when the clock jumps ahead twice', [365, 1, 730, 2], 1],
+  ['purges it 30 days after a launch that follows a long gap', [40, 70], 0],
+  ['purges it 30 days after a clock that was ahead is corrected', [-365, -335], 0],
+])('%s', async (_description, launchDays, expectedItemCount) => {
+  await scene.dispatch(deleteIncident('fire'));
+
+  for (const day of launchDays) {
+    jest.setSystemTime(TEST_START_MS + day * MS_PER_DAY);
+    await scene.restart();
+    await scene.dispatch(purgeExpiredItems());
+  }
+
+  expect(getDeletedItems()).toHaveLength(expectedItemCount);
+});
+
+describe('Close incident', () => {
+  it('records the time', async () => {
+    await scene.dispatch(closeIncident('fire'));
+
+    expect(selectIncident(scene.store.getState(), 'fire').closedAt).toBe(
+      '2027-01-09T14:00:00.000-06:00',
+    );
+  });
+
+  it('stops the PAR clock', async () => {
+    scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, 20));
+
+    await scene.dispatch(closeIncident('fire'));
+
+    expect(getDueAtMs(getParClock(scene.data))).toBeNull();
+  });
+
+  it('keeps a missing member on record', async () => {
+    await scene.dispatch(closeIncident('fire'));
+
+    expect(scene.getMissingHeadline()).toBe('1 missing');
+  });
+});
