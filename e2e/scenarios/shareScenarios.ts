@@ -55,4 +55,10 @@ export const visitShareChoices: Scenario = async (page, inspectState) => {
   await page.getByRole('checkbox', { name: /^Public Information Officer worksheet/ }).click();
   await page.getByRole('checkbox', { name: 'OP 1', exact: true }).click();
   await inspectState('partial-package');
+  await pressAndroidBack(page);
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Share briefing').click();
+  await getButton(page, 'Share PDF').waitFor();
+  await inspectState('briefing');
 };

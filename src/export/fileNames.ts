@@ -49,6 +49,10 @@ export function getNewsReleaseFileName(
   return `${getPeriodPrefix(header)}_news-release${isDraft ? '-draft' : ''}.${extension}`;
 }
 
+export function getBriefingFileName(header: FormHeader): string {
+  return `${getPeriodPrefix(header)}_briefing.pdf`;
+}
+
 export function getBlankFileName(formCode: FormCode): string {
   const titlePart = toFileNamePart(getFormSummary(formCode).shortTitle.toLowerCase());
   return `${formCode}_${titlePart}_blank.pdf`;

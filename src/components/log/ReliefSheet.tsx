@@ -8,6 +8,7 @@ import { selectPeriod } from '../../redux/incidents/selectors';
 import { getFormSummary } from '../../templates/formSummaries';
 import DraftSheet from '../DraftSheet';
 import SendIncidentSheet from '../incidentFile/SendIncidentSheet';
+import BriefingShareSheet from '../share/BriefingShareSheet';
 import TimeEditor from '../timeline/TimeEditor';
 import { AppText, Button, FieldLabel, Sheet } from '../ui';
 
@@ -88,17 +89,26 @@ interface OfferProps {
 }
 
 function SendOffer({ incidentId, title, onClose }: OfferProps): ReactElement {
-  const [isSending, setIsSending] = useState(false);
-  if (isSending) {
+  const [sheetName, setSheetName] = useState<'briefing' | 'incident' | null>(null);
+  if (sheetName === 'briefing') {
+    return <BriefingShareSheet incidentId={incidentId} onClose={() => setSheetName(null)} />;
+  }
+  if (sheetName === 'incident') {
     return <SendIncidentSheet incidentId={incidentId} onClose={onClose} />;
   }
   const buttons = (
     <>
       <Button
+        label="Share briefing"
+        icon="document"
+        variant="tinted"
+        onPress={() => setSheetName('briefing')}
+      />
+      <Button
         label="Send incident"
         icon="share"
         variant="tinted"
-        onPress={() => setIsSending(true)}
+        onPress={() => setSheetName('incident')}
       />
       <Button label="Done" onPress={onClose} />
     </>
@@ -106,7 +116,8 @@ function SendOffer({ incidentId, title, onClose }: OfferProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose} footer={buttons}>
       <AppText color="textSecondary">
-        If they work on their own device, send them the incident with everything recorded so far.
+        The briefing puts the incident on two pages. If they work on their own device, also send
+        them the incident with everything recorded so far.
       </AppText>
     </Sheet>
   );

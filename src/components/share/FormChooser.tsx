@@ -15,7 +15,8 @@ import ChoiceRow from './ChoiceRow';
 import { getFormChoices } from './formChoices';
 
 interface Props {
-  periods: OperationalPeriod[];
+  /** Absent when the export always covers every period. */
+  periods?: OperationalPeriod[];
   /** Everything that can be chosen, whatever `selection` leaves out. */
   forms: SelectableForm[];
   selection: FormSelection;
@@ -26,7 +27,7 @@ interface Props {
 
 /** Chooses the periods and forms of an export. No choice changes the size of a row. */
 export default function FormChooser(props: Props): ReactElement {
-  const { periods, forms, selection, onChange, children } = props;
+  const { periods = [], forms, selection, onChange, children } = props;
   const { excludedPeriodIds, excludedCodes } = selection;
   const choices = getFormChoices(forms);
   const isAllSelected = excludedPeriodIds.length === 0 && excludedCodes.length === 0;

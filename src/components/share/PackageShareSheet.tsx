@@ -10,10 +10,11 @@ import {
 import { exportPackage } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { AppText, Banner, Button, IconTile, LoadingState, Sheet } from '../ui';
+import { AppText, Banner, Button, IconTile, Sheet } from '../ui';
 import ChoiceRow from './ChoiceRow';
 import ExportProgressPanel from './ExportProgressPanel';
 import FormChooser from './FormChooser';
+import PackageLoadState from './PackageLoadState';
 import { useIncidentPackage } from './useIncidentPackage';
 import { useShareExport } from './useShareExport';
 
@@ -31,21 +32,10 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
   const [omitsEmptyPages, setOmitsEmptyPages] = useState(false);
   const [hasTimeline, setHasTimeline] = useState(false);
 
-  if (hasFailed) {
-    return (
-      <Sheet title={TITLE} onClose={onClose}>
-        <Banner tone="danger" icon="alert" title="Could not read the saved entries" />
-        <Button label="Try again" icon="repeat" onPress={loadPackage} />
-      </Sheet>
-    );
-  }
-
   if (!incidentPackage) {
     return (
       <Sheet title={TITLE} onClose={onClose}>
-        <View style={styles.loading}>
-          <LoadingState label="Reading the incident" />
-        </View>
+        <PackageLoadState hasFailed={hasFailed} onRetry={loadPackage} />
       </Sheet>
     );
   }
@@ -132,7 +122,5 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
 }
 
 const styles = StyleSheet.create({
-  // About the height of the loaded sheet, so that it barely moves when the contents arrive.
-  loading: { height: 260 },
   file: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -106,7 +106,7 @@ function describeParClock(data: IncidentData, nowMs: number): StatusItem | null 
 }
 
 /** Returns null unless the latest round is open or left a unit unconfirmed. */
-function describeLatestRound(data: IncidentData): StatusItem | null {
+export function describeLatestRound(data: IncidentData): StatusItem | null {
   const round = getRounds(data).at(-1);
   const item = { kind: 'round', tone: 'warning' } as const;
   if (!round || round.status === 'accounted') {

@@ -1,4 +1,4 @@
-import type { Rect } from '../../domain/geometry';
+import type { Point, Rect } from '../../domain/geometry';
 import type { TextLine } from '../../domain/text/fitText';
 import type { Drawing } from '../../domain/worksheet';
 
@@ -37,8 +37,21 @@ export interface LinkElement {
 
 export interface SketchElement {
   type: 'sketch';
+  /** The drawing area of the form, to which the stroke widths refer. */
   rect: Rect;
+  /** Where the sketch prints, if not in `rect`. */
+  scaledRect?: Rect;
   drawing: Drawing;
+}
+
+/** An outline as thin as a rule. */
+export interface PathElement {
+  type: 'path';
+  /** SVG path data, which is multiplied by `scale` and then offset by `origin`. */
+  path: string;
+  origin: Point;
+  scale: number;
+  color: string;
 }
 
 /** Coordinates are PDF points from the top left corner of the page. */
@@ -46,6 +59,7 @@ export type PageElement =
   | TextElement
   | RectElement
   | LinkElement
+  | PathElement
   | { type: 'badge'; rect: Rect }
   | { type: 'checkMark'; rect: Rect }
   | SketchElement;

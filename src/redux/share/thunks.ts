@@ -9,6 +9,7 @@ import type { RunKey } from '../../domain/records/checklistRecords';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/template';
 import { isCommandEvent } from '../../domain/timeline/event';
 import { getCurrentTimestamp } from '../../domain/timestamp';
+import { createBriefing } from '../../export/briefing/briefing';
 import { runStage, type ExportFile } from '../../export/exportFile';
 import {
   addCorrectedEvents,
@@ -21,6 +22,7 @@ import {
 } from '../../export/exportForm';
 import {
   getBlankFileName,
+  getBriefingFileName,
   getExportPath,
   getFormFileName,
   getLogTextFileName,
@@ -31,6 +33,7 @@ import {
 import { createIncidentPackage, type IncidentPackage } from '../../export/incidentPackage';
 import { buildLogText } from '../../export/logText';
 import { buildNewsReleaseText, type NewsRelease } from '../../export/newsRelease';
+import { layoutBriefing } from '../../export/pdf/layout/briefingPages';
 import { layoutFormDocument } from '../../export/pdf/layout/layoutForm';
 import { layoutNewsRelease } from '../../export/pdf/layout/newsReleasePages';
 import { layoutTimeline } from '../../export/pdf/layout/timelinePages';
@@ -110,6 +113,18 @@ export function exportTimeline(timeline: TimelineExport, extension: 'pdf' | 'csv
 export function exportPackage(incidentPackage: IncidentPackage): ExportThunk {
   const cachePath = getExportPath(incidentPackage.incident, getPackageFileName(incidentPackage));
   return () => ({ cachePath, type: 'package', incidentPackage });
+}
+
+export function exportBriefing(
+  fullPackage: IncidentPackage,
+  excludedCodes: readonly FormCode[],
+): ExportThunk {
+  return async dispatch => {
+    const data = await runStage('read', () => dispatch(loadIncidentData(fullPackage.incident.id)));
+    const briefing = createBriefing(fullPackage, data, excludedCodes, getCurrentTimestamp());
+    const cachePath = getExportPath(briefing.incident, getBriefingFileName(briefing));
+    return { cachePath, type: 'pages', ...layoutBriefing(briefing) };
+  };
 }
 
 export function exportNewsRelease(

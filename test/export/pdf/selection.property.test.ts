@@ -1,11 +1,18 @@
 import fc from 'fast-check';
-import { getEditableFields, isEditableField } from '../../../src/domain/fields/fieldLookup';
+import {
+  findField,
+  getEditableFields,
+  isEditableField,
+} from '../../../src/domain/fields/fieldLookup';
 import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
 import { createIncidentPackage, filterPackage } from '../../../src/export/incidentPackage';
+import { saveNote } from '../../../src/redux/checklists/thunks';
+import { readIncidentPackage } from '../../../src/redux/share/thunks';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { createBriefingFixture } from '../support/briefingFixture';
 import { buildPackagePages } from '../support/buildSamplePdf';
-import { createChecklistForm, createPeriod, INCIDENT } from '../support/sampleForms';
+import { createChecklistForm, createPeriod, getTimestamp, INCIDENT } from '../support/sampleForms';
 
 const PERIODS = [createPeriod(1), createPeriod(2)];
 
@@ -23,10 +30,23 @@ function getTextFieldIds(code) {
 const worksheetTarget = fc
   .constantFrom(...WORKSHEET_CODES)
   .chain(code => fc.constantFrom(...getTextFieldIds(code)).map(fieldId => ({ code, fieldId })));
+/** These rows reach other forms, the Board and the alerts, so a leak is most likely there. */
+const rosterTarget = fc.constantFrom(
+  ...['CW-F', 'CW-H', 'CW-L', 'PAR'].flatMap(code =>
+    getTextFieldIds(code)
+      .filter(fieldId => /^(assignments|teams|divisions|mayday|entryLog|units)\.1\./.test(fieldId))
+      .filter(fieldId => !findField(getWorksheetTemplate(code), fieldId).format)
+      .map(fieldId => ({ code, fieldId })),
+  ),
+);
 const logTarget = fc.constantFrom(...CHECKLIST_ROLES).map(code => ({ code }));
 
 const entry = fc.record({
-  target: fc.oneof({ weight: 9, arbitrary: worksheetTarget }, { weight: 1, arbitrary: logTarget }),
+  target: fc.oneof(
+    { weight: 9, arbitrary: worksheetTarget },
+    { weight: 6, arbitrary: rosterTarget },
+    { weight: 1, arbitrary: logTarget },
+  ),
   periodId: fc.constantFrom(...PERIODS.map(period => period.id)),
   prefix: fc.constantFrom('', 'approx. ', 'MCI-', '1500-', 'heavy smoke on side C '.repeat(6)),
   suffix: fc.constantFrom('', ' at 14:32', '/2000', ' psi'),
@@ -86,5 +106,48 @@ it('prints every number of the selected forms whole, and none of the other forms
   fc.assert(fc.asyncProperty(entries, selection, expectOnlySelectedNumbers), {
     seed: 18,
     numRuns: 12,
+    endOnFailure: true,
+  }));
+
+/** Enters the text through the store, and fills the first time of its row so that it is an event. */
+function storeEntry(fixture, { code, fieldId, text, number }) {
+  if (!fieldId) {
+    const runKey = { periodId: fixture.getPeriodId(), role: code };
+    fixture.store.dispatch(saveNote(runKey, { entryId: number, taskId: null, text }));
+    return;
+  }
+  const template = getWorksheetTemplate(code);
+  const { row } = findField(template, fieldId);
+  const rowFields = row?.tableId ? getTableRowFields(template, row.tableId, row.number) : [];
+  const timeField = rowFields.find(field => field.format === 'time');
+  fixture.fillForm(code, {
+    ...(timeField && { [timeField.id]: getTimestamp(60) }),
+    [fieldId]: text,
+  });
+}
+
+async function expectNoExcludedNumber(allEntries, { excludedCodes }) {
+  const fixture = await createBriefingFixture();
+  const getEntries = period => allEntries.filter(({ periodId }) => periodId === period.id);
+  getEntries(PERIODS[0]).forEach(item => storeEntry(fixture, item));
+  await fixture.startSecondPeriod();
+  getEntries(PERIODS[1]).forEach(item => storeEntry(fixture, item));
+  const fullPackage = await fixture.store.dispatch(readIncidentPackage(fixture.incidentId));
+  const { forms, events } = filterPackage(fullPackage, { excludedPeriodIds: [], excludedCodes });
+
+  const { text } = await fixture.readBriefing(excludedCodes);
+
+  // A unit that was typed on one form also shows on the PAR form.
+  const selectedText = JSON.stringify(forms.map(form => form.values ?? form.run));
+  const sharedText = [text, ...events.map(event => `${event.text} ${event.source}`)].join(' ');
+  const sharedEntries = allEntries.filter(({ number }) => sharedText.includes(number));
+  expect(sharedEntries).not.toEqual([]);
+  expect(sharedEntries.filter(({ number }) => !selectedText.includes(number))).toEqual([]);
+}
+
+it('puts no number that only an excluded form holds in the briefing or the timeline', () =>
+  fc.assert(fc.asyncProperty(entries, selection, expectNoExcludedNumber), {
+    seed: 18,
+    numRuns: 24,
     endOnFailure: true,
   }));

@@ -18,7 +18,7 @@ const ROWS_BOTTOM = PAGE_BODY.y + PAGE_BODY.h;
 const MIN_TABLE_HEIGHT = 150;
 
 /** Pages that have no bundled template, because their length depends on what was entered. */
-interface Report {
+export interface Report {
   badge: string;
   title: string;
   /** A handling notice, printed under the page number. */
@@ -31,15 +31,20 @@ interface Report {
   footerRows?: TableRow[];
 }
 
-export function layoutReport(report: Report): PageLayout[] {
-  const { getHeaderRows, tables, blankRow, footerRows = [] } = report;
-  const getPageHeight = (pageIndex: number): number => {
-    const frameHeight = getTotalHeight([...getHeaderRows(pageIndex), ...footerRows]);
-    return Math.max(ROWS_BOTTOM - ROWS_TOP - frameHeight, pageIndex > 0 ? MIN_TABLE_HEIGHT : 0);
-  };
+function getPageHeight({ getHeaderRows, footerRows = [] }: Report, pageIndex: number): number {
+  const frameHeight = getTotalHeight([...getHeaderRows(pageIndex), ...footerRows]);
+  return Math.max(ROWS_BOTTOM - ROWS_TOP - frameHeight, pageIndex > 0 ? MIN_TABLE_HEIGHT : 0);
+}
 
-  return paginateTables(tables, getPageHeight).map((tableRows, pageIndex, pages) => {
-    const freeHeight = getPageHeight(pageIndex) - getTotalHeight(tableRows);
+/** Returns the table rows of each page. */
+export function paginateReport(report: Report): TableRow[][] {
+  return paginateTables(report.tables, pageIndex => getPageHeight(report, pageIndex));
+}
+
+export function layoutReport(report: Report): PageLayout[] {
+  const { getHeaderRows, blankRow, footerRows = [] } = report;
+  return paginateReport(report).map((tableRows, pageIndex, pages) => {
+    const freeHeight = getPageHeight(report, pageIndex) - getTotalHeight(tableRows);
     const blankRows = blankRow ? repeatRow(blankRow, freeHeight) : [];
     const rows = [...getHeaderRows(pageIndex), ...tableRows, ...blankRows, ...footerRows];
     const frame = layoutFrame(report, `Page ${pageIndex + 1} of ${pages.length}`);

@@ -43,7 +43,7 @@ export function paginateTables(
 function getMinHeight(row: TableRow): number {
   return row.style === ROW_STYLES.group
     ? getRowHeight(row) + 2 * ROW_STYLES.body.height
-    : Math.min(getRowHeight(row), MAX_UNSPLIT_HEIGHT);
+    : Math.max(row.style.height, Math.min(getRowHeight(row), MAX_UNSPLIT_HEIGHT));
 }
 
 interface SplitRow {

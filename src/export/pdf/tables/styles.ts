@@ -52,6 +52,7 @@ export const ROW_STYLES = {
     fillColor: PAPER_COLORS.shade,
   },
   body: { height: 18, baseline: 12.2, lineHeight: 11, textStyle: TEXT_STYLES.entry },
+  fact: { height: 23, baseline: 19, lineHeight: 11, textStyle: TEXT_STYLES.entry },
   labeled: LABELED_ROW,
   shaded: { ...LABELED_ROW, fillColor: PAPER_COLORS.shade },
   headline: {

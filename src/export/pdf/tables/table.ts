@@ -9,6 +9,7 @@ export interface Column extends Pick<Cell, 'weight' | 'style'> {
 /** A titled section, which flows over as many pages as its rows need. */
 export interface Table {
   title: string;
+  /** Empty for a section without column headings. */
   columns: Column[];
   rows: TableRow[];
 }
@@ -42,7 +43,8 @@ export function createTableHeader(title: string, columns: Column[]): TableRow[] 
     weight,
     style: { align: style?.align },
   }));
-  return [GAP_ROW, createBandRow(title), createRow('headings', headingCells)];
+  const headingRows = columns.length > 0 ? [createRow('headings', headingCells)] : [];
+  return [GAP_ROW, createBandRow(title), ...headingRows];
 }
 
 /** Repeats, whole, the entries that did not fit their boxes. */

@@ -1,3 +1,4 @@
+import type { Rect } from '../../../domain/geometry';
 import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
 import { sumNumbers } from '../../../domain/sumNumbers';
 import { MIN_FONT_SIZE } from '../../../domain/text/fitText';
@@ -33,6 +34,8 @@ export interface TableRow {
   style: RowStyle;
   /** The page that a tap on the row opens. */
   linkedPageNumber?: number;
+  /** Returns what is drawn over the row, such as a sketch. */
+  layoutContent?: (rowRect: Rect) => PageElement[];
 }
 
 export function getWrapFontSize({ fontSize, fontWeight }: TextStyle): number {
@@ -107,9 +110,9 @@ function layoutRow(row: TableRow, top: number): PageElement[] {
     });
     left += width;
   }
+  const rect = { ...PAGE_BODY, y: top, h: height };
   if (row.linkedPageNumber) {
-    const rect = { ...PAGE_BODY, y: top, h: height };
     elements.push({ type: 'link', rect, pageNumber: row.linkedPageNumber });
   }
-  return elements;
+  return elements.concat(row.layoutContent?.(rect) ?? []);
 }

@@ -2,6 +2,7 @@
  * Content stream operators (ISO 32000-1, annex A), formatted as text. A package holds tens of
  * thousands of values, and pdf-lib's drawing methods allocate dozens of objects for each.
  */
+import { drawSvgPath, rgb } from 'pdf-lib';
 import { PAGE_SIZE, roundToHundredths, type Rect } from '../../../domain/geometry';
 import { memoize } from '../../../domain/memoize';
 import {
@@ -10,7 +11,7 @@ import {
   PAPER_COLORS,
   RULE_WIDTH,
 } from '../../../domain/paper';
-import type { RectElement, TextStyle } from '../pageLayout';
+import type { PathElement, RectElement, TextStyle } from '../pageLayout';
 import { parseColor } from './parseColor';
 
 /** The fraction of the text's width that lies left of its anchor. */
@@ -73,6 +74,18 @@ export function formatCheckMark(box: Rect): string {
     .map(({ x, y }, index) => `${formatPoint(x, y)} ${index === 0 ? 'm' : 'l'}`)
     .join(' ');
   return `q ${formatColor(PAPER_COLORS.entry)} RG ${CHECK_MARK_WIDTH} w 1 J 1 j ${path} S Q`;
+}
+
+export function formatPath({ path, origin, scale, color }: PathElement): string {
+  const { red, green, blue } = parseColor(color);
+  return drawSvgPath(path, {
+    x: origin.x,
+    y: PAGE_SIZE.height - origin.y,
+    scale,
+    color: undefined,
+    borderColor: rgb(red, green, blue),
+    borderWidth: RULE_WIDTH / scale,
+  }).join(' ');
 }
 
 export function formatTemplate(resourceName: string): string {

@@ -8,6 +8,7 @@ import {
   formatCheckMark,
   formatFont,
   formatGlyphs,
+  formatPath,
   formatRect,
   formatRuleStyle,
   formatSketch,
@@ -69,11 +70,14 @@ export class PageContent {
         case 'checkMark':
           operators.push(formatCheckMark(element.rect));
           break;
-        case 'sketch':
-          operators.push(
-            formatSketch(this.addXObject(await loader.loadSketch(element)), element.rect),
-          );
+        case 'path':
+          operators.push(formatPath(element));
           break;
+        case 'sketch': {
+          const resourceName = this.addXObject(await loader.loadSketch(element));
+          operators.push(formatSketch(resourceName, element.scaledRect ?? element.rect));
+          break;
+        }
       }
     }
   }

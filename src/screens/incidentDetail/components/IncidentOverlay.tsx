@@ -4,6 +4,7 @@ import DeleteIncidentDialog from '../../../components/DeleteIncidentDialog';
 import SendIncidentSheet from '../../../components/incidentFile/SendIncidentSheet';
 import ReliefSheet from '../../../components/log/ReliefSheet';
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
+import BriefingShareSheet from '../../../components/share/BriefingShareSheet';
 import PackageShareSheet from '../../../components/share/PackageShareSheet';
 import { ActionMenu, type MenuAction } from '../../../components/ui';
 import type { IncidentSummary, OperationalPeriod } from '../../../domain/incident';
@@ -19,6 +20,7 @@ export type OverlayName =
   | 'nextPeriod'
   | 'editPeriod'
   | 'transferCommand'
+  | 'shareBriefing'
   | 'sendIncident'
   | 'closeIncident'
   | 'deletePeriod'
@@ -48,6 +50,8 @@ export default function IncidentOverlay(props: Props): ReactElement {
       return (
         <ReliefSheet runKey={{ periodId: latestPeriod.id, role: 'IC' }} onClose={closeOverlay} />
       );
+    case 'shareBriefing':
+      return <BriefingShareSheet incidentId={incident.id} onClose={closeOverlay} />;
     case 'sendIncident':
       return <SendIncidentSheet incidentId={incident.id} onClose={closeOverlay} />;
     case 'closeIncident':
@@ -83,6 +87,7 @@ function IncidentMenu({ incident, onOpenOverlay, onClose }: MenuProps): ReactEle
       icon: 'users',
       onPress: () => onOpenOverlay('transferCommand'),
     },
+    { label: 'Share briefing', icon: 'document', onPress: () => onOpenOverlay('shareBriefing') },
     { label: 'Send incident', icon: 'share', onPress: () => onOpenOverlay('sendIncident') },
     { label: 'Edit OP', icon: 'clock', onPress: () => onOpenOverlay('editPeriod') },
     {
