@@ -2,7 +2,6 @@ import { hasValue } from '../../../domain/fields/fieldValue';
 import { getTurnBackTime } from '../../../domain/formulas/timeFormulas';
 import { STRUCK_OUT_KEY } from '../../../domain/records/timeHistory';
 import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
-import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
 import type { Field, FieldRow, WorksheetCode } from '../../../domain/template';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../../domain/timestamp';
 import type { Tone } from '../../../theme/themes';
