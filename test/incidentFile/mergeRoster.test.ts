@@ -285,6 +285,20 @@ describe('a period that was deleted here', () => {
     expect(getOpenMaydays(local.data)).toEqual([]);
   });
 
+  it('leaves a later shortfall open when the other side deletes it too', async () => {
+    const [local, remote] = await createDevices(async scene => {
+      openRound(scene);
+      await scene.startNextPeriod();
+    });
+    await local.deletePeriod(local.firstPeriodId);
+    remote.saveAnswers({ E4: 3 });
+    await remote.mergeFrom(local);
+
+    await remote.deletePeriod(remote.firstPeriodId);
+
+    expect(remote.getMissingHeadline()).toBe('1 missing');
+  });
+
   it('is not deleted on the other side', async () => {
     const [local, remote] = await createDeletion();
 

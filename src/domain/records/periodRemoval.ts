@@ -2,7 +2,7 @@ import { createId } from '../id';
 import { getOpenShortfalls } from '../rollCall/missingMembers';
 import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock';
 import { listUnits } from '../rollCall/roundEdits';
-import { getCalledUnitIds, getPeriodRounds } from '../rollCall/rounds';
+import { getAllRounds, getCalledUnitIds, getPeriodRounds, getRound } from '../rollCall/rounds';
 import { getAssignments } from '../roster/assignments';
 import { addStandby } from '../roster/moves';
 import { findPlacement, getPlacements, isStandbyArea } from '../roster/placements';
@@ -74,10 +74,17 @@ function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
 
   for (const round of rounds) {
     moveRecord(edit, round.record);
-    round.answers.forEach(answer => moveRecord(edit, answer, { needsRow: false }));
     const units = getCalledUnitIds(round.record).map(unitId => getUnit(edit.data, unitId));
     listUnits(edit, getLatestPeriodId(edit.data), units);
   }
+}
+
+/** Covers every round that remains, because a merge can leave its answers in several periods. */
+function moveAnswers(edit: Edit, before: IncidentData, periodId: string): void {
+  getAllRounds(edit.data)
+    .flatMap(round => getRound(before, round.id).answers)
+    .filter(answer => answer.periodId === periodId)
+    .forEach(answer => moveRecord(edit, answer, { needsRow: false }));
 }
 
 /** A member who was found in the removed period must not go missing again. */
@@ -122,6 +129,7 @@ export function removePeriodRecords(edit: Edit, periodId: string): void {
     .filter(row => row.periodId === periodId)
     .forEach(row => moveRecord(edit, row));
   moveRoster(edit, before, periodId);
+  moveAnswers(edit, before, periodId);
   keepShortfallsCleared(edit, before);
   keepStandbys(edit, before);
   keepClock(edit, before);
