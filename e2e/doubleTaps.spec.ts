@@ -21,7 +21,7 @@ const SWEEPS: Record<string, ControlName[]> = {
   'New incident': ['New incident', '4 h', 'Close', 'Keep editing', 'Save', 'Close', 'Discard'],
   'Library and About': [
     'Blank library', 'Checklists', /^Safety Officer,/, 'Back', 'Back',
-    'Menu', /^About/, 'Open-source licenses', 'Back',
+    'More actions', /^About/, 'Open-source licenses', 'Back',
   ],
   'Incident Detail': [
     SAMPLE_INCIDENT, 'Next OP', '8 h', 'Start OP 2', /switch period$/, /^OP 1 ·/, 'Go to OP 2',
