@@ -2,10 +2,11 @@ import { formatBoardTime } from '../../domain/board/benchmarks';
 import { toDeviceTime } from '../../domain/deviceZone';
 import type { MissingUnit } from '../../domain/incident';
 import { getMaydayTitle, MAYDAY_ACTION_LABELS, MAYDAY_OUTCOME_LABELS } from '../../domain/mayday';
-import { parseCollection } from '../../domain/records/collections';
-import type { IncidentData } from '../../domain/records/incidentData';
+import { getCollection, parseCollection } from '../../domain/records/collections';
+import { getLiveRecords, type IncidentData } from '../../domain/records/incidentData';
 import { getOpenMaydays } from '../../domain/records/maydays';
 import { readText, readTime, type IncidentRecord } from '../../domain/records/record';
+import { isRowFilled } from '../../domain/records/rows';
 import { getMissingUnits } from '../../domain/rollCall/missingMembers';
 import { getParClock } from '../../domain/rollCall/parClock';
 import { getParDeadline, getTurnBacks, type TurnBack } from '../../domain/status/deadlines';
@@ -34,28 +35,50 @@ const MAYDAY_DETAIL_LABELS = {
   ...MAYDAY_OUTCOME_LABELS,
 };
 
+const UNACCOUNTED_DETAIL_LABELS = {
+  lastLocation: 'Last location',
+  lastContact: 'Last contact',
+  air: 'Air psi',
+};
+
 /** Returns the Maydays first, then the missing members. A closed incident keeps both. */
 export function getBriefingAlerts(data: IncidentData, nowMs: number): BriefingAlert[] {
   return [
-    ...getOpenMaydays(data).map(mayday => describeMayday(data, mayday)),
+    ...getOpenMaydays(data).map(mayday =>
+      describeRow(data, mayday, getMaydayTitle(mayday), MAYDAY_DETAIL_LABELS),
+    ),
     ...getMissingUnits(data).map(describeMissingUnit),
+    ...describeUnaccountedMembers(data),
     ...getTurnBacks(data).map(turnBack => describeTurnBack(data, turnBack, nowMs)),
     ...describeRollCall(data, nowMs),
   ];
 }
 
-function describeMayday(data: IncidentData, mayday: IncidentRecord): BriefingAlert {
+/** `detailLabels` is keyed by the columns of `row`. */
+function describeRow(
+  data: IncidentData,
+  row: IncidentRecord,
+  title: string,
+  detailLabels: Record<string, string>,
+): BriefingAlert {
   return {
-    title: getMaydayTitle(mayday),
-    subject: joinDetails([readText(mayday, 'unit'), readText(mayday, 'name')]) || 'No unit named',
-    details: Object.entries(MAYDAY_DETAIL_LABELS).flatMap(([key, label]) => {
-      const time = readTime(mayday, key);
-      const text = time ? formatBoardTime(data, time) : readText(mayday, key);
+    title,
+    subject: joinDetails([readText(row, 'unit'), readText(row, 'name')]) || 'No unit named',
+    details: Object.entries(detailLabels).flatMap(([key, label]) => {
+      const time = readTime(row, key);
+      const text = time ? formatBoardTime(data, time) : readText(row, key);
       return text ? `${label}: ${text}` : [];
     }),
     isUrgent: true,
-    formCode: parseCollection(mayday.collection).formCode,
+    formCode: parseCollection(row.collection).formCode,
   };
+}
+
+/** The members that the PAR form lists by name, until they have a Found time. */
+function describeUnaccountedMembers(data: IncidentData): BriefingAlert[] {
+  return getLiveRecords(data, getCollection('PAR', 'unaccounted'))
+    .filter(row => isRowFilled(row) && !row.values.found)
+    .map(row => describeRow(data, row, 'Unaccounted for', UNACCOUNTED_DETAIL_LABELS));
 }
 
 function describeMissingUnit({ name, location, missingCount }: MissingUnit): BriefingAlert {

@@ -9,7 +9,6 @@ import { getDivisions } from '../../domain/roster/divisions';
 import { getOnSceneText, getUnits } from '../../domain/roster/units';
 import {
   CHECKLIST_ROLES,
-  WORKSHEET_CODES,
   type ChecklistRole,
   type FormCode,
   type TemplateField,
@@ -63,10 +62,10 @@ const MAX_EVENT_COUNT = 20;
 
 const SITUATION_SOURCES: FactSources = {
   'CW-A': ['sizeUp.location', 'sizeUp.nature', 'situation', 'people', 'sizeUp'],
-  'CW-F': ['sizeUp', 'search'],
+  'CW-F': ['sizeUp.address', 'sizeUp', 'search'],
   'CW-H': ['scene.location', 'products', 'product', 'protectiveActions', 'scene'],
-  'CW-L': ['threat', 'suspects', 'casualties', 'locations'],
-  'CW-M': ['declaration', 'patients', 'locations'],
+  'CW-L': ['threat.location', 'threat', 'suspects', 'casualties', 'locations'],
+  'CW-M': ['declaration.location', 'declaration', 'patients', 'locations'],
   'CS-S': ['hazards', 'message', 'procedures.evacuationSignal'],
   'CA-1': ['decision.selectedType', 'decision.trend'],
 };

@@ -129,6 +129,15 @@ describe('alerts', () => {
     expect(text).toContain('1 missing Ladder 7 · Last assignment: Roof');
   });
 
+  it('prints a member whom the PAR form lists without a Found time', async () => {
+    const fixture = await createBriefingFixture();
+    fixture.fillForm('PAR', { 'unaccounted.1.name': 'FF Ruiz', 'unaccounted.1.air': '1500' });
+
+    const { text } = await fixture.readBriefing();
+
+    expect(text).toContain('Unaccounted for FF Ruiz · Air psi: 1500');
+  });
+
   it('counts an alert of an excluded form without its values', async () => {
     const fixture = await createBriefingFixture();
     fixture.fillForm('CW-F', MAYDAY);
