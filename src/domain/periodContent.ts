@@ -15,3 +15,12 @@ export interface PeriodRecord {
   period: OperationalPeriod;
   content: PeriodContent;
 }
+
+/** The part of a PeriodRecord that Search indexes. */
+export interface EnteredText {
+  period: OperationalPeriod;
+  content: {
+    worksheets: Partial<Record<WorksheetCode, Pick<WorksheetEntry, 'values'>>>;
+    checklists: PeriodContent['checklists'];
+  };
+}

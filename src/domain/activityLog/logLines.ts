@@ -105,7 +105,7 @@ function getLineKind(entry: ActivityLogEntry, history: TaskHistory): LogLineKind
 
 function createLine(entry: ActivityLogEntry, kind: LogLineKind): LogLine {
   const text = entry.text.trim();
-  return { ...entry, text, kind, isSuperseded: false, correctableId: entry.id, offsetSuffix: '' };
+  return { kind, isSuperseded: false, correctableId: entry.id, offsetSuffix: '', ...entry, text };
 }
 
 function applyLine(line: LogLine, history: TaskHistory): void {

@@ -6,8 +6,14 @@ import { getTableRowFields } from '../fields/tableRowFields';
 import { getUsedRowNumbers } from '../fields/tableRows';
 import { formatWorksheetTime, getUtcOffset } from '../fields/timeText';
 import type { PeriodContext } from '../formulas/periodContext';
-import type { PeriodRecord } from '../periodContent';
-import { ASSIGNMENTS, COMMAND_WORKSHEET_CODES, DIVISIONS, MAYDAYS, STRATEGIES } from '../records/collections';
+import type { EnteredText } from '../periodContent';
+import {
+  ASSIGNMENTS,
+  COMMAND_WORKSHEET_CODES,
+  DIVISIONS,
+  MAYDAYS,
+  STRATEGIES,
+} from '../records/collections';
 import type { TemplateLookup } from '../records/completeEdit';
 import { createDocument, type SearchDocument } from '../search/searchDocument';
 import type { TemplateTable, WorksheetCode } from '../template';
@@ -21,7 +27,11 @@ import { STRATEGY_MODES, STRATEGY_NAMES } from './strategy';
 const BOARD_TABLE_IDS = [ASSIGNMENTS, DIVISIONS, MAYDAYS];
 
 /** Returns CW-F's tables in which `values` has rows, and which the worksheet `code` lacks. */
-function findAttachedTables(code: WorksheetCode, values: FieldValues, getTemplate: TemplateLookup): TemplateTable[] {
+function findAttachedTables(
+  code: WorksheetCode,
+  values: FieldValues,
+  getTemplate: TemplateLookup,
+): TemplateTable[] {
   if (!COMMAND_WORKSHEET_CODES.includes(code)) {
     return [];
   }
@@ -31,7 +41,9 @@ function findAttachedTables(code: WorksheetCode, values: FieldValues, getTemplat
 }
 
 function getStrategyTable(values: FieldValues, period: PeriodContext): ContinuationTable {
-  const rowIds = getUsedRowNumbers(STRATEGIES, values).map(rowNumber => `${STRATEGIES}.${rowNumber}`);
+  const rowIds = getUsedRowNumbers(STRATEGIES, values).map(
+    rowNumber => `${STRATEGIES}.${rowNumber}`,
+  );
   const times = rowIds.map(rowId => parseTimestamp(values[`${rowId}.at`]));
   const offsets = [period.start, ...times].flatMap(time => (time ? getUtcOffset(time) : []));
   return {
@@ -51,7 +63,12 @@ function getStrategyTable(values: FieldValues, period: PeriodContext): Continuat
 }
 
 /** Returns what the Board recorded and the worksheet `code` has no table or box for. */
-export function getAttachedTables(code: WorksheetCode, values: FieldValues, period: PeriodContext, getTemplate: TemplateLookup): ContinuationTable[] {
+export function getAttachedTables(
+  code: WorksheetCode,
+  values: FieldValues,
+  period: PeriodContext,
+  getTemplate: TemplateLookup,
+): ContinuationTable[] {
   const rowTables = findAttachedTables(code, values, getTemplate).flatMap(table =>
     getRowTables(getTemplate('CW-F'), { ...table, printedRowCount: 0 }, values, period),
   );
@@ -59,10 +76,16 @@ export function getAttachedTables(code: WorksheetCode, values: FieldValues, peri
 }
 
 /** No box shows this text, so it opens the Board: its timeline for a Mayday or an ended assignment. */
-export function getAttachedDocuments(code: WorksheetCode, { period, content }: PeriodRecord, getTemplate: TemplateLookup): SearchDocument[] {
+export function getAttachedDocuments(
+  code: WorksheetCode,
+  { period, content }: EnteredText,
+  getTemplate: TemplateLookup,
+): SearchDocument[] {
   const values = content.worksheets[code]?.values ?? {};
   const fields = findAttachedTables(code, values, getTemplate).flatMap(({ id }) =>
-    getUsedRowNumbers(id, values).flatMap(rowNumber => getTableRowFields(getTemplate('CW-F'), id, rowNumber)),
+    getUsedRowNumbers(id, values).flatMap(rowNumber =>
+      getTableRowFields(getTemplate('CW-F'), id, rowNumber),
+    ),
   );
   return fields.flatMap(field => {
     const text = getInputText(field, values[field.id]);

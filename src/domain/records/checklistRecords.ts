@@ -35,7 +35,8 @@ const readLogEntry = memoizeByIdentity((record: IncidentRecord): ActivityLogEntr
   checkId: readText(record, 'checkId') || undefined,
   officerId: readText(record, 'officerId') || undefined,
   // Most entries are never revised, and so have no correction or strike-out.
-  ...(record.revisions.length !== 1 && readRecordedTime(record, 'at')),
+  ...((record.revisions.length > 1 || 'struckOutAt' in record.values) &&
+    readRecordedTime(record, 'at')),
 }));
 
 function readOfficer(id: string, record: IncidentRecord | undefined): OfficerTerm {

@@ -19,12 +19,12 @@ function isOffForm(record: IncidentRecord): boolean {
   return STRUCK_OUT_KEY in record.values && parseCollection(record.collection).name !== MAYDAYS;
 }
 
-/** Returns what the boxes of a field record or a table row show, keyed by field id. */
-export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldValues => {
+/** Writes what the boxes of a field record or a table row show to `boxValues`, by field id. */
+export function addBoxValues(boxValues: Record<string, FieldValue>, record: IncidentRecord): void {
   const { name } = parseCollection(record.collection);
   const prefix = name === FIELDS ? '' : `${name}.${record.position}.`;
-  const boxValues: Record<string, FieldValue> = {};
-  for (const [key, value] of Object.entries(isOffForm(record) ? {} : record.values)) {
+  for (const key of isOffForm(record) ? [] : Object.keys(record.values)) {
+    const value = record.values[key];
     if (Array.isArray(value)) {
       value.forEach(optionId => (boxValues[prefix + optionId] = true));
     } else if (!isHiddenKey(key)) {
@@ -36,6 +36,12 @@ export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldVal
   if (STRUCK_OUT_KEY in record.values && isRowFilled(record)) {
     boxValues[prefix + STRUCK_OUT_KEY] = String(record.values[STRUCK_OUT_KEY]);
   }
+}
+
+/** Memoized, so that a keystroke in a long table reads only its own row again. */
+export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldValues => {
+  const boxValues = {};
+  addBoxValues(boxValues, record);
   return boxValues;
 });
 

@@ -4,7 +4,7 @@ import type { ChecklistRun } from '../checklist';
 import { findField } from '../fields/fieldLookup';
 import { getFieldName } from '../fields/fieldName';
 import { getInputText } from '../fields/input';
-import type { PeriodRecord } from '../periodContent';
+import type { EnteredText } from '../periodContent';
 import type { ChecklistRole, ChecklistTemplate, Field, WorksheetTemplate } from '../template';
 import { createDocument, type ChecklistTarget, type SearchDocument } from './searchDocument';
 
@@ -28,7 +28,7 @@ function getFieldSource(template: WorksheetTemplate, field: Field): FieldSource 
 /** Indexes each value as the worksheet shows it, so a stored timestamp is only its time. */
 export function getValueDocuments(
   template: WorksheetTemplate,
-  { period, content }: PeriodRecord,
+  { period, content }: EnteredText,
 ): SearchDocument[] {
   const values = content.worksheets[template.code]?.values ?? {};
   const documents: SearchDocument[] = [];
@@ -61,7 +61,7 @@ function getLineLocation(template: ChecklistTemplate, line: LogLine): string {
 
 export function getRunDocuments(
   template: ChecklistTemplate,
-  { period, content }: PeriodRecord,
+  { period, content }: EnteredText,
 ): SearchDocument[] {
   const { role, shortTitle } = template;
   const run = content.checklists[role];

@@ -1,5 +1,6 @@
 import { groupItems } from '../../domain/groupItems';
-import type { PeriodContent, PeriodRecord } from '../../domain/periodContent';
+import type { EnteredText, PeriodContent } from '../../domain/periodContent';
+import { getEnteredText } from '../../domain/records/enteredText';
 import {
   createIncidentData,
   getAllRecords,
@@ -107,7 +108,7 @@ export function readPeriodContent(periodId: string): AppThunk<Promise<PeriodCont
 }
 
 /** Reads the values and logs of every period of `incidentIds`, without adding them to the store. */
-export function readEnteredText(incidentIds: string[]): AppThunk<Promise<PeriodRecord[]>> {
+export function readEnteredText(incidentIds: string[]): AppThunk<Promise<EnteredText[]>> {
   return async (dispatch, getState, { repository }) => {
     await dispatch(flushChanges());
     const unloadedPeriodIds = incidentIds
@@ -124,7 +125,7 @@ export function readEnteredText(incidentIds: string[]): AppThunk<Promise<PeriodR
           periods,
           periods.flatMap(({ id }) => recordsByPeriodId.get(id) ?? []),
         );
-      return periods.map(period => ({ period, content: getPeriodContent(data, period.id) }));
+      return periods.map(period => getEnteredText(data, period));
     });
   };
 }

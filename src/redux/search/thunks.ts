@@ -1,6 +1,6 @@
 import { getAttachedDocuments } from '../../domain/board/attachedTables';
 import type { IncidentSummary } from '../../domain/incident';
-import type { PeriodRecord } from '../../domain/periodContent';
+import type { EnteredText } from '../../domain/periodContent';
 import { getRunDocuments, getValueDocuments } from '../../domain/search/entryDocuments';
 import { createDocument, type SearchDocument } from '../../domain/search/searchDocument';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
@@ -13,7 +13,7 @@ import type { AppThunk } from '../store';
 /** The JavaScript thread is blocked while it indexes a batch, and idle while the next is read. */
 const MAX_BATCH_PERIOD_COUNT = 20;
 
-function getPeriodDocuments(record: PeriodRecord): SearchDocument[] {
+function getPeriodDocuments(record: EnteredText): SearchDocument[] {
   const { period } = record;
   return [
     ...WORKSHEET_CODES.flatMap(code => getValueDocuments(getWorksheetTemplate(code), record)),
@@ -43,7 +43,7 @@ function splitIntoBatches(incidents: IncidentSummary[]): string[][] {
 function readBatchDocuments(incidentIds: string[]): AppThunk<Promise<SearchDocument[]>> {
   return async dispatch => {
     const records = await dispatch(readEnteredText(incidentIds));
-    const getRank = ({ period }: PeriodRecord): number => incidentIds.indexOf(period.incidentId);
+    const getRank = ({ period }: EnteredText): number => incidentIds.indexOf(period.incidentId);
 
     return records
       .sort((a, b) => getRank(a) - getRank(b) || b.period.index - a.period.index)
