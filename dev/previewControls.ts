@@ -1,3 +1,4 @@
+import { seedIncident, seedUnits } from './seeds';
 import { getVibrationCount, isScreenKeptOn } from './standIns/alerts';
 import { sqliteWorker } from './standIns/database';
 import { setFault } from './standIns/faults';
@@ -17,6 +18,8 @@ export const deviceControls = {
   receiveFile: (text: string) => receiveFile(new Blob([text])),
   listCachePaths,
   deleteCachePath: files.deleteCachePath,
+  seedIncident,
+  seedUnits,
   readStoredIncidents,
   queryRows: (sql: string) => sqliteWorker.executeSql(sql, []),
 };

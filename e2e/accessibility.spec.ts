@@ -8,10 +8,15 @@ for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
     test.slow();
     await runScenario(page, scenario, DEVICES['390x844'], async (stateName, colorScheme) => {
       // Legacy mode skips the extra page that only cross-origin frames need.
-      const { violations } = await new AxeBuilder({ page })
+      const builder = new AxeBuilder({ page })
         .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
+        .options({ resultTypes: ['violations'] });
+      // The dark theme changes only colors, so the other rules would repeat their results.
+      if (colorScheme === 'dark') {
+        builder.withRules('color-contrast');
+      }
+
+      const { violations } = await builder.analyze();
 
       const seriousViolations = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')

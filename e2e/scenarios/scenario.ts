@@ -5,8 +5,7 @@ import { simulateFontScale } from '../support/fontScale';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Long enough for a sheet, a zoom or the keyboard to come to rest. */
-const ANIMATION_DURATION_MS = 500;
+const STABLE_FRAME_COUNT = 4;
 
 /** Starts on the empty Incidents screen, and calls `inspectState` in each state that it reaches. */
 export type Scenario = (
@@ -39,6 +38,24 @@ export async function openSampleIncident(page: Page, name: string) {
   await getButton(page, 'Next OP').waitFor();
 }
 
+/** Waits until no element is added, removed, moved or resized for `STABLE_FRAME_COUNT` frames. */
+function waitForStableLayout(page: Page) {
+  return page.evaluate(async requiredFrameCount => {
+    const getLayoutJson = () =>
+      JSON.stringify(
+        [...document.querySelectorAll('body *')].map(element => element.getBoundingClientRect()),
+      );
+    let previousLayoutJson = getLayoutJson();
+    let stableFrameCount = 0;
+    while (stableFrameCount < requiredFrameCount) {
+      await new Promise(requestAnimationFrame);
+      const layoutJson = getLayoutJson();
+      stableFrameCount = layoutJson === previousLayoutJson ? stableFrameCount + 1 : 0;
+      previousLayoutJson = layoutJson;
+    }
+  }, STABLE_FRAME_COUNT);
+}
+
 /** Calls `inspectScreen` for each state of `scenario`, once in each color scheme. */
 export async function runScenario(
   page: Page,
@@ -57,10 +74,9 @@ export async function runScenario(
   }
 
   await scenario(page, async stateName => {
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 150)));
+      await waitForStableLayout(page);
       await inspectScreen(stateName, colorScheme);
     }
   });

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { dismissKeyboard } from './device';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
@@ -28,11 +28,7 @@ export async function pickDateTime(page: Page, label: string, value: string) {
   await picker.press('Enter');
 }
 
-/** Goes from Incidents to Incident Detail. OP 1 runs from 2027-01-09 08:00 to 20:00. */
-export async function createIncident(
-  page: Page,
-  { name = 'Warehouse Fire', number = '27-000412', completedBy = 'Battalion 2' } = {},
-) {
+async function submitIncidentForm(page: Page, { name, number, completedBy }) {
   await getButton(page, 'New incident').click();
   await getInput(page, 'Incident name').fill(name);
   await getInput(page, 'Incident number').fill(number);
@@ -43,6 +39,34 @@ export async function createIncident(
   await getInput(page, 'Completed by').fill(completedBy);
   await dismissKeyboard(page);
   await getButton(page, 'Save').click();
+}
+
+async function openSeededIncident(page: Page, { name, number, completedBy }) {
+  const period = {
+    start: '2027-01-09T08:00:00.000-06:00',
+    end: '2027-01-09T20:00:00.000-06:00',
+    completedBy,
+  };
+  await page.evaluate(args => window.previewControls.seedIncident(args.input, args.period), {
+    input: { name, number },
+    period,
+  });
+  await page.getByRole('button').filter({ hasText: name }).click();
+}
+
+/**
+ * Goes from Incidents to Incident Detail. OP 1 runs from 2027-01-09 08:00 to 20:00. A test titled
+ * "acceptance" fills in the form; any other test seeds the incident, which is faster.
+ */
+export async function createIncident(
+  page: Page,
+  { name = 'Warehouse Fire', number = '27-000412', completedBy = 'Battalion 2' } = {},
+) {
+  if (test.info().titlePath.some(title => title.startsWith('acceptance'))) {
+    await submitIncidentForm(page, { name, number, completedBy });
+  } else {
+    await openSeededIncident(page, { name, number, completedBy });
+  }
   await getButton(page, 'Next OP').waitFor();
 }
 

@@ -22,9 +22,7 @@ export async function openRollCall(page: Page, unitNames: string[]) {
   await openApp(page);
   await createIncident(page);
   await openWorksheet(page, 'PAR', 'Roll call');
-  for (const name of unitNames) {
-    await addUnit(page, name);
-  }
+  await page.evaluate(names => window.previewControls.seedUnits(names, 4), unitNames);
 }
 
 export async function startRound(page: Page, trigger = 'Interval') {
