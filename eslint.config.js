@@ -26,7 +26,7 @@ const NATIVE_IMPORTS = {
 
 const REACT_IMPORTS = {
   regex: '^@?(react(?!-native-uuid)|redux)',
-  message: 'src/domain holds pure rules.',
+  message: 'src/domain must not import React or Redux.',
 };
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];

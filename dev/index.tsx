@@ -15,7 +15,7 @@ function showApp(): void {
   root.render(<App services={previewServices} />);
 }
 
-/** Unmounts the app first, so that the samples have the database to themselves. */
+/** Unmounts the app first, so that nothing else uses the database meanwhile. */
 async function loadSampleIncidents(): Promise<void> {
   showNotice('Loading sample incidents…');
   const { storeSampleIncidents } = await import('./samples/storeSampleIncidents');

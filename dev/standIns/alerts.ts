@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../src/services/deviceServices';
 
 let vibrationCount = 0;
-const screenHolders = new Set<symbol>();
+const wakeLocks = new Set<symbol>();
 
 /** Three flashes of the window's border stand in for the three pulses. */
 export function vibrate(): void {
@@ -16,13 +16,13 @@ export function getVibrationCount(): number {
 }
 
 export function keepScreenOn(): Unsubscribe {
-  const holder = Symbol('screenHolder');
-  screenHolders.add(holder);
+  const wakeLock = Symbol('wakeLock');
+  wakeLocks.add(wakeLock);
   return () => {
-    screenHolders.delete(holder);
+    wakeLocks.delete(wakeLock);
   };
 }
 
 export function isScreenKeptOn(): boolean {
-  return screenHolders.size > 0;
+  return wakeLocks.size > 0;
 }

@@ -2,7 +2,7 @@ import { Dimensions } from 'react-native';
 
 let reportedFontScale = 1;
 
-// react-native-web always reports 1. This listener is added first, so the app's see its change.
+// react-native-web always reports 1. This listener runs before the app's listeners.
 Dimensions.addEventListener('change', dimensions => {
   dimensions.window.fontScale = reportedFontScale;
 });

@@ -25,7 +25,7 @@ export interface TextElement {
   style: TextStyle;
 }
 
-/** One list holds the graphics and the template entries of a page, so they cannot drift apart. */
+/** One list holds the graphics and the template entries of a page, so they stay consistent. */
 export type PageElement =
   | PathElement
   | TextElement

@@ -6,7 +6,7 @@ import { drawShadedCell, strokeRect, type PageElement } from './elements';
 import { getFieldIdentity, type SectionScope } from './fieldIdentity';
 import { insetRect } from './rects';
 
-/** Centered text keeps clear of the rules by itself, and narrow columns need the width. */
+/** Below CELL_PADDING, because centered text needs no inset and narrow columns need the width. */
 const CENTERED_PADDING = 1.5;
 
 interface TextPlacement {

@@ -44,7 +44,7 @@ export interface TextCell
 
 export interface CheckboxCell extends InputCell {
   kind: 'checkbox';
-  /** Printed beside the box in a grid, where the box otherwise stands alone. */
+  /** Printed beside the box in a grid, where a box has no label by default. */
   caption?: string;
   /** Joins the box to the one-of group of that id in its row. */
   groupId?: string;
@@ -123,7 +123,7 @@ export interface SectionDefinition {
   carriesOver?: boolean;
   /** A section of printed text alone. It has no number and is not listed in the template. */
   isReference?: boolean;
-  /** Prints the title band in red, so that the section is found at a glance. */
+  /** Prints the title band in red. */
   isEmergency?: boolean;
   blocks: Block[];
   /** Formulas printed in the title band. */

@@ -13,7 +13,7 @@ export interface ActivityLogEntry extends Partial<RecordedTime> {
   at: Timestamp;
   /** What the user typed; empty unless `action` is `note`. */
   text: string;
-  /** For a task's note: the entry of the occurrence that it describes. Absent in format version 1. */
+  /** For a task's note: the id of the check that it describes. Absent in format version 1. */
   checkId?: string;
   /** Absent for the position's first officer. */
   officerId?: string;

@@ -4,6 +4,7 @@ import { MAX_TABLE_ROW_COUNT } from './fields/tableRows';
 import { resolveOperand } from './formulas/formula';
 import { groupItems } from './groupItems';
 import type { OperationalPeriod } from './incident';
+import { getNameKey } from './nameKey';
 import {
   FIELDS,
   getCollection,
@@ -22,7 +23,6 @@ import { hasValues, readText, readTime, type IncidentRecord } from './records/re
 import { areValuesEqual } from './records/revisions';
 import { getBoxValues, getNextPosition, isRowFilled } from './records/rows';
 import { getWorksheetValues } from './records/worksheetView';
-import { getNameKey } from './nameKey';
 import type { Field, TemplateSection, WorksheetTemplate } from './template';
 
 export interface CopyableSection {
@@ -45,11 +45,11 @@ function getFieldCollection({ code }: WorksheetTemplate, field: Field): string {
     : getCollection(code, field.row?.tableId ?? FIELDS);
 }
 
-/** Keeps the values of `record` whose fields satisfy `isKept`. */
+/** Keeps the values of `record` whose fields satisfy `isIncluded`. */
 function filterValues(
   template: WorksheetTemplate,
   record: IncidentRecord,
-  isKept: (field: Field) => boolean,
+  isIncluded: (field: Field) => boolean,
 ): IncidentRecord {
   if (parseCollection(record.collection).name === STROKES) {
     return record;
@@ -57,16 +57,16 @@ function filterValues(
   const entries = Object.entries(record.values).filter(([key, value]) =>
     Object.keys(getBoxValues({ ...record, values: { [key]: value } }))
       .flatMap(fieldId => findField(template, fieldId) ?? [])
-      .some(isKept),
+      .some(isIncluded),
   );
   return { ...record, values: Object.fromEntries(entries) };
 }
 
 /**
- * Returns what still holds of one section in one period, or null if the period does not have the
- * section. A period in which everything is finished has it, so that no older state is copied.
+ * Returns the section's records that carry over from `periodId`, or null if the section is blank
+ * there. Returns [] if all of them are finished, so that the caller copies from no older period.
  */
-function findStandingRecords(
+function findCarriedRecords(
   data: IncidentData,
   periodId: string,
   template: WorksheetTemplate,
@@ -100,7 +100,7 @@ export function getStandingSections(
   const earlierPeriods = getEarlierPeriods(data, periodId);
   return template.sections.flatMap(section => {
     for (const period of earlierPeriods) {
-      const records = findStandingRecords(data, period.id, template, section.id);
+      const records = findCarriedRecords(data, period.id, template, section.id);
       if (records) {
         return records.length > 0 ? { section, periodIndex: period.index, records } : [];
       }
@@ -109,7 +109,7 @@ export function getStandingSections(
   });
 }
 
-/** Whether two table rows agree in every text column that both have filled, and have one. */
+/** Whether the rows have a filled text column in common, and match in every such column. */
 function hasSameText(row: IncidentRecord, otherRow: IncidentRecord): boolean {
   const sharedKeys = Object.keys(row.values).filter(key =>
     [row, otherRow].every(each => typeof each.values[key] === 'string' && !readTime(each, key)),
@@ -120,8 +120,8 @@ function hasSameText(row: IncidentRecord, otherRow: IncidentRecord): boolean {
   );
 }
 
-/** Leaves out the `sourceRecords` that `filledRecords`, of the same collection, already answer. */
-function omitFilled(sourceRecords: RecordList, filledRecords: RecordList): RecordList {
+/** Omits the `sourceRecords` that match one of `filledRecords` of the same collection. */
+function omitFilledRecords(sourceRecords: RecordList, filledRecords: RecordList): RecordList {
   const { name } = parseCollection(sourceRecords[0]!.collection);
   if (name === STROKES) {
     return filledRecords.length > 0 ? [] : sourceRecords;
@@ -134,24 +134,27 @@ function omitFilled(sourceRecords: RecordList, filledRecords: RecordList): Recor
     .sort((first, second) => (first.position ?? 0) - (second.position ?? 0));
 }
 
-/** Returns, in form order, the standing information that the period does not have yet. */
+/** Returns, in form order, the carried records that the period does not have yet. */
 export function getCopyableSections(
   data: IncidentData,
   periodId: string,
   template: WorksheetTemplate,
 ): CopyableSection[] {
   return getStandingSections(data, periodId, template)
-    .map(standing => ({
-      ...standing,
-      records: [...groupItems(standing.records, record => record.collection)].flatMap(
+    .map(section => ({
+      ...section,
+      records: [...groupItems(section.records, record => record.collection)].flatMap(
         ([collection, records]) =>
-          omitFilled(records, getPeriodRecords(data, periodId, collection).filter(hasValues)),
+          omitFilledRecords(
+            records,
+            getPeriodRecords(data, periodId, collection).filter(hasValues),
+          ),
       ),
     }))
     .filter(({ records }) => records.length > 0);
 }
 
-/** Each copy keeps the id of its record. Rows follow those that their table has. Returns the copies. */
+/** Returns the copies, each with the id of its source record. Rows are appended to their table. */
 export function copySections(
   edit: Edit,
   periodId: string,
@@ -172,7 +175,7 @@ export function copySections(
   return [...edit.changedRecords.values()];
 }
 
-/** Clears each of `copies` that has not been edited since. An edited row stays whole. */
+/** Clears each of `copies` that has not been edited since. An edited row keeps every value. */
 export function undoCopy(edit: Edit, periodId: string, copies: RecordList): void {
   for (const [collection, records] of groupItems(copies, record => record.collection)) {
     const copiedValues = new Map(records.map(record => [record.id, record.values]));

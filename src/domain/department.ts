@@ -6,7 +6,7 @@ import type { ChecklistRole } from './template';
 export interface SavedUnit {
   id: string;
   name: string;
-  /** The usual crew, or null when it is unknown. */
+  /** The default crew size, or null when it is unknown. */
   crewCount: number | null;
 }
 
@@ -17,7 +17,7 @@ export interface UnitGroup {
   unitIds: readonly string[];
 }
 
-/** What the user keeps from one incident to the next. Text that is not set is blank. */
+/** The settings that all incidents share. Text that is not set is blank. */
 export interface Department {
   userName: string;
   position: ChecklistRole;
@@ -48,7 +48,7 @@ export function findByName<Item extends { name: string }>(
   return items.find(item => getUnitKey(item.name) === key);
 }
 
-/** Saves each new name. A saved unit takes a crew only if its usual crew is unknown. */
+/** Saves each new name. A saved unit's `crewCount` is updated only if it is null. */
 export function addSavedUnits(department: Department, arrivals: readonly Arrival[]): Department {
   const knownUnits = department.units.map(unit => ({
     ...unit,
@@ -60,7 +60,7 @@ export function addSavedUnits(department: Department, arrivals: readonly Arrival
   return { ...department, units: [...knownUnits, ...newUnits] };
 }
 
-/** The unit also leaves its groups. */
+/** Also removes `unitId` from every group. */
 export function removeSavedUnit(department: Department, unitId: string): Department {
   return {
     ...department,

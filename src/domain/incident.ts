@@ -1,7 +1,7 @@
 import type { Revision } from './records/record';
 import type { Timestamp } from './timestamp';
 
-/** Picks the command worksheet that the Board fills. */
+/** Determines the command worksheet that the Board writes to. */
 export type IncidentKind = 'fire' | 'hazmat' | 'police' | 'massCasualty' | 'other';
 
 export interface PeriodRange {
@@ -40,7 +40,7 @@ export interface IncidentValues extends IncidentInput {
 
 export interface MissingUnit {
   unitId: string;
-  /** As it was called, as is `location`. */
+  /** `name` and `location` are those at the time of the roll call. */
   name: string;
   location: string;
   /** Null when the unit has given no count. */

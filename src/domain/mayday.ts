@@ -66,7 +66,7 @@ export function declareMayday(edit: Edit, kind: IncidentKind | null, received: T
   return id;
 }
 
-/** Writes to the latest period. A Mayday of an earlier period keeps its number if that row is free. */
+/** Writes to the latest period. An earlier period's Mayday keeps its position if it is free. */
 export function updateMayday(edit: Edit, maydayId: string, patch: RecordPatch): void {
   const mayday = findMayday(edit.data, maydayId);
   if (!mayday) {
@@ -86,7 +86,7 @@ export function stampMayday(edit: Edit, maydayId: string, valueKey: string): voi
   }
 }
 
-/** The name decides, since it can be retyped on the form. `unitId` separates units of one name. */
+/** Matches by name, which can be retyped on the form. `unitId` breaks a tie between equal names. */
 export function findMaydayUnit(data: IncidentData, mayday: IncidentRecord): Unit | undefined {
   const units = getUnits(data);
   const name = readText(mayday, 'unit');

@@ -72,7 +72,7 @@ export function getNextPeriodRange(previousRange: PeriodRange): PeriodRange {
   return { start, end: addWallClockMinutes(start, minutes, previousRange) };
 }
 
-/** Warns when `range`, as the period numbered `index`, conflicts with one of the other `periods`. */
+/** Warns when `range`, as the period numbered `index`, conflicts with the other `periods`. */
 export function getOverlapWarning(
   range: PeriodRange,
   index: number,

@@ -7,12 +7,12 @@ export const RETENTION_DAY_COUNT = 30;
 
 const RETENTION_MS = RETENTION_DAY_COUNT * MS_PER_DAY;
 
-/** A longer time between two checks cannot be told from a clock that jumped ahead. */
+/** A longer interval between two checks is indistinguishable from a clock that was set forward. */
 const MAX_TRUSTED_GAP_MS = 2 * MS_PER_DAY;
 
 export interface Retention {
   checkedAtMs: number;
-  /** The purge times that replace the usual one, keyed by item id. */
+  /** Purge times, in epoch ms, that override `deletedAt` + RETENTION_MS. Keyed by item id. */
   postponements: Readonly<Record<string, number>>;
 }
 
@@ -41,7 +41,7 @@ function findPostponement(
   );
 }
 
-/** An item that falls due during an untrusted gap gets that gap back, once. */
+/** An item that expires during a gap above MAX_TRUSTED_GAP_MS is postponed by that gap, once. */
 export function checkRetention(
   items: readonly DeletedItem[],
   previous: Retention,

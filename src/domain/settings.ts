@@ -11,7 +11,7 @@ export interface SalvageResult {
 }
 
 export interface RecoveryReport extends SalvageResult {
-  /** The set-aside database that was copied. */
+  /** The archived database that was salvaged. */
   archiveName: string;
   isDismissed: boolean;
 }
@@ -27,7 +27,7 @@ export interface Settings {
   lastBackupAt: Timestamp | null;
   retention: Retention;
   recoveryReport: RecoveryReport | null;
-  /** The `getTombstoneIds` of every period that was deleted here. They outlast its purge. */
+  /** The `getTombstoneIds` of every period that was deleted here. They remain after its purge. */
   tombstoneIds: readonly string[];
   /** The overdue PARs and turn-backs that no longer vibrate, oldest first. */
   acknowledgedAlarmIds: readonly string[];

@@ -73,7 +73,7 @@ export interface Field {
   type: FieldType;
   prefillKey?: PrefillKey;
   format?: InputFormat;
-  /** A time that lies ahead, such as an ETA. Any other time is an event. */
+  /** A future time, such as an ETA. Any other time is an event. */
   isPlanned?: boolean;
   /** For a time that ends a span, as Out does: the field at which the span starts. */
   spanStart?: Operand;
@@ -89,7 +89,7 @@ export interface Field {
   maxLength?: number;
   /** Whether "Copy from OP n" may copy the value. */
   carriesOver?: boolean;
-  /** The field, such as Met or Lifted, whose value marks this one as finished and not to be copied. */
+  /** The field, such as Met or Lifted, whose value stops this one from being copied. */
   carriesUntil?: Operand;
 }
 

@@ -39,7 +39,7 @@ export function formatDateTime(timestamp: Timestamp): string {
   return moment.parseZone(timestamp).format('YYYY-MM-DD HH:mm');
 }
 
-/** Names the UTC offset when it differs from that of `reference`, which is printed nearby. */
+/** Like `formatDateTime`, but appends the UTC offset if it differs from that of `reference`. */
 export function formatDateTimeBeside(timestamp: Timestamp, reference: Timestamp): string {
   const [offset, referenceOffset] = [timestamp, reference].map(time =>
     moment.parseZone(time).format('Z'),

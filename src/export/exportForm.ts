@@ -115,7 +115,7 @@ export function getFormLogLines(form: ChecklistForm): LogLine[] {
   return getLogLines(entries.concat(pendingEvents.map(event => toLogEntry(event, officers))));
 }
 
-/** In the order of relief. A first officer with neither a name nor a line is omitted after a relief. */
+/** In the order of relief. A relieved officer with neither a name nor a line is omitted. */
 export function getOfficerLogs(form: ChecklistForm): OfficerLog[] {
   const officers = getFormOfficers(form);
   const linesByOfficer = groupItems(

@@ -55,7 +55,7 @@ export function toggleForm(selection: FormSelection, code: FormCode): FormSelect
   return { ...selection, excludedCodes: toggleItem(selection.excludedCodes, code) };
 }
 
-/** Returns what not every recipient of the form may see, for example "patient details". */
+/** Returns text such as "patient details", or null if the form has no sensitive content. */
 export function describeSensitiveContent({ code, values = {} }: SelectableForm): string | null {
   const isPresent = ({ fieldIdPrefix }: SensitiveContent): boolean =>
     !fieldIdPrefix ||

@@ -7,7 +7,7 @@ import { getChecklistTemplate } from '../templates/catalog';
 import { getOfficerLogs, type ChecklistForm, type OfficerLog } from './exportForm';
 
 /**
- * Returns, for each officer, a header and then `YYYY-MM-DD HH:mm | ROLE | action | task text | note`
+ * Returns each officer's header, and then `YYYY-MM-DD HH:mm | ROLE | action | task text | note`
  * for each entry.
  */
 export function buildLogText(form: ChecklistForm): string {

@@ -9,7 +9,7 @@ export interface ExportProgress {
   stepCount: number;
 }
 
-/** How the caller follows and cancels an export. */
+/** Lets the caller observe progress and cancel an export. */
 export interface ExportMonitor {
   signal: AbortSignal;
   onProgress: (progress: ExportProgress) => void;
@@ -26,7 +26,7 @@ export async function waitForPendingEvents(signal: AbortSignal): Promise<void> {
   }
 }
 
-/** Both functions yield once YIELD_INTERVAL_MS has elapsed, and then reject after a cancellation. */
+/** Both functions yield once YIELD_INTERVAL_MS has elapsed, and then reject if canceled. */
 interface ProgressReporter {
   /** The caller awaits this before each step. */
   reportProgress: (progress: ExportProgress) => Promise<void>;

@@ -24,7 +24,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 
 /**
- * Keeps the events of the selected periods and forms. Once any form is left out, so is each form
+ * Keeps the events of the selected periods and forms. If any form is excluded, so is each form
  * that is not among `offeredForms`, because the sender could not choose it.
  */
 export function filterEvents(

@@ -10,7 +10,7 @@ import type { Settings } from '../domain/settings';
 export interface Repository {
   /** In no particular order, and without deleted incidents and periods. Reads no record. */
   listIncidents(): Promise<Incident[]>;
-  /** Adds, replaces or restores the incident, each of its periods, and each of `records`. */
+  /** Upserts or restores the incident, its periods and `records`, and deletes `deletedKeys`. */
   saveIncident(
     incident: Incident,
     records?: readonly IncidentRecord[],
@@ -44,7 +44,7 @@ export interface Repository {
     statuses: Readonly<Record<string, IncidentStatus>>,
   ): Promise<void>;
 
-  /** Moves the WAL into the database file, so that neither damage nor erased text stays in it. */
+  /** Moves the WAL into the database file, and truncates the WAL, which can hold erased text. */
   checkpoint(): Promise<void>;
   getSettings(): Promise<Partial<Settings>>;
   saveSettings(settings: Partial<Settings>): Promise<void>;

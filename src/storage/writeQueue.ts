@@ -5,7 +5,7 @@ import { createFlushTimer } from './flushTimer';
 /** `notSaved` lasts from a failed write until every failed change is stored. */
 export type SaveStatus = 'saving' | 'saved' | 'notSaved';
 
-/** The records that one edit changed. They are stored together or not at all. */
+/** The records that one edit changed. They are stored atomically. */
 export interface Change {
   incidentId: string;
   records: readonly IncidentRecord[];

@@ -41,7 +41,7 @@ async function getValuesAfterCopy(code, periodValues) {
 
 describe('what carries over', () => {
   it.each([
-    ['an evacuation in force', 'CW-H', EVACUATION],
+    ['an active evacuation order', 'CW-H', EVACUATION],
     [
       'a resource on scene',
       'CW-A',

@@ -63,7 +63,7 @@ it('says that a note was removed', () => {
   );
 });
 
-it('keeps a separator in the incident name from reading as an entry', () => {
+it('replaces a column separator in the incident name', () => {
   const form = { ...createChecklistForm('IC', []), incident: { ...INCIDENT, name: 'Elm | 5th' } };
 
   expect(getEntryLines(form)).toEqual([]);

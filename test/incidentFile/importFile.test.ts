@@ -42,7 +42,7 @@ it('shows nothing of a file whose write failed', async () => {
   expect(local.getValues('CW-F')).toEqual({});
 });
 
-it('sends a value that could not be saved', async () => {
+it('exports a value that could not be saved', async () => {
   const [sender] = await createDevices();
   sender.repository.failWrites();
 
@@ -65,7 +65,7 @@ it('keeps a separate copy under its own name, and the original as it was', async
   expect(local.getValues('CW-F')).toEqual({});
 });
 
-it("gives new ids to periods that claim another incident's", async () => {
+it('assigns new ids to periods whose ids another incident uses', async () => {
   const { store, firstPeriodId } = await createDevice(SAMPLE_TEXT);
 
   await importText(
@@ -85,11 +85,11 @@ describe('an incident in Recently deleted', () => {
     return local;
   }
 
-  it('returns with the work that the file lacks', async () => {
+  it('is restored with the local values that the file lacks', async () => {
     expect((await importOverDeletion()).getValues('CW-F')).toEqual({ 'sizeUp.wind': 'NW' });
   });
 
-  it('leaves that list', async () => {
+  it('is removed from the deleted items', async () => {
     const { store, repository } = await importOverDeletion();
 
     expect(selectDeletedItems(store.getState())).toEqual([]);
@@ -110,7 +110,7 @@ describe('My department', () => {
     });
   });
 
-  it("adds to a colleague's units, and gives them no name", async () => {
+  it("merges into another user's department without setting userName", async () => {
     const { text } = (await createDevice(SAMPLE_TEXT)).dispatch(exportDepartment());
     const store = await launchStore({ repository: createMemoryRepository() });
     const units = [{ id: 'own', name: 'engine-4', crewCount: 3 }];

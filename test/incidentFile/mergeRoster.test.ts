@@ -73,15 +73,18 @@ describe('a unit added on both sides', () => {
     expect(local.getMissingHeadline()).toBe('');
   });
 
-  it.each(['sameUnit', 'separateUnits'])('sends the answer %s back', async answer => {
-    const [local, remote] = await createDuplicates();
-    await local.mergeFrom(remote, answer);
+  it.each(['sameUnit', 'separateUnits'])(
+    'applies the answer %s on the other device without a question',
+    async answer => {
+      const [local, remote] = await createDuplicates();
+      await local.mergeFrom(remote, answer);
 
-    const { questions } = await remote.mergeFrom(local);
+      const { questions } = await remote.mergeFrom(local);
 
-    expect(questions).toEqual([]);
-    expect(remote.getUnitNames()).toEqual(local.getUnitNames());
-  });
+      expect(questions).toEqual([]);
+      expect(remote.getUnitNames()).toEqual(local.getUnitNames());
+    },
+  );
 
   it('receives what the other side later does to the duplicate', async () => {
     const [local, remote] = await createDuplicates();
@@ -98,7 +101,7 @@ describe('a unit added on both sides', () => {
 });
 
 describe('a unit changed on both sides', () => {
-  it('is where the user answers, and keeps the other assignment as ended', async () => {
+  it('keeps the chosen assignment open and ends the other', async () => {
     const [local, remote] = await createDevices(addEngine);
     local.moveUnit('E4', 'Division 2');
     remote.moveUnit('E4', 'Roof');
@@ -169,7 +172,7 @@ describe('a unit changed on both sides', () => {
 });
 
 describe('a missing member', () => {
-  it('is not hidden by a later full count that never saw it', async () => {
+  it('is not hidden by a concurrent full count', async () => {
     const [local, remote] = await createDevices(openRound);
     remote.saveAnswers({ E4: 3 });
     local.saveAnswers({ L7: 3, E4: 4 });
@@ -180,7 +183,7 @@ describe('a missing member', () => {
     expect(local.getLatestRound().status).toBe('short');
   });
 
-  it('is not withdrawn by a cancellation that never saw it', async () => {
+  it('is not withdrawn by a concurrent cancellation of the round', async () => {
     const [local, remote] = await createDevices(openRound);
     remote.saveAnswers({ E4: 3 });
     local.saveEdit(edit => cancelRound(edit, local.getLatestRound().id));
@@ -210,7 +213,7 @@ describe('a missing member', () => {
     expect(local.getMissingHeadline()).toBe('1 unit not answered');
   });
 
-  it('reopens an incident that was closed without seeing it', async () => {
+  it('reopens an incident that the other side closed concurrently', async () => {
     const [local, remote] = await createDevices(addEngine);
     local.callRound({ E4: 3 });
     await remote.dispatch(updateIncident('fire', { closedAt: '2027-01-09T14:00:00.000-06:00' }));
@@ -224,7 +227,7 @@ describe('a missing member', () => {
   });
 });
 
-it('keeps a Mayday open that the All column of the other side never saw', async () => {
+it('keeps a Mayday open after a concurrent "Mayday cleared" in the All column', async () => {
   const [local, remote] = await createDevices();
   addMayday(local);
   setClock('14:30');
@@ -258,7 +261,7 @@ describe('a period that was deleted here', () => {
     expect(plan).toMatchObject({ questions: [{ topic: 'deletedPeriod' }], changes: null });
   });
 
-  it('returns with its entries on request', async () => {
+  it('is restored with its entries for the answer "restore"', async () => {
     const [local, remote] = await createDeletion();
 
     await local.mergeFrom(remote, 'restore');
@@ -266,7 +269,7 @@ describe('a period that was deleted here', () => {
     expect(local.getValues('CW-F')['sizeUp.wind']).toBe('NW');
   });
 
-  it('still yields a member who went missing in it', async () => {
+  it('still imports a shortfall that the other side recorded in it', async () => {
     const [local, remote] = await createDeletion();
     remote.callRound({ E4: 3 });
 

@@ -26,7 +26,7 @@ describe('work on one side', () => {
     expect(local.getValues('CW-F')).toEqual({ 'sizeUp.wind': 'NW', [STAGING]: 'Dock' });
   });
 
-  it('wins although its clock is a day behind', async () => {
+  it('is applied although its clock is a day behind', async () => {
     const [local, remote] = await createConflict({}, {}, { [STAGING]: 'Dock' });
     setClock('2027-01-08T14:00:00-06:00');
     remote.setValues('CW-F', { [STAGING]: 'School' });
@@ -44,7 +44,7 @@ describe('work on one side', () => {
     expect(local.getValues('CW-F')).toEqual({});
   });
 
-  it('is still there after a restart', async () => {
+  it('persists across a restart', async () => {
     const [local, remote] = await createConflict({}, { [STAGING]: 'Dock' });
     await local.mergeFrom(remote);
 
@@ -64,7 +64,7 @@ describe('a value changed on both sides', () => {
     ],
     [{ [GAS_OFF]: '1350' }, { [GAS_OFF]: '1355' }, 'Gas off', ['13:50', '13:55']],
     [{ 'sizeUp.basement.yes': true }, { 'sizeUp.basement.no': true }, 'Basement', ['Yes', 'No']],
-  ])('words the question for %j', async (localValues, remoteValues, name, labels) => {
+  ])('formats the question for %j', async (localValues, remoteValues, name, labels) => {
     const [local, remote] = await createConflict(localValues, remoteValues);
 
     const { questions } = await local.mergeFrom(remote);
@@ -88,7 +88,7 @@ describe('a value changed on both sides', () => {
     expect((await local.mergeFrom(remote)).questions).toEqual([]);
   });
 
-  it('keeps a losing time in the revisions', async () => {
+  it('keeps a rejected time in the revisions', async () => {
     const [local, remote] = await createConflict({ [GAS_OFF]: '1350' }, { [GAS_OFF]: '1355' });
 
     await local.mergeFrom(remote, 'remote');
@@ -99,7 +99,7 @@ describe('a value changed on both sides', () => {
     expect(revisions.map(revision => revision.values.value).join()).toContain('13:50');
   });
 
-  it('sends no losing text on', async () => {
+  it('omits rejected text from the next export', async () => {
     const [local, remote] = await createConflict({ [STAGING]: 'Dock' }, { [STAGING]: 'School' });
 
     await local.mergeFrom(remote, 'local');

@@ -53,7 +53,7 @@ const EDGE_VALUES = [
   {},
 ];
 
-/** A value or a key from elsewhere in the file often passes validation, and so tests the screens. */
+/** A value or key from elsewhere in the file often passes validation, and so gets imported. */
 const mutation = fc.record({
   slotIndex: fc.nat(SAMPLE_SLOTS.length - 1),
   type: fc.constantFrom('replace', 'replace', 'delete', 'rename'),

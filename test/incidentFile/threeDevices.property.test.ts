@@ -154,7 +154,7 @@ it('converges on three devices and loses no entry', () =>
     expect([...tokens].filter(token => !JSON.stringify(first).includes(token))).toEqual([]);
   }));
 
-it('is not changed by any file that was sent on the way', () =>
+it('is not changed by importing any earlier file again', () =>
   checkRuns(ADDITIVE_EDIT_NAMES, async ({ devices, files }) => {
     for (const { text } of files) {
       const { changes, questions } = await devices[0].mergeText(text);

@@ -161,7 +161,7 @@ describe('stampMayday', () => {
     expect(scene.getValues('CW-F', scene.firstPeriodId)).toEqual(expectedValues);
   });
 
-  it('takes the next row when its own was typed in by the later period', async () => {
+  it('uses the next row when the later period has filled its position', async () => {
     const maydayId = declareMayday();
     await scene.startNextPeriod();
     scene.typeValues('CW-F', { 'mayday.1.name': 'Diaz' });

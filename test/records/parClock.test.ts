@@ -73,7 +73,7 @@ it('runs again after a round that the device clock dates before the stop', () =>
   expect(getCountdownText()).toBe('PAR due in 9 min');
 });
 
-it('resolves a call time that a kill left as typed', async () => {
+it('resolves a call time that was still being typed at a restart', async () => {
   scene.callRound({ E4: 3 });
   setClock('14:35');
   scene.dispatch(typeFieldText(scene.periodId, 'PAR', 'rounds.1.calledAt', '1430'));

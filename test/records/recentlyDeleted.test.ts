@@ -71,7 +71,7 @@ describe('a restored period', () => {
     expect(scene.getValues(templateCode, scene.firstPeriodId)).toEqual(expectedValues);
   });
 
-  it('takes back the rows that its deletion moved', async () => {
+  it('removes the rows that its deletion moved to another period', async () => {
     await scene.dispatch(deletePeriod(scene.firstPeriodId));
 
     await restoreItem(scene.firstPeriodId);
@@ -88,7 +88,7 @@ describe('a restored period', () => {
     expect(getIncidentAlerts(scene.data).openMaydayCount).toBe(0);
   });
 
-  it('does not bring back a unit that was released meanwhile', async () => {
+  it('keeps a unit released that was released after the deletion', async () => {
     const deletedId = scene.periodId;
     scene.addUnits({ E4: 3 });
     await scene.dispatch(deletePeriod(deletedId));
@@ -113,7 +113,7 @@ describe('a restored period', () => {
     });
   });
 
-  it('brings back its deleted incident', async () => {
+  it('also restores its deleted incident', async () => {
     await scene.dispatch(deletePeriod(scene.periodId));
     await scene.dispatch(deleteIncident('fire'));
 
@@ -134,7 +134,7 @@ it.each([
   ['keeps it when the clock jumps ahead twice', [365, 1, 730, 2], 1],
   ['purges it 30 days after a launch that follows a long gap', [40, 70], 0],
   ['purges it 30 days after a clock that was ahead is corrected', [-365, -335], 0],
-])('%s', async (_description, launchDays, expectedItemCount) => {
+])('retention of a deleted incident: %s', async (_description, launchDays, expectedItemCount) => {
   await scene.dispatch(deleteIncident('fire'));
 
   for (const day of launchDays) {

@@ -54,7 +54,7 @@ it('keeps a replaced choice', () => {
   expect(getHistory()).toEqual([['sizeUp.basement.yes'], ['sizeUp.basement.no']]);
 });
 
-it.each(['Marisol Quintero', '867530911'])('keeps no trace of the erased text "%s"', async text => {
+it.each(['Marisol Quintero', '867530911'])('does not store the erased text "%s"', async text => {
   scene.typeValues('CW-F', { 'closeout.releasedTo': text });
 
   scene.typeValues('CW-F', { 'closeout.releasedTo': '' });
@@ -149,11 +149,19 @@ describe('Maydays', () => {
   );
 
   it.each([
-    ['its own time closes one', { 'mayday.1.cleared': '1340' }, 1],
-    ['the time for all closes those received before it', { 'maydayOutcome.cleared': '1320' }, 1],
-    ['the time for all can close every one', { 'maydayOutcome.cleared': '1340' }, 0],
+    ['the cleared time of one Mayday closes only that one', { 'mayday.1.cleared': '1340' }, 1],
     [
-      'the time for all closes none recorded later',
+      'the cleared time in the All column closes those received before it',
+      { 'maydayOutcome.cleared': '1320' },
+      1,
+    ],
+    [
+      'the cleared time in the All column can close every one',
+      { 'maydayOutcome.cleared': '1340' },
+      0,
+    ],
+    [
+      'the cleared time in the All column closes none recorded later',
       { 'maydayOutcome.cleared': '1340', 'mayday.3.received': '1335' },
       1,
     ],

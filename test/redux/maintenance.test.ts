@@ -46,7 +46,7 @@ it.each([
   [5, 1],
   [31, 0],
 ])(
-  'after %d minutes in the background, has %d of 1 exports',
+  'after %d minutes in the background, the cached export count is %d',
   async (minuteCount, expectedCount) => {
     await services.files.writeCacheFile('exports/incident-1/package.pdf', '', 'utf8');
     await setAppActivity(false);

@@ -36,7 +36,7 @@ it('shows the elapsed time beneath a countdown', async () => {
   expect(screen.getByLabelText('PAR due in 20 min, 6 h elapsed')).toBeOnTheScreen();
 });
 
-it('turns red when the PAR falls due', async () => {
+it('has the danger fill once the PAR is due', async () => {
   startParClock(1);
   await renderStrip();
 

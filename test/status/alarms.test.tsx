@@ -40,7 +40,7 @@ it('does not vibrate before a PAR is due', async () => {
   expect(vibrate).not.toHaveBeenCalled();
 });
 
-it('vibrates when a PAR falls due and each minute after', async () => {
+it('vibrates when a PAR is due and each minute after', async () => {
   startParClock();
   const vibrate = await renderAlarms();
 
@@ -49,7 +49,7 @@ it('vibrates when a PAR falls due and each minute after', async () => {
   expect(vibrate).toHaveBeenCalledTimes(3);
 });
 
-it('vibrates when a turn-back falls due', async () => {
+it('vibrates when a turn-back is due', async () => {
   scene.typeValues('CW-H', { 'entryLog.1.onAir': '1400', 'entryLog.1.allowedMinutes': '2' });
   const vibrate = await renderAlarms();
 

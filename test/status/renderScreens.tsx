@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator();
 
 const BlankScreen = () => null;
 
-/** Renders a stack that starts on `screens.IncidentDetail`. Every route not in `screens` is blank. */
+/** Renders a stack that starts on `screens.IncidentDetail`. A route not in `screens` is blank. */
 export async function renderScreens({ store }, screens) {
   const services = createFakeServices();
   const navigation = createNavigationContainerRef();

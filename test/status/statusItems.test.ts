@@ -75,7 +75,7 @@ describe('the roll call', () => {
     expect(getItems()[0]).toMatchObject({ title: '1 missing', detail: 'Ladder 7 · Division 2' });
   });
 
-  it('stays red when the next round starts', () => {
+  it('keeps tone danger when the next round starts', () => {
     scene.callRound({ 'Engine 4': 4, 'Ladder 7': 3 });
 
     scene.startRound();
@@ -83,14 +83,14 @@ describe('the roll call', () => {
     expect(getItems()[0]).toMatchObject({ title: '1 missing', tone: 'danger' });
   });
 
-  it('is amber while a round is open', () => {
+  it('has tone warning while a round is open', () => {
     scene.startRound();
     scene.saveAnswers({ 'Engine 4': 4 });
 
     expect(getItems()[0]).toMatchObject({ tone: 'warning', detail: '1 of 2 units answered' });
   });
 
-  it('is amber after a round with an unknown crew', () => {
+  it('has tone warning after a round with an unknown crew', () => {
     scene.addUnits({ 'County 31': null });
 
     scene.callRound({ 'Engine 4': 4, 'Ladder 7': 4, 'County 31': 3 });

@@ -67,7 +67,7 @@ describe.each([
     expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toHaveLength(2500);
   });
 
-  it('reads strokes apart from the other records', async () => {
+  it('reads strokes separately from the other records', async () => {
     await repository.saveRecords([address, stroke], {});
 
     const results = [
@@ -78,7 +78,7 @@ describe.each([
     expect(results).toEqual([[address], [stroke]]);
   });
 
-  it('reads the values of the given incidents only, without revisions', async () => {
+  it('reads the values of the given periods only, without revisions', async () => {
     await insertIncident(repository, 'flood');
     await repository.saveRecords([address, { ...address, periodId: 'flood-op1' }], {});
 

@@ -85,7 +85,7 @@ describe('a database of 50 incidents', () => {
     return lists.filter(records => records.length === FIELD_COUNT).length;
   }
 
-  it('gives a usable list and a median of at least 48 in 100 trials of a zeroed page', async () => {
+  it('recovers a median of at least 48 incidents in 100 trials of a zeroed page', async () => {
     const pageIndexes = fc.sample(fc.nat(bytes.length / PAGE_SIZE - 1), {
       seed: 1,
       numRuns: 100,

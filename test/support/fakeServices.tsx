@@ -98,7 +98,7 @@ function FakeDateTimePicker({ label, value, onChange, onClose }) {
 }
 
 export function createFakeServices(repository = createMemoryRepository()) {
-  let screenHolderCount = 0;
+  let wakeLockCount = 0;
   return {
     repository,
     database: {
@@ -114,12 +114,12 @@ export function createFakeServices(repository = createMemoryRepository()) {
     systemEvents: createFakeSystemEvents(),
     vibrate: jest.fn(),
     keepScreenOn: () => {
-      screenHolderCount += 1;
+      wakeLockCount += 1;
       return () => {
-        screenHolderCount -= 1;
+        wakeLockCount -= 1;
       };
     },
-    isScreenKeptOn: () => screenHolderCount > 0,
+    isScreenKeptOn: () => wakeLockCount > 0,
     shareFile: jest.fn(async _file => {}),
     captureView: jest.fn(async (_view, { width, height }) =>
       createCanvas(width, height).toBuffer('image/png').toString('base64'),

@@ -147,7 +147,7 @@ describe('a move', () => {
     setClock('14:25');
   });
 
-  it('takes the Out of the assignment before it along when it is corrected', () => {
+  it('also changes the Out of the previous assignment when it is corrected', () => {
     correctEvent(scene, '14:20', '14:15');
 
     expect(['assignments.1.out', 'assignments.2.in'].map(readBoxText)).toEqual(['14:15', '14:15']);
@@ -174,7 +174,7 @@ describe('a move', () => {
     expect(scene.getValues('CW-F')).toEqual(values);
   });
 
-  it('is restored to a new row when another has taken its own', () => {
+  it('is restored to a new row when its position is in use', () => {
     strikeOutEvent(scene, '14:20');
     moveNamedUnit(scene, 'L7', 'Division 2');
 

@@ -72,7 +72,7 @@ describe('the whole incident', () => {
 });
 
 describe('worksheets', () => {
-  it('words a time from its row', () => {
+  it('describes a time with the values of its row', () => {
     scene.setValues('CW-M', {
       'transportLog.1.tagNumber': '107',
       'transportLog.1.category.red': true,

@@ -213,7 +213,7 @@ describe('officers', () => {
       expect(await exportLines()).toEqual(['Completed by: Batalion 2']);
     });
 
-    it('returns the lines to the earlier officer when the transfer is struck out', async () => {
+    it('assigns the lines to the earlier officer when the transfer is struck out', async () => {
       strikeOutEvent(scene, '14:12 Command');
 
       expect(await exportLines()).toEqual([

@@ -28,7 +28,7 @@ export interface LogLine extends ActivityLogEntry {
   kind: LogLineKind;
   /** Whether a later line corrects this one. */
   isSuperseded: boolean;
-  /** The entry that correcting this line changes: for the note of a struck-out check, that check. */
+  /** The id of the entry that a correction edits: `id`, or the check's id if that is struck out. */
   correctableId: string;
   /** Follows the time wherever the line is shown; see `getOffsetSuffix`. */
   offsetSuffix: string;
@@ -130,8 +130,8 @@ interface TaskReplay {
 }
 
 /**
- * `entries` are those of one task. A struck-out entry gives a line and changes no state. The result
- * keeps its identity while other tasks change.
+ * `entries` are those of one task. A struck-out entry produces a line but does not change the
+ * check. The result keeps its identity while other tasks change.
  */
 const replayTask = memoizeByArguments((...entries: ActivityLogEntry[]): TaskReplay => {
   const history: TaskHistory = { occurrences: [], notesByCheckId: new Map() };
@@ -202,7 +202,7 @@ export function classifyEntries(log: readonly ActivityLogEntry[]): LogLine[] {
 
 /**
  * Returns the log as it is shown, searched and exported. A note entry is stored from its first
- * keystroke, so one that was erased again, or that ended up changing nothing, is omitted here.
+ * keystroke, so one that was erased again, or that equals the previous note, is omitted here.
  */
 export function getLogLines(log: readonly ActivityLogEntry[]): LogLine[] {
   const lines = classifyEntries(log);

@@ -12,7 +12,7 @@ const UNNAMED_OFFICER: OfficerTerm = {
   startedAt: null,
 };
 
-/** Only the IC has one: whoever took over command earlier, or else the period's `completedBy`. */
+/** Null unless `role` is IC. The IC defaults to `inheritedName`, or else to `completedBy`. */
 export function getDefaultOfficerName(
   run: ChecklistRun | undefined,
   period: PeriodInput,

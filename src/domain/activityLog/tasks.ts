@@ -11,7 +11,7 @@ export interface TaskCounts {
   totalCount: number;
 }
 
-/** Falls back to `taskId`, so that a stored entry stays readable if its task is ever retired. */
+/** Falls back to `taskId`, so that a stored entry stays readable if its task is removed. */
 export function getTaskText(template: ChecklistTemplate, taskId: string | null): string {
   if (taskId === null) {
     return '';
@@ -34,7 +34,7 @@ export function countTasks(
 /** Every checked task on screen formats its time after each edit, and parsing one is slow. */
 const formatEntryTime = memoizeByIdentity((entry: ActivityLogEntry) => formatDateTime(entry.at));
 
-/** Returns "2027-01-09 14:19 (entered 14:27)" for the task's latest occurrence, or '' without one. */
+/** Returns "2027-01-09 14:19 (entered 14:27)" for the task's latest occurrence, or ''. */
 export function formatOccurrenceTime(run: ChecklistRun | undefined, taskId: string): string {
   const entry = run?.checks[taskId]?.occurrences.at(-1);
   if (!run || !entry) {

@@ -75,7 +75,7 @@ export function getAttachedTables(
   return [getStrategyTable(values, period), ...rowTables].filter(({ rows }) => rows.length > 0);
 }
 
-/** No box shows this text, so it opens the Board: its timeline for a Mayday or an ended assignment. */
+/** Each document targets the Board: its timeline tab for a Mayday or an ended assignment. */
 export function getAttachedDocuments(
   code: WorksheetCode,
   { period, content }: EnteredText,

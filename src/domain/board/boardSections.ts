@@ -33,7 +33,7 @@ const AREA_NAMES: [Area, string][] = [
   ['released', 'Released'],
 ];
 
-/** More would push the destinations off a phone's screen. */
+/** With more tasks, the destinations would not fit on a phone's screen. */
 const MAX_ADDED_TASK_COUNT = 6;
 
 /** Pads each number, so that "Division 2" sorts before "Division 10". */

@@ -25,7 +25,7 @@ export const STRATEGY_MODES = Object.keys(STRATEGY_NAMES) as StrategyMode[];
 const HAZMAT_MODE_GROUP_ID = 'protectiveActions.mode';
 const PAR_AFTER_CHANGE_FIELD_ID = 'strategy.parAfterChange';
 
-/** On the form, Changed to can be filled before Initial, so the position decides within a table. */
+/** "Changed to" can be filled before "Initial", so a table's rows are ordered by position. */
 function findCurrentStrategy(data: IncidentData): IncidentRecord | undefined {
   const strategies = COMMAND_WORKSHEET_CODES.flatMap(code =>
     getLiveRecords(data, getCollection(code, STRATEGIES)),
@@ -62,7 +62,7 @@ export function declareStrategy(edit: Edit, target: BoardTarget, mode: StrategyM
   }
 }
 
-/** Fills CW-F's "PAR after change" if this is the first PAR since the change that the form shows. */
+/** Fills CW-F's "PAR after change" at the first PAR since the change that the form shows. */
 export function stampParAfterChange(edit: Edit, periodId: string): void {
   const strategy = findCurrentStrategy(edit.data);
   const isShownChange =

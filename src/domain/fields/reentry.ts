@@ -8,7 +8,7 @@ import { getUsedRowCount, MAX_TABLE_ROW_COUNT } from './tableRows';
 /** The times at which a crew enters a hazard. */
 const ENTRY_COLUMN_IDS = ['in', 'onAir'];
 
-/** Besides its times, these belong to one entry and not to the crew. */
+/** Like the time columns, these describe one entry and are not copied to the new row. */
 const SINGLE_ENTRY_COLUMN_IDS = ['rehab', 'startPressure'];
 
 export interface Reentry {

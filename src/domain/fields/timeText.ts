@@ -4,7 +4,7 @@ import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
 
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
-/** A time this near to the period, such as a dispatch just before it, reads as part of it. */
+/** A time within this margin of the period, such as an earlier dispatch, counts as inside it. */
 const PERIOD_MARGIN_MS = 60 * MS_PER_MINUTE;
 
 /** Returns `±HH:mm`. */
@@ -28,7 +28,7 @@ function isDayImplied(timestamp: Timestamp, range: PeriodRange): boolean {
 }
 
 /**
- * Returns `23:30`; `Nov 6 23:30` where `range` leaves the day in doubt; and either followed by
+ * Returns `23:30`; `Nov 6 23:30` where `range` does not imply the day; and either followed by
  * `UTC-05:00` where `worksheetOffsets` holds an offset other than that of `timestamp`.
  */
 export function formatWorksheetTime(

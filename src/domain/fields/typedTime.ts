@@ -37,11 +37,11 @@ function findInstants(date: string, time: string, reference: Timestamp): Timesta
     : [moment.parseZone(reference).format('Z')];
   const candidates = [...new Set(offsets)].map(offset => `${date}T${time}:00.000${offset}`);
   const validInstants = candidates.length > 1 ? candidates.filter(isInDeviceZone) : candidates;
-  // A time in the hour that clocks skip still reads as it was typed.
+  // A time in the hour that a DST transition skips keeps its typed wall-clock time.
   return validInstants.length > 0 ? validInstants : candidates.slice(0, 1);
 }
 
-/** Returns the instants of `time` on the day of `reference` and on the two beside it, in order. */
+/** Returns the instants of `time` on the day of `reference` and on both adjacent days, in order. */
 function findNearbyInstants(time: string, reference: Timestamp): Timestamp[] {
   return [-1, 0, 1].flatMap(dayCount => {
     const date = moment.parseZone(reference).add(dayCount, 'days').format('YYYY-MM-DD');
@@ -54,30 +54,37 @@ function getMsAfter(instant: Timestamp, reference: Timestamp): number {
   return getEpochMs(instant) - Math.floor(getEpochMs(reference) / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
-/** Of equal candidates, the first wins. */
-function findMinimum(instants: Timestamp[], getCost: (instant: Timestamp) => number): Timestamp {
+/** Returns the first of `instants` on a tie. */
+function findLowestCostInstant(
+  instants: Timestamp[],
+  getCost: (instant: Timestamp) => number,
+): Timestamp {
   return instants.reduce((best, instant) => (getCost(instant) < getCost(best) ? instant : best));
 }
 
-function findNearest(instants: Timestamp[], reference: Timestamp): Timestamp {
-  return findMinimum(instants, instant => Math.abs(getMsAfter(instant, reference)));
+function findNearestInstant(instants: Timestamp[], reference: Timestamp): Timestamp {
+  return findLowestCostInstant(instants, instant => Math.abs(getMsAfter(instant, reference)));
 }
 
-/** Looks from `reference` in `direction`, or up to an hour the other way. */
-function findInDirection(time: string, reference: Timestamp, direction: 1 | -1): Timestamp {
-  return findMinimum(findNearbyInstants(time, reference), instant => {
+/** Searches after (`direction` 1) or before (-1) `reference`, with a tolerance of one hour. */
+function findInstantInDirection(time: string, reference: Timestamp, direction: 1 | -1): Timestamp {
+  return findLowestCostInstant(findNearbyInstants(time, reference), instant => {
     const distanceMs = direction * getMsAfter(instant, reference);
     if (distanceMs >= 0) {
       return distanceMs;
     }
-    // In the repeated hour, an instant in `direction` is within an hour too, and must win.
+    // In the repeated hour, an instant in `direction` is within an hour too, and must cost less.
     return distanceMs >= -MS_PER_HOUR ? MS_PER_HOUR - distanceMs : Infinity;
   });
 }
 
-/** In a period of several days, the day nearest to `bound` wins. */
-function findNearestToPeriod(time: string, period: PeriodRange, bound: Timestamp): Timestamp {
-  return findMinimum(findNearbyInstants(time, bound), instant =>
+/** In a period of several days, only the day of `bound` and the adjacent days are candidates. */
+function findInstantNearestToPeriod(
+  time: string,
+  period: PeriodRange,
+  bound: Timestamp,
+): Timestamp {
+  return findLowestCostInstant(findNearbyInstants(time, bound), instant =>
     Math.max(0, -getMsAfter(instant, period.start), getMsAfter(instant, period.end)),
   );
 }
@@ -85,20 +92,20 @@ function findNearestToPeriod(time: string, period: PeriodRange, bound: Timestamp
 function chooseDate(time: string, context: TypedTimeContext): Timestamp {
   const { typedAt, period, replacedTime, spanStart, isPlanned } = context;
   if (replacedTime) {
-    const instant = findNearest(findNearbyInstants(time, replacedTime), replacedTime);
+    const instant = findNearestInstant(findNearbyInstants(time, replacedTime), replacedTime);
     return formatDateTime(instant) === formatDateTime(replacedTime) ? replacedTime : instant;
   }
   if (spanStart) {
-    return findInDirection(time, spanStart, 1);
+    return findInstantInDirection(time, spanStart, 1);
   }
-  const nearest = findNearest(findNearbyInstants(time, typedAt), typedAt);
+  const nearest = findNearestInstant(findNearbyInstants(time, typedAt), typedAt);
   const hasPeriodEnded = getEpochMs(typedAt) >= getEpochMs(period.end);
   if (hasPeriodEnded && Math.abs(getMsAfter(nearest, typedAt)) > MS_PER_HOUR) {
-    return findNearestToPeriod(time, period, period.end);
+    return findInstantNearestToPeriod(time, period, period.end);
   }
-  const instant = findInDirection(time, typedAt, isPlanned ? 1 : -1);
+  const instant = findInstantInDirection(time, typedAt, isPlanned ? 1 : -1);
   return getMsAfter(instant, period.start) < -MAX_LEAD_MS
-    ? findNearestToPeriod(time, period, period.start)
+    ? findInstantNearestToPeriod(time, period, period.start)
     : instant;
 }
 
@@ -112,6 +119,6 @@ export function resolveTypedTime(text: string, context: TypedTimeContext): Times
   const time = formatMinuteOfDay(minuteOfDay);
   const reference = context.replacedTime ?? context.typedAt;
   return date
-    ? findNearest(findInstants(date, time, reference), reference)
+    ? findNearestInstant(findInstants(date, time, reference), reference)
     : chooseDate(time, context);
 }

@@ -75,7 +75,7 @@ function sumColumns(formula: FormulaOfKind<'columnSum'>, context: FormulaContext
   const counts = items.map(
     rowIds => getItemCount(rowIds, formula.columnIds, context) ?? blankCount,
   );
-  // A deficit stays in its row: a hospital that is over capacity takes no beds from another.
+  // A negative row counts as 0, so that a hospital over capacity does not lower the total.
   return sumQuantities(counts.map(count => (isNegative(count) ? toQuantity(0) : count)));
 }
 

@@ -51,7 +51,7 @@ const createContext = memoizeByArguments(
   }),
 );
 
-/** The result keeps its identity across unrelated edits, because formula results are cached by it. */
+/** The result keeps its identity across unrelated edits, because it keys the formula cache. */
 export const getPeriodContext = memoizeByArguments(
   (data: IncidentData, period: OperationalPeriod) => {
     const getRecords = (collection: string, periodId = period.id): RecordList =>

@@ -35,7 +35,7 @@ export function isNegative(quantity: Quantity): boolean {
   return quantity !== null && quantity.amount < 0;
 }
 
-/** A blank `subtrahend` is 0. Anything else that is taken from a blank `minuend` is unknown. */
+/** A blank `subtrahend` is 0. A blank `minuend` minus a nonzero `subtrahend` is unknown. */
 export function subtractQuantity(minuend: Quantity, subtrahend: Quantity): Quantity {
   if (!minuend && !subtrahend?.amount && !subtrahend?.isPartial) {
     return null;

@@ -22,7 +22,7 @@ function evaluateNextDue(values: FieldValues): FormulaResult {
     : { text: getTimeAfter(getText(values, COUNTDOWN_START_ID), intervalText) };
 }
 
-/** A round's totals depend on its members, so they come with the form's values, not from its boxes. */
+/** A round's totals depend on its members, so `getParFormValues` puts them in `values`. */
 export function evaluateRollCall(
   formula: RollCallFormula,
   { row, values }: FormulaContext,

@@ -8,7 +8,7 @@ import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../template';
 import type { IncidentSnapshot } from './incidentFile';
 
-/** What a set of records holds of one form, or of the Board. */
+/** The number of entries that a set of records has for one form, or for the Board. */
 export interface ContentSummary {
   source: FormCode | 'board';
   periodNumbers: number[];

@@ -7,7 +7,7 @@ import { IncidentFileError } from './incidentFile';
 
 export type Reader<Value> = (value: unknown, path: string) => Value;
 
-/** Leaves room to count on from any sequence in a file. */
+/** Far below Number.MAX_SAFE_INTEGER, so that any sequence in a file can still be incremented. */
 const MAX_INTEGER = 1e12;
 
 /** An incident's or a period's id names a cache directory. */
@@ -45,15 +45,15 @@ export function readString(value: unknown, path: string): string {
   return value;
 }
 
-export function readNatural(value: unknown, path: string): number {
+export function readNonNegativeInteger(value: unknown, path: string): number {
   const isInRange = typeof value === 'number' && value >= 0 && value <= MAX_INTEGER;
   checkValue(isInRange && Number.isInteger(value), path, 'a non-negative integer');
   return value;
 }
 
-export function readPositive(value: unknown, path: string): number {
+export function readPositiveInteger(value: unknown, path: string): number {
   checkValue(value !== 0, path, 'positive');
-  return readNatural(value, path);
+  return readNonNegativeInteger(value, path);
 }
 
 export function readTimestamp(value: unknown, path: string): Timestamp {
@@ -71,7 +71,7 @@ export function readOption<Option>(
   return value as Option;
 }
 
-/** For any id or value key. They index plain objects, so an inherited name is refused. */
+/** For any id or value key. They index plain objects, so an inherited name is rejected. */
 export function readKey(value: unknown, path: string): string {
   const key = readString(value, path);
   checkValue(KEY_PATTERN.test(key) && !(key in Object.prototype), path, 'an identifier');

@@ -20,11 +20,11 @@ import {
   checkValue,
   readDirectoryId,
   readList,
-  readNatural,
+  readNonNegativeInteger,
   readNullable,
   readObject,
   readOption,
-  readPositive,
+  readPositiveInteger,
   readString,
   readTimestamp,
 } from './jsonValues';
@@ -32,7 +32,7 @@ import { checkUnitReferences, readRecord, readRevisions } from './readRecords';
 
 const SIGNATURE_PATTERN = new RegExp(`"format"\\s*:\\s*"${FILE_FORMAT}"`);
 
-/** Runs before JSON.parse, which recurses, and whose error does not tell truncation from damage. */
+/** Runs before JSON.parse, which recurses, and whose error does not identify truncation. */
 function checkNesting(text: string): void {
   const brackets = text.replace(/\\./g, '').replace(/"[^"]*"?|[^"[\]{}]+/g, '');
   let depth = 0;
@@ -68,7 +68,7 @@ function parseRoot(text: string): Record<string, unknown> {
   if (root.format !== FILE_FORMAT) {
     throw foreignError;
   }
-  const version = readPositive(root.version, 'version');
+  const version = readPositiveInteger(root.version, 'version');
   if (version > FILE_VERSION) {
     throw new IncidentFileError('newer', `version ${version} is above ${FILE_VERSION}`);
   }
@@ -83,7 +83,7 @@ function readPeriod(
   const period = {
     id: readDirectoryId(fields.id, 'period.id'),
     incidentId,
-    index: readPositive(fields.index, 'period.index'),
+    index: readPositiveInteger(fields.index, 'period.index'),
     start: readTimestamp(fields.start, 'period.start'),
     end: readTimestamp(fields.end, 'period.end'),
     completedBy: readNullable(fields.completedBy, 'period.completedBy', readString),
@@ -118,7 +118,11 @@ function readIncident(value: unknown): IncidentSnapshot {
     name: readString(fields.name, 'incident.name'),
     number: readNullable(fields.number, 'incident.number', readString),
     kind: readOption(fields.kind, 'incident.kind', [...INCIDENT_KINDS, null]),
-    workPeriodMinutes: readNullable(fields.workPeriodMinutes, 'workPeriodMinutes', readPositive),
+    workPeriodMinutes: readNullable(
+      fields.workPeriodMinutes,
+      'workPeriodMinutes',
+      readPositiveInteger,
+    ),
     closedAt: readNullable(fields.closedAt, 'incident.closedAt', readTimestamp),
     createdAt: readTimestamp(fields.createdAt, 'incident.createdAt'),
     updatedAt: readTimestamp(fields.updatedAt, 'incident.updatedAt'),
@@ -136,7 +140,7 @@ function readSavedUnit(value: unknown, path: string): SavedUnit {
   return {
     id: readString(id, 'unit.id'),
     name: readString(name, 'unit.name'),
-    crewCount: readNullable(crewCount, 'unit.crewCount', readNatural),
+    crewCount: readNullable(crewCount, 'unit.crewCount', readNonNegativeInteger),
   };
 }
 
@@ -158,8 +162,16 @@ function readDepartment(value: unknown, path: string): Department {
     units: readList(fields.units, 'department.units', readSavedUnit),
     groups: readList(fields.groups, 'department.groups', readUnitGroup),
     hospitals: readList(fields.hospitals, 'department.hospitals', readString),
-    parIntervalMinutes: readNullable(fields.parIntervalMinutes, 'parIntervalMinutes', readPositive),
-    workPeriodMinutes: readNullable(fields.workPeriodMinutes, 'workPeriodMinutes', readPositive),
+    parIntervalMinutes: readNullable(
+      fields.parIntervalMinutes,
+      'parIntervalMinutes',
+      readPositiveInteger,
+    ),
+    workPeriodMinutes: readNullable(
+      fields.workPeriodMinutes,
+      'workPeriodMinutes',
+      readPositiveInteger,
+    ),
   };
 }
 

@@ -16,11 +16,11 @@ import {
   checkValue,
   readKey,
   readList,
-  readNatural,
+  readNonNegativeInteger,
   readNullable,
   readObject,
   readOption,
-  readPositive,
+  readPositiveInteger,
   readString,
   readTimestamp,
   type Reader,
@@ -89,7 +89,7 @@ function readRevision(value: unknown, path: string): Revision {
   return {
     id: readKey(revision.id, 'revision.id'),
     parentId: readNullable(revision.parentId, 'revision.parentId', readKey),
-    sequence: readNatural(revision.sequence, 'revision.sequence'),
+    sequence: readNonNegativeInteger(revision.sequence, 'revision.sequence'),
     recordedAt: readTimestamp(revision.recordedAt, 'revision.recordedAt'),
     values: readValues(revision.values, 'revision.values', readChangedValue),
   };
@@ -125,8 +125,8 @@ export function readRecord(value: unknown, periodId: string): IncidentRecord {
     periodId,
     collection,
     id: readKey(fields.id, 'record.id'),
-    sequence: readNatural(fields.sequence, 'record.sequence'),
-    position: readNullable(fields.position, 'record.position', readPositive),
+    sequence: readNonNegativeInteger(fields.sequence, 'record.sequence'),
+    position: readNullable(fields.position, 'record.position', readPositiveInteger),
     values: readValues(fields.values, 'record.values', readValue),
     revisions: readRevisions(fields.revisions, 'record.revisions'),
   };

@@ -37,8 +37,8 @@ function getLiveRevisionIds(data: IncidentData, periodId: string): string[] {
 }
 
 /**
- * Returns the ids by which a merge recognizes the period after its deletion, and tells whether a
- * file has live state in it that this device never saw.
+ * Returns the ids by which a merge recognizes the period after its deletion, and detects live state
+ * in a file's copy of it that this device never had.
  */
 export function getTombstoneIds(data: IncidentData, periodId: string): string[] {
   return getPeriodIdentifiers(getPeriod(data, periodId)).concat(getLiveRevisionIds(data, periodId));
@@ -46,8 +46,9 @@ export function getTombstoneIds(data: IncidentData, periodId: string): string[] 
 
 /**
  * Prepares the file's records of the periods that stay deleted. A record that the deletion moved
- * follows it. The others stay until `removePeriodRecords` has taken their live state, unless this
- * device saw all of it: an old file must not reopen a Mayday that was cleared before the deletion.
+ * gets the period of its local version. The others remain for `removePeriodRecords`, unless all of
+ * the period's live revisions are in `tombstoneIds`: an old file must not reopen a Mayday that was
+ * cleared before the deletion.
  */
 export function relocateOmittedRecords(
   { local, remote }: Sides<IncidentData>,

@@ -19,7 +19,7 @@ function mergeGroups(merged: Department, remote: Department): UnitGroup[] {
   });
 }
 
-/** Adds what `local` lacks, matching by name, and changes nothing that it has. Null if that is nothing. */
+/** Adds the values that `local` lacks, matching items by name. Returns null if there are none. */
 export function mergeDepartment({ local, remote }: Sides<Department>): Department | null {
   const withUnits = addSavedUnits(local, remote.units);
   const { userName, position } = local.userName === '' && remote.userName !== '' ? remote : local;

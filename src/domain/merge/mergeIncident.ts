@@ -29,7 +29,7 @@ import {
   renumberRows,
   restoreShortRounds,
   restoreUsedUnits,
-  showShortAnswers,
+  resequenceShortAnswers,
 } from './repairs';
 import { mergeSameUnits } from './sameUnits';
 
@@ -66,7 +66,7 @@ function reconcileRecords(
     edit => restoreUsedUnits(edit, sides),
     edit => mergeSameUnits(edit, sides, context, periodId),
     edit => mergePlacements(edit, sides, context, { periodId, templateCode }),
-    edit => showShortAnswers(edit, sides),
+    edit => resequenceShortAnswers(edit, sides),
     completeRounds,
     edit => keepUnseenMaydaysOpen(edit, sides),
     edit => omittedIds.forEach(id => removePeriodRecords(edit, id)),
@@ -79,8 +79,8 @@ function reconcileRecords(
   }, union);
 }
 
-/** Closing stops the alerts, so it does not stand against one that the closing side never saw. */
-function mustReopen(incidents: Sides<Incident>, sides: Sides<IncidentData>): boolean {
+/** Closing stops the alerts, so an alert that the closing side has no record of reverts it. */
+function shouldReopenIncident(incidents: Sides<Incident>, sides: Sides<IncidentData>): boolean {
   return SIDES.some(
     side =>
       incidents[side].closedAt === null &&
@@ -127,7 +127,7 @@ function mergeSnapshots(
   };
   sides.remote = relocateOmittedRecords(sides, omittedIds, tombstoneIds);
   const data = reconcileRecords(context, sides, incident, omittedIds);
-  if (incident.closedAt && mustReopen(incidents, sides)) {
+  if (incident.closedAt && shouldReopenIncident(incidents, sides)) {
     incident = reviseIncident(incident, { closedAt: null }, context.now);
   }
 

@@ -89,7 +89,7 @@ export function mergeValues(
   return { values, revisions, conflicts };
 }
 
-/** Adds a revision even where a value stays, so that the other side takes it without a question. */
+/** Adds a revision even where a value stays, so that the other side has no conflict. */
 export function applyResolutions(
   { values, revisions }: RevisedValues,
   resolutions: Resolutions,
@@ -102,7 +102,7 @@ export function applyResolutions(
   };
 }
 
-/** Both devices get the same revision as the earlier one, whatever their clocks say. */
+/** Compares by sequence and id, so that the result does not depend on either device's clock. */
 export function getEarlierSide({ local, remote }: Sides<{ revision: Revision }>): Side {
   return compareBySequence(local.revision, remote.revision) < 0 ? 'local' : 'remote';
 }

@@ -1,4 +1,4 @@
-/** Two valid states can have a union that breaks a rule of the record. Each function restores one. */
+/** The union of two valid states can violate an invariant. Each repair here restores one. */
 import { groupItems } from '../groupItems';
 import { ROUNDS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { storeRecords, writeRecord, writeRecords, type Edit } from '../records/edit';
@@ -66,7 +66,7 @@ export function restoreUsedUnits(edit: Edit, sides: Sides<IncidentData>): void {
   }
 }
 
-/** Canceling a round withdraws only the shortfalls that the user saw. */
+/** Reverts the cancellation of a round in which the other side recorded a shortfall. */
 export function restoreShortRounds(edit: Edit, sides: Sides<IncidentData>): void {
   for (const { round } of SIDES.flatMap(side => getUnseenShortfalls(sides, side))) {
     writeRecord(edit, getRound(edit.data, round.id).record, { canceledAt: null });
@@ -83,8 +83,8 @@ export function completeRounds(edit: Edit): void {
   }
 }
 
-/** A round shows a unit's last answer. One that never saw an open shortfall must not cover it. */
-export function showShortAnswers(edit: Edit, sides: Sides<IncidentData>): void {
+/** A round shows a unit's last answer, so an open shortfall is moved after a concurrent answer. */
+export function resequenceShortAnswers(edit: Edit, sides: Sides<IncidentData>): void {
   const answerIds = mapSides(sides, getAnswerIds);
   const groups = groupItems(
     getOpenShortfalls(edit.data),
@@ -106,7 +106,7 @@ export function showShortAnswers(edit: Edit, sides: Sides<IncidentData>): void {
   }
 }
 
-/** "Mayday cleared" in the All column closes by sequence, but not a Mayday that it never saw. */
+/** "Mayday cleared" in the All column closes by sequence, so a concurrent Mayday moves last. */
 export function keepUnseenMaydaysOpen(edit: Edit, sides: Sides<IncidentData>): void {
   const unseenIds = SIDES.flatMap(side => getUnseenMaydays(sides, side)).map(({ id }) => id);
   getMaydays(edit.data)

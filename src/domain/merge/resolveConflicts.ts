@@ -11,7 +11,7 @@ import { getConflictWording, isAssignedUnitName } from './conflictWording';
 import { askAboutConflict, getOrderedValues, type Conflict, type Resolutions } from './mergeValues';
 import type { MergeContext, Sides } from './questions';
 
-/** The other values of a round are the app's own, or its members' as they were called. */
+/** The round's keys that the user types. The app writes the others. */
 const TYPED_ROUND_KEYS = ['calledAt', 'trigger', 'completedAt'];
 
 const HIDDEN_KEYS = ['unitId', 'unitIds', 'clears', 'action', 'taskId', 'checkId', 'officerId'];
@@ -24,7 +24,7 @@ function isSameTime({ local, remote }: Conflict): boolean {
   return localTime !== null && remoteTime !== null && isSameMinute(localTime, remoteTime);
 }
 
-/** Where the unit is then is a question of its own; see placements.ts. */
+/** Whether only one side has the unit released. `mergePlacements` asks about that. */
 function isDisputedRelease({ collection }: IncidentRecord, conflict: Conflict): boolean {
   const isRelease = collection === UNITS_COLLECTION && RELEASE_KEYS.includes(conflict.key);
   return isRelease && getOrderedValues(conflict).includes(null);
@@ -41,7 +41,10 @@ function needsQuestion(record: IncidentRecord, conflict: Conflict): boolean {
   return !isInternal && !isSameTime(conflict) && !isDisputedRelease(record, conflict);
 }
 
-/** Prefers the value that hides nothing: an entry that stands, a unit on scene, the larger crew. */
+/**
+ * Prefers the value that hides nothing: an entry that is not struck out, a unit on scene, the
+ * larger crew.
+ */
 function resolveByRule(record: IncidentRecord, conflict: Conflict): RecordValue | null {
   const values = getOrderedValues(conflict).filter(value => value !== null);
   // Striking out an "Accounted for" hides nothing: it shows the member as missing again.
@@ -81,16 +84,16 @@ export function resolveConflicts(
   const isClearedUnit =
     record.collection === UNITS_COLLECTION &&
     !(hasValues(records.local) && hasValues(records.remote));
-  const ruledValues: Resolutions = {};
+  const automaticValues: Resolutions = {};
   const answeredValues: Resolutions = {};
   for (const conflict of conflicts) {
     const { key } = conflict;
     if (isClearedUnit) {
-      ruledValues[key] = conflict.local.value ?? conflict.remote.value;
+      automaticValues[key] = conflict.local.value ?? conflict.remote.value;
       continue;
     }
     if (!needsQuestion(record, conflict)) {
-      ruledValues[key] = resolveByRule(record, conflict);
+      automaticValues[key] = resolveByRule(record, conflict);
       continue;
     }
     const wording = getConflictWording(context.getTemplate, periodIndex, record, key);
@@ -100,5 +103,5 @@ export function resolveConflicts(
       answeredValues[dependentKey] = records[side].values[dependentKey] ?? null;
     }
   }
-  return { ...ruledValues, ...answeredValues };
+  return { ...automaticValues, ...answeredValues };
 }

@@ -21,8 +21,8 @@ import { joinTexts, type Resolutions } from './mergeValues';
 import type { MergeContext, Sides } from './questions';
 
 /**
- * Maps the id of each unit that was answered "Same unit" to the id that it continues under: that
- * of the earliest in its group. The answers are records, so they travel and are never asked again.
+ * Maps the id of each unit that was answered "Same unit" to the id of the earliest unit in its
+ * group. The answers are stored as records, so a file includes them and no device asks again.
  */
 export function getCanonicalUnitIds(data: IncidentData): ReadonlyMap<string, string> {
   const groupsById = new Map<string, Set<string>>();

@@ -12,7 +12,7 @@ const toAlerts = memoizeByArguments(
       : { missingUnits, openMaydayCount: openMaydays.length },
 );
 
-/** Returns what the incident list shows in red. The result keeps its identity across other edits. */
+/** Returns the open Maydays and missing units. The result keeps its identity across other edits. */
 export function getIncidentAlerts(data: IncidentData): IncidentAlerts {
   return toAlerts(getMissingUnits(data), ...getOpenMaydays(data));
 }

@@ -48,7 +48,7 @@ function readOfficer(id: string, record: IncidentRecord | undefined): OfficerTer
   };
 }
 
-function isStandingRelief(record: IncidentRecord): boolean {
+function isValidRelief(record: IncidentRecord): boolean {
   return record.id !== FIRST_OFFICER_ID && !record.values.struckOutAt;
 }
 
@@ -57,18 +57,18 @@ const readOfficers = memoizeByIdentity((records: RecordList): OfficerTerm[] => [
     FIRST_OFFICER_ID,
     records.find(({ id }) => id === FIRST_OFFICER_ID),
   ),
-  ...records.filter(isStandingRelief).map(record => readOfficer(record.id, record)),
+  ...records.filter(isValidRelief).map(record => readOfficer(record.id, record)),
 ]);
 
 /** The entries of an officer whose relief is struck out belong to the officer before. */
 function reassignEntries(log: ActivityLogEntry[], officerRecords: RecordList): ActivityLogEntry[] {
   const predecessorIds = new Map<string | undefined, string | undefined>();
-  let standingId: string | undefined;
+  let lastReliefId: string | undefined;
   for (const record of officerRecords) {
     if (record.values.struckOutAt) {
-      predecessorIds.set(record.id, standingId);
-    } else if (isStandingRelief(record)) {
-      standingId = record.id;
+      predecessorIds.set(record.id, lastReliefId);
+    } else if (isValidRelief(record)) {
+      lastReliefId = record.id;
     }
   }
   return predecessorIds.size === 0
@@ -97,7 +97,7 @@ function getEarlierCommanders(data: IncidentData, periodId: string): RecordList 
   const records = data.periods
     .slice(0, periodCount)
     .flatMap(({ id }) => getPeriodRecords(data, id, collection));
-  const lastRelief = records.filter(isStandingRelief).at(-1);
+  const lastRelief = records.filter(isValidRelief).at(-1);
   const laterOfficers = records
     .slice(records.indexOf(lastRelief!))
     .filter(record => record.periodId !== lastRelief?.periodId && record.id === FIRST_OFFICER_ID);
@@ -118,12 +118,12 @@ const getRunLookup = memoizeByIdentity((data: IncidentData) =>
   ),
 );
 
-/** Every task on screen asks for its run after each edit. */
+/** Memoized, because every task on screen selects its run after each edit. */
 export function getChecklistRun(data: IncidentData, key: RunKey): ChecklistRun | undefined {
   return getRunLookup(data)(key.periodId)(key.role) ?? undefined;
 }
 
-/** Returns who has command: the IC of the latest period that names one. */
+/** Returns the name of the IC in the latest period that has one. */
 export function getCommanderName(data: IncidentData): string | null {
   const names = data.periods.map(period => {
     const run = getChecklistRun(data, { periodId: period.id, role: 'IC' });
@@ -140,11 +140,11 @@ export function addLogEntry(
 ): void {
   const { id = createId(), at = edit.now, taskId, action, text, checkId } = entry;
   const officers = getPeriodRecords(edit.data, runKey.periodId, getOfficersCollection(runKey.role));
-  const officerId = officers.filter(isStandingRelief).at(-1)?.id;
+  const officerId = officers.filter(isValidRelief).at(-1)?.id;
   writeRecord(edit, getLogEntryKey(runKey, id), { taskId, action, at, text, checkId, officerId });
 }
 
-/** Corrects an officer's name or agency, which relieves nobody. */
+/** Changes an officer's name or agency without recording a relief. */
 export function writeOfficer(
   edit: Edit,
   runKey: RunKey,

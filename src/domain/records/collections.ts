@@ -20,7 +20,7 @@ export const parseCollection = memoize((collection: string) => {
   return { formCode: formCode as FormCode, name, parentId };
 });
 
-/** Each can hold assignments, divisions, strategies and Maydays, with or without a table for them. */
+/** Each can hold assignments, divisions, strategies and Maydays, even without a table for them. */
 export const COMMAND_WORKSHEET_CODES = WORKSHEET_CODES.filter(code => code.startsWith('CW-'));
 
 /** The fields outside tables. A record's id is the id of its field or of its one-of group. */

@@ -43,18 +43,18 @@ export function isMaydayDeclaration({ recordKey, valueKey }: TimeTarget): boolea
   return valueKey === 'received' && parseCollection(recordKey.collection).name === MAYDAYS;
 }
 
-/** Whether the time dates its whole record, as a log entry's does, so both are struck out together. */
+/** Whether the time dates its whole record, as a log entry's does. */
 function isRecordTime(target: TimeTarget): boolean {
   return ['at', 'time'].includes(target.valueKey) || isMove(target) || isMaydayDeclaration(target);
 }
 
-/** A round is withdrawn only in the roll call, which first names the members that it found missing. */
+/** A round is canceled only in the roll call, which first lists the round's missing members. */
 export function canStrikeOut({ recordKey }: TimeTarget): boolean {
   return ![ROUNDS_COLLECTION, CLOCK_COLLECTION].includes(recordKey.collection);
 }
 
 /** Returns the assignment that a move or a release ended. */
-function findVacatedAssignment(data: IncidentData, target: TimeTarget): IncidentRecord | undefined {
+function findEndedAssignment(data: IncidentData, target: TimeTarget): IncidentRecord | undefined {
   if (!isMove(target) && !isRelease(target)) {
     return undefined;
   }
@@ -65,7 +65,7 @@ function findVacatedAssignment(data: IncidentData, target: TimeTarget): Incident
     .at(-1)?.record;
 }
 
-/** Also writes to each other period's version of `record` that has the same value at `sharedKey`. */
+/** Writes `patch` to each version of `record` that has the same value at `sharedKey`. */
 function writeAllVersions(
   edit: Edit,
   record: IncidentRecord,
@@ -82,9 +82,9 @@ function writeAllVersions(
 /** The time of a move or a release is also the Out of the assignment that it ended. */
 export function correctTime(edit: Edit, target: TimeTarget, at: Timestamp): void {
   const record = getRecord(edit.data, target.recordKey);
-  const vacatedAssignment = findVacatedAssignment(edit.data, target);
-  if (vacatedAssignment) {
-    writeAllVersions(edit, vacatedAssignment, 'out', { out: at });
+  const endedAssignment = findEndedAssignment(edit.data, target);
+  if (endedAssignment) {
+    writeAllVersions(edit, endedAssignment, 'out', { out: at });
   }
   writeAllVersions(edit, record, target.valueKey, { [target.valueKey]: at });
 }
@@ -96,28 +96,28 @@ function updateRelease(edit: Edit, target: TimeTarget, isReleased: boolean): voi
 }
 
 /** Returns the values with which an assignment ends. */
-function getEnding({ values }: IncidentRecord): RecordPatch {
+function getEndValues({ values }: IncidentRecord): RecordPatch {
   return { out: values.out ?? null, rehab: values.rehab ?? null };
 }
 
 /** A struck-out move leaves the unit in the assignment before it. */
 function strikeOutRecord(edit: Edit, target: TimeTarget): void {
   const record = getRecord(edit.data, target.recordKey);
-  const vacatedAssignment = findVacatedAssignment(edit.data, target);
-  if (vacatedAssignment) {
-    writeAllVersions(edit, vacatedAssignment, 'out', getEnding(record));
+  const endedAssignment = findEndedAssignment(edit.data, target);
+  if (endedAssignment) {
+    writeAllVersions(edit, endedAssignment, 'out', getEndValues(record));
   }
   writeAllVersions(edit, record, target.valueKey, { [STRUCK_OUT_KEY]: edit.now });
 }
 
-/** The assignment before the move ends at it again, and the move takes over that one's ending. */
+/** `move` takes the previous assignment's `out` and `rehab`, and that one ends at `move`'s In. */
 function restoreMove(edit: Edit, move: IncidentRecord): void {
   const strikeOutId = move.revisions.filter(({ values }) => values[STRUCK_OUT_KEY]).at(-1)?.id;
   const extendedAssignment = getAssignments(edit.data).find(({ record }) =>
     record.revisions.some(({ id }) => id === strikeOutId),
   )?.record;
   if (extendedAssignment) {
-    writeAllVersions(edit, move, 'in', getEnding(extendedAssignment));
+    writeAllVersions(edit, move, 'in', getEndValues(extendedAssignment));
     writeAllVersions(edit, extendedAssignment, 'out', { out: move.values.in, rehab: null });
   }
 }
@@ -135,7 +135,7 @@ function restoreRecord(edit: Edit, target: TimeTarget): void {
   writeAllVersions(edit, record, STRUCK_OUT_KEY, { [STRUCK_OUT_KEY]: null });
 }
 
-/** A struck-out stamp leaves its box, so that no form, total or alert uses it. */
+/** Clears the stamp's value, so that no form, total or alert uses it. */
 function strikeOutStamp(edit: Edit, target: TimeTarget): void {
   const { recordKey, valueKey } = target;
   const record = getRecord(edit.data, recordKey);
@@ -147,7 +147,7 @@ function strikeOutStamp(edit: Edit, target: TimeTarget): void {
   }
 }
 
-/** A box holds one time, so a time that was entered in it meanwhile is struck out in exchange. */
+/** A box holds one time, so its current time, if any, is struck out first. */
 function restoreStamp(edit: Edit, target: TimeTarget, struckRevisionId: string): void {
   const { recordKey, valueKey } = target;
   const record = getRecord(edit.data, recordKey);

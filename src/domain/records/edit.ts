@@ -10,7 +10,7 @@ import {
 } from './record';
 import { addRevision, getChangedValues } from './revisions';
 
-/** One tap, or one focus of an input. It is stored whole or not at all. */
+/** One tap, or one focus of an input. It is stored atomically. */
 export interface Edit {
   /** The id of each revision that the edit writes. */
   readonly id: string;
@@ -110,7 +110,7 @@ export function writeRecord(
 
 /**
  * Changes `record` as of `periodId`. A period without a version of it gets a copy first, so that
- * the period in which the record was made keeps what it had.
+ * the versions in other periods do not change.
  */
 export function writeVersion(
   edit: Edit,

@@ -132,14 +132,14 @@ export function removePeriod(incident: Incident, periodId: string, now: Timestam
   return { ...incident, periods, currentPeriodId: currentPeriod.id, updatedAt: now };
 }
 
-/** A period whose number has been taken meanwhile gets the next one. */
+/** If another period now has the `index` of `period`, it gets the next unused one. */
 export function reinsertPeriod(
   incident: Incident,
   period: OperationalPeriod,
   now: Timestamp,
 ): Incident {
-  const isTaken = incident.periods.some(({ index }) => index === period.index);
-  const index = isTaken ? incident.periods.at(-1)!.index + 1 : period.index;
+  const isIndexUsed = incident.periods.some(({ index }) => index === period.index);
+  const index = isIndexUsed ? incident.periods.at(-1)!.index + 1 : period.index;
   const periods = [...incident.periods, { ...period, index }].sort(
     (first, second) => first.index - second.index,
   );

@@ -24,7 +24,7 @@ export function getChangedValues(values: RecordPatch, patch: RecordPatch): Chang
   );
 }
 
-/** The history keeps times, counts and choices. Erased text and strokes must leave the device. */
+/** The history keeps times, counts and choices. Erased text and strokes must not stay stored. */
 function toHistoryValue(value: RecordValue | null): RecordValue | null {
   if (typeof value === 'string') {
     return parseTimestamp(value) ?? '';

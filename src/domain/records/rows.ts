@@ -9,13 +9,13 @@ import { isChoiceTimeKey, STRUCK_OUT_KEY } from './timeHistory';
 
 export type TableKey = Omit<RecordKey, 'id'>;
 
-/** Values that a row holds beside those of its boxes. */
+/** Whether `key` is a value of the row that no box shows. */
 function isHiddenKey(key: string): boolean {
   return key === 'unitId' || key.startsWith(STRUCK_OUT_KEY) || isChoiceTimeKey(key);
 }
 
-/** A struck-out row leaves its form and frees its position. A Mayday keeps its number. */
-function isOffForm(record: IncidentRecord): boolean {
+/** A struck-out row is not shown and frees its position, unless it is a Mayday. */
+function isExcludedFromForm(record: IncidentRecord): boolean {
   return STRUCK_OUT_KEY in record.values && parseCollection(record.collection).name !== MAYDAYS;
 }
 
@@ -23,7 +23,7 @@ function isOffForm(record: IncidentRecord): boolean {
 export function addBoxValues(boxValues: Record<string, FieldValue>, record: IncidentRecord): void {
   const { name } = parseCollection(record.collection);
   const prefix = name === FIELDS ? '' : `${name}.${record.position}.`;
-  for (const key of isOffForm(record) ? [] : Object.keys(record.values)) {
+  for (const key of isExcludedFromForm(record) ? [] : Object.keys(record.values)) {
     const value = record.values[key];
     if (Array.isArray(value)) {
       value.forEach(optionId => (boxValues[prefix + optionId] = true));
@@ -46,7 +46,7 @@ export const getBoxValues = memoizeByIdentity((record: IncidentRecord): FieldVal
 });
 
 export function isRowFilled(record: IncidentRecord): boolean {
-  return !isOffForm(record) && Object.keys(record.values).some(key => !isHiddenKey(key));
+  return !isExcludedFromForm(record) && Object.keys(record.values).some(key => !isHiddenKey(key));
 }
 
 /** Returns the position after the last filled row. */

@@ -21,7 +21,7 @@ const readStrokes = memoizeByIdentity(
   (records: RecordList) => records.map(record => record.values.stroke).filter(Boolean) as Stroke[],
 );
 
-/** Every edit and every merge of a drawing raises this, so it tells whether a PNG is current. */
+/** Every edit and merge of a drawing increases this count, which invalidates the cached PNG. */
 function countRevisions(records: RecordList): number {
   return records.reduce((count, record) => count + record.revisions.length, 0);
 }

@@ -128,7 +128,7 @@ export function readRecordedTime(
   };
 }
 
-/** Returns `HH:mm`, with the date and the UTC offset where they differ from those of `reference`. */
+/** Returns `HH:mm`, with the date and the UTC offset where they differ from `reference`. */
 export function formatTimeRelativeTo(timestamp: Timestamp, reference: Timestamp): string {
   const date = timestamp.slice(0, 10);
   const offset = getUtcOffset(timestamp);

@@ -28,7 +28,7 @@ function findNamedUnit(data: IncidentData, row: IncidentRecord): MissingUnit | u
   );
 }
 
-/** Returns the latest row under Unaccounted personnel whose Found answers an open shortfall. */
+/** Returns the latest Unaccounted personnel row with Found entered after an open shortfall. */
 export function findFoundMember(data: IncidentData, periodId: string): FoundMember | undefined {
   const members = getPeriodRecords(data, periodId, getCollection('PAR', 'unaccounted'))
     .filter(row => row.values.found && !row.revisions.at(-1)?.isOpen)

@@ -12,7 +12,7 @@ export interface MemberGroup {
   isDivision: boolean;
   supervisor: string;
   members: RoundMember[];
-  /** Whom the supervisor can answer for: not a unit with a missing member or an unknown crew. */
+  /** The unanswered members, except those with an open shortfall or an unknown crew size. */
   confirmableMembers: RoundMember[];
 }
 

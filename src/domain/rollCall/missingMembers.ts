@@ -11,7 +11,7 @@ import { getRounds, type Round } from './rounds';
 
 /**
  * An answer below the expected crew, or the lack of one when its round finished. It stays open
- * until a later answer or an "Accounted for" names its id in `clears`. Nothing else is consulted.
+ * until a later answer or an "Accounted for" names its id in `clears`.
  */
 export interface Shortfall {
   /** The id of the answer. */
@@ -62,7 +62,7 @@ export function getOpenShortfalls(data: IncidentData): readonly Shortfall[] {
   return selectOpenShortfalls(getRounds(data), getLiveRecords(data, ACCOUNTINGS_COLLECTION));
 }
 
-/** The largest crew that was expected, less the lowest count that no later one updates. */
+/** `missingCount` is the highest `expectedCount` minus the lowest count that was not recounted. */
 function describeUnit(shortfalls: Shortfall[]): MissingUnit {
   const counted = shortfalls.filter(shortfall => shortfall.countedCount !== null);
   const recountedIds = new Set(counted.flatMap(shortfall => shortfall.recountedIds));

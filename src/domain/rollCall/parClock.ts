@@ -56,7 +56,7 @@ function readStartTime(record: IncidentRecord | undefined): Timestamp | null {
   return readTime(record, 'startedAt') ?? readTime(record, 'calledAt');
 }
 
-/** The latest event is the one recorded last, whatever time the device clock gave it. */
+/** The latest event is the one recorded last, regardless of its timestamp. */
 const readClock = memoizeByArguments((clockRecords: RecordList, rounds: RecordList): ParClock => {
   const latestEvent = [...clockRecords, ...rounds.filter(round => !round.values.canceledAt)]
     .sort(compareBySequence)

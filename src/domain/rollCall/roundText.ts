@@ -8,7 +8,7 @@ import { STATUSES_BY_SEVERITY, type MemberStatus, type Round, type RoundMember }
 
 const NO_UNITS_TEXT = 'No units called';
 
-/** More lines would push a dialog's buttons off a small screen. */
+/** With more lines, a dialog's buttons would not fit on a small screen. */
 const MAX_NAMED_UNIT_COUNT = 4;
 
 type MemberCounts = Pick<RoundMember, 'status' | 'expectedCount' | 'countedCount'>;

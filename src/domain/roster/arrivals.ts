@@ -11,7 +11,7 @@ export interface Arrival {
   crewCount: number | null;
 }
 
-/** An arrival that may be a unit of the roster, which only the user can tell. */
+/** An arrival whose name resembles that of a roster unit. The user confirms whether they match. */
 export interface AmbiguousArrival extends Arrival {
   similarUnitId: string;
 }

@@ -21,7 +21,7 @@ function readDivision(record: IncidentRecord): Division {
   return { record, name, supervisor, channel };
 }
 
-/** Of two rows with one name, the later wins. */
+/** Of two rows with one name, the one with the higher sequence is kept. */
 const indexDivisions = memoizeByArguments((...lists: RecordList[]) => {
   const divisions = lists.flat().sort(compareBySequence).map(readDivision);
   return new Map(divisions.filter(({ name }) => name).map(item => [getUnitKey(item.name), item]));

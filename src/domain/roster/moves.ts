@@ -24,8 +24,8 @@ export interface Move {
   task?: string;
 }
 
-/** A repeated order must not restart the unit's minutes. */
-function isAlreadyThere({ unit, area, since }: Placement, { destination, task }: Move): boolean {
+/** A repeated move must not reset the placement's `since`. */
+function isAtDestination({ unit, area, since }: Placement, { destination, task }: Move): boolean {
   if (since === null || area !== getArea(destination)) {
     return false;
   }
@@ -77,7 +77,7 @@ export function addStandby(
  */
 export function moveUnit(edit: Edit, target: BoardTarget, move: Move): void {
   const placement = findPlacement(edit.data, move.unitId);
-  if (!placement || isAlreadyThere(placement, move)) {
+  if (!placement || isAtDestination(placement, move)) {
     return;
   }
   const { unit } = placement;

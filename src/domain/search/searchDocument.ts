@@ -22,7 +22,7 @@ interface IncidentTarget {
   incidentId: string;
 }
 
-/** One searchable text: an incident, an entered value, or a title, label or task of a blank form. */
+/** One searchable text: an incident, an entered value, or a form's title, label or task. */
 export interface SearchDocument {
   text: string;
   /** Folded once, so that a keystroke only compares strings. */

@@ -6,7 +6,7 @@ import { readText, type IncidentRecord } from '../records/record';
 import { getDueAtMs, type ParClock } from '../rollCall/parClock';
 import { getEpochMs, parseTimestamp, type Timestamp } from '../timestamp';
 
-/** The countdown to a turn-back is amber for this many minutes. */
+/** The countdown to a turn-back has the tone `warning` for this many minutes. */
 export const TURN_BACK_WARNING_MINUTES = 5;
 
 /** A time at which the device vibrates. */

@@ -26,7 +26,7 @@ export type StatusKind = 'mayday' | 'missing' | 'turnBack' | 'par' | 'round' | '
 
 export type StatusTone = 'danger' | 'warning' | 'accent' | 'neutral';
 
-/** One thing that the status strip can show. */
+/** One alert, countdown or clock of the status strip. */
 export interface StatusItem {
   kind: StatusKind;
   tone: StatusTone;
@@ -43,7 +43,7 @@ export function isRedAlert(item: StatusItem): boolean {
   return item.tone === 'danger';
 }
 
-/** A countdown is not an alert until it runs out. */
+/** A countdown is not an alert until it expires. */
 export function isAlert(item: StatusItem): boolean {
   return isRedAlert(item) || (item.tone === 'warning' && !item.deadline);
 }
@@ -129,7 +129,7 @@ function describeElapsedTime({ periods }: Incident, nowMs: number): StatusItem {
   return { kind: 'elapsed', tone: 'accent', title };
 }
 
-/** Red alerts keep the order of `items`. Amber precedes the rest, each by its deadline. */
+/** Returns the `danger` items in their order, then `warning` and `accent`, each by deadline. */
 function sortByUrgency(items: StatusItem[]): StatusItem[] {
   const getDueAtMs = (item: StatusItem): number =>
     item.deadline?.dueAtMs ?? Number.MAX_SAFE_INTEGER;

@@ -91,7 +91,8 @@ function fitOverflowingText(text: string, box: TextBox, metrics: FontMetrics): F
   const fontSize = MIN_FONT_SIZE;
   const inset = measureText(` ${CONTINUATION_MARK}`, fontSize, metrics);
   const filledBox = fillBox(text, box, fontSize, metrics, BREAK_LEVELS.betweenWords, inset);
-  // Only the box's last line reserves room for the mark, so any earlier stop gives it a new line.
+  // Only the box's last line reserves room for the mark, so after fewer lines the mark gets its
+  // own.
   const isFull = filledBox.lines.length === getMaxLineCount(box, fontSize);
   const texts = isFull ? filledBox.lines : [...filledBox.lines, ''];
   const lines = positionLines(texts, { ...box, align: undefined }, fontSize, metrics);

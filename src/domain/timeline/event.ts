@@ -20,7 +20,7 @@ export type EventCategory = 'log' | 'units' | 'par' | 'worksheets' | 'command';
 
 export interface EventDescription {
   category: EventCategory;
-  /** Reads without its form: "Patient 107, Red, departed for St. Anne". */
+  /** A self-contained description: "Patient 107, Red, departed for St. Anne". */
   text: string;
   /** Where it was recorded: "CW-F · Benchmarks". */
   source: string;
@@ -43,7 +43,7 @@ export interface TimelineEvent extends EventDescription, Partial<RecordedTime> {
   timeTarget?: TimeTarget;
 }
 
-/** A time in one of these boxes dates an observation, so a later period's new one is a new event. */
+/** These keys date an observation, so a different time in a later period is a new event. */
 const OBSERVATION_KEYS = ['value', 'seen', 'lastUpdated'];
 
 export function createEvent(event: Omit<TimelineEvent, 'epochMs'>): TimelineEvent {

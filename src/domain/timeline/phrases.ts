@@ -148,7 +148,7 @@ const PHRASES: Record<WorksheetCode, Record<string, string>> = {
 
 const PLACEHOLDER_PATTERN = /\[([^{]*)\{(\w+)\}([^\]]*)\]|\{(\w+)\}/g;
 
-/** `boxId` has no row number. `readValue` returns the text of a placeholder, or '' if it is blank. */
+/** `boxId` has no row number. `readValue` returns the text of a placeholder, or ''. */
 export function formatPhrase(
   templateCode: WorksheetCode,
   boxId: string,

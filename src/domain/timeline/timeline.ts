@@ -41,13 +41,13 @@ export interface TemplateCatalog {
 
 type EventList = readonly TimelineEvent[];
 
-/** The tables whose events `getUnitEvents` and `getRollCallEvents` word. */
+/** The collections whose events come from `getUnitEvents` and `getRollCallEvents`. */
 const ROSTER_COLLECTIONS = [...ASSIGNMENT_COLLECTIONS, UNITS_COLLECTION, ROUNDS_COLLECTION];
 
 const INCIDENT_EVENT = { category: 'command', source: 'Incident', formCodes: [] } as const;
 
 /** The Board also writes a strategy to CW-H's Mode, and a PAR to CW-F's "PAR after change". */
-function isCopy({ timeTarget, at }: TimelineEvent, data: IncidentData): boolean {
+function isDuplicateEvent({ timeTarget, at }: TimelineEvent, data: IncidentData): boolean {
   const hasSameTime = (event: TimelineEvent): boolean => (event.originalAt ?? event.at) === at;
   switch (timeTarget?.recordKey.id) {
     case 'protectiveActions.mode': {
@@ -77,7 +77,9 @@ function getWorksheetEvents(
   }
   const template = catalog.getWorksheetTemplate(name === MAYDAYS ? 'CW-F' : code);
   if (name === FIELDS) {
-    return getFieldEvents(template, data.periods, collection).filter(event => !isCopy(event, data));
+    return getFieldEvents(template, data.periods, collection).filter(
+      event => !isDuplicateEvent(event, data),
+    );
   }
   const table = template.tables.find(({ id }) => id === name);
   return table ? getTableEvents(template, table, data.periods, collection) : [];

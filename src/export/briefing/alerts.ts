@@ -15,7 +15,7 @@ import type { FormCode } from '../../domain/template';
 import { toTimestamp } from '../../domain/timestamp';
 import { joinDetails } from './facts';
 
-/** Paper is read later, so an alert gives clock times and no countdown. */
+/** A PDF is read later, so an alert gives clock times and no countdown. */
 export interface BriefingAlert {
   title: string;
   /** The unit or person. Blank for the roll call as a whole. */

@@ -37,7 +37,7 @@ export interface BriefingSketch {
   drawing: Drawing;
 }
 
-/** The incident as it stands, after ICS 201. The layout decides how much of it fits. */
+/** The incident's current state, modeled on ICS 201. `layoutBriefing` omits what does not fit. */
 export interface Briefing extends FormHeader {
   generatedAt: Timestamp;
   alerts: BriefingAlert[];
@@ -159,7 +159,8 @@ function getPositionLabel(role: ChecklistRole): string {
 
 /**
  * `worksheetFacts` name the holder of `role`. A relief is logged on the checklist and changes no
- * worksheet, so it comes first. Otherwise the checklist only fills in for blank worksheets.
+ * worksheet, so it comes first. Otherwise the checklist's officer is used only if `worksheetFacts`
+ * is empty.
  */
 function readOfficer(data: IncidentData, role: ChecklistRole, worksheetFacts: Fact[]): Fact[] {
   const label = getPositionLabel(role);

@@ -22,7 +22,7 @@ export interface Fact {
 /** For each worksheet, the id prefixes of its fields in print order: a section, table or field. */
 export type FactSources = Partial<Record<WorksheetCode, string[]>>;
 
-/** Replaces the labels that are ambiguous outside their section. Keyed by field, group or row id. */
+/** Replaces labels that are ambiguous outside their section. Keyed by field, group or row id. */
 const LABELS: Record<string, string> = {
   'organization.incidentCommander': 'Incident Commander',
   'people.public': 'Public affected',

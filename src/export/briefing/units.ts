@@ -22,7 +22,7 @@ export interface BriefingUnit {
   sinceText: string;
 }
 
-/** Returns what the row itself says of its unit. */
+/** Reads the unit's values from the assignment row instead of the roster. */
 function readAssignedUnit({
   record,
 }: Assignment): Pick<BriefingUnit, 'name' | 'crewCount' | 'leader'> {

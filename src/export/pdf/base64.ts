@@ -11,7 +11,7 @@ export function decodeBase64(base64: string): Uint8Array {
   return typedArrayFor(atob(base64));
 }
 
-/** pdf-lib's encoder appends single characters, which needs many times the file's size in memory. */
+/** pdf-lib's encoder appends single characters, which uses many times the file size in memory. */
 export function encodeBase64(bytes: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {

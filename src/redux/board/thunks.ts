@@ -12,7 +12,7 @@ import { selectDepartment } from '../settings/selectors';
 import type { AppThunk } from '../store';
 
 /** Leaves a clock that the user has set or stopped as it is. */
-function startUsualParClock(periodId: string): AppThunk {
+function startDefaultParClock(periodId: string): AppThunk {
   return (dispatch, getState) => {
     const { parIntervalMinutes } = selectDepartment(getState());
     dispatch(
@@ -39,13 +39,13 @@ export function startIncident(incidentId: string, kind: IncidentKind): AppThunk<
       ),
     );
     await dispatch(openPeriod(currentPeriodId));
-    dispatch(startUsualParClock(currentPeriodId));
+    dispatch(startDefaultParClock(currentPeriodId));
   };
 }
 
 /**
- * The first kind also brings the department's work period and, if the incident is under way, its
- * PAR interval. A later one replaces a name that `startIncident` gave.
+ * Setting the first kind also applies the department's work period and, if the latest period is in
+ * progress, its PAR interval. Changing the kind updates the name if it is still the default.
  */
 export function setIncidentKind(
   incident: IncidentSummary,
@@ -64,7 +64,7 @@ export function setIncidentKind(
       incident.workPeriodMinutes ?? selectDepartment(getState()).workPeriodMinutes;
     await dispatch(updateIncident(id, { kind, workPeriodMinutes }));
     if (!incident.closedAt && getPeriodProgress(latestPeriod, Date.now()).phase === 'underWay') {
-      dispatch(startUsualParClock(latestPeriod.id));
+      dispatch(startDefaultParClock(latestPeriod.id));
     }
   };
 }

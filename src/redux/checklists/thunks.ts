@@ -25,7 +25,7 @@ function logTaskAction(runKey: RunKey, taskId: string, action: LogAction): AppTh
   return saveEdit(runKey.periodId, edit => addLogEntry(edit, runKey, { taskId, action }));
 }
 
-/** On a task that is already checked, this logs a further occurrence, with its own time and note. */
+/** On a checked task, this logs another occurrence, with its own time and note. */
 export function checkTask(runKey: RunKey, taskId: string): AppThunk {
   return logTaskAction(runKey, taskId, 'checked');
 }

@@ -49,7 +49,7 @@ export function readCopyableSections(
   };
 }
 
-/** Starts the next period with the standing information of every worksheet. */
+/** Starts the next period with the carried records of every worksheet. */
 export function startNextPeriodWithCopy(
   incidentId: string,
   periodId: string,

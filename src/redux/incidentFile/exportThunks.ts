@@ -26,7 +26,7 @@ import { selectDepartment } from '../settings/selectors';
 import type { ExportThunk } from '../share/thunks';
 import type { AppThunk } from '../store';
 
-/** Adds the incident to the store only if a kill left text in it unresolved. */
+/** Adds the incident to the store only if a record has an open revision to resolve. */
 function readCurrentRecords(incidentId: string): AppThunk<Promise<IncidentRecord[]>> {
   return async (dispatch, getState, { repository }) => {
     if (!selectIncidentData(getState(), incidentId)) {
@@ -105,7 +105,7 @@ export function exportBackup(monitor: ExportMonitor): ExportThunk {
   };
 }
 
-/** For a colleague, who keeps their own name and position. */
+/** Exports the department without `userName` and `position`. */
 export function exportDepartment(): ExportThunk {
   return (dispatch, getState) => {
     const { userName, position } = DEFAULT_DEPARTMENT;

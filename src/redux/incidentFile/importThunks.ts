@@ -1,7 +1,6 @@
 import type { Department } from '../../domain/department';
 import { createId } from '../../domain/id';
 import type { Incident } from '../../domain/incident';
-import { MAX_NAME_LENGTH } from '../../domain/incidentValidation';
 import {
   checkFileSize,
   IncidentFileError,
@@ -9,6 +8,7 @@ import {
   type IncidentSnapshot,
 } from '../../domain/incidentFile/incidentFile';
 import { readIncidentFile } from '../../domain/incidentFile/readFile';
+import { MAX_NAME_LENGTH } from '../../domain/incidentValidation';
 import { mergeDepartment } from '../../domain/merge/mergeDepartment';
 import { mergeIncident, type MergeResult } from '../../domain/merge/mergeIncident';
 import type { Answers } from '../../domain/merge/questions';
@@ -58,7 +58,7 @@ function assignNewIds(
   };
 }
 
-/** For Keep separate. The name tells the two incidents apart in the list. */
+/** Plans "Keep separate". The suffix of the name distinguishes the copy in the incident list. */
 export function planSeparateCopy({ remote }: IncidentPlan): IncidentPlan {
   const { incident, records } = assignNewIds(remote, createId());
   const name = `${incident.name} (copy)`;
@@ -149,7 +149,7 @@ async function readFileText(file: IncomingFile): Promise<string> {
   }
 }
 
-/** Writes nothing. Rejects with IncidentFileError when the file is refused. */
+/** Writes nothing. Rejects with IncidentFileError when the file cannot be imported. */
 export function openFile(
   file: IncomingFile,
   monitor: ExportMonitor,
@@ -175,7 +175,7 @@ function publishImport(snapshots: readonly IncidentSnapshot[]): AppThunk {
     snapshots
       .filter(({ incident }) => selectIncidentData(getState(), incident.id))
       .forEach(snapshot => dispatch(incidentSaved(snapshot)));
-    // One action for the list, which sorts again after each.
+    // A single action, because the incident list is sorted again after each one.
     const incidents = snapshots.map(snapshot => snapshot.incident);
     dispatch(incidentsLoaded([...selectIncidentSummaries(getState()), ...incidents]));
     const deletedItems = selectDeletedItems(getState()).filter(

@@ -32,7 +32,7 @@ import { loadIncidentData } from '../records/loadThunks';
 import { deleteIncidentDrafts, recordPeriodDeletion } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
 import { incidentDeleted, incidentSaved, incidentsLoaded } from './reducer';
-import { selectIncident, selectIncidentWithStatus, selectPeriod, selectPeriods } from './selectors';
+import { selectIncident, selectIncidentWithStatus, selectPeriod } from './selectors';
 
 function getIncident(state: RootState, incidentId: string): Incident {
   const incident = selectIncidentWithStatus(state, incidentId);
@@ -50,7 +50,7 @@ function getPeriod(state: RootState, periodId: string): OperationalPeriod {
   return period;
 }
 
-/** Runs before the rows are deleted, so that a crash orphans no file. Never blocks the delete. */
+/** Runs before `markDeleted`, so that a crash orphans no file. Never rejects. */
 async function deleteCachePaths(files: FileService, cachePaths: string[]): Promise<void> {
   await Promise.allSettled(cachePaths.map(cachePath => files.deleteCachePath(cachePath)));
 }
@@ -171,7 +171,7 @@ export function updatePeriod(periodId: string, input: PeriodInput): AppThunk<Pro
     );
 }
 
-/** Viewing a period must work while writes fail, so a failure only loses the choice at a restart. */
+/** Updates the store before the write, so that a period can be viewed while writes fail. */
 export function switchPeriod(periodId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { repository, runExclusively }) =>
     runExclusively(async () => {

@@ -24,8 +24,8 @@ export function addMayday(
 }
 
 /**
- * Returns the id of the latest open Mayday, or else of a new one. That one is dated by this call,
- * also when the incident's records must be loaded first.
+ * Returns the id of the latest open Mayday, or else of a new one. A new Mayday's `received` is the
+ * time of this call, even if the incident's records must be loaded first.
  */
 export function findOrAddMayday(incidentId: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {

@@ -51,7 +51,7 @@ function restorePeriod(period: OperationalPeriod): AppThunk<Promise<void>> {
   };
 }
 
-/** A period brings its incident back with it, if that was deleted too. */
+/** Restoring a period also restores its incident, if that is deleted. */
 export function restoreDeletedItem(itemId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { repository, runExclusively }) =>
     runExclusively(async () => {
@@ -71,7 +71,7 @@ export function restoreDeletedItem(itemId: string): AppThunk<Promise<void>> {
     });
 }
 
-/** Erases `items` from the device. An incident takes its deleted periods with it. */
+/** Erases `items` from the device. Purging an incident also purges its deleted periods. */
 export function purgeDeletedItems(items: readonly DeletedItem[]): AppThunk<Promise<void>> {
   return (dispatch, _getState, { repository, writeQueue, runExclusively }) =>
     runExclusively(async () => {

@@ -13,7 +13,7 @@ import { selectIncidentData } from './selectors';
 interface PublishOptions {
   openEdit?: OpenEdit | null;
   isDebounced?: boolean;
-  /** False leaves the incident's place in the list as it is. */
+  /** False leaves the incident's `updatedAt` and `alerts` unchanged. */
   isUserEdit?: boolean;
 }
 
@@ -76,7 +76,7 @@ function beginEdit(
   };
 }
 
-/** Runs `writeEdit` on the records of the period's incident, as one revision. Returns its result. */
+/** Runs `writeEdit` on the period's incident as one revision, and returns its result. */
 export function saveEdit<Result>(
   periodId: string,
   writeEdit: (edit: Edit) => Result,
@@ -118,7 +118,7 @@ export function saveKeystroke(
   };
 }
 
-/** For what the app writes by itself. It ends no typing and does not count as an edit. */
+/** For a record that the app writes. It keeps the open edit open and `updatedAt` unchanged. */
 export function saveCacheRecord(periodId: string, writeEdit: (edit: Edit) => void): AppThunk {
   return (dispatch, getState) => {
     const target = dispatch(beginEdit(periodId));
@@ -130,7 +130,7 @@ export function saveCacheRecord(periodId: string, writeEdit: (edit: Edit) => voi
   };
 }
 
-/** Ends the typing in the focused input, and writes everything that is pending. */
+/** Closes the open edit, and writes every pending change. */
 export function flushChanges(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { writeQueue }) => {
     dispatch(closeOpenEdit());

@@ -7,8 +7,8 @@ import {
   putRecords,
   type IncidentData,
 } from '../../domain/records/incidentData';
-import { getPeriodContent } from '../../domain/records/worksheetView';
 import type { IncidentRecord } from '../../domain/records/record';
+import { getPeriodContent } from '../../domain/records/worksheetView';
 import { DamagedDatabaseError } from '../../storage/errors';
 import type { Repository } from '../../storage/repository';
 import { selectIsPeriodUnreadable } from '../database/selectors';
@@ -18,7 +18,7 @@ import { recordsLoaded, strokesLoaded } from './actions';
 import { closeEdit, flushChanges } from './editThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from './selectors';
 
-/** Resolves with null for damage, which trying again cannot cure. Any other failure rejects. */
+/** Resolves with null after a DamagedDatabaseError, which is permanent. Any other error rejects. */
 export async function readUnlessDamaged<Result>(read: Promise<Result>): Promise<Result | null> {
   try {
     return await read;
@@ -54,7 +54,10 @@ function selectPeriodIds(state: RootState, incidentId: string): string[] {
   return selectPeriods(state, incidentId).map(period => period.id);
 }
 
-/** Loads every record of the incident except strokes, and resolves text that a kill left raw. */
+/**
+ * Loads every record of the incident except strokes, and closes any edit that a killed process left
+ * open.
+ */
 export function loadIncidentData(incidentId: string): AppThunk<Promise<IncidentData>> {
   return async (dispatch, getState, { repository }) => {
     const isLoaded = selectIncidentData(getState(), incidentId) !== undefined;

@@ -16,12 +16,12 @@ export function loadSettings(): AppThunk<Promise<void>> {
 export function updateSettings(patch: Partial<Settings>): AppThunk {
   return (dispatch, _getState, { repository }) => {
     dispatch(settingsChanged(patch));
-    // A setting is not the user's work: after a failed write it lasts until the app closes.
+    // A failed write is not retried. The setting then applies until the app closes.
     repository.saveSettings(patch).catch(error => logError('saveSettings', error));
   };
 }
 
-/** Shows the change at once. Resolves to false if the write fails, which the next change repeats. */
+/** Updates the store first. Resolves with false if the write fails; the next change retries it. */
 export function changeDepartment(
   getChangedDepartment: (department: Department) => Department,
 ): AppThunk<Promise<boolean>> {

@@ -58,7 +58,7 @@ export function selectAlarms(state: RootState, nowMs: number): Alarm[] {
     .filter(({ id, overdueMinutes }) => overdueMinutes >= 0 && !acknowledgedAlarmIds.includes(id));
 }
 
-/** Stops the vibration for `item`, which stays red. Does nothing before its deadline. */
+/** Stops the vibration for `item`, which remains an alert. Does nothing before its deadline. */
 export function acknowledgeAlarm(incidentId: string, { deadline }: StatusItem): AppThunk {
   return (dispatch, getState) => {
     if (deadline && deadline.dueAtMs <= Date.now()) {

@@ -11,7 +11,7 @@ export function vibrate(): void {
   Vibration.vibrate(Platform.OS === 'android' ? ANDROID_VIBRATION_PATTERN : IOS_VIBRATION_PATTERN);
 }
 
-const screenHolders = new Set<symbol>();
+const wakeLocks = new Set<symbol>();
 
 /**
  * Android sets its window flag only on a change from inactive to active, and a recreated activity
@@ -23,12 +23,12 @@ function setKeepAwake(isActive: boolean): void {
 }
 
 export function keepScreenOn(): Unsubscribe {
-  const holder = Symbol('screenHolder');
-  screenHolders.add(holder);
+  const wakeLock = Symbol('wakeLock');
+  wakeLocks.add(wakeLock);
   setKeepAwake(true);
 
   return () => {
-    if (screenHolders.delete(holder) && screenHolders.size === 0) {
+    if (wakeLocks.delete(wakeLock) && wakeLocks.size === 0) {
       setKeepAwake(false);
     }
   };

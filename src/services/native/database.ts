@@ -21,7 +21,7 @@ const SQLITE_DIRECTORY = `${DocumentDirectoryPath}/SQLite`;
 /** One atomic rename of this directory archives the database together with its WAL files. */
 const CURRENT_DIRECTORY = `${SQLITE_DIRECTORY}/current`;
 
-/** SQLite takes a file of 0 bytes for a new database. This file tells the two apart. */
+/** SQLite treats a file of 0 bytes as a new database. This marker identifies a truncated one. */
 const IN_USE_MARKER_PATH = `${CURRENT_DIRECTORY}/in-use`;
 
 const ARCHIVE_PREFIX = 'damaged-';

@@ -43,7 +43,11 @@ export function getLastEditTime(cells: readonly Cell[]): Timestamp {
 }
 
 /** An edit time was stored in UTC. The period's bounds show the zone in which it was made. */
-function toSceneTime(editedAt: Timestamp, period: Version1Period, isLocal: boolean): Timestamp {
+function toPeriodTimeZone(
+  editedAt: Timestamp,
+  period: Version1Period,
+  isLocal: boolean,
+): Timestamp {
   const epochMs = getEpochMs(editedAt);
   return toTimestamp(isLocal ? toDeviceTime(epochMs) : moment.utc(epochMs).utcOffset(period.start));
 }
@@ -53,7 +57,7 @@ export function addDatesToTimes(period: Version1Period): Cell[] {
   const isLocal = isInDeviceZone(period);
   const cells = period.cells.map(cell => ({
     ...cell,
-    updatedAt: toSceneTime(cell.updatedAt, period, isLocal),
+    updatedAt: toPeriodTimeZone(cell.updatedAt, period, isLocal),
   }));
   const cellsById = new Map(cells.map(cell => [`${cell.templateCode}/${cell.fieldId}`, cell]));
 

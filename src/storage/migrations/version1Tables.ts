@@ -6,7 +6,7 @@ import type { Cell, Version1Drawing, Version1Incident, Version1Period } from './
 
 type PeriodContent = Pick<Version1Period, 'cells' | 'drawings' | 'officers' | 'logEntries'>;
 
-/** The first statement empties the two tables that refer to each other, so that both can go. */
+/** The DELETE empties the two tables that refer to each other, so that both can be dropped. */
 const DROP_TABLES = `
   DELETE FROM version1_incidents;
   DROP TABLE activity_log_entries;

@@ -131,7 +131,7 @@ async function salvageVersion1(
   repository: Repository,
 ): Promise<SalvageResult> {
   const gaps = new Set<string>();
-  const noteGap = <Fallback>(gap: string, fallback: Fallback): Fallback => {
+  const recordGap = <Fallback>(gap: string, fallback: Fallback): Fallback => {
     gaps.add(gap);
     return fallback;
   };
@@ -142,12 +142,12 @@ async function salvageVersion1(
   let incidentCount = 0;
   for (const row of rows) {
     const periodRows = await readPeriodRows(connection, 'operational_periods', row.id).catch(() =>
-      noteGap(row.name, []),
+      recordGap(row.name, []),
     );
     const periods = [];
     for (const period of periodRows) {
       const content = await readContent(connection, period.id).catch(() =>
-        noteGap(`${row.name} · OP ${period.index}`, {
+        recordGap(`${row.name} · OP ${period.index}`, {
           cells: [],
           drawings: [],
           officers: [],
@@ -166,8 +166,8 @@ async function salvageVersion1(
 }
 
 /**
- * Copies whatever `driver` can still read into `repository`, with `unsavedRecords` on top. It
- * writes nothing to `driver`, and can be repeated after a kill.
+ * Copies whatever `driver` can still read into `repository`, and then `unsavedRecords`. It
+ * writes nothing to `driver`, and can be repeated after an interruption.
  */
 export async function salvageDatabase(
   driver: SqliteDriver,

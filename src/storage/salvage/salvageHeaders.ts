@@ -15,7 +15,7 @@ export interface SalvagedHeader {
   incident: IncidentRow;
   /** Ordered by index, deleted ones included. */
   periods: PeriodRow[];
-  /** What had to be replaced, in the user's words. */
+  /** User-facing names of the values that were replaced with defaults. */
   gaps: string[];
 }
 
@@ -28,7 +28,7 @@ async function readTable<Row>(
   return (await readSurvivingRows(keys, whereSql => selectRows(connection, whereSql))).rows;
 }
 
-/** The two indexes of the periods table still tell which incident a lost period belonged to. */
+/** The two indexes of the periods table still map a lost period to its incident. */
 async function readIncidentIdsByPeriodId(
   connection: SqliteConnection,
 ): Promise<Map<string, string | undefined>> {

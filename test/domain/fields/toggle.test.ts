@@ -25,7 +25,7 @@ it('leaves independent boxes checked', () => {
   expect(patch).toEqual({ 'sizeUp.hazards.vacant': true });
 });
 
-it('keeps the group of an added row apart from other rows', () => {
+it('changes only the one-of group of the added row', () => {
   const values = { 'transportLog.1.category.red': true, 'transportLog.40.category.red': true };
 
   const patch = toggleField('CW-M', 'transportLog.40.category.green', values);

@@ -78,7 +78,7 @@ describe('transported', () => {
     expect(readText('CW-M', 'patients.transported.red', waiting)).toBe('3');
   });
 
-  it('takes a typed number over the log', () => {
+  it('prefers a typed number to the log', () => {
     const typed = { ...values, 'patients.transported.red': '4' };
 
     expect(readText('CW-M', 'patients.transported.red', typed)).toBe('4');

@@ -84,7 +84,7 @@ describe('the PAR times of the incident clock', () => {
     expect(readMarks(['08:30'], {})).toEqual(['', '', '08:30', '']);
   });
 
-  it('give way to a typed time', () => {
+  it('are overridden by a typed time', () => {
     const values = { 'clock.par.after10': createTime('08:12') };
 
     expect(readMarks(['08:10'], values)).toEqual(['08:12', '', '', '']);

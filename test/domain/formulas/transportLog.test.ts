@@ -49,7 +49,7 @@ describe('a hospital’s Sent', () => {
     expect(readText('CW-M', 'hospitals.total.redSent', repeated)).toBe('3');
   });
 
-  it('takes a typed number over the log, with a warning', () => {
+  it('prefers a typed number to the log, with a warning', () => {
     const typed = { ...values, 'hospitals.2.redSent': '3' };
 
     expect(readText('CW-M', 'hospitals.2.redOpen', typed)).toBe('1');

@@ -19,7 +19,7 @@ it('draws short text at 10 pt from the left edge', () => {
   });
 });
 
-it('shrinks text before it carries any over', () => {
+it('shrinks text before it returns a remainder', () => {
   const fitted = fitText('Partial roof collapse on side C', box, FONT_METRICS);
 
   expect(fitted).toMatchObject({ fontSize: 7, remainder: '', continuationMark: null });
@@ -37,7 +37,7 @@ it('shrinks a range instead of breaking it after its hyphen', () => {
   expect(fitted.lines.map(line => line.text)).toEqual(['1500-2000']);
 });
 
-it('carries over a whole word that is wider than the box', () => {
+it('returns a word that is wider than the box as the remainder', () => {
   const fitted = fitText('12345678901234567890123456', { ...box, h: 90 }, FONT_METRICS);
 
   expect(fitted.remainder).toBe('12345678901234567890123456');
@@ -110,7 +110,7 @@ describe('for any text in any box of the worksheets', () => {
     });
   });
 
-  it('keeps the last line clear of the continuation mark', () => {
+  it('ends the last line before the continuation mark', () => {
     assertForAnyText(({ lines, remainder, continuationMark, fontSize }) => {
       fc.pre(remainder !== '');
       const { text, x } = lines.at(-1);

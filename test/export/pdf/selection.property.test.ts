@@ -109,7 +109,7 @@ it('prints every number of the selected forms whole, and none of the other forms
     endOnFailure: true,
   }));
 
-/** Enters the text through the store, and fills the first time of its row so that it is an event. */
+/** Enters the text through the store, and fills the first time of its row to create an event. */
 function storeEntry(fixture, { code, fieldId, text, number }) {
   if (!fieldId) {
     const runKey = { periodId: fixture.getPeriodId(), role: code };

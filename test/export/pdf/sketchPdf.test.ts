@@ -128,7 +128,7 @@ describe('prints vector strokes', () => {
     expect(await printSketch(createFilesWithPng(png))).toEqual(AS_VECTOR);
   });
 
-  it('when the capture came out blank', async () => {
+  it('when the capture is fully transparent', async () => {
     expect(await printSketch(createFilesWithPng(renderSketchPng([], AREA)))).toEqual(AS_VECTOR);
   });
 

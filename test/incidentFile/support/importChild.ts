@@ -7,7 +7,7 @@ import { launchStore } from '../../redux/support/storeFixture';
 
 const killProcess = () => process.kill(process.pid, 'SIGKILL');
 
-/** Kills this process in place of the import's database call `killCallNumber`, or after the last. */
+/** Kills this process before the import's database call `killCallNumber`, or after the last. */
 async function importUntilKilled({ databasePath, filePath, killCallNumber }) {
   let remainingCallCount = Infinity;
   const connection = injectFaults(

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** Stands for the files that users keep. Never regenerate or edit it. */
+/** Represents the files that users already have. Never regenerate or edit it. */
 export const SAMPLE_FILE_PATH = join(__dirname, '../fixtures/version1.tailboard');
 
 export const SAMPLE_TEXT = readFileSync(SAMPLE_FILE_PATH, 'utf8');

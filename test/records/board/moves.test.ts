@@ -74,7 +74,7 @@ describe('a move', () => {
     expect(getPlacementText(scene, 'E4')).toBe(expectedText);
   });
 
-  it('to Staging holds when the earlier Out is corrected', () => {
+  it('to Staging is unchanged when the earlier Out is corrected', () => {
     sendUnit(scene, '14:05', 'E4', 'Roof');
     sendUnit(scene, '14:20', 'E4', 'Rehab');
     sendUnit(scene, '14:40', 'E4', 'Staging');
@@ -275,7 +275,7 @@ describe('adding units', () => {
     ]);
   });
 
-  it('holds back each name that resembles one on the roster', () => {
+  it('reports each name that resembles one on the roster as ambiguous', () => {
     const { ambiguousArrivals } = saveArrivals('Engine 4', 'M3', 'l-7', 'Medic 3');
 
     expect(ambiguousArrivals.map(({ name }) => name)).toEqual(['Engine 4', 'l-7', 'Medic 3']);

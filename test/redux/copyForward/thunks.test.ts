@@ -11,7 +11,7 @@ function startPeriod({ store, incidentId }) {
   return store.dispatch(startNextPeriodWithCopy(incidentId, 'next-period', NEXT_PERIOD_INPUT));
 }
 
-it('stores the standing information of every worksheet in the new period', async () => {
+it('stores the carried values of every worksheet in the new period', async () => {
   const fixture = await createPeriodsFixture('CW-A', [RESOURCE]);
   fixture.store.dispatch(setFieldValues(fixture.periodId, 'CS-L', REQUEST));
 

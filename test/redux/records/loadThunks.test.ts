@@ -59,7 +59,7 @@ it('flushes before a period is read for export', async () => {
   expect(store.getSaveStatus()).toBe('saved');
 });
 
-it('keeps a period that is read for export out of the store', async () => {
+it('does not mark a period as loaded when it is read for export', async () => {
   await store.dispatch(readPeriodContent(periodId));
 
   expect(selectIsPeriodLoaded(store.getState(), periodId)).toBe(false);

@@ -59,7 +59,7 @@ async function createTwoIncidentFixture() {
 }
 
 describe('worksheet values', () => {
-  it('names the period, form and field of a value typed a moment ago', async () => {
+  it('names the period, form and field of a value that is not flushed yet', async () => {
     const { setAddress, readDocuments } = await createSearchFixture();
 
     await setAddress('Dock Street');
@@ -192,7 +192,7 @@ describe('all of 45 incidents', () => {
 
     await dispatch(readEntryDocuments(null));
 
-    expect(readValues.mock.calls.map(([incidentIds]) => incidentIds.length)).toEqual([20, 20, 5]);
+    expect(readValues.mock.calls.map(([periodIds]) => periodIds.length)).toEqual([20, 20, 5]);
   });
 
   it('are not indexed once the signal is aborted', async () => {

@@ -38,7 +38,7 @@ it.each(['checklist', 'ics214'])('exports the %s of an untouched checklist', asy
   expect(text).toContain('Liaison Officer');
 });
 
-it('reports a failed write of the text log apart from that of a PDF', async () => {
+it('rejects with stage writeText when the text log cannot be written', async () => {
   const { store, services, periodId } = await createIncidentFixture();
   services.files.writeCacheFile.mockRejectedValue(new Error('ENOENT'));
 
@@ -47,7 +47,7 @@ it('reports a failed write of the text log apart from that of a PDF', async () =
   await expect(result).rejects.toMatchObject({ stage: 'writeText' });
 });
 
-it('leaves no export behind when the incident is deleted', async () => {
+it('deletes the cached exports with their incident', async () => {
   const { store, services, incidentId, periodId } = await createIncidentFixture();
   await writeExport({ store, services }, exportWorksheet(periodId, 'CW-F'));
   await writeExport({ store, services }, exportLogText(periodId, 'IC'));

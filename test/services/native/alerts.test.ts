@@ -41,7 +41,7 @@ describe('vibrate', () => {
 describe('keepScreenOn', () => {
   const releaseFunctions = [];
 
-  function addHolder() {
+  function acquireWakeLock() {
     const release = keepScreenOn();
     releaseFunctions.push(release);
     return release;
@@ -49,9 +49,9 @@ describe('keepScreenOn', () => {
 
   afterEach(() => releaseFunctions.splice(0).forEach(release => release()));
 
-  it('keeps the screen on while one of two holders remains', () => {
-    const releaseFirst = addHolder();
-    addHolder();
+  it('keeps the screen on while one of two wake locks remains', () => {
+    const releaseFirst = acquireWakeLock();
+    acquireWakeLock();
 
     releaseFirst();
 
@@ -59,8 +59,8 @@ describe('keepScreenOn', () => {
   });
 
   it('lets the screen turn off after the last release', () => {
-    const releaseFirst = addHolder();
-    const releaseSecond = addHolder();
+    const releaseFirst = acquireWakeLock();
+    const releaseSecond = acquireWakeLock();
 
     releaseFirst();
     releaseSecond();
@@ -69,8 +69,8 @@ describe('keepScreenOn', () => {
   });
 
   it('ignores a repeated release', () => {
-    const releaseFirst = addHolder();
-    addHolder();
+    const releaseFirst = acquireWakeLock();
+    acquireWakeLock();
 
     releaseFirst();
     releaseFirst();
@@ -79,10 +79,10 @@ describe('keepScreenOn', () => {
   });
 
   it('keeps the screen on in a recreated Android activity', () => {
-    const release = addHolder();
+    const release = acquireWakeLock();
     recreateActivity(release);
 
-    addHolder();
+    acquireWakeLock();
 
     expect(device.isScreenKeptOn).toBe(true);
   });

@@ -105,7 +105,7 @@ describe.each(['ios', 'android'])('archiveDatabase on %s', platform => {
     expect(readFileSync(`${getArchiveDirectory()}/${fileName}`, 'utf8')).toBe(DAMAGED_CONTENT);
   });
 
-  it('copies the set-aside file to the cache, also a second time', async () => {
+  it('copies the archived file to the cache, replacing an earlier copy', async () => {
     const database = createDatabaseService();
     writeDatabaseFile('tailboard.db');
     await database.archiveDatabase();
@@ -117,7 +117,7 @@ describe.each(['ios', 'android'])('archiveDatabase on %s', platform => {
     expect(readFileSync(`${CachesDirectoryPath}/exports/damaged.db`, 'utf8')).toBe(DAMAGED_CONTENT);
   });
 
-  it('recovers the set-aside incidents at the next launch, and only then', async () => {
+  it('recovers the archived incidents only once', async () => {
     const database = createDatabaseService();
     await insertIncident(await database.openRepository());
     await database.archiveDatabase();

@@ -37,7 +37,7 @@ async function createFixture() {
   return { databasePath, connection, repository, shouldFail };
 }
 
-it('leaves zero rows in every table after the only incident is deleted', async () => {
+it('leaves zero rows in every table after the only incident is purged', async () => {
   const { connection, repository } = await createFixture();
 
   await deleteAndPurge(repository, buildDeletedIncident);
@@ -45,7 +45,7 @@ it('leaves zero rows in every table after the only incident is deleted', async (
   expect(new Set(Object.values(await countRows(connection)))).toEqual(new Set([0]));
 });
 
-it("leaves a deleted incident's name and text in no database file", async () => {
+it("leaves a purged incident's name and text in no database file", async () => {
   const { databasePath, repository } = await createFixture();
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual(['tailboard.db-wal']);
 
@@ -55,7 +55,7 @@ it("leaves a deleted incident's name and text in no database file", async () => 
   expect(findFilesContaining(databasePath, 'Warehouse Fire')).toEqual([]);
 });
 
-it("leaves a deleted period's text in no database file", async () => {
+it("leaves a purged period's text in no database file", async () => {
   const { databasePath, repository } = await createFixture();
 
   await deleteAndPurge(repository, buildDeletedPeriod);
@@ -63,7 +63,7 @@ it("leaves a deleted period's text in no database file", async () => {
   expect(findFilesContaining(databasePath, PRIVATE_TEXT)).toEqual([]);
 });
 
-it("leaves no copy of deleted text that shared pages with another incident's", async () => {
+it("leaves no copy of purged text that shared pages with another incident's", async () => {
   const databasePath = createDatabasePath();
   const repository = await openSqliteRepository(openLibsqlConnection(databasePath));
   await insertIncident(repository);

@@ -21,7 +21,7 @@ const MAX_HEADER_LINE_COUNT = 4;
 /** More rows than two pages can hold. It bounds the work of `allocateRows`. */
 const MAX_ROW_COUNT = 80;
 
-/** The first at which every section fits applies, or else the last. */
+/** The layout uses the first density at which every section fits, or else the last. */
 const DENSITIES: Density[] = [
   { maxLineCount: 16, maxSketchHeight: 260, groupsUnits: false },
   { maxLineCount: 8, maxSketchHeight: 200, groupsUnits: false },

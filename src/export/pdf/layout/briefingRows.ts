@@ -107,7 +107,7 @@ export function createSketchRow(sketch: BriefingSketch, maxHeight: number): Coun
   };
 }
 
-/** Centers the sketch in `rowRect`, over the north arrow or building outline that its form prints. */
+/** Centers the sketch in `rowRect`, over the north arrow or building outline of its form. */
 function layoutSketch({ field, drawing }: BriefingSketch, rowRect: Rect): PageElement[] {
   const scale = rowRect.h / field.h;
   const width = field.w * scale;

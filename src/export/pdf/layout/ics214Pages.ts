@@ -33,7 +33,7 @@ const OFFICER_COLUMNS: Column[] = [
   { heading: 'Home Agency (and Unit)', weight: 1 },
 ];
 
-/** Each officer gets a form of their own. */
+/** Returns one form for each officer. */
 export function layoutIcs214(form: ChecklistForm, preparedAt: Timestamp): PageLayout[] {
   return getOfficerLogs(form).flatMap(officerLog =>
     layoutOfficerForm(form, officerLog, preparedAt),

@@ -35,7 +35,7 @@ function getEventTexts(event: TimelineEvent, showsOffset: boolean): string[] {
   ];
 }
 
-/** Follows a worksheet, whose boxes hold only the times that stand. */
+/** Printed after a worksheet, whose boxes show neither original nor struck-out times. */
 export function createCorrectionTables(events: readonly TimelineEvent[]): Table[] {
   const showsOffset = hasMixedOffsets(events);
   const rows = events.map(event => createBodyRow(EVENT_COLUMNS, getEventTexts(event, showsOffset)));

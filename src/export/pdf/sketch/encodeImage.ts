@@ -26,7 +26,7 @@ export interface EncodedImage extends Size {
 
 /**
  * Stores each pixel as a pen color and its opacity. The colors of a capture vary at the edges of a
- * stroke only by rounding, which would double the size. Throws on a capture that came out blank.
+ * stroke only by rounding, which would double the size. Throws if every pixel is transparent.
  */
 export function encodeImage({ width, height, pixels }: RgbaImage): EncodedImage {
   const pixelCount = width * height;

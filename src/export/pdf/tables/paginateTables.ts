@@ -39,7 +39,7 @@ export function paginateTables(
   return pages;
 }
 
-/** The free height that a row needs to start on a page. A group row needs room for rows after it. */
+/** The free height that a row needs to start on a page. A group row includes two body rows. */
 function getMinHeight(row: TableRow): number {
   return row.style === ROW_STYLES.group
     ? getRowHeight(row) + 2 * ROW_STYLES.body.height

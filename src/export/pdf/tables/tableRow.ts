@@ -8,7 +8,7 @@ import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type TextStyle } from '../pageLayout';
 import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';
 
-/** Text is wrapped with the widths of Lato Regular, and the heavier weights are up to this much wider. */
+/** Text is wrapped with the widths of Lato Regular. Heavier weights are up to this much wider. */
 const BOLD_WIDTH_RATIO = 1.08;
 
 export interface Cell {
