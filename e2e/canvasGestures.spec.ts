@@ -41,9 +41,9 @@ test('a pan stops at the corner of the page', async ({ page }) => {
   await getButton(page, 'Zoom in').click();
   await waitForFormPage(page);
 
-  await page.mouse.move(20, 160);
+  await page.mouse.move(20, 220);
   await page.mouse.down();
-  await page.mouse.move(380, 700, { steps: 20 });
+  await page.mouse.move(380, 760, { steps: 20 });
   await page.mouse.up();
 
   const { x, y } = await waitForFormPage(page);
