@@ -38,9 +38,10 @@ it('rejects an end at the same instant as the start', () => {
   expect(errors.end).toBe('End must be after start');
 });
 
-it('trims the name and stores a blank number as null', () => {
-  expect(toIncidentInput({ name: ' Elm St ', number: ' ' })).toEqual({
-    name: 'Elm St',
-    number: null,
-  });
+it('trims the name', () => {
+  expect(toIncidentInput({ name: ' Elm St ', number: '' }).name).toBe('Elm St');
+});
+
+it('stores a blank number as null', () => {
+  expect(toIncidentInput({ name: 'Elm St', number: ' ' }).number).toBeNull();
 });

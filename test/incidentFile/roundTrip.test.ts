@@ -64,14 +64,24 @@ describe('the sample file of version 1', () => {
     });
   });
 
-  it('yields its roster, clock and open alerts', async () => {
+  it('yields its roster', async () => {
     const device = await createDevice(SAMPLE_TEXT);
 
     expect(device.getUnitNames()).toEqual(['Engine 4', 'Ladder 7', 'Squad 5']);
+  });
+
+  it('yields its PAR clock', async () => {
+    const device = await createDevice(SAMPLE_TEXT);
+
     expect(getParClock(device.data)).toMatchObject({
       intervalMinutes: 20,
       startedAt: expect.stringContaining('T14:20'),
     });
+  });
+
+  it('yields its open alerts', async () => {
+    const device = await createDevice(SAMPLE_TEXT);
+
     expect(selectIncident(device.store.getState(), 'fire').alerts).toMatchObject({
       openMaydayCount: 1,
       missingUnits: [{ name: 'Ladder 7', location: 'Division 2', missingCount: 1 }],

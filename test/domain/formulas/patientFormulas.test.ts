@@ -104,9 +104,12 @@ describe('transported', () => {
   describe('with a departure that has no category', () => {
     const uncategorized = { ...values, 'transportLog.5.departed': createTime('09:05') };
 
-    it('includes it in the totals, with a warning', () => {
+    it('includes it in the totals', () => {
       expect(readText('CW-M', 'patients.transported.total', uncategorized)).toBe('5');
       expect(readText('CW-M', 'patients.onScene.total', uncategorized)).toBe('34');
+    });
+
+    it('warns on the transported total', () => {
       expect(readWarning('CW-M', 'patients.transported.total', uncategorized)).toBe(
         'Includes 1 patient logged with no category',
       );

@@ -49,10 +49,15 @@ describe('a hospital’s Sent', () => {
     expect(readText('CW-M', 'hospitals.total.redSent', repeated)).toBe('3');
   });
 
-  it('prefers a typed number to the log, with a warning', () => {
+  it('prefers a typed number to the log', () => {
     const typed = { ...values, 'hospitals.2.redSent': '3' };
 
     expect(readText('CW-M', 'hospitals.2.redOpen', typed)).toBe('1');
+  });
+
+  it('warns when a typed number differs from the log', () => {
+    const typed = { ...values, 'hospitals.2.redSent': '3' };
+
     expect(readWarning('CW-M', 'hospitals.2.redSent', typed)).toBe('The transport log counts 1');
   });
 

@@ -162,14 +162,17 @@ describe('with 200 units that each miss a member, and 20,000 characters in every
     briefing = await fixture.readBriefing();
   });
 
-  it('has two pages with no text below their body', () => {
+  it('has two pages', () => {
+    expect(briefing.pages).toHaveLength(2);
+  });
+
+  it('prints no text below the page body', () => {
     const overflowingItems = briefing.pages
       .flatMap(page => page.items)
       .filter(
         ({ baseline }) => baseline > PAGE_BODY.y + PAGE_BODY.h && baseline !== FOOTER_BASELINE,
       );
 
-    expect(briefing.pages).toHaveLength(2);
     expect(overflowingItems).toEqual([]);
   });
 

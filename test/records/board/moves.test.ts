@@ -214,13 +214,21 @@ describe('the Board', () => {
     ]);
   });
 
-  it('offers a task and a destination that the incident has used', () => {
+  it('offers each used task without duplicates', () => {
     const profile = getKindProfile('fire');
 
     sendUnit(scene, '14:05', 'E4', 'Attic, Salvage');
-    sendUnit(scene, '14:06', 'L7', 'ROOF, search');
+    sendUnit(scene, '14:06', 'L7', 'Roof, search');
 
     expect(getTaskChoices(scene.data, profile)).toEqual([...profile.tasks, 'Salvage']);
+  });
+
+  it('offers each used destination without duplicates', () => {
+    const profile = getKindProfile('fire');
+
+    sendUnit(scene, '14:05', 'E4', 'Attic');
+    sendUnit(scene, '14:06', 'L7', 'ROOF');
+
     expect(getDivisionChoices(scene.data, profile)).toEqual([...profile.divisions, 'Attic']);
   });
 
