@@ -34,7 +34,7 @@ export default function PdfPageView(props: PdfPageViewProps): ReactElement {
     let isCurrent = true;
     renderPage(assetPath, width * window.devicePixelRatio).then(
       image => isCurrent && showImage(image),
-      () => isCurrent && reportError(),
+      error => isCurrent && reportError(error),
     );
     return () => {
       isCurrent = false;

@@ -86,7 +86,7 @@ export interface PdfPageViewProps extends Size {
   /** A one-page PDF. */
   assetPath: string;
   onLoad: () => void;
-  onError: () => void;
+  onError: (error: unknown) => void;
 }
 
 /** Mounted while the user picks. Renders inline on iOS and opens a dialog on Android. */

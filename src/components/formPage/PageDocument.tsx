@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAPER_COLORS } from '../../domain/paper';
+import { logError } from '../../services/errorLog';
 import { useServices } from '../../services/ServicesContext';
 import { Button, EmptyState, LoadingState } from '../ui';
 import { LAYOUT_SIZE } from './pageLayout';
@@ -25,7 +26,10 @@ export function PageDocument(props: PageDocumentProps): ReactElement {
         {...LAYOUT_SIZE}
         assetPath={assetPath}
         onLoad={() => onStatusChange(documentId, 'loaded')}
-        onError={() => onStatusChange(documentId, 'failed')}
+        onError={error => {
+          logError('loadPage', error);
+          onStatusChange(documentId, 'failed');
+        }}
       />
     ),
     [PdfPageView, assetPath, documentId, onStatusChange],

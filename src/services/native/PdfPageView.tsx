@@ -31,7 +31,7 @@ export default function PdfPageView(props: PdfPageViewProps): ReactElement {
     let isCurrent = true;
     getAssetUri(assetPath).then(
       uri => isCurrent && setResolvedAsset({ assetPath, uri }),
-      () => isCurrent && reportError(),
+      error => isCurrent && reportError(error),
     );
     return () => {
       isCurrent = false;
@@ -49,7 +49,7 @@ export default function PdfPageView(props: PdfPageViewProps): ReactElement {
           style={[styles.page, { width, height }]}
           renderActivityIndicator={renderEmptyIndicator}
           onLoadComplete={() => onLoad()}
-          onError={() => onError()}
+          onError={error => onError(error)}
         />
       )}
     </View>

@@ -7,6 +7,7 @@ import FormPageViewer from '../../../src/components/formPage/FormPageViewer';
 import { ScreenAppearanceProvider } from '../../../src/components/formPage/screenLifecycle';
 import { DOCUMENT_RELEASE_DELAY_MS } from '../../../src/components/formPage/usePageDocuments';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
+import { getErrorLines } from '../../../src/services/errorLog';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderWithStore } from '../../support/renderApp';
@@ -137,4 +138,12 @@ it('explains a page that fails to load', async () => {
   act(() => getPdfProps()[0].onError());
 
   expect(screen.getByText('Could not show this page')).toBeOnTheScreen();
+});
+
+it('logs the cause of a page that fails to load', async () => {
+  await renderViewer();
+
+  act(() => getPdfProps()[0].onError(new Error('ENOENT')));
+
+  expect(getErrorLines().at(-1)).toContain('loadPage | Error | ENOENT');
 });

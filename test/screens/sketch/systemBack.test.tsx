@@ -1,5 +1,6 @@
 import { loadImage } from '@napi-rs/canvas';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { getErrorLines } from '../../../src/services/errorLog';
 import { pressControl, pressSystemBack } from '../../support/renderApp';
 import { createDot, getPadProps, renderSketch } from './sketchFixture';
 
@@ -78,6 +79,10 @@ describe('when the capture fails', () => {
 
   it('closes without waiting for the timeout', () => {
     expect(queryWorksheetScreen()).toBeOnTheScreen();
+  });
+
+  it('logs the error', () => {
+    expect(getErrorLines().at(-1)).toContain('captureSketch');
   });
 
   it('stores the strokes without a PNG', async () => {

@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';
 import type { AppThunk } from '../../../redux/store';
 import { setSketchPng } from '../../../redux/worksheets/thunks';
+import { logError } from '../../../services/errorLog';
 import { useServices } from '../../../services/ServicesContext';
 
 /** Lets the native view mount and draw before it is captured. */
@@ -62,8 +63,12 @@ export default function PngCapture({ sketch, areaSize, strokes, onFinish }: Prop
 
   const reportFinish = useEffectEvent(onFinish);
   const capturePng = useEffectEvent(async () => {
-    const pngBase64 = await captureView(viewRef.current!, pixelSize);
-    await dispatch(storeSketchPng(sketch, capturedStrokes, pngBase64));
+    try {
+      const pngBase64 = await captureView(viewRef.current!, pixelSize);
+      await dispatch(storeSketchPng(sketch, capturedStrokes, pngBase64));
+    } catch (error) {
+      logError('captureSketch', error);
+    }
   });
 
   useEffect(() => {
@@ -75,7 +80,7 @@ export default function PngCapture({ sketch, areaSize, strokes, onFinish }: Prop
       }
     };
     const timers = [
-      setTimeout(() => capturePng().then(finishOnce, finishOnce), CAPTURE_DELAY_MS),
+      setTimeout(() => capturePng().then(finishOnce), CAPTURE_DELAY_MS),
       setTimeout(finishOnce, CAPTURE_TIMEOUT_MS),
     ];
     return () => timers.forEach(clearTimeout);
