@@ -33,6 +33,40 @@ export interface ExportJob {
   cancelExport: () => void;
 }
 
+interface JobControls<Input> {
+  /** Null while no job runs. */
+  job: ExportJob | null;
+  startJob: (input: Input) => void;
+}
+
+/** Runs one job at a time; unmounting cancels it. `onError` is not called after a cancellation. */
+export function useCancelableJob<Input>(
+  runJob: (input: Input, monitor: ExportMonitor) => Promise<void>,
+  onError: (error: unknown) => void,
+): JobControls<Input> {
+  const [progress, setProgress] = useState<ExportProgress>();
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const { runAction, isRunning } = useAsyncAction(async (input: Input) => {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setProgress(undefined);
+    try {
+      await waitForPendingEvents(signal);
+      await runJob(input, { signal, onProgress: setProgress });
+    } catch (error) {
+      if (!signal.aborted) {
+        onError(error);
+      }
+    }
+  });
+
+  const cancelExport = (): void => controllerRef.current?.abort();
+  return { job: isRunning ? { progress, cancelExport } : null, startJob: runAction };
+}
+
 type ThunkCreator = (monitor: ExportMonitor) => ExportThunk;
 
 interface ShareControls {
@@ -51,43 +85,18 @@ interface ShareControls {
 export function useShareExport(onExported?: () => void): ShareControls {
   const store = useAppStore();
   const services = useServices();
-  const [progress, setProgress] = useState<ExportProgress>();
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const { runAction, isRunning } = useAsyncAction(async (createThunk: ThunkCreator) => {
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    const monitor = { signal, onProgress: setProgress };
-    setProgress(undefined);
-    try {
-      await waitForPendingEvents(signal);
-      const file = await store.dispatch(createThunk(monitor));
-      const { sharedFile, missingCharacter } = await writeExportFile(file, services.files, monitor);
-      if (!signal.aborted) {
-        onExported?.();
-        reportMissingCharacter(store, missingCharacter);
-        // Not awaited, because the iOS share sheet may never settle the promise.
-        runStage('share', () => services.shareFile(sharedFile)).catch(showFailure);
-      }
-    } catch (error) {
-      if (!signal.aborted) {
-        showFailure(error);
-      }
+  const { job, startJob } = useCancelableJob(async (createThunk: ThunkCreator, monitor) => {
+    const file = await store.dispatch(createThunk(monitor));
+    const { sharedFile, missingCharacter } = await writeExportFile(file, services.files, monitor);
+    if (!monitor.signal.aborted) {
+      onExported?.();
+      reportMissingCharacter(store, missingCharacter);
+      // Not awaited, because the iOS share sheet may never settle the promise.
+      runStage('share', () => services.shareFile(sharedFile)).catch(showFailure);
     }
-  });
+  }, showFailure);
 
-  function shareExport(thunk: ExportThunk): void {
-    runAction(() => thunk);
-  }
-
-  function cancelExport(): void {
-    controllerRef.current?.abort();
-  }
-
-  const job = isRunning ? { progress, cancelExport } : null;
-  return { job, shareExport, shareMonitoredExport: runAction };
+  return { job, shareExport: thunk => startJob(() => thunk), shareMonitoredExport: startJob };
 }
 
 function getFailureMessage(error: unknown): string {

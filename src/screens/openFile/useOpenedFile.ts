@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { takePendingFile } from '../../components/incidentFile/incomingFiles';
-import type { ExportJob } from '../../components/share/useShareExport';
+import { useCancelableJob, type ExportJob } from '../../components/share/useShareExport';
 import { IncidentFileError, type RefusalReason } from '../../domain/incidentFile/incidentFile';
 import type { Answer } from '../../domain/merge/questions';
-import { waitForPendingEvents, type ExportProgress } from '../../export/progress';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { type ExportProgress } from '../../export/progress';
 import { useAppStore } from '../../redux/hooks';
 import {
   getAnswers,
@@ -74,26 +73,22 @@ interface ImportControls {
 /** Runs one import at a time; unmounting cancels it. */
 export function useImport(onImported: (file: OpenedFile) => void): ImportControls {
   const store = useAppStore();
-  const [progress, setProgress] = useState<ExportProgress>();
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const { runAction, isRunning, hasFailed } = useAsyncAction(async (file: OpenedFile) => {
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    setProgress(undefined);
-    try {
-      await waitForPendingEvents(signal);
-      await store.dispatch(importFile(file, { signal, onProgress: setProgress }));
+  const [hasFailed, setHasFailed] = useState(false);
+  const { job, startJob } = useCancelableJob(
+    async (file: OpenedFile, monitor) => {
+      await store.dispatch(importFile(file, monitor));
       onImported(file);
-    } catch (error) {
-      if (!signal.aborted) {
-        throw error;
-      }
-    }
-  });
+    },
+    error => {
+      logError('importFile', error);
+      setHasFailed(true);
+    },
+  );
 
-  const cancelExport = (): void => controllerRef.current?.abort();
-  return { job: isRunning ? { progress, cancelExport } : null, hasFailed, startImport: runAction };
+  function startImport(file: OpenedFile): void {
+    setHasFailed(false);
+    startJob(file);
+  }
+
+  return { job, hasFailed, startImport };
 }
