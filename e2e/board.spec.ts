@@ -1,4 +1,4 @@
-import { expect, test, type Locator } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { readPdfText } from '../test/export/support/readPdf';
 import {
   captureSharedFile,
@@ -7,9 +7,10 @@ import {
   goBack,
   loadSampleIncidents,
   openApp,
+  tapWithoutScrolling,
 } from './support/app';
 import { addGroup, getUnitTile, sendUnit, showPanel } from './support/board';
-import { setDeviceClock } from './support/device';
+import { setDeviceClock, setSafeAreaInsets } from './support/device';
 import { getUnitRow } from './support/rollCall';
 
 const FIRST_ALARM_NAMES = [
@@ -23,20 +24,7 @@ const FIRST_ALARM_NAMES = [
   'Medic 3',
 ];
 
-/** Fails if a control is not wholly in view, because Playwright would scroll to it. */
-async function tapWithoutScrolling(controls: Locator[]) {
-  for (const control of controls) {
-    await expect(control).toBeInViewport({ ratio: 1 });
-    await control.click();
-  }
-}
-
-async function setSafeAreaInsets(page, insets) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}
-
-/** The samples bring a department with two groups of 8 units. */
+/** The samples include a department with two groups of 8 units. */
 async function startFireWithDepartment(page) {
   await loadSampleIncidents(page);
   await getButton(page, 'Fire').click();
@@ -94,7 +82,7 @@ test('a double tap stamps a benchmark and opens nothing', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a fire run only from the Board prints CW-F and PAR', async ({ page }) => {
+test('entries made only on the Board print on CW-F and PAR', async ({ page }) => {
   await startFireWithDepartment(page);
   await getButton(page, 'Strategy').click();
   await getButton(page, 'Offensive').click();

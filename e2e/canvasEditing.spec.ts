@@ -90,7 +90,7 @@ for (const [width, height, keyboardHeight] of [
   [390, 844, 336],
   [1180, 820, 400],
 ]) {
-  test(`the edited box and its buttons clear the keyboard at ${width}×${height}`, async ({
+  test(`the edited box and its buttons stay above the keyboard at ${width}×${height}`, async ({
     page,
   }) => {
     await page.setViewportSize({ width, height });

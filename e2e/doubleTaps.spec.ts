@@ -159,7 +159,7 @@ test('a double tap on Cancel does not build the package again', async ({ page })
   const tapPosition = await createTapper(page, getButton(page, 'Cancel'));
   await tapPosition(0);
   await resumeAssetReads();
-  // The export notices the cancellation after a timer.
+  // The export checks its abort signal after a timer.
   await expect(async () => {
     await page.clock.runFor(1);
     expect(await getButton(page, 'Share PDF').isVisible()).toBe(true);

@@ -9,6 +9,7 @@ import {
   openChecklist,
   openWorksheet,
   selectTab,
+  tapWithoutScrolling,
   waitUntilSaved,
 } from './support/app';
 import { sendUnit } from './support/board';
@@ -51,23 +52,17 @@ const SCREEN_OPENERS: Record<string, (page: Page) => Promise<unknown>> = {
   },
 };
 
-async function clickWithoutScrolling(page: Page, name: string) {
-  await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
-  await getButton(page, name).click();
-}
-
 test.beforeEach(async ({ page }) => {
   await page.clock.setFixedTime('2027-01-09T03:00:00-06:00');
   await openApp(page);
   await openSampleIncident(page, 'Dock Street');
 });
 
-test('budget: a Mayday with its unit and last assignment takes 2 taps', async ({ page }) => {
+test('a Mayday with its unit and last assignment takes 2 taps', async ({ page }) => {
   await getButton(page, /^Board,/).click();
   await sendUnit(page, 'Ladder 7', 'Division 2', 'Search');
 
-  await clickWithoutScrolling(page, 'Mayday');
-  await clickWithoutScrolling(page, 'Ladder 7');
+  await tapWithoutScrolling([getButton(page, 'Mayday'), getButton(page, 'Ladder 7')]);
 
   await expect(getVisibleText(page, 'Received 03:00')).toBeVisible();
   await expect(getButton(page, 'Ladder 7 Crew 4 · in at 03:00')).toBeVisible();
@@ -100,7 +95,7 @@ for (const { keyboardHeight, ...viewport } of [
         await simulateKeyboard(page, keyboardHeight);
         await openScreen(page);
 
-        await clickWithoutScrolling(page, 'Mayday');
+        await tapWithoutScrolling([getButton(page, 'Mayday')]);
         await getVisibleText(page, 'Received 03:00').waitFor();
         await goBack(page);
 

@@ -81,7 +81,7 @@ test('a wrong confirmation is corrected from the row’s menu', async ({ page })
   await expect(getRoundStatus(page)).toContainText('2 not answered');
 });
 
-test('no control moves while units answer and the clock runs out', async ({ page }) => {
+test('no control moves while units answer and the PAR becomes overdue', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.clock.install();
   await openRollCall(page, ['Engine 4', 'Ladder 7']);

@@ -16,7 +16,7 @@ const devices = {
 
 for (const [deviceName, device] of Object.entries(devices)) {
   for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
-    test(`captures ${scenarioName} at ${deviceName} with a silent console`, async ({ page }) => {
+    test(`captures ${scenarioName} at ${deviceName} without console warnings`, async ({ page }) => {
       test.slow();
       const messages: string[] = [];
       page.on('pageerror', error => messages.push(error.message));

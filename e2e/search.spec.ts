@@ -80,19 +80,30 @@ test.describe('acceptance 11: a deleted incident with several periods', () => {
   });
 });
 
-test('a result opens its own period without making it current', async ({ page }) => {
-  await createIncident(page);
-  await enterAddress(page, '12 PEÑA Blvd');
-  await startNextPeriod(page);
-  await searchText(page, 'pena');
+test.describe('a result in an earlier period', () => {
+  test.beforeEach(async ({ page }) => {
+    await createIncident(page);
+    await enterAddress(page, '12 PEÑA Blvd');
+    await startNextPeriod(page);
+    await searchText(page, 'pena');
+  });
 
-  await getResult(page, '12 PEÑA Blvd').click();
+  test('opens that period', async ({ page }) => {
+    await getResult(page, '12 PEÑA Blvd').click();
 
-  await expect(getInput(page, 'Address')).toHaveValue('12 PEÑA Blvd');
-  await goBack(page);
-  await getInput(page, 'Search').waitFor();
-  await goBack(page);
-  await expect(getButton(page, /^OP 2.*switch/i)).toBeVisible();
+    await expect(getInput(page, 'Address')).toHaveValue('12 PEÑA Blvd');
+  });
+
+  test('does not make that period current', async ({ page }) => {
+    await getResult(page, '12 PEÑA Blvd').click();
+    await getInput(page, 'Address').waitFor();
+
+    await goBack(page);
+    await getInput(page, 'Search').waitFor();
+    await goBack(page);
+
+    await expect(getButton(page, /^OP 2.*switch/i)).toBeVisible();
+  });
 });
 
 test('results are fresh after returning from an edit', async ({ page }) => {

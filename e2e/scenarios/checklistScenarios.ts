@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getVisibleText,
   goBack,
   openChecklist,
   selectTab,
@@ -41,5 +42,6 @@ export const visitChecklist: Scenario = async (page, inspectState) => {
   await selectTab(page, 'List');
   await setFault(page, 'databaseWrite', true);
   await page.getByRole('checkbox').first().click();
+  await getVisibleText(page, 'Not saved').waitFor();
   await inspectState('not-saved');
 };

@@ -40,8 +40,10 @@ const BACKUP_TEXT = editSample(({ root, incident }) => {
 
 export const visitIncidentFile: Scenario = async (page, inspectState) => {
   await receiveFile(page, SAMPLE_TEXT.slice(0, 900));
+  await getVisibleText(page, 'The file is incomplete').waitFor();
   await inspectState('refused');
   await receiveFile(page, SAMPLE_TEXT);
+  await getButton(page, 'Add incident').waitFor();
   await inspectState('new');
   await setFault(page, 'databaseWrite', true);
   await getButton(page, 'Add incident').click();
@@ -53,12 +55,15 @@ export const visitIncidentFile: Scenario = async (page, inspectState) => {
   await page.clock.fastForward(TOAST_DURATION_MS);
 
   await receiveFile(page, CONCURRENT_TEXT);
+  await getButton(page, 'Merge').waitFor();
   await inspectState('merge');
   await page.getByRole('radio', { name: /^Roof/ }).click();
   await inspectState('questions');
   await receiveFile(page, BACKUP_TEXT);
+  await getButton(page, 'Restore backup').waitFor();
   await inspectState('restore');
   await receiveFile(page, SAMPLE_TEXT);
+  await getVisibleText(page, 'Nothing new').waitFor();
   await inspectState('nothing-new');
   await getButton(page, 'Done').click();
 

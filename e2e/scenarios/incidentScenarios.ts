@@ -2,6 +2,7 @@ import {
   createIncident,
   getButton,
   getInput,
+  getVisibleText,
   goBack,
   loadSampleIncidents,
   openApp,
@@ -28,6 +29,7 @@ export const visitIncidentList: Scenario = async (page, inspectState) => {
   await setFault(page, 'databaseWrite', true);
   await dismissKeyboard(page);
   await getButton(page, 'Save').click();
+  await getVisibleText(page, /^Could not save/).waitFor();
   await inspectState('editor-failure');
   await setFault(page, 'databaseWrite', false);
   await getButton(page, 'Close').click();
@@ -94,6 +96,7 @@ export const visitLongestText: Scenario = async (page, inspectState) => {
   });
   await inspectState('detail');
   await getButton(page, 'Share package').click();
+  await getButton(page, 'Share PDF').waitFor();
   await inspectState('empty-package');
   await pressAndroidBack(page);
   await openWorksheet(page, 'CW-L', 'Field list');

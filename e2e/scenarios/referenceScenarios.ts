@@ -1,4 +1,11 @@
-import { getButton, getInput, goBack, loadSampleIncidents, selectTab } from '../support/app';
+import {
+  getButton,
+  getInput,
+  getVisibleText,
+  goBack,
+  loadSampleIncidents,
+  selectTab,
+} from '../support/app';
 import { waitForFormPage } from '../support/formPage';
 import type { Scenario } from './scenario';
 
@@ -8,6 +15,7 @@ export const visitSearch: Scenario = async (page, inspectState) => {
   await getInput(page, 'Search').fill('c');
   await inspectState('short-query');
   await getInput(page, 'Search').fill('zeppelin');
+  await getVisibleText(page, 'No matches').waitFor();
   await inspectState('no-matches');
   await getInput(page, 'Search').fill('collapse');
   await getInput(page, 'Search').blur();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton, loadSampleIncidents, openApp } from '../support/app';
-import { setDeviceClock, simulateKeyboard } from '../support/device';
+import { setDeviceClock, setSafeAreaInsets, simulateKeyboard } from '../support/device';
 import { simulateFontScale } from '../support/fontScale';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -63,8 +63,7 @@ export async function runScenario(
   { viewport, insets, keyboardHeight, fontScale = 1 },
   inspectScreen: (stateName: string, colorScheme: string) => Promise<unknown>,
 ) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await setSafeAreaInsets(page, insets);
   await page.setViewportSize(viewport);
   await setDeviceClock(page, '2027-01-09 03:00');
   await openApp(page);

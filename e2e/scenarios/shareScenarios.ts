@@ -23,6 +23,7 @@ export const visitShareSheets: Scenario = async (page, inspectState) => {
   await goBack(page);
 
   await getButton(page, 'Share package').click();
+  await getButton(page, 'Share PDF').waitFor();
   await inspectState('package');
   const resumeAssetReads = await pauseAssetReads(page);
   await getButton(page, 'Share PDF').click();

@@ -128,3 +128,11 @@ export async function loadSampleIncidents(page: Page) {
   await page.evaluate(() => window.previewControls.loadSampleIncidents());
   await getButton(page, /^Dock Street Fire/).waitFor();
 }
+
+/** Fails if a control is not wholly in view, because Playwright would scroll to it. */
+export async function tapWithoutScrolling(controls: Locator[]) {
+  for (const control of controls) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+    await control.click();
+  }
+}

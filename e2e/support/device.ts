@@ -67,3 +67,8 @@ export function setDeviceClock(page: Page, localTime: string) {
 export function dismissKeyboard(page: Page) {
   return page.evaluate(() => (document.activeElement as HTMLElement).blur());
 }
+
+export async function setSafeAreaInsets(page: Page, insets) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}

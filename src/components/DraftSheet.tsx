@@ -16,7 +16,9 @@ interface DraftField<Draft> extends InputProps {
 }
 
 /** Reads the draft itself, because props reach a sheet's content one commit late. */
-export function DraftTextField<Draft extends object>(props: DraftSource<Draft> & DraftField<Draft>): ReactElement {
+export function DraftTextField<Draft extends object>(
+  props: DraftSource<Draft> & DraftField<Draft>,
+): ReactElement {
   const { draftKey, initialDraft, name, ...inputProps } = props;
   const { draft, updateDraft } = useStoredDraft(draftKey, initialDraft);
   return (
@@ -43,7 +45,7 @@ interface Props<Draft> extends DraftSource<Draft> {
   children?: ReactNode;
 }
 
-/** A short form in a sheet. What is typed survives a restart, and closing asks before discarding it. */
+/** A short form in a sheet. Its draft persists across restarts; discarding it needs confirmation. */
 export default function DraftSheet<Draft extends object>(props: Props<Draft>): ReactElement {
   const { title, subtitle, draftKey, initialDraft, fields, submitLabel = 'Save' } = props;
   const { validateDraft, onSubmit, onClose, children } = props;
@@ -87,7 +89,9 @@ export default function DraftSheet<Draft extends object>(props: Props<Draft>): R
         ))}
         {children}
       </Sheet>
-      {isDiscarding && <DiscardDialog onDiscard={closeSheet} onClose={() => setIsDiscarding(false)} />}
+      {isDiscarding && (
+        <DiscardDialog onDiscard={closeSheet} onClose={() => setIsDiscarding(false)} />
+      )}
     </>
   );
 }

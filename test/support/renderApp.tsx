@@ -60,3 +60,17 @@ export async function pickValue(label: string, value: string) {
   await pressControl(new RegExp(`^${label}`));
   await typeText(`${label} picker`, value);
 }
+
+export async function pressControls(...names) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function getHostElements() {
+  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
+}

@@ -1,5 +1,7 @@
 import type { Point, Rect } from '../../domain/geometry';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/doubleTap';
+
+/** From the first tap's release to the second touch; the value of Android's own timeout. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Covers the gap of most double taps. A slower one selects a field, which changes no value. */
 export const SELECTION_DELAY_MS = 180;
@@ -45,7 +47,7 @@ interface TapListeners {
 }
 
 /** Points are in viewport dp. */
-export interface TapRecognizer {
+interface TapRecognizer {
   handleTouchDown: (point: Point) => void;
   handleTap: (point: Point, target: TapTarget | null) => void;
   /** Follows every touch: after its tap, or as soon as it becomes a pan or pinch. */

@@ -11,7 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 
 type FileParams = RouteParams['OpenFile'];
 
-/** Route params must be serializable, so a file waits here until its screen takes it. */
+/** Route params must be serializable, so a file is held here until `takePendingFile`. */
 const pendingFiles = new Map<string, IncomingFile>();
 
 function addPendingFile(file: IncomingFile): FileParams {
@@ -20,7 +20,7 @@ function addPendingFile(file: IncomingFile): FileParams {
   return { fileId };
 }
 
-/** The screen finds no file for these params, and says that it could not be read. */
+/** Returns params without a pending file, for which the screen reports a read failure. */
 function handleFileError(error: unknown): FileParams {
   logError('receiveFile', error);
   return { fileId: createId() };
@@ -45,7 +45,7 @@ export function useFilePicker(onPicked: (params: FileParams) => void): () => voi
   }).runAction;
 }
 
-/** Opens each file that another app sends, above the current screen. For a screen that stays mounted. */
+/** Opens each file that another app sends. Call it from a screen that stays mounted. */
 export function useReceivedFiles(): void {
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();

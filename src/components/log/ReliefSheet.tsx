@@ -21,14 +21,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** Hands a position to another officer within its period. For the IC, it transfers command. */
+/** Assigns a position to another officer within its period. For the IC, it transfers command. */
 export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const incidentId = useAppSelector(state => selectPeriod(state, runKey.periodId)?.incidentId);
   const currentName = useAppSelector(state => selectOfficers(state, runKey).at(-1)?.officerName);
   const [openedAt] = useState(getCurrentTimestamp);
   const [time, setTime] = useState<Timestamp | null>(openedAt);
-  const [isOfferShown, setIsOfferShown] = useState(false);
+  const [isHandoverShown, setIsHandoverShown] = useState(false);
   const hasTransferredRef = useRef(false);
   const isCommand = runKey.role === 'IC';
 
@@ -50,9 +50,13 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
     hasTransferredRef.current = isCommand;
   }
 
-  if (isOfferShown && incidentId) {
+  if (isHandoverShown && incidentId) {
     return (
-      <SendOffer incidentId={incidentId} title={`${currentName} has command`} onClose={onClose} />
+      <HandoverSheet
+        incidentId={incidentId}
+        title={`${currentName} has command`}
+        onClose={onClose}
+      />
     );
   }
   return (
@@ -70,7 +74,7 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
       submitLabel={isCommand ? 'Transfer command' : 'Relieve officer'}
       validateDraft={validateDraft}
       onSubmit={saveRelief}
-      onClose={() => (hasTransferredRef.current ? setIsOfferShown(true) : onClose())}
+      onClose={() => (hasTransferredRef.current ? setIsHandoverShown(true) : onClose())}
     >
       <FieldLabel>When</FieldLabel>
       <TimeEditor
@@ -82,13 +86,13 @@ export default function ReliefSheet({ runKey, onClose }: Props): ReactElement {
   );
 }
 
-interface OfferProps {
+interface HandoverProps {
   incidentId: string;
   title: string;
   onClose: () => void;
 }
 
-function SendOffer({ incidentId, title, onClose }: OfferProps): ReactElement {
+function HandoverSheet({ incidentId, title, onClose }: HandoverProps): ReactElement {
   const [sheetName, setSheetName] = useState<'briefing' | 'incident' | null>(null);
   if (sheetName === 'briefing') {
     return <BriefingShareSheet incidentId={incidentId} onClose={() => setSheetName(null)} />;

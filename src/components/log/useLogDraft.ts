@@ -11,7 +11,7 @@ import { warnIfTooLong } from '../warnIfTooLong';
 
 export const LOG_INPUT_LABEL = 'Log an event or decision';
 
-/** Long enough for a radio exchange in mid-sentence. Later typing is another event. */
+/** Allows a radio exchange between two keystrokes. Typing after it starts a new entry. */
 export const IDLE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
 
 export interface LogDraft {

@@ -19,7 +19,7 @@ const STATUS_LABELS: Record<SaveStatus, { text: string; color: ColorName }> = {
 interface Props {
   periodId: string;
   title: string;
-  /** For a screen without the status strip: the items that take the title's place, so that nothing moves. */
+  /** Selects the status items that replace the title, on a screen without the status strip. */
   alertFilter?: StatusFilter;
   onBack: () => void;
   /** Trailing icon buttons. */

@@ -17,7 +17,7 @@ import { getFormChoices } from './formChoices';
 interface Props {
   /** Absent when the export always covers every period. */
   periods?: OperationalPeriod[];
-  /** Everything that can be chosen, whatever `selection` leaves out. */
+  /** Every selectable form, including those that `selection` excludes. */
   forms: SelectableForm[];
   selection: FormSelection;
   onChange: (selection: FormSelection) => void;

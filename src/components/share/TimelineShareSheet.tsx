@@ -43,7 +43,7 @@ function getEventForms(data: IncidentData, events: readonly TimelineEvent[]): Se
 }
 
 interface Props {
-  /** An incident that is open. */
+  /** The incident must be loaded in the store. */
   incidentId: string;
   onClose: () => void;
 }

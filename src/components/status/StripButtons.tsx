@@ -31,7 +31,7 @@ export function MaydayButton({ incidentId }: Props): ReactElement | null {
     <SquareButton
       label="Mayday"
       icon="alert"
-      isRed
+      isDanger
       accessibilityHint="Records a Mayday, or returns to the open one"
       onPress={openMayday}
     />
@@ -41,16 +41,21 @@ export function MaydayButton({ incidentId }: Props): ReactElement | null {
 interface SquareButtonProps {
   label: string;
   icon: IconName;
-  isRed?: boolean;
+  isDanger?: boolean;
   accessibilityHint?: string;
   onPress: () => void;
 }
 
-function SquareButton({ label, icon, isRed, ...touchableProps }: SquareButtonProps): ReactElement {
+function SquareButton({
+  label,
+  icon,
+  isDanger,
+  ...touchableProps
+}: SquareButtonProps): ReactElement {
   const styles = useStyles();
-  const color = isRed ? 'onFill' : 'text';
+  const color = isDanger ? 'onFill' : 'text';
   return (
-    <Touchable {...touchableProps} style={[styles.button, isRed ? styles.red : styles.card]}>
+    <Touchable {...touchableProps} style={[styles.button, isDanger ? styles.danger : styles.card]}>
       <Icon name={icon} size={18} color={color} strokeWidth={2.2} />
       <AppText variant="badge" color={color} allowFontScaling={false} style={styles.label}>
         {label}
@@ -66,7 +71,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     width: sizes.mainButton,
     borderRadius: radius.button,
   },
-  red: { backgroundColor: colors.dangerFill },
+  danger: { backgroundColor: colors.dangerFill },
   card: {
     borderWidth: 1,
     borderColor: colors.cardBorder,

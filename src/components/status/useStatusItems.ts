@@ -55,7 +55,7 @@ export function useStatusItems(incidentId: string): StatusItem[] {
   });
 }
 
-/** Renders its component only when the answer changes. */
+/** Re-renders its component only when the result changes. */
 export function useHasStatusItem(incidentId: string, filter: StatusFilter | undefined): boolean {
   return useStatusSnapshot(incidentId, items => filter !== undefined && items.some(filter));
 }

@@ -11,7 +11,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Sits at the foot of a screen and stays above the keyboard. */
+/** The bar at the bottom of a screen. It stays above the keyboard. */
 export default function BottomBar({ children, style }: Props): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset();

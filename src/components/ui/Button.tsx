@@ -33,7 +33,7 @@ interface Props {
   isBusy?: boolean;
   /** Counts every tap of a quick series. */
   isRepeatable?: boolean;
-  /** Tells apart buttons that share a `label`. */
+  /** Distinguishes buttons that share a `label`. */
   accessibleName?: string;
   /** Caps the system text size where a row of buttons cannot wrap. */
   maxFontScale?: number;

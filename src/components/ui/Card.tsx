@@ -32,7 +32,7 @@ interface CardSegmentProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** One row of a card in a virtualized list. A shadow would show at the seams, so it has none. */
+/** One row of a card in a virtualized list. A shadow would show between rows, so it has none. */
 export function CardSegment({ isFirst, isLast, children, style }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (

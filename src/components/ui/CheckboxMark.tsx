@@ -8,7 +8,7 @@ interface Props {
   isChecked: boolean;
 }
 
-/** Only the picture: the row around it carries the checkbox role and state. */
+/** Decorative: the enclosing row has the checkbox role and state. */
 export default function CheckboxMark({ isChecked }: Props): ReactElement {
   const styles = useStyles();
   return (

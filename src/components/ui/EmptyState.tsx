@@ -8,7 +8,7 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 
-/** In dp. In a shorter view the text and buttons need the room. */
+/** In dp. A shorter view omits the icon, so that the text and buttons fit. */
 const MIN_HEIGHT_WITH_ICON = 320;
 
 interface Props {

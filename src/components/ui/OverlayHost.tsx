@@ -17,7 +17,7 @@ interface OverlayRegistry {
   removeOverlay(id: string): void;
 }
 
-export const OverlayContext = createContext<OverlayRegistry | null>(null);
+const OverlayContext = createContext<OverlayRegistry | null>(null);
 
 interface Props {
   children: ReactNode;
@@ -64,7 +64,7 @@ interface PortalProps {
 }
 
 /**
- * Renders `children` in the OverlayHost, which is outside the navigator's contexts. PortalProps arrive
+ * Renders `children` in the OverlayHost, which is outside the navigator's contexts. Props arrive
  * there one commit late, so the state of a text input must live inside `children`.
  */
 export function Portal({ children }: PortalProps): null {

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import ScreenGradient from './ScreenGradient';
 
 /** Whether a ScreenRow is a centered column or spans a tablet. */
-export const RowWidthContext = createContext<'column' | 'full'>('column');
+const RowWidthContext = createContext<'column' | 'full'>('column');
 
 interface Props {
   /** Makes banners and tabs span a tablet, to match a grid beneath them. */

@@ -12,7 +12,7 @@ import Button from './Button';
 import IconTile from './IconTile';
 import type { ToastAction, ToastTone } from './toast';
 
-// A toast lies beneath both, so that its action never covers the Mayday button.
+// A toast is positioned below both bars, so that its action never covers the Mayday button.
 const TOP_BAR_HEIGHT = 64;
 const STATUS_STRIP_HEIGHT = 60;
 

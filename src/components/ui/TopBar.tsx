@@ -57,7 +57,7 @@ export default function TopBar(props: Props): ReactElement {
 
 interface BarCaptionProps {
   color?: ColorName;
-  /** Whether this caption gives way when its row is too narrow. */
+  /** Whether this caption is truncated when its row is too narrow. */
   isShrinkable?: boolean;
   children: string;
 }

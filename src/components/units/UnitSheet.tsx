@@ -33,7 +33,7 @@ interface Props {
   periodId: string;
   /** Undefined for a new unit. */
   unitId?: string;
-  /** False leaves the PAR form as it is, for a sheet that is opened elsewhere. */
+  /** Whether saving also lists the unit on the PAR form. The Board passes false. */
   listsOnParForm?: boolean;
   onClose: () => void;
   /** Shown beneath the fields. */
@@ -85,14 +85,14 @@ export default function UnitSheet(props: Props): ReactElement {
     }
   }
 
-  /** The unit is also offered at the next incident. */
+  /** Also saves the unit to My department. */
   function saveNewUnit(): void {
     const arrival = { name: collapseSpaces(draft.name), crewCount: parseCount(draft.crew) || null };
     dispatch(changeDepartment(department => addSavedUnits(department, [arrival])));
     saveAndClose(edit => writeUnit(edit, periodId, { draft, initialDraft }));
   }
 
-  /** The known unit keeps its name, takes whatever else was typed, and is on scene again. */
+  /** Writes every typed value except the name to an existing unit, and reinstates it. */
   function saveAsKnownUnit({ id }: Unit): void {
     saveAndClose(edit => {
       writeUnit(edit, periodId, { draft: { ...draft, name: '' }, initialDraft, unitId: id });

@@ -44,8 +44,8 @@ export function getTileLines(
   areReleasedShown: boolean,
 ): Segment[][] {
   const segments = sections.flatMap(section => {
-    const isFolded = section.area === 'released' && !areReleasedShown;
-    const chunks = isFolded ? [[]] : splitIntoChunks(section.placements, columnCount);
+    const isCollapsed = section.area === 'released' && !areReleasedShown;
+    const chunks = isCollapsed ? [[]] : splitIntoChunks(section.placements, columnCount);
     return chunks.map((placements, index) => ({
       key: `${section.key}/${index}`,
       section: index === 0 ? section : null,

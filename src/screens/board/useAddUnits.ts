@@ -4,11 +4,22 @@ import { getBoardTarget } from '../../domain/board/kinds';
 import { addSavedUnits, findByName } from '../../domain/department';
 import { formatCount } from '../../domain/plural';
 import type { Edit } from '../../domain/records/edit';
-import { addArrival, addArrivals, mergeArrival, type AmbiguousArrival, type Arrival } from '../../domain/roster/arrivals';
+import {
+  addArrival,
+  addArrivals,
+  mergeArrival,
+  type AmbiguousArrival,
+  type Arrival,
+} from '../../domain/roster/arrivals';
 import { getUnitSuggestions } from '../../domain/roster/suggestions';
 import { getUnitLimitError } from '../../domain/roster/unitDraft';
 import { canRemoveUnit, removeUnit } from '../../domain/roster/unitEdits';
-import { getNameLengthError, getUnitKey, parseNameList, removeDuplicateNames } from '../../domain/roster/unitNames';
+import {
+  getNameLengthError,
+  getUnitKey,
+  parseNameList,
+  removeDuplicateNames,
+} from '../../domain/roster/unitNames';
 import { getUnits } from '../../domain/roster/units';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -29,7 +40,7 @@ interface AddUnitsForm {
   worksheetUnits: Arrival[];
   arrivalCount: number;
   error: string | undefined;
-  /** The next arrival that the user must tell apart from a unit of the roster. */
+  /** The next arrival whose name is similar to that of a unit on the roster. */
   ambiguousArrival: AmbiguousArrival | undefined;
   areSelected: (names: string[]) => boolean;
   toggleNames: (names: string[]) => void;
@@ -48,7 +59,9 @@ export function useAddUnits({ incident, data }: BoardProps, onDone: () => void):
   const target = getBoardTarget(incident);
   const { periodId } = target;
 
-  const onSceneKeys = new Set(getUnits(data).flatMap(unit => (unit.isReleased ? [] : getUnitKey(unit.name))));
+  const onSceneKeys = new Set(
+    getUnits(data).flatMap(unit => (unit.isReleased ? [] : getUnitKey(unit.name))),
+  );
   const savedUnits = department.units.filter(({ name }) => !onSceneKeys.has(getUnitKey(name)));
   const worksheetUnits = getUnitSuggestions(data, getWorksheetTemplate)
     .filter(({ name }) => !findByName(savedUnits, name))
@@ -62,14 +75,19 @@ export function useAddUnits({ incident, data }: BoardProps, onDone: () => void):
     .filter(({ unitNames }) => unitNames.length > 0);
 
   const offeredUnits = [...savedUnits, ...worksheetUnits];
-  const selectedNames = offeredUnits.map(({ name }) => name).filter(name => draft.selectedNames.includes(name));
+  const selectedNames = offeredUnits
+    .map(({ name }) => name)
+    .filter(name => draft.selectedNames.includes(name));
   const typedNames = parseNameList(draft.text);
   const names = removeDuplicateNames([...selectedNames, ...typedNames]);
-  const areSelected = (someNames: string[]): boolean => someNames.every(name => selectedNames.includes(name));
+  const areSelected = (unitNames: string[]): boolean =>
+    unitNames.every(name => selectedNames.includes(name));
 
   function toggleNames(toggledNames: string[]): void {
     const otherNames = selectedNames.filter(name => !toggledNames.includes(name));
-    updateDraft({ selectedNames: areSelected(toggledNames) ? otherNames : [...otherNames, ...toggledNames] });
+    updateDraft({
+      selectedNames: areSelected(toggledNames) ? otherNames : [...otherNames, ...toggledNames],
+    });
   }
 
   function askNextQuestion(remainingArrivals: AmbiguousArrival[]): void {
@@ -86,14 +104,19 @@ export function useAddUnits({ incident, data }: BoardProps, onDone: () => void):
     const removableIds = unitIds.filter(unitId => canRemoveUnit(edit.data, unitId));
     removableIds.forEach(unitId => removeUnit(edit, periodId, unitId));
     if (removableIds.length < unitIds.length) {
-      showToast('A unit that is assigned or in a PAR stays on record. Release it instead.', 'warning');
+      showToast(
+        'A unit that is assigned or in a PAR stays on record. Release it instead.',
+        'warning',
+      );
     }
   }
 
   function submitArrivals(): void {
     const arrivals = names.map(name => findByName(offeredUnits, name) ?? { name, crewCount: null });
     const result = dispatch(saveEdit(periodId, edit => addArrivals(edit, periodId, arrivals)))!;
-    const addedArrivals = arrivals.filter(({ name }) => !findByName(result.ambiguousArrivals, name));
+    const addedArrivals = arrivals.filter(
+      ({ name }) => !findByName(result.ambiguousArrivals, name),
+    );
     if (addedArrivals.length > 0) {
       dispatch(changeDepartment(current => addSavedUnits(current, addedArrivals)));
       showToast(`${formatCount(addedArrivals.length, 'unit')} added to Staging`, 'success', {

@@ -34,7 +34,7 @@ export default function DamagedDatabaseScreen(props: Props): ReactElement {
   const { database } = useServices();
   const isArchivedRef = useRef(false);
   const { runAction, isRunning, hasFailed } = useAsyncAction(async () => {
-    // A second attempt must not set the new database aside too.
+    // A second attempt must not archive the new database.
     if (!isArchivedRef.current) {
       await database.archiveDatabase();
       isArchivedRef.current = true;

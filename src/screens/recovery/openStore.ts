@@ -16,7 +16,7 @@ import { salvageDatabase } from '../../storage/salvage/salvageDatabase';
 const storesByRepository = new WeakMap<Repository, AppStore>();
 
 /**
- * Copies what is readable in the latest set-aside database, unless that has been done. The report
+ * Copies what is readable in the latest archived database, unless that has been done. The report
  * is written last, so a launch after a kill repeats the copy.
  */
 export async function recoverLatestArchive(

@@ -20,7 +20,7 @@ export default function SketchScreen({ navigation, route }: ScreenProps<'Sketch'
     selectDrawing(state, periodId, templateCode, fieldId),
   );
 
-  // A view can be captured only while it is on screen, so every way out waits for the capture.
+  // A view can be captured only while it is on screen, so removal waits for the capture.
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const isPngStale = strokes.length > 0 && pngCache === null;
   usePreventRemove(isPngStale, ({ data }) => setExitAction(data.action));

@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
-import { getMonotonicMs } from '../../components/ui/doubleTap';
 import type { Point } from '../../domain/geometry';
 import { useAppDispatch } from '../../redux/hooks';
 import { flushChanges } from '../../redux/records/editThunks';
 import { useServices } from '../../services/ServicesContext';
+
+/** A monotonic clock. React Native provides it but does not declare its type. */
+declare const performance: { now(): number };
 
 /** In dp. A finger that moved less before a second one landed was the start of a pinch. */
 const MIN_STROKE_TRAVEL = 24;
@@ -14,24 +16,24 @@ const MIN_PRESUMED_STYLUS_TRAVEL = 6;
 
 const MAX_PINCH_DELAY_MS = 150;
 
-export interface TouchPoint extends Point {
+interface TouchPoint extends Point {
   id: number;
 }
 
 export type PointPair = [Point, Point];
 
-export interface TouchListener {
+interface TouchListener {
   onStrokePoint(point: Point): void;
   onStrokeEnd(): void;
   onStrokeCancel(): void;
   onPinch(previousPoints: PointPair, points: PointPair): void;
 }
 
-export type TouchSource = 'stylus' | 'finger' | 'nonDrawingFinger';
+type TouchSource = 'stylus' | 'finger' | 'nonDrawingFinger';
 
 type StrokeSource = 'stylus' | 'presumedStylus' | 'finger';
 
-export interface TouchTracker {
+interface TouchTracker {
   addTouch(touch: TouchPoint, source: TouchSource, timeMs: number): void;
   moveTouches(touches: TouchPoint[]): void;
   removeTouch(touchId: number): void;
@@ -169,7 +171,7 @@ export function useTouchGesture(options: Options): PanGesture {
         const isStylus = pointerType === PointerType.STYLUS;
         const fingerSource = optionsRef.current.isStylusOnly ? 'nonDrawingFinger' : 'finger';
         changedTouches.forEach(touch =>
-          tracker.addTouch(touch, isStylus ? 'stylus' : fingerSource, getMonotonicMs()),
+          tracker.addTouch(touch, isStylus ? 'stylus' : fingerSource, performance.now()),
         );
         if (isStylus) {
           optionsRef.current.onStylusDetected();

@@ -14,7 +14,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { getModeOptions, type WorksheetControlProps } from './worksheetControls';
 
-/** Stands in for the top bar, the status strip and the tabs while the page fills the screen. */
+/** Replaces the top bar, the status strip and the tabs while the page fills the screen. */
 export default function WorksheetRails(props: WorksheetControlProps): ReactElement {
   const { incidentId, isEditing } = props;
   const { isLandscapePhone } = useLayout();
@@ -25,7 +25,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
 
   return (
     <>
-      {/* Above a phone's keyboard there is room for one row. */}
+      {/* Only one row fits above a phone's keyboard. */}
       {isLandscapePhone && isEditing ? (
         <View style={[styles.floatingRow, styles.leftRow]}>
           <FloatingStatus incidentId={incidentId} filter={isRedAlert} />

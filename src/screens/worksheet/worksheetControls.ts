@@ -37,7 +37,7 @@ export function getModeOptions(templateCode: WorksheetCode): ModeOption[] {
   return MODE_OPTIONS.filter(({ value }) => value !== 'rollCall' || templateCode === 'PAR');
 }
 
-/** Whether the status strip and the banners give their rows to the editor. */
+/** Whether the status strip and the banners are hidden, so that the editor fits. */
 export function useAreRowsCollapsed(isEditing: boolean): boolean {
   const { height, isTablet } = useLayout();
   return isEditing && !isTablet && height < MIN_HEIGHT_WHILE_EDITING;

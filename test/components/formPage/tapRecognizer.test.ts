@@ -1,8 +1,8 @@
 import {
   createTapRecognizer,
+  DOUBLE_TAP_TIMEOUT_MS,
   SELECTION_DELAY_MS,
 } from '../../../src/components/formPage/tapRecognizer';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/components/ui/doubleTap';
 
 const point = { x: 100, y: 100 };
 

@@ -88,7 +88,7 @@ it('says that an empty incident gives a cover only', async () => {
   expect(await screen.findByText('Cover only')).toBeTruthy();
 });
 
-it('shows the step under way', async () => {
+it('shows the current step', async () => {
   pauseNextExport(await openIncident(WORKSHEETS));
   await pressControl('Share package');
 

@@ -43,7 +43,7 @@ it('exports once for a double tap', async () => {
   expect(services.files.writeCacheFile).toHaveBeenCalledTimes(1);
 });
 
-it('closes although the system share sheet never reports back', async () => {
+it('closes although shareFile never settles', async () => {
   const services = await openShareSheet();
   services.shareFile.mockReturnValue(new Promise(() => {}));
 

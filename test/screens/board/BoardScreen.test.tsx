@@ -1,25 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '../../../src/domain/timestamp';
 import { createIncidentFixture } from '../../support/incidentFixture';
-import { pressControl, renderApp, typeText } from '../../support/renderApp';
-import { setSystemTimeZone } from '../../support/timeZone';
 import {
-  addTypedUnits,
-  createServices,
   getButton,
+  getHostElements,
+  pressControl,
   pressControls,
-  renderBoard,
-} from './renderBoard';
+  renderApp,
+  typeText,
+} from '../../support/renderApp';
+import { setSystemTimeZone } from '../../support/timeZone';
+import { addTypedUnits, createServices, renderBoard } from './renderBoard';
 
 jest.setTimeout(60_000);
 
 async function advanceMinutes({ systemEvents }, minuteCount) {
   jest.setSystemTime(Date.now() + minuteCount * MS_PER_MINUTE);
   await act(async () => systemEvents.emitAppActivity(true));
-}
-
-function getHostElements() {
-  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
 }
 
 describe('Start now', () => {
@@ -71,7 +68,7 @@ describe('an incident made with New incident', () => {
     expect(await screen.findByRole('button', { name: /PAR, Not started/ })).toBeOnTheScreen();
   });
 
-  it('starts the PAR clock once the Board has been told its kind', async () => {
+  it('starts the PAR clock once its kind is chosen on the Board', async () => {
     await pressControls(/^Board,/, 'Police');
 
     expect(getButton(/^Elapsed/)).toHaveTextContent(/PAR due in15 min/);
@@ -133,7 +130,7 @@ describe('units', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
-  it('are folded away once released', async () => {
+  it('are collapsed once released', async () => {
     await renderBoard();
     await addTypedUnits('E4');
 

@@ -24,13 +24,3 @@ export async function addTypedUnits(text) {
   await typeText(/separated by commas/, text);
   await pressControl(/^Add \d+ units?$/);
 }
-
-export async function pressControls(...names) {
-  for (const name of names) {
-    await pressControl(name);
-  }
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}

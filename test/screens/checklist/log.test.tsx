@@ -1,11 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { IDLE_TIMEOUT_MS } from '../../../src/components/log/useLogDraft';
+import { IDLE_TIMEOUT_MS, LOG_INPUT_LABEL } from '../../../src/components/log/useLogDraft';
 import { checkTask, saveNote, uncheckTask } from '../../../src/redux/checklists/thunks';
 import { setClock } from '../../records/scene';
 import { blurInput, pressControl, typeText } from '../../support/renderApp';
 import { FIRST_TASK, getLogRows, renderChecklist } from './checklistFixture';
-
-const LOG_INPUT = 'Log an event or decision';
 
 async function renderLog(getSeedThunks?) {
   const fixture = await renderChecklist(getSeedThunks);
@@ -30,8 +28,8 @@ describe('entries', () => {
 
     for (const time of ['2027-11-07T01:50:00-05:00', '2027-11-07T01:10:00-06:00']) {
       jest.setSystemTime(Date.parse(time));
-      await typeText(LOG_INPUT, 'Gas off');
-      await blurInput(LOG_INPUT);
+      await typeText(LOG_INPUT_LABEL, 'Gas off');
+      await blurInput(LOG_INPUT_LABEL);
     }
 
     const [firstRow, secondRow] = getLogRows();
@@ -42,10 +40,10 @@ describe('entries', () => {
   it('logs one entry when autocorrect changes the text as it is added', async () => {
     await renderLog();
 
-    await typeText(LOG_INPUT, 'Second alram');
+    await typeText(LOG_INPUT_LABEL, 'Second alram');
     await pressControl('Add to log');
-    await typeText(LOG_INPUT, 'Second alarm');
-    await blurInput(LOG_INPUT);
+    await typeText(LOG_INPUT_LABEL, 'Second alarm');
+    await blurInput(LOG_INPUT_LABEL);
 
     expect(getLogRows()).toHaveLength(1);
   });
@@ -53,18 +51,18 @@ describe('entries', () => {
   it('moves the typed text from the input to the list on blur', async () => {
     await renderLog();
 
-    await typeText(LOG_INPUT, 'Second', 'Second alarm');
-    await blurInput(LOG_INPUT);
+    await typeText(LOG_INPUT_LABEL, 'Second', 'Second alarm');
+    await blurInput(LOG_INPUT_LABEL);
 
     expect(getLogRows()[0]).toHaveTextContent(/Second alarm/);
-    expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('');
+    expect(screen.getByLabelText(LOG_INPUT_LABEL)).toHaveDisplayValue('');
   });
 
   it('shows nothing for text that was typed and erased', async () => {
     await renderLog();
 
-    await typeText(LOG_INPUT, 'Second', '');
-    await blurInput(LOG_INPUT);
+    await typeText(LOG_INPUT_LABEL, 'Second', '');
+    await blurInput(LOG_INPUT_LABEL);
 
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
   });
@@ -72,10 +70,10 @@ describe('entries', () => {
   it('refuses a paste past 20,000 characters with a message and keeps the earlier text', async () => {
     await renderLog();
 
-    await typeText(LOG_INPUT, 'Second alarm', 'x'.repeat(20_001));
+    await typeText(LOG_INPUT_LABEL, 'Second alarm', 'x'.repeat(20_001));
 
     expect(await screen.findByText(/at most 20,000 characters/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('Second alarm');
+    expect(screen.getByLabelText(LOG_INPUT_LABEL)).toHaveDisplayValue('Second alarm');
   });
 
   it('shows entries before the latest 100 on request', async () => {
@@ -95,14 +93,14 @@ describe('an idle entry', () => {
 
   beforeEach(async () => {
     ({ readStoredRun } = await renderLog());
-    await typeText(LOG_INPUT, 'Evacuation ordered');
+    await typeText(LOG_INPUT_LABEL, 'Evacuation ordered');
   });
 
   it('moves from the input to the list after the timeout', async () => {
     await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS));
 
     expect(getLogRows()[0]).toHaveTextContent(/^14:00.*Evacuation ordered$/);
-    expect(screen.getByLabelText(LOG_INPUT)).toHaveDisplayValue('');
+    expect(screen.getByLabelText(LOG_INPUT_LABEL)).toHaveDisplayValue('');
   });
 
   it.each([
@@ -111,8 +109,8 @@ describe('an idle entry', () => {
   ])('keeps its text when it is %s after a sleep that stopped the timer', async (_name, text) => {
     setClock('14:30');
 
-    await typeText(LOG_INPUT, text);
-    await blurInput(LOG_INPUT);
+    await typeText(LOG_INPUT_LABEL, text);
+    await blurInput(LOG_INPUT_LABEL);
 
     const { log } = await readStoredRun();
     expect(log.map(entry => `${entry.at.slice(11, 16)} ${entry.text.trim()}`)).toEqual([
@@ -126,7 +124,7 @@ describe('times', () => {
   it('logs at the time that the text starts with', async () => {
     await renderLog();
 
-    await typeText(LOG_INPUT, '0911 water on the fire');
+    await typeText(LOG_INPUT_LABEL, '0911 water on the fire');
     await pressControl('Log at 09:11');
 
     expect(getLogRows()[0]).toHaveTextContent('09:11Entry · entered 14:00water on the fire');

@@ -1,10 +1,10 @@
 import { fireEvent } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { LOG_INPUT_LABEL } from '../../../src/components/log/useLogDraft';
 import { checkTask } from '../../../src/redux/checklists/thunks';
 import { blurInput, pressControl, typeText } from '../../support/renderApp';
 import { FIRST_TASK, getLogRows, renderChecklist } from './checklistFixture';
 
-const LOG_INPUT = 'Log an event or decision';
 const END_OFFSET = 900;
 
 const { scrollToEnd } = ScrollView.prototype;
@@ -48,8 +48,8 @@ it('follows the latest entry again after a drag back to the end', () => {
 it('leaves an earlier entry to show a new one', async () => {
   const firstRow = getLogRows()[0];
 
-  await typeText(LOG_INPUT, 'Second alarm');
-  await blurInput(LOG_INPUT);
+  await typeText(LOG_INPUT_LABEL, 'Second alarm');
+  await blurInput(LOG_INPUT_LABEL);
   fireEvent(firstRow, 'contentSizeChange');
 
   expect(scrollToEnd).toHaveBeenCalledTimes(1);

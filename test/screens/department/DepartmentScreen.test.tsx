@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from '../../support/renderApp';
-import { pressControls } from '../board/renderBoard';
+import { pressControl, pressControls, renderApp, typeText } from '../../support/renderApp';
 
 let repository;
 
@@ -50,7 +49,7 @@ it.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
 });
 
-it('takes a removed unit out of its group', async () => {
+it('removes a deleted unit from its group', async () => {
   await pressControl('New group');
   await typeText('Group name', 'First alarm');
   await pressControls('E4', 'L7', 'Save');

@@ -5,6 +5,7 @@ import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import {
+  getButton,
   pickValue,
   pressControl,
   pressSystemBack,
@@ -34,10 +35,6 @@ async function openEarlierPeriod() {
   await startNextPeriod();
   await pressControl(/switch period/);
   await pressControl(/^OP 1/);
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 it('counts checked tasks on the Checklists tab', async () => {

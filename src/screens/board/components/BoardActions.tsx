@@ -9,7 +9,7 @@ import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useParControls, type BoardProps } from '../useBoardEdits';
 
-/** Log, PAR and Mayday, which are in reach from every panel. */
+/** Log, PAR and Mayday, which are shown with every panel. */
 export default function BoardActions(board: BoardProps): ReactElement {
   const { incident } = board;
   const { hasOpenRound, startError, startPar, openRollCall } = useParControls(board);

@@ -11,7 +11,7 @@ interface Props {
   incident: IncidentSummary;
 }
 
-/** Stands in for the units and benchmarks until the incident has a kind. */
+/** Replaces the units and benchmarks until the incident has a kind. */
 export function KindQuestion({ incident }: Props): ReactElement {
   const changeIncident = useIncidentChange();
   return (
@@ -33,7 +33,12 @@ export function ChangeKindButton({ incident }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
-      <Button label="Change kind of incident" variant="plain" isCompact onPress={() => setIsChoosing(true)} />
+      <Button
+        label="Change kind of incident"
+        variant="plain"
+        isCompact
+        onPress={() => setIsChoosing(true)}
+      />
       {isChoosing && (
         <Sheet title="Kind of incident" onClose={() => setIsChoosing(false)}>
           <AppText color="textSecondary">

@@ -18,7 +18,7 @@ import { KindQuestion } from './KindChoice';
 import AddUnitsSheet from './units/AddUnitsSheet';
 import UnitsPanel from './units/UnitsPanel';
 
-/** At the standard text size. In a narrower window the timeline lies beneath the benchmarks. */
+/** At the standard text size. In a narrower window the timeline is below the benchmarks. */
 const MIN_THREE_COLUMN_WIDTH = 1100;
 
 interface Props extends BoardProps {
@@ -123,7 +123,7 @@ function Pane({ title, action, children }: PaneProps): ReactElement {
 const styles = StyleSheet.create({
   barItem: { width: 400 },
   columns: { flex: 1, flexDirection: 'row' },
-  // Each panel brings a gutter on both sides, and two neighbors need only one.
+  // Each panel has a gutter on both sides; adjacent panels share one.
   sharedGutter: { marginRight: -spacing.md },
   unitsColumn: { flex: 1.1, marginRight: -spacing.md },
   wideUnitsColumn: { flex: 0.82 },

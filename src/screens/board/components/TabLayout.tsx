@@ -29,7 +29,7 @@ interface Props extends BoardProps {
   onBack: () => void;
 }
 
-/** One panel at a time. In landscape, the clock and the actions stand beside it. */
+/** One panel at a time. In landscape, the clock and the actions are beside it. */
 export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props): ReactElement {
   const { incident } = board;
   const { isLandscapePhone } = useLayout();

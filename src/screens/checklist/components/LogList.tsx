@@ -7,7 +7,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import TimeCorrectionSheet from '../../../components/timeline/TimeCorrectionSheet';
-import { Button, Card, Divider, isScrolledToEnd, SectionLabel } from '../../../components/ui';
+import { Button, Card, Divider, SectionLabel } from '../../../components/ui';
 import { groupLinesByDay, type LogDay } from '../../../domain/activityLog/logDays';
 import type { LogLine } from '../../../domain/activityLog/logLines';
 import { getTaskText } from '../../../domain/activityLog/tasks';
@@ -30,6 +30,11 @@ interface Props {
 
 /** A virtualized list cannot open at the end of unmeasured rows, so earlier lines are paged. */
 const PAGE_LINE_COUNT = 100;
+
+/** Allows for the native view's rounding to whole pixels. */
+function isScrolledToEnd(event: NativeScrollEvent): boolean {
+  return event.contentOffset.y > event.contentSize.height - event.layoutMeasurement.height - 1;
+}
 
 function getInitialHiddenCount(lines: readonly LogLine[], targetEntryId?: string): number {
   const hiddenCount = Math.max(0, lines.length - PAGE_LINE_COUNT);

@@ -24,7 +24,7 @@ import StartNow from './StartNow';
 const MIN_COLUMN_WIDTH = 370;
 const MAX_COLUMN_COUNT = 3;
 
-/** Lets the last row scroll clear of the floating button. */
+/** Lets the last row scroll above the floating button. */
 const BOTTOM_PADDING = 96;
 
 interface Props {

@@ -19,7 +19,7 @@ interface UnitPickerProps extends MaydayProps {
   onChosen: () => void;
 }
 
-/** The units on scene in the Board's order, so working units are first, and an input for any other. */
+/** Lists the units on scene, working units first, above an input for any other unit. */
 export function UnitPicker({ onChosen, ...props }: UnitPickerProps): ReactElement {
   const { incident, data, mayday } = props;
   const dispatch = useAppDispatch();

@@ -25,7 +25,7 @@ interface Props extends MaydayProps {
   onShowMayday: (maydayId: string) => void;
 }
 
-/** Another, PAR and Log. */
+/** The buttons that declare another Mayday, start a PAR and open the log sheet. */
 export function MaydayActions({ incident, data, mayday, onShowMayday }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { hasOpenRound, startError, startPar, openRollCall } = useParControls({ incident, data });
@@ -38,7 +38,7 @@ export function MaydayActions({ incident, data, mayday, onShowMayday }: Props): 
     style: !isLandscapePhone && styles.button,
   };
 
-  function addAnother(): void {
+  function addAnotherMayday(): void {
     const maydayId = dispatch(addMayday(incident.id));
     if (maydayId) {
       onShowMayday(maydayId);
@@ -67,7 +67,7 @@ export function MaydayActions({ incident, data, mayday, onShowMayday }: Props): 
             label="Another"
             icon={hasIcons ? 'plus' : undefined}
             variant="secondary"
-            onPress={addAnother}
+            onPress={addAnotherMayday}
           />
           <Button
             {...buttonProps}

@@ -59,7 +59,7 @@ function BackupSummary({ plans }: Pick<OpenedFile, 'plans'>): ReactElement {
   const countText = Object.entries(counts)
     .flatMap(([label, count]) => (count > 0 ? formatCount(count, label, label) : []))
     .join(' · ');
-  const isCut = changedPlans.length > MAX_LISTED_INCIDENT_COUNT;
+  const isTruncated = changedPlans.length > MAX_LISTED_INCIDENT_COUNT;
   return (
     <>
       <Card style={styles.list}>
@@ -71,7 +71,7 @@ function BackupSummary({ plans }: Pick<OpenedFile, 'plans'>): ReactElement {
       </Card>
       {changedPlans.length > 0 && (
         <>
-          <SectionLabel hint={isCut ? `The latest ${MAX_LISTED_INCIDENT_COUNT}` : undefined}>
+          <SectionLabel hint={isTruncated ? `The latest ${MAX_LISTED_INCIDENT_COUNT}` : undefined}>
             New to this device
           </SectionLabel>
           <Card style={styles.list}>

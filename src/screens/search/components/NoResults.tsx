@@ -9,7 +9,7 @@ interface Props {
   canWidenScope: boolean;
 }
 
-/** Says "No matches" only once the entered text has really been searched. */
+/** Shows "No matches" only once `indexStatus` is `loaded`. */
 export default function NoResults(props: Props): ReactElement | null {
   const { hasQuery, indexStatus, canWidenScope } = props;
   if (!hasQuery) {

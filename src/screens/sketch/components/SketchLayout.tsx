@@ -30,7 +30,7 @@ interface Props {
   actions: ReactNode;
 }
 
-/** Puts the tools under the thumbs: below the pad in portrait, and on both sides in landscape. */
+/** Positions the tools below the pad in portrait, and on both sides in landscape. */
 export default function SketchLayout(props: Props): ReactElement {
   const { periodId, title, prompt, isLandscape, onBack } = props;
   const { banners, pad, padControls, palette, actions } = props;

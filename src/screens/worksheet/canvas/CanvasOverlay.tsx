@@ -95,7 +95,7 @@ interface Props {
 
 /** Everything that has been entered on one page. Each part subscribes to its own values. */
 function CanvasOverlay({ periodId, template, page }: Props): ReactElement | null {
-  // Beneath another view, the page would otherwise follow each keystroke.
+  // A hidden page would otherwise re-render on each keystroke in the Field list.
   if (useIsHidden()) {
     return null;
   }

@@ -30,7 +30,7 @@ interface CopyForward {
   copySheetProps: ComponentProps<typeof CopyForwardSheet> | null;
 }
 
-/** Names the latest period that has something standing, or else the previous one. */
+/** Names the latest period that has standing information, or else the previous one. */
 function getCopyLabel(
   data: IncidentData,
   periodId: string,
@@ -40,7 +40,7 @@ function getCopyLabel(
   if (!previousPeriod) {
     return null;
   }
-  const indexes = getStandingSections(data, periodId, template).map(each => each.periodIndex);
+  const indexes = getStandingSections(data, periodId, template).map(section => section.periodIndex);
   return `Copy from OP ${indexes.length > 0 ? Math.max(...indexes) : previousPeriod.index}`;
 }
 

@@ -43,7 +43,7 @@ export default function NameSuggestions(props: Props): ReactElement | null {
   }
   const matchingNames = filterNames(knownNames, text).slice(0, MAX_SUGGESTION_COUNT);
 
-  // It continues the open edit. Closing that first would add the typed letters to the roster.
+  // Replaces the text before the flush, which would otherwise add the typed prefix to the roster.
   function enterName(name: string): void {
     store.dispatch(typeFieldText(periodId, templateCode, field.id, name));
     store.dispatch(flushChanges());

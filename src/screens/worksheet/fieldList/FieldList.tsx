@@ -98,6 +98,6 @@ export default function FieldList(props: WorksheetViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  // Clears the buttons that replace the top bar.
+  // Leaves space for the buttons that replace the top bar.
   fullScreen: { paddingHorizontal: sizes.mainButton },
 });

@@ -12,7 +12,7 @@ import type { RootState } from '../../../redux/store';
 import type { ListActions } from './useListState';
 
 /** What every item needs. It does not change while the user types or moves between fields. */
-export interface FieldListContextValue extends ListActions {
+interface FieldListContextValue extends ListActions {
   periodId: string;
   template: WorksheetTemplate;
   selectReader: (state: RootState) => FieldReader;

@@ -6,7 +6,7 @@ import type { TriageColorName } from '../../../theme/triageColors';
 /** On a phone, two `short` controls share a line. A `full` one has its own line on a tablet too. */
 export type ControlWidth = 'short' | 'regular' | 'full';
 
-export interface InputControl {
+interface InputControl {
   width: ControlWidth;
   /** Whether the label is beside the input, where both fit, instead of above it. */
   isInline: boolean;

@@ -109,7 +109,7 @@ export function getRowSummary(
     return { ...summary, detail: formatParts('on air {onAir}|out {out}', readColumn) };
   }
   if (row.tableId === 'entryLog' && filledFields.length > 0) {
-    const turnBackAt = readColumn('out') ? null : getTurnBackTime(reader.values, row.number ?? 0);
+    const turnBackAt = getTurnBackTime(reader.values, row.number ?? 0);
     return { ...summary, detail: detail || 'Not on air', turnBackAt };
   }
   return summary;

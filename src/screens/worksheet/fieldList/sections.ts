@@ -34,7 +34,7 @@ export type FieldItem = { id: string; label: string; fields: Field[] } & (
   { kind: 'choices' | 'input' | 'total'; field: Field } | { kind: 'sketch'; field: TemplateField }
 );
 
-export interface SectionProgress {
+interface SectionProgress {
   /** "3 of 9", "12 rows" or "Empty". */
   text: string;
   hasEntries: boolean;

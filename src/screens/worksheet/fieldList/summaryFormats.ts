@@ -4,7 +4,7 @@ import type { WorksheetCode } from '../../../domain/template';
  * How a table row reads as one line. `{id}` is a column or a group of check boxes, and `|` separates
  * parts. A part is omitted when its column is blank.
  */
-export type SummaryFormat = [title: string, detail: string, finishedColumnId?: string];
+type SummaryFormat = [title: string, detail: string, finishedColumnId?: string];
 
 /** Keyed by table id. */
 export const SUMMARY_FORMATS: Record<WorksheetCode, Record<string, SummaryFormat>> = {

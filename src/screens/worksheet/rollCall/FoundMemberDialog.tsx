@@ -14,16 +14,16 @@ interface Props {
 /** Offers "Accounted for" once for each Found time that is entered under Unaccounted personnel. */
 export default function FoundMemberDialog({ periodId }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
-  const found = useAppSelector(state => {
+  const foundMember = useAppSelector(state => {
     const data = selectDataOfPeriod(state, periodId);
     return data && findFoundMember(data, periodId);
   }, shallowEqual);
-  const [offeredSequence, setOfferedSequence] = useState(found?.sequence ?? 0);
-  if (!found || found.sequence <= offeredSequence) {
+  const [offeredSequence, setOfferedSequence] = useState(foundMember?.sequence ?? 0);
+  if (!foundMember || foundMember.sequence <= offeredSequence) {
     return null;
   }
 
-  const { unit, at, note, sequence } = found;
+  const { unit, at, note, sequence } = foundMember;
   const status = unit.missingCount ? `has ${unit.missingCount} missing` : 'did not answer the PAR';
   return (
     <ConfirmDialog

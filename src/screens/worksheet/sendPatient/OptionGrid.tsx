@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FieldLabel, Touchable } from '../../../components/ui';
-import { useLayout } from '../../../hooks/useLayout';
+import { AppText, FieldLabel, Touchable, useScaledColumnCount } from '../../../components/ui';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -46,8 +45,7 @@ interface OptionProps {
 export function Option(props: OptionProps): ReactElement {
   const { label, caption, accessibleName, isSelected, onPress } = props;
   const { colors } = useTheme();
-  const { fontScale } = useLayout();
-  const columnCount = Math.max(Math.round(props.columnCount / Math.max(fontScale, 1)), 1);
+  const columnCount = useScaledColumnCount(props.columnCount);
   const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   const defaultColors = isSelected
     ? { fill: colors.accentFill, text: colors.onFill }

@@ -19,7 +19,7 @@ export interface PatientDraft {
   typedDestination: string | null;
 }
 
-export interface SentPatient {
+interface SentPatient {
   patientNumber: number;
   /** "Patient 7 left at 14:32 for St. Anne". */
   message: string;

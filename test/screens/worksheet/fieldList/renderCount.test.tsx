@@ -1,10 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '../../../support/renderApp';
+import { getHostElements, pressControl, typeText } from '../../../support/renderApp';
 import { focusInput, renderFieldList } from './renderFieldList';
-
-function getHostElements() {
-  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
-}
 
 /** A host element gets a new props object each time that its component renders. */
 async function getRerenderedNames(action) {

@@ -17,7 +17,7 @@ import TimersSheet from './TimersSheet';
 
 const COUNTDOWN_TICK_MS = 1000;
 
-/** The longest value, "59 min", that has room at the larger size. */
+/** The longest value, "59 min", that fits at the larger size. */
 const MAX_LARGE_VALUE_LENGTH = 6;
 
 export default function ClockCard(board: BoardProps): ReactElement {
@@ -27,7 +27,7 @@ export default function ClockCard(board: BoardProps): ReactElement {
   const dueAtMs = getDueAtMs(clock);
   const parReading =
     dueAtMs === null ? (
-      <Reading label="PAR clock" value={clock.stoppedAt ? 'Stopped' : 'Set'} isSetting />
+      <Reading label="PAR clock" value={clock.stoppedAt ? 'Stopped' : 'Set'} hasChevron />
     ) : (
       <CountdownReading dueAtMs={dueAtMs} />
     );
@@ -72,11 +72,11 @@ function CountdownReading({ dueAtMs }: { dueAtMs: number }): ReactElement {
 interface ReadingProps {
   label: string;
   value: string;
-  /** Marks the value as something to tap. */
-  isSetting?: boolean;
+  /** Indicates that a tap edits the value. */
+  hasChevron?: boolean;
 }
 
-function Reading({ label, value, isSetting }: ReadingProps): ReactElement {
+function Reading({ label, value, hasChevron }: ReadingProps): ReactElement {
   const styles = useStyles();
   const { isNarrow, fontScale } = useLayout();
   const isLarge = value.length <= MAX_LARGE_VALUE_LENGTH && !isNarrow && fontScale <= 1;
@@ -99,7 +99,7 @@ function Reading({ label, value, isSetting }: ReadingProps): ReactElement {
         >
           {value}
         </AppText>
-        {isSetting && <Icon name="chevronRight" size={16} color="onFill" strokeWidth={2.6} />}
+        {hasChevron && <Icon name="chevronRight" size={16} color="onFill" strokeWidth={2.6} />}
       </View>
     </View>
   );

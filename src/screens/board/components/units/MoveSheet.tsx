@@ -54,7 +54,7 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
   const dispatch = useAppDispatch();
   const stampEvent = useStampEvent(incident);
   const [openedAtMs] = useState(Date.now);
-  // The row stays once a crew is chosen, so that nothing moves under the finger.
+  // Read on mount, so that choosing a crew does not remove its row and shift the layout.
   const [isCrewAsked] = useState(unit.crewCount === null);
   const [task, setTask] = useState('');
   const [overlay, setOverlay] = useState<'task' | 'destination' | 'details' | null>(null);
@@ -69,7 +69,7 @@ export default function MoveSheet({ placement, onClose, ...board }: Props): Reac
     dispatch(saveEdit(periodId, edit => updateUnit(edit, periodId, unit.id, { crewCount })));
   }
 
-  /** The crew becomes the usual one only now, so that a corrected tap is not remembered. */
+  /** Saves `crewCount` to My department on close, so that only the final choice is stored. */
   function closeSheet(): void {
     if (isCrewAsked && unit.crewCount !== null) {
       dispatch(changeDepartment(department => addSavedUnits(department, [unit])));

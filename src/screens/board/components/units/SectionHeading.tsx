@@ -7,7 +7,7 @@ import type { IncidentData } from '../../../../domain/records/incidentData';
 import { findDivision } from '../../../../domain/roster/divisions';
 import { sizes, spacing } from '../../../../theme/metrics';
 
-/** Low, so that more units are in view. The hit slop makes up a full touch target. */
+/** Less than a touch target, so that more units are in view. `HIT_SLOP` adds the difference. */
 const HEIGHT = 32;
 const HIT_SLOP = (sizes.touchTarget - HEIGHT) / 2;
 
@@ -41,7 +41,7 @@ export default function SectionHeading(props: Props): ReactElement {
       <Touchable
         hitSlop={HIT_SLOP}
         onPress={() => onEditDivision(name)}
-        style={[styles.row, styles.low]}
+        style={[styles.row, styles.compact]}
       >
         {label}
         <AppText
@@ -56,7 +56,7 @@ export default function SectionHeading(props: Props): ReactElement {
     );
   }
   return (
-    <View style={[styles.row, styles.low]}>
+    <View style={[styles.row, styles.compact]}>
       {label}
       {area === 'staging' && (
         <AppText variant="caption" color="textSecondary" style={styles.detail}>
@@ -69,6 +69,6 @@ export default function SectionHeading(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  low: { minHeight: HEIGHT, paddingTop: spacing.xs },
+  compact: { minHeight: HEIGHT, paddingTop: spacing.xs },
   detail: { flex: 1, minWidth: '30%', textAlign: 'right', paddingHorizontal: spacing.xs },
 });

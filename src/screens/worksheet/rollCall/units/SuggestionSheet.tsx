@@ -15,7 +15,7 @@ interface Props {
 
 export default function SuggestionSheet({ periodId, suggestions, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  // An added unit keeps its row, so that the next row does not slide under the finger.
+  // An added unit keeps its row, so that the next row does not move to the tapped position.
   const [shownSuggestions] = useState(suggestions);
   const remainingKeys = suggestions.map(suggestion => suggestion.key);
   const hasAddedUnit = suggestions.length < shownSuggestions.length;
