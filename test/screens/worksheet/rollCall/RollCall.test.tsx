@@ -58,6 +58,12 @@ it('keeps the screen on', async () => {
   expect(services.isScreenKeptOn()).toBe(true);
 });
 
+it('shows where each unit of the roster is assigned', async () => {
+  await renderRollCall(UNITS);
+
+  expect(screen.getByText('Division 2, Attack')).toBeOnTheScreen();
+});
+
 async function startRound() {
   await pressControl('Start PAR');
   await pressControl('Interval');

@@ -4,6 +4,7 @@ import Icon from '../../../../components/icons/Icon';
 import { Badge, Divider, ListRow } from '../../../../components/ui';
 import UnitSheet from '../../../../components/units/UnitSheet';
 import type { IncidentData } from '../../../../domain/records/incidentData';
+import { formatLocation } from '../../../../domain/roster/assignments';
 import { getUnits } from '../../../../domain/roster/units';
 
 interface Props {
@@ -29,7 +30,7 @@ export default function UnitList({ periodId, data }: Props): ReactElement {
           <ListRow
             title={unit.name}
             titleColor={unit.isReleased ? 'textSecondary' : 'text'}
-            subtitle={[unit.assignment, unit.leader].filter(Boolean).join(' · ') || undefined}
+            subtitle={[formatLocation(unit), unit.leader].filter(Boolean).join(' · ') || undefined}
             trailing={
               <>
                 {unit.isReleased ? <Badge label="Released" /> : <CrewBadge crew={unit.crewCount} />}
