@@ -1,5 +1,5 @@
 import { getText, hasValue } from '../fields/fieldValue';
-import { createTableRow, getUsedRowCount, getUsedRowNumbers } from '../fields/tableRows';
+import { createTableRow, getUsedRowNumbers } from '../fields/tableRows';
 import { memoizeByIdentity } from '../memoize';
 import type { Field } from '../template';
 import type { FieldValues } from '../worksheet';
@@ -64,22 +64,6 @@ export function parseCountFieldId(fieldId: string): CountReference | null {
   return columnId
     ? { roundNumber: Number(roundText), unitNumber: Number(unitText), columnId }
     : null;
-}
-
-export function getRoundNumbers(values: FieldValues): readonly number[] {
-  return getUsedRowNumbers(ROUNDS_TABLE_ID, values);
-}
-
-/** Returns 0 before the first round. */
-export function getLatestRoundNumber(values: FieldValues): number {
-  return getUsedRowCount(ROUNDS_TABLE, values);
-}
-
-/** Returns the round in progress: the latest one, until it has a completion time. */
-export function getOpenRoundNumber(values: FieldValues): number | null {
-  const roundNumber = getLatestRoundNumber(values);
-  const isOpen = roundNumber > 0 && !hasValue(values[getRoundFieldId(roundNumber, 'completedAt')]);
-  return isOpen ? roundNumber : null;
 }
 
 export function getUnitName(values: FieldValues, unitNumber: number): string {

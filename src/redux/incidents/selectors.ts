@@ -34,10 +34,6 @@ export function selectIncidentSummaries(state: RootState): IncidentSummary[] {
   return sortByLastEdit(state.incidents);
 }
 
-export function selectLastEditedIncidentId(state: RootState): string | undefined {
-  return selectIncidentSummaries(state)[0]?.id;
-}
-
 /** Unchanged by edits to records, so its `updatedAt` and `alerts` can be out of date. */
 export function selectIncident(state: RootState, incidentId: string): IncidentSummary | undefined {
   return state.incidents.summaries[incidentId];

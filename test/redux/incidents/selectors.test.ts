@@ -1,7 +1,6 @@
 import {
   selectIncident,
   selectIncidentSummaries,
-  selectLastEditedIncidentId,
   selectLatestPeriod,
   selectPeriod,
 } from '../../../src/redux/incidents/selectors';
@@ -58,13 +57,13 @@ it('keeps the order after a restart', async () => {
 
   const restartedStore = await launchStore(services);
 
-  expect(selectLastEditedIncidentId(restartedStore.getState())).toBe(incidentId);
+  expect(selectIncidentSummaries(restartedStore.getState())[0].id).toBe(incidentId);
 });
 
 it('keeps the order when the period is switched', async () => {
   await store.dispatch(switchPeriod(periodId));
 
-  expect(selectLastEditedIncidentId(store.getState())).toBe('flood');
+  expect(selectIncidentSummaries(store.getState())[0].id).toBe('flood');
 });
 
 it('selects the latest period while an earlier one is current', async () => {

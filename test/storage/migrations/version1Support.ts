@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { parseCount } from '../../../src/domain/fields/count';
 import { findField } from '../../../src/domain/fields/fieldLookup';
 import { getInputText } from '../../../src/domain/fields/input';
+import { getUsedRowNumbers } from '../../../src/domain/fields/tableRows';
 import { parseMinuteOfDay } from '../../../src/domain/fields/timeOfDay';
 import { getWorksheetValues } from '../../../src/domain/records/worksheetView';
-import { getRoundNumbers } from '../../../src/domain/rollCall/parFields';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createDatabasePath } from '../support/databaseFiles';
@@ -71,7 +71,7 @@ export function getRoundResults(data, periodId) {
   const values = getWorksheetValues(data, periodId, 'PAR');
   const columnIds = ['expectedTotal', 'countedTotal', 'unaccountedTotal', 'result'];
   return Object.fromEntries(
-    getRoundNumbers(values).map(round => [
+    getUsedRowNumbers('rounds', values).map(round => [
       round,
       columnIds.map(id => values[`rounds.${round}.${id}`] ?? ''),
     ]),
