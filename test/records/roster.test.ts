@@ -1,10 +1,12 @@
 import { findField } from '../../src/domain/fields/fieldLookup';
+import { getOpenMaydays } from '../../src/domain/records/maydays';
 import { getWorksheetStatus } from '../../src/domain/records/worksheetView';
 import { cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { getRounds } from '../../src/domain/rollCall/rounds';
 import { getUnitSuggestions } from '../../src/domain/roster/suggestions';
 import { areUnitNamesSimilar, getUnitKey } from '../../src/domain/roster/unitNames';
 import { deletePeriod } from '../../src/redux/incidents/thunks';
+import { restoreDeletedItem } from '../../src/redux/recentlyDeleted/thunks';
 import { enterCurrentTime } from '../../src/screens/worksheet/editing/fieldThunks';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
 import { createScene, setClock } from './scene';
@@ -203,6 +205,30 @@ describe('after Next OP', () => {
 
     expect(scene.getUnit('E21').isReleased).toBe(true);
   });
+});
+
+it('keeps a Mayday closed when the period that cleared all Maydays is deleted', async () => {
+  scene.typeValues('CW-F', { 'mayday.1.received': '1350' });
+  await scene.startNextPeriod();
+  scene.typeValues('CW-F', { 'maydayOutcome.cleared': '1400' });
+
+  await scene.dispatch(deletePeriod(scene.periodId));
+
+  expect(getOpenMaydays(scene.data)).toEqual([]);
+});
+
+it('lists a unit on a restored PAR form if it joined that round meanwhile', async () => {
+  await scene.startNextPeriod();
+  const deletedPeriodId = scene.periodId;
+  scene.startRound();
+  await scene.dispatch(deletePeriod(deletedPeriodId));
+  scene.periodId = scene.firstPeriodId;
+  scene.addUnits({ L7: 3 });
+
+  await scene.dispatch(restoreDeletedItem(deletedPeriodId));
+  await scene.restart();
+
+  expect(scene.getValues('PAR', deletedPeriodId)['units.2.unit']).toBe('L7');
 });
 
 it('suggests only the units of other tables that the roster lacks', () => {

@@ -36,13 +36,19 @@ function isClosedBy(mayday: IncidentRecord, sharedCleared: IncidentRecord | unde
   return !isReceivedLater && mayday.sequence < getChangeSequence(sharedCleared, [FIELD_VALUE_KEY]);
 }
 
-export function isMaydayOpen(data: IncidentData, mayday: IncidentRecord): boolean {
+/** Returns the record of the shared "Mayday cleared" that closes `mayday`. */
+export function findSharedCleared(
+  data: IncidentData,
+  mayday: IncidentRecord,
+): IncidentRecord | undefined {
   const key = { collection: getCollection('CW-F', FIELDS), id: SHARED_CLEARED_FIELD_ID };
-  return (
-    !mayday.values.cleared &&
-    !mayday.values.struckOutAt &&
-    !data.periods.some(({ id }) => isClosedBy(mayday, findRecord(data, { ...key, periodId: id })))
-  );
+  return data.periods
+    .map(({ id }) => findRecord(data, { ...key, periodId: id }))
+    .find(record => isClosedBy(mayday, record));
+}
+
+export function isMaydayOpen(data: IncidentData, mayday: IncidentRecord): boolean {
+  return !mayday.values.cleared && !mayday.values.struckOutAt && !findSharedCleared(data, mayday);
 }
 
 export function getOpenMaydays(data: IncidentData): RecordList {

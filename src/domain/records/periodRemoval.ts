@@ -12,6 +12,7 @@ import {
   COMMAND_WORKSHEET_CODES,
   DIVISIONS,
   ENTRANTS_COLLECTION,
+  FIELD_VALUE_KEY,
   getCollection,
   SAME_UNITS_COLLECTION,
   UNITS_COLLECTION,
@@ -24,7 +25,7 @@ import {
   type IncidentData,
   type RecordList,
 } from './incidentData';
-import { getOpenMaydays } from './maydays';
+import { findSharedCleared, getOpenMaydays } from './maydays';
 import { readIds, type IncidentRecord } from './record';
 import { getNextPosition, isRowFilled } from './rows';
 
@@ -95,6 +96,14 @@ function keepShortfallsCleared(edit: Edit, before: IncidentData): void {
   writeRecord(edit, { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() }, { clears });
 }
 
+/** A Mayday that the removed period's "Mayday cleared" closed takes that time as its own. */
+function keepMaydaysCleared(edit: Edit, before: IncidentData): void {
+  for (const mayday of getOpenMaydays(edit.data)) {
+    const cleared = findSharedCleared(before, mayday)?.values[FIELD_VALUE_KEY];
+    writeRecord(edit, mayday, { cleared });
+  }
+}
+
 /** A unit in Staging or Rehab stays there, although its move was recorded in the removed period. */
 function keepStandbys(edit: Edit, before: IncidentData): void {
   for (const { unit, area, since } of getPlacements(before)) {
@@ -131,6 +140,7 @@ export function removePeriodRecords(edit: Edit, periodId: string): void {
   moveRoster(edit, before, periodId);
   moveAnswers(edit, before, periodId);
   keepShortfallsCleared(edit, before);
+  keepMaydaysCleared(edit, before);
   keepStandbys(edit, before);
   keepClock(edit, before);
 }

@@ -1,4 +1,7 @@
+import { listUnits } from '../rollCall/roundEdits';
+import { getCalledUnitIds } from '../rollCall/rounds';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
+import { getUnits } from '../roster/units';
 import {
   ENTRANTS_COLLECTION,
   getAnswersCollection,
@@ -7,7 +10,7 @@ import {
   ROUNDS_COLLECTION,
 } from './collections';
 import { storeRecords, type Edit } from './edit';
-import { findRecord, getAllRecords, getPeriod } from './incidentData';
+import { findRecord, getAllRecords, getPeriod, getPeriodRecords } from './incidentData';
 import type { IncidentRecord, RecordKey } from './record';
 
 /** Such a record is in a second period only because a deletion moved it there. */
@@ -25,6 +28,17 @@ function isSinglePeriodRecord({ collection }: IncidentRecord): boolean {
 function isDescendant(record: IncidentRecord, ancestor: IncidentRecord): boolean {
   const revisionId = ancestor.revisions.at(-1)?.id;
   return record.revisions.some(revision => revision.id === revisionId);
+}
+
+/** A unit that joined a moved round needs a row, or the restored form would omit its count. */
+function listCalledUnits(edit: Edit, periodId: string): void {
+  const calledIds = new Set(
+    getPeriodRecords(edit.data, periodId, ROUNDS_COLLECTION)
+      .filter(round => !round.values.canceledAt)
+      .flatMap(getCalledUnitIds),
+  );
+  const calledUnits = getUnits(edit.data).filter(unit => calledIds.has(unit.id));
+  listUnits(edit, periodId, calledUnits);
 }
 
 /**
@@ -49,5 +63,6 @@ export function restorePeriodRecords(edit: Edit, periodId: string): RecordKey[] 
       movedCopies.push(copy);
     }
   }
+  listCalledUnits(edit, periodId);
   return movedCopies;
 }
