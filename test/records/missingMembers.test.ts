@@ -83,6 +83,18 @@ it('raises an alert when Expected is retyped above the count', () => {
   expect(scene.getMissingHeadline()).toBe('1 missing');
 });
 
+it.each(['rounds.2.units.3.expectedCount', 'units.3.crewCount'])(
+  'clears an unanswered unit whose unknown crew is typed in %s after its count',
+  fieldId => {
+    scene.addUnits({ 'Medic 3': null });
+    scene.callRound({ 'Engine 4': 3, 'Ladder 7': 4 });
+
+    scene.typeValues('PAR', { 'rounds.2.units.3.countedCount': '2', [fieldId]: '2' });
+
+    expect(scene.getMissingHeadline()).toBe('');
+  },
+);
+
 it('withdraws the shortfall of a canceled round', () => {
   const { id } = scene.startRound();
   scene.saveAnswers({ 'Ladder 7': 3 });
@@ -193,6 +205,24 @@ describe('after a round with Ladder 7 at 3 of 4', () => {
 
   it('clears the alert with a full count', () => {
     scene.callRound({ 'Engine 4': 3, 'Ladder 7': 4 });
+
+    expect(scene.getMissingHeadline()).toBe('');
+  });
+
+  it('restores the alert when a mistaken full count is marked as not answered', () => {
+    scene.startRound();
+    scene.saveAnswers({ 'Ladder 7': 4 });
+
+    scene.saveAnswers({ 'Ladder 7': null });
+
+    expect(scene.getMissingHeadline()).toBe('1 missing');
+  });
+
+  it('stays cleared when a full count is raised', () => {
+    scene.startRound();
+    scene.saveAnswers({ 'Ladder 7': 4 });
+
+    scene.saveAnswers({ 'Ladder 7': 5 });
 
     expect(scene.getMissingHeadline()).toBe('');
   });

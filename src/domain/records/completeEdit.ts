@@ -2,7 +2,8 @@ import { parseCount } from '../fields/count';
 import { findField } from '../fields/fieldLookup';
 import { resolveTypedTime } from '../fields/typedTime';
 import { resolveOperand } from '../formulas/formula';
-import { completeRoundColumn } from '../rollCall/parFormEdits';
+import { completeRoundColumn, removeErasedMembers } from '../rollCall/parFormEdits';
+import { findOpenRound } from '../rollCall/rounds';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { completeAssignmentRow, completeUnitRow } from '../roster/unitEdits';
 import {
@@ -122,4 +123,9 @@ export function completeEdit(
   }
   const roundIds = new Set(recordKeys.flatMap(key => findRoundId(key) ?? []));
   roundIds.forEach(roundId => completeRoundColumn(edit, roundId));
+  const hasUnitRow = recordKeys.some(key => key.collection === UNITS_COLLECTION);
+  const openRound = hasUnitRow && findOpenRound(edit.data);
+  if (openRound) {
+    removeErasedMembers(edit, openRound);
+  }
 }

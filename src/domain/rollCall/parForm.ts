@@ -30,9 +30,14 @@ function toValues(entries: ValueEntry[]): FieldValues {
   return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-/** Returns the clock's latest record that has `key`. */
+function isBeingTyped({ revisions }: IncidentRecord, key: string): boolean {
+  const revision = revisions.at(-1);
+  return revision?.isOpen === true && key in revision.values;
+}
+
+/** Returns the record that the box of `key` shows. One that is being erased still hides the rest. */
 export function findClockRecord(records: RecordList, key: string): IncidentRecord | undefined {
-  return records.filter(record => key in record.values).at(-1);
+  return records.filter(record => key in record.values || isBeingTyped(record, key)).at(-1);
 }
 
 const getClockValues = memoizeByArguments((records: RecordList, clock: ParClock) => {
@@ -45,18 +50,13 @@ const getClockValues = memoizeByArguments((records: RecordList, clock: ParClock)
   ]);
 });
 
-function getLocationText({ record, assignment }: Unit): string {
+export function getLocationText({ record, assignment }: Unit): string {
   // While the box is typed in, it must be able to become empty.
   if (!assignment || isBeingTyped(record, 'assignment')) {
     return readText(record, 'assignment');
   }
   const location = formatLocation(assignment);
   return assignment.isOpen || location === '' ? location : `${location} (out)`;
-}
-
-function isBeingTyped({ revisions }: IncidentRecord, key: string): boolean {
-  const revision = revisions.at(-1);
-  return revision?.isOpen === true && key in revision.values;
 }
 
 const getUnitValues = memoizeByArguments((unit: Unit) => {

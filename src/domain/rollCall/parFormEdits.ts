@@ -1,24 +1,28 @@
 import { parseRowReference } from '../fields/tableRows';
+import { UNKNOWN_TEXT } from '../formulas/quantity';
 import { createId } from '../id';
 import { CLOCK_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, isChangedBy, writeRecord, type Edit } from '../records/edit';
-import { getPeriodRecords } from '../records/incidentData';
-import type { IncidentRecord, RecordValue } from '../records/record';
-import { getReleaseValues } from '../roster/unitEdits';
-import { getOpenShortfalls } from './missingMembers';
+import { getPeriodRecords, omitLaterPeriods } from '../records/incidentData';
+import { readText, type IncidentRecord, type RecordValue } from '../records/record';
+import { clearAssignedLocation, getReleaseValues } from '../roster/unitEdits';
+import { getUnit, getUnits } from '../roster/units';
+import { getOpenShortfalls, isShortfall } from './missingMembers';
 import { getIntervalKey } from './parClock';
 import { PAR_SETUP_IDS, parseCountFieldId, ROUNDS_TABLE_ID, UNITS_TABLE_ID } from './parFields';
-import { findClockRecord } from './parForm';
+import { findClockRecord, getLocationText } from './parForm';
 import {
   addMember,
   cancelRound,
   closeRound,
+  confirmAnswers,
   getListedUnitRecords,
   recordAnswer,
   recordShortfalls,
+  removeMember,
   startRound,
 } from './roundEdits';
-import { getMemberKey, getPeriodRounds, getRound } from './rounds';
+import { getMemberKey, getPeriodRounds, getRound, type Round, type RoundMember } from './rounds';
 
 const CLOCK_KEYS = new Map<string, string>(
   Object.entries(PAR_SETUP_IDS).map(([key, fieldId]) => [fieldId, key]),
@@ -38,10 +42,7 @@ function writeClockField(
 ): void {
   const records = getPeriodRecords(edit.data, periodId, CLOCK_COLLECTION);
   const shownRecord =
-    key === 'intervalMinutes'
-      ? getIntervalKey(periodId)
-      : (records.find(record => getChangedKeys(edit, record).includes(key)) ??
-        findClockRecord(records, key));
+    key === 'intervalMinutes' ? getIntervalKey(periodId) : findClockRecord(records, key);
   const recordKey = shownRecord ?? { periodId, collection: CLOCK_COLLECTION, id: createId() };
   writeRecord(edit, recordKey, { [key]: value });
 }
@@ -70,9 +71,16 @@ function writeUnitField(
 ): void {
   const [, unitNumber, columnId = ''] = fieldId.split('.');
   const id = resolveUnitId(edit, periodId, Number(unitNumber));
+  const key = { periodId, collection: UNITS_COLLECTION, id };
+  if (columnId === 'assignment' && value === null) {
+    // The box can show a location that the record lacks. Erasing it must still revise the record.
+    const unit = getUnit(omitLaterPeriods(edit.data, periodId), id);
+    writeRecord(edit, key, { assignment: getLocationText(unit) });
+    clearAssignedLocation(edit, periodId, id);
+  }
   const patch =
     columnId === 'released' ? getReleaseValues(edit, value === true) : { [columnId]: value };
-  writeRecord(edit, { periodId, collection: UNITS_COLLECTION, id }, patch);
+  writeRecord(edit, key, patch);
 }
 
 /** Typing anywhere in a blank round's column starts the round. */
@@ -120,13 +128,58 @@ export function writeParField(
   }
 }
 
+function readExpectedText({ record }: Round, { unitId }: RoundMember): string {
+  return readText(record, getMemberKey(unitId, 'expectedCount'));
+}
+
+/** Whether `member` is in `round` only because of a count or a unit row that is now erased. */
+function isErasedMember(edit: Edit, round: Round, member: RoundMember): boolean {
+  const { unitId, counted, answer, wasShort } = member;
+  const isShort = round.answers.some(item => item.values.unitId === unitId && isShortfall(item));
+  if (counted || isShort || wasShort) {
+    return false;
+  }
+  const expectedText = readExpectedText(round, member);
+  if (!getUnits(edit.data).some(({ id }) => id === unitId)) {
+    return expectedText === '' || expectedText === UNKNOWN_TEXT;
+  }
+  const isAddedByEdit =
+    round.record.revisions.length > 1 &&
+    round.record.revisions.find(({ values }) => getMemberKey(unitId, 'name') in values)?.id ===
+      edit.id;
+  return isAddedByEdit && (answer !== undefined || expectedText === '');
+}
+
+/** Such a member has nothing on the form, and would otherwise count as not answered. */
+export function removeErasedMembers(edit: Edit, round: Round): void {
+  round.members
+    .filter(member => isErasedMember(edit, round, member))
+    .forEach(({ unitId }) => removeMember(edit, round, unitId));
+}
+
+/** Whether `edit` erased the last typed box. An Expected that equals the crew was filled in. */
+function isErasedRound(edit: Edit, round: Round): boolean {
+  const { record, answers, members, excusedMembers } = round;
+  if (round.calledAt || round.trigger || round.completedAt || round.counted) {
+    return false;
+  }
+  const hasTypedExpected = [...members, ...excusedMembers].some(member => {
+    const crewText = String(getUnit(edit.data, member.unitId).crewCount ?? UNKNOWN_TEXT);
+    return !['', crewText].includes(readExpectedText(round, member));
+  });
+  const hasErasedBox =
+    getChangedKeys(edit, record).some(key => !(key in record.values)) ||
+    answers.some(answer => isChangedBy(edit, answer));
+  return hasErasedBox && !hasTypedExpected;
+}
+
 /** Completes typing in a round's column. Erasing all of it cancels a round without a shortfall. */
 export function completeRoundColumn(edit: Edit, roundId: string): void {
+  removeErasedMembers(edit, getRound(edit.data, roundId));
+  confirmAnswers(edit, roundId);
   const round = getRound(edit.data, roundId);
-  const isBlank =
-    !round.calledAt && !round.trigger && !round.completedAt && !round.expected && !round.counted;
   const hasShortfall = getOpenShortfalls(edit.data).some(shortfall => shortfall.round === round);
-  if (isBlank && round.excusedMembers.length === 0 && !hasShortfall) {
+  if (isErasedRound(edit, round) && !hasShortfall) {
     cancelRound(edit, roundId);
   } else if (round.completedAt) {
     closeRound(edit, roundId);

@@ -9,7 +9,7 @@ import {
 } from '../records/collections';
 import { isChangedBy, writeRecord, writeVersion, type Edit } from '../records/edit';
 import {
-  findRecord,
+  getPeriod,
   getPeriodRecords,
   type IncidentData,
   type RecordList,
@@ -47,9 +47,8 @@ export function getListedUnitRecords(data: IncidentData, periodId: string): Reco
 export function listUnits(edit: Edit, periodId: string, units: readonly Unit[]): string[] {
   const listedRecords = getListedUnitRecords(edit.data, periodId);
   const lastPosition = Math.max(0, ...listedRecords.map(record => record.position ?? 0));
-  const unlistedUnits = units.filter(
-    ({ record }) => !findRecord(edit.data, { ...record, periodId })?.position,
-  );
+  const listedIds = new Set(listedRecords.map(record => record.id));
+  const unlistedUnits = units.filter(({ id }) => !listedIds.has(id));
   unlistedUnits.forEach(({ record }, index) =>
     writeVersion(edit, record, periodId, {}, lastPosition + index + 1),
   );
@@ -121,9 +120,24 @@ export function addMember(edit: Edit, roundId: string, unitId: string): void {
   const round = getRound(edit.data, roundId);
   if (!isCalled(round, unitId)) {
     const unit = getUnit(edit.data, unitId);
-    listUnits(edit, round.record.periodId, [unit]);
+    // Called first, a unit with a blank row counts as listed and keeps its position.
     writeRecord(edit, round.record, getMemberValues(edit.data, unit));
+    listUnits(edit, round.record.periodId, [unit]);
   }
+}
+
+/** Frees the position of each blank row that no round calls any more. */
+function unlistBlankRows(edit: Edit, periodId: string): void {
+  const listedRecords = getListedUnitRecords(edit.data, periodId);
+  getPeriodRecords(edit.data, periodId, UNITS_COLLECTION)
+    .filter(record => !listedRecords.includes(record))
+    .forEach(record => writeRecord(edit, record, {}, null));
+}
+
+export function removeMember(edit: Edit, round: Round, unitId: string): void {
+  const keys = Object.keys(round.record.values).filter(key => key.startsWith(`${unitId}.`));
+  writeRecord(edit, round.record, Object.fromEntries(keys.map(key => [key, null])));
+  unlistBlankRows(edit, round.record.periodId);
 }
 
 /** An arriving unit joins the open round. A released one stays, so that its answer is still due. */
@@ -133,13 +147,22 @@ export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = f
   if (!round || !unit.record.values.unit) {
     return;
   }
-  if (isCalled(round, unitId)) {
+  const [unitPeriod, roundPeriod] = [unit, round].map(({ record }) =>
+    getPeriod(edit.data, record.periodId),
+  );
+  if (round.status === 'accounted' && unitPeriod!.index > roundPeriod!.index) {
+    // A round that was typed without its completion time must not change in a later period.
+    closeRound(edit, round.id);
+  } else if (isCalled(round, unitId)) {
     writeRecord(edit, round.record, {
       [getMemberKey(unitId, 'name')]: unit.name,
       [getMemberKey(unitId, 'expectedCount')]: hasCrewChanged
         ? getExpectedCount(edit.data, unit)
         : undefined,
     });
+    if (hasCrewChanged) {
+      confirmAnswers(edit, round.id);
+    }
     recordShortfalls(edit, round.id);
   } else if (!unit.isReleased) {
     addMember(edit, round.id, unitId);
@@ -150,6 +173,17 @@ export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = f
 function getAnswerKey(edit: Edit, round: Round, { answer }: RoundMember): RecordKey {
   const id = answer && isChangedBy(edit, answer) ? answer.id : createId();
   return { periodId: round.record.periodId, collection: getAnswersCollection(round.id), id };
+}
+
+/** A replaced answer was a mistake, so the shortfalls of earlier rounds that it cleared reopen. */
+function reopenShortfalls(edit: Edit, { answers }: Round, unitId: string): void {
+  const unitAnswers = answers.filter(answer => answer.values.unitId === unitId);
+  const answerIds = new Set(unitAnswers.map(answer => answer.id));
+  for (const answer of unitAnswers) {
+    writeRecord(edit, answer, {
+      clears: readIds(answer, 'clears').filter(id => answerIds.has(id)),
+    });
+  }
 }
 
 /** `count` is a number, text that is not one, or null for "not answered". */
@@ -164,6 +198,9 @@ export function recordAnswer(
   const member = [...round.members, ...round.excusedMembers].find(item => item.unitId === unitId)!;
   const { expectedCount } = member;
   const key = getAnswerKey(edit, round, member);
+  if (round.id === getRounds(edit.data).at(-1)?.id) {
+    reopenShortfalls(edit, round, unitId);
+  }
   const blankValues = { isUnanswered: null, clears: null, recounts: null };
   writeRecord(edit, key, { unitId, countedCount: count, expectedCount, ...blankValues });
 
@@ -179,6 +216,15 @@ export function recordAnswer(
       clears: shortfalls.filter(isCleared).map(({ id }) => id),
       recounts: shortfalls.filter(shortfall => !isCleared(shortfall)).map(({ id }) => id),
     });
+  }
+}
+
+/** Records again each count that was given before its crew was known, which it can now confirm. */
+export function confirmAnswers(edit: Edit, roundId: string): void {
+  for (const { unitId, status, answer, countedCount } of getRound(edit.data, roundId).members) {
+    if (status === 'accounted' && readCount(answer, 'expectedCount') === null) {
+      recordAnswer(edit, roundId, unitId, countedCount);
+    }
   }
 }
 
@@ -231,9 +277,13 @@ export function cancelRound(edit: Edit, roundId: string): void {
   const { periodId } = record;
   writeRecord(edit, record, { canceledAt: edit.now });
   const remainingRounds = getPeriodRounds(edit.data, periodId);
-  readIds(record, 'listedUnitIds')
-    .filter(id => !remainingRounds.some(round => isCalled(round, id)))
-    .forEach(id => writeRecord(edit, { periodId, collection: UNITS_COLLECTION, id }, {}, null));
+  // A row that was edited since the round listed it stays on the form.
+  getListedUnitRecords(edit.data, periodId)
+    .filter(row => readIds(record, 'listedUnitIds').includes(row.id))
+    .filter(row => row.revisions.at(-1)?.id === record.revisions[0]?.id)
+    .filter(row => !remainingRounds.some(round => isCalled(round, row.id)))
+    .forEach(row => writeRecord(edit, row, {}, null));
+  unlistBlankRows(edit, periodId);
 }
 
 /** Clears the shortfalls that the unit has now, and no others. */

@@ -76,6 +76,15 @@ export function getAssignments(data: IncidentData): readonly Assignment[] {
   return readAssignments(...ASSIGNMENT_COLLECTIONS.map(name => getLiveRecords(data, name)));
 }
 
+/** Returns the latest open one of a unit's `assignments`, or else the latest that ended. */
+export function findLatestAssignment(assignments: readonly Assignment[]): Assignment | undefined {
+  return assignments.filter(({ isOpen }) => isOpen).at(-1) ?? assignments.at(-1);
+}
+
+export function readAssignedName(row: IncidentRecord): string {
+  return readText(row, getAssignmentColumns(row.collection).name).trim();
+}
+
 /** "Division 2, Primary search". */
 export function formatLocation({ division, task }: Pick<Assignment, 'division' | 'task'>): string {
   return [division, task].filter(Boolean).join(', ');

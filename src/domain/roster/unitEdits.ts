@@ -2,14 +2,17 @@ import { createId } from '../id';
 import { UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, writeRecord, writeVersion, type Edit } from '../records/edit';
 import { findRecord, type IncidentData } from '../records/incidentData';
-import { readText, type IncidentRecord } from '../records/record';
-import { updateOpenRound } from '../rollCall/roundEdits';
+import { hasValues, readCount, readText, type IncidentRecord } from '../records/record';
+import { getListedUnitRecords, updateOpenRound } from '../rollCall/roundEdits';
 import { getRounds } from '../rollCall/rounds';
 import {
+  findLatestAssignment,
   getAssignmentColumns,
   getAssignments,
   parseLocation,
   readAssignedCrewCount,
+  readAssignedName,
+  type Assignment,
 } from './assignments';
 import { getUnitKey } from './unitNames';
 import { findUnitByName, getUnit, getUnits, type Unit, type UnitValues } from './units';
@@ -22,27 +25,52 @@ export function addUnit(edit: Edit, periodId: string, values: UnitValues): strin
   return id;
 }
 
+/** Unlike `Unit.assignment`, this is found even if a later location was typed for the unit. */
+function findUnitAssignment(data: IncidentData, unitId: string): Assignment | undefined {
+  return findLatestAssignment(getAssignments(data).filter(item => item.unitId === unitId));
+}
+
+/** Returns the row of the unit's open assignment, if that is in `periodId`. */
+function findOpenRow(edit: Edit, periodId: string, unitId: string): IncidentRecord | undefined {
+  const assignment = findUnitAssignment(edit.data, unitId);
+  const isOpenInPeriod = assignment?.isOpen && assignment.record.periodId === periodId;
+  return isOpenInPeriod ? assignment.record : undefined;
+}
+
+function writeLocation(edit: Edit, row: IncidentRecord, text: string): void {
+  const { division, task } = parseLocation(text);
+  writeRecord(edit, row, { [getAssignmentColumns(row.collection).division]: division, task });
+}
+
 /** A location typed for an assigned unit edits that assignment, so the forms cannot disagree. */
 function moveLocationToAssignment(edit: Edit, record: IncidentRecord): void {
-  const assignment = getAssignments(edit.data)
-    .filter(({ unitId, isOpen }) => unitId === record.id && isOpen)
-    .at(-1);
-  if (record.values.assignment && assignment?.record.periodId === record.periodId) {
-    const { division, task } = parseLocation(readText(record, 'assignment'));
-    const columns = getAssignmentColumns(assignment.record.collection);
-    writeRecord(edit, assignment.record, { [columns.division]: division, task });
+  const row = findOpenRow(edit, record.periodId, record.id);
+  if (row && record.values.assignment) {
+    writeLocation(edit, row, readText(record, 'assignment'));
     writeRecord(edit, record, { assignment: null });
   }
 }
 
-/** The open row shows the current crew, unless its crew is split across several columns. */
+/** The PAR form's Assignment box shows the open row, so it is empty only when that one is. */
+export function clearAssignedLocation(edit: Edit, periodId: string, unitId: string): void {
+  const row = findOpenRow(edit, periodId, unitId);
+  if (row) {
+    writeLocation(edit, row, '');
+  }
+}
+
+/** Leaves a crew that is split across several columns as it is. */
+function writeCrew(edit: Edit, row: IncidentRecord, crewCount: number | null): void {
+  const [crewKey, ...otherKeys] = getAssignmentColumns(row.collection).crew;
+  if (crewCount && otherKeys.every(key => !(key in row.values))) {
+    writeRecord(edit, row, { [crewKey]: crewCount });
+  }
+}
+
 function copyCrewToAssignment(edit: Edit, record: IncidentRecord): void {
-  const { assignment, crewCount } = getUnit(edit.data, record.id);
-  if (assignment?.isOpen && assignment.record.periodId === record.periodId && crewCount !== null) {
-    const [crewKey, ...otherKeys] = getAssignmentColumns(assignment.record.collection).crew;
-    if (otherKeys.every(key => !(key in assignment.record.values))) {
-      writeRecord(edit, assignment.record, { [crewKey]: crewCount });
-    }
+  const row = findOpenRow(edit, record.periodId, record.id);
+  if (row) {
+    writeCrew(edit, row, readCount(record, 'crewCount'));
   }
 }
 
@@ -88,18 +116,46 @@ export function removeUnit(edit: Edit, periodId: string, unitId: string): void {
   clearRecord(edit, getUnit(edit.data, unitId).record);
 }
 
+function isListed(edit: Edit, periodId: string, unitId: string): boolean {
+  return getListedUnitRecords(edit.data, periodId).some(({ id }) => id === unitId);
+}
+
 /** Finds a unit of the same name that the roster has and the row's period does not list. */
 function findUnlistedMatch(edit: Edit, row: IncidentRecord): Unit | undefined {
-  const unlistedUnits = getUnits(edit.data).filter(
-    ({ id }) => !findRecord(edit.data, { ...row, id })?.position,
-  );
+  const unlistedUnits = getUnits(edit.data).filter(({ id }) => !isListed(edit, row.periodId, id));
   return findUnitByName(unlistedUnits, readText(row, 'unit'));
+}
+
+function findEarlierVersion({ data }: Edit, row: IncidentRecord): IncidentRecord | undefined {
+  const periodCount = data.periods.findIndex(({ id }) => id === row.periodId);
+  return data.periods
+    .slice(0, periodCount)
+    .flatMap(({ id }) => findRecord(data, { ...row, periodId: id }) ?? [])
+    .at(-1);
+}
+
+/** An erased row that no round has called leaves the form. A unit known from elsewhere remains. */
+function unlistErasedRow(edit: Edit, row: IncidentRecord): void {
+  const assignedRow = findUnitAssignment(edit.data, row.id)?.record;
+  const assignedValues = assignedRow && {
+    unit: readAssignedName(assignedRow),
+    crewCount: readAssignedCrewCount(assignedRow),
+  };
+  writeRecord(edit, row, findEarlierVersion(edit, row)?.values ?? assignedValues ?? {}, null);
 }
 
 /** Completes typing in the PAR form's Units table. A new row that names a known unit lists it. */
 export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
+  if (!hasValues(row) && !isListed(edit, row.periodId, row.id)) {
+    unlistErasedRow(edit, row);
+    return;
+  }
+  // The row's own unit is replaced by the known one, so it must exist nowhere else.
   const isNewlyNamed =
-    getChangedKeys(edit, row).includes('unit') && canRemoveUnit(edit.data, row.id);
+    getChangedKeys(edit, row).includes('unit') &&
+    !row.values.arrivedAt &&
+    !findEarlierVersion(edit, row) &&
+    canRemoveUnit(edit.data, row.id);
   const knownUnit = isNewlyNamed ? findUnlistedMatch(edit, row) : undefined;
   if (!knownUnit) {
     propagateUnitChange(edit, row);
@@ -113,7 +169,7 @@ export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
 
 /** Returns the id of the unit that the row names, which is added to the roster if it is new. */
 function resolveUnitId(edit: Edit, row: IncidentRecord, linkedUnit?: Unit): string | null {
-  const name = readText(row, getAssignmentColumns(row.collection).name).trim();
+  const name = readAssignedName(row);
   if (name === '') {
     return null;
   }
@@ -140,8 +196,10 @@ function relinkAssignment(edit: Edit, row: IncidentRecord): void {
   if (unitId && unitId !== previousUnit?.id) {
     const { crew } = getAssignmentColumns(row.collection);
     const unit = getUnit(edit.data, unitId);
-    if (crew.every(key => !(key in row.values))) {
-      writeRecord(edit, row, { [crew[0]]: unit.crewCount });
+    // The row's crew belongs to the previous unit, unless that was only a typing error.
+    const hasOtherCrew = getUnits(edit.data).some(({ id }) => id === previousUnit?.id);
+    if (hasOtherCrew || crew.every(key => !(key in row.values))) {
+      writeCrew(edit, row, unit.crewCount);
     }
     if (unit.isReleased && !row.values.out) {
       updateUnit(edit, row.periodId, unitId, getReleaseValues(edit, false));
@@ -159,17 +217,19 @@ export function completeAssignmentRow(edit: Edit, typedRow: IncidentRecord): voi
 
   const row = findRecord(edit.data, typedRow)!;
   const unit = getUnits(edit.data).find(({ id }) => id === row.values.unitId);
-  const isCurrentRow = unit?.assignment?.record.id === row.id;
-  if (!unit || !isCurrentRow) {
+  if (!unit || findUnitAssignment(edit.data, unit.id)?.record.id !== row.id) {
     return;
   }
   const crewCount = readAssignedCrewCount(row);
   const hasCrewChanged = crew.some(key => changedKeys.includes(key));
   const hasCrewText = crew.some(key => key in row.values);
-  if (hasCrewText && crewCount !== unit.crewCount && (hasCrewChanged || !unit.crewCount)) {
+  // A crew typed before the name can be left over from another unit, so it never lowers a crew.
+  const isCrewRaised = changedKeys.includes(name) && (crewCount ?? 0) > (unit.crewCount ?? 0);
+  const isRowCrewNewer = hasCrewChanged || isCrewRaised || !unit.crewCount;
+  if (hasCrewText && crewCount !== unit.crewCount && isRowCrewNewer) {
     updateUnit(edit, row.periodId, unit.id, { crewCount });
   }
-  if (leader && row.values[leader] && (changedKeys.includes(leader) || !unit.leader)) {
+  if (leader && (changedKeys.includes(leader) || (row.values[leader] && !unit.leader))) {
     updateUnit(edit, row.periodId, unit.id, { leader: readText(row, leader) });
   }
 }

@@ -11,9 +11,11 @@ import {
   type IncidentRecord,
 } from '../records/record';
 import {
+  findLatestAssignment,
   getAssignmentColumns,
   getAssignments,
   parseLocation,
+  readAssignedName,
   type Assignment,
 } from './assignments';
 import { areUnitNamesSimilar, getUnitKey } from './unitNames';
@@ -50,7 +52,7 @@ function findCurrentAssignment(
   record: IncidentRecord,
   assignments: Assignment[],
 ): Assignment | undefined {
-  const assignment = assignments.filter(({ isOpen }) => isOpen).at(-1) ?? assignments.at(-1);
+  const assignment = findLatestAssignment(assignments);
   if (!assignment || !record.values.assignment) {
     return assignment;
   }
@@ -64,10 +66,12 @@ function readUnit(record: IncidentRecord, assignments: Assignment[] = []): Unit 
   const { division, task } = assignment?.isOpen
     ? assignment
     : parseLocation(assignment ? '' : readText(record, 'assignment'));
+  const name =
+    readText(record, 'unit').trim() || (assignment && readAssignedName(assignment.record));
   return {
     id: record.id,
     record,
-    name: readText(record, 'unit').trim() || `Unit ${record.position ?? 'without a name'}`,
+    name: name || `Unit ${record.position ?? 'without a name'}`,
     leader: readText(record, 'leader').trim(),
     crewCount: readCount(record, 'crewCount') || null,
     isReleased: record.values.released === true,
@@ -90,8 +94,9 @@ function getUnitsById(data: IncidentData): ReadonlyMap<string, Unit> {
   return readUnits(getLiveRecords(data, UNITS_COLLECTION), getAssignments(data));
 }
 
+/** Erasing a unit's row on the PAR form does not take it out of its open assignment. */
 const listUnits = memoizeByArguments((unitsById: ReadonlyMap<string, Unit>): readonly Unit[] =>
-  [...unitsById.values()].filter(unit => hasValues(unit.record)),
+  [...unitsById.values()].filter(unit => hasValues(unit.record) || unit.assignment?.isOpen),
 );
 
 /** Returns the incident's roster in order of arrival, released units included. */
