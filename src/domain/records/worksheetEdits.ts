@@ -6,7 +6,7 @@ import { isParRecordField, writeParField } from '../rollCall/parFormEdits';
 import type { Field, WorksheetTemplate } from '../template';
 import type { FieldValue, FieldValues } from '../worksheet';
 import { FIELD_VALUE_KEY, FIELDS, getCollection, STRATEGIES } from './collections';
-import { writeRecord, type Edit } from './edit';
+import { getChangedKeys, writeRecord, type Edit } from './edit';
 import { findRecord } from './incidentData';
 import { readIds, type RecordKey } from './record';
 import { findRow } from './rows';
@@ -58,6 +58,18 @@ function getBinding(
   };
 }
 
+/** Checking a box unchecks the others, unless the same edit checked them, as a migration can. */
+function getOptionIds(edit: Edit, binding: Binding, isChecked: boolean): string[] {
+  const { recordKey, valueKey, optionId } = binding;
+  const record = findRecord(edit.data, recordKey);
+  const otherIds = readIds(record, valueKey).filter(id => id !== optionId);
+  if (!isChecked) {
+    return otherIds;
+  }
+  const isSameEdit = record && getChangedKeys(edit, record).includes(valueKey);
+  return [...(isSameEdit ? otherIds : []), optionId!];
+}
+
 /** Writes what was entered in one box to the record that the box shows. */
 export function writeField(
   edit: Edit,
@@ -76,12 +88,11 @@ export function writeField(
     return;
   }
 
-  const { recordKey, position, valueKey, optionId } = getBinding(edit, periodId, template, field);
-  if (optionId === undefined) {
-    writeRecord(edit, recordKey, { [valueKey]: toRecordValue(field, value) }, position);
-  } else if (value || readIds(findRecord(edit.data, recordKey), valueKey).includes(optionId)) {
-    writeRecord(edit, recordKey, { [valueKey]: value ? [optionId] : null }, position);
-  }
+  const binding = getBinding(edit, periodId, template, field);
+  const { recordKey, position, valueKey, optionId } = binding;
+  const recordValue =
+    optionId === undefined ? toRecordValue(field, value) : getOptionIds(edit, binding, !!value);
+  writeRecord(edit, recordKey, { [valueKey]: recordValue }, position);
 }
 
 /** An empty value clears its box. `completeEdit` must follow before the edit ends. */

@@ -61,15 +61,17 @@ function assignMaydayTimes(cells: Cell[]): Cell[] {
 }
 
 /**
- * Returns the cells of each table row, in row order, then each other cell in the order of its edit.
- * So a unit's lowest row is its current assignment, and "Mayday cleared" follows every Mayday.
+ * Returns the cells of each table row, in row order, then each other cell or choice group in the
+ * order of its edit. So a unit's lowest row is its current assignment, and "Mayday cleared" follows
+ * every Mayday.
  */
 function groupIntoEdits(cells: Cell[]): Cell[][] {
   const getRowNumber = ([cell]: Cell[]): number =>
     parseRowReference(cell!.fieldId)?.rowNumber ?? Number.MAX_SAFE_INTEGER;
-  const groups = groupItems(cells, ({ templateCode, fieldId }) => {
-    const row = parseRowReference(fieldId);
-    return getCollection(templateCode, row ? `${row.tableId}.${row.rowNumber}` : fieldId);
+  const groups = groupItems(cells, cell => {
+    const row = parseRowReference(cell.fieldId);
+    const { id } = getField(cell).choiceGroup ?? getField(cell);
+    return getCollection(cell.templateCode, row ? `${row.tableId}.${row.rowNumber}` : id);
   });
   return [...groups.values()].sort(
     (first, second) =>

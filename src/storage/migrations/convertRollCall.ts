@@ -3,10 +3,15 @@ import { getText } from '../../domain/fields/fieldValue';
 import { parseRowReference } from '../../domain/fields/tableRows';
 import { groupItems } from '../../domain/groupItems';
 import { createId } from '../../domain/id';
-import { ROUNDS_COLLECTION, UNITS_COLLECTION } from '../../domain/records/collections';
-import { writeRecord, type Edit } from '../../domain/records/edit';
+import {
+  getAnswersCollection,
+  ROUNDS_COLLECTION,
+  UNITS_COLLECTION,
+} from '../../domain/records/collections';
+import { writeRecord, writeRecords, type Edit } from '../../domain/records/edit';
 import { getPeriodRecords, omitLaterPeriods } from '../../domain/records/incidentData';
 import type { RecordValue } from '../../domain/records/record';
+import { getOpenShortfalls } from '../../domain/rollCall/missingMembers';
 import { addClockEvent, getIntervalKey } from '../../domain/rollCall/parClock';
 import {
   COUNT_COLUMN_IDS,
@@ -31,6 +36,8 @@ interface Version1Round {
   roundNumber: number;
   isOpen: boolean;
 }
+
+type Answer = { unitId: string; expectedCount: number | null; countedCount: number | string };
 
 /** A round, or a start or stop of the clock. Version 1 ordered these by time alone. */
 interface ParEvent {
@@ -59,6 +66,22 @@ function isUnitInRound(
   const hasEarlierCount = (): boolean =>
     Array.from({ length: roundNumber - 1 }, (_, index) => index + 1).some(hasCount);
   return hasCount(roundNumber) || (isOnScene && (isOpen || hasEarlierCount()));
+}
+
+/** An answer with no shortfall to clear skips `recordAnswer`, which reads every earlier round. */
+function writeAnswers(
+  edit: Edit,
+  { periodId, roundId }: { periodId: string; roundId: string },
+  answers: Answer[],
+): void {
+  const shortUnitIds = new Set(getOpenShortfalls(edit.data).map(({ unitId }) => unitId));
+  const writes = answers
+    .filter(({ unitId }) => !shortUnitIds.has(unitId))
+    .map(values => ({ id: createId(), values }));
+  writeRecords(edit, { periodId, collection: getAnswersCollection(roundId) }, writes);
+  answers
+    .filter(({ unitId }) => shortUnitIds.has(unitId))
+    .forEach(({ unitId, countedCount }) => recordAnswer(edit, roundId, unitId, countedCount));
 }
 
 function convertRound(edit: Edit, round: Version1Round): void {
@@ -90,15 +113,21 @@ function convertRound(edit: Edit, round: Version1Round): void {
     roundNumber,
   );
 
-  for (const { id, record } of units) {
-    const countedText = getText(
-      values,
-      getCountFieldId(roundNumber, record.position!, 'countedCount'),
+  const answers = units.map(({ id, record }) => {
+    const [expectedCount, countedCount] = COUNT_COLUMN_IDS.map(columnId =>
+      getText(values, getCountFieldId(roundNumber, record.position!, columnId)),
     );
-    if (countedText) {
-      recordAnswer(edit, roundId, id, toCountValue(countedText));
-    }
-  }
+    return {
+      unitId: id,
+      expectedCount: parseCount(expectedCount!),
+      countedCount: toCountValue(countedCount!),
+    };
+  });
+  writeAnswers(
+    edit,
+    { periodId, roundId },
+    answers.filter(answer => answer.countedCount !== ''),
+  );
   if (!round.isOpen) {
     closeRound(edit, roundId);
   }

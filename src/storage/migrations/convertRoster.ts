@@ -8,8 +8,8 @@ import { readText, type IncidentRecord } from '../../domain/records/record';
 import { getUnitFieldId, getUnitNumbers } from '../../domain/rollCall/parFields';
 import {
   ASSIGNMENT_COLLECTIONS,
-  getAssignmentColumns,
   readAssignedCrewCount,
+  readAssignedName,
 } from '../../domain/roster/assignments';
 import { addUnit } from '../../domain/roster/unitEdits';
 import { findUnitByName, getUnits } from '../../domain/roster/units';
@@ -39,7 +39,7 @@ function convertUnitRow(
 
 /** Changes no box: the row and the PAR form each keep their own text. */
 function linkAssignment(edit: Edit, row: IncidentRecord): void {
-  const name = readText(row, getAssignmentColumns(row.collection).name).trim();
+  const name = readAssignedName(row);
   if (name === '') {
     return;
   }
