@@ -3,6 +3,7 @@ import { getButton, getInput, openApp, openChecklist, waitUntilSaved } from './s
 import {
   addLogEntry,
   addNote,
+  addNumberedLogEntries,
   getTaskCheckbox,
   IC_TASKS,
   LOG_INPUT,
@@ -95,9 +96,7 @@ test('the input and the latest entry stay above the keyboard', async ({ page }) 
   await startCommanderChecklist(page);
   await simulateKeyboard(page, 336);
   const logRows = await openLogRows(page);
-  for (let eventNumber = 1; eventNumber <= 8; eventNumber++) {
-    await addLogEntry(page, `Event ${eventNumber}`);
-  }
+  await addNumberedLogEntries(page, 8);
 
   await getInput(page, LOG_INPUT).fill('Second alarm');
 

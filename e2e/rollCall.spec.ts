@@ -115,7 +115,7 @@ test('a round finished with units short and unanswered names them', async ({ pag
   await getButton(page, 'Finish').click();
   await getButton(page, 'Finish PAR').click();
 
-  await expect(getButton(page, /^1 missing, 1 unit not answered/)).toContainText(
+  await expect(getButton(page, /^1 missing, 1 unit not answered Engine/)).toContainText(
     'Engine 4: 1 missing Ladder 7: not answered',
   );
 });

@@ -11,7 +11,7 @@ import {
   openWorksheet,
   startNextPeriod,
 } from './support/app';
-import { addLogEntry, getTaskCheckbox, IC_TASKS, openLogRows } from './support/checklist';
+import { addNumberedLogEntries, getTaskCheckbox, IC_TASKS, openLogRows } from './support/checklist';
 import { getSectionChip } from './support/fieldList';
 
 const lastTask = IC_TASKS.at(-1)!;
@@ -132,9 +132,7 @@ test('a log result scrolls to the entry and highlights it', async ({ page }) => 
   await createIncident(page);
   await openChecklist(page, 'Incident Commander');
   const logRows = await openLogRows(page);
-  for (let eventNumber = 1; eventNumber <= 24; eventNumber++) {
-    await addLogEntry(page, `Event ${eventNumber}`);
-  }
+  await addNumberedLogEntries(page, 24);
   await goBack(page);
   await searchText(page, 'event 12');
 

@@ -45,6 +45,14 @@ export async function addLogEntry(page: Page, text: string) {
   await getButton(page, 'Add to log').click();
 }
 
+/** Logs "Event 1" and up. Each finishes by blur, because repeated taps wait for the double-tap guard. */
+export async function addNumberedLogEntries(page: Page, entryCount: number) {
+  for (let entryNumber = 1; entryNumber <= entryCount; entryNumber++) {
+    await getInput(page, LOG_INPUT).fill(`Event ${entryNumber}`);
+    await getInput(page, LOG_INPUT).blur();
+  }
+}
+
 export async function openLogRows(page: Page) {
   await selectTab(page, 'Log');
   return page.getByRole('listitem');
