@@ -2,8 +2,8 @@ module.exports = {
   presets: [
     [
       'module:@react-native/babel-preset',
-      // Inline requires do not defer default imports; this evaluates a form's JSON on first use.
-      { lazyImportExportTransform: specifier => specifier.endsWith('.json') },
+      // Inline requires do not defer default imports; this evaluates a form or screen on first use.
+      { lazyImportExportTransform: specifier => /\.json$|\/screens\//.test(specifier) },
     ],
   ],
   plugins: ['react-native-worklets/plugin'],

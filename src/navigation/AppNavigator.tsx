@@ -34,6 +34,7 @@ function renderFormScreenLayout({ children }: { children: ReactElement }): React
   return <ScreenAppearanceProvider>{children}</ScreenAppearanceProvider>;
 }
 
+/** `getComponent` reads its import on the first visit, which evaluates it (babel.config.js). */
 export default function AppNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
   const { retainedState, retainState } = useRetainedState();
@@ -54,25 +55,25 @@ export default function AppNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Incidents" component={IncidentsScreen} />
-        <Stack.Screen name="IncidentEditor" component={IncidentEditorScreen} />
-        <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
-        <Stack.Screen name="Board" component={BoardScreen} />
-        <Stack.Screen name="Mayday" component={MaydayScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Department" component={DepartmentScreen} />
-        <Stack.Screen name="OpenFile" component={OpenFileScreen} />
-        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="IncidentEditor" getComponent={() => IncidentEditorScreen} />
+        <Stack.Screen name="IncidentDetail" getComponent={() => IncidentDetailScreen} />
+        <Stack.Screen name="Board" getComponent={() => BoardScreen} />
+        <Stack.Screen name="Mayday" getComponent={() => MaydayScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+        <Stack.Screen name="Department" getComponent={() => DepartmentScreen} />
+        <Stack.Screen name="OpenFile" getComponent={() => OpenFileScreen} />
+        <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
         {/* On iOS 26 the back swipe starts anywhere on the screen and would take pans and strokes. */}
         <Stack.Group
           screenOptions={{ gestureEnabled: false }}
           screenLayout={renderFormScreenLayout}
         >
-          <Stack.Screen name="Worksheet" component={WorksheetScreen} />
-          <Stack.Screen name="Sketch" component={SketchScreen} />
-          <Stack.Screen name="Checklist" component={ChecklistScreen} />
-          <Stack.Screen name="BlankPreview" component={BlankPreviewScreen} />
+          <Stack.Screen name="Worksheet" getComponent={() => WorksheetScreen} />
+          <Stack.Screen name="Sketch" getComponent={() => SketchScreen} />
+          <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+          <Stack.Screen name="BlankPreview" getComponent={() => BlankPreviewScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
