@@ -1,11 +1,28 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../../redux/hooks';
+import type { RootState } from '../../redux/store';
 
 const HiddenContext = createContext(false);
 
 /** Whether the nearest KeepMountedView is hidden. */
 export function useIsHidden(): boolean {
   return useContext(HiddenContext);
+}
+
+/**
+ * Like `useAppSelector` with `shallowEqual`. While hidden, it does not run `selector` and returns
+ * the last result, which is undefined for a component that mounted hidden.
+ */
+export function useVisibleSelector<Result>(
+  selector: (state: RootState) => Result,
+): Result | undefined {
+  const isHidden = useIsHidden();
+  return useAppSelector(
+    state => (isHidden ? undefined : selector(state)),
+    (previous, next) => isHidden || shallowEqual(previous, next),
+  );
 }
 
 interface Props {

@@ -108,6 +108,9 @@ export function getFieldWarning(
   values: FieldValues,
   period: PeriodContext,
 ): string | null {
+  if (!field.spanStart && !field.formula && !field.defaultFormula) {
+    return null;
+  }
   const typedText = getText(values, field.id);
   if (field.spanStart) {
     const startText = getText(values, resolveOperand(field.spanStart, field.row));

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsHidden } from '../../../components/formPage/KeepMountedView';
+import { useVisibleSelector } from '../../../components/formPage/KeepMountedView';
 import { LAYOUT_SCALE } from '../../../components/formPage/pageLayout';
 import { PageBox } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
@@ -37,7 +37,7 @@ function TableNoteOverlay({
   templateCode,
   table,
 }: TableNoteOverlayProps): ReactElement | null {
-  const note = useAppSelector(state =>
+  const note = useVisibleSelector(state =>
     getTableNote(table, selectFieldValues(state, periodId, templateCode)),
   );
   return note ? <PageText text={note} box={table.overflowNote} /> : null;
@@ -94,11 +94,7 @@ interface Props {
 }
 
 /** Everything that has been entered on one page. Each part subscribes to its own values. */
-function CanvasOverlay({ periodId, template, page }: Props): ReactElement | null {
-  // A hidden page would otherwise re-render on each keystroke in the Field list.
-  if (useIsHidden()) {
-    return null;
-  }
+function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
   const fields = template.fields.filter(field => field.page === page);
   const valueFields = fields.filter(field => field.type !== 'prefill' && field.type !== 'drawing');
   const sketchFields = fields.filter(field => field.type === 'drawing');

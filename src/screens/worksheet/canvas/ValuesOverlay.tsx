@@ -1,13 +1,12 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
+import { useVisibleSelector } from '../../../components/formPage/KeepMountedView';
 import { PageCheckMark, PageOutline } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
 import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../domain/paper';
 import type { TemplateField, WorksheetCode } from '../../../domain/template';
 import { selectPeriodContext } from '../../../redux/formulas/selectors';
-import { useAppSelector } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 
@@ -18,20 +17,38 @@ interface Props {
 }
 
 /** The text, totals and check marks of one row or section. A blank field mounts nothing. */
-export default function ValuesOverlay({ periodId, templateCode, fields }: Props): ReactElement {
+export default function ValuesOverlay({
+  periodId,
+  templateCode,
+  fields,
+}: Props): ReactElement | null {
   const template = getWorksheetTemplate(templateCode);
-  const displayedValues = useAppSelector(state => {
+  const displayedValues = useVisibleSelector(state => {
     const values = selectFieldValues(state, periodId, templateCode);
     const period = selectPeriodContext(state, periodId);
     return fields.map(
       field => values[field.id] === true || getDisplayText(template, field, values, period),
     );
-  }, shallowEqual);
-  const warnedFields = useAppSelector(state => {
+  });
+  const warnedFields = useVisibleSelector(state => {
     const values = selectFieldValues(state, periodId, templateCode);
     const period = selectPeriodContext(state, periodId);
     return fields.filter(field => getFieldWarning(template, field, values, period));
-  }, shallowEqual);
+  });
+  return displayedValues && warnedFields ? (
+    <PageValues fields={fields} displayedValues={displayedValues} warnedFields={warnedFields} />
+  ) : null;
+}
+
+interface PageValuesProps {
+  fields: TemplateField[];
+  /** One for each of `fields`: its text, or `true` for a check mark. */
+  displayedValues: (string | true)[];
+  warnedFields: TemplateField[];
+}
+
+const PageValues = memo(function Values(props: PageValuesProps): ReactElement {
+  const { fields, displayedValues, warnedFields } = props;
 
   function renderValue(field: TemplateField, index: number): ReactElement | null {
     const value = displayedValues[index];
@@ -53,4 +70,4 @@ export default function ValuesOverlay({ periodId, templateCode, fields }: Props)
 
   // The view limits the layout that follows a keystroke to these fields.
   return <View style={StyleSheet.absoluteFill}>{fields.map(renderValue)}</View>;
-}
+});
