@@ -1,32 +1,36 @@
 import moment from 'moment';
+import { memoize } from './memoize';
 
 // Hermes caches the time zone that `Date` uses, so `moment()` stays in the old zone after the
 // device moves to another. A new Intl formatter reads the zone from the system.
 
 const MS_PER_DAY = 86_400_000;
 
-let cachedFormatter: { epochSeconds: number; formatter: Intl.DateTimeFormat } | null = null;
+type OffsetReader = (minuteStartMs: number) => number;
 
-/** A formatter keeps the zone it was created in, and is too slow to create for each list row. */
-function getFormatter(): Intl.DateTimeFormat {
-  const epochSeconds = Math.floor(Date.now() / 1000);
-  if (cachedFormatter?.epochSeconds !== epochSeconds) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    cachedFormatter = { epochSeconds, formatter };
-  }
-  return cachedFormatter.formatter;
+/** A reader keeps the zone it was created in, and is too slow to create for each list row. */
+let cachedReader: { epochSeconds: number; readOffset: OffsetReader } | null = null;
+
+function createOffsetReader(): OffsetReader {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return memoize(minuteStartMs =>
+    moment.utc(formatter.format(minuteStartMs), 'M/D/YYYY h:mm A').diff(minuteStartMs, 'minutes'),
+  );
 }
 
 /** The UTC offset, in minutes, of the device's current time zone at `epochMs`. */
 export function getDeviceUtcOffset(epochMs: number): number {
-  const wallClock = moment.utc(getFormatter().format(epochMs), 'M/D/YYYY h:mm A');
-  return wallClock.diff(moment.utc(epochMs).startOf('minute'), 'minutes');
+  const epochSeconds = Math.floor(Date.now() / 1000);
+  if (cachedReader?.epochSeconds !== epochSeconds) {
+    cachedReader = { epochSeconds, readOffset: createOffsetReader() };
+  }
+  return cachedReader.readOffset(moment.utc(epochMs).startOf('minute').valueOf());
 }
 
 /** Replaces `moment(epochMs)`. The result has a fixed offset, which `add` does not change. */

@@ -1,7 +1,7 @@
 import { groupItems } from '../groupItems';
 import type { OperationalPeriod } from '../incident';
 import { memoizeByArguments } from '../memoize';
-import { compareBySequence, type IncidentRecord, type RecordKey } from './record';
+import { sortBySequence, type IncidentRecord, type RecordKey } from './record';
 
 /** Ordered by sequence. */
 export type RecordList = readonly IncidentRecord[];
@@ -30,10 +30,14 @@ export function createIncidentData(
 
 function replaceById(records: RecordList, replacements: readonly IncidentRecord[]): RecordList {
   const replacementsById = new Map(replacements.map(record => [record.id, record]));
-  return records
-    .filter(record => !replacementsById.has(record.id))
-    .concat([...replacementsById.values()])
-    .sort(compareBySequence);
+  const updatedRecords = records.map(record => {
+    const replacement = replacementsById.get(record.id);
+    if (replacement) {
+      replacementsById.delete(record.id);
+    }
+    return replacement ?? record;
+  });
+  return sortBySequence(updatedRecords.concat([...replacementsById.values()]));
 }
 
 /** Adds `records`, each of which replaces the record with the same key. */
@@ -85,9 +89,12 @@ export function getAllRecords(data: IncidentData): IncidentRecord[] {
 
 const selectLatestVersions = memoizeByArguments(
   (periods: IncidentData['periods'], collection: Collection): RecordList => {
-    const records = periods.flatMap(period => collection[period.id] ?? NO_RECORDS);
-    const latestById = new Map(records.map(record => [record.id, record]));
-    return [...latestById.values()].sort(compareBySequence);
+    const lists = periods.map(period => collection[period.id]).filter(list => list !== undefined);
+    if (lists.length <= 1) {
+      return lists[0] ?? NO_RECORDS;
+    }
+    const latestById = new Map(lists.flat().map(record => [record.id, record]));
+    return sortBySequence([...latestById.values()]);
   },
 );
 

@@ -59,6 +59,14 @@ export function compareBySequence(
   return first.sequence - second.sequence || (first.id < second.id ? -1 : 1);
 }
 
+/** Sorts in place. Most lists are in order already, which Hermes's `sort` does not detect. */
+export function sortBySequence(records: IncidentRecord[]): IncidentRecord[] {
+  const isSorted = records.every(
+    (record, index) => index === 0 || records[index - 1]!.sequence < record.sequence,
+  );
+  return isSorted ? records : records.sort(compareBySequence);
+}
+
 export function hasValues(record: IncidentRecord): boolean {
   return Object.keys(record.values).length > 0;
 }

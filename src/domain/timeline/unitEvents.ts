@@ -53,29 +53,34 @@ function describeMove(row: IncidentRecord, key: 'in' | 'out'): EventDescription 
   };
 }
 
-const readRowEvents = memoizeByIdentity((row: IncidentRecord) => ({
-  inEvents: readTimeEvents(row, 'in', () => describeMove(row, 'in')),
-  outEvents: row.values.struckOutAt
+const readRowEvents = memoizeByIdentity((row: IncidentRecord) => {
+  const inEvents = readTimeEvents(row, 'in', () => describeMove(row, 'in'));
+  const outEvents = row.values.struckOutAt
     ? []
-    : readTimeEvents(row, 'out', () => describeMove(row, 'out')),
-}));
+    : readTimeEvents(row, 'out', () => describeMove(row, 'out'));
+  return {
+    withOut: inEvents.concat(outEvents),
+    withImpliedOut: inEvents.concat(outEvents.filter(event => event.struckOutAt)),
+  };
+});
 
 /** An Out at the time of the unit's next In, or of its release, is part of that event. */
-function findImpliedOuts(rows: IncidentRecord[], units: IncidentRecord[]): Set<IncidentRecord> {
-  const movesByTime = groupItems(
-    rows.filter(row => !row.values.struckOutAt),
-    row => row.values.in,
-  );
-  const releasesByTime = groupItems(units, unit => unit.values.releasedAt);
-
-  function isImplied({ sequence, values: { out, unitId, rehab } }: IncidentRecord): boolean {
-    const nextMove = movesByTime
-      .get(out)
-      ?.find(move => move.values.unitId === unitId && move.sequence > sequence);
-    const release = releasesByTime.get(out)?.find(({ id }) => id === unitId);
-    return !rehab && (nextMove ?? release) !== undefined;
+function findImpliedOuts(
+  unitRows: IncidentRecord[],
+  unitVersions: IncidentRecord[] = [],
+): IncidentRecord[] {
+  const lastSequencesByIn = new Map<unknown, number>();
+  for (const { sequence, values } of unitRows) {
+    if (!values.struckOutAt && sequence > (lastSequencesByIn.get(values.in) ?? 0)) {
+      lastSequencesByIn.set(values.in, sequence);
+    }
   }
-  return new Set(rows.filter(row => row.values.out && isImplied(row)));
+  const releaseTimes = unitVersions.map(unit => unit.values.releasedAt);
+
+  return unitRows.filter(({ sequence, values: { out, rehab } }) => {
+    const hasNextMove = (lastSequencesByIn.get(out) ?? 0) > sequence;
+    return out && !rehab && (hasNextMove || releaseTimes.includes(out));
+  });
 }
 
 const readUnitEvents = memoizeByArguments(
@@ -89,7 +94,12 @@ const readUnitEvents = memoizeByArguments(
       readCollectionEvents(periods, collection, records => records.flatMap(readRecord));
     const rows = assignments.flatMap(getRecords);
     const rowsByUnitId = groupItems(rows, row => row.values.unitId);
-    const impliedOuts = findImpliedOuts(rows, getRecords(units));
+    const versionsByUnitId = groupItems<IncidentRecord, unknown>(getRecords(units), ({ id }) => id);
+    const impliedOuts = new Set(
+      [...rowsByUnitId].flatMap(([unitId, unitRows]) =>
+        findImpliedOuts(unitRows, versionsByUnitId.get(unitId)),
+      ),
+    );
 
     /** A unit's name can be on the PAR form, and on each worksheet that assigns it. */
     function describeUnit(unitId: string, text: string): EventDescription {
@@ -116,10 +126,8 @@ const readUnitEvents = memoizeByArguments(
     }
 
     function readMoves(row: IncidentRecord): TimelineEvent[] {
-      const { inEvents, outEvents } = readRowEvents(row);
-      return inEvents.concat(
-        impliedOuts.has(row) ? outEvents.filter(event => event.struckOutAt) : outEvents,
-      );
+      const events = readRowEvents(row);
+      return impliedOuts.has(row) ? events.withImpliedOut : events.withOut;
     }
 
     return readEvents(units, readPresence).concat(
