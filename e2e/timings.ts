@@ -1,160 +1,194 @@
-import { type Page, test as benchmark } from '@playwright/test';
-import { getMedian } from '../bench/support/measure';
-import { printResult } from '../bench/support/report';
+import type { Page } from '@playwright/test';
 import {
   getButton,
   getInput,
   getWorksheetTile,
+  goBack,
   loadSampleIncidents,
   openApp,
+  openWorksheet,
   selectTab,
 } from './support/app';
+import { getLogButton, getUnitTile, showPanel } from './support/board';
 import { getFieldCell } from './support/canvas';
+import { queryRows } from './support/device';
 import { getSectionChip, getTableRow, seedTransportLog } from './support/fieldList';
 import { tapPageRect, waitForFormPage } from './support/formPage';
 import { PINCH_STEP_COUNT, pinchScreen } from './support/gestures';
+import { getUnitRow } from './support/rollCall';
 import { getSketchPad, openTacticalSketch, replaceSketchStrokes } from './support/sketch';
+import { defineBenchmark } from './support/timing';
 
-const CPU_THROTTLING_RATE = 4;
-const IDLE_TIMEOUT_MS = 2500;
-const TYPED_TEXT = ' near the overpass, both lanes blocked';
 const POINTER_MOVE_COUNT = 60;
+const WITH_BASELINE = { hasBaseline: true };
 
-/**
- * Returns the main thread's time per event, in ms, from the start of `action` until it is idle.
- * `scriptMs` omits the browser's own layout and painting.
- */
-async function measureAction(page: Page, action: () => Promise<unknown>, eventCount = 1) {
-  const session = await page.context().newCDPSession(page);
-  await page.waitForTimeout(IDLE_TIMEOUT_MS);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
-  await session.send('Performance.enable');
-  await action();
-  await page.waitForTimeout(IDLE_TIMEOUT_MS);
-  const { metrics } = await session.send('Performance.getMetrics');
-  await session.detach();
+/** What is added to the Dock Street sample. */
+const WORKLOADS = {
+  sample: { unitCount: 0, moveCount: 0 },
+  '200 units': { unitCount: 200, moveCount: 5000 },
+};
 
-  const getMs = (metricName: string) =>
-    (metrics.find(({ name }) => name === metricName)!.value * 1000) / eventCount;
-  return { totalMs: getMs('TaskDuration'), scriptMs: getMs('ScriptDuration') };
-}
-
-function printTiming(label: string, { totalMs, scriptMs }) {
-  printResult(label, totalMs, ' ms');
-  printResult('  of which script', scriptMs, ' ms');
-}
-
-/** Finds the control first, because a role query would count as the app's own time. */
-async function measureTap(page: Page, control) {
-  await control.hover();
-  return measureAction(page, async () => {
-    await page.mouse.down();
-    await page.mouse.up();
-  });
-}
-
-function measureKeystroke(page: Page) {
-  return measureAction(
-    page,
-    () => page.keyboard.type(TYPED_TEXT, { delay: 100 }),
-    TYPED_TEXT.length,
-  );
-}
-
-async function measureSketchMs(page: Page, strokeCount: number) {
-  await replaceSketchStrokes(page, strokeCount);
-  await openApp(page);
-  await getButton(page, /^Dock Street/).click();
-  await openTacticalSketch(page);
-  const pad = (await getSketchPad(page).boundingBox())!;
-
-  const moveSamples = [];
-  const commitSamples = [];
-  for (const offsetY of [30, 60, 90]) {
-    await page.mouse.move(pad.x + 10, pad.y + offsetY);
-    await page.mouse.down();
-    const movePointer = () =>
-      page.mouse.move(pad.x + pad.width - 10, pad.y + offsetY, { steps: POINTER_MOVE_COUNT });
-    moveSamples.push((await measureAction(page, movePointer, POINTER_MOVE_COUNT)).totalMs);
-    commitSamples.push((await measureAction(page, () => page.mouse.up())).totalMs);
-    await getButton(page, 'Undo').click();
-  }
-  return { moveMs: getMedian(moveSamples), commitMs: getMedian(commitSamples) };
-}
+const VIEWPORTS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 async function openAppWithSamples(page: Page) {
   await openApp(page);
   await loadSampleIncidents(page);
 }
 
-benchmark('start', async ({ page }) => {
+/** Stores the moves one second apart. Each unit's last assignment is open. */
+async function openFireIncident(page: Page, { unitCount, moveCount }) {
   await openAppWithSamples(page);
-  // Chromium writes its code cache during the second start. The phone app ships as bytecode.
-  await openApp(page);
-  printTiming('Start, to the incident list', await measureAction(page, () => page.reload()));
-});
-
-benchmark('CW-M with 40 patients', async ({ page }) => {
-  await openAppWithSamples(page);
-  await getButton(page, /^Route 9/).click();
-  printTiming('Open the Form view', await measureTap(page, getWorksheetTile(page, 'CW-M')));
-
-  await getButton(page, 'Next page').click();
-  await getButton(page, 'Next page').click();
-  printTiming('Turn to the transport log', await measureTap(page, getButton(page, 'Next page')));
-  await waitForFormPage(page);
-  const pinchPage = () => pinchScreen(page, { x: 195, y: 400 }, 80, 240);
-  printTiming('One pinch event', await measureAction(page, pinchPage, PINCH_STEP_COUNT));
-  await pinchScreen(page, { x: 195, y: 400 }, 300, 40);
-
-  await tapPageRect(page, getFieldCell('transportLog.12.injury', 'CW-M'));
-  await getButton(page, 'Done').waitFor();
-  printTiming('Keystroke in the Form view', await measureKeystroke(page));
-  printTiming('Next in the Form view', await measureTap(page, getButton(page, 'Next')));
-  await getButton(page, 'Done').click();
-
-  const fieldListTab = page.getByRole('tab', { name: 'Field list' });
-  printTiming('Open the Field list', await measureTap(page, fieldListTab));
-  await getInput(page, 'Patient 12, Main injury').click();
-  printTiming('Keystroke in the Field list', await measureKeystroke(page));
-  printTiming('Next in the Field list', await measureTap(page, getButton(page, 'Next')));
-  await getButton(page, 'Done').click();
-
-  const formTab = page.getByRole('tab', { name: 'Form' });
-  printTiming('Return to the Form view', await measureTap(page, formTab));
-});
-
-benchmark('CW-M with 500 patients', async ({ page }) => {
-  await seedTransportLog(page, 500);
-  printTiming('Open a list of 500', await measureTap(page, getWorksheetTile(page, 'CW-M')));
-
-  await getSectionChip(page, 'Transport log').click();
-  await getTableRow(page, 'Patient 1').click();
-  await getInput(page, 'Patient 1, Main injury').click();
-  printTiming('Keystroke in a list of 500', await measureKeystroke(page));
-  printTiming('Next in a list of 500', await measureTap(page, getButton(page, 'Next')));
-});
-
-benchmark('IC checklist', async ({ page }) => {
-  await openAppWithSamples(page);
-  await getButton(page, /^Dock Street/).click();
-  await selectTab(page, 'Checklists');
-  printTiming(
-    'Open the checklist',
-    await measureTap(page, getButton(page, /^Incident Commander,/)),
+  const insertRecords = (count: number, columns: string) =>
+    queryRows(
+      page,
+      `WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < ${count})
+       INSERT INTO records (period_id, revisions, collection, id, sequence, position, record_values)
+       SELECT periods.id, '[]', ${columns}
+       FROM incidents JOIN operational_periods AS periods ON periods.id = current_period_id, numbers
+       WHERE name LIKE 'Dock Street%' AND n <= ${count}`,
+    );
+  const formatTimeSql = (seconds: string) =>
+    `strftime('%Y-%m-%dT%H:%M:%f', substr(start_at, 1, 19), (${seconds}) || ' seconds') || substr(start_at, -6)`;
+  const unitNumber = `(101 + n % ${unitCount})`;
+  await insertRecords(
+    unitCount,
+    `'PAR/units', 'unit-' || ${unitNumber}, 1000 + n, NULL,
+     json_object('unit', 'County ' || ${unitNumber}, 'crewCount', 4, 'arrivedAt', start_at)`,
   );
-  const uncheckedTask = page.getByRole('checkbox', { checked: false }).first();
-  printTiming('Check a task', await measureTap(page, uncheckedTask));
-});
+  await insertRecords(
+    moveCount,
+    `'CW-F/assignments', 'move-' || n, 2000 + n, 6 + n,
+     json_patch('{}', json_object('unitId', 'unit-' || ${unitNumber}, 'unit', 'County ' || ${unitNumber},
+       'crewCount', 4, 'division', 'Division ' || (1 + n % 8), 'task', 'Search',
+       'in', ${formatTimeSql('n')},
+       'out', iif(n <= ${moveCount - unitCount}, ${formatTimeSql(`n + ${unitCount}`)}, NULL)))`,
+  );
+  await openApp(page);
+  await getButton(page, /^Dock Street/).click();
+}
 
-benchmark('sketch', async ({ page }) => {
-  await openAppWithSamples(page);
-  // The stroke that is being drawn is the 10th and the 5,000th.
-  const small = await measureSketchMs(page, 9);
-  const large = await measureSketchMs(page, 4999);
-  printResult('Pointer move, 10 strokes', small.moveMs, ' ms');
-  printResult('Pointer move, 5,000 strokes', large.moveMs, ' ms');
-  printResult('Pointer move, 5,000 against 10', large.moveMs / small.moveMs, '×', { atMost: 2 });
-  printResult('End and save a stroke, 10 strokes', small.commitMs, ' ms');
-  printResult('End and save a stroke, 5,000 strokes', large.commitMs, ' ms');
-});
+defineBenchmark(
+  'start',
+  async (page, { measureAction }) => {
+    await openAppWithSamples(page);
+    // Chromium writes its code cache during the second start. The phone app ships as bytecode.
+    await openApp(page);
+    await measureAction('Start, to the incident list', () => page.reload());
+  },
+  WITH_BASELINE,
+);
+
+defineBenchmark(
+  'CW-M with 40 patients',
+  async (page, { measureAction, measureTap, measureKeystroke }) => {
+    await openAppWithSamples(page);
+    await getButton(page, /^Route 9/).click();
+    await measureTap('Open the Form view', getWorksheetTile(page, 'CW-M'));
+
+    await getButton(page, 'Next page').click();
+    await getButton(page, 'Next page').click();
+    await measureTap('Turn to the transport log', getButton(page, 'Next page'));
+    await waitForFormPage(page);
+    const pinchPage = () => pinchScreen(page, { x: 195, y: 400 }, 80, 240);
+    await measureAction('One pinch event', pinchPage, PINCH_STEP_COUNT);
+    await pinchScreen(page, { x: 195, y: 400 }, 300, 40);
+
+    await tapPageRect(page, getFieldCell('transportLog.12.sex', 'CW-M'));
+    await measureTap('Next in the Form view', getButton(page, 'Next'));
+    await measureKeystroke('Keystroke in the Form view');
+    await measureTap('Next in the Form view, to a unit box', getButton(page, 'Next'));
+    await getButton(page, 'Done').click();
+
+    await measureTap('Open the Field list', page.getByRole('tab', { name: 'Field list' }));
+    await getInput(page, /^Patient 12, Sex/).click();
+    await measureTap('Next in the Field list', getButton(page, 'Next'));
+    await measureKeystroke('Keystroke in the Field list');
+    await measureTap('Next in the Field list, to a unit box', getButton(page, 'Next'));
+    await getButton(page, 'Done').click();
+
+    await measureTap('Return to the Form view', page.getByRole('tab', { name: 'Form' }));
+  },
+  WITH_BASELINE,
+);
+
+defineBenchmark(
+  'IC checklist',
+  async (page, { measureTap }) => {
+    await openAppWithSamples(page);
+    await getButton(page, /^Dock Street/).click();
+    await selectTab(page, 'Checklists');
+    await measureTap('Open the checklist', getButton(page, /^Incident Commander,/));
+    await measureTap('Check a task', page.getByRole('checkbox', { checked: false }).first());
+  },
+  WITH_BASELINE,
+);
+
+for (const [size, workload] of Object.entries(WORKLOADS)) {
+  for (const [device, viewport] of Object.entries(VIEWPORTS)) {
+    const suffix = `${size}, ${device}`;
+    defineBenchmark(`Board, ${suffix}`, async (page, { measureTap }) => {
+      await page.setViewportSize(viewport);
+      await openFireIncident(page, workload);
+      await measureTap(`Open the Board, ${suffix}`, getButton(page, /^Board,/));
+      await measureTap(`Tap a unit, ${suffix}`, getUnitTile(page, '.+').first());
+      await measureTap(`Move a unit, ${suffix}`, getButton(page.getByRole('dialog'), 'Side A'));
+      await showPanel(page, 'Benchmarks');
+      await measureTap(`Stamp a benchmark, ${suffix}`, getButton(page, /^Loss stopped/));
+      await measureTap(`Mayday, ${suffix}`, getButton(page, 'Mayday').first());
+    });
+  }
+
+  defineBenchmark(`timeline and PAR, ${size}`, async (page, { measureTap, measureKeystroke }) => {
+    await openFireIncident(page, workload);
+    await measureTap(`Open the timeline, ${size}`, getButton(page, /^Timeline,/));
+    await measureTap(`Open Log, ${size}`, getLogButton(page));
+    await measureKeystroke(`Keystroke in Log, ${size}`);
+    await measureTap(`Log an entry, ${size}`, getButton(page, 'Add to log'));
+    await goBack(page);
+
+    await openWorksheet(page, 'PAR', 'Roll call');
+    await getButton(page, 'Start PAR').click();
+    await measureTap(`Start a PAR, ${size}`, getButton(page, 'Interval'));
+    await measureTap(`Answer a PAR, ${size}`, getUnitRow(page, 'Engine 12'));
+  });
+}
+
+for (const patientCount of [10, 500]) {
+  const size = `${patientCount} patients`;
+  defineBenchmark(`transport log, ${size}`, async (page, { measureTap, measureKeystroke }) => {
+    await seedTransportLog(page, patientCount);
+    await measureTap(`Open the Field list, ${size}`, getWorksheetTile(page, 'CW-M'));
+
+    await getSectionChip(page, 'Transport log').click();
+    await getTableRow(page, 'Patient 1').click();
+    await getInput(page, 'Patient 1, Main injury').click();
+    await measureKeystroke(`Keystroke, ${size}`);
+    await measureTap(`Next, ${size}`, getButton(page, 'Next'));
+    await getButton(page, 'Done').click();
+
+    await measureTap(`Open Send a patient, ${size}`, getButton(page, 'Send a patient'));
+    const sheet = page.getByRole('dialog');
+    await measureTap(`Choose a category, ${size}`, getButton(sheet, 'Red'));
+    await measureTap(`Send a patient, ${size}`, getButton(sheet, /Ward\d/).first());
+  });
+}
+
+for (const strokeCount of [10, 5000]) {
+  const size = `${strokeCount} strokes`;
+  defineBenchmark(`sketch, ${size}`, async (page, { measureAction }) => {
+    await openAppWithSamples(page);
+    // The measured stroke is the last one.
+    await replaceSketchStrokes(page, strokeCount - 1);
+    await openApp(page);
+    await getButton(page, /^Dock Street/).click();
+    await openTacticalSketch(page);
+    const pad = (await getSketchPad(page).boundingBox())!;
+
+    await page.mouse.move(pad.x + 10, pad.y + 30);
+    await page.mouse.down();
+    const movePointer = () =>
+      page.mouse.move(pad.x + pad.width - 10, pad.y + 30, { steps: POINTER_MOVE_COUNT });
+    await measureAction(`Pointer move, ${size}`, movePointer, POINTER_MOVE_COUNT);
+    await measureAction(`End and save a stroke, ${size}`, () => page.mouse.up());
+  });
+}
