@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { radius, spacing } from '../theme/metrics';
 import type { ColorName } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
@@ -25,6 +26,10 @@ interface ButtonProps {
 
 /** One cell of a TileGrid. */
 export function ChoiceButton(props: ButtonProps): ReactElement {
+  return <MemoizedChoice {...props} onPress={useStableHandler(props.onPress)} />;
+}
+
+const MemoizedChoice = memo(function ChoiceCell(props: ButtonProps): ReactElement {
   const { label, variant = 'secondary', isLarge, isSelected, accessibleName, onPress } = props;
   const { colors } = useTheme();
   const { text, fill } = CHOICE_COLORS[isSelected ? 'selected' : variant];
@@ -45,7 +50,7 @@ export function ChoiceButton(props: ButtonProps): ReactElement {
       </AppText>
     </Touchable>
   );
-}
+});
 
 interface Props<Choice> {
   choices: readonly Choice[];

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/metrics';
 import Icon from './icons/Icon';
@@ -18,7 +19,11 @@ interface Props {
 }
 
 /** An event that one tap stamps. Its height is the same before and after, so no tile moves. */
-export default function StampTile({ label, timeText, onPress }: Props): ReactElement {
+export default function StampTile(props: Props): ReactElement {
+  return <MemoizedTile {...props} onPress={useStableHandler(props.onPress)} />;
+}
+
+const MemoizedTile = memo(function Tile({ label, timeText, onPress }: Props): ReactElement {
   const styles = useStyles();
   const isStamped = timeText !== '';
   return (
@@ -42,7 +47,7 @@ export default function StampTile({ label, timeText, onPress }: Props): ReactEle
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {

@@ -24,11 +24,22 @@ export function subscribeToTicks(
   };
 }
 
+function isSameSecond(firstMs: number, secondMs: number): boolean {
+  return Math.floor(firstMs / 1000) === Math.floor(secondMs / 1000);
+}
+
 /** The epoch time in ms, refreshed at each multiple of `intervalMs` and on each app state change. */
 export function useNow(intervalMs: number): number {
   const { systemEvents } = useServices();
   const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => subscribeToTicks(systemEvents, intervalMs, setNowMs), [intervalMs, systemEvents]);
+  useEffect(
+    () =>
+      subscribeToTicks(systemEvents, intervalMs, tickMs =>
+        // The first tick follows the mount at once, and would render the component a second time.
+        setNowMs(shownMs => (isSameSecond(shownMs, tickMs) ? shownMs : tickMs)),
+      ),
+    [intervalMs, systemEvents],
+  );
   return nowMs;
 }
 

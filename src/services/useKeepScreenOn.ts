@@ -1,8 +1,11 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useServices } from './ServicesContext';
 
-/** Keeps the screen on while the component is mounted and `isEnabled` is true. */
-export function useKeepScreenOn(isEnabled: boolean): void {
+/** Keeps the display on while the component's screen has the focus and `isEnabled` is true. */
+export function useKeepScreenOn(isEnabled = true): void {
   const services = useServices();
-  useEffect(() => (isEnabled ? services.keepScreenOn() : undefined), [services, isEnabled]);
+  useFocusEffect(
+    useCallback(() => (isEnabled ? services.keepScreenOn() : undefined), [services, isEnabled]),
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../../theme/themes';
@@ -12,7 +12,7 @@ interface Props {
   strokeWidth?: number;
 }
 
-export default function Icon(props: Props): ReactElement {
+function Icon(props: Props): ReactElement {
   const { name, size = 22, color = 'text', strokeWidth = 1.9 } = props;
   const { colors } = useTheme();
   return (
@@ -30,6 +30,8 @@ export default function Icon(props: Props): ReactElement {
     </View>
   );
 }
+
+export default memo(Icon);
 
 const styles = StyleSheet.create({
   icon: { pointerEvents: 'none' },

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -51,7 +50,7 @@ export default function StatusButton(props: Props): ReactElement | null {
   const { openItem } = useStatusNavigation(incidentId);
   const items = useStatusItems(incidentId).filter(filter);
   const hasTimer = items.some(({ kind, deadline }) => kind === 'mayday' || deadline);
-  useKeepScreenOn(useIsFocused() && hasTimer);
+  useKeepScreenOn(hasTimer);
 
   const [item, ...otherItems] = items;
   if (!item) {

@@ -1,11 +1,11 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 /** Fills its parent, which has the card radius. */
-export default function AccentGradient(): ReactElement {
+function AccentGradient(): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
@@ -22,6 +22,8 @@ export default function AccentGradient(): ReactElement {
     </View>
   );
 }
+
+export default memo(AccentGradient);
 
 const styles = StyleSheet.create({
   clip: { borderRadius: radius.card, overflow: 'hidden', pointerEvents: 'none' },

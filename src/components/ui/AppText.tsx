@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/themes';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
@@ -9,7 +9,7 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export default function AppText(props: Props): ReactElement {
+function AppText(props: Props): ReactElement {
   const {
     variant = 'body',
     color = 'text',
@@ -26,5 +26,7 @@ export default function AppText(props: Props): ReactElement {
     />
   );
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create(typography);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { getToneColorName, type Tone } from '../../theme/themes';
@@ -12,7 +12,7 @@ interface Props {
   isAlert?: boolean;
 }
 
-export default function Badge({ label, tone = 'neutral', isAlert }: Props): ReactElement {
+function Badge({ label, tone = 'neutral', isAlert }: Props): ReactElement {
   const { colors, tones } = useTheme();
   const color = isAlert ? 'onFill' : getToneColorName(tone);
   const backgroundColor = isAlert ? colors.dangerFill : tones[tone].tint;
@@ -24,6 +24,8 @@ export default function Badge({ label, tone = 'neutral', isAlert }: Props): Reac
     </View>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getToneColorName, type Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
@@ -17,7 +17,7 @@ interface Props {
   size?: number;
 }
 
-export default function IconTile({ icon, text, tone = 'accent', size = 40 }: Props): ReactElement {
+function IconTile({ icon, text, tone = 'accent', size = 40 }: Props): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   const color = getToneColorName(tone);
   const borderRadius = size * RADIUS_RATIO;
@@ -36,6 +36,8 @@ export default function IconTile({ icon, text, tone = 'accent', size = 40 }: Pro
     </View>
   );
 }
+
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 const SVG_SIZE = 100;
 
 /** Drawn small and stretched over the window. A gradient has no edge for that to blur. */
-export default function ScreenGradient(): ReactElement {
+function ScreenGradient(): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const linearId = useId();
@@ -33,6 +33,8 @@ export default function ScreenGradient(): ReactElement {
     </View>
   );
 }
+
+export default memo(ScreenGradient);
 
 const styles = StyleSheet.create({
   gradient: {

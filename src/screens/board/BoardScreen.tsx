@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import PeriodLoader from '../../components/period/PeriodLoader';
 import { hideActionToast, Screen } from '../../components/ui';
@@ -21,7 +20,7 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
   const data = useFocusedSelector(state => selectIncidentData(state, incidentId));
   const { isTablet, width, fontScale } = useLayout();
   const hasPanes = isTablet && width >= MIN_PANE_LAYOUT_WIDTH * fontScale;
-  useKeepScreenOn(useIsFocused());
+  useKeepScreenOn();
 
   useEffect(() => navigation.addListener('blur', hideActionToast), [navigation]);
 

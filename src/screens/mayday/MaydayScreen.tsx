@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FormTopBar from '../../components/period/FormTopBar';
@@ -37,7 +37,7 @@ export default function MaydayScreen({ navigation, route }: ScreenProps<'Mayday'
   const incident = useAppSelector(state => selectIncident(state, incidentId));
   const data = useFocusedSelector(state => selectIncidentData(state, incidentId));
   const mayday = data && findMayday(data, maydayId);
-  useKeepScreenOn(useIsFocused());
+  useKeepScreenOn();
 
   return (
     <Screen isFullWidth>

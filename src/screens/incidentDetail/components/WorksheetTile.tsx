@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, FormIcon, Touchable } from '../../../components/ui';
 import type { WorksheetCode } from '../../../domain/template';
-import { formatRecentTime, isSameMinute } from '../../../domain/timestamp';
-import { useAppSelector } from '../../../redux/hooks';
+import { formatRecentTime } from '../../../domain/timestamp';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectWorksheetStatus } from '../../../redux/periodContent/selectors';
 import { getFormSummary } from '../../../templates/formSummaries';
 import { getCardStyle } from '../../../theme/cardStyle';
@@ -24,14 +24,10 @@ export default function WorksheetTile(props: Props): ReactElement {
   const { periodId, templateCode, isLatestPeriod, nowMs, onPress } = props;
   const styles = useStyles();
   const { shortTitle } = getFormSummary(templateCode);
-  const updatedAt = useAppSelector(
-    state => {
-      const entry = selectWorksheetStatus(state, periodId, templateCode);
-      return entry?.status === 'inProgress' ? entry.updatedAt : null;
-    },
-    // The tile stays mounted beneath its worksheet, and must not render on each keystroke there.
-    (first, second) => (first && second ? isSameMinute(first, second) : first === second),
-  );
+  const updatedAt = useFocusedSelector(state => {
+    const entry = selectWorksheetStatus(state, periodId, templateCode);
+    return entry?.status === 'inProgress' ? entry.updatedAt : null;
+  });
   const editTime = updatedAt && formatRecentTime(updatedAt, nowMs);
   const startedStatus = isLatestPeriod ? 'In progress' : 'Has entries';
   const status = editTime === null ? 'Not started' : startedStatus;

@@ -1,13 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { BottomBar, Button } from '../../../components/ui';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
@@ -15,6 +7,7 @@ import type { Field, WorksheetCode } from '../../../domain/template';
 import { useBackPress } from '../../../hooks/useBackPress';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayout } from '../../../hooks/useLayout';
+import { useStableHandler } from '../../../hooks/useStableHandler';
 import { useAppDispatch } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
@@ -32,12 +25,7 @@ const MemoizedButton = memo(Button);
 
 /** Every move to another field changes `onPress`, which alone does not render the button again. */
 function BarButton({ onPress, ...buttonProps }: ComponentProps<typeof Button>): ReactElement {
-  const onPressRef = useRef(onPress);
-  useLayoutEffect(() => {
-    onPressRef.current = onPress;
-  });
-  const handlePress = useCallback(() => onPressRef.current(), []);
-
+  const handlePress = useStableHandler(onPress);
   return (
     <MemoizedButton
       variant="secondary"

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findOpenRound, getRounds } from '../../../domain/rollCall/rounds';
@@ -17,7 +16,7 @@ interface Props {
 export default function RollCall({ periodId }: Props): ReactElement | null {
   const data = useAppSelector(state => selectDataOfPeriod(state, periodId));
   const [correctedRoundId, setCorrectedRoundId] = useState<string | null>(null);
-  useKeepScreenOn(useIsFocused());
+  useKeepScreenOn();
   if (!data) {
     return null;
   }
