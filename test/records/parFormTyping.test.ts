@@ -1,4 +1,5 @@
 import { setParInterval, stopParClock } from '../../src/domain/rollCall/parClock';
+import { getCountFieldId } from '../../src/domain/rollCall/parFields';
 import { cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { typeFieldText } from '../../src/redux/worksheets/thunks';
 import { createScene } from './scene';
@@ -210,4 +211,23 @@ it('shows no earlier start of the clock while the latest is being erased', () =>
   changeText('setup.clockStartedAt', '');
 
   expect(scene.getValues('PAR')['setup.clockStartedAt']).toBeUndefined();
+});
+
+describe('lowering Expected after a shortfall', () => {
+  it('leaves a short unit unconfirmed', () => {
+    scene.callRound({ E21: 3 });
+
+    scene.typeValues('PAR', { [getCountFieldId(1, 1, 'expectedCount')]: '3' });
+
+    expect(scene.readBox('PAR', 'rounds.1.result').text).toBe('1 unit unconfirmed');
+  });
+
+  it('does not excuse a unit that had not answered when the round finished', () => {
+    scene.addUnits({ L7: 3 });
+    scene.callRound({ L7: 3 });
+
+    scene.typeValues('PAR', { [getCountFieldId(1, 1, 'expectedCount')]: '0' });
+
+    expect(scene.readBox('PAR', 'rounds.1.result').text).toBe('1 unit unconfirmed');
+  });
 });

@@ -4,10 +4,10 @@ import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { formatCount } from '../plural';
 import { ACCOUNTINGS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
-import { readCount, readIds, readText, type IncidentRecord } from '../records/record';
+import { readCount, readIds, readText } from '../records/record';
 import { formatLocation } from '../roster/assignments';
 import { sumNumbers } from '../sumNumbers';
-import { getRounds, type Round } from './rounds';
+import { getRounds, isShortfall, type Round } from './rounds';
 
 /**
  * An answer below the expected crew, or the lack of one when its round finished. It stays open
@@ -24,12 +24,6 @@ export interface Shortfall {
   countedCount: number | null;
   /** The unit's earlier shortfalls, whose count this one updates. They stay open. */
   recountedIds: readonly string[];
-}
-
-export function isShortfall(answer: IncidentRecord): boolean {
-  const { isUnanswered, countedCount, expectedCount } = answer.values;
-  const areBothKnown = typeof countedCount === 'number' && typeof expectedCount === 'number';
-  return areBothKnown ? countedCount < expectedCount : isUnanswered === true;
 }
 
 const getRoundShortfalls = memoizeByIdentity((round: Round): Shortfall[] =>

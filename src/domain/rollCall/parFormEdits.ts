@@ -7,7 +7,7 @@ import { getPeriodRecords, omitLaterPeriods } from '../records/incidentData';
 import { readText, type IncidentRecord, type RecordValue } from '../records/record';
 import { clearAssignedLocation, getReleaseValues } from '../roster/unitEdits';
 import { getUnit, getUnits } from '../roster/units';
-import { getOpenShortfalls, isShortfall } from './missingMembers';
+import { getOpenShortfalls } from './missingMembers';
 import { getIntervalKey } from './parClock';
 import { PAR_SETUP_IDS, parseCountFieldId, ROUNDS_TABLE_ID, UNITS_TABLE_ID } from './parFields';
 import { findClockRecord, getLocationText } from './parForm';
@@ -22,7 +22,14 @@ import {
   removeMember,
   startRound,
 } from './roundEdits';
-import { getMemberKey, getPeriodRounds, getRound, type Round, type RoundMember } from './rounds';
+import {
+  getMemberKey,
+  getPeriodRounds,
+  getRound,
+  isShortfall,
+  type Round,
+  type RoundMember,
+} from './rounds';
 
 const CLOCK_KEYS = new Map<string, string>(
   Object.entries(PAR_SETUP_IDS).map(([key, fieldId]) => [fieldId, key]),

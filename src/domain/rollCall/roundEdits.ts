@@ -17,7 +17,7 @@ import {
 import { hasValues, readCount, readIds, type RecordKey, type RecordPatch } from '../records/record';
 import { getUnit, getUnits, type Unit } from '../roster/units';
 import type { Timestamp } from '../timestamp';
-import { getOpenShortfalls, isShortfall, type Shortfall } from './missingMembers';
+import { getOpenShortfalls, type Shortfall } from './missingMembers';
 import { copyRunningInterval } from './parClock';
 import {
   findOpenRound,
@@ -25,6 +25,7 @@ import {
   getPeriodRounds,
   getRound,
   getRounds,
+  isShortfall,
   type Round,
   type RoundMember,
 } from './rounds';

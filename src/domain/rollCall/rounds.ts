@@ -112,11 +112,29 @@ function isExcused({ expectedCount, status }: RoundMember): boolean {
   return expectedCount === 0 && status === 'unanswered';
 }
 
+export function isShortfall(answer: IncidentRecord): boolean {
+  const { isUnanswered, countedCount, expectedCount } = answer.values;
+  const areBothKnown = typeof countedCount === 'number' && typeof expectedCount === 'number';
+  return areBothKnown ? countedCount < expectedCount : isUnanswered === true;
+}
+
+/** Whether `member` would pass only because Expected was lowered after one of `shortfalls`. */
+function hasLoweredCrew(member: RoundMember, shortfalls: RecordList): boolean {
+  return (
+    (member.status === 'accounted' || isExcused(member)) &&
+    shortfalls
+      .filter(shortfall => shortfall.values.unitId === member.unitId)
+      .some(shortfall => (readCount(shortfall, 'expectedCount') ?? 1) > (member.countedCount ?? 0))
+  );
+}
+
 const readRound = memoizeByArguments((record: IncidentRecord, answers: RecordList): Round => {
   const latestAnswers = new Map(answers.map(answer => [answer.values.unitId, answer]));
-  const allMembers = getCalledUnitIds(record).map(unitId =>
-    readMember(record, unitId, latestAnswers.get(unitId)),
-  );
+  const shortfalls = answers.filter(isShortfall);
+  const allMembers = getCalledUnitIds(record).map((unitId): RoundMember => {
+    const member = readMember(record, unitId, latestAnswers.get(unitId));
+    return hasLoweredCrew(member, shortfalls) ? { ...member, status: 'unconfirmed' } : member;
+  });
   const members = allMembers.filter(member => !isExcused(member));
   const statuses = new Set(members.map(member => member.status));
   return {

@@ -64,11 +64,12 @@ export class ModeledApp {
     await this.commitThunk(thunk, () => addPeriodToModel(this.models.get(incidentId)));
   }
 
+  /** The open period is view state, whose failed write is not retried, so faults skip this. */
   async switchPeriod({ id, incidentId, index }) {
-    await this.commitThunk(
-      switchPeriod(id),
-      () => (this.models.get(incidentId).currentIndex = index),
-    );
+    if (!this.failingSql) {
+      await this.store.dispatch(switchPeriod(id));
+      this.models.get(incidentId).currentIndex = index;
+    }
   }
 
   async deletePeriod({ id, incidentId, index }) {
