@@ -85,26 +85,33 @@ describe('a database of 50 incidents', () => {
     return lists.filter(records => records.length === FIELD_COUNT).length;
   }
 
-  it('recovers a median of at least 48 incidents in 100 trials of a zeroed page', async () => {
-    const pageIndexes = fc.sample(fc.nat(bytes.length / PAGE_SIZE - 1), {
-      seed: 1,
-      numRuns: 100,
-      unbiased: true,
+  describe('in 100 trials with one zeroed page', () => {
+    const trials = [];
+
+    beforeAll(async () => {
+      const pageIndexes = fc.sample(fc.nat(bytes.length / PAGE_SIZE - 1), {
+        seed: 1,
+        numRuns: 100,
+        unbiased: true,
+      });
+      for (const pageIndex of pageIndexes) {
+        const { repository, gaps } = await salvageBytes(zeroPage(bytes, pageIndex));
+        trials.push({ pageIndex, gaps, wholeCount: await countWholeIncidents(repository) });
+      }
+    }, 180_000);
+
+    it('recovers a median of at least 48 incidents', () => {
+      const wholeCounts = trials.map(trial => trial.wholeCount);
+
+      expect(wholeCounts.sort((first, second) => first - second)[49]).toBeGreaterThanOrEqual(48);
     });
-    const wholeCounts = [];
 
-    for (const pageIndex of pageIndexes) {
-      const { repository, gaps } = await salvageBytes(zeroPage(bytes, pageIndex));
-      const wholeCount = await countWholeIncidents(repository);
-      expect([pageIndex, wholeCount === INCIDENT_COUNT || gaps.length > 0]).toEqual([
-        pageIndex,
-        true,
-      ]);
-      wholeCounts.push(wholeCount);
-    }
+    it('reports a gap whenever an incident is incomplete', () => {
+      const incompleteTrials = trials.filter(trial => trial.wholeCount < INCIDENT_COUNT);
 
-    expect(wholeCounts.sort((first, second) => first - second)[49]).toBeGreaterThanOrEqual(48);
-  }, 180_000);
+      expect(incompleteTrials.filter(trial => trial.gaps.length === 0)).toEqual([]);
+    });
+  });
 
   it('names the form that lost entries', async () => {
     const { gaps } = await salvageBytes(zeroPageContaining(bytes, 'Entry 10 of 7.'));
