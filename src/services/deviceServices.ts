@@ -11,9 +11,9 @@ export interface DatabaseService {
   openRepository(): Promise<Repository>;
   /** Renames the database files, so that the next `openRepository` creates an empty database. */
   archiveDatabase(): Promise<void>;
-  /** Resolves with the names of the set-aside databases, oldest first. */
+  /** Resolves with the names of the archived databases, oldest first. */
   listArchives(): Promise<string[]>;
-  /** Keeps the set-aside database open while `readDatabase` runs. */
+  /** Keeps the archived database open while `readDatabase` runs. */
   readArchive<Result>(
     archiveName: string,
     readDatabase: (driver: SqliteDriver) => Promise<Result>,
@@ -109,7 +109,7 @@ export interface DeviceServices {
   systemEvents: SystemEvents;
   /** Plays the alert pattern once. Does nothing on a device without a motor, such as an iPad. */
   vibrate(): void;
-  /** Keeps the screen on until every caller has called the function that it was returned. */
+  /** Keeps the screen on until every caller has called its returned function. */
   keepScreenOn(): Unsubscribe;
   /** Resolves when the user shares or cancels. It may never settle if iOS cannot present. */
   shareFile(file: SharedFile): Promise<void>;

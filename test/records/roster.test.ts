@@ -69,7 +69,7 @@ describe('an assignment row', () => {
     expect(scene.getUnitNames()).toEqual(['E21', 'E22']);
   });
 
-  it('leaves no unit behind for a corrected typing error', () => {
+  it('removes the unit of a mistyped name when the name is corrected', () => {
     scene.typeValues('CW-F', { 'assignments.1.unit': 'E12' });
 
     expect(scene.getUnitNames()).toEqual(['E12']);
@@ -103,7 +103,7 @@ describe('a round', () => {
     expect(scene.getLatestRound().members).toMatchObject([{ name: 'E21', division: 'Division 2' }]);
   });
 
-  it('takes in a unit that arrives while it is open', () => {
+  it('adds a unit that arrives while it is open', () => {
     scene.startRound();
 
     scene.typeValues('CW-F', { 'assignments.2.unit': 'L7', 'assignments.2.crewCount': '3' });
@@ -111,7 +111,7 @@ describe('a round', () => {
     expect(scene.getLatestRound().members[1]).toMatchObject({ name: 'L7', expectedCount: 3 });
   });
 
-  it('does not take in a unit that arrives after it finished', () => {
+  it('does not add a unit that arrives after it finished', () => {
     scene.callRound({ E21: 4 });
 
     scene.addUnits({ L7: 3 });
@@ -166,7 +166,7 @@ describe('after Next OP', () => {
     expect(scene.getValues(templateCode)).toEqual({});
   });
 
-  it('the roll call carries on', () => {
+  it('a round calls the units of the earlier period', () => {
     expect(scene.startRound().members).toMatchObject([{ name: 'E21', division: 'Division 2' }]);
   });
 

@@ -7,10 +7,10 @@ import { memoizeByIdentity } from '../memoize';
 import { MAYDAYS } from '../records/collections';
 import { STRUCK_OUT_KEY } from '../records/timeHistory';
 import type { Field, FormTemplate } from '../template';
+import { parseTimestamp, type Timestamp } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import { parseCount } from './count';
 import { getText, hasValue } from './fieldValue';
-import { parseTimestamp, type Timestamp } from '../timestamp';
 import { formatWorksheetTime, getUtcOffset } from './timeText';
 
 interface DerivedCache {
@@ -124,7 +124,7 @@ export function getFieldWarning(
 }
 
 /**
- * Returns the values that a tap on minus or plus writes, starting from the count that `field` shows.
+ * Returns the values that a tap on minus or plus writes, from the count that `field` shows.
  * Minus turns a blank into 0. The result is null below zero and for text such as "~12", which a tap
  * must not replace.
  */

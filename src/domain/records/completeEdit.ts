@@ -101,7 +101,7 @@ function closeRevision(record: IncidentRecord): IncidentRecord {
 }
 
 /**
- * Does what waits until a box loses the focus: resolves the text typed into `recordKeys`, links
+ * Runs when the edited input loses the focus: resolves the text typed into `recordKeys`, links
  * names to the roster, and applies the consequences for a PAR round.
  */
 export function completeEdit(

@@ -37,7 +37,7 @@ function isClosedBy(mayday: IncidentRecord, sharedCleared: IncidentRecord | unde
 }
 
 /** Returns the record of the shared "Mayday cleared" that closes `mayday`. */
-export function findSharedCleared(
+export function findSharedClearedRecord(
   data: IncidentData,
   mayday: IncidentRecord,
 ): IncidentRecord | undefined {
@@ -48,7 +48,9 @@ export function findSharedCleared(
 }
 
 export function isMaydayOpen(data: IncidentData, mayday: IncidentRecord): boolean {
-  return !mayday.values.cleared && !mayday.values.struckOutAt && !findSharedCleared(data, mayday);
+  return (
+    !mayday.values.cleared && !mayday.values.struckOutAt && !findSharedClearedRecord(data, mayday)
+  );
 }
 
 export function getOpenMaydays(data: IncidentData): RecordList {

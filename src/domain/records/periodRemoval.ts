@@ -25,7 +25,7 @@ import {
   type IncidentData,
   type RecordList,
 } from './incidentData';
-import { findSharedCleared, getOpenMaydays } from './maydays';
+import { findSharedClearedRecord, getOpenMaydays } from './maydays';
 import { readIds, type IncidentRecord } from './record';
 import { getNextPosition, isRowFilled } from './rows';
 
@@ -88,7 +88,7 @@ function moveAnswers(edit: Edit, before: IncidentData, periodId: string): void {
     .forEach(answer => moveRecord(edit, answer, { needsRow: false }));
 }
 
-/** A member who was found in the removed period must not go missing again. */
+/** A shortfall that was cleared in the removed period must not reopen. */
 function keepShortfallsCleared(edit: Edit, before: IncidentData): void {
   const openIds = new Set(getOpenShortfalls(before).map(shortfall => shortfall.id));
   const clears = getOpenShortfalls(edit.data).flatMap(({ id }) => (openIds.has(id) ? [] : id));
@@ -96,10 +96,10 @@ function keepShortfallsCleared(edit: Edit, before: IncidentData): void {
   writeRecord(edit, { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() }, { clears });
 }
 
-/** A Mayday that the removed period's "Mayday cleared" closed takes that time as its own. */
+/** Copies the removed period's shared "Mayday cleared" time to each Mayday that it closed. */
 function keepMaydaysCleared(edit: Edit, before: IncidentData): void {
   for (const mayday of getOpenMaydays(edit.data)) {
-    const cleared = findSharedCleared(before, mayday)?.values[FIELD_VALUE_KEY];
+    const cleared = findSharedClearedRecord(before, mayday)?.values[FIELD_VALUE_KEY];
     writeRecord(edit, mayday, { cleared });
   }
 }

@@ -18,12 +18,12 @@ export interface Revision {
   /** The id of the edit, which all records that it changed share. */
   id: string;
   parentId: string | null;
-  /** Counts up across the incident. `recordedAt` follows the device clock, which can go back. */
+  /** Increases across the incident. `recordedAt` follows the device clock, which can go back. */
   sequence: number;
   recordedAt: Timestamp;
   /** The new value of each changed key: null if cleared, '' for free text or a stroke. */
   values: Readonly<Record<string, RecordValue | null>>;
-  /** Set until the input loses focus, so that text left unresolved by a kill can be found. */
+  /** Set until the input loses focus, so that unresolved text can be found after a process kill. */
   isOpen?: boolean;
 }
 

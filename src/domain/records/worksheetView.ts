@@ -53,7 +53,7 @@ function getValueParts(data: IncidentData, periodId: string, code: WorksheetCode
   ].filter(values => hasEntries(values));
 }
 
-/** Every field on screen asks for its worksheet after each keystroke. */
+/** Every field on screen selects its worksheet after each keystroke. */
 function memoizeByWorksheet<Result>(
   compute: (data: IncidentData, periodId: string, templateCode: WorksheetCode) => Result,
 ): typeof compute {
@@ -87,7 +87,7 @@ function getDrawings(
   return Object.fromEntries(drawings.filter(([, drawing]) => drawing.strokes.length > 0));
 }
 
-function findLatest(revisions: Revision[]): Revision | null {
+function findLatestBySequence(revisions: Revision[]): Revision | null {
   return revisions.reduce<Revision | null>(
     (latest, revision) => (latest && compareBySequence(latest, revision) > 0 ? latest : revision),
     null,
@@ -95,7 +95,9 @@ function findLatest(revisions: Revision[]): Revision | null {
 }
 
 const findLatestRevision = memoizeByIdentity((records: RecordList) =>
-  findLatest(records.map(record => record.revisions.at(-1)).filter(item => item !== undefined)),
+  findLatestBySequence(
+    records.map(record => record.revisions.at(-1)).filter(item => item !== undefined),
+  ),
 );
 
 /** A worksheet is in progress exactly when it shows a value or a stroke. */
@@ -107,7 +109,7 @@ export const getWorksheetStatus = memoizeByWorksheet((...key): WorksheetStatus =
   );
   return {
     status: hasContent ? 'inProgress' : 'notStarted',
-    updatedAt: findLatest(revisions)?.recordedAt ?? null,
+    updatedAt: findLatestBySequence(revisions)?.recordedAt ?? null,
   };
 });
 

@@ -35,7 +35,7 @@ function isBeingTyped({ revisions }: IncidentRecord, key: string): boolean {
   return revision?.isOpen === true && key in revision.values;
 }
 
-/** Returns the record that the box of `key` shows. One that is being erased still hides the rest. */
+/** Returns the record that the box of `key` shows. A record that is being erased still counts. */
 export function findClockRecord(records: RecordList, key: string): IncidentRecord | undefined {
   return records.filter(record => key in record.values || isBeingTyped(record, key)).at(-1);
 }

@@ -74,7 +74,7 @@ function copyCrewToAssignment(edit: Edit, record: IncidentRecord): void {
   }
 }
 
-/** Passes a change of the unit's `record` on to its assignment and to the open round. */
+/** Propagates a change of the unit's `record` to its assignment and to the open round. */
 function propagateUnitChange(edit: Edit, record: IncidentRecord): void {
   const changedKeys = getChangedKeys(edit, record);
   if (changedKeys.includes('assignment')) {
@@ -86,7 +86,7 @@ function propagateUnitChange(edit: Edit, record: IncidentRecord): void {
   updateOpenRound(edit, record.id, { hasCrewChanged: changedKeys.includes('crewCount') });
 }
 
-/** Changes the unit in `periodId` and on the roster. Other periods keep what they had. */
+/** Changes the unit in `periodId` and on the roster. Its other versions do not change. */
 export function updateUnit(edit: Edit, periodId: string, unitId: string, patch: UnitValues): void {
   writeVersion(edit, getUnit(edit.data, unitId).record, periodId, patch);
   // A later period can hold the version that the roster shows.
@@ -207,7 +207,7 @@ function relinkAssignment(edit: Edit, row: IncidentRecord): void {
   }
 }
 
-/** Completes typing in an assignment's row. The unit's current row also sets its crew and leader. */
+/** Completes typing in an assignment's row. A unit's current row sets its crew and leader. */
 export function completeAssignmentRow(edit: Edit, typedRow: IncidentRecord): void {
   const { name, crew, leader } = getAssignmentColumns(typedRow.collection);
   const changedKeys = getChangedKeys(edit, typedRow);

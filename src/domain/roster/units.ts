@@ -41,7 +41,7 @@ export interface Unit {
   /** Null when unknown. A crew of 0 is unknown, so that the unit is still called. */
   crewCount: number | null;
   isReleased: boolean;
-  /** The latest open assignment, or else the latest that ended. Absent if a later location was typed. */
+  /** The latest open assignment, or else the latest. Absent if a later location was typed. */
   assignment: Assignment | undefined;
   /** Where the unit is now. Both are blank for a unit that is not assigned. */
   division: string;
@@ -95,13 +95,13 @@ function getUnitsById(data: IncidentData): ReadonlyMap<string, Unit> {
 }
 
 /** Erasing a unit's row on the PAR form does not take it out of its open assignment. */
-const listUnits = memoizeByArguments((unitsById: ReadonlyMap<string, Unit>): readonly Unit[] =>
+const getFilledUnits = memoizeByArguments((unitsById: ReadonlyMap<string, Unit>): readonly Unit[] =>
   [...unitsById.values()].filter(unit => hasValues(unit.record) || unit.assignment?.isOpen),
 );
 
 /** Returns the incident's roster in order of arrival, released units included. */
 export function getUnits(data: IncidentData): readonly Unit[] {
-  return listUnits(getUnitsById(data));
+  return getFilledUnits(getUnitsById(data));
 }
 
 /** Also finds a unit whose row was cleared. */

@@ -62,7 +62,7 @@ function assignMaydayTimes(cells: Cell[]): Cell[] {
 
 /**
  * Returns the cells of each table row, in row order, then each other cell or choice group in the
- * order of its edit. So a unit's lowest row is its current assignment, and "Mayday cleared" follows
+ * order of its edit. So a unit's last row is its current assignment, and "Mayday cleared" follows
  * every Mayday.
  */
 function groupIntoEdits(cells: Cell[]): Cell[][] {

@@ -53,7 +53,7 @@ function linkAssignment(edit: Edit, row: IncidentRecord): void {
   writeRecord(edit, row, { unitId });
 }
 
-/** Builds one roster from the period's PAR form and assignments. Its forms are already converted. */
+/** Builds one roster from the period's PAR form and assignments. Runs after `convertForms`. */
 export function convertRoster(conversion: Conversion, period: Version1Period): void {
   const parCells = period.cells.filter(cell => cell.templateCode === 'PAR');
   const values = Object.fromEntries(parCells.map(cell => [cell.fieldId, cell.value]));

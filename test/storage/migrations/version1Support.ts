@@ -11,7 +11,7 @@ import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createDatabasePath } from '../support/databaseFiles';
 import { readStoredData } from '../support/repositories';
 
-/** The fixtures were written by release 1.0.0 and stand for users' databases. Never regenerate them. */
+/** Release 1.0.0 wrote the fixtures, which represent users' databases. Never regenerate them. */
 export function copyFixture(fileName) {
   const databasePath = createDatabasePath();
   copyFileSync(join(__dirname, '../fixtures', fileName), databasePath);
