@@ -1,13 +1,14 @@
 import moment from 'moment';
-import { getDeviceUtcOffset, parseDeviceTime, toDeviceTime } from './deviceZone';
+import { parseDeviceTime, toDeviceTime } from './deviceZone';
 import type { OperationalPeriod, PeriodRange } from './incident';
 import {
   formatDate,
   formatDateTime,
   formatTime,
   getEpochMs,
-  toTimestamp,
+  hasDeviceOffset,
   type Timestamp,
+  toTimestamp,
 } from './timestamp';
 
 export const MINUTES_PER_HOUR = 60;
@@ -19,9 +20,7 @@ type WallClock = string;
 
 /** False for a period that was recorded in another time zone. */
 export function isInDeviceZone({ start, end }: PeriodRange): boolean {
-  return [start, end].every(
-    bound => moment.parseZone(bound).utcOffset() === getDeviceUtcOffset(getEpochMs(bound)),
-  );
+  return [start, end].every(hasDeviceOffset);
 }
 
 /** Only the offset of another time zone is known, so its daylight-saving rules cannot apply. */

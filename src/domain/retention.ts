@@ -1,3 +1,4 @@
+import { clamp } from './geometry';
 import type { DeletedItem } from './incident';
 import { getEpochMs } from './timestamp';
 
@@ -59,5 +60,5 @@ export function getRemainingDayCount(
   nowMs: number,
 ): number {
   const dayCount = Math.ceil((getPurgeMs(item, retention) - nowMs) / MS_PER_DAY);
-  return Math.min(Math.max(dayCount, 1), RETENTION_DAY_COUNT);
+  return clamp(dayCount, 1, RETENTION_DAY_COUNT);
 }

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { toDeviceTime } from './deviceZone';
+import { getDeviceUtcOffset, toDeviceTime } from './deviceZone';
 
 export const MS_PER_MINUTE = 60_000;
 
@@ -28,9 +28,17 @@ export function getEpochMs(timestamp: Timestamp): number {
   return Date.parse(timestamp);
 }
 
+/** Drops the seconds, which are never typed or printed. */
+export function getEpochMinute(timestamp: Timestamp): number {
+  return Math.floor(getEpochMs(timestamp) / MS_PER_MINUTE);
+}
+
+/** False for a timestamp that was recorded in another time zone. */
+export function hasDeviceOffset(timestamp: Timestamp): boolean {
+  return moment.parseZone(timestamp).utcOffset() === getDeviceUtcOffset(getEpochMs(timestamp));
+}
+
 export function isSameMinute(first: Timestamp, second: Timestamp): boolean {
-  const getEpochMinute = (timestamp: Timestamp): number =>
-    Math.floor(getEpochMs(timestamp) / MS_PER_MINUTE);
   return getEpochMinute(first) === getEpochMinute(second);
 }
 

@@ -3,7 +3,6 @@ import {
   getDueAtMs,
   getParClock,
   parseInterval,
-  setParInterval,
   stopParClock,
 } from '../../src/domain/rollCall/parClock';
 import { deletePeriod } from '../../src/redux/incidents/thunks';
@@ -13,10 +12,6 @@ import { createScene, setClock } from './scene';
 
 let scene;
 
-function saveInterval(intervalMinutes) {
-  scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, intervalMinutes));
-}
-
 function getCountdownText() {
   const dueAtMs = getDueAtMs(getParClock(scene.data));
   return dueAtMs && getCountdown(dueAtMs, Date.now()).text;
@@ -25,7 +20,7 @@ function getCountdownText() {
 beforeEach(async () => {
   scene = await createScene();
   scene.addUnits({ E4: 3 });
-  saveInterval(20);
+  scene.setParInterval(20);
 });
 
 it.each([
@@ -57,7 +52,7 @@ it('counts from the latest round', () => {
 it('stays overdue when the interval changes', () => {
   setClock('14:40');
 
-  saveInterval(30);
+  scene.setParInterval(30);
 
   expect(getCountdownText()).toBe('PAR overdue by 10 min');
 });
@@ -89,7 +84,7 @@ describe('when a stopped clock is restarted', () => {
     setClock('14:05');
     scene.saveEdit(stopParClock);
     setClock('15:00');
-    saveInterval(20);
+    scene.setParInterval(20);
   });
 
   it('counts from now', () => {

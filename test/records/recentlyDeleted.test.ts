@@ -1,5 +1,5 @@
 import { getIncidentAlerts } from '../../src/domain/records/alerts';
-import { getDueAtMs, getParClock, setParInterval } from '../../src/domain/rollCall/parClock';
+import { getDueAtMs, getParClock } from '../../src/domain/rollCall/parClock';
 import { selectIncident, selectPeriods } from '../../src/redux/incidents/selectors';
 import {
   closeIncident,
@@ -156,7 +156,7 @@ describe('Close incident', () => {
   });
 
   it('stops the PAR clock', async () => {
-    scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, 20));
+    scene.setParInterval(20);
 
     await scene.dispatch(closeIncident('fire'));
 

@@ -1,5 +1,6 @@
 import { findField } from '../../src/domain/fields/fieldLookup';
 import { getMissingHeadline, getMissingUnits } from '../../src/domain/rollCall/missingMembers';
+import { setParInterval } from '../../src/domain/rollCall/parClock';
 import { closeRound } from '../../src/domain/rollCall/roundEdits';
 import { findOpenRound, getRounds } from '../../src/domain/rollCall/rounds';
 import { addUnit, updateUnit } from '../../src/domain/roster/unitEdits';
@@ -111,6 +112,10 @@ export class Scene {
 
   updateUnit(name, patch) {
     this.saveEdit((edit, periodId) => updateUnit(edit, periodId, this.getUnit(name).id, patch));
+  }
+
+  setParInterval(intervalMinutes) {
+    this.saveEdit((edit, periodId) => setParInterval(edit, periodId, intervalMinutes));
   }
 
   getLatestRound() {

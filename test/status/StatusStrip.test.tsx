@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import StatusStrip from '../../src/components/status/StatusStrip';
-import { setParInterval } from '../../src/domain/rollCall/parClock';
 import { getCurrentTimestamp } from '../../src/domain/timestamp';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { addMayday } from '../../src/redux/mayday/thunks';
@@ -24,12 +23,8 @@ function renderStrip(onRender = () => {}) {
   return renderScreens(scene, { IncidentDetail });
 }
 
-function startParClock(intervalMinutes = 20) {
-  scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, intervalMinutes));
-}
-
 it('shows the elapsed time beneath a countdown', async () => {
-  startParClock();
+  scene.setParInterval(20);
 
   await renderStrip();
 
@@ -37,7 +32,7 @@ it('shows the elapsed time beneath a countdown', async () => {
 });
 
 it('has the danger fill once the PAR is due', async () => {
-  startParClock(1);
+  scene.setParInterval(1);
   await renderStrip();
 
   await advanceClock(60_000);
@@ -51,7 +46,7 @@ it.each([
   ['a tick that changes no text', () => advanceClock(30_000)],
   ['a keystroke', () => act(async () => scene.typeValues('PAR', { 'notes.text': 'Wind' }))],
 ])('does not render on %s', async (_description, causeUpdate) => {
-  startParClock();
+  scene.setParInterval(20);
   const onRender = jest.fn();
   await renderStrip(onRender);
   onRender.mockClear();
@@ -84,7 +79,7 @@ it("opens an entrant's row in the period in which it was recorded", async () => 
 });
 
 it('opens a less urgent alert from "+1"', async () => {
-  startParClock();
+  scene.setParInterval(20);
   scene.dispatch(addMayday('fire'));
   setClock('14:20');
   const { navigation } = await renderStrip();
@@ -112,7 +107,7 @@ describe('the screen', () => {
   });
 
   it('is kept on while a countdown is in view', async () => {
-    startParClock();
+    scene.setParInterval(20);
 
     const { services } = await renderStrip();
 
@@ -120,7 +115,7 @@ describe('the screen', () => {
   });
 
   it('is not kept on by a countdown beneath another screen', async () => {
-    startParClock();
+    scene.setParInterval(20);
     const { services, navigation } = await renderStrip();
 
     await act(async () => navigation.navigate('Worksheet'));

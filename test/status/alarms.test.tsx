@@ -2,7 +2,6 @@ import { act } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import StatusStrip from '../../src/components/status/StatusStrip';
 import { useAlarms } from '../../src/components/status/useAlarms';
-import { setParInterval } from '../../src/domain/rollCall/parClock';
 import { getCurrentTimestamp, MS_PER_MINUTE } from '../../src/domain/timestamp';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
@@ -27,12 +26,8 @@ async function renderAlarms(params = { incidentId: 'fire' }) {
   return (await renderScreens(scene, { IncidentDetail })).services.vibrate;
 }
 
-function startParClock(intervalMinutes = 1) {
-  scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, intervalMinutes));
-}
-
 it('does not vibrate before a PAR is due', async () => {
-  startParClock();
+  scene.setParInterval(1);
   const vibrate = await renderAlarms();
 
   await advanceClock(MS_PER_MINUTE - 1000);
@@ -41,7 +36,7 @@ it('does not vibrate before a PAR is due', async () => {
 });
 
 it('vibrates when a PAR is due and each minute after', async () => {
-  startParClock();
+  scene.setParInterval(1);
   const vibrate = await renderAlarms();
 
   await advanceClock(3 * MS_PER_MINUTE);
@@ -59,7 +54,7 @@ it('vibrates when a turn-back is due', async () => {
 });
 
 it('stops when the alert is tapped', async () => {
-  startParClock();
+  scene.setParInterval(1);
   const vibrate = await renderAlarms();
   await advanceClock(MS_PER_MINUTE);
 
@@ -70,7 +65,7 @@ it('stops when the alert is tapped', async () => {
 });
 
 it('is not acknowledged by a tap on the countdown', async () => {
-  startParClock();
+  scene.setParInterval(1);
   const vibrate = await renderAlarms();
 
   await pressText('PAR due in 1 min');
@@ -81,7 +76,7 @@ it('is not acknowledged by a tap on the countdown', async () => {
 
 it('vibrates for the PAR after an acknowledged one', async () => {
   scene.addUnits({ 'Engine 4': 4 });
-  startParClock();
+  scene.setParInterval(1);
   const vibrate = await renderAlarms();
   await advanceClock(MS_PER_MINUTE);
   await pressText('PAR overdue');
@@ -93,7 +88,7 @@ it('vibrates for the PAR after an acknowledged one', async () => {
 });
 
 it('vibrates after a restart, before the incident is opened', async () => {
-  startParClock();
+  scene.setParInterval(1);
   await scene.dispatch(flushChanges());
   scene.store = await launchStore({ repository: scene.repository });
   const vibrate = await renderAlarms({});
@@ -104,7 +99,7 @@ it('vibrates after a restart, before the incident is opened', async () => {
 });
 
 it('does not vibrate for a closed incident', async () => {
-  startParClock();
+  scene.setParInterval(1);
   await scene.dispatch(updateIncident('fire', { closedAt: getCurrentTimestamp() }));
   const vibrate = await renderAlarms();
 
@@ -114,7 +109,7 @@ it('does not vibrate for a closed incident', async () => {
 });
 
 it('names the alarm in a toast on a screen outside its incident', async () => {
-  startParClock();
+  scene.setParInterval(1);
   await renderAlarms({});
 
   await advanceClock(MS_PER_MINUTE);
@@ -123,7 +118,7 @@ it('names the alarm in a toast on a screen outside its incident', async () => {
 });
 
 it('shows no toast on a screen of the incident', async () => {
-  startParClock();
+  scene.setParInterval(1);
   await renderAlarms({ periodId: scene.periodId });
 
   await advanceClock(MS_PER_MINUTE);

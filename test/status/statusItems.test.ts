@@ -1,4 +1,3 @@
-import { setParInterval } from '../../src/domain/rollCall/parClock';
 import { getCurrentTimestamp } from '../../src/domain/timestamp';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { addMayday } from '../../src/redux/mayday/thunks';
@@ -17,10 +16,6 @@ beforeEach(async () => {
 const getItems = () => selectStatusItems(scene.store.getState(), 'fire', Date.now());
 const getTitles = () => getItems().map(item => item.title);
 
-function startParClock(intervalMinutes) {
-  scene.saveEdit((edit, periodId) => setParInterval(edit, periodId, intervalMinutes));
-}
-
 function addEntrant(allowedMinutes, name = 'Okafor') {
   scene.setValues('CW-H', {
     'entryLog.1.name': name,
@@ -34,7 +29,7 @@ it('has only the elapsed time for an incident without clocks or alerts', () => {
 });
 
 it('orders a Mayday, a missing member, a turn-back and an overdue PAR', () => {
-  startParClock(10);
+  scene.setParInterval(10);
   addEntrant(20);
   scene.callRound({ 'Engine 4': 4, 'Ladder 7': 3 });
   scene.dispatch(addMayday('fire'));
@@ -52,13 +47,13 @@ it('orders a Mayday, a missing member, a turn-back and an overdue PAR', () => {
 
 it('orders running countdowns by their deadlines', () => {
   addEntrant(30);
-  startParClock(20);
+  scene.setParInterval(20);
 
   expect(getTitles()).toEqual(['PAR due in 20 min', 'Turn back in 30 min', '6 h elapsed']);
 });
 
 it('has no clock or alert for a closed incident', async () => {
-  startParClock(10);
+  scene.setParInterval(10);
   scene.dispatch(addMayday('fire'));
 
   await scene.dispatch(updateIncident('fire', { closedAt: getCurrentTimestamp() }));
@@ -111,7 +106,7 @@ describe('the PAR clock', () => {
     ['14:19', 'PAR due in 1 min', 'warning'],
     ['14:20', 'PAR overdue', 'danger'],
   ])('at %s reads "%s" with tone %s', (time, title, tone) => {
-    startParClock(20);
+    scene.setParInterval(20);
 
     setClock(time);
 
@@ -125,7 +120,7 @@ describe('the PAR clock', () => {
   });
 
   it('asks for a PAR when the device clock goes back past its start', () => {
-    startParClock(20);
+    scene.setParInterval(20);
 
     setClock('13:00');
 
@@ -169,7 +164,7 @@ it.each([
   ['Next OP', () => scene.startNextPeriod()],
   ['a time zone change', () => setSystemTimeZone('Asia/Kolkata')],
 ])('keeps every timer across %s', async (_description, applyChange) => {
-  startParClock(20);
+  scene.setParInterval(20);
   addEntrant(30);
   scene.dispatch(addMayday('fire'));
   await scene.dispatch(flushChanges());

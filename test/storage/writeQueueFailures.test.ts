@@ -1,5 +1,5 @@
 import { buildValuesChange, createQueueFixture } from './support/queueFixture';
-import { readEntry, readRun } from './support/repositories';
+import { readEntry } from './support/repositories';
 
 const addressChange = buildValuesChange({ address: '400 Elm St' });
 

@@ -1,7 +1,7 @@
-import { correctTime, restoreTime, strikeOutTime } from '../../src/domain/records/corrections';
-import { getTimeMarks } from '../../src/domain/records/timeHistory';
-import { moveUnit } from '../../src/domain/roster/moves';
 import { createId } from '../../src/domain/id';
+import { correctTime, restoreTime, strikeOutTime } from '../../src/domain/records/corrections';
+import { formatTimeMarks } from '../../src/domain/records/timeHistory';
+import { moveUnit } from '../../src/domain/roster/moves';
 import { formatTime } from '../../src/domain/timestamp';
 import { saveNote } from '../../src/redux/checklists/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
@@ -17,7 +17,7 @@ export function getEvents(scene) {
 /** Returns lines such as "14:19 Gas off (entered 14:27)". */
 export function getLines(scene) {
   return getEvents(scene).map(event =>
-    [formatTime(event.at), event.text, ...getTimeMarks(event).map(mark => `(${mark})`)].join(' '),
+    [formatTime(event.at), event.text, ...formatTimeMarks(event)].join(' '),
   );
 }
 

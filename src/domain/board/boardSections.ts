@@ -1,4 +1,4 @@
-import { formatQuantity, sumQuantities, toQuantity, UNKNOWN_QUANTITY } from '../formulas/quantity';
+import { formatQuantity, sumQuantities } from '../formulas/quantity';
 import { groupItems } from '../groupItems';
 import { formatCount } from '../plural';
 import type { IncidentData } from '../records/incidentData';
@@ -13,7 +13,7 @@ import {
   type Placement,
 } from '../roster/placements';
 import { getUnitKey, removeDuplicateNames } from '../roster/unitNames';
-import { getUnits } from '../roster/units';
+import { getOnSceneCrews, getUnits } from '../roster/units';
 import type { KindProfile } from './kinds';
 
 /** The tiles under one heading of the Board. */
@@ -62,9 +62,7 @@ export function getBoardSections(data: IncidentData): BoardSection[] {
 
 /** Returns text such as "9 units · 31 crew", or "9 units · 27 + ? crew" if a crew is unknown. */
 export function getRosterSummary(data: IncidentData): string {
-  const crews = getUnits(data)
-    .filter(unit => !unit.isReleased)
-    .map(({ crewCount }) => (crewCount === null ? UNKNOWN_QUANTITY : toQuantity(crewCount)));
+  const crews = getOnSceneCrews(getUnits(data));
   return crews.length > 0
     ? `${formatCount(crews.length, 'unit')} · ${formatQuantity(sumQuantities(crews))} crew`
     : 'No units';

@@ -1,12 +1,6 @@
-import {
-  COMMAND_WORKSHEET_CODES,
-  FIELD_VALUE_KEY,
-  FIELDS,
-  getCollection,
-  STRATEGIES,
-} from '../records/collections';
+import { FIELD_VALUE_KEY, FIELDS, getCollection, STRATEGIES } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
-import { findRecord, getLiveRecords, type IncidentData } from '../records/incidentData';
+import { findRecord, getCommandRecordLists, type IncidentData } from '../records/incidentData';
 import {
   compareBySequence,
   getChangeSequence,
@@ -27,9 +21,8 @@ const PAR_AFTER_CHANGE_FIELD_ID = 'strategy.parAfterChange';
 
 /** "Changed to" can be filled before "Initial", so a table's rows are ordered by position. */
 function findCurrentStrategy(data: IncidentData): IncidentRecord | undefined {
-  const strategies = COMMAND_WORKSHEET_CODES.flatMap(code =>
-    getLiveRecords(data, getCollection(code, STRATEGIES)),
-  )
+  const strategies = getCommandRecordLists(data, STRATEGIES)
+    .flat()
     .filter(record => record.values.mode && isRowFilled(record))
     .sort(compareBySequence);
   const latest = data.periods

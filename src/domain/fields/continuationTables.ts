@@ -1,6 +1,7 @@
-import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
 import type { PeriodContext } from '../formulas/periodContext';
+import { clamp } from '../geometry';
 import { formatCount } from '../plural';
+import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { Field, TemplateTable, WorksheetTemplate } from '../template';
 import type { FieldValues } from '../worksheet';
@@ -49,7 +50,7 @@ function getColumns(template: WorksheetTemplate, tableId: string, rowNumber: num
 
 function getColumnWeight(template: WorksheetTemplate, [field]: Column): number {
   const printedWidth = findPrintedField(template, field.id)?.cell.w ?? 0;
-  return Math.min(Math.max(printedWidth, MIN_COLUMN_WEIGHT), MAX_COLUMN_WEIGHT);
+  return clamp(printedWidth, MIN_COLUMN_WEIGHT, MAX_COLUMN_WEIGHT);
 }
 
 function getCellText(

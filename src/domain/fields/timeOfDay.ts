@@ -30,7 +30,7 @@ function toHourOfDay(hour: number, meridiem: string | undefined): number | null 
   return hour;
 }
 
-export function wrapToDay(minutes: number): number {
+function wrapToDay(minutes: number): number {
   return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { PeriodRange } from '../incident';
-import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+import { formatTime, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
 
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
@@ -40,10 +40,9 @@ export function formatWorksheetTime(
   // Each keystroke formats every time of the page, so the parts are sliced instead of parsed.
   const monthIndex = Number(timestamp.slice(5, 7)) - 1;
   const day = Number(timestamp.slice(8, 10));
-  const time = timestamp.slice(11, 16);
   return [
     !isDayImplied(timestamp, range) && `${moment.monthsShort(monthIndex)} ${day}`,
-    time,
+    formatTime(timestamp),
     worksheetOffsets.some(other => other !== offset) && `UTC${offset}`,
   ]
     .filter(Boolean)

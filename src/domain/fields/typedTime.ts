@@ -1,7 +1,14 @@
 import moment from 'moment';
-import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
+import { toDeviceTime } from '../deviceZone';
 import type { PeriodRange } from '../incident';
-import { formatDateTime, getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+import {
+  formatDateTime,
+  getEpochMinute,
+  getEpochMs,
+  hasDeviceOffset,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '../timestamp';
 import { formatMinuteOfDay, parseMinuteOfDay } from './timeOfDay';
 
 const MS_PER_HOUR = 60 * MS_PER_MINUTE;
@@ -21,22 +28,18 @@ export interface TypedTimeContext {
   isPlanned?: boolean;
 }
 
-function isInDeviceZone(timestamp: Timestamp): boolean {
-  return moment.parseZone(timestamp).utcOffset() === getDeviceUtcOffset(getEpochMs(timestamp));
-}
-
 /**
  * Returns the instants at which the wall clock shows `time` (`HH:mm`) on `date`: two in the hour
  * that repeats when clocks go back. For a `reference` from another zone, only its offset is known.
  */
 function findInstants(date: string, time: string, reference: Timestamp): Timestamp[] {
-  const offsets = isInDeviceZone(reference)
+  const offsets = hasDeviceOffset(reference)
     ? [-1, 1].map(dayCount =>
         toDeviceTime(moment.utc(`${date}T${time}`).add(dayCount, 'days').valueOf()).format('Z'),
       )
     : [moment.parseZone(reference).format('Z')];
   const candidates = [...new Set(offsets)].map(offset => `${date}T${time}:00.000${offset}`);
-  const validInstants = candidates.length > 1 ? candidates.filter(isInDeviceZone) : candidates;
+  const validInstants = candidates.length > 1 ? candidates.filter(hasDeviceOffset) : candidates;
   // A time in the hour that a DST transition skips keeps its typed wall-clock time.
   return validInstants.length > 0 ? validInstants : candidates.slice(0, 1);
 }
@@ -51,7 +54,7 @@ function findNearbyInstants(time: string, reference: Timestamp): Timestamp[] {
 
 /** Ignores the seconds of `reference`, which a typed time does not have. */
 function getMsAfter(instant: Timestamp, reference: Timestamp): number {
-  return getEpochMs(instant) - Math.floor(getEpochMs(reference) / MS_PER_MINUTE) * MS_PER_MINUTE;
+  return getEpochMs(instant) - getEpochMinute(reference) * MS_PER_MINUTE;
 }
 
 /** Returns the first of `instants` on a tie. */

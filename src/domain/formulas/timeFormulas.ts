@@ -1,13 +1,14 @@
 import moment from 'moment';
-import { getDeviceUtcOffset, toDeviceTime } from '../deviceZone';
+import { toDeviceTime } from '../deviceZone';
 import { parseCount } from '../fields/count';
 import { getText, hasValue } from '../fields/fieldValue';
 import {
-  parseTimestamp,
-  getEpochMs,
+  getEpochMinute,
+  hasDeviceOffset,
   MS_PER_MINUTE,
-  toTimestamp,
+  parseTimestamp,
   type Timestamp,
+  toTimestamp,
 } from '../timestamp';
 import type { FieldValues } from '../worksheet';
 import {
@@ -22,11 +23,6 @@ import { UNKNOWN_TEXT } from './quantity';
 /** The minutes between two marks of the incident clock. */
 export const CLOCK_MARK_MINUTES = 10;
 
-/** Seconds never print, so every calculation drops them and agrees with the printed times. */
-function getEpochMinute(timestamp: Timestamp): number {
-  return Math.floor(getEpochMs(timestamp) / MS_PER_MINUTE);
-}
-
 /**
  * The result follows a DST transition of the device's time zone if `start` has that zone's offset.
  * A `start` that was recorded in another zone keeps its offset.
@@ -34,9 +30,10 @@ function getEpochMinute(timestamp: Timestamp): number {
 function addMinutes(start: Timestamp, minutes: number): Timestamp {
   const endMs = (getEpochMinute(start) + minutes) * MS_PER_MINUTE;
   const recordedStart = moment.parseZone(start);
-  const isInDeviceZone = recordedStart.utcOffset() === getDeviceUtcOffset(getEpochMs(start));
   return toTimestamp(
-    isInDeviceZone ? toDeviceTime(endMs) : recordedStart.startOf('minute').add(minutes, 'minutes'),
+    hasDeviceOffset(start)
+      ? toDeviceTime(endMs)
+      : recordedStart.startOf('minute').add(minutes, 'minutes'),
   );
 }
 

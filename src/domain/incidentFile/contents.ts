@@ -2,7 +2,12 @@ import { groupItems } from '../groupItems';
 import { getUnseenRevisions } from '../merge/mergeValues';
 import { formatCount } from '../plural';
 import { DIVISIONS, MAYDAYS, parseCollection, STRATEGIES, STROKES } from '../records/collections';
-import { formatRecordKey, hasValues, type IncidentRecord } from '../records/record';
+import {
+  formatRecordKey,
+  hasValues,
+  type IncidentRecord,
+  indexRecordsByKey,
+} from '../records/record';
 import { getBoxValues } from '../records/rows';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../template';
@@ -115,7 +120,7 @@ export function summarizeChanges(
   changes: IncidentSnapshot,
   local: IncidentSnapshot,
 ): ContentSummary[] {
-  const localRecords = new Map(local.records.map(record => [formatRecordKey(record), record]));
+  const localRecords = indexRecordsByKey(local.records);
   const records = changes.records.flatMap(record => {
     const seenRevisions = localRecords.get(formatRecordKey(record))?.revisions ?? [];
     const changedKeys = getUnseenRevisions(record.revisions, seenRevisions).flatMap(revision =>

@@ -14,7 +14,7 @@ import {
   type IncidentData,
 } from '../records/incidentData';
 import { getPeriodIdentifiers } from '../records/incidentHeader';
-import { formatRecordKey, type IncidentRecord } from '../records/record';
+import { type IncidentRecord, indexRecordsByKey } from '../records/record';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { getLineageKey } from './mergeRecords';
 import type { Sides } from './questions';
@@ -80,6 +80,6 @@ export function relocateOmittedRecords(
     .filter(record => !droppedIds.includes(record.periodId))
     .map(record => (omittedIds.includes(record.periodId) ? relocateRecord(record) : record));
   // Of two versions that now share a period, the later one stays.
-  const recordsByKey = new Map(records.map(record => [formatRecordKey(record), record]));
+  const recordsByKey = indexRecordsByKey(records);
   return createIncidentData(remote.periods, [...recordsByKey.values()]);
 }

@@ -7,7 +7,7 @@ import { createEdit, type Edit } from '../records/edit';
 import { createIncidentData, getAllRecords, type IncidentData } from '../records/incidentData';
 import { reviseIncident } from '../records/incidentHeader';
 import { removePeriodRecords } from '../records/periodRemoval';
-import { formatRecordKey, type IncidentRecord } from '../records/record';
+import { formatRecordKey, type IncidentRecord, indexRecordsByKey } from '../records/record';
 import { sumNumbers } from '../sumNumbers';
 import { relocateOmittedRecords } from './deletedPeriods';
 import { mergeIncidentValues, mergePeriods } from './mergeHeaders';
@@ -94,7 +94,7 @@ function countHeaderRevisions({ revisions, periods }: Incident): number {
 
 /** A record gains a revision with every change, except when it is moved from a deleted period. */
 function getChangedRecords(data: IncidentData, local: IncidentSnapshot): IncidentRecord[] {
-  const localRecords = new Map(local.records.map(record => [formatRecordKey(record), record]));
+  const localRecords = indexRecordsByKey(local.records);
   return getAllRecords(data).filter(record => {
     const localRecord = localRecords.get(formatRecordKey(record));
     return record.revisions !== localRecord?.revisions || record.position !== localRecord.position;

@@ -1,6 +1,6 @@
 import { groupItems } from '../groupItems';
 import { getAllRecords, putRecords, type IncidentData } from '../records/incidentData';
-import { formatRecordKey, type IncidentRecord, type RecordValues } from '../records/record';
+import { type IncidentRecord, indexRecordsByKey, type RecordValues } from '../records/record';
 import { applyResolutions, findDescendantSide, mergeValues } from './mergeValues';
 import { mapSides, type MergeContext, type Sides } from './questions';
 import { resolveConflicts } from './resolveConflicts';
@@ -49,7 +49,7 @@ export function mergeRecords(context: MergeContext, sides: Sides<IncidentData>):
   const periodIndexes = new Map(sides.local.periods.map(({ id, index }) => [id, index]));
   const getPeriodIndex = (record: IncidentRecord): number => periodIndexes.get(record.periodId)!;
   const lookups = mapSides(mapSides(sides, getAllRecords), records => ({
-    recordsByKey: new Map(records.map(record => [formatRecordKey(record), record])),
+    recordsByKey: indexRecordsByKey(records),
     versionsByLineage: groupItems(records, getLineageKey),
   }));
 

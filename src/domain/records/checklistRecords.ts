@@ -21,7 +21,7 @@ export function getLogEntryKey({ periodId, role }: RunKey, id: string): RecordKe
   return { periodId, collection: getLogCollection(role), id };
 }
 
-export function getOfficerKey({ periodId, role }: RunKey, id: string): RecordKey {
+function getOfficerKey({ periodId, role }: RunKey, id: string): RecordKey {
   return { periodId, collection: getOfficersCollection(role), id };
 }
 

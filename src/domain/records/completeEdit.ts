@@ -24,7 +24,7 @@ import {
 } from './collections';
 import { getChangedKeys, storeRecords, writeRecord, type Edit } from './edit';
 import { findRecord, getPeriod } from './incidentData';
-import type { IncidentRecord, RecordKey } from './record';
+import { hasOpenRevision, type IncidentRecord, type RecordKey } from './record';
 import { getWorksheetValues } from './worksheetView';
 
 export type TemplateLookup = (templateCode: WorksheetCode) => WorksheetTemplate;
@@ -110,7 +110,7 @@ export function completeEdit(
   getTemplate: TemplateLookup,
 ): void {
   const readRecord = (key: RecordKey): IncidentRecord => findRecord(edit.data, key)!;
-  const openRecords = recordKeys.map(readRecord).filter(record => record.revisions.at(-1)?.isOpen);
+  const openRecords = recordKeys.map(readRecord).filter(hasOpenRevision);
   storeRecords(edit, openRecords.map(closeRevision));
 
   recordKeys.forEach(key => resolveTypedText(edit, key, getTemplate));

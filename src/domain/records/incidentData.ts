@@ -1,6 +1,7 @@
 import { groupItems } from '../groupItems';
 import type { OperationalPeriod } from '../incident';
 import { memoizeByArguments } from '../memoize';
+import { COMMAND_WORKSHEET_CODES, getCollection } from './collections';
 import { sortBySequence, type IncidentRecord, type RecordKey } from './record';
 
 /** Ordered by sequence. */
@@ -81,9 +82,17 @@ export function findRecord(data: IncidentData, key: RecordKey): IncidentRecord |
   return getPeriodRecords(data, key.periodId, key.collection).find(({ id }) => id === key.id);
 }
 
+/** Returns every version of every record, in the order of `periods`. */
+export function flattenCollection(
+  periods: IncidentData['periods'],
+  collection: Collection,
+): IncidentRecord[] {
+  return periods.flatMap(({ id }) => collection[id] ?? NO_RECORDS);
+}
+
 export function getAllRecords(data: IncidentData): IncidentRecord[] {
   return Object.values(data.collections).flatMap(collection =>
-    data.periods.flatMap(period => collection[period.id] ?? NO_RECORDS),
+    flattenCollection(data.periods, collection),
   );
 }
 
@@ -105,6 +114,11 @@ export function getCollectionRecords(data: IncidentData, collection: string): Co
 /** Returns the collection across all periods, each record in the latest period's version. */
 export function getLiveRecords(data: IncidentData, collection: string): RecordList {
   return selectLatestVersions(data.periods, getCollectionRecords(data, collection));
+}
+
+/** Returns the `getLiveRecords` of the collection `name` on each command worksheet. */
+export function getCommandRecordLists(data: IncidentData, name: string): RecordList[] {
+  return COMMAND_WORKSHEET_CODES.map(code => getLiveRecords(data, getCollection(code, name)));
 }
 
 const getPeriodsThrough = memoizeByArguments(

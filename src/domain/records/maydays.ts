@@ -1,13 +1,12 @@
 import { memoizeByArguments } from '../memoize';
 import { getEpochMs } from '../timestamp';
+import { FIELD_VALUE_KEY, FIELDS, getCollection, MAYDAYS } from './collections';
 import {
-  COMMAND_WORKSHEET_CODES,
-  FIELD_VALUE_KEY,
-  FIELDS,
-  getCollection,
-  MAYDAYS,
-} from './collections';
-import { findRecord, getLiveRecords, type IncidentData, type RecordList } from './incidentData';
+  findRecord,
+  getCommandRecordLists,
+  type IncidentData,
+  type RecordList,
+} from './incidentData';
 import { compareBySequence, getChangeSequence, readTime, type IncidentRecord } from './record';
 import { isRowFilled } from './rows';
 
@@ -20,9 +19,7 @@ const mergeMaydays = memoizeByArguments((...lists: RecordList[]): RecordList =>
 
 /** Returns every Mayday of the incident, in the order in which they were declared. */
 export function getMaydays(data: IncidentData): RecordList {
-  return mergeMaydays(
-    ...COMMAND_WORKSHEET_CODES.map(code => getLiveRecords(data, getCollection(code, MAYDAYS))),
-  );
+  return mergeMaydays(...getCommandRecordLists(data, MAYDAYS));
 }
 
 /** The shared time closes only a Mayday that was both recorded and received before it. */

@@ -9,17 +9,16 @@ import { findPlacement, getPlacements, isStandbyArea } from '../roster/placement
 import { getUnit } from '../roster/units';
 import {
   ACCOUNTINGS_COLLECTION,
-  COMMAND_WORKSHEET_CODES,
   DIVISIONS,
   ENTRANTS_COLLECTION,
   FIELD_VALUE_KEY,
-  getCollection,
   SAME_UNITS_COLLECTION,
   UNITS_COLLECTION,
 } from './collections';
 import { storeRecords, writeRecord, type Edit } from './edit';
 import {
   findRecord,
+  getCommandRecordLists,
   getLatestPeriodId,
   getLiveRecords,
   type IncidentData,
@@ -40,9 +39,7 @@ function moveRecord(edit: Edit, record: IncidentRecord, { needsRow = true } = {}
 }
 
 function getActiveRows(data: IncidentData): RecordList {
-  const divisions = COMMAND_WORKSHEET_CODES.flatMap(code =>
-    getLiveRecords(data, getCollection(code, DIVISIONS)),
-  );
+  const divisions = getCommandRecordLists(data, DIVISIONS).flat();
   return [
     ...divisions.filter(isRowFilled),
     ...getAssignments(data).flatMap(({ record, isOpen }) => (isOpen ? record : [])),

@@ -51,6 +51,11 @@ export function formatRecordKey({ periodId, collection, id }: RecordKey): string
   return `${periodId}/${collection}/${id}`;
 }
 
+/** Keyed by `formatRecordKey`. Of two records with one key, the later in `records` is kept. */
+export function indexRecordsByKey(records: readonly IncidentRecord[]): Map<string, IncidentRecord> {
+  return new Map(records.map(record => [formatRecordKey(record), record]));
+}
+
 /** Two devices can use the same sequence, so the id breaks a tie. */
 export function compareBySequence(
   first: Pick<Revision, 'id' | 'sequence'>,
@@ -69,6 +74,10 @@ export function sortBySequence(records: IncidentRecord[]): IncidentRecord[] {
 
 export function hasValues(record: IncidentRecord): boolean {
   return Object.keys(record.values).length > 0;
+}
+
+export function hasOpenRevision(record: IncidentRecord): boolean {
+  return record.revisions.at(-1)?.isOpen === true;
 }
 
 /** Returns a text, count or time as a string, and '' for any other value. */

@@ -1,5 +1,6 @@
 import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import type { Stroke } from '../sketch/stroke';
+import { sumNumbers } from '../sumNumbers';
 import type { WorksheetCode } from '../template';
 import type { Drawing } from '../worksheet';
 import { getCollection, getStrokesCollection, SKETCH_IMAGES } from './collections';
@@ -23,7 +24,7 @@ const readStrokes = memoizeByIdentity(
 
 /** Every edit and merge of a drawing increases this count, which invalidates the cached PNG. */
 function countRevisions(records: RecordList): number {
-  return records.reduce((count, record) => count + record.revisions.length, 0);
+  return sumNumbers(records.map(record => record.revisions.length));
 }
 
 const readDrawing = memoizeByArguments((records: RecordList, ...images: RecordList): Drawing => {

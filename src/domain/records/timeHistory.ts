@@ -1,5 +1,5 @@
 import { getUtcOffset } from '../fields/timeText';
-import { isSameMinute, parseTimestamp, type Timestamp } from '../timestamp';
+import { formatTime, isSameMinute, parseTimestamp, type Timestamp } from '../timestamp';
 import { readTime, type IncidentRecord, type RecordKey, type Revision } from './record';
 
 /** Strikes out a whole record. As a prefix, it strikes out one time; see `getStrikeOutKey`. */
@@ -134,7 +134,7 @@ export function formatTimeRelativeTo(timestamp: Timestamp, reference: Timestamp)
   const offset = getUtcOffset(timestamp);
   return [
     !reference.startsWith(date) && date,
-    timestamp.slice(11, 16),
+    formatTime(timestamp),
     offset !== getUtcOffset(reference) && `UTC${offset}`,
   ]
     .filter(Boolean)

@@ -1,7 +1,13 @@
 import type { MissingUnit } from '../incident';
 import { getCollection } from '../records/collections';
 import { getPeriodRecords, type IncidentData } from '../records/incidentData';
-import { getChangeSequence, readText, readTime, type IncidentRecord } from '../records/record';
+import {
+  getChangeSequence,
+  hasOpenRevision,
+  type IncidentRecord,
+  readText,
+  readTime,
+} from '../records/record';
 import { areUnitNamesSimilar } from '../roster/unitNames';
 import { getUnit } from '../roster/units';
 import type { Timestamp } from '../timestamp';
@@ -31,7 +37,7 @@ function findNamedUnit(data: IncidentData, row: IncidentRecord): MissingUnit | u
 /** Returns the latest Unaccounted personnel row with Found entered after an open shortfall. */
 export function findFoundMember(data: IncidentData, periodId: string): FoundMember | undefined {
   const members = getPeriodRecords(data, periodId, getCollection('PAR', 'unaccounted'))
-    .filter(row => row.values.found && !row.revisions.at(-1)?.isOpen)
+    .filter(row => row.values.found && !hasOpenRevision(row))
     .flatMap(row => {
       const unit = findNamedUnit(data, row);
       const sequence = getChangeSequence(row, ['found', 'unit']);

@@ -1,8 +1,8 @@
 import type { BoardTarget } from '../board/kinds';
 import { memoizeByArguments } from '../memoize';
-import { COMMAND_WORKSHEET_CODES, DIVISIONS, getCollection } from '../records/collections';
+import { DIVISIONS, getCollection } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
-import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
+import { getCommandRecordLists, type IncidentData, type RecordList } from '../records/incidentData';
 import { compareBySequence, readText, type IncidentRecord } from '../records/record';
 import { appendRow } from '../records/rows';
 import { getUnitKey } from './unitNames';
@@ -28,9 +28,7 @@ const indexDivisions = memoizeByArguments((...lists: RecordList[]) => {
 });
 
 function getDivisionsByKey(data: IncidentData): ReadonlyMap<string, Division> {
-  return indexDivisions(
-    ...COMMAND_WORKSHEET_CODES.map(code => getLiveRecords(data, getCollection(code, DIVISIONS))),
-  );
+  return indexDivisions(...getCommandRecordLists(data, DIVISIONS));
 }
 
 export function findDivision(data: IncidentData, name: string): Division | undefined {

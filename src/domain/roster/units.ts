@@ -1,4 +1,10 @@
-import { formatQuantity, sumQuantities, toQuantity, UNKNOWN_QUANTITY } from '../formulas/quantity';
+import {
+  formatQuantity,
+  type Quantity,
+  sumQuantities,
+  toQuantity,
+  UNKNOWN_QUANTITY,
+} from '../formulas/quantity';
 import { groupItems } from '../groupItems';
 import { memoizeByArguments } from '../memoize';
 import { UNITS_COLLECTION } from '../records/collections';
@@ -125,11 +131,16 @@ export function findSimilarUnit(units: readonly Unit[], name: string): Unit | un
   return findUnitByName(units, name) ?? units.find(unit => areUnitNamesSimilar(unit.name, name));
 }
 
-/** Returns text such as "8 on scene · 29 personnel". */
-export function getOnSceneText(units: readonly Unit[]): string {
-  const crews = units
+/** Returns the crew size of each unit that is not released. */
+export function getOnSceneCrews(units: readonly Unit[]): Quantity[] {
+  return units
     .filter(unit => !unit.isReleased)
     .map(({ crewCount }) => (crewCount === null ? UNKNOWN_QUANTITY : toQuantity(crewCount)));
+}
+
+/** Returns text such as "8 on scene · 29 personnel". */
+export function getOnSceneText(units: readonly Unit[]): string {
+  const crews = getOnSceneCrews(units);
   return crews.length > 0
     ? `${crews.length} on scene · ${formatQuantity(sumQuantities(crews))} personnel`
     : 'None on scene';

@@ -1,9 +1,15 @@
 import { groupItems } from '../groupItems';
 import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { parseCollection, STANDBYS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
-import { getCollectionRecords, type Collection, type IncidentData } from '../records/incidentData';
-import { readIds, readText, type IncidentRecord } from '../records/record';
+import {
+  type Collection,
+  flattenCollection,
+  getCollectionRecords,
+  type IncidentData,
+} from '../records/incidentData';
+import { readText, type IncidentRecord } from '../records/record';
 import { ASSIGNMENT_COLLECTIONS, getAssignmentColumns } from '../roster/assignments';
+import { readStandbyArea, STANDBY_NAMES } from '../roster/placements';
 import type { FormCode, WorksheetCode } from '../template';
 import {
   readCollectionEvents,
@@ -85,16 +91,17 @@ function findImpliedOuts(
 
 const readUnitEvents = memoizeByArguments(
   (periods: Periods, units: Collection, standbys: Collection, ...assignments: Collection[]) => {
-    const getRecords = (collection: Collection): IncidentRecord[] =>
-      periods.flatMap(({ id }) => collection[id] ?? []);
     const readEvents = (
       collection: Collection,
       readRecord: (record: IncidentRecord) => TimelineEvent[],
     ): readonly TimelineEvent[] =>
       readCollectionEvents(periods, collection, records => records.flatMap(readRecord));
-    const rows = assignments.flatMap(getRecords);
+    const rows = assignments.flatMap(collection => flattenCollection(periods, collection));
     const rowsByUnitId = groupItems(rows, row => row.values.unitId);
-    const versionsByUnitId = groupItems<IncidentRecord, unknown>(getRecords(units), ({ id }) => id);
+    const versionsByUnitId = groupItems<IncidentRecord, unknown>(
+      flattenCollection(periods, units),
+      ({ id }) => id,
+    );
     const impliedOuts = new Set(
       [...rowsByUnitId].flatMap(([unitId, unitRows]) =>
         findImpliedOuts(unitRows, versionsByUnitId.get(unitId)),
@@ -120,7 +127,7 @@ const readUnitEvents = memoizeByArguments(
     }
 
     function readStandby(standby: IncidentRecord): TimelineEvent[] {
-      const area = readIds(standby, 'area').includes('rehab') ? 'Rehab' : 'Staging';
+      const area = STANDBY_NAMES[readStandbyArea(standby)];
       const text = `${findUnitName(periods, units, standby)} to ${area}`;
       return readTimeEvents(standby, 'at', () => describeUnit(readText(standby, 'unitId'), text));
     }

@@ -3,7 +3,12 @@ import { getTableRowFields } from '../fields/tableRowFields';
 import { groupItems } from '../groupItems';
 import { memoizeByArguments } from '../memoize';
 import { FIELD_VALUE_KEY, getCollection, parseCollection } from '../records/collections';
-import type { Collection, IncidentData, RecordList } from '../records/incidentData';
+import {
+  type Collection,
+  flattenCollection,
+  type IncidentData,
+  type RecordList,
+} from '../records/incidentData';
 import { readIds, readText, type IncidentRecord } from '../records/record';
 import { isRowFilled } from '../records/rows';
 import { getChoiceChanges } from '../records/timeHistory';
@@ -99,7 +104,7 @@ function readChoiceEvents(
 }
 
 function groupVersions(periods: Periods, collection: Collection): RecordList[] {
-  const records = periods.flatMap(({ id }) => collection[id] ?? []);
+  const records = flattenCollection(periods, collection);
   return [...groupItems(records, record => record.id).values()];
 }
 

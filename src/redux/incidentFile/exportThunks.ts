@@ -8,17 +8,17 @@ import {
   type IncidentSnapshot,
 } from '../../domain/incidentFile/incidentFile';
 import { getAllRecords } from '../../domain/records/incidentData';
-import { formatRecordKey, type IncidentRecord } from '../../domain/records/record';
+import {
+  hasOpenRevision,
+  type IncidentRecord,
+  indexRecordsByKey,
+} from '../../domain/records/record';
 import { formatDate, getCurrentTimestamp } from '../../domain/timestamp';
 import { runStage, type ExportFile } from '../../export/exportFile';
 import { getExportPath, getIncidentPrefix } from '../../export/fileNames';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
 import { INCIDENT_FILE_MIME_TYPE } from '../../services/deviceServices';
-import {
-  selectIncidentSummaries,
-  selectIncidentWithStatus,
-  selectPeriods,
-} from '../incidents/selectors';
+import { requireIncident, selectIncidentSummaries, selectPeriods } from '../incidents/selectors';
 import { flushChanges } from '../records/editThunks';
 import { loadIncidentData, throwIfUnreadable } from '../records/loadThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from '../records/selectors';
@@ -33,7 +33,7 @@ function readCurrentRecords(incidentId: string): AppThunk<Promise<IncidentRecord
       const records = await repository.readRecords(
         selectPeriods(getState(), incidentId).map(({ id }) => id),
       );
-      if (!records.some(record => record.revisions.at(-1)?.isOpen)) {
+      if (!records.some(hasOpenRevision)) {
         return records;
       }
     }
@@ -46,10 +46,7 @@ export function readSnapshot(incidentId: string): AppThunk<Promise<IncidentSnaps
   return async (dispatch, getState, { repository }) => {
     await dispatch(flushChanges());
     const recordLists = [await dispatch(readCurrentRecords(incidentId))];
-    const incident = selectIncidentWithStatus(getState(), incidentId);
-    if (!incident) {
-      throw new Error(`Unknown incidentId "${incidentId}"`);
-    }
+    const incident = requireIncident(getState(), incidentId);
     const state = getState();
     incident.periods.forEach(({ id }) => throwIfUnreadable(state, id));
     for (const period of incident.periods.filter(({ id }) => !selectIsPeriodLoaded(state, id))) {
@@ -57,7 +54,7 @@ export function readSnapshot(incidentId: string): AppThunk<Promise<IncidentSnaps
     }
     // After a merge, the store has some strokes of a period that is not loaded.
     const records = recordLists.flat().filter(isPortableRecord);
-    const recordsByKey = new Map(records.map(record => [formatRecordKey(record), record]));
+    const recordsByKey = indexRecordsByKey(records);
     return { incident, records: [...recordsByKey.values()] };
   };
 }

@@ -76,3 +76,21 @@ const indexPeriods = memoizeByIdentity((summaries: IncidentsState['summaries']) 
 export function selectPeriod(state: RootState, periodId: string): OperationalPeriod | undefined {
   return indexPeriods(state.incidents.summaries).get(periodId);
 }
+
+/** Like `selectIncidentWithStatus`, but throws for an unknown `incidentId`. */
+export function requireIncident(state: RootState, incidentId: string): IncidentSummary {
+  const incident = selectIncidentWithStatus(state, incidentId);
+  if (!incident) {
+    throw new Error(`Unknown incidentId "${incidentId}"`);
+  }
+  return incident;
+}
+
+/** Like `selectPeriod`, but throws for an unknown `periodId`. */
+export function requirePeriod(state: RootState, periodId: string): OperationalPeriod {
+  const period = selectPeriod(state, periodId);
+  if (!period) {
+    throw new Error(`Unknown periodId "${periodId}"`);
+  }
+  return period;
+}

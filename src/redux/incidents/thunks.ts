@@ -9,7 +9,6 @@ import type {
   Incident,
   IncidentInput,
   IncidentValues,
-  OperationalPeriod,
   PeriodInput,
 } from '../../domain/incident';
 import { createEdit } from '../../domain/records/edit';
@@ -30,25 +29,15 @@ import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slic
 import { flushChanges, saveEdit } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';
 import { deleteIncidentDrafts, recordPeriodDeletion } from '../settings/thunks';
-import type { AppThunk, RootState } from '../store';
+import type { AppThunk } from '../store';
 import { incidentDeleted, incidentSaved, incidentsLoaded } from './reducer';
-import { selectIncident, selectIncidentWithStatus, selectPeriod } from './selectors';
-
-function getIncident(state: RootState, incidentId: string): Incident {
-  const incident = selectIncidentWithStatus(state, incidentId);
-  if (!incident) {
-    throw new Error(`Unknown incidentId "${incidentId}"`);
-  }
-  return incident;
-}
-
-function getPeriod(state: RootState, periodId: string): OperationalPeriod {
-  const period = selectPeriod(state, periodId);
-  if (!period) {
-    throw new Error(`Unknown periodId "${periodId}"`);
-  }
-  return period;
-}
+import {
+  requireIncident,
+  requirePeriod,
+  selectIncident,
+  selectIncidentWithStatus,
+  selectPeriod,
+} from './selectors';
 
 /** Runs before `markDeleted`, so that a crash orphans no file. Never rejects. */
 async function deleteCachePaths(files: FileService, cachePaths: string[]): Promise<void> {
@@ -64,12 +53,12 @@ function changeIncident(
     runExclusively(async () => {
       await dispatch(flushChanges());
       const incident = getChangedIncident(
-        getIncident(getState(), incidentId),
+        requireIncident(getState(), incidentId),
         getCurrentTimestamp(),
       );
       await repository.saveIncident(incident);
       // An edit during the commit can have raised an alert.
-      const { alerts } = getIncident(getState(), incidentId);
+      const { alerts } = requireIncident(getState(), incidentId);
       dispatch(incidentSaved({ incident: { ...incident, alerts } }));
     });
 }
@@ -165,8 +154,8 @@ export function startNextPeriod(
 export function updatePeriod(periodId: string, input: PeriodInput): AppThunk<Promise<void>> {
   return async (dispatch, getState) =>
     dispatch(
-      changeIncident(getPeriod(getState(), periodId).incidentId, (incident, now) =>
-        revisePeriod(incident, getPeriod(getState(), periodId), input, now),
+      changeIncident(requirePeriod(getState(), periodId).incidentId, (incident, now) =>
+        revisePeriod(incident, requirePeriod(getState(), periodId), input, now),
       ),
     );
 }
@@ -176,8 +165,8 @@ export function switchPeriod(periodId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { repository, runExclusively }) =>
     runExclusively(async () => {
       await dispatch(flushChanges());
-      const { incidentId } = getPeriod(getState(), periodId);
-      const incident = { ...getIncident(getState(), incidentId), currentPeriodId: periodId };
+      const { incidentId } = requirePeriod(getState(), periodId);
+      const incident = { ...requireIncident(getState(), incidentId), currentPeriodId: periodId };
       dispatch(incidentSaved({ incident }));
       await repository.saveIncident(incident).catch(error => logError('switchPeriod', error));
     });
@@ -200,14 +189,14 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
       ]);
 
       const edit = createEdit(await dispatch(loadIncidentData(incidentId)), getCurrentTimestamp());
-      const incident = removePeriod(getIncident(getState(), incidentId), periodId, edit.now);
+      const incident = removePeriod(requireIncident(getState(), incidentId), periodId, edit.now);
       dispatch(recordPeriodDeletion(edit.data, periodId));
       removePeriodRecords(edit, periodId);
       const records = [...edit.changedRecords.values()];
       const item = {
         id: periodId,
         incident,
-        period: getPeriod(getState(), periodId),
+        period: requirePeriod(getState(), periodId),
         deletedAt: edit.now,
       };
       await repository.markDeleted(item, records);

@@ -7,12 +7,17 @@ import {
   putRecords,
   type IncidentData,
 } from '../../domain/records/incidentData';
-import type { IncidentRecord } from '../../domain/records/record';
+import { hasOpenRevision, type IncidentRecord } from '../../domain/records/record';
 import { getPeriodContent } from '../../domain/records/worksheetView';
 import { DamagedDatabaseError } from '../../storage/errors';
 import type { Repository } from '../../storage/repository';
 import { selectIsPeriodUnreadable } from '../database/selectors';
-import { selectIncident, selectPeriod, selectPeriods } from '../incidents/selectors';
+import {
+  requireIncident,
+  requirePeriod,
+  selectPeriod,
+  selectPeriods,
+} from '../incidents/selectors';
 import type { AppThunk, RootState } from '../store';
 import { recordsLoaded, strokesLoaded } from './actions';
 import { closeEdit, flushChanges } from './editThunks';
@@ -63,14 +68,11 @@ export function loadIncidentData(incidentId: string): AppThunk<Promise<IncidentD
     const isLoaded = selectIncidentData(getState(), incidentId) !== undefined;
     const periodIds = isLoaded ? [] : selectPeriodIds(getState(), incidentId);
     const { records, unreadablePeriodIds } = await readIntactRecords(repository, periodIds);
-    const incident = selectIncident(getState(), incidentId);
-    if (!incident) {
-      throw new Error(`Unknown incidentId "${incidentId}"`);
-    }
+    const incident = requireIncident(getState(), incidentId);
     if (!selectIncidentData(getState(), incidentId)) {
       const data = createIncidentData(incident.periods, records);
       dispatch(recordsLoaded({ incidentId, data, unreadablePeriodIds }));
-      const openRecords = getAllRecords(data).filter(record => record.revisions.at(-1)?.isOpen);
+      const openRecords = getAllRecords(data).filter(hasOpenRevision);
       for (const [editId, keys] of groupItems(openRecords, record => record.revisions.at(-1)!.id)) {
         dispatch(closeEdit(incidentId, editId, keys));
       }
@@ -96,10 +98,7 @@ export function openPeriod(periodId: string): AppThunk<Promise<void>> {
 export function readPeriodContent(periodId: string): AppThunk<Promise<PeriodContent>> {
   return async (dispatch, getState, { repository }) => {
     await dispatch(flushChanges());
-    const period = selectPeriod(getState(), periodId);
-    if (!period) {
-      throw new Error(`Unknown periodId "${periodId}"`);
-    }
+    const period = requirePeriod(getState(), periodId);
     const hasStrokes = selectIsPeriodLoaded(getState(), periodId);
     const data = await dispatch(loadIncidentData(period.incidentId));
     throwIfUnreadable(getState(), periodId);

@@ -4,8 +4,8 @@
  */
 import { BLANK_EXPORTS_DIRECTORY } from '../../domain/cachePaths';
 import type { PeriodRecord } from '../../domain/periodContent';
-import { getPeriodContent } from '../../domain/records/worksheetView';
 import type { RunKey } from '../../domain/records/checklistRecords';
+import { getPeriodContent } from '../../domain/records/worksheetView';
 import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/template';
 import { isCommandEvent } from '../../domain/timeline/event';
 import { getCurrentTimestamp } from '../../domain/timestamp';
@@ -40,12 +40,7 @@ import { layoutTimeline } from '../../export/pdf/layout/timelinePages';
 import { buildTimelineCsv, type TimelineExport } from '../../export/timelineExport';
 import { getFormTemplate } from '../../templates/catalog';
 import { selectIsPeriodUnreadable } from '../database/selectors';
-import {
-  selectIncident,
-  selectPeriod,
-  selectPeriodIncident,
-  selectPeriods,
-} from '../incidents/selectors';
+import { requireIncident, requirePeriod, selectPeriods } from '../incidents/selectors';
 import { loadIncidentData, readPeriodContent, readUnlessDamaged } from '../records/loadThunks';
 import type { AppThunk } from '../store';
 import { selectTimeline } from '../timeline/selectors';
@@ -145,24 +140,17 @@ export function exportBlankForm(code: FormCode): ExportThunk {
   return () => ({ cachePath, type: 'asset', assetPath: getFormTemplate(code).pdfAsset });
 }
 
-export function readExportPeriod(periodId: string): AppThunk<Promise<ExportPeriod>> {
+function readExportPeriod(periodId: string): AppThunk<Promise<ExportPeriod>> {
   return async (dispatch, getState) => {
     const content = await runStage('read', () => dispatch(readPeriodContent(periodId)));
-    const period = selectPeriod(getState(), periodId);
-    const incident = selectPeriodIncident(getState(), periodId);
-    if (!period || !incident) {
-      throw new Error(`Unknown periodId "${periodId}"`);
-    }
-    return { incident, period, content };
+    const period = requirePeriod(getState(), periodId);
+    return { incident: requireIncident(getState(), period.incidentId), period, content };
   };
 }
 
 export function readIncidentPackage(incidentId: string): AppThunk<Promise<IncidentPackage>> {
   return async (dispatch, getState) => {
-    const incident = selectIncident(getState(), incidentId);
-    if (!incident) {
-      throw new Error(`Unknown incidentId "${incidentId}"`);
-    }
+    const incident = requireIncident(getState(), incidentId);
     const records: PeriodRecord[] = [];
     const unreadableParts: string[] = [];
     for (const period of selectPeriods(getState(), incidentId)) {

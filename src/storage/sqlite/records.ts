@@ -1,5 +1,6 @@
 import { STROKES } from '../../domain/records/collections';
 import type { IncidentRecord, RecordKey } from '../../domain/records/record';
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import { getRow, parseStoredJson, type SqliteConnection, type SqlValue } from './connection';
 
 /** Bounds the size of the string that one native call receives. */
@@ -57,14 +58,14 @@ export async function writeRecords(
   connection: SqliteConnection,
   records: readonly IncidentRecord[],
 ): Promise<void> {
-  for (let offset = 0; offset < records.length; offset += MAX_RECORDS_PER_STATEMENT) {
+  for (const chunk of splitIntoChunks(records, MAX_RECORDS_PER_STATEMENT)) {
     await connection.runAsync(
       `INSERT OR REPLACE INTO records
          (period_id, collection, id, sequence, position, record_values, revisions)
        SELECT value ->> 'periodId', value ->> 'collection', value ->> 'id', value ->> 'sequence',
          value ->> 'position', value -> 'values', value -> 'revisions'
        FROM json_each(?)`,
-      [JSON.stringify(records.slice(offset, offset + MAX_RECORDS_PER_STATEMENT))],
+      [JSON.stringify(chunk)],
     );
   }
 }

@@ -19,7 +19,3 @@ export async function readStoredContent(repository, periodId) {
 export async function readEntry(repository, periodId = 'fire-op1') {
   return (await readStoredContent(repository, periodId)).worksheets['CW-F'];
 }
-
-export async function readRun(repository, periodId = 'fire-op1') {
-  return (await readStoredContent(repository, periodId)).checklists.IC;
-}
