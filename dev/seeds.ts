@@ -1,7 +1,7 @@
-import { addSavedUnits } from '../src/domain/department';
-import { createId } from '../src/domain/id';
-import type { IncidentInput, PeriodInput } from '../src/domain/incident';
+import type { IncidentInput, PeriodInput } from '../src/domain/incident/incident';
 import { toUnitDraft, writeUnitDraft } from '../src/domain/roster/unitDraft';
+import { addSavedUnits } from '../src/domain/settings/department';
+import { createId } from '../src/domain/utils/id';
 import { selectIncidentSummaries } from '../src/redux/incidents/selectors';
 import { createIncident } from '../src/redux/incidents/thunks';
 import { saveEdit } from '../src/redux/records/editThunks';

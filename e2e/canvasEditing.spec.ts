@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getFieldName } from '../src/domain/fields/fieldName';
+import { getFieldName } from '../src/domain/fields/templateFields';
 import { getWorksheetTemplate } from '../src/templates/catalog';
 import {
   getButton,

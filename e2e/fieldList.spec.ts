@@ -1,5 +1,5 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
-import { WORKSHEET_CODES } from '../src/domain/template';
+import { WORKSHEET_CODES } from '../src/domain/formModel/template';
 import { getButton, getInput, goBack, openWorksheet, startNextPeriod } from './support/app';
 import { pressAndroidBack, simulateKeyboard } from './support/device';
 import { getFieldList, getSectionChip, openNewFieldList } from './support/fieldList';

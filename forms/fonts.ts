@@ -1,8 +1,8 @@
 import fontkit, { type Font } from '@pdf-lib/fontkit';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { memoize } from '../src/domain/memoize';
 import { FALLBACK_FONT_NAMES, type WidthRange } from '../src/domain/text/fontMetrics';
+import { memoize } from '../src/domain/utils/memoize';
 
 export type FontWeight = 'Regular' | 'Bold' | 'Black';
 

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type { FieldValues } from '../../src/domain/worksheet';
+import type { FieldValues } from '../../src/domain/formModel/worksheet';
 import { createTableValues, prefixValues, type SampleIncident } from './sampleIncident';
 import { createCurve, createPolyline } from './sampleStrokes';
 

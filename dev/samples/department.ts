@@ -1,4 +1,4 @@
-import { DEFAULT_DEPARTMENT, type Department } from '../../src/domain/department';
+import { DEFAULT_DEPARTMENT, type Department } from '../../src/domain/settings/department';
 
 /** Each is keyed by unit name. */
 const FIRST_ALARM_CREWS = {

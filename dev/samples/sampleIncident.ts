@@ -1,8 +1,8 @@
-import type { Officer } from '../../src/domain/checklist';
-import type { IncidentKind } from '../../src/domain/incident';
+import type { Officer } from '../../src/domain/formModel/checklist';
+import type { ChecklistRole, WorksheetCode } from '../../src/domain/formModel/template';
+import type { FieldValue, FieldValues } from '../../src/domain/formModel/worksheet';
+import type { IncidentKind } from '../../src/domain/incident/incident';
 import type { Stroke } from '../../src/domain/sketch/stroke';
-import type { ChecklistRole, WorksheetCode } from '../../src/domain/template';
-import type { FieldValue, FieldValues } from '../../src/domain/worksheet';
 
 /** Checks `taskId` and adds `text` as its note; with a null `taskId`, logs `text` alone. */
 type SampleEvent = [time: string, taskId: string | null, text?: string];

@@ -1,5 +1,10 @@
-import { parseDeviceTime } from '../../src/domain/deviceZone';
-import type { OperationalPeriod } from '../../src/domain/incident';
+import {
+  CHECKLIST_ROLES,
+  WORKSHEET_CODES,
+  type ChecklistRole,
+  type WorksheetCode,
+} from '../../src/domain/formModel/template';
+import type { OperationalPeriod } from '../../src/domain/incident/incident';
 import { addLogEntry, writeOfficer } from '../../src/domain/records/checklistRecords';
 import { completeEdit } from '../../src/domain/records/completeEdit';
 import { createEdit, type Edit } from '../../src/domain/records/edit';
@@ -9,13 +14,8 @@ import { writeFieldValues } from '../../src/domain/records/worksheetEdits';
 import { addArrival } from '../../src/domain/roster/arrivals';
 import { moveUnit } from '../../src/domain/roster/moves';
 import { findUnitByName, getUnits } from '../../src/domain/roster/units';
-import {
-  CHECKLIST_ROLES,
-  WORKSHEET_CODES,
-  type ChecklistRole,
-  type WorksheetCode,
-} from '../../src/domain/template';
-import { formatDate, toTimestamp, type Timestamp } from '../../src/domain/timestamp';
+import { parseDeviceTime } from '../../src/domain/time/deviceZone';
+import { formatDate, toTimestamp, type Timestamp } from '../../src/domain/time/timestamp';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
 import type { SamplePeriod } from './sampleIncident';
 

@@ -1,10 +1,10 @@
-import { createId } from '../../src/domain/id';
 import {
   PEN_WIDTHS,
   type PenColor,
   type Stroke,
   type StrokePoint,
 } from '../../src/domain/sketch/stroke';
+import { createId } from '../../src/domain/utils/id';
 
 /** `points` is written as in an SVG polyline, in percent of the area: "10,20 30,40". */
 export function createCurve(color: PenColor, points: string): Stroke {

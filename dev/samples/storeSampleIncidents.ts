@@ -1,10 +1,13 @@
 import moment from 'moment';
 import { getCommandWorksheetCode } from '../../src/domain/board/kinds';
-import type { Incident } from '../../src/domain/incident';
-import { getIncidentAlerts } from '../../src/domain/records/alerts';
+import type { Incident } from '../../src/domain/incident/incident';
 import { createIncidentData, getAllRecords } from '../../src/domain/records/incidentData';
-import { appendPeriod, buildIncident } from '../../src/domain/records/incidentHeader';
-import { toTimestamp } from '../../src/domain/timestamp';
+import {
+  appendPeriod,
+  buildIncident,
+  getIncidentAlerts,
+} from '../../src/domain/records/incidentHeader';
+import { toTimestamp } from '../../src/domain/time/timestamp';
 import type { Repository } from '../../src/storage/repository';
 import { busCrash } from './busCrash';
 import { sampleDepartment } from './department';

@@ -1,4 +1,4 @@
-import type { FieldValues } from '../../src/domain/worksheet';
+import type { FieldValues } from '../../src/domain/formModel/worksheet';
 import { createTableValues, prefixValues, type SampleIncident } from './sampleIncident';
 import { createCurve, createPolyline } from './sampleStrokes';
 

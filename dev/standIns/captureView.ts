@@ -1,5 +1,5 @@
 import type { View } from 'react-native';
-import type { Size } from '../../src/domain/geometry';
+import type { Size } from '../../src/domain/formModel/geometry';
 import { throwIfFaultActive } from './faults';
 
 /** Rasterizes the view's SVG children, which is all that the app captures. */

@@ -1,7 +1,7 @@
 import { expose } from 'comlink';
 import { getDocument, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import parserUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import { PAGE_SIZE } from '../../src/domain/geometry';
+import { PAGE_SIZE } from '../../src/domain/formModel/geometry';
 
 const parser = PDFWorker.create({ port: new Worker(parserUrl, { type: 'module' }) });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { findPrintedField } from '../../src/domain/fields/fieldLookup';
-import type { WorksheetCode } from '../../src/domain/template';
+import { findPrintedField } from '../../src/domain/fields/templateFields';
+import type { WorksheetCode } from '../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
 import { createIncident, openApp, openWorksheet } from './app';
 import { waitForFormPage } from './formPage';

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { ChecklistTask } from '../../src/domain/template';
+import type { ChecklistTask } from '../../src/domain/formModel/template';
 import { getChecklistTemplate } from '../../src/templates/catalog';
 import {
   captureSharedFile,

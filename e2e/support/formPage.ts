@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { PAGE_SIZE, type Rect } from '../../src/domain/geometry';
+import { PAGE_SIZE, type Rect } from '../../src/domain/formModel/geometry';
 
 export function getFormPage(page: Page) {
   return page.getByRole('img', { name: /, page \d+ of \d+$/ });

@@ -1,7 +1,7 @@
-import type { Rect } from '../../src/domain/geometry';
-import { CELL_PADDING, PAPER_COLORS } from '../../src/domain/paper';
-import { sumNumbers } from '../../src/domain/sumNumbers';
-import type { ChoiceGroup } from '../../src/domain/template';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { CELL_PADDING, PAPER_COLORS } from '../../src/domain/formModel/paper';
+import type { ChoiceGroup } from '../../src/domain/formModel/template';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 import type { CheckboxCell, ChoiceCell } from '../schema';
 import { strokeRect, type PageElement, type PathElement } from './elements';
 import { getFieldIdentity, type SectionScope } from './fieldIdentity';

@@ -1,11 +1,11 @@
-import type { Point, Rect } from '../../src/domain/geometry';
-import { PAPER_COLORS, RULE_WIDTH } from '../../src/domain/paper';
+import type { Point, Rect } from '../../src/domain/formModel/geometry';
+import { PAPER_COLORS, RULE_WIDTH } from '../../src/domain/formModel/paper';
 import type {
   ChecklistTask,
   TemplateField,
   TemplateSection,
   TemplateTable,
-} from '../../src/domain/template';
+} from '../../src/domain/formModel/template';
 import type { TextStyle } from './textStyles';
 
 /** SVG path data, relative to `origin`. */

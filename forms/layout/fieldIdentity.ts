@@ -1,4 +1,4 @@
-import type { Field } from '../../src/domain/template';
+import type { Field } from '../../src/domain/formModel/template';
 import type { FieldCell, SectionDefinition } from '../schema';
 
 export type SectionScope = Pick<SectionDefinition, 'id' | 'carriesOver'>;

@@ -1,6 +1,6 @@
-import type { Rect } from '../../src/domain/geometry';
-import { CELL_PADDING } from '../../src/domain/paper';
-import { sumNumbers } from '../../src/domain/sumNumbers';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { CELL_PADDING } from '../../src/domain/formModel/paper';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 import type { CaptionCell, GridBlock, GridCell, GridFooter } from '../schema';
 import { drawCheckbox, drawChoice } from './checkboxes';
 import { drawShadedCell, strokeRect, type PageElement } from './elements';

@@ -1,5 +1,5 @@
-import { CELL_PADDING, PAGE_BODY } from '../../src/domain/paper';
-import { sumNumbers } from '../../src/domain/sumNumbers';
+import { CELL_PADDING, PAGE_BODY } from '../../src/domain/formModel/paper';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 import type { GridCell } from '../schema';
 import { measureChoiceWidth } from './checkboxes';
 import { measureLabel, measureLongestWord } from './labels';

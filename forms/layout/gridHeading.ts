@@ -1,5 +1,5 @@
-import type { Rect } from '../../src/domain/geometry';
-import { CELL_PADDING } from '../../src/domain/paper';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { CELL_PADDING } from '../../src/domain/formModel/paper';
 import type { GridCell } from '../schema';
 import { drawShadedCell, fillRect, type PageElement } from './elements';
 import { getHeading, isCentered } from './gridColumns';

@@ -1,5 +1,5 @@
-import { PAGE_BODY, CELL_PADDING } from '../../src/domain/paper';
-import type { Rect } from '../../src/domain/geometry';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { PAGE_BODY, CELL_PADDING } from '../../src/domain/formModel/paper';
 import type { FieldCell, RowBlock } from '../schema';
 import { countChoiceLines, drawCheckbox, drawChoice } from './checkboxes';
 import { strokeRect, type PageElement } from './elements';

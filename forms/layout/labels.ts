@@ -1,4 +1,4 @@
-import type { Rect } from '../../src/domain/geometry';
+import type { Rect } from '../../src/domain/formModel/geometry';
 import { BASELINE_OFFSET, LINE_HEIGHT } from '../../src/domain/text/fitText';
 import { measureText } from '../../src/domain/text/fontMetrics';
 import { hasMissingGlyph } from '../../src/domain/text/printableText';

@@ -1,7 +1,7 @@
-import { FOOTER_TEXT } from '../../src/domain/disclaimer';
-import type { Rect } from '../../src/domain/geometry';
-import { FOOTER_BASELINE, PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
-import type { FormCode, PrefillKey } from '../../src/domain/template';
+import { FOOTER_TEXT } from '../../src/domain/formModel/disclaimer';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { FOOTER_BASELINE, PAGE_BODY, PAPER_COLORS } from '../../src/domain/formModel/paper';
+import type { FormCode, PrefillKey } from '../../src/domain/formModel/template';
 import { defineText, type FormDefinition, type TextCell } from '../schema';
 import { fillRoundedRect, type PageElement } from './elements';
 import { layoutLabeledRow } from './labeledRow';

@@ -1,5 +1,5 @@
-import { PAGE_BODY, SECTION_GAP } from '../../src/domain/paper';
-import type { FormCode } from '../../src/domain/template';
+import { PAGE_BODY, SECTION_GAP } from '../../src/domain/formModel/paper';
+import type { FormCode } from '../../src/domain/formModel/template';
 import type { FormDefinition } from '../schema';
 import type { PageElement } from './elements';
 import { drawPageFrame } from './pageFrame';

@@ -1,4 +1,4 @@
-import { PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
+import { PAGE_BODY, PAPER_COLORS } from '../../src/domain/formModel/paper';
 import type { RecordsBlock, RowBlock } from '../schema';
 import { strokeRect } from './elements';
 import type { SectionScope } from './fieldIdentity';

@@ -1,5 +1,5 @@
-import type { Rect } from '../../src/domain/geometry';
-import { sumNumbers } from '../../src/domain/sumNumbers';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 
 export function insetRect({ x, y, w, h }: Rect, insetX: number, insetY = 0): Rect {
   return { x: x + insetX, y: y + insetY, w: w - 2 * insetX, h: h - 2 * insetY };

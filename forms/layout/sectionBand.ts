@@ -1,6 +1,11 @@
-import type { Rect } from '../../src/domain/geometry';
-import { BAND_HEIGHT, CELL_PADDING, PAGE_BODY, PAPER_COLORS } from '../../src/domain/paper';
-import { sumNumbers } from '../../src/domain/sumNumbers';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import {
+  BAND_HEIGHT,
+  CELL_PADDING,
+  PAGE_BODY,
+  PAPER_COLORS,
+} from '../../src/domain/formModel/paper';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 import type { SectionDefinition, TableDefinition, TextCell } from '../schema';
 import { drawShadedCell, strokeRect, type PageElement } from './elements';
 import { drawLabel, measureLabel, measureLabelHeight } from './labels';

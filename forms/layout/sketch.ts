@@ -1,6 +1,6 @@
-import type { Rect } from '../../src/domain/geometry';
-import { getSketchBackground, PAPER_COLORS } from '../../src/domain/paper';
-import type { SketchGuide } from '../../src/domain/template';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { getSketchBackground, PAPER_COLORS } from '../../src/domain/formModel/paper';
+import type { SketchGuide } from '../../src/domain/formModel/template';
 import type { SectionDefinition, SketchBlock } from '../schema';
 import { strokeRect, type PageElement } from './elements';
 import { measureLabel } from './labels';

@@ -1,5 +1,5 @@
-import type { Rect } from '../../src/domain/geometry';
-import { sumNumbers } from '../../src/domain/sumNumbers';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { sumNumbers } from '../../src/domain/utils/arrays';
 import type { PageElement } from './elements';
 import { getRowRect } from './rects';
 

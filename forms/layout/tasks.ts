@@ -1,5 +1,5 @@
-import type { Rect } from '../../src/domain/geometry';
-import { CELL_PADDING, PAPER_COLORS } from '../../src/domain/paper';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { CELL_PADDING, PAPER_COLORS } from '../../src/domain/formModel/paper';
 import type { TaskDefinition, TasksBlock } from '../schema';
 import { drawCheckboxSquare } from './checkboxes';
 import { fillRoundedRect, strokeRect, type PageElement } from './elements';

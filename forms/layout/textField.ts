@@ -1,6 +1,6 @@
-import type { Rect } from '../../src/domain/geometry';
-import { CELL_PADDING } from '../../src/domain/paper';
-import type { FieldType } from '../../src/domain/template';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import { CELL_PADDING } from '../../src/domain/formModel/paper';
+import type { FieldType } from '../../src/domain/formModel/template';
 import type { TextCell } from '../schema';
 import { drawShadedCell, strokeRect, type PageElement } from './elements';
 import { getFieldIdentity, type SectionScope } from './fieldIdentity';

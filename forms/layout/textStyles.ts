@@ -1,4 +1,4 @@
-import { PAPER_COLORS } from '../../src/domain/paper';
+import { PAPER_COLORS } from '../../src/domain/formModel/paper';
 import type { FontWeight } from '../fonts';
 
 export interface TextStyle {

@@ -3,7 +3,7 @@ import type {
   FormCode,
   FormTemplate,
   WorksheetTemplate,
-} from '../../src/domain/template';
+} from '../../src/domain/formModel/template';
 import type { PageElement } from '../layout/elements';
 import { HEADER_SECTION } from '../layout/pageFrame';
 import { layoutPages } from '../layout/pages';

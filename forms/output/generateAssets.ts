@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { FormSummary } from '../../src/domain/template';
+import type { FormSummary } from '../../src/domain/formModel/template';
 import { getFallbackWidths, getFontMetrics } from '../fonts';
 import type { ChecklistDefinition, WorksheetDefinition } from '../schema';
 import { compileForm, getPageAsset, type CompiledForm } from './compileForm';

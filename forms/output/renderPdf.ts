@@ -14,9 +14,9 @@ import {
   type PDFFont,
   type PDFPage,
 } from 'pdf-lib';
-import { PAGE_SIZE, roundToHundredths } from '../../src/domain/geometry';
+import { PAGE_SIZE, roundToHundredths } from '../../src/domain/formModel/geometry';
 import { FONT_FEATURES } from '../../src/export/pdf/writer/embedFont';
-import { parseColor } from '../../src/export/pdf/writer/parseColor';
+import { parseColor } from '../../src/export/pdf/writer/operators';
 import { readFontFile, type FontWeight } from '../fonts';
 import type { PageElement, PathElement, TextElement } from '../layout/elements';
 

@@ -1,6 +1,6 @@
-import type { Rect } from '../../src/domain/geometry';
+import type { Rect } from '../../src/domain/formModel/geometry';
+import type { ChecklistTemplate, WorksheetTemplate } from '../../src/domain/formModel/template';
 import { resolveOperand, type Formula } from '../../src/domain/formulas/formula';
-import type { ChecklistTemplate, WorksheetTemplate } from '../../src/domain/template';
 
 interface TapTarget {
   id: string;

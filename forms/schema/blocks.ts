@@ -1,6 +1,6 @@
 import { createTableRow } from '../../src/domain/fields/tableRows';
-import { splitIntoChunks } from '../../src/domain/splitIntoChunks';
-import type { FieldRow } from '../../src/domain/template';
+import type { FieldRow } from '../../src/domain/formModel/template';
+import { splitIntoChunks } from '../../src/domain/utils/arrays';
 import type {
   CellOptions,
   FieldCell,

@@ -6,7 +6,7 @@ import type {
   SketchGuide,
   TemplateTable,
   WorksheetCode,
-} from '../../src/domain/template';
+} from '../../src/domain/formModel/template';
 
 export interface CellOptions extends Pick<Field, 'carriesUntil'> {
   /** The id of the section that a moved cell came from, which stays the prefix of its field id. */

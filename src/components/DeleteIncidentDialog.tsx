@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { IncidentSummary } from '../domain/incident';
-import { formatCount } from '../domain/plural';
-import { RETENTION_DAY_COUNT } from '../domain/retention';
+import type { IncidentSummary } from '../domain/incident/incident';
+import { RETENTION_DAY_COUNT } from '../domain/incident/retention';
+import { formatCount } from '../domain/text/counts';
 import { useAppDispatch } from '../redux/hooks';
 import { deleteIncident } from '../redux/incidents/thunks';
 import { ConfirmDialog } from './ui';

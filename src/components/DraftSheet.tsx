@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { hasErrors, type DraftErrors } from '../domain/incidentValidation';
+import { hasErrors, type DraftErrors } from '../domain/incident/validation';
 import { useStoredDraft } from '../hooks/useStoredDraft';
 import { Button, DiscardDialog, Sheet, TextField } from './ui';
 

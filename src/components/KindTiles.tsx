@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getKindProfile, INCIDENT_KINDS } from '../domain/board/kinds';
-import type { IncidentKind } from '../domain/incident';
+import type { IncidentKind } from '../domain/incident/incident';
 import { getCardStyle } from '../theme/cardStyle';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/metrics';

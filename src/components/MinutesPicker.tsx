@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { formatDuration } from '../domain/periods';
 import { INTERVAL_ERROR, parseInterval } from '../domain/rollCall/parClock';
+import { formatDuration } from '../domain/time/duration';
 import ChoiceGrid from './ChoiceGrid';
 import { Button, TextField } from './ui';
 

@@ -1,6 +1,6 @@
 import { useContext, type ReactElement } from 'react';
 import { useHasSaveFailed } from '../hooks/useSaveStatus';
-import { selectIsDatabaseDamaged } from '../redux/database/selectors';
+import { selectIsDatabaseDamaged } from '../redux/database/slice';
 import { useAppSelector } from '../redux/hooks';
 import { RecoveryContext } from './RecoveryContext';
 import { ScreenBanner } from './ui';

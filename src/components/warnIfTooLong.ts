@@ -1,5 +1,5 @@
-import { MAX_VALUE_LENGTH } from '../domain/fields/fieldValue';
-import { getLengthError } from '../domain/incidentValidation';
+import { MAX_VALUE_LENGTH } from '../domain/formModel/worksheet';
+import { getLengthError } from '../domain/incident/validation';
 import { showToast } from './ui';
 
 /** Returns true, after telling the user, when `text` is longer than a stored value may be. */

@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '../domain/geometry';
+import type { Point, Rect, Size } from '../domain/formModel/geometry';
 
 // Zoom and pan for the form page and the sketch pad. Gestures call these functions on the UI
 // thread, so each is a worklet. A worklet captures its callees when it is defined: keep every

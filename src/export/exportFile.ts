@@ -1,4 +1,4 @@
-import { getCurrentTimestamp } from '../domain/timestamp';
+import { getCurrentTimestamp } from '../domain/time/timestamp';
 import type { FileService, SharedFile } from '../services/deviceServices';
 import type { IncidentPackage } from './incidentPackage';
 import type { DocumentLayout } from './pdf/pageLayout';

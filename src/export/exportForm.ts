@@ -1,16 +1,16 @@
 import { getLogLines, type LogLine } from '../domain/activityLog/logLines';
 import { getOfficers, joinOfficers } from '../domain/activityLog/officers';
-import type { ActivityLogEntry, ChecklistRun, OfficerTerm } from '../domain/checklist';
 import { getPrefillText } from '../domain/fields/prefill';
+import type { ActivityLogEntry, ChecklistRun, OfficerTerm } from '../domain/formModel/checklist';
+import type { ChecklistRole, PrefillKey, WorksheetCode } from '../domain/formModel/template';
+import type { WorksheetEntry } from '../domain/formModel/worksheet';
 import type { PeriodContext } from '../domain/formulas/periodContext';
-import { groupItems } from '../domain/groupItems';
-import type { Incident, OperationalPeriod } from '../domain/incident';
-import type { PeriodContent } from '../domain/periodContent';
-import type { ChecklistRole, PrefillKey, WorksheetCode } from '../domain/template';
+import type { Incident, OperationalPeriod } from '../domain/incident/incident';
+import type { PeriodContent } from '../domain/records/periodContent';
+import { getEpochMs } from '../domain/time/timestamp';
 import type { TimelineEvent } from '../domain/timeline/event';
-import { getEpochMs } from '../domain/timestamp';
-import type { WorksheetEntry } from '../domain/worksheet';
-import { getFormSummary } from '../templates/formSummaries';
+import { groupItems } from '../domain/utils/arrays';
+import { getFormSummary } from '../templates/catalog';
 
 /** What the header of every form prints. */
 export interface FormHeader {

@@ -1,9 +1,9 @@
-import { getIncidentExportsDirectory } from '../domain/cachePaths';
-import type { Incident } from '../domain/incident';
-import { foldText } from '../domain/search/foldText';
-import type { FormCode } from '../domain/template';
-import { formatDate } from '../domain/timestamp';
-import { getFormSummary } from '../templates/formSummaries';
+import type { FormCode } from '../domain/formModel/template';
+import { getIncidentExportsDirectory } from '../domain/incident/cachePaths';
+import type { Incident } from '../domain/incident/incident';
+import { foldText } from '../domain/text/foldText';
+import { formatDate } from '../domain/time/timestamp';
+import { getFormSummary } from '../templates/catalog';
 import type { ChecklistForm, ExportForm, FormHeader } from './exportForm';
 import type { IncidentPackage } from './incidentPackage';
 import type { TimelineExport } from './timelineExport';

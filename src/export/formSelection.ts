@@ -1,7 +1,6 @@
-import { hasValue } from '../domain/fields/fieldValue';
-import type { OperationalPeriod } from '../domain/incident';
-import type { FormCode } from '../domain/template';
-import type { FieldValues } from '../domain/worksheet';
+import type { FormCode } from '../domain/formModel/template';
+import { type FieldValues, hasValue } from '../domain/formModel/worksheet';
+import type { OperationalPeriod } from '../domain/incident/incident';
 
 /** What the sender left out of an export. Exclusions are stored, so the default is everything. */
 export interface FormSelection {

@@ -1,7 +1,7 @@
-import type { Incident, OperationalPeriod } from '../domain/incident';
-import type { PeriodContent, PeriodRecord } from '../domain/periodContent';
-import { formatCount } from '../domain/plural';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../domain/template';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../domain/formModel/template';
+import type { Incident, OperationalPeriod } from '../domain/incident/incident';
+import type { PeriodContent, PeriodWithContent } from '../domain/records/periodContent';
+import { formatCount } from '../domain/text/counts';
 import type { TimelineEvent } from '../domain/timeline/event';
 import {
   addCorrectedEvents,
@@ -33,7 +33,7 @@ const FORM_NOUNS = { worksheet: 'worksheet', checklist: 'checklist', activityLog
 
 export function createIncidentPackage(
   incident: Incident,
-  records: PeriodRecord[],
+  records: PeriodWithContent[],
   events: readonly TimelineEvent[] = [],
 ): IncidentPackage {
   return {

@@ -2,7 +2,7 @@ import { getLineMark, isCorrection, type LogLine } from '../domain/activityLog/l
 import { getTaskText } from '../domain/activityLog/tasks';
 import { formatTimeMarks } from '../domain/records/timeHistory';
 import { LINE_BREAK_PATTERN } from '../domain/text/printableText';
-import { formatDateTime } from '../domain/timestamp';
+import { formatDateTime } from '../domain/time/timestamp';
 import { getChecklistTemplate } from '../templates/catalog';
 import { getOfficerLogs, type ChecklistForm, type OfficerLog } from './exportForm';
 

@@ -1,7 +1,6 @@
-import { getText } from '../domain/fields/fieldValue';
-import type { IncidentInput } from '../domain/incident';
-import { formatDateTime, parseTimestamp } from '../domain/timestamp';
-import type { FieldValues } from '../domain/worksheet';
+import { type FieldValues, getText } from '../domain/formModel/worksheet';
+import type { IncidentInput } from '../domain/incident/incident';
+import { formatDateTime, parseTimestamp } from '../domain/time/timestamp';
 
 const CAUSE_TEXTS = {
   'facts.cause.investigating': 'Under investigation',

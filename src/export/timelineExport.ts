@@ -1,8 +1,7 @@
-import { getUtcOffset } from '../domain/fields/timeText';
-import type { Incident, OperationalPeriod } from '../domain/incident';
+import type { Incident, OperationalPeriod } from '../domain/incident/incident';
 import { getTimeMarks } from '../domain/records/timeHistory';
+import { formatDate, formatTime, getUtcOffset } from '../domain/time/timestamp';
 import type { TimelineEvent } from '../domain/timeline/event';
-import { formatDate, formatTime } from '../domain/timestamp';
 import type { FormSelection, SelectableForm } from './formSelection';
 
 export interface TimelineExport {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { showToast } from '../components/ui';
 import { startAutosave } from '../redux/autosave';
-import { selectIsDatabaseDamaged } from '../redux/database/selectors';
+import { selectIsDatabaseDamaged } from '../redux/database/slice';
 import { useAppSelector, useAppStore } from '../redux/hooks';
 import { startMaintenance } from '../redux/maintenance';
 import { useServices } from '../services/ServicesContext';

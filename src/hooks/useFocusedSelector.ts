@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { memoizeByIdentity } from '../domain/memoize';
+import { memoizeByIdentity } from '../domain/utils/memoize';
 import { useAppStore } from '../redux/hooks';
 import type { RootState } from '../redux/store';
 

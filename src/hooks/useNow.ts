@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { MS_PER_MINUTE } from '../domain/timestamp';
+import { MS_PER_MINUTE } from '../domain/time/duration';
 import type { DeviceServices } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useAppSelector, useAppStore } from '../redux/hooks';
-import { selectSettings } from '../redux/settings/selectors';
+import { selectSettings } from '../redux/settings/slice';
 import { updateSettings } from '../redux/settings/thunks';
 
 export interface StoredDraft<Draft> {

@@ -2,7 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ChecklistRole, FormCode, WorksheetCode } from '../domain/template';
+import type { ChecklistRole, FormCode, WorksheetCode } from '../domain/formModel/template';
 
 export type BoardTab = 'units' | 'benchmarks' | 'timeline';
 

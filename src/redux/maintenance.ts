@@ -1,5 +1,5 @@
-import { EXPORTS_DIRECTORY } from '../domain/cachePaths';
-import { MS_PER_MINUTE } from '../domain/timestamp';
+import { EXPORTS_DIRECTORY } from '../domain/incident/cachePaths';
+import { MS_PER_MINUTE } from '../domain/time/duration';
 import type { SystemEvents, Unsubscribe } from '../services/deviceServices';
 import { logError } from '../services/errorLog';
 import { purgeExpiredItems } from './recentlyDeleted/thunks';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
-import type { Size } from '../domain/geometry';
+import type { Size } from '../domain/formModel/geometry';
 import type { Repository } from '../storage/repository';
 import type { SqliteDriver } from '../storage/sqlite/connection';
 

@@ -1,4 +1,4 @@
-import { getCurrentTimestamp } from '../domain/timestamp';
+import { getCurrentTimestamp } from '../domain/time/timestamp';
 import type { FileService } from './deviceServices';
 
 // Hermes implements it natively, but React Native's type definitions omit it.

@@ -1,7 +1,7 @@
-import type { DeletedItem, Incident, IncidentStatus } from '../domain/incident';
+import type { DeletedItem, Incident, IncidentStatus } from '../domain/incident/incident';
 import type { IncidentSnapshot } from '../domain/incidentFile/incidentFile';
 import type { IncidentRecord, RecordKey } from '../domain/records/record';
-import type { Settings } from '../domain/settings';
+import type { Settings } from '../domain/settings/settings';
 
 /**
  * Calls run in the order in which they are made. Each write is one transaction, and repeating it

@@ -12,14 +12,16 @@ import liaisonChecklist from '../assets/forms/LNO.json';
 import accountabilityWorksheet from '../assets/forms/PAR.json';
 import publicInformationChecklist from '../assets/forms/PIO.json';
 import safetyChecklist from '../assets/forms/SOFR.json';
+import summaries from '../assets/forms/summaries.json';
 import type {
   ChecklistRole,
   ChecklistTemplate,
   FormCode,
+  FormSummary,
   FormTemplate,
   WorksheetCode,
   WorksheetTemplate,
-} from '../domain/template';
+} from '../domain/formModel/template';
 
 /** Each import is read in a function, so a form is evaluated on first use (babel.config.js). */
 const TEMPLATE_LOADERS: Record<FormCode, () => unknown> = {
@@ -50,4 +52,8 @@ export function getWorksheetTemplate(code: WorksheetCode): WorksheetTemplate {
 
 export function getChecklistTemplate(role: ChecklistRole): ChecklistTemplate {
   return getFormTemplate(role) as ChecklistTemplate;
+}
+
+export function getFormSummary(formCode: FormCode): FormSummary {
+  return summaries[formCode];
 }

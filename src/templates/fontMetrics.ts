@@ -1,12 +1,12 @@
 import characterWidths from '../assets/forms/characterWidths.json';
 import fallbackWidths from '../assets/forms/fallbackWidths.json';
-import { memoize } from '../domain/memoize';
 import {
   FALLBACK_FONT_NAMES,
   type FallbackFontName,
   type FontMetrics,
   type WidthRange,
 } from '../domain/text/fontMetrics';
+import { memoize } from '../domain/utils/memoize';
 
 interface FallbackGlyph {
   fontName: FallbackFontName;

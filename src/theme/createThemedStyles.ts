@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { memoize } from '../domain/memoize';
+import { memoize } from '../domain/utils/memoize';
 import type { Theme } from './themes';
 import { useTheme } from './useTheme';
 

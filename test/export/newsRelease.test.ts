@@ -1,4 +1,4 @@
-import { getEditableFields } from '../../src/domain/fields/fieldLookup';
+import { getEditableFields } from '../../src/domain/fields/templateFields';
 import { buildNewsReleaseText, createNewsRelease } from '../../src/export/newsRelease';
 import { layoutNewsRelease } from '../../src/export/pdf/layout/newsReleasePages';
 import { getWorksheetTemplate } from '../../src/templates/catalog';

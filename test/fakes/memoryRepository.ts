@@ -1,11 +1,11 @@
-import type { DeletedItem, Incident } from '../../src/domain/incident';
+import type { DeletedItem, Incident } from '../../src/domain/incident/incident';
 import { parseCollection, STROKES } from '../../src/domain/records/collections';
 import {
   formatRecordKey,
   type IncidentRecord,
   type RecordKey,
 } from '../../src/domain/records/record';
-import type { Settings } from '../../src/domain/settings';
+import type { Settings } from '../../src/domain/settings/settings';
 import { DamagedDatabaseError } from '../../src/storage/errors';
 import type { Repository } from '../../src/storage/repository';
 import { createTaskQueue } from '../../src/storage/taskQueue';

@@ -1,10 +1,10 @@
-import { DEFAULT_DEPARTMENT } from '../../src/domain/department';
+import { DEFAULT_DEPARTMENT } from '../../src/domain/settings/department';
 import { exportDepartment } from '../../src/redux/incidentFile/exportThunks';
 import { importFile, planSeparateCopy } from '../../src/redux/incidentFile/importThunks';
 import { selectIncident, selectIncidentSummaries } from '../../src/redux/incidents/selectors';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
 import { selectDeletedItems } from '../../src/redux/recentlyDeleted/slice';
-import { selectDepartment } from '../../src/redux/settings/selectors';
+import { selectDepartment } from '../../src/redux/settings/slice';
 import { changeDepartment } from '../../src/redux/settings/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';

@@ -1,5 +1,4 @@
-import { declareMayday } from '../../src/domain/mayday';
-import { getOpenMaydays } from '../../src/domain/records/maydays';
+import { declareMayday, getOpenMaydays } from '../../src/domain/records/maydays';
 import { cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { getAssignments } from '../../src/domain/roster/assignments';
 import { releaseUnit } from '../../src/domain/roster/moves';

@@ -1,7 +1,7 @@
 import { findRecord } from '../../src/domain/records/incidentData';
 import { selectIncident } from '../../src/redux/incidents/selectors';
 import { updateIncident, updatePeriod } from '../../src/redux/incidents/thunks';
-import { selectDrawing } from '../../src/redux/periodContent/selectors';
+import { selectDrawing } from '../../src/redux/worksheets/selectors';
 import { setStrokes } from '../../src/redux/worksheets/thunks';
 import { setClock } from '../records/scene';
 import { createDevices, exportText, openText } from './support/devices';

@@ -3,6 +3,7 @@ import { getAllRecords } from '../../src/domain/records/incidentData';
 import { getOpenMaydays } from '../../src/domain/records/maydays';
 import { getMissingUnits, getOpenShortfalls } from '../../src/domain/rollCall/missingMembers';
 import { getPlacements } from '../../src/domain/roster/placements';
+import { MS_PER_HOUR } from '../../src/domain/time/duration';
 import { readPeriodContent } from '../../src/redux/records/loadThunks';
 import { TEST_START_MS } from '../support/clock';
 import { createDevices, exportText } from './support/devices';
@@ -15,8 +16,8 @@ const RUN_OPTIONS = {
   numRuns: Number(process.env.MERGE_RUN_COUNT ?? 20),
   endOnFailure: true,
 };
-const HOUR_MS = 3_600_000;
-const CLOCK_SKEWS_MS = [0, -26 * HOUR_MS, 3 * HOUR_MS];
+
+const CLOCK_SKEWS_MS = [0, -26 * MS_PER_HOUR, 3 * MS_PER_HOUR];
 const ALL_EDIT_NAMES = Object.keys(RANDOM_EDITS);
 const ADDITIVE_EDIT_NAMES = ALL_EDIT_NAMES.filter(name => name !== 'deletePeriod');
 const FREQUENT_STEP_NAMES = [

@@ -1,17 +1,17 @@
 import { getAttachedTables } from '../../src/domain/board/attachedTables';
-import { getTableRowFields } from '../../src/domain/fields/tableRowFields';
+import { getTableRowFields } from '../../src/domain/fields/templateFields';
+import { strikeOutTime } from '../../src/domain/records/corrections';
 import {
   findMayday,
-  formatTimer,
   getMaydayTitle,
+  getOpenMaydays,
   MAYDAY_ACTION_LABELS,
   MAYDAY_OUTCOME_LABELS,
   setMaydayUnit,
   stampMayday,
   updateMayday,
-} from '../../src/domain/mayday';
-import { strikeOutTime } from '../../src/domain/records/corrections';
-import { getOpenMaydays } from '../../src/domain/records/maydays';
+} from '../../src/domain/records/maydays';
+import { formatTimer } from '../../src/domain/time/duration';
 import { describeSensitiveContent } from '../../src/export/formSelection';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { addMayday, findOrAddMayday } from '../../src/redux/mayday/thunks';

@@ -1,5 +1,6 @@
-import { getIncidentAlerts } from '../../src/domain/records/alerts';
+import { getIncidentAlerts } from '../../src/domain/records/incidentHeader';
 import { getDueAtMs, getParClock } from '../../src/domain/rollCall/parClock';
+import { MS_PER_DAY } from '../../src/domain/time/duration';
 import { selectIncident, selectPeriods } from '../../src/redux/incidents/selectors';
 import {
   closeIncident,
@@ -17,8 +18,6 @@ import { openPeriod } from '../../src/redux/records/loadThunks';
 import { NIGHT_PERIOD } from '../redux/support/storeFixture';
 import { TEST_START_MS } from '../support/clock';
 import { createScene } from './scene';
-
-const MS_PER_DAY = 86_400_000;
 
 let scene;
 

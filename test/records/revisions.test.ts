@@ -1,6 +1,6 @@
-import { getIncidentAlerts } from '../../src/domain/records/alerts';
 import { getAllRecords } from '../../src/domain/records/incidentData';
-import { selectDrawing } from '../../src/redux/periodContent/selectors';
+import { getIncidentAlerts } from '../../src/domain/records/incidentHeader';
+import { selectDrawing } from '../../src/redux/worksheets/selectors';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { setStrokes, typeFieldText } from '../../src/redux/worksheets/thunks';
 import { createScene } from './scene';

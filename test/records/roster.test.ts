@@ -1,10 +1,10 @@
-import { findField } from '../../src/domain/fields/fieldLookup';
+import { findField } from '../../src/domain/fields/templateFields';
 import { getOpenMaydays } from '../../src/domain/records/maydays';
 import { getWorksheetStatus } from '../../src/domain/records/worksheetView';
 import { cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { getRounds } from '../../src/domain/rollCall/rounds';
 import { getUnitSuggestions } from '../../src/domain/roster/suggestions';
-import { areUnitNamesSimilar, getUnitKey } from '../../src/domain/roster/unitNames';
+import { areUnitNamesSimilar, getUnitKey } from '../../src/domain/text/names';
 import { deletePeriod } from '../../src/redux/incidents/thunks';
 import { restoreDeletedItem } from '../../src/redux/recentlyDeleted/thunks';
 import { enterCurrentTime } from '../../src/screens/worksheet/editing/fieldThunks';

@@ -1,13 +1,16 @@
-import { findField } from '../../src/domain/fields/fieldLookup';
+import { findField } from '../../src/domain/fields/templateFields';
 import { getMissingHeadline, getMissingUnits } from '../../src/domain/rollCall/missingMembers';
 import { setParInterval } from '../../src/domain/rollCall/parClock';
 import { closeRound } from '../../src/domain/rollCall/roundEdits';
 import { findOpenRound, getRounds } from '../../src/domain/rollCall/rounds';
 import { addUnit, updateUnit } from '../../src/domain/roster/unitEdits';
 import { findUnitByName, getUnits } from '../../src/domain/roster/units';
-import { selectDisplayText, selectFieldWarning } from '../../src/redux/formulas/selectors';
+import {
+  selectDisplayText,
+  selectFieldValues,
+  selectFieldWarning,
+} from '../../src/redux/worksheets/selectors';
 import { createIncident, startNextPeriod } from '../../src/redux/incidents/thunks';
-import { selectFieldValues } from '../../src/redux/periodContent/selectors';
 import { flushChanges, saveEdit } from '../../src/redux/records/editThunks';
 import { openPeriod } from '../../src/redux/records/loadThunks';
 import { selectIncidentData } from '../../src/redux/records/selectors';

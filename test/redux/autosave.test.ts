@@ -1,6 +1,6 @@
 import { startAutosave } from '../../src/redux/autosave';
-import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
-import { selectFieldValue } from '../../src/redux/periodContent/selectors';
+import { selectIsDatabaseDamaged } from '../../src/redux/database/slice';
+import { selectFieldValue } from '../../src/redux/worksheets/selectors';
 import { getErrorLines } from '../../src/services/errorLog';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { setFieldValues, typeFieldText } from '../../src/redux/worksheets/thunks';

@@ -1,4 +1,4 @@
-import { selectIsDatabaseDamaged } from '../../src/redux/database/selectors';
+import { selectIsDatabaseDamaged } from '../../src/redux/database/slice';
 import { deleteIncident } from '../../src/redux/incidents/thunks';
 import { purgeDeletedItems } from '../../src/redux/recentlyDeleted/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import StatusStrip from '../../src/components/status/StatusStrip';
-import { getCurrentTimestamp } from '../../src/domain/timestamp';
+import { getCurrentTimestamp } from '../../src/domain/time/timestamp';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { addMayday } from '../../src/redux/mayday/thunks';
 import { lightColors } from '../../src/theme/colors';

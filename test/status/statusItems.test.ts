@@ -1,4 +1,4 @@
-import { getCurrentTimestamp } from '../../src/domain/timestamp';
+import { getCurrentTimestamp } from '../../src/domain/time/timestamp';
 import { updateIncident } from '../../src/redux/incidents/thunks';
 import { addMayday } from '../../src/redux/mayday/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';

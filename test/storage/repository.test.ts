@@ -7,10 +7,10 @@ import {
   buildDeletedPeriod,
   buildFieldRecord,
   buildStrokeRecord,
-  buildTimestamp,
   insertIncident,
   STROKE,
 } from './support/builders';
+import { createTime } from '../support/clock';
 
 const address = buildFieldRecord('sizeUp.address', '400 Elm St');
 const stroke = buildStrokeRecord(STROKE);
@@ -33,9 +33,7 @@ describe.each([
   it('keeps the records of an incident that is saved again', async () => {
     await repository.saveRecords([address], {});
 
-    await repository.saveIncident(
-      reviseIncident(incident, { kind: 'fire' }, buildTimestamp('09:00')),
-    );
+    await repository.saveIncident(reviseIncident(incident, { kind: 'fire' }, createTime('09:00')));
 
     expect(await repository.readRecords(['fire-op1', 'fire-op2'])).toEqual([address]);
   });
@@ -87,7 +85,7 @@ describe.each([
 
   it('stores a status whose time is earlier than the last one', async () => {
     const status = {
-      updatedAt: buildTimestamp('07:00'),
+      updatedAt: createTime('07:00'),
       alerts: { openMaydayCount: 1, missingUnits: [] },
     };
 

@@ -12,13 +12,8 @@ import { createMemoryRepository } from '../fakes/memoryRepository';
 import { createScene } from '../records/scene';
 import { launchStore } from '../redux/support/storeFixture';
 import { copyFixture } from './migrations/version1Support';
-import {
-  buildFieldRecord,
-  buildStrokeRecord,
-  buildTimestamp,
-  insertIncident,
-  STROKE,
-} from './support/builders';
+import { buildFieldRecord, buildStrokeRecord, insertIncident, STROKE } from './support/builders';
+import { createTime } from '../support/clock';
 import { createDatabasePath } from './support/databaseFiles';
 import { readStoredData } from './support/repositories';
 
@@ -161,7 +156,7 @@ it('keeps a deleted incident in Recently deleted', async () => {
     await repository.markDeleted({
       id: 'fire',
       incident: await insertIncident(repository),
-      deletedAt: buildTimestamp('10:00'),
+      deletedAt: createTime('10:00'),
     });
   });
 

@@ -1,4 +1,4 @@
-import { getDeviceUtcOffset } from '../../src/domain/deviceZone';
+import { getDeviceUtcOffset } from '../../src/domain/time/deviceZone';
 
 const { DateTimeFormat } = Intl;
 

@@ -1,4 +1,4 @@
-import { WORKSHEET_CODES } from '../../src/domain/template';
+import { WORKSHEET_CODES } from '../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../src/templates/catalog';
 import { getField } from './getField';
 

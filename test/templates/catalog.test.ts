@@ -1,16 +1,19 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { findPrintedField, getEditableFields } from '../../src/domain/fields/fieldLookup';
-import { getFieldName } from '../../src/domain/fields/fieldName';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/template';
+import {
+  findPrintedField,
+  getEditableFields,
+  getFieldName,
+} from '../../src/domain/fields/templateFields';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/formModel/template';
 import { fitText } from '../../src/domain/text/fitText';
 import {
   getChecklistTemplate,
+  getFormSummary,
   getFormTemplate,
   getWorksheetTemplate,
 } from '../../src/templates/catalog';
 import { FONT_METRICS } from '../../src/templates/fontMetrics';
-import { getFormSummary } from '../../src/templates/formSummaries';
 
 function isReadAfter(field, previous) {
   if (field.page !== previous.page) {

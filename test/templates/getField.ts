@@ -1,4 +1,4 @@
-import { findField } from '../../src/domain/fields/fieldLookup';
+import { findField } from '../../src/domain/fields/templateFields';
 
 /** Throws for an unknown `fieldId`, so that a misspelled id fails its test by name. */
 export function getField(template, fieldId) {

@@ -1,6 +1,6 @@
 import permanentIds from '../../forms/permanentIds.json';
-import { findPrintedField, getEditableFields } from '../../src/domain/fields/fieldLookup';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/template';
+import { findPrintedField, getEditableFields } from '../../src/domain/fields/templateFields';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/formModel/template';
 import { getFormTemplate } from '../../src/templates/catalog';
 
 describe.each([...WORKSHEET_CODES, ...CHECKLIST_ROLES])('form %s', formCode => {

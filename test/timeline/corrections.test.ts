@@ -1,7 +1,7 @@
 import { canStrikeOut } from '../../src/domain/records/corrections';
 import { getOpenMaydays } from '../../src/domain/records/maydays';
 import { accountForUnit } from '../../src/domain/rollCall/roundEdits';
-import { getCurrentTimestamp } from '../../src/domain/timestamp';
+import { getCurrentTimestamp } from '../../src/domain/time/timestamp';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { createScene, setClock } from '../records/scene';
 import {

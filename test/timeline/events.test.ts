@@ -1,9 +1,9 @@
 import { declareStrategy, stampParAfterChange } from '../../src/domain/board/strategy';
-import { copySections, getCopyableSections } from '../../src/domain/copyForward';
+import { copySections, getCopyableSections } from '../../src/domain/records/copyForward';
 import { appendRow } from '../../src/domain/records/rows';
 import { accountForUnit, cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { releaseUnit } from '../../src/domain/roster/moves';
-import { getCurrentTimestamp } from '../../src/domain/timestamp';
+import { getCurrentTimestamp } from '../../src/domain/time/timestamp';
 import { checkTask } from '../../src/redux/checklists/thunks';
 import { deletePeriod, updateIncident } from '../../src/redux/incidents/thunks';
 import { selectTimeline, selectTimelineEventCount } from '../../src/redux/timeline/selectors';

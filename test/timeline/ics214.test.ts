@@ -1,5 +1,5 @@
 import { getCommanderName } from '../../src/domain/records/checklistRecords';
-import { getCurrentTimestamp } from '../../src/domain/timestamp';
+import { getCurrentTimestamp } from '../../src/domain/time/timestamp';
 import { selectOfficers, selectTaskCheck } from '../../src/redux/checklists/selectors';
 import {
   checkTask,

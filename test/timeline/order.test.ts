@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { correctTime } from '../../src/domain/records/corrections';
-import { toDeviceTime } from '../../src/domain/deviceZone';
-import { getCurrentTimestamp, MS_PER_MINUTE, toTimestamp } from '../../src/domain/timestamp';
+import { toDeviceTime } from '../../src/domain/time/deviceZone';
+import { MS_PER_MINUTE } from '../../src/domain/time/duration';
+import { getCurrentTimestamp, toTimestamp } from '../../src/domain/time/timestamp';
 import { relieveOfficer } from '../../src/redux/checklists/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { createScene } from '../records/scene';

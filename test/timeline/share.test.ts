@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getEditableFields } from '../../src/domain/fields/fieldLookup';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/template';
+import { getEditableFields } from '../../src/domain/fields/templateFields';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../src/domain/formModel/template';
 import { filterPackage } from '../../src/export/incidentPackage';
 import { getPackageParts } from '../../src/export/pdf/layout/packageContents';
 import { checkTask, uncheckTask } from '../../src/redux/checklists/thunks';

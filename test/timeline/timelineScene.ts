@@ -1,8 +1,8 @@
-import { createId } from '../../src/domain/id';
 import { correctTime, restoreTime, strikeOutTime } from '../../src/domain/records/corrections';
 import { formatTimeMarks } from '../../src/domain/records/timeHistory';
 import { moveUnit } from '../../src/domain/roster/moves';
-import { formatTime } from '../../src/domain/timestamp';
+import { formatTime } from '../../src/domain/time/timestamp';
+import { createId } from '../../src/domain/utils/id';
 import { saveNote } from '../../src/redux/checklists/thunks';
 import { flushChanges } from '../../src/redux/records/editThunks';
 import { selectTimeline } from '../../src/redux/timeline/selectors';

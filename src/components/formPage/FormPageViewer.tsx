@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { PageRect } from '../../domain/geometry';
-import type { FormTemplate } from '../../domain/template';
+import type { PageRect } from '../../domain/formModel/geometry';
+import type { FormTemplate } from '../../domain/formModel/template';
 import { commonStyles } from '../../theme/commonStyles';
 import { getVisibleRect, getZoom } from '../zoomTransform';
 import type { PageTap } from './hitTest';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PAPER_COLORS } from '../../domain/paper';
+import { PAPER_COLORS } from '../../domain/formModel/paper';
 import { logError } from '../../services/errorLog';
 import { useServices } from '../../services/ServicesContext';
 import { Button, EmptyState, LoadingState } from '../ui';

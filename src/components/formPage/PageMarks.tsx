@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
-import type { Rect } from '../../domain/geometry';
-import { CHECK_MARK_WIDTH, getCheckMarkPoints, PAPER_COLORS } from '../../domain/paper';
+import type { Rect } from '../../domain/formModel/geometry';
+import { CHECK_MARK_WIDTH, getCheckMarkPoints, PAPER_COLORS } from '../../domain/formModel/paper';
 import { useTheme } from '../../theme/useTheme';
 import { Highlight } from '../ui';
 import { getRectStyle, LAYOUT_SCALE } from './pageLayout';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { PAPER_COLORS } from '../../domain/paper';
+import { PAPER_COLORS } from '../../domain/formModel/paper';
 import type { ZoomTransform } from '../zoomTransform';
 import { LAYOUT_SCALE, LAYOUT_SIZE } from './pageLayout';
 

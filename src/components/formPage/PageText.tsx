@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import type { Rect } from '../../domain/geometry';
-import { PAPER_COLORS } from '../../domain/paper';
+import type { Rect } from '../../domain/formModel/geometry';
+import { PAPER_COLORS } from '../../domain/formModel/paper';
 import { fitText } from '../../domain/text/fitText';
 import { FONT_METRICS } from '../../templates/fontMetrics';
 import PageTextLine from './PageTextLine';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Officer } from '../../domain/checklist';
 import { getPrefillText } from '../../domain/fields/prefill';
-import type { FormTemplate } from '../../domain/template';
+import type { Officer } from '../../domain/formModel/checklist';
+import type { FormTemplate } from '../../domain/formModel/template';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';

@@ -1,4 +1,4 @@
-import type { PageRect, Point, Rect } from '../../domain/geometry';
+import type { PageRect, Point, Rect } from '../../domain/formModel/geometry';
 
 /** A tap on the page, in PDF points. */
 export interface PageTap extends Point {

@@ -1,5 +1,5 @@
 import { PixelRatio, type ViewStyle } from 'react-native';
-import { PAGE_SIZE, type Rect, type Size } from '../../domain/geometry';
+import { PAGE_SIZE, type Rect, type Size } from '../../domain/formModel/geometry';
 
 /**
  * The largest whole multiple of the page's 17:22 ratio within 2,300 physical pixels. A wider page

@@ -1,4 +1,10 @@
-import { PAGE_SIZE, type PageRect, type Point, type Rect, type Size } from '../../domain/geometry';
+import {
+  PAGE_SIZE,
+  type PageRect,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../domain/formModel/geometry';
 import {
   clampOffset,
   clampScale,

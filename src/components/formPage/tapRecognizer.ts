@@ -1,4 +1,4 @@
-import type { Point, Rect } from '../../domain/geometry';
+import type { Point, Rect } from '../../domain/formModel/geometry';
 
 /** From the first tap's release to the second touch; the value of Android's own timeout. */
 export const DOUBLE_TAP_TIMEOUT_MS = 300;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import type { Point } from '../../domain/geometry';
+import type { Point } from '../../domain/formModel/geometry';
 import { useDoubleTapGuard } from '../ui';
 import { toContentPoint, type ZoomTransform } from '../zoomTransform';
 import type { PageTap } from './hitTest';

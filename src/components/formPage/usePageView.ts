@@ -9,8 +9,8 @@ import {
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
-import { PAGE_SIZE, type Size } from '../../domain/geometry';
-import { PAGE_MARGIN } from '../../domain/paper';
+import { PAGE_SIZE, type Size } from '../../domain/formModel/geometry';
+import { PAGE_MARGIN } from '../../domain/formModel/paper';
 import { spacing } from '../../theme/metrics';
 import type { Viewport, ZoomTransform } from '../zoomTransform';
 import { BUTTON_RAIL_WIDTH } from './ButtonRail';

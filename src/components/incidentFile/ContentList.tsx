@@ -1,8 +1,8 @@
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Department } from '../../domain/department';
 import type { ContentSummary } from '../../domain/incidentFile/contents';
-import { formatCount } from '../../domain/plural';
+import type { Department } from '../../domain/settings/department';
+import { formatCount } from '../../domain/text/counts';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { formatPeriodNumbers, getChoiceTitle } from '../share/formChoices';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { summarizeEntries, type ContentSummary } from '../../domain/incidentFile/contents';
-import { formatCount } from '../../domain/plural';
+import { formatCount } from '../../domain/text/counts';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { exportIncidentFile, readSnapshot } from '../../redux/incidentFile/exportThunks';
 import { selectIncident } from '../../redux/incidents/selectors';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { createId } from '../../domain/id';
+import { createId } from '../../domain/utils/id';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';

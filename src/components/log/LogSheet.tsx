@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CHECKLIST_ROLES, type ChecklistRole } from '../../domain/template';
-import { formatTime } from '../../domain/timestamp';
+import { CHECKLIST_ROLES, type ChecklistRole } from '../../domain/formModel/template';
+import { formatTime } from '../../domain/time/timestamp';
 import { useLayout } from '../../hooks/useLayout';
 import { moveLogEntry } from '../../redux/checklists/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectLatestPeriod } from '../../redux/incidents/selectors';
-import { selectDepartment } from '../../redux/settings/selectors';
+import { selectDepartment } from '../../redux/settings/slice';
 import { updateSettings } from '../../redux/settings/thunks';
-import { getFormSummary } from '../../templates/formSummaries';
+import { getFormSummary } from '../../templates/catalog';
 import { sizes, spacing } from '../../theme/metrics';
 import { PeriodLoadState } from '../period/PeriodLoader';
 import { useOpenPeriod } from '../period/useOpenPeriod';

@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../domain/incidentValidation';
-import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
-import { selectOfficers, type RunKey } from '../../redux/checklists/selectors';
+import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../domain/incident/validation';
+import type { RunKey } from '../../domain/records/checklistRecords';
+import { selectOfficers } from '../../redux/checklists/selectors';
+import { getCurrentTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import { relieveOfficer } from '../../redux/checklists/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
-import { getFormSummary } from '../../templates/formSummaries';
+import { getFormSummary } from '../../templates/catalog';
 import DraftSheet from '../DraftSheet';
 import SendIncidentSheet from '../incidentFile/SendIncidentSheet';
 import BriefingShareSheet from '../share/BriefingShareSheet';

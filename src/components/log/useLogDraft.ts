@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { splitLeadingTime } from '../../domain/activityLog/leadingTime';
-import { createId } from '../../domain/id';
-import { MS_PER_MINUTE, type Timestamp } from '../../domain/timestamp';
-import { selectLogEntry, type RunKey } from '../../redux/checklists/selectors';
+import type { RunKey } from '../../domain/records/checklistRecords';
+import { MS_PER_MINUTE } from '../../domain/time/duration';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { splitLeadingTime } from '../../domain/time/typedTime';
+import { selectLogEntry } from '../../redux/checklists/selectors';
+import { createId } from '../../domain/utils/id';
 import { backdateLogEntry, saveNote } from '../../redux/checklists/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';

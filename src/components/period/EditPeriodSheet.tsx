@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { PeriodInput } from '../../domain/incident';
-import { toPeriodDraft } from '../../domain/incidentValidation';
+import type { PeriodInput } from '../../domain/incident/incident';
+import { toPeriodDraft } from '../../domain/incident/validation';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
 import { updatePeriod } from '../../redux/incidents/thunks';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { formatDate, formatTime, type Timestamp } from '../../domain/timestamp';
+import { formatDate, formatTime, type Timestamp } from '../../domain/time/timestamp';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import Icon from '../icons/Icon';

@@ -1,14 +1,14 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { validatePeriod, type PeriodDraft } from '../../domain/incidentValidation';
 import {
-  formatUtcOffset,
   getWallClockMinutes,
   isInDeviceZone,
-  MINUTES_PER_HOUR,
   setRangeBound,
   setRangeDuration,
-} from '../../domain/periods';
+} from '../../domain/incident/periods';
+import { validatePeriod, type PeriodDraft } from '../../domain/incident/validation';
+import { MINUTES_PER_HOUR } from '../../domain/time/duration';
+import { getUtcOffset } from '../../domain/time/timestamp';
 import { spacing } from '../../theme/metrics';
 import { AppText, Chip, FieldMessage, TextField } from '../ui';
 import PeriodBoundField from './PeriodBoundField';
@@ -76,7 +76,7 @@ export default function PeriodFields(props: Props): ReactElement {
       </View>
       {!isInDeviceZone(draft) && (
         <AppText variant="caption" color="textSecondary">
-          {`Times are those of the scene (UTC${formatUtcOffset(draft.start)}), not of this device.`}
+          {`Times are those of the scene (UTC${getUtcOffset(draft.start)}), not of this device.`}
         </AppText>
       )}
       <TextField

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PeriodRange } from '../../domain/incident';
-import { formatPeriodRangeParts } from '../../domain/periods';
+import type { PeriodRange } from '../../domain/incident/incident';
+import { formatPeriodRangeParts } from '../../domain/incident/periods';
 import type { ColorName } from '../../theme/themes';
 import { AppText } from '../ui';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { PeriodInput } from '../../domain/incident';
+import type { PeriodInput } from '../../domain/incident/incident';
+import { getOverlapWarning } from '../../domain/incident/periods';
 import {
   hasErrors,
   toPeriodInput,
   validatePeriod,
   type PeriodDraft,
-} from '../../domain/incidentValidation';
-import { getOverlapWarning } from '../../domain/periods';
+} from '../../domain/incident/validation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppSelector } from '../../redux/hooks';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectIsPeriodLoaded } from '../../redux/periodContent/selectors';
+import { selectIsPeriodLoaded } from '../../redux/records/selectors';
 import { openPeriod } from '../../redux/records/loadThunks';
 import { logError } from '../../services/errorLog';
 

@@ -1,4 +1,4 @@
-import type { OperationalPeriod } from '../../domain/incident';
+import type { OperationalPeriod } from '../../domain/incident/incident';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../redux/hooks';
 import { switchPeriod } from '../../redux/incidents/thunks';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { formatDuration } from '../../domain/periods';
 import type { Edit } from '../../domain/records/edit';
 import { setParInterval, stopParClock, type ParClock } from '../../domain/rollCall/parClock';
-import { formatTime } from '../../domain/timestamp';
+import { formatDuration } from '../../domain/time/duration';
+import { formatTime } from '../../domain/time/timestamp';
 import { useAppDispatch } from '../../redux/hooks';
 import { saveEdit } from '../../redux/records/editThunks';
 import MinutesPicker from '../MinutesPicker';

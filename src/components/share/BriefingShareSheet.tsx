@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../domain/plural';
+import { formatCount } from '../../domain/text/counts';
 import { getBriefingAlerts } from '../../export/briefing/alerts';
 import { FULL_SELECTION } from '../../export/formSelection';
 import { useAppSelector } from '../../redux/hooks';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ChecklistRole } from '../../domain/template';
+import type { ChecklistRole } from '../../domain/formModel/template';
 import { exportChecklist, exportLogText } from '../../redux/share/thunks';
 import ChoiceRow from './ChoiceRow';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';

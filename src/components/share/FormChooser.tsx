@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { OperationalPeriod } from '../../domain/incident';
+import type { OperationalPeriod } from '../../domain/incident/incident';
 import {
   FULL_SELECTION,
   isFormSelected,

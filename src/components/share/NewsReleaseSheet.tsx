@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { createNewsRelease, type NewsRelease } from '../../export/newsRelease';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../redux/incidents/selectors';
-import { selectFieldValues } from '../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../redux/worksheets/selectors';
 import { exportNewsRelease } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatNumber } from '../../domain/plural';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/formModel/template';
 import type { IncidentData } from '../../domain/records/incidentData';
 import { getWorksheetValues } from '../../domain/records/worksheetView';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
+import { formatCount, formatNumber } from '../../domain/text/counts';
 import type { TimelineEvent } from '../../domain/timeline/event';
 import { FULL_SELECTION, type SelectableForm } from '../../export/formSelection';
 import { filterEvents } from '../../export/timelineExport';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { WorksheetCode } from '../../domain/template';
+import type { WorksheetCode } from '../../domain/formModel/template';
 import { exportBlankForm, exportWorksheet } from '../../redux/share/thunks';
 import NewsReleaseSheet from './NewsReleaseSheet';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';

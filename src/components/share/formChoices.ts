@@ -1,6 +1,6 @@
-import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../../domain/template';
+import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../../domain/formModel/template';
 import { describeSensitiveContent, type SelectableForm } from '../../export/formSelection';
-import { getFormSummary } from '../../templates/formSummaries';
+import { getFormSummary } from '../../templates/catalog';
 
 /** More consecutive period numbers than this are shown as a range. */
 const MAX_LISTED_PERIOD_COUNT = 3;

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
-import type { Rect, Size } from '../../domain/geometry';
-import { getSketchBackground, PAPER_COLORS } from '../../domain/paper';
+import type { Rect, Size } from '../../domain/formModel/geometry';
+import { getSketchBackground, PAPER_COLORS } from '../../domain/formModel/paper';
+import type { SketchGuide } from '../../domain/formModel/template';
 import { mergeStrokes } from '../../domain/sketch/mergeStrokes';
 import { PEN_COLORS, type Stroke } from '../../domain/sketch/stroke';
-import type { SketchGuide } from '../../domain/template';
 import { fonts } from '../../theme/typography';
 
 interface LayerProps extends Size {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PAPER_COLORS } from '../../domain/paper';
+import { PAPER_COLORS } from '../../domain/formModel/paper';
+import type { TemplateField } from '../../domain/formModel/template';
 import type { Stroke } from '../../domain/sketch/stroke';
-import type { TemplateField } from '../../domain/template';
 import { SketchGrid, StrokeLayer } from './SketchLayers';
 
 interface Props {

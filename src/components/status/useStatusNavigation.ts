@@ -1,7 +1,7 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import type { StatusItem } from '../../domain/status/statusItems';
-import { formatTime, getCurrentTimestamp } from '../../domain/timestamp';
+import { formatTime, getCurrentTimestamp } from '../../domain/time/timestamp';
 import type { AppNavigation, RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
 import { selectLatestPeriod } from '../../redux/incidents/selectors';

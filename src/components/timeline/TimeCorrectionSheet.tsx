@@ -9,12 +9,17 @@ import {
 } from '../../domain/records/corrections';
 import { findRecord } from '../../domain/records/incidentData';
 import {
-  formatTimeRelativeTo,
   readRecordedTime,
   type RecordedTime,
   type TimeTarget,
 } from '../../domain/records/timeHistory';
-import { formatDateTime, formatTime, isSameMinute, type Timestamp } from '../../domain/timestamp';
+import {
+  formatDateTime,
+  formatTime,
+  isSameMinute,
+  type Timestamp,
+} from '../../domain/time/timestamp';
+import { formatTimeRelativeTo } from '../../domain/time/timeText';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { saveEdit } from '../../redux/records/editThunks';
 import { selectDataOfPeriod } from '../../redux/records/selectors';

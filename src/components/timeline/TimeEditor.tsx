@@ -1,16 +1,16 @@
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { parseMinuteOfDay } from '../../domain/fields/timeOfDay';
-import { resolveTypedTime } from '../../domain/fields/typedTime';
+import { MS_PER_MINUTE } from '../../domain/time/duration';
+import { parseMinuteOfDay } from '../../domain/time/timeOfDay';
 import {
   formatDate,
   formatTime,
   getEpochMs,
-  MS_PER_MINUTE,
   toTimestamp,
   type Timestamp,
-} from '../../domain/timestamp';
+} from '../../domain/time/timestamp';
+import { resolveTypedTime } from '../../domain/time/typedTime';
 import { useNow } from '../../hooks/useNow';
 import { sizes, spacing } from '../../theme/metrics';
 import { fonts, MAX_BAR_FONT_SCALE } from '../../theme/typography';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import { hasMixedOffsets } from '../../domain/fields/timeText';
 import { isMaydayDeclaration } from '../../domain/records/corrections';
+import { MS_PER_MINUTE } from '../../domain/time/duration';
+import { hasMixedOffsets } from '../../domain/time/timeText';
 import type { EventCategory, TimelineEvent } from '../../domain/timeline/event';
-import { MS_PER_MINUTE } from '../../domain/timestamp';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import type { AppNavigation } from '../../navigation/routes';

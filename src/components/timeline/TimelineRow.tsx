@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getUtcOffset } from '../../domain/fields/timeText';
 import { getTimeMarks } from '../../domain/records/timeHistory';
+import { formatDate, formatTime, getUtcOffset } from '../../domain/time/timestamp';
 import type { TimelineEvent } from '../../domain/timeline/event';
-import { formatDate, formatTime } from '../../domain/timestamp';
 import { spacing } from '../../theme/metrics';
 import { AppText, CardSegment, Divider, SectionLabel, Touchable } from '../ui';
 

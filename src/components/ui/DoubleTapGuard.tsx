@@ -1,5 +1,7 @@
 import {
   createContext,
+  type ReactElement,
+  type ReactNode,
   useCallback,
   useContext,
   useEffect,
@@ -7,9 +9,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import type { Point } from '../../domain/geometry';
+import type { Point } from '../../domain/formModel/geometry';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes } from '../../theme/metrics';
 

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import type { FormCode } from '../../domain/template';
+import type { FormCode } from '../../domain/formModel/template';
 import IconTile from './IconTile';
 
 const FORM_TILES: Record<FormCode, ComponentProps<typeof IconTile>> = {

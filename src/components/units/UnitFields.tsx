@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { TextField } from '../ui';
-import type { DraftErrors } from '../../domain/incidentValidation';
+import type { DraftErrors } from '../../domain/incident/validation';
 import type { UnitDraft } from '../../domain/roster/unitDraft';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { commonStyles } from '../../theme/commonStyles';

@@ -1,13 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
-import { addSavedUnits } from '../../domain/department';
-import { parseCount } from '../../domain/fields/count';
-import { releaseUnit } from '../../domain/roster/moves';
-import { collapseSpaces } from '../../domain/roster/unitNames';
-import { changeDepartment } from '../../redux/settings/thunks';
-import { hasErrors } from '../../domain/incidentValidation';
+import { hasErrors } from '../../domain/incident/validation';
 import type { Edit } from '../../domain/records/edit';
 import { getPeriod } from '../../domain/records/incidentData';
+import { releaseUnit } from '../../domain/roster/moves';
+import { changeDepartment } from '../../redux/settings/thunks';
 import {
   toUnitDraft,
   validateUnit,
@@ -21,6 +18,9 @@ import {
   updateUnit,
 } from '../../domain/roster/unitEdits';
 import { findSimilarUnit, getUnit, getUnits, type Unit } from '../../domain/roster/units';
+import { addSavedUnits } from '../../domain/settings/department';
+import { parseCount } from '../../domain/text/counts';
+import { collapseSpaces } from '../../domain/text/names';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { saveEdit } from '../../redux/records/editThunks';

@@ -1,4 +1,4 @@
-import { formatDate } from '../timestamp';
+import { formatDate } from '../time/timestamp';
 import type { LogLine } from './logLines';
 import { getEntryOfficerId } from './officers';
 

@@ -1,8 +1,8 @@
-import type { ActivityLogEntry, TaskCheck } from '../checklist';
-import { getUtcOffset, hasMixedOffsets } from '../fields/timeText';
-import { groupItems } from '../groupItems';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
-import type { Timestamp } from '../timestamp';
+import type { ActivityLogEntry, TaskCheck } from '../formModel/checklist';
+import { getUtcOffset, type Timestamp } from '../time/timestamp';
+import { hasMixedOffsets } from '../time/timeText';
+import { groupItems } from '../utils/arrays';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 
 /** In code points. */
 export const MAX_NOTE_LENGTH = 280;

@@ -1,6 +1,6 @@
-import type { ActivityLogEntry, ChecklistRun, Officer, OfficerTerm } from '../checklist';
-import type { PeriodInput } from '../incident';
-import type { ChecklistRole } from '../template';
+import type { ActivityLogEntry, ChecklistRun, Officer, OfficerTerm } from '../formModel/checklist';
+import type { ChecklistRole } from '../formModel/template';
+import type { PeriodInput } from '../incident/incident';
 
 /** Fixed, so that two devices that name the position's first officer edit the same record. */
 export const FIRST_OFFICER_ID = 'first';

@@ -1,8 +1,8 @@
-import type { ActivityLogEntry, ChecklistRun } from '../checklist';
-import { memoizeByIdentity } from '../memoize';
+import type { ActivityLogEntry, ChecklistRun } from '../formModel/checklist';
+import type { ChecklistTask, ChecklistTemplate } from '../formModel/template';
 import { formatTimeMarks } from '../records/timeHistory';
-import type { ChecklistTask, ChecklistTemplate } from '../template';
-import { formatDateTime } from '../timestamp';
+import { formatDateTime } from '../time/timestamp';
+import { memoizeByIdentity } from '../utils/memoize';
 import { getOffsetSuffix } from './logLines';
 
 export interface TaskCounts {

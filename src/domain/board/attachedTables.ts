@@ -1,12 +1,10 @@
 import { getRowTables, type ContinuationTable } from '../fields/continuationTables';
-import { getFieldName } from '../fields/fieldName';
-import { getText } from '../fields/fieldValue';
 import { getInputText } from '../fields/input';
-import { getTableRowFields } from '../fields/tableRowFields';
 import { getUsedRowNumbers } from '../fields/tableRows';
-import { formatWorksheetTime, getUtcOffset } from '../fields/timeText';
+import { getFieldName, getTableRowFields } from '../fields/templateFields';
+import type { TemplateTable, WorksheetCode } from '../formModel/template';
+import { type FieldValues, getText } from '../formModel/worksheet';
 import type { PeriodContext } from '../formulas/periodContext';
-import type { EnteredText } from '../periodContent';
 import {
   ASSIGNMENTS,
   COMMAND_WORKSHEET_CODES,
@@ -15,10 +13,10 @@ import {
   STRATEGIES,
 } from '../records/collections';
 import type { TemplateLookup } from '../records/completeEdit';
+import type { EnteredText } from '../records/periodContent';
 import { createDocument, type SearchDocument } from '../search/searchDocument';
-import type { TemplateTable, WorksheetCode } from '../template';
-import { parseTimestamp } from '../timestamp';
-import type { FieldValues } from '../worksheet';
+import { getUtcOffset, parseTimestamp } from '../time/timestamp';
+import { formatWorksheetTime } from '../time/timeText';
 import { STRATEGY_MODES, STRATEGY_NAMES } from './strategy';
 
 // The Board records the same facts for every kind of incident, in the columns of CW-F's tables.

@@ -1,6 +1,4 @@
 import { formatQuantity, sumQuantities } from '../formulas/quantity';
-import { groupItems } from '../groupItems';
-import { formatCount } from '../plural';
 import type { IncidentData } from '../records/incidentData';
 import { getAssignments } from '../roster/assignments';
 import { getDivisions } from '../roster/divisions';
@@ -12,8 +10,10 @@ import {
   type Area,
   type Placement,
 } from '../roster/placements';
-import { getUnitKey, removeDuplicateNames } from '../roster/unitNames';
 import { getOnSceneCrews, getUnits } from '../roster/units';
+import { formatCount } from '../text/counts';
+import { getUnitKey, removeDuplicateNames } from '../text/names';
+import { groupItems } from '../utils/arrays';
 import type { KindProfile } from './kinds';
 
 /** The tiles under one heading of the Board. */

@@ -1,6 +1,6 @@
-import type { IncidentKind, IncidentSummary } from '../incident';
-import type { WorksheetCode } from '../template';
-import { formatTime, type Timestamp } from '../timestamp';
+import type { WorksheetCode } from '../formModel/template';
+import type { IncidentKind, IncidentSummary } from '../incident/incident';
+import { formatTime, type Timestamp } from '../time/timestamp';
 
 /** What the Board offers for one kind of incident. */
 export interface KindProfile {

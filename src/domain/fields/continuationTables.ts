@@ -1,16 +1,21 @@
+import { clamp } from '../formModel/geometry';
+import type { Field, TemplateTable, WorksheetTemplate } from '../formModel/template';
+import { type FieldValues, getText, hasValue } from '../formModel/worksheet';
 import type { PeriodContext } from '../formulas/periodContext';
-import { clamp } from '../geometry';
-import { formatCount } from '../plural';
-import { ROUNDS_TABLE_ID } from '../rollCall/parFields';
-import { splitIntoChunks } from '../splitIntoChunks';
-import type { Field, TemplateTable, WorksheetTemplate } from '../template';
-import type { FieldValues } from '../worksheet';
+import {
+  COUNT_COLUMN_IDS,
+  getCountFieldId,
+  getUnitName,
+  getUnitNumbers,
+  PRINTED_ROUND_COUNT,
+  PRINTED_UNIT_COUNT,
+  ROUNDS_TABLE_ID,
+} from '../rollCall/parFields';
+import { formatCount } from '../text/counts';
+import { splitIntoChunks } from '../utils/arrays';
 import { getDisplayText, getFieldWarning } from './displayText';
-import { findPrintedField } from './fieldLookup';
-import { hasValue } from './fieldValue';
-import { getRollCallTables } from './rollCallTables';
-import { getTableRowFields } from './tableRowFields';
-import { createTableRow, getUsedRowNumbers } from './tableRows';
+import { createTableRow, getUsedRowCount, getUsedRowNumbers } from './tableRows';
+import { findPrintedField, getTableRowFields } from './templateFields';
 
 export interface ContinuationTable {
   title: string;
@@ -28,6 +33,9 @@ const MIN_COLUMN_WEIGHT = 52;
 const MAX_COLUMN_WEIGHT = 240;
 
 const GRID_COLUMN_COUNT = 4;
+
+/** The first column of a grid or a roll call table, relative to each of the others. */
+const LABEL_COLUMN_WEIGHT = 2;
 
 /** An input of a table row that prints in the grid of another section, one column per row. */
 function isGridInput(field: Field): boolean {
@@ -120,7 +128,7 @@ function getGridTables(
       return {
         title: section.title,
         headings: ['', ...rowNumbers.map(rowNumber => createTableRow(table, rowNumber).label)],
-        columnWeights: [2, ...rowNumbers.map(() => 1)],
+        columnWeights: [LABEL_COLUMN_WEIGHT, ...rowNumbers.map(() => 1)],
         rows: (columns[0] ?? []).map(({ label }) => [
           label,
           ...fields
@@ -163,4 +171,35 @@ export function getContinuationTables(
 export function getOverflowNote(table: TemplateTable, values: FieldValues): string | null {
   const rowCount = getAddedRowNumbers(table, values).length;
   return rowCount > 0 ? `+${formatCount(rowCount, 'row')} on Continuation page` : null;
+}
+
+function getRollCallBlockTable(blockIndex: number, values: FieldValues): ContinuationTable {
+  const firstRound = blockIndex * PRINTED_ROUND_COUNT + 1;
+  const rounds = Array.from({ length: PRINTED_ROUND_COUNT }, (_, index) => firstRound + index);
+  const headings = rounds.flatMap(round => [`Round ${round} expected`, `Round ${round} counted`]);
+
+  const rows = getUnitNumbers(values)
+    .filter(unitNumber => blockIndex > 0 || unitNumber > PRINTED_UNIT_COUNT)
+    .flatMap(unitNumber => {
+      const counts = rounds.flatMap(round =>
+        COUNT_COLUMN_IDS.map(id => getText(values, getCountFieldId(round, unitNumber, id))),
+      );
+      return counts.some(hasValue) ? [[getUnitName(values, unitNumber), ...counts]] : [];
+    });
+
+  return {
+    title: `Roll call, rounds ${firstRound}–${firstRound + PRINTED_ROUND_COUNT - 1}`,
+    headings: ['Unit', ...headings],
+    columnWeights: [LABEL_COLUMN_WEIGHT, ...headings.map(() => 1)],
+    rows,
+  };
+}
+
+/** Returns the PAR counts that lie outside the printed grid, in blocks of five rounds. */
+function getRollCallTables(values: FieldValues): ContinuationTable[] {
+  const roundCount = getUsedRowCount({ id: ROUNDS_TABLE_ID }, values);
+  const blockCount = Math.ceil(roundCount / PRINTED_ROUND_COUNT);
+  return Array.from({ length: blockCount }, (_, blockIndex) =>
+    getRollCallBlockTable(blockIndex, values),
+  );
 }

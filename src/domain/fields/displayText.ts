@@ -1,17 +1,16 @@
+import type { Field, FormTemplate } from '../formModel/template';
+import { type FieldValues, getText, hasValue } from '../formModel/worksheet';
 import { evaluateFormula } from '../formulas/evaluateFormula';
 import { resolveOperand, type FormulaResult } from '../formulas/formula';
 import { getRecountStartValues } from '../formulas/patientFormulas';
 import type { PeriodContext } from '../formulas/periodContext';
 import { getMinutesBetween } from '../formulas/timeFormulas';
-import { memoizeByIdentity } from '../memoize';
 import { MAYDAYS } from '../records/collections';
 import { STRUCK_OUT_KEY } from '../records/timeHistory';
-import type { Field, FormTemplate } from '../template';
-import { parseTimestamp, type Timestamp } from '../timestamp';
-import type { FieldValues } from '../worksheet';
-import { parseCount } from './count';
-import { getText, hasValue } from './fieldValue';
-import { formatWorksheetTime, getUtcOffset } from './timeText';
+import { parseCount } from '../text/counts';
+import { getUtcOffset, parseTimestamp, type Timestamp } from '../time/timestamp';
+import { formatWorksheetTime } from '../time/timeText';
+import { memoizeByIdentity } from '../utils/memoize';
 
 interface DerivedCache {
   results: Map<Field, FormulaResult>;

@@ -1,8 +1,8 @@
-import type { Field } from '../template';
-import { formatTime, parseTimestamp } from '../timestamp';
-import type { FieldValue } from '../worksheet';
-import { hasValue } from './fieldValue';
-import { parseMinuteOfDay } from './timeOfDay';
+import type { Field, FormTemplate } from '../formModel/template';
+import { type FieldValue, type FieldValues, hasValue } from '../formModel/worksheet';
+import { parseMinuteOfDay } from '../time/timeOfDay';
+import { formatTime, parseTimestamp } from '../time/timestamp';
+import { getTableRowFields } from './templateFields';
 
 export function isTextField({ type }: Field): boolean {
   return type === 'text' || type === 'multiline';
@@ -29,4 +29,27 @@ export function getInputText(field: Field, value: FieldValue | undefined): strin
     return formatTime(timestamp);
   }
   return typeof value === 'string' ? value : '';
+}
+
+function getGroupFields(template: FormTemplate, { row, choiceGroup }: Field): Field[] {
+  const candidates: Field[] =
+    row?.tableId && row.number
+      ? getTableRowFields(template, row.tableId, row.number)
+      : template.fields;
+  return candidates.filter(candidate => candidate.choiceGroup?.id === choiceGroup?.id);
+}
+
+/** Returns the values that a tap on the check box `field` changes. */
+export function getToggledValues(
+  template: FormTemplate,
+  field: Field,
+  values: FieldValues,
+): FieldValues {
+  const clearedFields = field.choiceGroup?.isExclusive
+    ? getGroupFields(template, field).filter(({ id }) => values[id] === true)
+    : [];
+  return {
+    ...Object.fromEntries(clearedFields.map(({ id }) => [id, false])),
+    [field.id]: values[field.id] !== true,
+  };
 }

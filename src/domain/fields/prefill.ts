@@ -1,7 +1,7 @@
-import type { Officer } from '../checklist';
-import type { IncidentInput, PeriodInput } from '../incident';
-import type { PrefillKey } from '../template';
-import { formatDateTime } from '../timestamp';
+import type { Officer } from '../formModel/checklist';
+import type { PrefillKey } from '../formModel/template';
+import type { IncidentInput, PeriodInput } from '../incident/incident';
+import { formatDateTime } from '../time/timestamp';
 
 /** Only a checklist's header names an `officer`. */
 export function getPrefillText(

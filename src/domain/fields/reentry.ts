@@ -1,9 +1,9 @@
+import type { Field, WorksheetTemplate } from '../formModel/template';
+import type { FieldValues } from '../formModel/worksheet';
 import { resolveOperand } from '../formulas/formula';
-import type { Field, WorksheetTemplate } from '../template';
-import type { Timestamp } from '../timestamp';
-import type { FieldValues } from '../worksheet';
-import { getTableRowFields } from './tableRowFields';
+import type { Timestamp } from '../time/timestamp';
 import { getUsedRowCount, MAX_TABLE_ROW_COUNT } from './tableRows';
+import { getTableRowFields } from './templateFields';
 
 /** The times at which a crew enters a hazard. */
 const ENTRY_COLUMN_IDS = ['in', 'onAir'];

@@ -1,7 +1,6 @@
-import { memoize, memoizeByIdentity } from '../memoize';
-import type { FieldRow, TemplateTable } from '../template';
-import type { FieldValues } from '../worksheet';
-import { hasValue } from './fieldValue';
+import type { FieldRow, TemplateTable } from '../formModel/template';
+import { type FieldValues, hasValue } from '../formModel/worksheet';
+import { memoize, memoizeByIdentity } from '../utils/memoize';
 
 export const MAX_TABLE_ROW_COUNT = 500;
 

@@ -1,15 +1,15 @@
-import { findField } from '../fields/fieldLookup';
-import { getText, hasValue } from '../fields/fieldValue';
 import { getUsedRowNumbers } from '../fields/tableRows';
-import { getNameKey } from '../nameKey';
+import { findField } from '../fields/templateFields';
+import { getText, hasValue } from '../formModel/worksheet';
+import { getNameKey } from '../text/names';
 import {
   resolveOperand,
   type CountFormula,
   type Formula,
-  type FormulaContext,
   type Operand,
   type RowSelection,
 } from './formula';
+import type { FormulaContext } from './periodContext';
 import {
   isNegative,
   parseQuantity,

@@ -1,6 +1,7 @@
 import { evaluateCount } from './countFormulas';
-import type { Formula, FormulaContext, FormulaResult } from './formula';
+import type { Formula, FormulaResult } from './formula';
 import { evaluatePatientCount } from './patientFormulas';
+import type { FormulaContext } from './periodContext';
 import { formatQuantity, isNegative } from './quantity';
 import { evaluateRollCall } from './rollCallFormulas';
 import { evaluateTime } from './timeFormulas';

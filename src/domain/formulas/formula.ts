@@ -1,7 +1,3 @@
-import type { FieldRow, FormTemplate } from '../template';
-import type { FieldValues } from '../worksheet';
-import type { PeriodContext } from './periodContext';
-
 /** A field id, or `.columnId` for a field in the same row as the formula. */
 export type Operand = string;
 
@@ -48,14 +44,6 @@ export type Formula =
   | { kind: 'roundResult' }
   | { kind: 'nextParDue' };
 
-export interface FormulaContext {
-  template: FormTemplate;
-  /** The row of the field that holds the formula. */
-  row: Pick<FieldRow, 'id' | 'number'> | undefined;
-  values: FieldValues;
-  period: PeriodContext;
-}
-
 export interface FormulaResult {
   /** A time is a Timestamp, which `getDisplayText` formats. */
   text: string;
@@ -64,6 +52,6 @@ export interface FormulaResult {
   overrideWarning?: string;
 }
 
-export function resolveOperand(operand: Operand, row: FormulaContext['row']): string {
+export function resolveOperand(operand: Operand, row: { id: string } | undefined): string {
   return row && operand.startsWith('.') ? row.id + operand : operand;
 }

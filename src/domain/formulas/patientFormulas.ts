@@ -1,6 +1,5 @@
-import { getText } from '../fields/fieldValue';
-import { formatCount } from '../plural';
-import type { FieldValues } from '../worksheet';
+import { type FieldValues, getText } from '../formModel/worksheet';
+import { formatCount } from '../text/counts';
 import {
   TRIAGE_CATEGORIES,
   type FormulaResult,

@@ -1,12 +1,13 @@
-import type { OperationalPeriod, PeriodRange } from '../incident';
-import { memoizeByArguments } from '../memoize';
+import type { FieldRow, FormTemplate } from '../formModel/template';
+import type { FieldValues } from '../formModel/worksheet';
+import type { OperationalPeriod, PeriodRange } from '../incident/incident';
 import { getCollection, parseCollection, ROUNDS_COLLECTION } from '../records/collections';
 import { getPeriodRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { readText, readTime } from '../records/record';
 import { getBoxValues, isRowFilled } from '../records/rows';
 import { getAssignmentsCollection } from '../roster/assignments';
-import type { Timestamp } from '../timestamp';
-import type { FieldValues } from '../worksheet';
+import type { Timestamp } from '../time/timestamp';
+import { memoizeByArguments } from '../utils/memoize';
 
 /** What a worksheet's text depends on besides its own values. */
 export interface PeriodContext extends PeriodRange {
@@ -71,3 +72,11 @@ export const getPeriodContext = memoizeByArguments(
     return createContext(period, getRecords(ROUNDS_COLLECTION), unitIds, ...earlierCasualtyValues);
   },
 );
+
+export interface FormulaContext {
+  template: FormTemplate;
+  /** The row of the field that holds the formula. */
+  row: Pick<FieldRow, 'id' | 'number'> | undefined;
+  values: FieldValues;
+  period: PeriodContext;
+}

@@ -1,4 +1,4 @@
-import { parseCount } from '../fields/count';
+import { parseCount } from '../text/counts';
 
 export const UNKNOWN_TEXT = '?';
 

@@ -1,4 +1,4 @@
-import { getText } from '../fields/fieldValue';
+import { type FieldValues, getText } from '../formModel/worksheet';
 import { INTERVAL_ERROR, parseInterval } from '../rollCall/parClock';
 import {
   ALL_ACCOUNTED_TEXT,
@@ -6,8 +6,8 @@ import {
   getRoundFieldId,
   PAR_SETUP_IDS,
 } from '../rollCall/parFields';
-import type { FieldValues } from '../worksheet';
-import type { Formula, FormulaContext, FormulaResult } from './formula';
+import type { Formula, FormulaResult } from './formula';
+import type { FormulaContext } from './periodContext';
 import { UNKNOWN_TEXT } from './quantity';
 import { getTimeAfter } from './timeFormulas';
 

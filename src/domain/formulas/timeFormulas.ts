@@ -1,23 +1,17 @@
 import moment from 'moment';
-import { toDeviceTime } from '../deviceZone';
-import { parseCount } from '../fields/count';
-import { getText, hasValue } from '../fields/fieldValue';
+import { type FieldValues, getText, hasValue } from '../formModel/worksheet';
+import { parseCount } from '../text/counts';
+import { toDeviceTime } from '../time/deviceZone';
+import { MS_PER_MINUTE } from '../time/duration';
 import {
   getEpochMinute,
   hasDeviceOffset,
-  MS_PER_MINUTE,
   parseTimestamp,
   type Timestamp,
   toTimestamp,
-} from '../timestamp';
-import type { FieldValues } from '../worksheet';
-import {
-  resolveOperand,
-  type FormulaContext,
-  type FormulaResult,
-  type Operand,
-  type TimeFormula,
-} from './formula';
+} from '../time/timestamp';
+import { resolveOperand, type FormulaResult, type Operand, type TimeFormula } from './formula';
+import type { FormulaContext } from './periodContext';
 import { UNKNOWN_TEXT } from './quantity';
 
 /** The minutes between two marks of the incident clock. */

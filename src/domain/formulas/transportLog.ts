@@ -1,9 +1,8 @@
-import { parseCount } from '../fields/count';
-import { getText, hasValue } from '../fields/fieldValue';
 import { getUsedRowNumbers } from '../fields/tableRows';
-import { memoizeByIdentity } from '../memoize';
-import { getNameKey } from '../nameKey';
-import type { FieldValues } from '../worksheet';
+import { type FieldValues, getText, hasValue } from '../formModel/worksheet';
+import { parseCount } from '../text/counts';
+import { getNameKey } from '../text/names';
+import { memoizeByIdentity } from '../utils/memoize';
 import { TRIAGE_CATEGORIES, type FormulaResult, type TriageCategory } from './formula';
 import type { PeriodContext } from './periodContext';
 import {

@@ -1,6 +1,5 @@
-import { groupItems } from '../groupItems';
+import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../formModel/template';
 import { getUnseenRevisions } from '../merge/mergeValues';
-import { formatCount } from '../plural';
 import { DIVISIONS, MAYDAYS, parseCollection, STRATEGIES, STROKES } from '../records/collections';
 import {
   formatRecordKey,
@@ -10,7 +9,8 @@ import {
 } from '../records/record';
 import { getBoxValues } from '../records/rows';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
-import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../template';
+import { formatCount } from '../text/counts';
+import { groupItems } from '../utils/arrays';
 import type { IncidentSnapshot } from './incidentFile';
 
 /** The number of entries that a set of records has for one form, or for the Board. */

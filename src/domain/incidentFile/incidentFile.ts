@@ -1,10 +1,10 @@
-import type { Department } from '../department';
-import { groupItems } from '../groupItems';
-import type { Incident } from '../incident';
+import type { Incident } from '../incident/incident';
 import { parseCollection, SKETCH_IMAGES } from '../records/collections';
 import { getIncidentValues, getPeriodValues } from '../records/incidentHeader';
 import { compareBySequence, type IncidentRecord } from '../records/record';
-import type { Timestamp } from '../timestamp';
+import type { Department } from '../settings/department';
+import type { Timestamp } from '../time/timestamp';
+import { groupItems } from '../utils/arrays';
 
 export const FILE_FORMAT = 'tailboard';
 export const FILE_VERSION = 1;
@@ -33,14 +33,14 @@ export interface IncidentFile extends FileHeader {
   snapshots: IncidentSnapshot[];
 }
 
-export type RefusalReason =
+export type RejectionReason =
   'unreadable' | 'foreign' | 'truncated' | 'invalid' | 'newer' | 'tooLarge' | 'tooDeep';
 
 export class IncidentFileError extends Error {
   override readonly name = 'IncidentFileError';
-  readonly reason: RefusalReason;
+  readonly reason: RejectionReason;
 
-  constructor(reason: RefusalReason, message: string) {
+  constructor(reason: RejectionReason, message: string) {
     super(message);
     this.reason = reason;
   }

@@ -2,7 +2,7 @@
  * Each reader returns `value` with a type, or throws IncidentFileError. `path` names the value in
  * the error, which never quotes the file.
  */
-import { parseTimestamp, type Timestamp } from '../timestamp';
+import { parseTimestamp, type Timestamp } from '../time/timestamp';
 import { IncidentFileError } from './incidentFile';
 
 export type Reader<Value> = (value: unknown, path: string) => Value;

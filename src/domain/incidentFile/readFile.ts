@@ -1,11 +1,11 @@
 import { INCIDENT_KINDS } from '../board/kinds';
-import type { Department, SavedUnit, UnitGroup } from '../department';
-import type { OperationalPeriod } from '../incident';
-import { getIncidentAlerts } from '../records/alerts';
+import { CHECKLIST_ROLES } from '../formModel/template';
+import type { OperationalPeriod } from '../incident/incident';
 import { createIncidentData } from '../records/incidentData';
+import { getIncidentAlerts } from '../records/incidentHeader';
 import { formatRecordKey, type IncidentRecord } from '../records/record';
-import { CHECKLIST_ROLES } from '../template';
-import { getEpochMs } from '../timestamp';
+import type { Department, SavedUnit, UnitGroup } from '../settings/department';
+import { getEpochMs } from '../time/timestamp';
 import {
   FILE_FORMAT,
   FILE_VERSION,

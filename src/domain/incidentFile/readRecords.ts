@@ -1,4 +1,5 @@
-import type { LogAction } from '../checklist';
+import type { LogAction } from '../formModel/checklist';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../formModel/template';
 import {
   getLogCollection,
   parseCollection,
@@ -10,7 +11,6 @@ import { getLiveRecords, getPeriodRecords, type IncidentData } from '../records/
 import { hasValues, type IncidentRecord, type RecordValue, type Revision } from '../records/record';
 import { getAllRounds, getCalledUnitIds } from '../rollCall/rounds';
 import { PEN_COLORS, type PenColor, type Stroke } from '../sketch/stroke';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../template';
 import {
   checkUnique,
   checkValue,

@@ -1,12 +1,11 @@
-import { findField } from '../fields/fieldLookup';
-import { getFieldName } from '../fields/fieldName';
-import { MAX_VALUE_LENGTH } from '../fields/fieldValue';
+import { findField, getFieldName } from '../fields/templateFields';
+import { WORKSHEET_CODES, type Field, type WorksheetTemplate } from '../formModel/template';
+import { MAX_VALUE_LENGTH } from '../formModel/worksheet';
 import { FIELDS, MAYDAYS, parseCollection, UNITS_COLLECTION } from '../records/collections';
 import type { TemplateLookup } from '../records/completeEdit';
 import { readText, type IncidentRecord, type RecordValue } from '../records/record';
 import { isChoiceTimeKey } from '../records/timeHistory';
 import { ASSIGNMENT_COLLECTIONS, getAssignmentColumns } from '../roster/assignments';
-import { WORKSHEET_CODES, type Field, type WorksheetTemplate } from '../template';
 import type { ConflictWording } from './mergeValues';
 
 /** For the values that have no box on a worksheet. */

@@ -1,6 +1,6 @@
-import { addSavedUnits, findByName, type Department, type UnitGroup } from '../department';
-import { createId } from '../id';
-import { removeDuplicateNames } from '../roster/unitNames';
+import { addSavedUnits, findByName, type Department, type UnitGroup } from '../settings/department';
+import { removeDuplicateNames } from '../text/names';
+import { createId } from '../utils/id';
 import type { Sides } from './questions';
 
 /** `merged` already has the units of `remote`, under ids of its own. */

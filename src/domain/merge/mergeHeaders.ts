@@ -1,19 +1,23 @@
 import { getKindProfile } from '../board/kinds';
-import { createId } from '../id';
 import type {
   Incident,
   IncidentKind,
   IncidentValues,
   OperationalPeriod,
   PeriodInput,
-} from '../incident';
-import { MAX_COMPLETED_BY_LENGTH, MAX_NAME_LENGTH, MAX_NUMBER_LENGTH } from '../incidentValidation';
+} from '../incident/incident';
+import {
+  MAX_COMPLETED_BY_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NUMBER_LENGTH,
+} from '../incident/validation';
 import {
   getIncidentValues,
   getPeriodIdentifiers,
   getPeriodValues,
 } from '../records/incidentHeader';
-import { formatDateTime, getEpochMs } from '../timestamp';
+import { formatDateTime, getEpochMs } from '../time/timestamp';
+import { createId } from '../utils/id';
 import {
   applyResolutions,
   askAboutConflict,

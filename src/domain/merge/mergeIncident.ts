@@ -1,14 +1,13 @@
 import { getCommandWorksheetCode } from '../board/kinds';
 import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
-import type { Incident } from '../incident';
+import type { Incident } from '../incident/incident';
 import type { IncidentSnapshot } from '../incidentFile/incidentFile';
-import { getIncidentAlerts } from '../records/alerts';
 import { createEdit, type Edit } from '../records/edit';
 import { createIncidentData, getAllRecords, type IncidentData } from '../records/incidentData';
-import { reviseIncident } from '../records/incidentHeader';
+import { getIncidentAlerts, reviseIncident } from '../records/incidentHeader';
 import { removePeriodRecords } from '../records/periodRemoval';
 import { formatRecordKey, type IncidentRecord, indexRecordsByKey } from '../records/record';
-import { sumNumbers } from '../sumNumbers';
+import { sumNumbers } from '../utils/arrays';
 import { relocateOmittedRecords } from './deletedPeriods';
 import { mergeIncidentValues, mergePeriods } from './mergeHeaders';
 import { mergeRecords } from './mergeRecords';

@@ -1,6 +1,6 @@
-import { groupItems } from '../groupItems';
 import { getAllRecords, putRecords, type IncidentData } from '../records/incidentData';
 import { type IncidentRecord, indexRecordsByKey, type RecordValues } from '../records/record';
+import { groupItems } from '../utils/arrays';
 import { applyResolutions, findDescendantSide, mergeValues } from './mergeValues';
 import { mapSides, type MergeContext, type Sides } from './questions';
 import { resolveConflicts } from './resolveConflicts';

@@ -1,4 +1,3 @@
-import { createId } from '../id';
 import {
   compareBySequence,
   type RecordPatch,
@@ -6,8 +5,9 @@ import {
   type Revision,
 } from '../records/record';
 import { addRevision, areValuesEqual } from '../records/revisions';
-import { formatTimeRelativeTo } from '../records/timeHistory';
-import { parseTimestamp, type Timestamp } from '../timestamp';
+import { parseTimestamp, type Timestamp } from '../time/timestamp';
+import { formatTimeRelativeTo } from '../time/timeText';
+import { createId } from '../utils/id';
 import {
   getOtherSide,
   mapSides,

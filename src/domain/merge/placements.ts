@@ -13,8 +13,8 @@ import {
   type Placement,
 } from '../roster/placements';
 import { getReleaseValues, updateUnit } from '../roster/unitEdits';
-import { getUnitKey } from '../roster/unitNames';
 import { getUnits } from '../roster/units';
+import { getUnitKey } from '../text/names';
 import { getEarlierSide } from './mergeValues';
 import { SIDES, type MergeContext, type Sides } from './questions';
 import { getCanonicalUnitIds } from './sameUnits';

@@ -1,5 +1,5 @@
 import type { TemplateLookup } from '../records/completeEdit';
-import type { Timestamp } from '../timestamp';
+import type { Timestamp } from '../time/timestamp';
 
 /** `local` is this device, and `remote` is the file. */
 export const SIDES = ['local', 'remote'] as const;

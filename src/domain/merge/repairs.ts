@@ -1,5 +1,4 @@
 /** The union of two valid states can violate an invariant. Each repair here restores one. */
-import { groupItems } from '../groupItems';
 import { ROUNDS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { storeRecords, writeRecord, writeRecords, type Edit } from '../records/edit';
 import {
@@ -15,13 +14,14 @@ import { isRowFilled, type TableKey } from '../records/rows';
 import { getOpenShortfalls, type Shortfall } from '../rollCall/missingMembers';
 import {
   getListedUnitRecords,
-  listUnits,
+  addUnitsToParForm,
   recordShortfalls,
   updateOpenRound,
 } from '../rollCall/roundEdits';
 import { getAllRounds, getCalledUnitIds, getRound, getRounds } from '../rollCall/rounds';
 import { canRemoveUnit } from '../roster/unitEdits';
 import { getUnit, getUnits } from '../roster/units';
+import { groupItems } from '../utils/arrays';
 import { getOtherSide, mapSides, SIDES, type Side, type Sides } from './questions';
 import { getCanonicalUnitIds } from './sameUnits';
 
@@ -78,7 +78,7 @@ export function completeRounds(edit: Edit): void {
   getUnits(edit.data).forEach(unit => updateOpenRound(edit, unit.id));
   for (const { id, record } of getRounds(edit.data)) {
     const units = getCalledUnitIds(record).map(unitId => getUnit(edit.data, unitId));
-    listUnits(edit, record.periodId, units);
+    addUnitsToParForm(edit, record.periodId, units);
     recordShortfalls(edit, id);
   }
 }

@@ -6,7 +6,7 @@ import {
 } from '../records/collections';
 import { hasValues, type IncidentRecord, type RecordValue } from '../records/record';
 import { getStrikeOutKey, STRUCK_OUT_KEY } from '../records/timeHistory';
-import { isSameMinute, parseTimestamp } from '../timestamp';
+import { isSameMinute, parseTimestamp } from '../time/timestamp';
 import { getConflictWording, isAssignedUnitName } from './conflictWording';
 import { askAboutConflict, getOrderedValues, type Conflict, type Resolutions } from './mergeValues';
 import type { MergeContext, Sides } from './questions';

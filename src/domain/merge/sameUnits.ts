@@ -1,4 +1,3 @@
-import { createId } from '../id';
 import { ROUNDS_COLLECTION, SAME_UNITS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { writeRecord, writeVersion, type Edit } from '../records/edit';
 import {
@@ -15,8 +14,9 @@ import {
   type RecordPatch,
 } from '../records/record';
 import { clearRecord } from '../roster/unitEdits';
-import { getUnitKey } from '../roster/unitNames';
 import { findSimilarUnit, getUnit, getUnits, type Unit } from '../roster/units';
+import { getUnitKey } from '../text/names';
+import { createId } from '../utils/id';
 import { joinTexts, type Resolutions } from './mergeValues';
 import type { MergeContext, Sides } from './questions';
 

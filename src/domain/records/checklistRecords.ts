@@ -1,10 +1,16 @@
 import { getTaskChecks } from '../activityLog/logLines';
 import { FIRST_OFFICER_ID, getOfficers } from '../activityLog/officers';
-import type { ActivityLogEntry, ChecklistRun, LogAction, Officer, OfficerTerm } from '../checklist';
-import { createId } from '../id';
-import { memoize, memoizeByArguments, memoizeByIdentity } from '../memoize';
-import type { ChecklistRole } from '../template';
-import type { Timestamp } from '../timestamp';
+import type {
+  ActivityLogEntry,
+  ChecklistRun,
+  LogAction,
+  Officer,
+  OfficerTerm,
+} from '../formModel/checklist';
+import type { ChecklistRole } from '../formModel/template';
+import type { Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
+import { memoize, memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { getLogCollection, getOfficersCollection } from './collections';
 import { writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';

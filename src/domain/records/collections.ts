@@ -1,10 +1,10 @@
-import { memoize } from '../memoize';
 import {
   WORKSHEET_CODES,
   type ChecklistRole,
   type FormCode,
   type WorksheetCode,
-} from '../template';
+} from '../formModel/template';
+import { memoize } from '../utils/memoize';
 
 /**
  * A collection is named `<form code>/<name>`, and its name is part of the stored format.

@@ -1,18 +1,18 @@
-import { parseCount } from '../fields/count';
-import { findField } from '../fields/fieldLookup';
-import { resolveTypedTime } from '../fields/typedTime';
-import { resolveOperand } from '../formulas/formula';
-import { completeRoundColumn, removeErasedMembers } from '../rollCall/parFormEdits';
-import { findOpenRound } from '../rollCall/rounds';
-import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
-import { completeAssignmentRow, completeUnitRow } from '../roster/unitEdits';
+import { findField } from '../fields/templateFields';
 import {
   WORKSHEET_CODES,
   type Field,
   type WorksheetCode,
   type WorksheetTemplate,
-} from '../template';
-import { parseTimestamp, type Timestamp } from '../timestamp';
+} from '../formModel/template';
+import { resolveOperand } from '../formulas/formula';
+import { completeRoundColumn, removeErasedMembers } from '../rollCall/parFormEdits';
+import { findOpenRound } from '../rollCall/rounds';
+import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
+import { completeAssignmentRow, completeUnitRow } from '../roster/unitEdits';
+import { parseCount } from '../text/counts';
+import { parseTimestamp, type Timestamp } from '../time/timestamp';
+import { resolveTypedTime } from '../time/typedTime';
 import {
   CLOCK_COLLECTION,
   FIELDS,

@@ -1,6 +1,6 @@
 import { ASSIGNMENT_COLLECTIONS, getAssignments } from '../roster/assignments';
 import { updateUnit } from '../roster/unitEdits';
-import type { Timestamp } from '../timestamp';
+import type { Timestamp } from '../time/timestamp';
 import {
   CLOCK_COLLECTION,
   MAYDAYS,

@@ -1,5 +1,5 @@
-import { createId } from '../id';
-import type { Timestamp } from '../timestamp';
+import type { Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
 import { findRecord, getPeriodRecords, putRecords, type IncidentData } from './incidentData';
 import {
   formatRecordKey,

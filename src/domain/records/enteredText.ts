@@ -1,10 +1,10 @@
-import type { OperationalPeriod } from '../incident';
-import type { EnteredText } from '../periodContent';
-import { CHECKLIST_ROLES, WORKSHEET_CODES, type WorksheetCode } from '../template';
-import type { FieldValues } from '../worksheet';
+import { CHECKLIST_ROLES, WORKSHEET_CODES, type WorksheetCode } from '../formModel/template';
+import type { FieldValues } from '../formModel/worksheet';
+import type { OperationalPeriod } from '../incident/incident';
 import { getChecklistRun } from './checklistRecords';
 import { parseCollection, STRATEGIES, STROKES } from './collections';
 import type { IncidentData } from './incidentData';
+import type { EnteredText } from './periodContent';
 import { addBoxValues } from './rows';
 import { getStrategyValues } from './strategies';
 import { getWorksheetRecords, getWorksheetValues } from './worksheetView';

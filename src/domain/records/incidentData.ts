@@ -1,6 +1,6 @@
-import { groupItems } from '../groupItems';
-import type { OperationalPeriod } from '../incident';
-import { memoizeByArguments } from '../memoize';
+import type { OperationalPeriod } from '../incident/incident';
+import { groupItems } from '../utils/arrays';
+import { memoizeByArguments } from '../utils/memoize';
 import { COMMAND_WORKSHEET_CODES, getCollection } from './collections';
 import { sortBySequence, type IncidentRecord, type RecordKey } from './record';
 

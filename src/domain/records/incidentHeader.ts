@@ -1,14 +1,19 @@
-import { createId } from '../id';
 import type {
   Incident,
   IncidentAlerts,
   IncidentInput,
   IncidentSummary,
   IncidentValues,
+  MissingUnit,
   OperationalPeriod,
   PeriodInput,
-} from '../incident';
-import type { Timestamp } from '../timestamp';
+} from '../incident/incident';
+import { getMissingUnits } from '../rollCall/missingMembers';
+import type { Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
+import { memoizeByArguments } from '../utils/memoize';
+import type { IncidentData, RecordList } from './incidentData';
+import { getOpenMaydays } from './maydays';
 import type { RecordPatch, Revision } from './record';
 import { addRevision, getChangedValues } from './revisions';
 
@@ -151,4 +156,16 @@ export function summarizeIncident(incident: Incident): IncidentSummary {
   const latestPeriod = periods.at(-1)!;
   const currentPeriod = periods.find(period => period.id === currentPeriodId) ?? latestPeriod;
   return { ...incident, periodCount: periods.length, currentPeriod, latestPeriod };
+}
+
+const toAlerts = memoizeByArguments(
+  (missingUnits: readonly MissingUnit[], ...openMaydays: RecordList): IncidentAlerts =>
+    missingUnits.length + openMaydays.length === 0
+      ? NO_ALERTS
+      : { missingUnits, openMaydayCount: openMaydays.length },
+);
+
+/** Returns the open Maydays and missing units. The result keeps its identity across other edits. */
+export function getIncidentAlerts(data: IncidentData): IncidentAlerts {
+  return toAlerts(getMissingUnits(data), ...getOpenMaydays(data));
 }

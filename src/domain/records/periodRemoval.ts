@@ -1,12 +1,12 @@
-import { createId } from '../id';
 import { getOpenShortfalls } from '../rollCall/missingMembers';
 import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock';
-import { listUnits } from '../rollCall/roundEdits';
+import { addUnitsToParForm } from '../rollCall/roundEdits';
 import { getAllRounds, getCalledUnitIds, getPeriodRounds, getRound } from '../rollCall/rounds';
 import { getAssignments } from '../roster/assignments';
 import { addStandby } from '../roster/moves';
 import { findPlacement, getPlacements, isStandbyArea } from '../roster/placements';
 import { getUnit } from '../roster/units';
+import { createId } from '../utils/id';
 import {
   ACCOUNTINGS_COLLECTION,
   DIVISIONS,
@@ -73,7 +73,7 @@ function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
   for (const round of rounds) {
     moveRecord(edit, round.record);
     const units = getCalledUnitIds(round.record).map(unitId => getUnit(edit.data, unitId));
-    listUnits(edit, getLatestPeriodId(edit.data), units);
+    addUnitsToParForm(edit, getLatestPeriodId(edit.data), units);
   }
 }
 

@@ -1,4 +1,4 @@
-import { listUnits } from '../rollCall/roundEdits';
+import { addUnitsToParForm } from '../rollCall/roundEdits';
 import { getCalledUnitIds } from '../rollCall/rounds';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
 import { getUnits } from '../roster/units';
@@ -38,7 +38,7 @@ function listCalledUnits(edit: Edit, periodId: string): void {
       .flatMap(getCalledUnitIds),
   );
   const calledUnits = getUnits(edit.data).filter(unit => calledIds.has(unit.id));
-  listUnits(edit, periodId, calledUnits);
+  addUnitsToParForm(edit, periodId, calledUnits);
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Stroke } from '../sketch/stroke';
-import { parseTimestamp, type Timestamp } from '../timestamp';
+import { parseTimestamp, type Timestamp } from '../time/timestamp';
 
 /**
  * A count is a number, a time a Timestamp, a checked box `true`, and a choice or a list of ids an

@@ -1,4 +1,4 @@
-import { parseTimestamp } from '../timestamp';
+import { parseTimestamp } from '../time/timestamp';
 import type { RecordPatch, RecordValue, Revision } from './record';
 
 export type RevisionStamp = Omit<Revision, 'parentId' | 'values'>;

@@ -1,6 +1,6 @@
-import { createId } from '../id';
-import { memoizeByIdentity } from '../memoize';
-import type { FieldValue, FieldValues } from '../worksheet';
+import type { FieldValue, FieldValues } from '../formModel/worksheet';
+import { createId } from '../utils/id';
+import { memoizeByIdentity } from '../utils/memoize';
 import { FIELD_VALUE_KEY, FIELDS, MAYDAYS, parseCollection } from './collections';
 import { isChangedBy, writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData } from './incidentData';

@@ -1,5 +1,5 @@
-import { createId } from '../id';
-import type { FieldValue, FieldValues } from '../worksheet';
+import type { FieldValue, FieldValues } from '../formModel/worksheet';
+import { createId } from '../utils/id';
 import { getCollection, STRATEGIES } from './collections';
 import { isChangedBy, writeRecord, type Edit } from './edit';
 import { getPeriodRecords, type RecordList } from './incidentData';

@@ -1,8 +1,8 @@
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import type { WorksheetCode } from '../formModel/template';
+import type { Drawing } from '../formModel/worksheet';
 import type { Stroke } from '../sketch/stroke';
-import { sumNumbers } from '../sumNumbers';
-import type { WorksheetCode } from '../template';
-import type { Drawing } from '../worksheet';
+import { sumNumbers } from '../utils/arrays';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { getCollection, getStrokesCollection, SKETCH_IMAGES } from './collections';
 import { writeRecord, writeRecords, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';

@@ -1,5 +1,5 @@
-import { getUtcOffset } from '../fields/timeText';
-import { formatTime, isSameMinute, parseTimestamp, type Timestamp } from '../timestamp';
+import { isSameMinute, parseTimestamp, type Timestamp } from '../time/timestamp';
+import { formatTimeRelativeTo } from '../time/timeText';
 import { readTime, type IncidentRecord, type RecordKey, type Revision } from './record';
 
 /** Strikes out a whole record. As a prefix, it strikes out one time; see `getStrikeOutKey`. */
@@ -126,19 +126,6 @@ export function readRecordedTime(
     wasStamped: isCorrected && isSameMinute(firstAt, history[0]!.recordedAt),
     struckOutAt: readTime(record, struckKey),
   };
-}
-
-/** Returns `HH:mm`, with the date and the UTC offset where they differ from `reference`. */
-export function formatTimeRelativeTo(timestamp: Timestamp, reference: Timestamp): string {
-  const date = timestamp.slice(0, 10);
-  const offset = getUtcOffset(timestamp);
-  return [
-    !reference.startsWith(date) && date,
-    formatTime(timestamp),
-    offset !== getUtcOffset(reference) && `UTC${offset}`,
-  ]
-    .filter(Boolean)
-    .join(' ');
 }
 
 /** Returns what follows a time wherever it is shown: "entered 14:27", "struck out 14:30". */

@@ -1,10 +1,9 @@
-import { parseCount } from '../fields/count';
-import { findField } from '../fields/fieldLookup';
-import { hasValue } from '../fields/fieldValue';
-import { createId } from '../id';
+import { findField } from '../fields/templateFields';
+import type { Field, WorksheetTemplate } from '../formModel/template';
+import { type FieldValue, type FieldValues, hasValue } from '../formModel/worksheet';
 import { isParRecordField, writeParField } from '../rollCall/parFormEdits';
-import type { Field, WorksheetTemplate } from '../template';
-import type { FieldValue, FieldValues } from '../worksheet';
+import { parseCount } from '../text/counts';
+import { createId } from '../utils/id';
 import { FIELD_VALUE_KEY, FIELDS, getCollection, STRATEGIES } from './collections';
 import { getChangedKeys, writeRecord, type Edit } from './edit';
 import { findRecord } from './incidentData';

@@ -1,13 +1,10 @@
-import { getPeriodContext } from '../formulas/periodContext';
-import { groupItems } from '../groupItems';
-import { memoize, memoizeByArguments, memoizeByIdentity } from '../memoize';
-import type { PeriodContent } from '../periodContent';
+import type { WorksheetCode } from '../formModel/template';
+import type { Drawing, FieldValues, WorksheetEntry, WorksheetStatus } from '../formModel/worksheet';
 import { getParFormValues } from '../rollCall/parForm';
-import { CHECKLIST_ROLES, WORKSHEET_CODES, type WorksheetCode } from '../template';
-import type { Drawing, FieldValues, WorksheetEntry, WorksheetStatus } from '../worksheet';
-import { getChecklistRun } from './checklistRecords';
+import { groupItems } from '../utils/arrays';
+import { memoize, memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { FIELDS, parseCollection, SKETCH_IMAGES, STRATEGIES, STROKES } from './collections';
-import { getPeriod, getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
+import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
 import { compareBySequence, type Revision } from './record';
 import { getBoxValues } from './rows';
 import { getStrategyValues } from './strategies';
@@ -118,24 +115,3 @@ export const getWorksheetEntry = memoizeByWorksheet((...key): WorksheetEntry => 
   values: getWorksheetValues(...key),
   drawings: getDrawings(...key),
 }));
-
-const getContentLookup = memoizeByIdentity((data: IncidentData) =>
-  memoize((periodId: string): PeriodContent => {
-    const codes = WORKSHEET_CODES.filter(
-      code => getWorksheetRecords(data, periodId, code).length > 0,
-    );
-    const runs = CHECKLIST_ROLES.map(role => [role, getChecklistRun(data, { periodId, role })]);
-    return {
-      worksheets: Object.fromEntries(
-        codes.map(code => [code, getWorksheetEntry(data, periodId, code)]),
-      ),
-      checklists: Object.fromEntries(runs.filter(([, run]) => run)),
-      context: getPeriodContext(data, getPeriod(data, periodId)),
-    };
-  }),
-);
-
-/** Returns the period's forms as they show and print. */
-export function getPeriodContent(data: IncidentData, periodId: string): PeriodContent {
-  return getContentLookup(data)(periodId);
-}

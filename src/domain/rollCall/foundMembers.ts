@@ -1,4 +1,4 @@
-import type { MissingUnit } from '../incident';
+import type { MissingUnit } from '../incident/incident';
 import { getCollection } from '../records/collections';
 import { getPeriodRecords, type IncidentData } from '../records/incidentData';
 import {
@@ -8,9 +8,9 @@ import {
   readText,
   readTime,
 } from '../records/record';
-import { areUnitNamesSimilar } from '../roster/unitNames';
 import { getUnit } from '../roster/units';
-import type { Timestamp } from '../timestamp';
+import { areUnitNamesSimilar } from '../text/names';
+import type { Timestamp } from '../time/timestamp';
 import { getMissingUnits, getOpenShortfalls } from './missingMembers';
 
 export interface FoundMember {

@@ -1,7 +1,7 @@
-import { groupItems } from '../groupItems';
 import type { IncidentData } from '../records/incidentData';
 import { findDivision } from '../roster/divisions';
-import { getUnitKey } from '../roster/unitNames';
+import { getUnitKey } from '../text/names';
+import { groupItems } from '../utils/arrays';
 import { getMissingUnits } from './missingMembers';
 import type { Round, RoundMember } from './rounds';
 

@@ -1,12 +1,11 @@
-import { groupItems } from '../groupItems';
-import type { MissingUnit } from '../incident';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
-import { formatCount } from '../plural';
+import type { MissingUnit } from '../incident/incident';
 import { ACCOUNTINGS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { readCount, readIds, readText } from '../records/record';
 import { formatLocation } from '../roster/assignments';
-import { sumNumbers } from '../sumNumbers';
+import { formatCount } from '../text/counts';
+import { groupItems, sumNumbers } from '../utils/arrays';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { getRounds, isShortfall, type Round } from './rounds';
 
 /**

@@ -1,8 +1,3 @@
-import { parseCount } from '../fields/count';
-import { createId } from '../id';
-import { memoizeByArguments } from '../memoize';
-import { formatDuration } from '../periods';
-import { formatNumber } from '../plural';
 import { CLOCK_COLLECTION, ROUNDS_COLLECTION } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
 import {
@@ -19,7 +14,11 @@ import {
   type IncidentRecord,
   type RecordKey,
 } from '../records/record';
-import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../timestamp';
+import { formatNumber, parseCount } from '../text/counts';
+import { formatDuration, MS_PER_MINUTE } from '../time/duration';
+import { getEpochMs, type Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
+import { memoizeByArguments } from '../utils/memoize';
 
 const MAX_INTERVAL_MINUTES = 1440;
 

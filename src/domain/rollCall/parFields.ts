@@ -1,8 +1,7 @@
-import { getText, hasValue } from '../fields/fieldValue';
 import { createTableRow, getUsedRowNumbers } from '../fields/tableRows';
-import { memoizeByIdentity } from '../memoize';
-import type { Field } from '../template';
-import type { FieldValues } from '../worksheet';
+import type { Field } from '../formModel/template';
+import { type FieldValues, getText, hasValue } from '../formModel/worksheet';
+import { memoizeByIdentity } from '../utils/memoize';
 
 export const UNITS_TABLE_ID = 'units';
 export const ROUNDS_TABLE_ID = 'rounds';

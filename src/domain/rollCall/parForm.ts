@@ -1,5 +1,5 @@
+import type { FieldValue, FieldValues } from '../formModel/worksheet';
 import { formatQuantity } from '../formulas/quantity';
-import { memoizeByArguments } from '../memoize';
 import { CLOCK_COLLECTION } from '../records/collections';
 import {
   getPeriodRecords,
@@ -10,7 +10,7 @@ import {
 import { readText, type IncidentRecord } from '../records/record';
 import { formatLocation } from '../roster/assignments';
 import { getUnit, type Unit } from '../roster/units';
-import type { FieldValue, FieldValues } from '../worksheet';
+import { memoizeByArguments } from '../utils/memoize';
 import { getParClock, getPeriodClock, type ParClock } from './parClock';
 import {
   COUNTDOWN_START_ID,

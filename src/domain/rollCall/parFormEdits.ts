@@ -1,12 +1,12 @@
 import { parseRowReference } from '../fields/tableRows';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { createId } from '../id';
 import { CLOCK_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, isChangedBy, writeRecord, type Edit } from '../records/edit';
 import { getPeriodRecords, omitLaterPeriods } from '../records/incidentData';
 import { readText, type IncidentRecord, type RecordValue } from '../records/record';
 import { clearAssignedLocation, getReleaseValues } from '../roster/unitEdits';
 import { getUnit, getUnits } from '../roster/units';
+import { createId } from '../utils/id';
 import { getOpenShortfalls } from './missingMembers';
 import { getIntervalKey } from './parClock';
 import { PAR_SETUP_IDS, parseCountFieldId, ROUNDS_TABLE_ID, UNITS_TABLE_ID } from './parFields';
@@ -164,7 +164,7 @@ export function removeErasedMembers(edit: Edit, round: Round): void {
     .forEach(({ unitId }) => removeMember(edit, round, unitId));
 }
 
-/** Whether `edit` erased the last typed box. An Expected that equals the crew was filled in. */
+/** Whether `edit` erased the last typed box. An Expected equal to the crew is not typed. */
 function isErasedRound(edit: Edit, round: Round): boolean {
   const { record, answers, members, excusedMembers } = round;
   if (round.calledAt || round.trigger || round.completedAt || round.counted) {

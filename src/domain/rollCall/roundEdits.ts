@@ -1,6 +1,5 @@
 import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { createId } from '../id';
 import {
   ACCOUNTINGS_COLLECTION,
   getAnswersCollection,
@@ -16,7 +15,8 @@ import {
 } from '../records/incidentData';
 import { hasValues, readCount, readIds, type RecordKey, type RecordPatch } from '../records/record';
 import { getUnit, getUnits, type Unit } from '../roster/units';
-import type { Timestamp } from '../timestamp';
+import type { Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
 import { getOpenShortfalls, type Shortfall } from './missingMembers';
 import { copyRunningInterval } from './parClock';
 import {
@@ -45,7 +45,7 @@ export function getListedUnitRecords(data: IncidentData, periodId: string): Reco
 }
 
 /** Gives each unit a row on the period's PAR form. Returns the ids of those that had none. */
-export function listUnits(edit: Edit, periodId: string, units: readonly Unit[]): string[] {
+export function addUnitsToParForm(edit: Edit, periodId: string, units: readonly Unit[]): string[] {
   const listedRecords = getListedUnitRecords(edit.data, periodId);
   const lastPosition = Math.max(0, ...listedRecords.map(record => record.position ?? 0));
   const listedIds = new Set(listedRecords.map(record => record.id));
@@ -109,7 +109,7 @@ export function startRound(
 
   const id = createId();
   const units = getUnitsToCall(edit.data);
-  const listedUnitIds = listUnits(edit, periodId, units);
+  const listedUnitIds = addUnitsToParForm(edit, periodId, units);
   const members = Object.assign({}, ...units.map(unit => getMemberValues(edit.data, unit)));
   const key = { periodId, collection: ROUNDS_COLLECTION, id };
   writeRecord(edit, key, { ...values, listedUnitIds, ...members }, roundNumber);
@@ -123,7 +123,7 @@ export function addMember(edit: Edit, roundId: string, unitId: string): void {
     const unit = getUnit(edit.data, unitId);
     // Called first, a unit with a blank row counts as listed and keeps its position.
     writeRecord(edit, round.record, getMemberValues(edit.data, unit));
-    listUnits(edit, round.record.periodId, [unit]);
+    addUnitsToParForm(edit, round.record.periodId, [unit]);
   }
 }
 

@@ -1,8 +1,8 @@
 import { UNKNOWN_TEXT } from '../formulas/quantity';
-import { formatDuration } from '../periods';
-import { formatCount } from '../plural';
-import { sumNumbers } from '../sumNumbers';
-import { formatTime, getEpochMs, MS_PER_MINUTE, parseTimestamp } from '../timestamp';
+import { formatCount } from '../text/counts';
+import { formatDuration, MS_PER_MINUTE } from '../time/duration';
+import { formatTime, getEpochMs, parseTimestamp } from '../time/timestamp';
+import { sumNumbers } from '../utils/arrays';
 import { ALL_ACCOUNTED_TEXT } from './parFields';
 import { STATUSES_BY_SEVERITY, type MemberStatus, type Round, type RoundMember } from './rounds';
 

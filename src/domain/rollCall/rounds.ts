@@ -5,10 +5,10 @@ import {
   UNKNOWN_QUANTITY,
   type Quantity,
 } from '../formulas/quantity';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { getAnswersCollection, ROUNDS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { readCount, readText, type IncidentRecord } from '../records/record';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 
 /** `unconfirmed`: the unit answered, but its crew or its count is not a number. */
 export type MemberStatus = 'short' | 'unanswered' | 'unconfirmed' | 'accounted';

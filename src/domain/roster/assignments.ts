@@ -1,9 +1,9 @@
+import type { WorksheetCode } from '../formModel/template';
 import { parseQuantity, sumQuantities } from '../formulas/quantity';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { ASSIGNMENTS, COMMAND_WORKSHEET_CODES, getCollection } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { compareBySequence, readText, type IncidentRecord } from '../records/record';
-import type { WorksheetCode } from '../template';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 
 /** An assignment is a table row. These are the ids of the columns that differ between tables. */
 export interface AssignmentColumns {

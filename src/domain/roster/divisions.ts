@@ -1,11 +1,11 @@
 import type { BoardTarget } from '../board/kinds';
-import { memoizeByArguments } from '../memoize';
 import { DIVISIONS, getCollection } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
 import { getCommandRecordLists, type IncidentData, type RecordList } from '../records/incidentData';
 import { compareBySequence, readText, type IncidentRecord } from '../records/record';
 import { appendRow } from '../records/rows';
-import { getUnitKey } from './unitNames';
+import { getUnitKey } from '../text/names';
+import { memoizeByArguments } from '../utils/memoize';
 
 export interface Division {
   record: IncidentRecord;

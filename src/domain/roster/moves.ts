@@ -1,9 +1,10 @@
 import type { BoardTarget } from '../board/kinds';
-import { createId } from '../id';
 import { STANDBYS_COLLECTION } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
 import { appendRow } from '../records/rows';
-import type { Timestamp } from '../timestamp';
+import { getUnitKey } from '../text/names';
+import type { Timestamp } from '../time/timestamp';
+import { createId } from '../utils/id';
 import { getAssignmentColumns, getAssignments, getAssignmentsCollection } from './assignments';
 import {
   findPlacement,
@@ -13,7 +14,6 @@ import {
   type StandbyArea,
 } from './placements';
 import { getReleaseValues, updateUnit } from './unitEdits';
-import { getUnitKey } from './unitNames';
 import type { Unit } from './units';
 
 export interface Move {

@@ -1,9 +1,9 @@
-import { memoizeByArguments } from '../memoize';
 import { STANDBYS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { readIds, readTime, type IncidentRecord } from '../records/record';
-import type { Timestamp } from '../timestamp';
-import { getUnitKey } from './unitNames';
+import { getUnitKey } from '../text/names';
+import type { Timestamp } from '../time/timestamp';
+import { memoizeByArguments } from '../utils/memoize';
 import { getUnits, type Unit } from './units';
 
 /** Where a unit waits. It has no assignment there. */

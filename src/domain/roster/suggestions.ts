@@ -1,11 +1,11 @@
+import type { UnitColumns, WorksheetCode } from '../formModel/template';
 import { parseQuantity, sumQuantities } from '../formulas/quantity';
 import { COMMAND_WORKSHEET_CODES, getCollection } from '../records/collections';
 import type { TemplateLookup } from '../records/completeEdit';
 import { getLiveRecords, type IncidentData } from '../records/incidentData';
 import { readText, type IncidentRecord } from '../records/record';
-import type { UnitColumns, WorksheetCode } from '../template';
+import { getUnitKey } from '../text/names';
 import type { UnitDraft } from './unitDraft';
-import { getUnitKey } from './unitNames';
 import { getUnits } from './units';
 
 export interface UnitSuggestion extends UnitDraft {

@@ -1,15 +1,15 @@
-import { parseCount } from '../fields/count';
-import { MAX_VALUE_LENGTH } from '../fields/fieldValue';
 import { MAX_TABLE_ROW_COUNT } from '../fields/tableRows';
-import { getLengthError, type DraftErrors } from '../incidentValidation';
+import { MAX_VALUE_LENGTH } from '../formModel/worksheet';
+import { getLengthError, type DraftErrors } from '../incident/validation';
 import type { Edit } from '../records/edit';
 import type { IncidentData } from '../records/incidentData';
 import { readText } from '../records/record';
 import { getChangedValues } from '../records/revisions';
-import { listUnits } from '../rollCall/roundEdits';
+import { addUnitsToParForm } from '../rollCall/roundEdits';
+import { parseCount } from '../text/counts';
+import { collapseSpaces } from '../text/names';
 import { formatLocation } from './assignments';
 import { addUnit, updateUnit } from './unitEdits';
-import { collapseSpaces } from './unitNames';
 import { getUnit, getUnits, type Unit, type UnitValues } from './units';
 
 /** A unit as typed. */
@@ -86,5 +86,5 @@ export function writeUnitValues(
 /** Like `writeUnitValues`, and also lists the unit on the period's PAR form. */
 export function writeUnitDraft(edit: Edit, periodId: string, draftEdit: UnitDraftEdit): void {
   const unitId = writeUnitValues(edit, periodId, draftEdit);
-  listUnits(edit, periodId, [getUnit(edit.data, unitId)]);
+  addUnitsToParForm(edit, periodId, [getUnit(edit.data, unitId)]);
 }

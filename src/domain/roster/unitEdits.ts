@@ -1,10 +1,11 @@
-import { createId } from '../id';
 import { UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, writeRecord, writeVersion, type Edit } from '../records/edit';
 import { findRecord, type IncidentData } from '../records/incidentData';
 import { hasValues, readCount, readText, type IncidentRecord } from '../records/record';
 import { getListedUnitRecords, updateOpenRound } from '../rollCall/roundEdits';
 import { getRounds } from '../rollCall/rounds';
+import { getUnitKey } from '../text/names';
+import { createId } from '../utils/id';
 import {
   findLatestAssignment,
   getAssignmentColumns,
@@ -14,7 +15,6 @@ import {
   readAssignedName,
   type Assignment,
 } from './assignments';
-import { getUnitKey } from './unitNames';
 import { findUnitByName, getUnit, getUnits, type Unit, type UnitValues } from './units';
 
 /** Returns the new unit's id. It joins a round that is open. */

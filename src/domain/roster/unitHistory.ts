@@ -1,6 +1,6 @@
 import type { IncidentData } from '../records/incidentData';
 import { readTime, type IncidentRecord } from '../records/record';
-import { getEpochMs, type Timestamp } from '../timestamp';
+import { getEpochMs, type Timestamp } from '../time/timestamp';
 import { formatLocation, getAssignments } from './assignments';
 import { getStandbys, readStandbyArea, STANDBY_NAMES } from './placements';
 import type { Unit } from './units';

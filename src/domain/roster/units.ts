@@ -5,8 +5,6 @@ import {
   toQuantity,
   UNKNOWN_QUANTITY,
 } from '../formulas/quantity';
-import { groupItems } from '../groupItems';
-import { memoizeByArguments } from '../memoize';
 import { UNITS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import {
@@ -16,6 +14,9 @@ import {
   readText,
   type IncidentRecord,
 } from '../records/record';
+import { areUnitNamesSimilar, getUnitKey } from '../text/names';
+import { groupItems } from '../utils/arrays';
+import { memoizeByArguments } from '../utils/memoize';
 import {
   findLatestAssignment,
   getAssignmentColumns,
@@ -24,7 +25,6 @@ import {
   readAssignedName,
   type Assignment,
 } from './assignments';
-import { areUnitNamesSimilar, getUnitKey } from './unitNames';
 
 /** The values of a unit's record. The first five are the columns of the PAR form's Units table. */
 export type UnitValues = {

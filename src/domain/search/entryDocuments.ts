@@ -1,11 +1,15 @@
 import { getLogLines, type LogLine } from '../activityLog/logLines';
 import { getTaskText } from '../activityLog/tasks';
-import type { ChecklistRun } from '../checklist';
-import { findField } from '../fields/fieldLookup';
-import { getFieldName } from '../fields/fieldName';
 import { getInputText } from '../fields/input';
-import type { EnteredText } from '../periodContent';
-import type { ChecklistRole, ChecklistTemplate, Field, WorksheetTemplate } from '../template';
+import { findField, getFieldName } from '../fields/templateFields';
+import type { ChecklistRun } from '../formModel/checklist';
+import type {
+  ChecklistRole,
+  ChecklistTemplate,
+  Field,
+  WorksheetTemplate,
+} from '../formModel/template';
+import type { EnteredText } from '../records/periodContent';
 import { createDocument, type ChecklistTarget, type SearchDocument } from './searchDocument';
 
 type FieldSource = Pick<SearchDocument, 'location' | 'target'>;

@@ -1,5 +1,5 @@
-import { memoize } from '../memoize';
-import { foldSearchText } from './foldText';
+import { foldSearchText } from '../text/foldText';
+import { memoize } from '../utils/memoize';
 import { getSpellings } from './query';
 
 interface ExcerptSpan {

@@ -1,7 +1,7 @@
 import moment from 'moment';
-import type { IncidentSummary } from '../incident';
-import { formatDate } from '../timestamp';
-import { foldSearchText } from './foldText';
+import type { IncidentSummary } from '../incident/incident';
+import { foldSearchText } from '../text/foldText';
+import { formatDate } from '../time/timestamp';
 import type { SearchDocument } from './searchDocument';
 
 /** The spellings in which a query can give a date. */

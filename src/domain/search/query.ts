@@ -1,6 +1,6 @@
-import { parseCount } from '../fields/count';
-import { formatMinuteOfDay, parseMinuteOfDay } from '../fields/timeOfDay';
-import { foldSearchText } from './foldText';
+import { parseCount } from '../text/counts';
+import { foldSearchText } from '../text/foldText';
+import { formatMinuteOfDay, parseMinuteOfDay } from '../time/timeOfDay';
 
 export const MIN_QUERY_LENGTH = 2;
 

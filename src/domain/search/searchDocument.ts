@@ -1,6 +1,6 @@
-import type { OperationalPeriod } from '../incident';
-import type { ChecklistRole, FormCode, WorksheetCode } from '../template';
-import { foldSearchText } from './foldText';
+import type { ChecklistRole, FormCode, WorksheetCode } from '../formModel/template';
+import type { OperationalPeriod } from '../incident/incident';
+import { foldSearchText } from '../text/foldText';
 
 interface WorksheetTarget {
   templateCode: WorksheetCode;

@@ -1,5 +1,10 @@
-import { formatCount } from '../plural';
-import type { ChecklistTemplate, Field, TemplateSection, WorksheetTemplate } from '../template';
+import type {
+  ChecklistTemplate,
+  Field,
+  TemplateSection,
+  WorksheetTemplate,
+} from '../formModel/template';
+import { formatCount } from '../text/counts';
 import { createDocument, type SearchDocument } from './searchDocument';
 
 /** A table's row label is only a number; a matrix's row label is content. */

@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '../geometry';
+import type { Point, Rect, Size } from '../formModel/geometry';
 import type { Bounds, StrokePoint } from './stroke';
 
 /** Positions along a segment: 0 at its start and 1 at its end. Empty if `entry` exceeds `exit`. */

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../geometry';
+import type { Point, Size } from '../formModel/geometry';
 import { getBounds, type Bounds, type Stroke, type StrokePoint } from './stroke';
 
 export type Segment = [start: Point, end: Point];

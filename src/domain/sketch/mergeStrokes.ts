@@ -1,4 +1,4 @@
-import type { Size } from '../geometry';
+import type { Size } from '../formModel/geometry';
 import { getStrokePath, type Stroke } from './stroke';
 
 /** Bounds the path data that the native view parses again when one stroke is added. */

@@ -1,4 +1,4 @@
-import type { Size } from '../geometry';
+import type { Size } from '../formModel/geometry';
 
 export const PEN_COLORS = { black: '#111827', red: '#D11A2A', blue: '#0B57D0' } as const;
 

@@ -1,10 +1,10 @@
 import { getTimeAfter } from '../formulas/timeFormulas';
-import { memoizeByArguments } from '../memoize';
 import { ENTRANTS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
 import { readText, type IncidentRecord } from '../records/record';
 import { getDueAtMs, type ParClock } from '../rollCall/parClock';
-import { getEpochMs, parseTimestamp, type Timestamp } from '../timestamp';
+import { getEpochMs, parseTimestamp, type Timestamp } from '../time/timestamp';
+import { memoizeByArguments } from '../utils/memoize';
 
 /** The countdown to a turn-back has the tone `warning` for this many minutes. */
 export const TURN_BACK_WARNING_MINUTES = 5;

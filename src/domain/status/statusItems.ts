@@ -1,8 +1,6 @@
-import type { Incident } from '../incident';
-import { formatTimer, getMaydayTitle } from '../mayday';
-import { formatDuration } from '../periods';
+import type { Incident } from '../incident/incident';
 import type { IncidentData } from '../records/incidentData';
-import { getOpenMaydays } from '../records/maydays';
+import { getMaydayTitle, getOpenMaydays } from '../records/maydays';
 import { readText, readTime, type IncidentRecord } from '../records/record';
 import {
   getMissingHeadline,
@@ -12,8 +10,9 @@ import {
 import { getCountdown, getParClock, isInFuture } from '../rollCall/parClock';
 import { getRounds } from '../rollCall/rounds';
 import { getAnsweredText } from '../rollCall/roundText';
-import { collapseSpaces } from '../roster/unitNames';
-import { formatDateTime, formatTime, getEpochMs, MS_PER_MINUTE } from '../timestamp';
+import { collapseSpaces } from '../text/names';
+import { formatDuration, formatTimer, MS_PER_MINUTE } from '../time/duration';
+import { formatDateTime, formatTime, getEpochMs } from '../time/timestamp';
 import {
   getParDeadline,
   getTurnBacks,
@@ -39,13 +38,13 @@ export interface StatusItem {
 
 const PAR_TONES = { running: 'accent', lastMinute: 'warning', overdue: 'danger' } as const;
 
-export function isRedAlert(item: StatusItem): boolean {
+export function isUrgentAlert(item: StatusItem): boolean {
   return item.tone === 'danger';
 }
 
 /** A countdown is not an alert until it expires. */
 export function isAlert(item: StatusItem): boolean {
-  return isRedAlert(item) || (item.tone === 'warning' && !item.deadline);
+  return isUrgentAlert(item) || (item.tone === 'warning' && !item.deadline);
 }
 
 function describeMayday(mayday: IncidentRecord, nowMs: number): StatusItem {
@@ -135,7 +134,7 @@ function sortByUrgency(items: StatusItem[]): StatusItem[] {
     item.deadline?.dueAtMs ?? Number.MAX_SAFE_INTEGER;
   const byDeadline = [...items].sort((first, second) => getDueAtMs(first) - getDueAtMs(second));
   return [
-    ...items.filter(isRedAlert),
+    ...items.filter(isUrgentAlert),
     ...byDeadline.filter(({ tone }) => tone === 'warning'),
     ...byDeadline.filter(({ tone }) => tone === 'accent'),
   ];

@@ -1,5 +1,5 @@
-import type { Rect } from '../geometry';
-import type { TemplateField } from '../template';
+import type { Rect } from '../formModel/geometry';
+import type { TemplateField } from '../formModel/template';
 import { measureText, type FontMetrics } from './fontMetrics';
 import { toPrintableText } from './printableText';
 import { BREAK_LEVELS, readLine } from './wrapText';

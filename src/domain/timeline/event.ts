@@ -1,3 +1,4 @@
+import type { FormCode } from '../formModel/template';
 import { COMMAND_WORKSHEET_CODES, FIELDS, getCollection } from '../records/collections';
 import type { Collection, IncidentData, RecordList } from '../records/incidentData';
 import {
@@ -13,8 +14,7 @@ import {
   type TimeTarget,
 } from '../records/timeHistory';
 import type { FormTarget } from '../search/searchDocument';
-import type { FormCode } from '../template';
-import { getEpochMs, type Timestamp } from '../timestamp';
+import { getEpochMs, type Timestamp } from '../time/timestamp';
 
 export type EventCategory = 'log' | 'units' | 'par' | 'worksheets' | 'command';
 

@@ -1,13 +1,13 @@
 import { classifyEntries, getLineLabel, type LogLine } from '../activityLog/logLines';
 import { FIRST_OFFICER_ID, getOfficers } from '../activityLog/officers';
 import { getTaskText } from '../activityLog/tasks';
-import type { ChecklistRun } from '../checklist';
-import type { OperationalPeriod } from '../incident';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import type { ChecklistRun } from '../formModel/checklist';
+import type { ChecklistTemplate } from '../formModel/template';
+import type { OperationalPeriod } from '../incident/incident';
 import { getLogEntryKey } from '../records/checklistRecords';
 import type { RecordList } from '../records/incidentData';
 import { readText } from '../records/record';
-import type { ChecklistTemplate } from '../template';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { createEvent, readTimeEvents, type TimelineEvent } from './event';
 
 function formatLine(template: ChecklistTemplate, line: LogLine): string {

@@ -1,4 +1,4 @@
-import type { WorksheetCode } from '../template';
+import type { WorksheetCode } from '../formModel/template';
 
 /**
  * How each time box reads on the timeline. A key is a field id without its row number, or its

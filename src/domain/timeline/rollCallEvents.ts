@@ -1,9 +1,9 @@
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
 import { ACCOUNTINGS_COLLECTION, CLOCK_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { getCollectionRecords, type Collection, type IncidentData } from '../records/incidentData';
 import { readText, readTime, type IncidentRecord } from '../records/record';
 import { getAllRounds, type Round } from '../rollCall/rounds';
 import { getMemberStatusText, getResultText, getRoundTitle } from '../rollCall/roundText';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import {
   readCollectionEvents,
   readTimeEvents,

@@ -1,5 +1,12 @@
-import type { Incident } from '../incident';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import {
+  CHECKLIST_ROLES,
+  WORKSHEET_CODES,
+  type ChecklistRole,
+  type ChecklistTemplate,
+  type WorksheetCode,
+  type WorksheetTemplate,
+} from '../formModel/template';
+import type { Incident } from '../incident/incident';
 import { getChecklistRun } from '../records/checklistRecords';
 import {
   FIELDS,
@@ -18,16 +25,9 @@ import {
   getMissingUnitsText,
 } from '../rollCall/missingMembers';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
-import { sumNumbers } from '../sumNumbers';
-import {
-  CHECKLIST_ROLES,
-  WORKSHEET_CODES,
-  type ChecklistRole,
-  type ChecklistTemplate,
-  type WorksheetCode,
-  type WorksheetTemplate,
-} from '../template';
-import { parseTimestamp } from '../timestamp';
+import { parseTimestamp } from '../time/timestamp';
+import { sumNumbers } from '../utils/arrays';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import { compareEvents, createEvent, mergeEvents, type TimelineEvent } from './event';
 import { getRunEvents } from './logEvents';
 import { getRollCallEvents } from './rollCallEvents';

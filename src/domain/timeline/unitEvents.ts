@@ -1,5 +1,4 @@
-import { groupItems } from '../groupItems';
-import { memoizeByArguments, memoizeByIdentity } from '../memoize';
+import type { FormCode, WorksheetCode } from '../formModel/template';
 import { parseCollection, STANDBYS_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import {
   type Collection,
@@ -10,7 +9,8 @@ import {
 import { readText, type IncidentRecord } from '../records/record';
 import { ASSIGNMENT_COLLECTIONS, getAssignmentColumns } from '../roster/assignments';
 import { readStandbyArea, STANDBY_NAMES } from '../roster/placements';
-import type { FormCode, WorksheetCode } from '../template';
+import { groupItems } from '../utils/arrays';
+import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 import {
   readCollectionEvents,
   readTimeEvents,

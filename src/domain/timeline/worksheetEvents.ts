@@ -1,7 +1,5 @@
-import { findField } from '../fields/fieldLookup';
-import { getTableRowFields } from '../fields/tableRowFields';
-import { groupItems } from '../groupItems';
-import { memoizeByArguments } from '../memoize';
+import { findField, getTableRowFields } from '../fields/templateFields';
+import type { Field, TemplateTable, WorksheetCode, WorksheetTemplate } from '../formModel/template';
 import { FIELD_VALUE_KEY, getCollection, parseCollection } from '../records/collections';
 import {
   type Collection,
@@ -12,7 +10,8 @@ import {
 import { readIds, readText, type IncidentRecord } from '../records/record';
 import { isRowFilled } from '../records/rows';
 import { getChoiceChanges } from '../records/timeHistory';
-import type { Field, TemplateTable, WorksheetCode, WorksheetTemplate } from '../template';
+import { groupItems } from '../utils/arrays';
+import { memoizeByArguments } from '../utils/memoize';
 import {
   createEvent,
   readCollectionEvents,

@@ -1,18 +1,22 @@
 import { formatBoardTime } from '../../domain/board/benchmarks';
-import { toDeviceTime } from '../../domain/deviceZone';
-import type { MissingUnit } from '../../domain/incident';
-import { getMaydayTitle, MAYDAY_ACTION_LABELS, MAYDAY_OUTCOME_LABELS } from '../../domain/mayday';
+import type { FormCode } from '../../domain/formModel/template';
+import type { MissingUnit } from '../../domain/incident/incident';
 import { getCollection, parseCollection } from '../../domain/records/collections';
 import { getLiveRecords, type IncidentData } from '../../domain/records/incidentData';
-import { getOpenMaydays } from '../../domain/records/maydays';
+import {
+  getMaydayTitle,
+  getOpenMaydays,
+  MAYDAY_ACTION_LABELS,
+  MAYDAY_OUTCOME_LABELS,
+} from '../../domain/records/maydays';
 import { readText, readTime, type IncidentRecord } from '../../domain/records/record';
 import { isRowFilled } from '../../domain/records/rows';
 import { getMissingUnits } from '../../domain/rollCall/missingMembers';
 import { getParClock } from '../../domain/rollCall/parClock';
 import { getParDeadline, getTurnBacks, type TurnBack } from '../../domain/status/deadlines';
 import { describeLatestRound } from '../../domain/status/statusItems';
-import type { FormCode } from '../../domain/template';
-import { toTimestamp } from '../../domain/timestamp';
+import { toDeviceTime } from '../../domain/time/deviceZone';
+import { toTimestamp } from '../../domain/time/timestamp';
 import { joinDetails } from './facts';
 
 /** A PDF is read later, so an alert gives clock times and no countdown. */

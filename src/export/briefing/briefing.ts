@@ -1,23 +1,22 @@
 import { formatBoardTime } from '../../domain/board/benchmarks';
 import { getCommandWorksheetCode } from '../../domain/board/kinds';
 import { getStrategyMode, STRATEGY_NAMES } from '../../domain/board/strategy';
-import { findPrintedField } from '../../domain/fields/fieldLookup';
-import { getChecklistRun } from '../../domain/records/checklistRecords';
-import { parseCollection } from '../../domain/records/collections';
-import { getLatestPeriodId, type IncidentData } from '../../domain/records/incidentData';
-import { getDivisions } from '../../domain/roster/divisions';
-import { getOnSceneText, getUnits } from '../../domain/roster/units';
+import { findPrintedField } from '../../domain/fields/templateFields';
 import {
   CHECKLIST_ROLES,
   type ChecklistRole,
   type FormCode,
   type TemplateField,
-} from '../../domain/template';
+} from '../../domain/formModel/template';
+import type { Drawing } from '../../domain/formModel/worksheet';
+import { getChecklistRun } from '../../domain/records/checklistRecords';
+import { parseCollection } from '../../domain/records/collections';
+import { getLatestPeriodId, type IncidentData } from '../../domain/records/incidentData';
+import { getDivisions } from '../../domain/roster/divisions';
+import { getOnSceneText, getUnits } from '../../domain/roster/units';
+import { getEpochMs, type Timestamp } from '../../domain/time/timestamp';
 import type { TimelineEvent } from '../../domain/timeline/event';
-import { getEpochMs, type Timestamp } from '../../domain/timestamp';
-import type { Drawing } from '../../domain/worksheet';
-import { getWorksheetTemplate } from '../../templates/catalog';
-import { getFormSummary } from '../../templates/formSummaries';
+import { getFormSummary, getWorksheetTemplate } from '../../templates/catalog';
 import type { FormHeader } from '../exportForm';
 import { describeUnreadableParts, filterPackage, type IncidentPackage } from '../incidentPackage';
 import { getBriefingAlerts, type BriefingAlert } from './alerts';

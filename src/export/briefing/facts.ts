@@ -1,12 +1,12 @@
 import { formatBoardTime, getStampSections } from '../../domain/board/benchmarks';
 import { getDisplayText } from '../../domain/fields/displayText';
-import { hasValue } from '../../domain/fields/fieldValue';
-import { getTableRowFields } from '../../domain/fields/tableRowFields';
 import { getUsedRowNumbers } from '../../domain/fields/tableRows';
-import { groupItems } from '../../domain/groupItems';
+import { getTableRowFields } from '../../domain/fields/templateFields';
+import type { Field, WorksheetCode } from '../../domain/formModel/template';
+import { hasValue } from '../../domain/formModel/worksheet';
 import { COMMAND_WORKSHEET_CODES } from '../../domain/records/collections';
-import type { Field, WorksheetCode } from '../../domain/template';
-import { parseTimestamp } from '../../domain/timestamp';
+import { parseTimestamp } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import type { WorksheetForm } from '../exportForm';
 import type { IncidentPackage } from '../incidentPackage';

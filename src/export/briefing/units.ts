@@ -1,5 +1,6 @@
 import { formatBoardTime } from '../../domain/board/benchmarks';
 import { getBoardSections } from '../../domain/board/boardSections';
+import type { FormCode } from '../../domain/formModel/template';
 import { parseCollection } from '../../domain/records/collections';
 import type { IncidentData } from '../../domain/records/incidentData';
 import { readText } from '../../domain/records/record';
@@ -11,7 +12,6 @@ import {
 } from '../../domain/roster/assignments';
 import type { Placement } from '../../domain/roster/placements';
 import type { Unit } from '../../domain/roster/units';
-import type { FormCode } from '../../domain/template';
 
 export interface BriefingUnit {
   location: string;

@@ -1,5 +1,5 @@
 /** The entry to the PDF code. Load it with `import()`, so that pdf-lib stays out of app start. */
-import type { Timestamp } from '../../domain/timestamp';
+import type { Timestamp } from '../../domain/time/timestamp';
 import type { FileService } from '../../services/deviceServices';
 import type { IncidentPackage } from '../incidentPackage';
 import { createProgressReporter, type ExportMonitor } from '../progress';

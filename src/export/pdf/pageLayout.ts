@@ -1,6 +1,6 @@
-import type { Point, Rect } from '../../domain/geometry';
+import type { Point, Rect } from '../../domain/formModel/geometry';
+import type { Drawing } from '../../domain/formModel/worksheet';
 import type { TextLine } from '../../domain/text/fitText';
-import type { Drawing } from '../../domain/worksheet';
 
 export type FontWeight = 'regular' | 'bold' | 'black';
 

@@ -1,14 +1,13 @@
 import { getDefaultIncidentName } from '../../domain/board/kinds';
-import type { IncidentKind, IncidentSummary } from '../../domain/incident';
-import { getPeriodProgress } from '../../domain/periodProgress';
-import { getDefaultPeriodRange } from '../../domain/periods';
+import type { IncidentKind, IncidentSummary } from '../../domain/incident/incident';
+import { getDefaultPeriodRange, getPeriodProgress } from '../../domain/incident/periods';
 import type { Edit } from '../../domain/records/edit';
 import { undoEdit } from '../../domain/records/undo';
 import { getParClock, setParInterval } from '../../domain/rollCall/parClock';
 import { createIncident, updateIncident } from '../incidents/thunks';
 import { saveEdit } from '../records/editThunks';
 import { openPeriod } from '../records/loadThunks';
-import { selectDepartment } from '../settings/selectors';
+import { selectDepartment } from '../settings/slice';
 import type { AppThunk } from '../store';
 
 /** Leaves a clock that the user has set or stopped as it is. */

@@ -5,13 +5,11 @@ import type {
   ChecklistRun,
   OfficerTerm,
   TaskCheck,
-} from '../../domain/checklist';
+} from '../../domain/formModel/checklist';
 import { getChecklistRun, type RunKey } from '../../domain/records/checklistRecords';
 import { selectPeriod } from '../incidents/selectors';
 import { selectDataOfPeriod } from '../records/selectors';
 import type { RootState } from '../store';
-
-export type { RunKey };
 
 const EMPTY_LOG: readonly ActivityLogEntry[] = [];
 

@@ -1,17 +1,18 @@
-import type { LogAction, Officer } from '../../domain/checklist';
+import type { LogAction, Officer } from '../../domain/formModel/checklist';
+import type { ChecklistRole } from '../../domain/formModel/template';
 import {
   addLogEntry,
   addRelief,
   getLogEntryKey,
+  type RunKey,
   writeOfficer,
 } from '../../domain/records/checklistRecords';
 import { strikeOutTime } from '../../domain/records/corrections';
 import { writeRecord } from '../../domain/records/edit';
-import type { ChecklistRole } from '../../domain/template';
-import type { Timestamp } from '../../domain/timestamp';
+import type { Timestamp } from '../../domain/time/timestamp';
 import { saveEdit, saveKeystroke } from '../records/editThunks';
 import type { AppThunk } from '../store';
-import { selectLogEntry, selectTaskCheck, type RunKey } from './selectors';
+import { selectLogEntry, selectTaskCheck } from './selectors';
 
 interface NoteInput {
   /** The first save with an id inserts the entry; later saves replace its text. */

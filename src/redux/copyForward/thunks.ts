@@ -1,11 +1,11 @@
+import { WORKSHEET_CODES, type WorksheetTemplate } from '../../domain/formModel/template';
+import type { OperationalPeriod, PeriodInput } from '../../domain/incident/incident';
 import {
   copySections,
   getCopyableSections,
   getEarlierPeriods,
   type CopyableSection,
-} from '../../domain/copyForward';
-import type { OperationalPeriod, PeriodInput } from '../../domain/incident';
-import { WORKSHEET_CODES, type WorksheetTemplate } from '../../domain/template';
+} from '../../domain/records/copyForward';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { selectPeriods } from '../incidents/selectors';
 import { startNextPeriod } from '../incidents/thunks';

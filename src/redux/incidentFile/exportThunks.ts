@@ -1,5 +1,4 @@
-import { BACKUP_EXPORTS_DIRECTORY } from '../../domain/cachePaths';
-import { DEFAULT_DEPARTMENT, type Department } from '../../domain/department';
+import { BACKUP_EXPORTS_DIRECTORY } from '../../domain/incident/cachePaths';
 import {
   FILE_EXTENSION,
   isPortableRecord,
@@ -13,7 +12,8 @@ import {
   type IncidentRecord,
   indexRecordsByKey,
 } from '../../domain/records/record';
-import { formatDate, getCurrentTimestamp } from '../../domain/timestamp';
+import { DEFAULT_DEPARTMENT, type Department } from '../../domain/settings/department';
+import { formatDate, getCurrentTimestamp } from '../../domain/time/timestamp';
 import { runStage, type ExportFile } from '../../export/exportFile';
 import { getExportPath, getIncidentPrefix } from '../../export/fileNames';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
@@ -22,7 +22,7 @@ import { requireIncident, selectIncidentSummaries, selectPeriods } from '../inci
 import { flushChanges } from '../records/editThunks';
 import { loadIncidentData, throwIfUnreadable } from '../records/loadThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from '../records/selectors';
-import { selectDepartment } from '../settings/selectors';
+import { selectDepartment } from '../settings/slice';
 import type { ExportThunk } from '../share/thunks';
 import type { AppThunk } from '../store';
 

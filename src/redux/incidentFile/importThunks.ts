@@ -1,6 +1,5 @@
-import type { Department } from '../../domain/department';
-import { createId } from '../../domain/id';
-import type { Incident } from '../../domain/incident';
+import type { Incident } from '../../domain/incident/incident';
+import { MAX_NAME_LENGTH } from '../../domain/incident/validation';
 import {
   checkFileSize,
   IncidentFileError,
@@ -8,13 +7,14 @@ import {
   type IncidentSnapshot,
 } from '../../domain/incidentFile/incidentFile';
 import { readIncidentFile } from '../../domain/incidentFile/readFile';
-import { MAX_NAME_LENGTH } from '../../domain/incidentValidation';
 import { mergeDepartment } from '../../domain/merge/mergeDepartment';
 import { mergeIncident, type MergeResult } from '../../domain/merge/mergeIncident';
 import type { Answers } from '../../domain/merge/questions';
 import { reviseIncident } from '../../domain/records/incidentHeader';
-import { sumNumbers } from '../../domain/sumNumbers';
-import { getCurrentTimestamp } from '../../domain/timestamp';
+import type { Department } from '../../domain/settings/department';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
+import { sumNumbers } from '../../domain/utils/arrays';
+import { createId } from '../../domain/utils/id';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
 import type { IncomingFile } from '../../services/deviceServices';
 import { getWorksheetTemplate } from '../../templates/catalog';
@@ -23,8 +23,7 @@ import { selectIncident, selectIncidentSummaries, selectPeriod } from '../incide
 import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';
 import { flushChanges } from '../records/editThunks';
 import { selectIncidentData } from '../records/selectors';
-import { selectDepartment, selectSettings } from '../settings/selectors';
-import { settingsChanged } from '../settings/slice';
+import { selectDepartment, selectSettings, settingsChanged } from '../settings/slice';
 import type { AppThunk, RootState } from '../store';
 import { readSnapshot } from './exportThunks';
 

@@ -1,8 +1,8 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Incident, IncidentStatus, IncidentSummary } from '../../domain/incident';
+import type { Incident, IncidentStatus, IncidentSummary } from '../../domain/incident/incident';
 import { summarizeIncident } from '../../domain/records/incidentHeader';
 import type { IncidentRecord } from '../../domain/records/record';
-import { isSameMinute } from '../../domain/timestamp';
+import { isSameMinute } from '../../domain/time/timestamp';
 import { recordsChanged } from '../records/actions';
 
 /** Both records are keyed by incident id. */

@@ -1,6 +1,7 @@
-import type { IncidentSummary, OperationalPeriod } from '../../domain/incident';
-import { memoizeByArguments, memoizeByIdentity } from '../../domain/memoize';
-import { getEpochMs, MS_PER_MINUTE } from '../../domain/timestamp';
+import type { IncidentSummary, OperationalPeriod } from '../../domain/incident/incident';
+import { MS_PER_DAY } from '../../domain/time/duration';
+import { getEpochMs } from '../../domain/time/timestamp';
+import { memoizeByArguments, memoizeByIdentity } from '../../domain/utils/memoize';
 import type { RootState } from '../rootReducer';
 
 type IncidentsState = RootState['incidents'];
@@ -12,7 +13,7 @@ const applyStatus = memoizeByArguments(
 );
 
 /** Tolerates a corrected clock or time zone. */
-const MAX_CLOCK_ERROR_MS = 24 * 60 * MS_PER_MINUTE;
+const MAX_CLOCK_ERROR_MS = MS_PER_DAY;
 
 /** An `updatedAt` far in the future came from a wrong clock, and sorts last until the next edit. */
 function getSortKey({ updatedAt }: IncidentSummary): number {

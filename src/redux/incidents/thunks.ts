@@ -3,14 +3,14 @@ import {
   getIncidentExportsDirectory,
   getIncidentSketchesDirectory,
   getPeriodSketchesDirectory,
-} from '../../domain/cachePaths';
+} from '../../domain/incident/cachePaths';
 import type {
   DeletedItem,
   Incident,
   IncidentInput,
   IncidentValues,
   PeriodInput,
-} from '../../domain/incident';
+} from '../../domain/incident/incident';
 import { createEdit } from '../../domain/records/edit';
 import { getLatestPeriodId } from '../../domain/records/incidentData';
 import {
@@ -22,7 +22,7 @@ import {
 } from '../../domain/records/incidentHeader';
 import { removePeriodRecords } from '../../domain/records/periodRemoval';
 import { getDueAtMs, getParClock, stopParClock } from '../../domain/rollCall/parClock';
-import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
+import { getCurrentTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import type { FileService } from '../../services/deviceServices';
 import { logError } from '../../services/errorLog';
 import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';

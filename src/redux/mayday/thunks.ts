@@ -1,6 +1,5 @@
-import { declareMayday } from '../../domain/mayday';
-import { getOpenMaydays } from '../../domain/records/maydays';
-import { getCurrentTimestamp, type Timestamp } from '../../domain/timestamp';
+import { declareMayday, getOpenMaydays } from '../../domain/records/maydays';
+import { getCurrentTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import { selectIncident } from '../incidents/selectors';
 import { saveEdit } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';

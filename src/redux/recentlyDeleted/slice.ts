@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DeletedItem } from '../../domain/incident';
+import type { DeletedItem } from '../../domain/incident/incident';
 
 /** Last deleted first. */
 const initialState: readonly DeletedItem[] = [];

@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { IncidentStatus } from '../../domain/incident';
+import type { IncidentStatus } from '../../domain/incident/incident';
 import type { IncidentData } from '../../domain/records/incidentData';
 import type { IncidentRecord, RecordKey } from '../../domain/records/record';
 

@@ -1,9 +1,9 @@
-import { getIncidentAlerts } from '../../domain/records/alerts';
 import { completeEdit } from '../../domain/records/completeEdit';
 import { createEdit, type Edit } from '../../domain/records/edit';
 import { findRecord } from '../../domain/records/incidentData';
+import { getIncidentAlerts } from '../../domain/records/incidentHeader';
 import type { RecordKey } from '../../domain/records/record';
-import { getCurrentTimestamp } from '../../domain/timestamp';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { selectPeriod } from '../incidents/selectors';
 import type { AppThunk } from '../store';

@@ -1,5 +1,3 @@
-import { groupItems } from '../../domain/groupItems';
-import type { EnteredText, PeriodContent } from '../../domain/periodContent';
 import { getEnteredText } from '../../domain/records/enteredText';
 import {
   createIncidentData,
@@ -7,11 +5,16 @@ import {
   putRecords,
   type IncidentData,
 } from '../../domain/records/incidentData';
+import {
+  type EnteredText,
+  getPeriodContent,
+  type PeriodContent,
+} from '../../domain/records/periodContent';
 import { hasOpenRevision, type IncidentRecord } from '../../domain/records/record';
-import { getPeriodContent } from '../../domain/records/worksheetView';
+import { groupItems } from '../../domain/utils/arrays';
 import { DamagedDatabaseError } from '../../storage/errors';
 import type { Repository } from '../../storage/repository';
-import { selectIsPeriodUnreadable } from '../database/selectors';
+import { selectIsPeriodUnreadable } from '../database/slice';
 import {
   requireIncident,
   requirePeriod,

@@ -1,9 +1,9 @@
 import { getAttachedDocuments } from '../../domain/board/attachedTables';
-import type { IncidentSummary } from '../../domain/incident';
-import type { EnteredText } from '../../domain/periodContent';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/formModel/template';
+import type { IncidentSummary } from '../../domain/incident/incident';
+import type { EnteredText } from '../../domain/records/periodContent';
 import { getRunDocuments, getValueDocuments } from '../../domain/search/entryDocuments';
 import { createDocument, type SearchDocument } from '../../domain/search/searchDocument';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
 import { selectIncidentSummaries } from '../incidents/selectors';
 import { flushChanges } from '../records/editThunks';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -9,7 +9,12 @@ const settingsSlice = createSlice({
       Object.assign(state, action.payload);
     },
   },
+  selectors: {
+    selectSettings: settings => settings,
+    selectDepartment: settings => settings.department,
+  },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
+export const { selectSettings, selectDepartment } = settingsSlice.selectors;
 export const settingsReducer = settingsSlice.reducer;

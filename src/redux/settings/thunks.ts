@@ -1,11 +1,10 @@
-import type { Department } from '../../domain/department';
 import { getTombstoneIds } from '../../domain/merge/deletedPeriods';
 import type { IncidentData } from '../../domain/records/incidentData';
-import type { Settings } from '../../domain/settings';
+import type { Department } from '../../domain/settings/department';
+import type { Settings } from '../../domain/settings/settings';
 import { logError } from '../../services/errorLog';
 import type { AppThunk } from '../store';
-import { selectDepartment, selectSettings } from './selectors';
-import { settingsChanged } from './slice';
+import { selectDepartment, selectSettings, settingsChanged } from './slice';
 
 export function loadSettings(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository }) => {

@@ -2,13 +2,12 @@
  * An export thunk reads the store and describes one file. `useShareExport` writes and shares it,
  * with progress, Cancel and failure messages.
  */
-import { BLANK_EXPORTS_DIRECTORY } from '../../domain/cachePaths';
-import type { PeriodRecord } from '../../domain/periodContent';
+import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/formModel/template';
+import { BLANK_EXPORTS_DIRECTORY } from '../../domain/incident/cachePaths';
 import type { RunKey } from '../../domain/records/checklistRecords';
-import { getPeriodContent } from '../../domain/records/worksheetView';
-import type { ChecklistRole, FormCode, WorksheetCode } from '../../domain/template';
+import { getPeriodContent, type PeriodWithContent } from '../../domain/records/periodContent';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
 import { isCommandEvent } from '../../domain/timeline/event';
-import { getCurrentTimestamp } from '../../domain/timestamp';
 import { createBriefing } from '../../export/briefing/briefing';
 import { runStage, type ExportFile } from '../../export/exportFile';
 import {
@@ -39,7 +38,7 @@ import { layoutNewsRelease } from '../../export/pdf/layout/newsReleasePages';
 import { layoutTimeline } from '../../export/pdf/layout/timelinePages';
 import { buildTimelineCsv, type TimelineExport } from '../../export/timelineExport';
 import { getFormTemplate } from '../../templates/catalog';
-import { selectIsPeriodUnreadable } from '../database/selectors';
+import { selectIsPeriodUnreadable } from '../database/slice';
 import { requireIncident, requirePeriod, selectPeriods } from '../incidents/selectors';
 import { loadIncidentData, readPeriodContent, readUnlessDamaged } from '../records/loadThunks';
 import type { AppThunk } from '../store';
@@ -151,7 +150,7 @@ function readExportPeriod(periodId: string): AppThunk<Promise<ExportPeriod>> {
 export function readIncidentPackage(incidentId: string): AppThunk<Promise<IncidentPackage>> {
   return async (dispatch, getState) => {
     const incident = requireIncident(getState(), incidentId);
-    const records: PeriodRecord[] = [];
+    const records: PeriodWithContent[] = [];
     const unreadableParts: string[] = [];
     for (const period of selectPeriods(getState(), incidentId)) {
       let content = await readUnlessDamaged(dispatch(readPeriodContent(period.id)));

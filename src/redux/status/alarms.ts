@@ -1,16 +1,17 @@
-import type { IncidentSummary } from '../../domain/incident';
+import type { IncidentSummary } from '../../domain/incident/incident';
 import type { Deadline } from '../../domain/status/deadlines';
 import { getStatusItems, type StatusItem } from '../../domain/status/statusItems';
-import { getEpochMs, MS_PER_MINUTE } from '../../domain/timestamp';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/duration';
+import { getEpochMs } from '../../domain/time/timestamp';
 import { selectIncident, selectIncidentSummaries } from '../incidents/selectors';
 import { loadIncidentData } from '../records/loadThunks';
 import { selectIncidentData } from '../records/selectors';
-import { selectSettings } from '../settings/selectors';
+import { selectSettings } from '../settings/slice';
 import { updateSettings } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
 
 /** Twice the longest PAR interval. */
-const ACTIVE_INCIDENT_MAX_AGE_MS = 48 * 60 * MS_PER_MINUTE;
+const ACTIVE_INCIDENT_MAX_AGE_MS = 2 * MS_PER_DAY;
 
 /** Bounds the work at start-up. */
 const MAX_PRELOADED_INCIDENT_COUNT = 5;

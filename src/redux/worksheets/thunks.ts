@@ -1,12 +1,12 @@
+import type { WorksheetCode } from '../../domain/formModel/template';
+import type { FieldValues } from '../../domain/formModel/worksheet';
 import { completeEdit } from '../../domain/records/completeEdit';
 import { writeSketchImage, writeStrokes } from '../../domain/records/strokeRecords';
 import { writeFieldValues } from '../../domain/records/worksheetEdits';
 import type { Stroke } from '../../domain/sketch/stroke';
-import type { WorksheetCode } from '../../domain/template';
-import type { FieldValues } from '../../domain/worksheet';
 import { logError } from '../../services/errorLog';
 import { getWorksheetTemplate } from '../../templates/catalog';
-import { selectDrawing } from '../periodContent/selectors';
+import { selectDrawing } from './selectors';
 import { saveCacheRecord, saveEdit, saveKeystroke } from '../records/editThunks';
 import type { AppThunk } from '../store';
 

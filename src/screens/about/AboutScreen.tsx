@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { version } from '../../../package.json';
 import { AppText, Card, Divider, Screen, TopBar } from '../../components/ui';
-import { DISCLAIMER } from '../../domain/disclaimer';
+import { DISCLAIMER } from '../../domain/formModel/disclaimer';
 import type { ScreenProps } from '../../navigation/routes';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';

@@ -1,7 +1,6 @@
 import type { BoardSection } from '../../domain/board/boardSections';
 import type { Placement } from '../../domain/roster/placements';
-import { splitIntoChunks } from '../../domain/splitIntoChunks';
-import { sumNumbers } from '../../domain/sumNumbers';
+import { splitIntoChunks, sumNumbers } from '../../domain/utils/arrays';
 
 /** The tiles of one section on one line. */
 export interface Segment {

@@ -1,10 +1,10 @@
 import { formatBoardTime } from '../../domain/board/benchmarks';
-import { formatDuration } from '../../domain/periods';
 import type { IncidentData } from '../../domain/records/incidentData';
 import { getMissingUnits } from '../../domain/rollCall/missingMembers';
 import { formatLocation } from '../../domain/roster/assignments';
 import { isStandbyArea, STANDBY_NAMES, type Placement } from '../../domain/roster/placements';
-import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../domain/timestamp';
+import { formatDuration, MS_PER_MINUTE } from '../../domain/time/duration';
+import { getEpochMs, type Timestamp } from '../../domain/time/timestamp';
 import type { BoardProps } from './useBoardEdits';
 
 /** Holds only primitives, so that a move renders only the tiles that it changes. */

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../components/ui';
 import { getBoardTarget } from '../../domain/board/kinds';
-import { addSavedUnits, findByName } from '../../domain/department';
-import { formatCount } from '../../domain/plural';
 import type { Edit } from '../../domain/records/edit';
 import {
   addArrival,
@@ -14,17 +12,19 @@ import {
 import { getUnitSuggestions } from '../../domain/roster/suggestions';
 import { getUnitLimitError } from '../../domain/roster/unitDraft';
 import { canRemoveUnit, removeUnit } from '../../domain/roster/unitEdits';
+import { getUnits } from '../../domain/roster/units';
+import { addSavedUnits, findByName } from '../../domain/settings/department';
+import { formatCount } from '../../domain/text/counts';
 import {
   getNameLengthError,
   getUnitKey,
   parseNameList,
   removeDuplicateNames,
-} from '../../domain/roster/unitNames';
-import { getUnits } from '../../domain/roster/units';
+} from '../../domain/text/names';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { saveEdit } from '../../redux/records/editThunks';
-import { selectDepartment } from '../../redux/settings/selectors';
+import { selectDepartment } from '../../redux/settings/slice';
 import { changeDepartment } from '../../redux/settings/thunks';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import type { BoardProps } from './useBoardEdits';

@@ -6,7 +6,7 @@ import ChecklistShareSheet from '../../components/share/ChecklistShareSheet';
 import StatusStrip from '../../components/status/StatusStrip';
 import { MaydayButton } from '../../components/status/StripButtons';
 import { IconButton, Screen, Segments } from '../../components/ui';
-import { isRedAlert } from '../../domain/status/statusItems';
+import { isUrgentAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
@@ -50,7 +50,7 @@ export default function ChecklistScreen({
         <FormTopBar
           periodId={periodId}
           title={getChecklistTemplate(role).shortTitle}
-          alertFilter={isStripHidden ? isRedAlert : undefined}
+          alertFilter={isStripHidden ? isUrgentAlert : undefined}
           onBack={navigation.goBack}
         >
           {isLandscapePhone && viewTabs}

@@ -12,12 +12,12 @@ import {
   TileGrid,
   TopBar,
 } from '../../components/ui';
-import { getNameLengthError } from '../../domain/roster/unitNames';
-import { CHECKLIST_ROLES } from '../../domain/template';
+import { CHECKLIST_ROLES } from '../../domain/formModel/template';
+import { getNameLengthError } from '../../domain/text/names';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportDepartment } from '../../redux/incidentFile/exportThunks';
-import { getFormSummary } from '../../templates/formSummaries';
+import { getFormSummary } from '../../templates/catalog';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import GroupsCard from './components/GroupsCard';

@@ -1,7 +1,7 @@
 import { showToast } from '../../components/ui';
-import type { Department } from '../../domain/department';
+import type { Department } from '../../domain/settings/department';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectDepartment } from '../../redux/settings/selectors';
+import { selectDepartment } from '../../redux/settings/slice';
 import { changeDepartment } from '../../redux/settings/thunks';
 
 interface DepartmentEditor {

@@ -15,8 +15,8 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { getOverlapWarning } from '../../domain/periods';
-import { isRedAlert } from '../../domain/status/statusItems';
+import { getOverlapWarning } from '../../domain/incident/periods';
+import { isUrgentAlert } from '../../domain/status/statusItems';
 import { useIsFooterShown } from '../../hooks/useIsFooterShown';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
@@ -37,7 +37,7 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
   const form = useIncidentForm(incident);
   const { draft, errors, inputRefs, savedIncidentId } = form;
   const isFooterShown = useIsFooterShown();
-  const hasRedAlert = useHasStatusItem(incidentId ?? '', isRedAlert);
+  const hasUrgentAlert = useHasStatusItem(incidentId ?? '', isUrgentAlert);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   // Intercepts Close, Back and the back swipe.
@@ -58,7 +58,8 @@ export default function IncidentEditorScreen(props: ScreenProps<'IncidentEditor'
         title={isNew ? 'New incident' : 'Edit incident'}
         subtitle={isNew ? 'Only the name is required' : `Name, number and OP ${periodIndex}`}
         titleReplacement={
-          !isNew && hasRedAlert && <StatusButton incidentId={incidentId} filter={isRedAlert} />
+          !isNew &&
+          hasUrgentAlert && <StatusButton incidentId={incidentId} filter={isUrgentAlert} />
         }
         backKind="close"
         onBack={navigation.goBack}

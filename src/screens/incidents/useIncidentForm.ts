@@ -1,8 +1,8 @@
 import { useRef, useState, type RefObject } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { createId } from '../../domain/id';
-import type { IncidentSummary } from '../../domain/incident';
+import type { IncidentSummary } from '../../domain/incident/incident';
+import { DEFAULT_DURATION_MINUTES, getDefaultPeriodRange } from '../../domain/incident/periods';
 import {
   toIncidentInput,
   toPeriodDraft,
@@ -12,8 +12,8 @@ import {
   type DraftErrors,
   type IncidentDraft,
   type PeriodDraft,
-} from '../../domain/incidentValidation';
-import { DEFAULT_DURATION_MINUTES, getDefaultPeriodRange } from '../../domain/periods';
+} from '../../domain/incident/validation';
+import { createId } from '../../domain/utils/id';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoredDraft, type StoredDraft } from '../../hooks/useStoredDraft';
 import { useAppDispatch } from '../../redux/hooks';

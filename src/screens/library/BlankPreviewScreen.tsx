@@ -6,7 +6,7 @@ import { getCellRect } from '../../components/formPage/hitTest';
 import type { PageFocus } from '../../components/formPage/pageView';
 import { useShareExport } from '../../components/share/useShareExport';
 import { BottomBar, Button, IconButton, Screen, TopBar } from '../../components/ui';
-import type { ChecklistTemplate, FormTemplate } from '../../domain/template';
+import type { ChecklistTemplate, FormTemplate } from '../../domain/formModel/template';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportBlankForm } from '../../redux/share/thunks';

@@ -1,4 +1,4 @@
-import { CHECKLIST_ROLES, type FormCode } from '../../domain/template';
+import { CHECKLIST_ROLES, type FormCode } from '../../domain/formModel/template';
 
 export type LibraryTab = 'worksheets' | 'checklists';
 

@@ -12,8 +12,8 @@ import {
   ScreenRow,
   TopBar,
 } from '../../components/ui';
-import { findMayday, getMaydayTitle } from '../../domain/mayday';
-import { isRedAlert, type StatusItem } from '../../domain/status/statusItems';
+import { findMayday, getMaydayTitle } from '../../domain/records/maydays';
+import { isUrgentAlert, type StatusItem } from '../../domain/status/statusItems';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
@@ -64,8 +64,8 @@ export default function MaydayScreen({ navigation, route }: ScreenProps<'Mayday'
 }
 
 /** The switcher names the other Maydays. */
-function isOtherRedAlert(item: StatusItem): boolean {
-  return isRedAlert(item) && item.kind !== 'mayday';
+function isOtherUrgentAlert(item: StatusItem): boolean {
+  return isUrgentAlert(item) && item.kind !== 'mayday';
 }
 
 function MaydayLayout(props: MaydayProps): ReactElement {
@@ -91,7 +91,7 @@ function MaydayLayout(props: MaydayProps): ReactElement {
       <FormTopBar
         periodId={incident.latestPeriod.id}
         title={getMaydayTitle(mayday)}
-        alertFilter={isOtherRedAlert}
+        alertFilter={isOtherUrgentAlert}
         onBack={navigation.goBack}
       >
         {isLandscapePhone && actions}

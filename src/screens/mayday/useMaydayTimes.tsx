@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import TimeCorrectionSheet from '../../components/timeline/TimeCorrectionSheet';
 import { formatBoardTime } from '../../domain/board/benchmarks';
-import type { IncidentSummary } from '../../domain/incident';
-import { getMaydayTitle } from '../../domain/mayday';
+import type { IncidentSummary } from '../../domain/incident/incident';
 import { MAYDAYS } from '../../domain/records/collections';
 import type { IncidentData } from '../../domain/records/incidentData';
+import { getMaydayTitle } from '../../domain/records/maydays';
 import { readText, readTime, type IncidentRecord } from '../../domain/records/record';
 import type { AppNavigation } from '../../navigation/routes';
 

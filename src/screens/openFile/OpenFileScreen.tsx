@@ -12,7 +12,7 @@ import {
   TopBar,
 } from '../../components/ui';
 import { MAX_FILE_MEGABYTES, MAX_NESTING_DEPTH } from '../../domain/incidentFile/incidentFile';
-import { formatRecentTime } from '../../domain/timestamp';
+import { formatRecentTime } from '../../domain/time/timestamp';
 import type { AppNavigation, ScreenProps } from '../../navigation/routes';
 import type { OpenedFile } from '../../redux/incidentFile/importThunks';
 import FileReview from './components/FileReview';

@@ -1,12 +1,12 @@
-import type { Incident } from '../../domain/incident';
+import type { Incident } from '../../domain/incident/incident';
 import {
   summarizeChanges,
   summarizeEntries,
   type ContentSummary,
 } from '../../domain/incidentFile/contents';
-import { formatCount } from '../../domain/plural';
 import { getIncidentValues, getPeriodValues } from '../../domain/records/incidentHeader';
 import { getMissingHeadline, getMissingUnitsText } from '../../domain/rollCall/missingMembers';
+import { formatCount } from '../../domain/text/counts';
 import type { IncidentPlan } from '../../redux/incidentFile/importThunks';
 
 /** Whether the incident is in the list, so that the user chooses Merge or Keep separate. */

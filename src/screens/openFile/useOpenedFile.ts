@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { takePendingFile } from '../../components/incidentFile/incomingFiles';
 import { useCancelableJob, type ExportJob } from '../../components/share/useShareExport';
-import { IncidentFileError, type RefusalReason } from '../../domain/incidentFile/incidentFile';
+import { IncidentFileError, type RejectionReason } from '../../domain/incidentFile/incidentFile';
 import type { Answer } from '../../domain/merge/questions';
-import { type ExportProgress } from '../../export/progress';
+import type { ExportProgress } from '../../export/progress';
 import { useAppStore } from '../../redux/hooks';
 import {
   getAnswers,
@@ -16,7 +16,7 @@ import {
 import { logError } from '../../services/errorLog';
 
 /** `storage`: the file is valid, but this device's copy of the incident could not be read. */
-export type OpenFailure = RefusalReason | 'storage';
+export type OpenFailure = RejectionReason | 'storage';
 
 interface OpenedFileState {
   /** Null while it is read, and after a failure. */

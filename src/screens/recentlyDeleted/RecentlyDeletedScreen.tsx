@@ -13,18 +13,18 @@ import {
   showToast,
   TopBar,
 } from '../../components/ui';
-import type { DeletedItem } from '../../domain/incident';
-import { formatPeriodRange } from '../../domain/periods';
-import { formatCount } from '../../domain/plural';
-import { getRemainingDayCount, RETENTION_DAY_COUNT } from '../../domain/retention';
-import { formatDateTime } from '../../domain/timestamp';
+import type { DeletedItem } from '../../domain/incident/incident';
+import { formatPeriodRange } from '../../domain/incident/periods';
+import { getRemainingDayCount, RETENTION_DAY_COUNT } from '../../domain/incident/retention';
+import { formatCount } from '../../domain/text/counts';
+import { formatDateTime } from '../../domain/time/timestamp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
 import { selectDeletedItems } from '../../redux/recentlyDeleted/slice';
 import { purgeDeletedItems, restoreDeletedItem } from '../../redux/recentlyDeleted/thunks';
-import { selectSettings } from '../../redux/settings/selectors';
+import { selectSettings } from '../../redux/settings/slice';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 

@@ -3,7 +3,7 @@ import { RecoveryContext } from '../../components/RecoveryContext';
 import { OverlayHost } from '../../components/ui';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useRetainedState } from '../../navigation/useRetainedState';
-import { selectIsDatabaseDamaged } from '../../redux/database/selectors';
+import { selectIsDatabaseDamaged } from '../../redux/database/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { flushChanges } from '../../redux/records/editThunks';
 import DamagedDatabaseOverlay from './DamagedDatabaseOverlay';

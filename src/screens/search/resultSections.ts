@@ -1,5 +1,5 @@
-import type { IncidentSummary } from '../../domain/incident';
-import { memoizeByIdentity } from '../../domain/memoize';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/formModel/template';
+import type { IncidentSummary } from '../../domain/incident/incident';
 import { getIncidentDocument } from '../../domain/search/incidentDocument';
 import { filterDocuments } from '../../domain/search/query';
 import type { SearchDocument } from '../../domain/search/searchDocument';
@@ -8,7 +8,7 @@ import {
   getTaskDocuments,
   getWorksheetDocuments,
 } from '../../domain/search/templateDocuments';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../domain/template';
+import { memoizeByIdentity } from '../../domain/utils/memoize';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../templates/catalog';
 
 /** In the shape that SectionList takes. `key` is also the heading. */

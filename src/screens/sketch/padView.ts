@@ -9,7 +9,7 @@ import {
   type Viewport,
   type ZoomTransform,
 } from '../../components/zoomTransform';
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../../domain/formModel/geometry';
 import type { PointPair } from './useTouchGesture';
 
 export interface PadView {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Stroke } from '../../domain/sketch/stroke';
 import type { RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
-import { selectDrawing } from '../../redux/periodContent/selectors';
+import { selectDrawing } from '../../redux/worksheets/selectors';
 import { setStrokes } from '../../redux/worksheets/thunks';
 
 const MAX_UNDO_COUNT = 200;

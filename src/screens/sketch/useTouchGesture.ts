@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
-import type { Point } from '../../domain/geometry';
+import type { Point } from '../../domain/formModel/geometry';
 import { useAppDispatch } from '../../redux/hooks';
 import { flushChanges } from '../../redux/records/editThunks';
 import { useServices } from '../../services/ServicesContext';

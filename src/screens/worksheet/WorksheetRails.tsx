@@ -5,7 +5,7 @@ import StatusButton from '../../components/status/StatusButton';
 import { LogButton, MaydayButton } from '../../components/status/StripButtons';
 import { useHasStatusItem, type StatusFilter } from '../../components/status/useStatusItems';
 import { AppText, IconButton } from '../../components/ui';
-import { isRedAlert } from '../../domain/status/statusItems';
+import { isUrgentAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPeriod } from '../../redux/incidents/selectors';
@@ -28,7 +28,7 @@ export default function WorksheetRails(props: WorksheetControlProps): ReactEleme
       {/* Only one row fits above a phone's keyboard. */}
       {isLandscapePhone && isEditing ? (
         <View style={[styles.floatingRow, styles.leftRow]}>
-          <FloatingStatus incidentId={incidentId} filter={isRedAlert} />
+          <FloatingStatus incidentId={incidentId} filter={isUrgentAlert} />
         </View>
       ) : (
         <>

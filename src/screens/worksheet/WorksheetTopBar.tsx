@@ -4,7 +4,7 @@ import FormTopBar from '../../components/period/FormTopBar';
 import StatusStrip from '../../components/status/StatusStrip';
 import { MaydayButton } from '../../components/status/StripButtons';
 import { IconButton, Segments } from '../../components/ui';
-import { isRedAlert } from '../../domain/status/statusItems';
+import { isUrgentAlert } from '../../domain/status/statusItems';
 import { useLayout } from '../../hooks/useLayout';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
@@ -26,7 +26,7 @@ export default function WorksheetTopBar(props: WorksheetControlProps): ReactElem
       <FormTopBar
         periodId={props.periodId}
         title={template.shortTitle}
-        alertFilter={areRowsCollapsed ? isRedAlert : undefined}
+        alertFilter={areRowsCollapsed ? isUrgentAlert : undefined}
         onBack={props.onBack}
       >
         {isLandscapePhone && <StatusStrip incidentId={incidentId} isInline />}

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
-import { selectSettings } from '../../redux/settings/selectors';
+import { selectSettings } from '../../redux/settings/slice';
 import { getOpeningMode, saveLastUsedMode, type ViewMode } from './viewMode';
 import type { FieldTarget } from './worksheetView';
 

@@ -1,8 +1,8 @@
-import { findPrintedField } from '../../domain/fields/fieldLookup';
-import type { Settings, WorksheetMode } from '../../domain/settings';
-import type { WorksheetCode } from '../../domain/template';
+import { findPrintedField } from '../../domain/fields/templateFields';
+import type { WorksheetCode } from '../../domain/formModel/template';
+import type { Settings, WorksheetMode } from '../../domain/settings/settings';
 import type { RouteParams } from '../../navigation/routes';
-import { selectSettings } from '../../redux/settings/selectors';
+import { selectSettings } from '../../redux/settings/slice';
 import { updateSettings } from '../../redux/settings/thunks';
 import type { AppThunk } from '../../redux/store';
 import { getWorksheetTemplate } from '../../templates/catalog';

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/icons/iconPaths';
-import type { WorksheetCode, WorksheetTemplate } from '../../domain/template';
+import type { WorksheetCode, WorksheetTemplate } from '../../domain/formModel/template';
 import { useLayout } from '../../hooks/useLayout';
 import type { CopyAction } from './copyForward/useCopyForward';
 import type { ViewMode } from './viewMode';

@@ -1,4 +1,4 @@
-import type { WorksheetCode } from '../../domain/template';
+import type { WorksheetCode } from '../../domain/formModel/template';
 
 /** A request to bring a field into view. Each new object is a new request. */
 export interface FieldTarget {

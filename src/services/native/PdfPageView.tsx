@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import { PAPER_COLORS } from '../../domain/paper';
+import { PAPER_COLORS } from '../../domain/formModel/paper';
 import type { PdfPageViewProps } from '../deviceServices';
 import { getAssetUri } from './assetUri';
 

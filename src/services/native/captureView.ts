@@ -1,6 +1,6 @@
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../../domain/formModel/geometry';
 
 export async function captureView(view: View, pixelSize: Size): Promise<string> {
   // captureRef takes its size in points on iOS and in pixels on Android.

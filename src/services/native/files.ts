@@ -9,7 +9,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { createId } from '../../domain/id';
+import { createId } from '../../domain/utils/id';
 import type { FileEncoding, FileService } from '../deviceServices';
 import { getParentDirectory, resolveBundlePath, resolveCachePath } from './paths';
 

@@ -1,14 +1,19 @@
 import moment from 'moment';
-import { toDeviceTime } from '../../domain/deviceZone';
-import { findField } from '../../domain/fields/fieldLookup';
-import { resolveTypedTime } from '../../domain/fields/typedTime';
+import { findField } from '../../domain/fields/templateFields';
+import type { Field } from '../../domain/formModel/template';
+import type { FieldValue } from '../../domain/formModel/worksheet';
 import { resolveOperand } from '../../domain/formulas/formula';
-import { isInDeviceZone } from '../../domain/periods';
+import { isInDeviceZone } from '../../domain/incident/periods';
 import { createEdit, type Edit } from '../../domain/records/edit';
 import type { IncidentData } from '../../domain/records/incidentData';
-import type { Field } from '../../domain/template';
-import { getEpochMs, parseTimestamp, toTimestamp, type Timestamp } from '../../domain/timestamp';
-import type { FieldValue } from '../../domain/worksheet';
+import { toDeviceTime } from '../../domain/time/deviceZone';
+import {
+  getEpochMs,
+  parseTimestamp,
+  toTimestamp,
+  type Timestamp,
+} from '../../domain/time/timestamp';
+import { resolveTypedTime } from '../../domain/time/typedTime';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import type { Cell, Version1Period } from './version1';
 

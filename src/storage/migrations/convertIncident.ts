@@ -1,17 +1,20 @@
 import { parseRowReference } from '../../domain/fields/tableRows';
-import { groupItems } from '../../domain/groupItems';
-import { createId } from '../../domain/id';
-import type { Incident } from '../../domain/incident';
-import { getIncidentAlerts } from '../../domain/records/alerts';
+import type { Incident } from '../../domain/incident/incident';
 import { addLogEntry, writeOfficer } from '../../domain/records/checklistRecords';
 import { getCollection } from '../../domain/records/collections';
 import { createIncidentData, getAllRecords } from '../../domain/records/incidentData';
-import { appendPeriod, buildIncident } from '../../domain/records/incidentHeader';
+import {
+  appendPeriod,
+  buildIncident,
+  getIncidentAlerts,
+} from '../../domain/records/incidentHeader';
 import type { IncidentRecord } from '../../domain/records/record';
 import { writeSketchImage, writeStrokes } from '../../domain/records/strokeRecords';
 import { writeField } from '../../domain/records/worksheetEdits';
 import { isParRecordField } from '../../domain/rollCall/parFormEdits';
-import { getEpochMs } from '../../domain/timestamp';
+import { getEpochMs } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
+import { createId } from '../../domain/utils/id';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import {
   addDatesToTimes,

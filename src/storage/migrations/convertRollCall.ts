@@ -1,8 +1,5 @@
-import { parseCount } from '../../domain/fields/count';
-import { getText } from '../../domain/fields/fieldValue';
 import { parseRowReference } from '../../domain/fields/tableRows';
-import { groupItems } from '../../domain/groupItems';
-import { createId } from '../../domain/id';
+import { type FieldValues, getText } from '../../domain/formModel/worksheet';
 import {
   getAnswersCollection,
   ROUNDS_COLLECTION,
@@ -24,8 +21,10 @@ import {
 import { closeRound, recordAnswer } from '../../domain/rollCall/roundEdits';
 import { findOpenRound, getMemberKey } from '../../domain/rollCall/rounds';
 import { getUnit } from '../../domain/roster/units';
-import { getEpochMs, parseTimestamp } from '../../domain/timestamp';
-import type { FieldValues } from '../../domain/worksheet';
+import { parseCount } from '../../domain/text/counts';
+import { getEpochMs, parseTimestamp } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
+import { createId } from '../../domain/utils/id';
 import { getLastEditTime, replayEdit, type Conversion } from './conversion';
 import type { Cell, Version1Period } from './version1';
 

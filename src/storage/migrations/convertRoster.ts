@@ -1,6 +1,4 @@
-import { parseCount } from '../../domain/fields/count';
-import { getText } from '../../domain/fields/fieldValue';
-import { createId } from '../../domain/id';
+import { type FieldValues, getText } from '../../domain/formModel/worksheet';
 import { UNITS_COLLECTION } from '../../domain/records/collections';
 import { writeRecord, writeVersion, type Edit } from '../../domain/records/edit';
 import { getPeriodRecords } from '../../domain/records/incidentData';
@@ -13,7 +11,8 @@ import {
 } from '../../domain/roster/assignments';
 import { addUnit } from '../../domain/roster/unitEdits';
 import { findUnitByName, getUnits } from '../../domain/roster/units';
-import type { FieldValues } from '../../domain/worksheet';
+import { parseCount } from '../../domain/text/counts';
+import { createId } from '../../domain/utils/id';
 import { getLastEditTime, replayEdit, type Conversion } from './conversion';
 import type { Version1Period } from './version1';
 

@@ -1,9 +1,9 @@
-import type { ActivityLogEntry, Officer } from '../../domain/checklist';
-import type { Incident, OperationalPeriod } from '../../domain/incident';
+import type { ActivityLogEntry, Officer } from '../../domain/formModel/checklist';
+import type { ChecklistRole, WorksheetCode } from '../../domain/formModel/template';
+import type { FieldValue } from '../../domain/formModel/worksheet';
+import type { Incident, OperationalPeriod } from '../../domain/incident/incident';
 import type { Stroke } from '../../domain/sketch/stroke';
-import type { ChecklistRole, WorksheetCode } from '../../domain/template';
-import type { Timestamp } from '../../domain/timestamp';
-import type { FieldValue } from '../../domain/worksheet';
+import type { Timestamp } from '../../domain/time/timestamp';
 
 /** In format version 1, each box of each form held its own text. A time was `HH:mm`. */
 export interface Cell {

@@ -1,6 +1,4 @@
-import { groupItems } from '../../domain/groupItems';
-import type { Incident } from '../../domain/incident';
-import { getIncidentAlerts } from '../../domain/records/alerts';
+import type { Incident } from '../../domain/incident/incident';
 import {
   parseCollection,
   SKETCH_IMAGES,
@@ -9,13 +7,15 @@ import {
 } from '../../domain/records/collections';
 import { createEdit, writeRecord, type Edit } from '../../domain/records/edit';
 import { createIncidentData, getLiveRecords } from '../../domain/records/incidentData';
+import { getIncidentAlerts } from '../../domain/records/incidentHeader';
 import type { IncidentRecord } from '../../domain/records/record';
-import { listUnits, recordShortfalls } from '../../domain/rollCall/roundEdits';
+import { addUnitsToParForm, recordShortfalls } from '../../domain/rollCall/roundEdits';
 import { getRounds } from '../../domain/rollCall/rounds';
 import { getUnit } from '../../domain/roster/units';
-import type { SalvageResult } from '../../domain/settings';
-import { getCurrentTimestamp } from '../../domain/timestamp';
-import { getFormSummary } from '../../templates/formSummaries';
+import type { SalvageResult } from '../../domain/settings/settings';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
+import { getFormSummary } from '../../templates/catalog';
 import { convertIncident } from '../migrations/convertIncident';
 import { readContent, readIncidentRows, readPeriodRows } from '../migrations/version1Tables';
 import type { Repository } from '../repository';
@@ -45,7 +45,7 @@ function repairRounds(edit: Edit): void {
           { periodId, collection: UNITS_COLLECTION, id: unitId },
           { unit: name, crewCount: expectedCount },
         );
-        listUnits(edit, periodId, [getUnit(edit.data, unitId)]);
+        addUnitsToParForm(edit, periodId, [getUnit(edit.data, unitId)]);
       }
     }
     recordShortfalls(edit, id);

@@ -1,7 +1,7 @@
-import { groupItems } from '../../domain/groupItems';
-import { getDefaultPeriodRange } from '../../domain/periods';
+import { getDefaultPeriodRange } from '../../domain/incident/periods';
 import { buildIncident } from '../../domain/records/incidentHeader';
-import { getCurrentTimestamp } from '../../domain/timestamp';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
 import type { SqliteConnection } from '../sqlite/connection';
 import {
   selectIncidentRows,

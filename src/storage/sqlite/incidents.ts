@@ -1,11 +1,11 @@
-import { groupItems } from '../../domain/groupItems';
 import type {
   DeletedItem,
   Incident,
   IncidentStatus,
   OperationalPeriod,
-} from '../../domain/incident';
-import type { Timestamp } from '../../domain/timestamp';
+} from '../../domain/incident/incident';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { groupItems } from '../../domain/utils/arrays';
 import { DamagedDatabaseError } from '../errors';
 import { parseStoredJson, type SqliteConnection } from './connection';
 

@@ -1,6 +1,6 @@
 import { STROKES } from '../../domain/records/collections';
 import type { IncidentRecord, RecordKey } from '../../domain/records/record';
-import { splitIntoChunks } from '../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../domain/utils/arrays';
 import { getRow, parseStoredJson, type SqliteConnection, type SqlValue } from './connection';
 
 /** Bounds the size of the string that one native call receives. */

@@ -1,4 +1,4 @@
-import type { Settings } from '../../domain/settings';
+import type { Settings } from '../../domain/settings/settings';
 import { parseStoredJson, type SqliteConnection } from './connection';
 import { VACUUM_PENDING_KEY } from './vacuum';
 

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../domain/utils/arrays';
 import { MIGRATIONS } from '../migrations/migrations';
 import type { Repository } from '../repository';
 import type { SqliteDriver } from './connection';

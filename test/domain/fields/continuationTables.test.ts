@@ -2,10 +2,11 @@ import {
   getContinuationTables,
   getOverflowNote,
 } from '../../../src/domain/fields/continuationTables';
-import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { getTableRowFields } from '../../../src/domain/fields/templateFields';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
-import { createTime, PERIOD } from '../formulas/readFormula';
+import { createTime } from '../../support/clock';
+import { PERIOD } from '../formulas/readFormula';
 
 const fireTemplate = getWorksheetTemplate('CW-F');
 const parTemplate = getWorksheetTemplate('PAR');

@@ -1,4 +1,4 @@
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { fitText } from '../../../src/domain/text/fitText';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { FONT_METRICS } from '../../../src/templates/fontMetrics';

@@ -1,7 +1,9 @@
-import { findField } from '../../../src/domain/fields/fieldLookup';
-import { getFieldName } from '../../../src/domain/fields/fieldName';
-import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
 import { getUsedRowCount } from '../../../src/domain/fields/tableRows';
+import {
+  findField,
+  getFieldName,
+  getTableRowFields,
+} from '../../../src/domain/fields/templateFields';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { getField } from '../../templates/getField';
 

@@ -1,4 +1,4 @@
-import { getToggledValues } from '../../../src/domain/fields/toggle';
+import { getToggledValues } from '../../../src/domain/fields/input';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { getField } from '../../templates/getField';
 

@@ -1,4 +1,5 @@
-import { createRows, createTime, readText, readWarning, stepCount } from './readFormula';
+import { createRows, readText, readWarning, stepCount } from './readFormula';
+import { createTime } from '../../support/clock';
 
 function createCounts(row, counts) {
   return Object.fromEntries(

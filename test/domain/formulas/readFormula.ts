@@ -4,12 +4,8 @@ import {
   getSteppedValues,
 } from '../../../src/domain/fields/displayText';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
+import { createTime } from '../../support/clock';
 import { getField } from '../../templates/getField';
-
-/** Returns the Timestamp of `HH:mm` on the day of PERIOD. */
-export function createTime(time) {
-  return `2027-01-09T${time}:00.000-06:00`;
-}
 
 export const PERIOD = { start: createTime('08:00'), end: createTime('20:00') };
 

@@ -1,5 +1,6 @@
 import { getTurnBackTime } from '../../../src/domain/formulas/timeFormulas';
-import { createRows, createTime, PERIOD, readText, readWarning } from './readFormula';
+import { createRows, PERIOD, readText, readWarning } from './readFormula';
+import { createTime } from '../../support/clock';
 
 const SPRING_NIGHT = {
   start: '2027-03-13T20:00:00.000-06:00',

@@ -1,6 +1,7 @@
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
-import { createRows, createTime, readText } from './readFormula';
+import { createRows, readText } from './readFormula';
+import { createTime } from '../../support/clock';
 
 const TIME = createTime('09:00');
 

@@ -1,5 +1,6 @@
 import { getOpenBeds } from '../../../src/domain/formulas/transportLog';
-import { createRows, createTime, PERIOD, readText, readWarning } from './readFormula';
+import { createRows, PERIOD, readText, readWarning } from './readFormula';
+import { createTime } from '../../support/clock';
 
 function createRedDepartures(destinations) {
   const departed = createTime('09:00');

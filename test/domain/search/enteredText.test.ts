@@ -1,7 +1,7 @@
 import { storeSampleIncidents } from '../../../dev/samples/storeSampleIncidents';
 import { getEnteredText } from '../../../src/domain/records/enteredText';
 import { createIncidentData } from '../../../src/domain/records/incidentData';
-import { getPeriodContent } from '../../../src/domain/records/worksheetView';
+import { getPeriodContent } from '../../../src/domain/records/periodContent';
 import { createMemoryRepository } from '../../fakes/memoryRepository';
 
 function getValuesByCode({ worksheets }) {

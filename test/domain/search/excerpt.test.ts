@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getExcerpt } from '../../../src/domain/search/excerpt';
-import { foldText } from '../../../src/domain/search/foldText';
 import { parseQuery } from '../../../src/domain/search/query';
+import { foldText } from '../../../src/domain/text/foldText';
 
 const FILLER = 'crews are working on side A '.repeat(300);
 

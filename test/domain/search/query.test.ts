@@ -1,5 +1,5 @@
-import { foldSearchText } from '../../../src/domain/search/foldText';
 import { filterDocuments, parseQuery } from '../../../src/domain/search/query';
+import { foldSearchText } from '../../../src/domain/text/foldText';
 
 function isFound(text, query) {
   return filterDocuments([{ foldedText: foldSearchText(text) }], parseQuery(query)).length > 0;

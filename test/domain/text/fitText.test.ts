@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import characterWidths from '../../../src/assets/forms/characterWidths.json';
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { fitText } from '../../../src/domain/text/fitText';
 import { measureText } from '../../../src/domain/text/fontMetrics';
 import { toPrintableText } from '../../../src/domain/text/printableText';

@@ -1,5 +1,5 @@
-import { getEditableFields } from '../../../src/domain/fields/fieldLookup';
-import { FOOTER_BASELINE, PAGE_BODY } from '../../../src/domain/paper';
+import { getEditableFields } from '../../../src/domain/fields/templateFields';
+import { FOOTER_BASELINE, PAGE_BODY } from '../../../src/domain/formModel/paper';
 import { COMMAND_WORKSHEET_CODES } from '../../../src/domain/records/collections';
 import { relieveOfficer } from '../../../src/redux/checklists/thunks';
 import { closeIncident } from '../../../src/redux/incidents/thunks';

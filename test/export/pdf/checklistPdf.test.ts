@@ -1,4 +1,4 @@
-import { CHECKLIST_ROLES } from '../../../src/domain/template';
+import { CHECKLIST_ROLES } from '../../../src/domain/formModel/template';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { buildFormPages } from '../support/buildSamplePdf';
 import { getTextInBox } from '../support/readPdf';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { getEditableFields } from '../../../src/domain/fields/fieldLookup';
-import { PAGE_BODY } from '../../../src/domain/paper';
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { getEditableFields } from '../../../src/domain/fields/templateFields';
+import { PAGE_BODY } from '../../../src/domain/formModel/paper';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { buildFormPages } from '../support/buildSamplePdf';
 import { getItemsInBox } from '../support/readPdf';

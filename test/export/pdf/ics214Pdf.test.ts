@@ -1,4 +1,4 @@
-import { FOOTER_BASELINE, PAGE_BODY } from '../../../src/domain/paper';
+import { FOOTER_BASELINE, PAGE_BODY } from '../../../src/domain/formModel/paper';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
 import { buildFormPages } from '../support/buildSamplePdf';
 import { createChecklistForm, INCIDENT } from '../support/sampleForms';

@@ -1,4 +1,4 @@
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { getFormTitle } from '../../../src/export/exportForm';
 import { FULL_SELECTION } from '../../../src/export/formSelection';
 import { filterPackage } from '../../../src/export/incidentPackage';

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import {
   findField,
   getEditableFields,
+  getTableRowFields,
   isEditableField,
-} from '../../../src/domain/fields/fieldLookup';
-import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
+} from '../../../src/domain/fields/templateFields';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { createIncidentPackage, filterPackage } from '../../../src/export/incidentPackage';
 import { saveNote } from '../../../src/redux/checklists/thunks';
 import { readIncidentPackage } from '../../../src/redux/share/thunks';

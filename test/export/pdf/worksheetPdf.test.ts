@@ -1,6 +1,5 @@
-import { isEditableField } from '../../../src/domain/fields/fieldLookup';
-import { getTableRowFields } from '../../../src/domain/fields/tableRowFields';
-import { WORKSHEET_CODES } from '../../../src/domain/template';
+import { getTableRowFields, isEditableField } from '../../../src/domain/fields/templateFields';
+import { WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createScene } from '../../records/scene';
 import { getField } from '../../templates/getField';

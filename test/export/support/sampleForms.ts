@@ -1,12 +1,16 @@
 import moment from 'moment';
 import { getTaskChecks } from '../../../src/domain/activityLog/logLines';
-import type { ActivityLogEntry } from '../../../src/domain/checklist';
-import { getEditableFields } from '../../../src/domain/fields/fieldLookup';
-import type { Incident, OperationalPeriod } from '../../../src/domain/incident';
+import { getEditableFields } from '../../../src/domain/fields/templateFields';
+import type { ActivityLogEntry } from '../../../src/domain/formModel/checklist';
+import type {
+  ChecklistRole,
+  TemplateField,
+  WorksheetCode,
+} from '../../../src/domain/formModel/template';
+import type { FieldValue, FieldValues } from '../../../src/domain/formModel/worksheet';
+import type { Incident, OperationalPeriod } from '../../../src/domain/incident/incident';
 import { buildIncident } from '../../../src/domain/records/incidentHeader';
-import type { ChecklistRole, TemplateField, WorksheetCode } from '../../../src/domain/template';
-import { toTimestamp, type Timestamp } from '../../../src/domain/timestamp';
-import type { FieldValue, FieldValues } from '../../../src/domain/worksheet';
+import { toTimestamp, type Timestamp } from '../../../src/domain/time/timestamp';
 import type { ChecklistForm, WorksheetForm } from '../../../src/export/exportForm';
 import { getChecklistTemplate, getWorksheetTemplate } from '../../../src/templates/catalog';
 

@@ -1,5 +1,5 @@
 import { createCanvas, Path2D } from '@napi-rs/canvas';
-import type { Rect } from '../../../src/domain/geometry';
+import type { Rect } from '../../../src/domain/formModel/geometry';
 import {
   getStrokePath,
   PEN_COLORS,

@@ -5,7 +5,7 @@ import { importFile, openFile, planImport } from '../../../src/redux/incidentFil
 import { selectLatestPeriod } from '../../../src/redux/incidents/selectors';
 import { deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
 import { openPeriod } from '../../../src/redux/records/loadThunks';
-import { createId } from '../../../src/domain/id';
+import { createId } from '../../../src/domain/utils/id';
 import { createScene, Scene } from '../../records/scene';
 import { launchStore, NIGHT_PERIOD } from '../../redux/support/storeFixture';
 import { advanceTimersAutomatically } from '../../support/clock';

@@ -1,6 +1,5 @@
-import { declareMayday } from '../../../src/domain/mayday';
 import { writeRecord } from '../../../src/domain/records/edit';
-import { getOpenMaydays } from '../../../src/domain/records/maydays';
+import { declareMayday, getOpenMaydays } from '../../../src/domain/records/maydays';
 import { appendRow } from '../../../src/domain/records/rows';
 import { getDrawing, writeStrokes } from '../../../src/domain/records/strokeRecords';
 import { getMissingUnits } from '../../../src/domain/rollCall/missingMembers';

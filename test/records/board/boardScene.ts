@@ -1,7 +1,7 @@
 import { getBoardSections } from '../../../src/domain/board/boardSections';
 import { moveUnit } from '../../../src/domain/roster/moves';
 import { findPlacement } from '../../../src/domain/roster/placements';
-import { formatTime } from '../../../src/domain/timestamp';
+import { formatTime } from '../../../src/domain/time/timestamp';
 import { saveUndoableEdit } from '../../../src/redux/board/thunks';
 import { setClock } from '../scene';
 

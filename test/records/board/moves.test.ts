@@ -8,7 +8,7 @@ import { getKindProfile } from '../../../src/domain/board/kinds';
 import { addArrivals, mergeArrival } from '../../../src/domain/roster/arrivals';
 import { writeDivision } from '../../../src/domain/roster/divisions';
 import { releaseUnit } from '../../../src/domain/roster/moves';
-import { parseNameList } from '../../../src/domain/roster/unitNames';
+import { parseNameList } from '../../../src/domain/text/names';
 import { deletePeriod } from '../../../src/redux/incidents/thunks';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { createScene } from '../scene';

@@ -1,7 +1,7 @@
-import { formatCheckTime } from '../../../src/domain/activityLog/tasks';
 import { groupLinesByDay } from '../../../src/domain/activityLog/logDays';
 import { getLogLines } from '../../../src/domain/activityLog/logLines';
-import { formatTime } from '../../../src/domain/timestamp';
+import { formatCheckTime } from '../../../src/domain/activityLog/tasks';
+import { formatTime } from '../../../src/domain/time/timestamp';
 import {
   checkTask,
   saveNote,

@@ -4,12 +4,7 @@ import { openPeriod } from '../../../src/redux/records/loadThunks';
 import { createAppStore } from '../../../src/redux/store';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';
-
-export const NEXT_PERIOD_INPUT = {
-  start: '2027-01-09T20:00:00.000-06:00',
-  end: '2027-01-10T08:00:00.000-06:00',
-  completedBy: null,
-};
+import { NIGHT_PERIOD } from '../support/storeFixture';
 
 /** Creates one period for each element of `periodValues`, with those values in worksheet `code`. */
 export async function createPeriodsFixture(code, periodValues) {
@@ -20,7 +15,7 @@ export async function createPeriodsFixture(code, periodValues) {
   );
   for (const [index, periodId] of periodIds.entries()) {
     if (index > 0) {
-      await store.dispatch(startNextPeriod(incidentId, periodId, NEXT_PERIOD_INPUT));
+      await store.dispatch(startNextPeriod(incidentId, periodId, NIGHT_PERIOD));
       await store.dispatch(openPeriod(periodId));
     }
     store.dispatch(setFieldValues(periodId, code, periodValues[index]));

@@ -1,14 +1,15 @@
 import { startNextPeriodWithCopy } from '../../../src/redux/copyForward/thunks';
 import { selectPeriods } from '../../../src/redux/incidents/selectors';
-import { selectDrawing, selectFieldValues } from '../../../src/redux/periodContent/selectors';
+import { selectDrawing, selectFieldValues } from '../../../src/redux/worksheets/selectors';
 import { setFieldValues, setSketchPng, setStrokes } from '../../../src/redux/worksheets/thunks';
-import { createPeriodsFixture, NEXT_PERIOD_INPUT, restartApp } from './periodsFixture';
+import { createPeriodsFixture, restartApp } from './periodsFixture';
+import { NIGHT_PERIOD } from '../support/storeFixture';
 
 const RESOURCE = { 'resources.1.resource': 'Dozer' };
 const REQUEST = { 'requests.1.request': 'Cots' };
 
 function startPeriod({ store, incidentId }) {
-  return store.dispatch(startNextPeriodWithCopy(incidentId, 'next-period', NEXT_PERIOD_INPUT));
+  return store.dispatch(startNextPeriodWithCopy(incidentId, 'next-period', NIGHT_PERIOD));
 }
 
 it('stores the carried values of every worksheet in the new period', async () => {

@@ -1,9 +1,9 @@
 import {
   getIncidentExportsDirectory,
   getPeriodSketchesDirectory,
-} from '../../../src/domain/cachePaths';
+} from '../../../src/domain/incident/cachePaths';
 import { deleteIncident, deletePeriod, startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { selectFieldValues } from '../../../src/redux/periodContent/selectors';
+import { selectFieldValues } from '../../../src/redux/worksheets/selectors';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { readEntry } from '../../storage/support/repositories';

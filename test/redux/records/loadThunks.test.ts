@@ -1,6 +1,7 @@
 import { selectPeriod, selectPeriods } from '../../../src/redux/incidents/selectors';
 import { startNextPeriod } from '../../../src/redux/incidents/thunks';
-import { selectFieldValue, selectIsPeriodLoaded } from '../../../src/redux/periodContent/selectors';
+import { selectFieldValue } from '../../../src/redux/worksheets/selectors';
+import { selectIsPeriodLoaded } from '../../../src/redux/records/selectors';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import {
   openPeriod,

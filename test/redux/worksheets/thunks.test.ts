@@ -1,4 +1,4 @@
-import { selectDrawing, selectWorksheetEntry } from '../../../src/redux/periodContent/selectors';
+import { selectDrawing, selectWorksheetEntry } from '../../../src/redux/worksheets/selectors';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues, setSketchPng, setStrokes } from '../../../src/redux/worksheets/thunks';
 import { OTHER_STROKE, STROKE } from '../../storage/support/builders';

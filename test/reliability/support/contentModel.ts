@@ -1,5 +1,5 @@
 import { findRecord } from '../../../src/domain/records/incidentData';
-import { getPeriodContent } from '../../../src/domain/records/worksheetView';
+import { getPeriodContent } from '../../../src/domain/records/periodContent';
 import { getMissingUnits } from '../../../src/domain/rollCall/missingMembers';
 import { readStoredData } from '../../storage/support/repositories';
 import { COUNT_FIELD_ID, CREW_COUNT } from './randomEdits';

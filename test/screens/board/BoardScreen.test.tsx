@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { MS_PER_MINUTE } from '../../../src/domain/timestamp';
+import { MS_PER_MINUTE } from '../../../src/domain/time/duration';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import {
   getButton,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DEFAULT_DEPARTMENT } from '../../../src/domain/department';
+import { DEFAULT_DEPARTMENT } from '../../../src/domain/settings/department';
 import { createFakeServices } from '../../support/fakeServices';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
 

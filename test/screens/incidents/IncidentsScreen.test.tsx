@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getDefaultPeriodRange } from '../../../src/domain/periods';
+import { getDefaultPeriodRange } from '../../../src/domain/incident/periods';
 import { buildIncident } from '../../../src/domain/records/incidentHeader';
 import { createFakeServices } from '../../support/fakeServices';
 import { createIncidentFixture } from '../../support/incidentFixture';

@@ -1,4 +1,4 @@
-import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/template';
+import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/formModel/template';
 import { LIBRARY_GROUPS } from '../../../src/screens/library/libraryGroups';
 
 it('lists every form once, in code order', () => {

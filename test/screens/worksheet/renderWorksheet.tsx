@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import FormPageViewer from '../../../src/components/formPage/FormPageViewer';
-import { findPrintedField } from '../../../src/domain/fields/fieldLookup';
+import { findPrintedField } from '../../../src/domain/fields/templateFields';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
 import { createIncidentFixture } from '../../support/incidentFixture';

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { selectSettings } from '../../../src/redux/settings/selectors';
+import { selectSettings } from '../../../src/redux/settings/slice';
 import { useWorksheetViews } from '../../../src/screens/worksheet/useWorksheetViews';
 import { createIncidentFixture } from '../../support/incidentFixture';
 

@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
-import { selectSettings } from '../../../src/redux/settings/selectors';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
+import { selectSettings } from '../../../src/redux/settings/slice';
 import { getOpeningMode, saveLastUsedMode } from '../../../src/screens/worksheet/viewMode';
 import { createIncidentFixture } from '../../support/incidentFixture';
 

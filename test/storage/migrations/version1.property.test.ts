@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findField } from '../../../src/domain/fields/fieldLookup';
+import { findField } from '../../../src/domain/fields/templateFields';
 import { MIGRATIONS } from '../../../src/storage/migrations/migrations';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';

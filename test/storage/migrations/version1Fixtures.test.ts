@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { getPeriodContent, getWorksheetValues } from '../../../src/domain/records/worksheetView';
+import { getPeriodContent } from '../../../src/domain/records/periodContent';
+import { getWorksheetValues } from '../../../src/domain/records/worksheetView';
 import { getParClock } from '../../../src/domain/rollCall/parClock';
 import { findOpenRound } from '../../../src/domain/rollCall/rounds';
 import { getUnits } from '../../../src/domain/roster/units';

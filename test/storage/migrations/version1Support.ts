@@ -1,11 +1,11 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseCount } from '../../../src/domain/fields/count';
-import { findField } from '../../../src/domain/fields/fieldLookup';
 import { getInputText } from '../../../src/domain/fields/input';
 import { getUsedRowNumbers } from '../../../src/domain/fields/tableRows';
-import { parseMinuteOfDay } from '../../../src/domain/fields/timeOfDay';
+import { findField } from '../../../src/domain/fields/templateFields';
 import { getWorksheetValues } from '../../../src/domain/records/worksheetView';
+import { parseCount } from '../../../src/domain/text/counts';
+import { parseMinuteOfDay } from '../../../src/domain/time/timeOfDay';
 import { openSqliteRepository } from '../../../src/storage/sqlite/sqliteRepository';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { createDatabasePath } from '../support/databaseFiles';

@@ -3,21 +3,18 @@ import {
   buildIncident,
   removePeriod,
 } from '../../../src/domain/records/incidentHeader';
+import { createTime } from '../../support/clock';
 
 export const STROKE = { id: 'stroke-1', color: 'red', width: 2, points: [[0.25, 0.5]] };
 export const OTHER_STROKE = { id: 'stroke-2', color: 'blue', width: 4, points: [[0.75, 0.125]] };
 
-export function buildTimestamp(time) {
-  return `2027-01-09T${time}:00.000-06:00`;
-}
-
 function buildPeriod(id) {
-  return { id, start: buildTimestamp('08:00'), end: buildTimestamp('20:00'), completedBy: null };
+  return { id, start: createTime('08:00'), end: createTime('20:00'), completedBy: null };
 }
 
 /** Stores and returns an incident with the periods `<incidentId>-op1` and `<incidentId>-op2`. */
 export async function insertIncident(repository, incidentId = 'fire', name = 'Warehouse Fire') {
-  const createdAt = buildTimestamp('08:00');
+  const createdAt = createTime('08:00');
   const incident = appendPeriod(
     buildIncident(
       { id: incidentId, name, number: null },
@@ -32,13 +29,13 @@ export async function insertIncident(repository, incidentId = 'fire', name = 'Wa
 }
 
 export function buildDeletedIncident(incident) {
-  return { id: incident.id, incident, deletedAt: buildTimestamp('10:00') };
+  return { id: incident.id, incident, deletedAt: createTime('10:00') };
 }
 
 /** Deletes the first period. */
 export function buildDeletedPeriod(incident) {
   const [period] = incident.periods;
-  const deletedAt = buildTimestamp('10:00');
+  const deletedAt = createTime('10:00');
   return {
     id: period.id,
     incident: removePeriod(incident, period.id, deletedAt),
@@ -52,7 +49,7 @@ export function buildFieldRecord(id, value, overrides = {}) {
     id: 'edit-1',
     parentId: null,
     sequence: 1,
-    recordedAt: buildTimestamp('09:00'),
+    recordedAt: createTime('09:00'),
     values: { value: '' },
   };
   return {

@@ -1,5 +1,5 @@
 import { createIncidentData } from '../../../src/domain/records/incidentData';
-import { getPeriodContent } from '../../../src/domain/records/worksheetView';
+import { getPeriodContent } from '../../../src/domain/records/periodContent';
 
 /** Reads the incident's committed records, strokes included, without a store. */
 export async function readStoredData(repository, { periods }) {

@@ -1,10 +1,10 @@
 import { getLineMark, isCorrection, type LogLine } from '../../../domain/activityLog/logLines';
 import { getTaskText } from '../../../domain/activityLog/tasks';
-import type { OfficerTerm } from '../../../domain/checklist';
-import { PAPER_COLORS } from '../../../domain/paper';
+import type { OfficerTerm } from '../../../domain/formModel/checklist';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
+import type { ChecklistTemplate } from '../../../domain/formModel/template';
 import { formatTimeMarks } from '../../../domain/records/timeHistory';
-import type { ChecklistTemplate } from '../../../domain/template';
-import { formatDateTime } from '../../../domain/timestamp';
+import { formatDateTime } from '../../../domain/time/timestamp';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { getOfficerLogs, type ChecklistForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';

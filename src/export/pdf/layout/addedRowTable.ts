@@ -1,8 +1,8 @@
 import type { ContinuationTable } from '../../../domain/fields/continuationTables';
-import { CELL_PADDING, PAGE_BODY, PAPER_COLORS } from '../../../domain/paper';
-import { sumNumbers } from '../../../domain/sumNumbers';
+import { CELL_PADDING, PAGE_BODY, PAPER_COLORS } from '../../../domain/formModel/paper';
 import { CONTINUATION_MARK } from '../../../domain/text/fitText';
 import { measureText } from '../../../domain/text/fontMetrics';
+import { sumNumbers } from '../../../domain/utils/arrays';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import type { TextStyle } from '../pageLayout';
 import { TEXT_STYLES } from '../tables/styles';

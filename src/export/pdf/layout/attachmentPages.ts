@@ -1,4 +1,4 @@
-import type { PrefillKey } from '../../../domain/template';
+import type { PrefillKey } from '../../../domain/formModel/template';
 import { getFormTemplate } from '../../../templates/catalog';
 import { getHeaderText, type ExportForm } from '../../exportForm';
 import type { PageLayout } from '../pageLayout';

@@ -1,7 +1,8 @@
-import { PAGE_BODY, PAPER_COLORS } from '../../../domain/paper';
-import { formatCount } from '../../../domain/plural';
-import { sumNumbers } from '../../../domain/sumNumbers';
-import { formatDateTime, formatDateTimeBeside } from '../../../domain/timestamp';
+import { PAGE_BODY, PAPER_COLORS } from '../../../domain/formModel/paper';
+import { formatCount } from '../../../domain/text/counts';
+import { formatDateTime } from '../../../domain/time/timestamp';
+import { formatDateTimeRelativeTo } from '../../../domain/time/timeText';
+import { sumNumbers } from '../../../domain/utils/arrays';
 import type { Briefing } from '../../briefing/briefing';
 import type { DocumentLayout } from '../pageLayout';
 import type { Table } from '../tables/table';
@@ -114,12 +115,12 @@ function countOmittedItems({ section, rows }: Allocation): number {
 }
 
 function createHeaderRow({ incident, period, generatedAt }: Briefing): TableRow {
-  const rangeText = `${formatDateTime(period.start)} to ${formatDateTimeBeside(period.end, period.start)}`;
+  const rangeText = `${formatDateTime(period.start)} to ${formatDateTimeRelativeTo(period.end, period.start)}`;
   const cells = [
     { label: 'Incident name', text: incident.name, weight: 0.32 },
     { label: 'Incident number', text: incident.number ?? '', weight: 0.15 },
     { label: `Operational period ${period.index}`, text: rangeText, weight: 0.36 },
-    { label: 'As of', text: formatDateTimeBeside(generatedAt, period.start), weight: 0.17 },
+    { label: 'As of', text: formatDateTimeRelativeTo(generatedAt, period.start), weight: 0.17 },
   ];
   return createRow(
     'shaded',

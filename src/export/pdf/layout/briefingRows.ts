@@ -1,10 +1,15 @@
-import type { Rect } from '../../../domain/geometry';
-import { CELL_PADDING, getSketchBackground, PAGE_BODY, PAPER_COLORS } from '../../../domain/paper';
-import { sumNumbers } from '../../../domain/sumNumbers';
+import type { Rect } from '../../../domain/formModel/geometry';
+import {
+  CELL_PADDING,
+  getSketchBackground,
+  PAGE_BODY,
+  PAPER_COLORS,
+} from '../../../domain/formModel/paper';
 import { MIN_FONT_SIZE } from '../../../domain/text/fitText';
 import { measureText } from '../../../domain/text/fontMetrics';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { BREAK_LEVELS, readLine } from '../../../domain/text/wrapText';
+import { sumNumbers } from '../../../domain/utils/arrays';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import type { BriefingSketch } from '../../briefing/briefing';
 import { joinDetails, type Fact } from '../../briefing/facts';

@@ -1,7 +1,6 @@
-import { groupItems } from '../../../domain/groupItems';
-import { PAGE_BODY, PAPER_COLORS } from '../../../domain/paper';
-import { formatCount } from '../../../domain/plural';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { PAGE_BODY, PAPER_COLORS } from '../../../domain/formModel/paper';
+import { formatCount } from '../../../domain/text/counts';
+import { groupItems, splitIntoChunks } from '../../../domain/utils/arrays';
 import type { BriefingAlert } from '../../briefing/alerts';
 import type { Briefing } from '../../briefing/briefing';
 import { joinDetails, type Fact } from '../../briefing/facts';

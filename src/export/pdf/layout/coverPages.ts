@@ -1,6 +1,7 @@
-import { PAPER_COLORS } from '../../../domain/paper';
-import { formatCount } from '../../../domain/plural';
-import { formatDateTime, formatDateTimeBeside, type Timestamp } from '../../../domain/timestamp';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
+import { formatCount } from '../../../domain/text/counts';
+import { formatDateTime, type Timestamp } from '../../../domain/time/timestamp';
+import { formatDateTimeRelativeTo } from '../../../domain/time/timeText';
 import {
   describePackageForms,
   describeUnreadableParts,
@@ -45,7 +46,10 @@ function layoutCoverPages(
   contents: ContentsGroup[],
 ): PageLayout[] {
   const { incident, fullCounts } = incidentPackage;
-  const generatedText = formatDateTimeBeside(generatedAt, incidentPackage.periods.at(-1)!.start);
+  const generatedText = formatDateTimeRelativeTo(
+    generatedAt,
+    incidentPackage.periods.at(-1)!.start,
+  );
   const nameCell = { label: 'Incident name', text: incident.name, weight: 7 };
   const numberCell = { label: 'Incident number', text: incident.number ?? '', weight: 3 };
   const headlineRow = createRow('headline', [nameCell]);

@@ -1,7 +1,7 @@
-import { getFieldName } from '../../../domain/fields/fieldName';
-import type { PageRect } from '../../../domain/geometry';
-import { PAPER_COLORS } from '../../../domain/paper';
-import type { FormTemplate, TemplateField } from '../../../domain/template';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { PageRect } from '../../../domain/formModel/geometry';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
+import type { FormTemplate, TemplateField } from '../../../domain/formModel/template';
 import { fitText, type TextBox } from '../../../domain/text/fitText';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { getHeaderText, type ExportForm } from '../../exportForm';

@@ -1,11 +1,11 @@
 import {
   formatDate,
   formatDateTime,
-  formatDateTimeBeside,
   formatTime,
   type Timestamp,
-} from '../../../domain/timestamp';
-import { getFormSummary } from '../../../templates/formSummaries';
+} from '../../../domain/time/timestamp';
+import { formatDateTimeRelativeTo } from '../../../domain/time/timeText';
+import { getFormSummary } from '../../../templates/catalog';
 import {
   getOfficerLogs,
   type ChecklistForm,
@@ -91,7 +91,7 @@ function layoutOfficerForm(
         { label: 'Signature', text: '', weight: 3 },
         {
           label: 'Date/Time',
-          text: formatDateTimeBeside(preparedAt, form.period.start),
+          text: formatDateTimeRelativeTo(preparedAt, form.period.start),
           weight: 2,
         },
       ]),

@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from '../../../domain/geometry';
-import { PAPER_COLORS } from '../../../domain/paper';
+import { PAGE_SIZE } from '../../../domain/formModel/geometry';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
 import { MIN_FONT_SIZE } from '../../../domain/text/fitText';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { wrapText } from '../../../domain/text/wrapText';

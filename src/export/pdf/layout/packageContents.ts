@@ -1,7 +1,7 @@
-import { FOOTER_BASELINE } from '../../../domain/paper';
-import { formatPeriodRange } from '../../../domain/periods';
-import type { Timestamp } from '../../../domain/timestamp';
-import { getFormSummary } from '../../../templates/formSummaries';
+import { FOOTER_BASELINE } from '../../../domain/formModel/paper';
+import { formatPeriodRange } from '../../../domain/incident/periods';
+import type { Timestamp } from '../../../domain/time/timestamp';
+import { getFormSummary } from '../../../templates/catalog';
 import { getFormTitle } from '../../exportForm';
 import type { IncidentPackage } from '../../incidentPackage';
 import type { Bookmark, PageLayout } from '../pageLayout';

@@ -1,5 +1,5 @@
-import { FOOTER_TEXT } from '../../../domain/disclaimer';
-import { FOOTER_BASELINE, PAGE_BODY } from '../../../domain/paper';
+import { FOOTER_TEXT } from '../../../domain/formModel/disclaimer';
+import { FOOTER_BASELINE, PAGE_BODY } from '../../../domain/formModel/paper';
 import { measureText } from '../../../domain/text/fontMetrics';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type PageLayout } from '../pageLayout';

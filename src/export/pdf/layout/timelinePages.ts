@@ -1,9 +1,9 @@
-import { getUtcOffset, hasMixedOffsets } from '../../../domain/fields/timeText';
-import { PAPER_COLORS } from '../../../domain/paper';
-import { formatCount } from '../../../domain/plural';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
 import { formatTimeMarks } from '../../../domain/records/timeHistory';
+import { formatCount } from '../../../domain/text/counts';
+import { formatDateTime, getUtcOffset, type Timestamp } from '../../../domain/time/timestamp';
+import { formatDateTimeRelativeTo, hasMixedOffsets } from '../../../domain/time/timeText';
 import type { TimelineEvent } from '../../../domain/timeline/event';
-import { formatDateTime, formatDateTimeBeside, type Timestamp } from '../../../domain/timestamp';
 import type { TimelineExport } from '../../timelineExport';
 import type { PageLayout } from '../pageLayout';
 import { createBodyRow, type Column, type Table } from '../tables/table';
@@ -53,7 +53,7 @@ export function layoutTimeline(timeline: TimelineExport, generatedAt: Timestamp)
     { label: 'Incident number', text: incident.number ?? '', weight: 3 },
     {
       label: 'Generated',
-      text: formatDateTimeBeside(generatedAt, periods.at(-1)!.start),
+      text: formatDateTimeRelativeTo(generatedAt, periods.at(-1)!.start),
       weight: 2,
     },
   ]);

@@ -1,5 +1,5 @@
 import { arrayAsString, decodePDFRawStream, mergeIntoTypedArray, PDFContext } from 'pdf-lib';
-import type { Size } from '../../../domain/geometry';
+import type { Size } from '../../../domain/formModel/geometry';
 import { computeCrc32 } from './crc32';
 import { CHANNEL_COUNT, unfilterRow } from './pngFilters';
 

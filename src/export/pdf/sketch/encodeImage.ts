@@ -1,8 +1,8 @@
 import { PDFContext } from 'pdf-lib';
-import type { Size } from '../../../domain/geometry';
-import { memoize } from '../../../domain/memoize';
+import type { Size } from '../../../domain/formModel/geometry';
 import { PEN_COLORS } from '../../../domain/sketch/stroke';
-import { parseColor } from '../writer/parseColor';
+import { memoize } from '../../../domain/utils/memoize';
+import { parseColor } from '../writer/operators';
 import type { RgbaImage } from './decodePng';
 import { CHANNEL_COUNT } from './pngFilters';
 

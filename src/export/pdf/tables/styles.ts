@@ -1,4 +1,4 @@
-import { BAND_HEIGHT, PAPER_COLORS, SECTION_GAP } from '../../../domain/paper';
+import { BAND_HEIGHT, PAPER_COLORS, SECTION_GAP } from '../../../domain/formModel/paper';
 import type { TextStyle } from '../pageLayout';
 
 /** These match the bundled forms, so that generated pages read as part of the same set. */

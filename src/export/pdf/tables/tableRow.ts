@@ -1,9 +1,9 @@
-import type { Rect } from '../../../domain/geometry';
-import { CELL_PADDING, PAGE_BODY } from '../../../domain/paper';
-import { sumNumbers } from '../../../domain/sumNumbers';
+import type { Rect } from '../../../domain/formModel/geometry';
+import { CELL_PADDING, PAGE_BODY } from '../../../domain/formModel/paper';
 import { MIN_FONT_SIZE } from '../../../domain/text/fitText';
 import { toPrintableText } from '../../../domain/text/printableText';
 import { BREAK_LEVELS, readLines } from '../../../domain/text/wrapText';
+import { sumNumbers } from '../../../domain/utils/arrays';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { createText, type PageElement, type TextStyle } from '../pageLayout';
 import { ROW_STYLES, TEXT_STYLES, type RowStyle } from './styles';

@@ -1,6 +1,6 @@
 import type { PDFDocument, PDFFont, PDFRef } from 'pdf-lib';
-import { memoize } from '../../../domain/memoize';
-import { sumNumbers } from '../../../domain/sumNumbers';
+import { sumNumbers } from '../../../domain/utils/arrays';
+import { memoize } from '../../../domain/utils/memoize';
 import type { FileService } from '../../../services/deviceServices';
 import { decodeBase64 } from '../base64';
 

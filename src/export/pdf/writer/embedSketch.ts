@@ -5,7 +5,7 @@ import {
   type PDFContext,
   type PDFRef,
 } from 'pdf-lib';
-import type { Rect } from '../../../domain/geometry';
+import type { Rect } from '../../../domain/formModel/geometry';
 import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
 import type { FileService } from '../../../services/deviceServices';
 import type { SketchElement } from '../pageLayout';

@@ -1,6 +1,6 @@
 import { PDFHexString, PDFName, type PDFDocument, type PDFPage, type PDFRef } from 'pdf-lib';
-import { PAGE_SIZE } from '../../../domain/geometry';
-import { sumNumbers } from '../../../domain/sumNumbers';
+import { PAGE_SIZE } from '../../../domain/formModel/geometry';
+import { sumNumbers } from '../../../domain/utils/arrays';
 import type { Bookmark, LinkElement } from '../pageLayout';
 
 /** The target page must already be in the document. */

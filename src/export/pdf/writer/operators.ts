@@ -2,21 +2,28 @@
  * Content stream operators (ISO 32000-1, annex A), formatted as text. A package holds tens of
  * thousands of values, and pdf-lib's drawing methods allocate dozens of objects for each.
  */
-import { drawSvgPath, rgb } from 'pdf-lib';
-import { PAGE_SIZE, roundToHundredths, type Rect } from '../../../domain/geometry';
-import { memoize } from '../../../domain/memoize';
+import { drawSvgPath, rgb, type RGB } from 'pdf-lib';
+import { PAGE_SIZE, roundToHundredths, type Rect } from '../../../domain/formModel/geometry';
 import {
   CHECK_MARK_WIDTH,
   getCheckMarkPoints,
   PAPER_COLORS,
   RULE_WIDTH,
-} from '../../../domain/paper';
+} from '../../../domain/formModel/paper';
+import { memoize } from '../../../domain/utils/memoize';
 import type { PathElement, RectElement, TextStyle } from '../pageLayout';
-import { parseColor } from './parseColor';
 
 /** The fraction of the text's width that lies left of its anchor. */
 export const ALIGN_FRACTIONS = { center: 0.5, right: 1 };
+
 const BADGE_RADIUS = 3;
+
+/** `hexColor` is `#RRGGBB`. */
+export function parseColor(hexColor: string): RGB {
+  const parseChannel = (start: number): number =>
+    parseInt(hexColor.slice(start, start + 2), 16) / 255;
+  return rgb(parseChannel(1), parseChannel(3), parseChannel(5));
+}
 
 export const formatColor = memoize((hexColor: string) => {
   const { red, green, blue } = parseColor(hexColor);

@@ -1,8 +1,8 @@
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
-import { PAGE_SIZE } from '../../../domain/geometry';
-import { memoize } from '../../../domain/memoize';
+import { PAGE_SIZE } from '../../../domain/formModel/geometry';
 import { findMissingCharacter } from '../../../domain/text/printableText';
+import { memoize } from '../../../domain/utils/memoize';
 import type { FileService } from '../../../services/deviceServices';
 import { encodeBase64 } from '../base64';
 import type { Bookmark, LinkElement, PageLayout } from '../pageLayout';

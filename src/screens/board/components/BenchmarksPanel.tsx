@@ -12,9 +12,9 @@ import {
   stampField,
 } from '../../../domain/board/benchmarks';
 import { getBoardTarget } from '../../../domain/board/kinds';
+import type { Field } from '../../../domain/formModel/template';
 import { FIELD_VALUE_KEY } from '../../../domain/records/collections';
 import { readTime } from '../../../domain/records/record';
-import type { Field } from '../../../domain/template';
 import type { AppNavigation } from '../../../navigation/routes';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { spacing } from '../../../theme/metrics';

@@ -6,7 +6,7 @@ import Timeline from '../../../components/timeline/Timeline';
 import TimelineShareButton from '../../../components/timeline/TimelineShareButton';
 import { AppText, BottomBar, Button, Divider } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
-import { isRedAlert } from '../../../domain/status/statusItems';
+import { isUrgentAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes, spacing } from '../../../theme/metrics';
@@ -39,7 +39,7 @@ export default function PaneLayout({ onBack, ...board }: Props): ReactElement {
       <FormTopBar
         periodId={incident.latestPeriod.id}
         title="Board"
-        alertFilter={isRedAlert}
+        alertFilter={isUrgentAlert}
         onBack={onBack}
       >
         <View style={styles.barItem}>

@@ -4,7 +4,7 @@ import FormTopBar from '../../../components/period/FormTopBar';
 import Timeline from '../../../components/timeline/Timeline';
 import TimelineShareButton from '../../../components/timeline/TimelineShareButton';
 import { BottomBar, IconButton, ScreenRow, Segments } from '../../../components/ui';
-import { isRedAlert } from '../../../domain/status/statusItems';
+import { isUrgentAlert } from '../../../domain/status/statusItems';
 import { useLayout } from '../../../hooks/useLayout';
 import type { BoardTab } from '../../../navigation/routes';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -60,7 +60,7 @@ export default function TabLayout({ tab, onChangeTab, onBack, ...board }: Props)
       <FormTopBar
         periodId={incident.latestPeriod.id}
         title="Board"
-        alertFilter={isRedAlert}
+        alertFilter={isUrgentAlert}
         onBack={onBack}
       >
         {tab === 'timeline' && <TimelineShareButton incidentId={incident.id} />}

@@ -10,9 +10,10 @@ import { PrefillCaption, PrefillOverlay } from '../../../components/formPage/Pre
 import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import { joinOfficers } from '../../../domain/activityLog/officers';
 import { formatCheckTime } from '../../../domain/activityLog/tasks';
-import type { ChecklistTask } from '../../../domain/template';
+import type { ChecklistTask } from '../../../domain/formModel/template';
 import { useLayout } from '../../../hooks/useLayout';
-import { selectOfficers, selectRun, type RunKey } from '../../../redux/checklists/selectors';
+import { selectOfficers, selectRun } from '../../../redux/checklists/selectors';
+import type { RunKey } from '../../../domain/records/checklistRecords';
 import { useAppSelector } from '../../../redux/hooks';
 import { getChecklistTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';

@@ -1,10 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import KeepMountedView from '../../../components/formPage/KeepMountedView';
-import type { ChecklistTarget } from '../../../domain/search/searchDocument';
-import type { ChecklistTask } from '../../../domain/template';
+import type { ChecklistTask } from '../../../domain/formModel/template';
+import type { RunKey } from '../../../domain/records/checklistRecords';
 import { useLayout } from '../../../hooks/useLayout';
-import { selectTaskCheck, type RunKey } from '../../../redux/checklists/selectors';
+import { selectTaskCheck } from '../../../redux/checklists/selectors';
+import type { ChecklistTarget } from '../../../domain/search/searchDocument';
 import { checkTask } from '../../../redux/checklists/thunks';
 import { useAppStore } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { LOG_INPUT_LABEL, type LogDraft } from '../../../components/log/useLogDraft';
 import { AppText, BottomBar, Button, IconButton, TextField } from '../../../components/ui';
-import { formatTime } from '../../../domain/timestamp';
+import { formatTime } from '../../../domain/time/timestamp';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes, spacing } from '../../../theme/metrics';
 

@@ -9,7 +9,7 @@ import {
   type LogLineKind,
 } from '../../../domain/activityLog/logLines';
 import { getTimeMarks } from '../../../domain/records/timeHistory';
-import { formatTime } from '../../../domain/timestamp';
+import { formatTime } from '../../../domain/time/timestamp';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';

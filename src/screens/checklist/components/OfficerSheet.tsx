@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, DiscardDialog, Sheet, TextField } from '../../../components/ui';
-import type { Officer, OfficerTerm } from '../../../domain/checklist';
-import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../../domain/incidentValidation';
-import { formatTime } from '../../../domain/timestamp';
-import {
-  selectDefaultOfficerName,
-  selectRun,
-  type RunKey,
-} from '../../../redux/checklists/selectors';
+import type { Officer, OfficerTerm } from '../../../domain/formModel/checklist';
+import { getLengthError, MAX_COMPLETED_BY_LENGTH } from '../../../domain/incident/validation';
+import type { RunKey } from '../../../domain/records/checklistRecords';
+import { selectDefaultOfficerName, selectRun } from '../../../redux/checklists/selectors';
+import { formatTime } from '../../../domain/time/timestamp';
 import { saveOfficer } from '../../../redux/checklists/thunks';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { flushChanges } from '../../../redux/records/editThunks';

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/ui';
-import type { ChecklistTask } from '../../../domain/template';
-import { selectTaskCheck, type RunKey } from '../../../redux/checklists/selectors';
+import type { ChecklistTask } from '../../../domain/formModel/template';
+import { selectTaskCheck } from '../../../redux/checklists/selectors';
+import type { RunKey } from '../../../domain/records/checklistRecords';
 import { uncheckTask } from '../../../redux/checklists/thunks';
 import { useAppStore } from '../../../redux/hooks';
 

@@ -3,10 +3,19 @@ import { View } from 'react-native';
 import { ChoiceButton } from '../../../components/ChoiceGrid';
 import DraftSheet from '../../../components/DraftSheet';
 import Icon from '../../../components/icons/Icon';
-import { AppText, Button, Card, Divider, ListRow, SectionLabel, TileGrid } from '../../../components/ui';
-import { putItem, type UnitGroup } from '../../../domain/department';
-import { createId } from '../../../domain/id';
-import { collapseSpaces, getNameLengthError } from '../../../domain/roster/unitNames';
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  ListRow,
+  SectionLabel,
+  TileGrid,
+} from '../../../components/ui';
+import type { UnitGroup } from '../../../domain/settings/department';
+import { collapseSpaces, getNameLengthError } from '../../../domain/text/names';
+import { upsertById } from '../../../domain/utils/arrays';
+import { createId } from '../../../domain/utils/id';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
 import { useDepartment } from '../useDepartment';
 
@@ -44,9 +53,19 @@ export default function GroupsCard(): ReactElement {
           A group of saved units, such as First alarm, goes on the Board in one step.
         </AppText>
       )}
-      <Button label="New group" icon="plus" variant="tinted" isCompact isDisabled={units.length === 0} onPress={() => setEditedGroup('new')} />
+      <Button
+        label="New group"
+        icon="plus"
+        variant="tinted"
+        isCompact
+        isDisabled={units.length === 0}
+        onPress={() => setEditedGroup('new')}
+      />
       {editedGroup && (
-        <GroupSheet group={editedGroup === 'new' ? undefined : editedGroup} onClose={() => setEditedGroup(null)} />
+        <GroupSheet
+          group={editedGroup === 'new' ? undefined : editedGroup}
+          onClose={() => setEditedGroup(null)}
+        />
       )}
     </Card>
   );
@@ -66,12 +85,16 @@ function GroupSheet({ group, onClose }: SheetProps): ReactElement {
   const { unitIds } = draft;
 
   function toggleUnit(unitId: string): void {
-    updateDraft({ unitIds: unitIds.includes(unitId) ? unitIds.filter(id => id !== unitId) : [...unitIds, unitId] });
+    updateDraft({
+      unitIds: unitIds.includes(unitId)
+        ? unitIds.filter(id => id !== unitId)
+        : [...unitIds, unitId],
+    });
   }
 
   function saveGroup({ name }: GroupDraft): void {
     const savedGroup = { id: group?.id ?? createId(), name: collapseSpaces(name), unitIds };
-    saveDepartment({ groups: putItem(department.groups, savedGroup) });
+    saveDepartment({ groups: upsertById(department.groups, savedGroup) });
   }
 
   function deleteGroup(): void {
@@ -85,18 +108,29 @@ function GroupSheet({ group, onClose }: SheetProps): ReactElement {
       title={group ? 'Edit group' : 'New group'}
       draftKey={draftKey}
       initialDraft={initialDraft}
-      fields={[{ name: 'name', label: 'Group name', autoFocus: !group, autoCapitalize: 'sentences' }]}
-      validateDraft={({ name }) => ({ name: name.trim() ? getNameLengthError(name) : 'Enter the group’s name' })}
+      fields={[
+        { name: 'name', label: 'Group name', autoFocus: !group, autoCapitalize: 'sentences' },
+      ]}
+      validateDraft={({ name }) => ({
+        name: name.trim() ? getNameLengthError(name) : 'Enter the group’s name',
+      })}
       onSubmit={saveGroup}
       onClose={onClose}
     >
       <SectionLabel hint={`${unitIds.length} selected`}>Units</SectionLabel>
       <TileGrid columnCount={3}>
         {department.units.map(({ id, name }) => (
-          <ChoiceButton key={id} label={name} isSelected={unitIds.includes(id)} onPress={() => toggleUnit(id)} />
+          <ChoiceButton
+            key={id}
+            label={name}
+            isSelected={unitIds.includes(id)}
+            onPress={() => toggleUnit(id)}
+          />
         ))}
       </TileGrid>
-      {group && <Button label="Remove group" variant="dangerTinted" isCompact onPress={deleteGroup} />}
+      {group && (
+        <Button label="Remove group" variant="dangerTinted" isCompact onPress={deleteGroup} />
+      )}
     </DraftSheet>
   );
 }

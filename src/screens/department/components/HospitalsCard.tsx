@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, IconButton } from '../../../components/ui';
-import { removeDuplicateNames } from '../../../domain/roster/unitNames';
+import { removeDuplicateNames } from '../../../domain/text/names';
 import { commonStyles } from '../../../theme/commonStyles';
 import { useDepartment } from '../useDepartment';
 import NameListInput from './NameListInput';

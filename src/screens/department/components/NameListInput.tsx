@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, TextField } from '../../../components/ui';
-import { getNameLengthError, parseNameList } from '../../../domain/roster/unitNames';
+import { getNameLengthError, parseNameList } from '../../../domain/text/names';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
 
 const BLANK_DRAFT = { text: '' };

@@ -4,7 +4,7 @@ import Icon from '../../../components/icons/Icon';
 import MinutesSheet, { WORK_PERIOD_TEXTS } from '../../../components/MinutesSheet';
 import { ALERT_NOTICE } from '../../../components/rollCall/ParClockSheet';
 import { AppText, Card, Divider, ListRow } from '../../../components/ui';
-import { formatDuration } from '../../../domain/periods';
+import { formatDuration } from '../../../domain/time/duration';
 import { useDepartment } from '../useDepartment';
 
 const TIMER_TEXTS = {

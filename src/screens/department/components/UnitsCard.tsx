@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import DraftSheet from '../../../components/DraftSheet';
 import Icon from '../../../components/icons/Icon';
 import { AppText, Button, Card, TileGrid, Touchable } from '../../../components/ui';
+import { UNKNOWN_TEXT } from '../../../domain/formulas/quantity';
 import {
   addSavedUnits,
   findByName,
-  putItem,
   removeSavedUnit,
   type SavedUnit,
-} from '../../../domain/department';
-import { parseCount } from '../../../domain/fields/count';
-import { UNKNOWN_TEXT } from '../../../domain/formulas/quantity';
-import { collapseSpaces, getNameLengthError } from '../../../domain/roster/unitNames';
+} from '../../../domain/settings/department';
+import { parseCount } from '../../../domain/text/counts';
+import { collapseSpaces, getNameLengthError } from '../../../domain/text/names';
+import { upsertById } from '../../../domain/utils/arrays';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
@@ -86,7 +86,7 @@ function SavedUnitSheet({ unit, onClose }: { unit: SavedUnit; onClose: () => voi
       name: collapseSpaces(name),
       crewCount: parseCount(crew) || null,
     };
-    saveDepartment({ units: putItem(department.units, savedUnit) });
+    saveDepartment({ units: upsertById(department.units, savedUnit) });
   }
 
   function deleteUnit(): void {

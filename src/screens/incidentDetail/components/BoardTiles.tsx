@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../../components/icons/iconPaths';
 import { AppText, IconTile, Touchable } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
-import { formatCount } from '../../../domain/plural';
+import { formatCount } from '../../../domain/text/counts';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import type { AppNavigation, BoardTab } from '../../../navigation/routes';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, FormIcon, ProgressBar, Touchable } from '../../../components/ui';
 import { countTasks } from '../../../domain/activityLog/tasks';
-import type { ChecklistRole } from '../../../domain/template';
+import type { ChecklistRole } from '../../../domain/formModel/template';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectRun } from '../../../redux/checklists/selectors';
 import { getChecklistTemplate } from '../../../templates/catalog';

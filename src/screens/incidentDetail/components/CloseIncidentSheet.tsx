@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppText, Banner, Button, FieldMessage, Sheet } from '../../../components/ui';
-import type { IncidentSummary } from '../../../domain/incident';
-import { formatCount } from '../../../domain/plural';
+import type { IncidentSummary } from '../../../domain/incident/incident';
 import { getOpenMaydays } from '../../../domain/records/maydays';
 import { readText } from '../../../domain/records/record';
 import { getMissingHeadline, getMissingUnitsText } from '../../../domain/rollCall/missingMembers';
-import { formatDateTime } from '../../../domain/timestamp';
+import { formatCount } from '../../../domain/text/counts';
+import { formatDateTime } from '../../../domain/time/timestamp';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectIncidentWithStatus } from '../../../redux/incidents/selectors';

@@ -1,21 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/ui';
 import { getLogLines } from '../../../domain/activityLog/logLines';
-import type { ChecklistRun } from '../../../domain/checklist';
-import type { OperationalPeriod } from '../../../domain/incident';
-import type { PeriodContent } from '../../../domain/periodContent';
-import { formatCount } from '../../../domain/plural';
+import type { ChecklistRun } from '../../../domain/formModel/checklist';
+import {
+  CHECKLIST_ROLES,
+  WORKSHEET_CODES,
+  type FormCode,
+} from '../../../domain/formModel/template';
+import type { OperationalPeriod } from '../../../domain/incident/incident';
+import { RETENTION_DAY_COUNT } from '../../../domain/incident/retention';
 import { createEdit } from '../../../domain/records/edit';
 import type { IncidentData } from '../../../domain/records/incidentData';
+import type { PeriodContent } from '../../../domain/records/periodContent';
 import { removePeriodRecords } from '../../../domain/records/periodRemoval';
-import { RETENTION_DAY_COUNT } from '../../../domain/retention';
-import { getCurrentTimestamp } from '../../../domain/timestamp';
-import { CHECKLIST_ROLES, WORKSHEET_CODES, type FormCode } from '../../../domain/template';
+import { formatCount } from '../../../domain/text/counts';
+import { getCurrentTimestamp } from '../../../domain/time/timestamp';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { deletePeriod } from '../../../redux/incidents/thunks';
-import { selectPeriodContent } from '../../../redux/periodContent/selectors';
+import { selectPeriodContent } from '../../../redux/worksheets/selectors';
 import { selectDataOfPeriod } from '../../../redux/records/selectors';
-import { getFormSummary } from '../../../templates/formSummaries';
+import { getFormSummary } from '../../../templates/catalog';
 
 interface Props {
   currentPeriod: OperationalPeriod;

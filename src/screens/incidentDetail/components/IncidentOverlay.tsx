@@ -7,7 +7,7 @@ import EditPeriodSheet from '../../../components/period/EditPeriodSheet';
 import BriefingShareSheet from '../../../components/share/BriefingShareSheet';
 import PackageShareSheet from '../../../components/share/PackageShareSheet';
 import { ActionMenu, type MenuAction } from '../../../components/ui';
-import type { IncidentSummary, OperationalPeriod } from '../../../domain/incident';
+import type { IncidentSummary, OperationalPeriod } from '../../../domain/incident/incident';
 import type { AppNavigation } from '../../../navigation/routes';
 import CloseIncidentSheet from './CloseIncidentSheet';
 import DeletePeriodDialog from './DeletePeriodDialog';

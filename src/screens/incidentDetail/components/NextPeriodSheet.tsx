@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import CheckboxRow from '../../../components/CheckboxRow';
 import PeriodSheet from '../../../components/period/PeriodSheet';
-import { createId } from '../../../domain/id';
-import type { OperationalPeriod } from '../../../domain/incident';
-import { getNextPeriodRange, getWallClockMinutes } from '../../../domain/periods';
+import type { OperationalPeriod } from '../../../domain/incident/incident';
+import { getNextPeriodRange, getWallClockMinutes } from '../../../domain/incident/periods';
+import { createId } from '../../../domain/utils/id';
 import { startNextPeriodWithCopy } from '../../../redux/copyForward/thunks';
 import { useAppDispatch } from '../../../redux/hooks';
 import { startNextPeriod } from '../../../redux/incidents/thunks';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import { useSwitchPeriod } from '../../../components/period/useSwitchPeriod';
 import { Divider, ListRow, Sheet } from '../../../components/ui';
-import { formatPeriodRange } from '../../../domain/periods';
+import type { IncidentSummary } from '../../../domain/incident/incident';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectPeriods } from '../../../redux/incidents/selectors';
-import type { IncidentSummary } from '../../../domain/incident';
+import { formatPeriodRange } from '../../../domain/incident/periods';
 
 interface Props {
   incident: IncidentSummary;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Badge, FormIcon, Touchable } from '../../../components/ui';
-import type { WorksheetCode } from '../../../domain/template';
-import { formatRecentTime } from '../../../domain/timestamp';
+import type { WorksheetCode } from '../../../domain/formModel/template';
+import { formatRecentTime } from '../../../domain/time/timestamp';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-import { selectWorksheetStatus } from '../../../redux/periodContent/selectors';
-import { getFormSummary } from '../../../templates/formSummaries';
+import { selectWorksheetStatus } from '../../../redux/worksheets/selectors';
+import { getFormSummary } from '../../../templates/catalog';
 import { getCardStyle } from '../../../theme/cardStyle';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';

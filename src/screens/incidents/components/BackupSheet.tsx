@@ -4,12 +4,12 @@ import { ContentRow, DepartmentRow } from '../../../components/incidentFile/Cont
 import ExportProgressPanel from '../../../components/share/ExportProgressPanel';
 import { useShareExport } from '../../../components/share/useShareExport';
 import { Banner, Button, Divider, Sheet } from '../../../components/ui';
-import { formatCount } from '../../../domain/plural';
-import { formatDateTime, getCurrentTimestamp } from '../../../domain/timestamp';
+import { formatCount } from '../../../domain/text/counts';
+import { formatDateTime, getCurrentTimestamp } from '../../../domain/time/timestamp';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { exportBackup } from '../../../redux/incidentFile/exportThunks';
 import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
-import { selectDepartment, selectSettings } from '../../../redux/settings/selectors';
+import { selectDepartment, selectSettings } from '../../../redux/settings/slice';
 import { updateSettings } from '../../../redux/settings/thunks';
 
 export function useLastBackupText(): string {

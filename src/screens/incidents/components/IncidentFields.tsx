@@ -1,7 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { TextField } from '../../../components/ui';
-import type { DraftErrors, IncidentDraft } from '../../../domain/incidentValidation';
+import type { DraftErrors, IncidentDraft } from '../../../domain/incident/validation';
 
 interface Props {
   draft: IncidentDraft;

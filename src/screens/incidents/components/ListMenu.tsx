@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu, IconButton, type MenuAction } from '../../../components/ui';
 import type { AppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectSettings } from '../../../redux/settings/selectors';
+import { selectSettings } from '../../../redux/settings/slice';
 import BackupSheet, { useLastBackupText } from './BackupSheet';
 import RecoveryReportSheet from './RecoveryReportSheet';
 

@@ -9,12 +9,12 @@ import {
   SectionLabel,
   Sheet,
 } from '../../../components/ui';
-import { BACKUP_EXPORTS_DIRECTORY } from '../../../domain/cachePaths';
-import { formatCount } from '../../../domain/plural';
-import type { RecoveryReport } from '../../../domain/settings';
+import { BACKUP_EXPORTS_DIRECTORY } from '../../../domain/incident/cachePaths';
+import type { RecoveryReport } from '../../../domain/settings/settings';
+import { formatCount } from '../../../domain/text/counts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectSettings } from '../../../redux/settings/selectors';
+import { selectSettings } from '../../../redux/settings/slice';
 import { updateSettings } from '../../../redux/settings/thunks';
 import { logError } from '../../../services/errorLog';
 import { useServices } from '../../../services/ServicesContext';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormIcon, IconButton, ListRow } from '../../../components/ui';
-import { formatCount } from '../../../domain/plural';
-import type { FormCode } from '../../../domain/template';
-import { getFormSummary } from '../../../templates/formSummaries';
+import type { FormCode } from '../../../domain/formModel/template';
+import { formatCount } from '../../../domain/text/counts';
+import { getFormSummary } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 

@@ -9,9 +9,8 @@ import {
   showToast,
   type MenuAction,
 } from '../../../components/ui';
-import { getMaydayTitle, stampMayday } from '../../../domain/mayday';
 import { restoreTime, strikeOutTime } from '../../../domain/records/corrections';
-import { getOpenMaydays } from '../../../domain/records/maydays';
+import { getMaydayTitle, getOpenMaydays, stampMayday } from '../../../domain/records/maydays';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../redux/hooks';
 import { addMayday } from '../../../redux/mayday/thunks';

@@ -3,11 +3,11 @@ import StampTile from '../../../components/StampTile';
 import { Button, ConfirmDialog, SectionLabel, TileGrid } from '../../../components/ui';
 import {
   getMaydayTitle,
+  isMaydayOpen,
   MAYDAY_ACTION_LABELS,
   MAYDAY_OUTCOME_LABELS,
   stampMayday,
-} from '../../../domain/mayday';
-import { isMaydayOpen } from '../../../domain/records/maydays';
+} from '../../../domain/records/maydays';
 import { readText } from '../../../domain/records/record';
 import { useStampEvent } from '../../board/useBoardEdits';
 import type { MaydayProps, MaydayTimes } from '../useMaydayTimes';

@@ -4,7 +4,7 @@ import ExportProgressPanel from '../../../components/share/ExportProgressPanel';
 import { Banner, BottomBar, Button } from '../../../components/ui';
 import { MAX_TABLE_ROW_COUNT } from '../../../domain/fields/tableRows';
 import type { Answer } from '../../../domain/merge/questions';
-import { formatCount } from '../../../domain/plural';
+import { formatCount } from '../../../domain/text/counts';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   planDepartment,

@@ -5,7 +5,7 @@ import ContentList, {
   DepartmentRow,
 } from '../../../components/incidentFile/ContentList';
 import { Banner, Card, Divider, SectionLabel } from '../../../components/ui';
-import { formatCount } from '../../../domain/plural';
+import { formatCount } from '../../../domain/text/counts';
 import type { IncidentPlan, OpenedFile } from '../../../redux/incidentFile/importThunks';
 import { spacing } from '../../../theme/metrics';
 import {

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, CheckboxMark, SectionLabel, Touchable } from '../../../components/ui';
 import type { Answer, AnswerOption, Question } from '../../../domain/merge/questions';
-import { formatRecentTime } from '../../../domain/timestamp';
+import { formatRecentTime } from '../../../domain/time/timestamp';
 import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';

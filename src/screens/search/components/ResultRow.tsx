@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import { AppText, FormIcon, IconTile, Touchable } from '../../../components/ui';
-import type { OperationalPeriod } from '../../../domain/incident';
+import type { OperationalPeriod } from '../../../domain/incident/incident';
 import { getExcerpt } from '../../../domain/search/excerpt';
 import { getFormCode, type SearchDocument } from '../../../domain/search/searchDocument';
 import { useAppSelector } from '../../../redux/hooks';

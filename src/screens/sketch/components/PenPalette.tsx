@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Touchable } from '../../../components/ui';
-import { PAPER_COLORS } from '../../../domain/paper';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
 import { PEN_COLORS, PEN_WIDTHS } from '../../../domain/sketch/stroke';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { StrokeLayer } from '../../../components/sketch/SketchLayers';
-import { getPeriodSketchesDirectory } from '../../../domain/cachePaths';
-import type { Size } from '../../../domain/geometry';
-import { createId } from '../../../domain/id';
+import type { Size } from '../../../domain/formModel/geometry';
+import { getPeriodSketchesDirectory } from '../../../domain/incident/cachePaths';
 import { SKETCH_PNG_SCALE, type Stroke } from '../../../domain/sketch/stroke';
+import { createId } from '../../../domain/utils/id';
 import type { RouteParams } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormTopBar from '../../../components/period/FormTopBar';
 import { MaydayButton } from '../../../components/status/StripButtons';
 import { AppText } from '../../../components/ui';
-import { isRedAlert } from '../../../domain/status/statusItems';
+import { isUrgentAlert } from '../../../domain/status/statusItems';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
@@ -44,7 +44,7 @@ export default function SketchLayout(props: Props): ReactElement {
     <View style={[isLandscape ? styles.landscape : commonStyles.fill, { paddingBottom }]}>
       {isLandscape && palette}
       <View style={styles.body}>
-        <FormTopBar periodId={periodId} title={title} alertFilter={isRedAlert} onBack={onBack}>
+        <FormTopBar periodId={periodId} title={title} alertFilter={isUrgentAlert} onBack={onBack}>
           {isLandscape && padControls}
           <MaydayButton incidentId={incidentId} />
         </FormTopBar>

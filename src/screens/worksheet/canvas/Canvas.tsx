@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormPageViewer from '../../../components/formPage/FormPageViewer';
 import { PrefillCaption } from '../../../components/formPage/Prefill';
-import type { PageRect } from '../../../domain/geometry';
+import type { PageRect } from '../../../domain/formModel/geometry';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import type { WorksheetViewProps } from '../worksheetView';

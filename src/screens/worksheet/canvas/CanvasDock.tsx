@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { getEditableFields } from '../../../domain/fields/fieldLookup';
 import { isTextField } from '../../../domain/fields/input';
-import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
+import { getEditableFields } from '../../../domain/fields/templateFields';
+import type { TemplateField, WorksheetTemplate } from '../../../domain/formModel/template';
 import EditingBar from '../editing/EditingBar';
 import FieldCaption from '../editing/FieldCaption';
 import DockedInput from './DockedInput';

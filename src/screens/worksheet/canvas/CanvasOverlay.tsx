@@ -13,10 +13,10 @@ import type {
   TemplateTable,
   WorksheetCode,
   WorksheetTemplate,
-} from '../../../domain/template';
-import type { FieldValues } from '../../../domain/worksheet';
+} from '../../../domain/formModel/template';
+import type { FieldValues } from '../../../domain/formModel/worksheet';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectDrawing, selectFieldValues } from '../../../redux/periodContent/selectors';
+import { selectDrawing, selectFieldValues } from '../../../redux/worksheets/selectors';
 import ValuesOverlay from './ValuesOverlay';
 
 /** The printed overflow note or, once the last printed row is used, where to add another. */

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { AppText, Card, IconButton } from '../../../components/ui';
-import { findPrintedField } from '../../../domain/fields/fieldLookup';
-import { getFieldName } from '../../../domain/fields/fieldName';
 import { getInputText } from '../../../domain/fields/input';
+import { findPrintedField, getFieldName } from '../../../domain/fields/templateFields';
+import type { WorksheetTemplate } from '../../../domain/formModel/template';
 import { getExcerpt } from '../../../domain/search/excerpt';
-import type { WorksheetTemplate } from '../../../domain/template';
 import { CONTINUATION_MARK, fitText } from '../../../domain/text/fitText';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectFieldValue } from '../../../redux/periodContent/selectors';
+import { selectFieldValue } from '../../../redux/worksheets/selectors';
 import { FONT_METRICS } from '../../../templates/fontMetrics';
 import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showToast, TextField } from '../../../components/ui';
-import { getFieldName } from '../../../domain/fields/fieldName';
 import { isInvalidTime, isTimeField } from '../../../domain/fields/input';
-import type { Field, WorksheetCode } from '../../../domain/template';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetCode } from '../../../domain/formModel/template';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppStore } from '../../../redux/hooks';
-import { selectFieldValue } from '../../../redux/periodContent/selectors';
+import { selectFieldValue } from '../../../redux/worksheets/selectors';
 import { sizes } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useFieldInput } from '../editing/useFieldInput';

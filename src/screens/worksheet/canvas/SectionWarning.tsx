@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { FieldMessage } from '../../../components/ui';
-import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
-import { selectFieldWarning } from '../../../redux/formulas/selectors';
+import type { TemplateField, WorksheetTemplate } from '../../../domain/formModel/template';
+import { selectFieldWarning } from '../../../redux/worksheets/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 
 interface Props {

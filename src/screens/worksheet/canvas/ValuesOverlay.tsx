@@ -4,10 +4,9 @@ import { useVisibleSelector } from '../../../components/formPage/KeepMountedView
 import { PageCheckMark, PageOutline } from '../../../components/formPage/PageMarks';
 import PageText from '../../../components/formPage/PageText';
 import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
-import { PAPER_COLORS } from '../../../domain/paper';
-import type { TemplateField, WorksheetCode } from '../../../domain/template';
-import { selectPeriodContext } from '../../../redux/formulas/selectors';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { PAPER_COLORS } from '../../../domain/formModel/paper';
+import type { TemplateField, WorksheetCode } from '../../../domain/formModel/template';
+import { selectFieldValues, selectPeriodContext } from '../../../redux/worksheets/selectors';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 
 interface Props {

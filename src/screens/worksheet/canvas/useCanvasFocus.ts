@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { useIsHidden } from '../../../components/formPage/KeepMountedView';
 import { getCellRect } from '../../../components/formPage/hitTest';
 import type { PageFocus } from '../../../components/formPage/pageView';
-import { findField, findPrintedField, getEditableFields } from '../../../domain/fields/fieldLookup';
-import type { PageRect } from '../../../domain/geometry';
-import type { TemplateField, WorksheetTemplate } from '../../../domain/template';
+import {
+  findField,
+  findPrintedField,
+  getEditableFields,
+} from '../../../domain/fields/templateFields';
+import type { PageRect } from '../../../domain/formModel/geometry';
+import type { TemplateField, WorksheetTemplate } from '../../../domain/formModel/template';
 import type { FieldTarget } from '../worksheetView';
 
 /** Returns the first editable field whose center is in view. */

@@ -1,15 +1,20 @@
 import { findDirectHit, findNearestHit, type PageTap } from '../../../components/formPage/hitTest';
 import type { TapTarget } from '../../../components/formPage/tapRecognizer';
 import { showToast } from '../../../components/ui';
-import { getEditableFields } from '../../../domain/fields/fieldLookup';
-import { getFieldName } from '../../../domain/fields/fieldName';
-import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import { getUsedRowCount } from '../../../domain/fields/tableRows';
-import type { TemplateField, TemplateTable, WorksheetTemplate } from '../../../domain/template';
-import type { FieldValues } from '../../../domain/worksheet';
-import { selectFieldWarning } from '../../../redux/formulas/selectors';
+import {
+  getEditableFields,
+  getFieldName,
+  getTableRowFields,
+} from '../../../domain/fields/templateFields';
+import type {
+  TemplateField,
+  TemplateTable,
+  WorksheetTemplate,
+} from '../../../domain/formModel/template';
+import type { FieldValues } from '../../../domain/formModel/worksheet';
+import { selectFieldValues, selectFieldWarning } from '../../../redux/worksheets/selectors';
 import { useAppStore } from '../../../redux/hooks';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { toggleField } from '../editing/fieldThunks';
 import { getTableNote } from './CanvasOverlay';
 

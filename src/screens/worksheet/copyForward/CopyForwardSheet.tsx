@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import CheckboxRow from '../../../components/CheckboxRow';
 import { AppText, Button, Sheet } from '../../../components/ui';
-import type { CopyableSection } from '../../../domain/copyForward';
-import { formatCount } from '../../../domain/plural';
 import { FIELDS, parseCollection, STROKES } from '../../../domain/records/collections';
+import type { CopyableSection } from '../../../domain/records/copyForward';
+import { formatCount } from '../../../domain/text/counts';
 
 interface Props {
   title: string;

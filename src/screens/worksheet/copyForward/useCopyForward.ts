@@ -1,15 +1,15 @@
 import { useState, type ComponentProps } from 'react';
 import { showToast } from '../../../components/ui';
+import type { WorksheetTemplate } from '../../../domain/formModel/template';
 import {
   copySections,
   getEarlierPeriods,
-  getStandingSections,
+  getCarriedSections,
   undoCopy,
   type CopyableSection,
-} from '../../../domain/copyForward';
-import { formatCount } from '../../../domain/plural';
+} from '../../../domain/records/copyForward';
 import type { IncidentData, RecordList } from '../../../domain/records/incidentData';
-import type { WorksheetTemplate } from '../../../domain/template';
+import { formatCount } from '../../../domain/text/counts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { readCopyableSections } from '../../../redux/copyForward/thunks';
 import { useAppStore } from '../../../redux/hooks';
@@ -40,7 +40,7 @@ function getCopyLabel(
   if (!previousPeriod) {
     return null;
   }
-  const indexes = getStandingSections(data, periodId, template).map(section => section.periodIndex);
+  const indexes = getCarriedSections(data, periodId, template).map(section => section.periodIndex);
   return `Copy from OP ${indexes.length > 0 ? Math.max(...indexes) : previousPeriod.index}`;
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AppText, CheckboxMark, Touchable } from '../../../components/ui';
-import { getFieldName } from '../../../domain/fields/fieldName';
-import type { Field, WorksheetCode } from '../../../domain/template';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetCode } from '../../../domain/formModel/template';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectFieldValue } from '../../../redux/periodContent/selectors';
+import { selectFieldValue } from '../../../redux/worksheets/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';

@@ -3,7 +3,7 @@ import { memo, type ComponentProps, type ReactElement, type ReactNode } from 're
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { BottomBar, Button } from '../../../components/ui';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
-import type { Field, WorksheetCode } from '../../../domain/template';
+import type { Field, WorksheetCode } from '../../../domain/formModel/template';
 import { useBackPress } from '../../../hooks/useBackPress';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayout } from '../../../hooks/useLayout';

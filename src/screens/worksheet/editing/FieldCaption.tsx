@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge } from '../../../components/ui';
-import { getFieldName } from '../../../domain/fields/fieldName';
-import type { Field, WorksheetTemplate } from '../../../domain/template';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetTemplate } from '../../../domain/formModel/template';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../redux/hooks';

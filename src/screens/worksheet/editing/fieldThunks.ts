@@ -1,11 +1,10 @@
 import { showToast } from '../../../components/ui';
-import { getFieldName } from '../../../domain/fields/fieldName';
-import { getInputText, isTimeField } from '../../../domain/fields/input';
+import { getInputText, getToggledValues, isTimeField } from '../../../domain/fields/input';
 import { getReentry } from '../../../domain/fields/reentry';
-import { getToggledValues } from '../../../domain/fields/toggle';
-import type { Field, WorksheetCode } from '../../../domain/template';
-import { formatTime, getCurrentTimestamp } from '../../../domain/timestamp';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetCode } from '../../../domain/formModel/template';
+import { formatTime, getCurrentTimestamp } from '../../../domain/time/timestamp';
+import { selectFieldValues } from '../../../redux/worksheets/selectors';
 import type { AppThunk } from '../../../redux/store';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';

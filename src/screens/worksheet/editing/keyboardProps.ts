@@ -1,5 +1,5 @@
 import { Platform, type TextInputProps } from 'react-native';
-import type { Field } from '../../../domain/template';
+import type { Field } from '../../../domain/formModel/template';
 
 export function getKeyboardProps(field: Field): TextInputProps {
   const isMultiline = field.type === 'multiline';

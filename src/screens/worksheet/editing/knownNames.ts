@@ -1,11 +1,10 @@
-import type { Department } from '../../../domain/department';
-import { getDistinctNames, getNameKey } from '../../../domain/nameKey';
+import { WORKSHEET_CODES, type SuggestionKind } from '../../../domain/formModel/template';
 import { FIELD_VALUE_KEY, FIELDS, parseCollection } from '../../../domain/records/collections';
 import { getLiveRecords, type IncidentData } from '../../../domain/records/incidentData';
 import { readText } from '../../../domain/records/record';
-import { areUnitNamesSimilar } from '../../../domain/roster/unitNames';
 import { getUnits } from '../../../domain/roster/units';
-import { WORKSHEET_CODES, type SuggestionKind } from '../../../domain/template';
+import type { Department } from '../../../domain/settings/department';
+import { areUnitNamesSimilar, getDistinctNames, getNameKey } from '../../../domain/text/names';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 
 /** Every command worksheet can hold these tables' records, but only CW-F defines their columns. */

@@ -1,16 +1,18 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import { warnIfTooLong } from '../../../components/warnIfTooLong';
-import { getFieldName } from '../../../domain/fields/fieldName';
-import { hasValue } from '../../../domain/fields/fieldValue';
 import { getInputText } from '../../../domain/fields/input';
-import type { Field, WorksheetCode } from '../../../domain/template';
-import { selectDisplayText } from '../../../redux/formulas/selectors';
+import { getFieldName } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetCode } from '../../../domain/formModel/template';
+import { hasValue } from '../../../domain/formModel/worksheet';
+import {
+  selectDisplayText,
+  selectFieldValue,
+  selectSuggestedText,
+} from '../../../redux/worksheets/selectors';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectFieldValue } from '../../../redux/periodContent/selectors';
 import { flushChanges } from '../../../redux/records/editThunks';
 import type { RootState } from '../../../redux/store';
-import { selectSuggestedText } from '../../../redux/worksheets/selectors';
 import { typeFieldText } from '../../../redux/worksheets/thunks';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { useTheme } from '../../../theme/useTheme';

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
-import { getTableRowFields } from '../../../domain/fields/tableRowFields';
-import type { WorksheetTemplate } from '../../../domain/template';
+import { getTableRowFields } from '../../../domain/fields/templateFields';
+import type { WorksheetTemplate } from '../../../domain/formModel/template';
 import { useLayout } from '../../../hooks/useLayout';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';

@@ -1,13 +1,12 @@
 import { createContext, useContext } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getDisplayText, getFieldWarning } from '../../../domain/fields/displayText';
+import type { Field, WorksheetTemplate } from '../../../domain/formModel/template';
+import type { FieldValues } from '../../../domain/formModel/worksheet';
 import type { PeriodContext } from '../../../domain/formulas/periodContext';
-import { memoizeByIdentity } from '../../../domain/memoize';
-import type { Field, WorksheetTemplate } from '../../../domain/template';
-import type { FieldValues } from '../../../domain/worksheet';
-import { selectPeriodContext } from '../../../redux/formulas/selectors';
+import { memoizeByIdentity } from '../../../domain/utils/memoize';
+import { selectFieldValues, selectPeriodContext } from '../../../redux/worksheets/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import type { RootState } from '../../../redux/store';
 import type { ListActions } from './useListState';
 

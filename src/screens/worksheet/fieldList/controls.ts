@@ -1,6 +1,6 @@
-import { findPrintedField } from '../../../domain/fields/fieldLookup';
 import { isTimeField } from '../../../domain/fields/input';
-import type { Field, WorksheetTemplate } from '../../../domain/template';
+import { findPrintedField } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetTemplate } from '../../../domain/formModel/template';
 import type { TriageColorName } from '../../../theme/triageColors';
 
 /** On a phone, two `short` controls share a line. A `full` one has its own line on a tablet too. */

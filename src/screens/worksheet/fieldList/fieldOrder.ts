@@ -1,8 +1,7 @@
-import { isEditableField } from '../../../domain/fields/fieldLookup';
-import { getTableRowFields } from '../../../domain/fields/tableRowFields';
 import { getUsedRowCount, MAX_TABLE_ROW_COUNT } from '../../../domain/fields/tableRows';
-import type { Field, WorksheetTemplate } from '../../../domain/template';
-import type { FieldValues } from '../../../domain/worksheet';
+import { getTableRowFields, isEditableField } from '../../../domain/fields/templateFields';
+import type { Field, WorksheetTemplate } from '../../../domain/formModel/template';
+import type { FieldValues } from '../../../domain/formModel/worksheet';
 import { getListSection, getListSections, type FieldBlock } from './sections';
 
 /** 1 is Next and -1 is Prev. */

@@ -1,9 +1,10 @@
-import { hasValue } from '../../../domain/fields/fieldValue';
+import type { Field, FieldRow, WorksheetCode } from '../../../domain/formModel/template';
+import { hasValue } from '../../../domain/formModel/worksheet';
 import { getTurnBackTime } from '../../../domain/formulas/timeFormulas';
 import { STRUCK_OUT_KEY } from '../../../domain/records/timeHistory';
 import { TURN_BACK_WARNING_MINUTES } from '../../../domain/status/deadlines';
-import type { Field, FieldRow, WorksheetCode } from '../../../domain/template';
-import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '../../../domain/timestamp';
+import { MS_PER_MINUTE } from '../../../domain/time/duration';
+import { getEpochMs, type Timestamp } from '../../../domain/time/timestamp';
 import type { Tone } from '../../../theme/themes';
 import type { TriageColorName } from '../../../theme/triageColors';
 import { findTriageColorName } from './controls';

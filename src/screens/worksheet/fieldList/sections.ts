@@ -1,16 +1,15 @@
-import { findPrintedField } from '../../../domain/fields/fieldLookup';
-import { hasValue } from '../../../domain/fields/fieldValue';
 import { getUsedRowNumbers } from '../../../domain/fields/tableRows';
-import { memoizeByIdentity } from '../../../domain/memoize';
-import { formatCount } from '../../../domain/plural';
+import { findPrintedField } from '../../../domain/fields/templateFields';
 import type {
   Field,
   TemplateField,
   TemplateSection,
   TemplateTable,
   WorksheetTemplate,
-} from '../../../domain/template';
-import type { WorksheetEntry } from '../../../domain/worksheet';
+} from '../../../domain/formModel/template';
+import { hasValue, type WorksheetEntry } from '../../../domain/formModel/worksheet';
+import { formatCount } from '../../../domain/text/counts';
+import { memoizeByIdentity } from '../../../domain/utils/memoize';
 
 /** Consecutive fields that belong to one table, to one matrix row or to neither. */
 export interface FieldBlock {

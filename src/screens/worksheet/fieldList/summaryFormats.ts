@@ -1,4 +1,4 @@
-import type { WorksheetCode } from '../../../domain/template';
+import type { WorksheetCode } from '../../../domain/formModel/template';
 
 /**
  * How a table row reads as one line. `{id}` is a column or a group of check boxes, and `|` separates

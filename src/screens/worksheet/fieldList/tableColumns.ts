@@ -1,5 +1,5 @@
-import { getTableRowFields } from '../../../domain/fields/tableRowFields';
-import type { TemplateTable, WorksheetTemplate } from '../../../domain/template';
+import { getTableRowFields } from '../../../domain/fields/templateFields';
+import type { TemplateTable, WorksheetTemplate } from '../../../domain/formModel/template';
 import { getLongestWordLength, getPrintedWidth } from './controls';
 import { createFieldItems, type FieldItem } from './sections';
 import { SUMMARY_FORMATS } from './summaryFormats';

@@ -1,12 +1,12 @@
 import { useMemo, useState, type RefObject } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { findField } from '../../../domain/fields/fieldLookup';
 import { isTextField } from '../../../domain/fields/input';
 import { createTableRow, getUsedRowCount } from '../../../domain/fields/tableRows';
-import type { Field, FieldRow, WorksheetTemplate } from '../../../domain/template';
-import type { FieldValues } from '../../../domain/worksheet';
+import { findField } from '../../../domain/fields/templateFields';
+import type { Field, FieldRow, WorksheetTemplate } from '../../../domain/formModel/template';
+import type { FieldValues } from '../../../domain/formModel/worksheet';
 import { useAppStore } from '../../../redux/hooks';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../../redux/worksheets/selectors';
 import type { FieldTarget } from '../worksheetView';
 import { findAdjacentField, type Step } from './fieldOrder';
 import { getListSection, getSectionTables } from './sections';

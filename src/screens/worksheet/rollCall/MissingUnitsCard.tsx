@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import { AppText, Button, Sheet, TextField } from '../../../components/ui';
 import { warnIfTooLong } from '../../../components/warnIfTooLong';
-import type { MissingUnit } from '../../../domain/incident';
+import type { MissingUnit } from '../../../domain/incident/incident';
 import { getMissingHeadline } from '../../../domain/rollCall/missingMembers';
 import { accountForUnit } from '../../../domain/rollCall/roundEdits';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, TextField } from '../../../components/ui';
-import { hasValue } from '../../../domain/fields/fieldValue';
+import { hasValue } from '../../../domain/formModel/worksheet';
 import { triageColors } from '../../../theme/triageColors';
 import { useTheme } from '../../../theme/useTheme';
 import { Option, OptionGrid } from './OptionGrid';

@@ -3,11 +3,10 @@ import { Button, DiscardDialog, Sheet, TextField } from '../../../components/ui'
 import { warnIfTooLong } from '../../../components/warnIfTooLong';
 import { getUnits } from '../../../domain/roster/units';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { selectPeriodContext } from '../../../redux/formulas/selectors';
+import { selectFieldValues, selectPeriodContext } from '../../../redux/worksheets/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
 import { selectDataOfPeriod } from '../../../redux/records/selectors';
-import { selectDepartment } from '../../../redux/settings/selectors';
+import { selectDepartment } from '../../../redux/settings/slice';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { getDigitsKeyboardType } from '../editing/keyboardProps';
 import { CategoryChoices, HospitalChoices, UnitChoices } from './PatientChoices';

@@ -1,11 +1,10 @@
-import { getText, hasValue } from '../../../domain/fields/fieldValue';
 import { getUsedRowCount, getUsedRowNumbers } from '../../../domain/fields/tableRows';
+import { type FieldValues, getText, hasValue } from '../../../domain/formModel/worksheet';
 import type { PeriodContext } from '../../../domain/formulas/periodContext';
 import { getCasualtyHistory, getOpenBeds } from '../../../domain/formulas/transportLog';
-import { groupItems } from '../../../domain/groupItems';
-import { getDistinctNames, getNameKey } from '../../../domain/nameKey';
-import type { Timestamp } from '../../../domain/timestamp';
-import type { FieldValues } from '../../../domain/worksheet';
+import { getDistinctNames, getNameKey } from '../../../domain/text/names';
+import type { Timestamp } from '../../../domain/time/timestamp';
+import { groupItems } from '../../../domain/utils/arrays';
 
 /** The id of both the section and its table in CW-M. */
 export const TRANSPORT_LOG_ID = 'transportLog';

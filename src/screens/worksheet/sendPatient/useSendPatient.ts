@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { hasValue } from '../../../domain/fields/fieldValue';
 import { MAX_TABLE_ROW_COUNT } from '../../../domain/fields/tableRows';
-import { formatTime, getCurrentTimestamp } from '../../../domain/timestamp';
+import { hasValue } from '../../../domain/formModel/worksheet';
+import { formatTime, getCurrentTimestamp } from '../../../domain/time/timestamp';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectPeriod } from '../../../redux/incidents/selectors';
-import { selectFieldValues } from '../../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../../redux/worksheets/selectors';
 import { setFieldValues } from '../../../redux/worksheets/thunks';
 import { getDepartureValues, getNextPatientNumber, type PatientCategory } from './patientTransport';
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createRows, createTime } from '../../../domain/formulas/readFormula';
+import { createRows } from '../../../domain/formulas/readFormula';
+import { createTime } from '../../../support/clock';
 import { renderWorksheet, tapField } from '../renderWorksheet';
 
 const departure = { 'category.red': true, departed: createTime('14:00') };

@@ -1,5 +1,5 @@
-import { findPrintedField, getEditableFields } from '../../../../src/domain/fields/fieldLookup';
-import { WORKSHEET_CODES } from '../../../../src/domain/template';
+import { findPrintedField, getEditableFields } from '../../../../src/domain/fields/templateFields';
+import { WORKSHEET_CODES } from '../../../../src/domain/formModel/template';
 import { findFieldHit } from '../../../../src/screens/worksheet/canvas/useCanvasTaps';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 

@@ -3,7 +3,7 @@ import FormPageViewer from '../../../../src/components/formPage/FormPageViewer';
 import { PageCheckMark } from '../../../../src/components/formPage/PageMarks';
 import PageSurface from '../../../../src/components/formPage/PageSurface';
 import PageText from '../../../../src/components/formPage/PageText';
-import { getEditableFields } from '../../../../src/domain/fields/fieldLookup';
+import { getEditableFields } from '../../../../src/domain/fields/templateFields';
 import EditingBar from '../../../../src/screens/worksheet/editing/EditingBar';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 import { pressControl } from '../../../support/renderApp';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DEFAULT_DEPARTMENT } from '../../../../src/domain/department';
 import { getUnits } from '../../../../src/domain/roster/units';
+import { DEFAULT_DEPARTMENT } from '../../../../src/domain/settings/department';
 import { selectDataOfPeriod } from '../../../../src/redux/records/selectors';
 import { updateSettings } from '../../../../src/redux/settings/thunks';
 import { setFieldValues } from '../../../../src/redux/worksheets/thunks';

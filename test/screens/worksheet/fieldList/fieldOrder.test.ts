@@ -1,5 +1,5 @@
-import { getEditableFields } from '../../../../src/domain/fields/fieldLookup';
-import { WORKSHEET_CODES } from '../../../../src/domain/template';
+import { getEditableFields } from '../../../../src/domain/fields/templateFields';
+import { WORKSHEET_CODES } from '../../../../src/domain/formModel/template';
 import { findAdjacentField } from '../../../../src/screens/worksheet/fieldList/fieldOrder';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';
 

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { OverlayHost } from '../../../../src/components/ui';
-import { selectFieldValues } from '../../../../src/redux/periodContent/selectors';
+import { selectFieldValues } from '../../../../src/redux/worksheets/selectors';
 import { flushChanges } from '../../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../../src/redux/worksheets/thunks';
 import FieldList from '../../../../src/screens/worksheet/fieldList/FieldList';

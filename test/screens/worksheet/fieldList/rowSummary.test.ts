@@ -1,6 +1,6 @@
 import { getDisplayText, getFieldWarning } from '../../../../src/domain/fields/displayText';
-import { getTableRowFields } from '../../../../src/domain/fields/tableRowFields';
-import { WORKSHEET_CODES } from '../../../../src/domain/template';
+import { getTableRowFields } from '../../../../src/domain/fields/templateFields';
+import { WORKSHEET_CODES } from '../../../../src/domain/formModel/template';
 import {
   getColumnFields,
   getRowSummary,

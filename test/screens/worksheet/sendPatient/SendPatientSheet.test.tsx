@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DEFAULT_DEPARTMENT } from '../../../../src/domain/department';
+import { DEFAULT_DEPARTMENT } from '../../../../src/domain/settings/department';
 import { updateSettings } from '../../../../src/redux/settings/thunks';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { renderFieldList } from '../fieldList/renderFieldList';

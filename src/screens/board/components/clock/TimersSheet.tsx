@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import MinutesSheet, { WORK_PERIOD_TEXTS } from '../../../../components/MinutesSheet';
 import ParClockSheet, { ALERT_NOTICE, getClockTitle } from '../../../../components/rollCall/ParClockSheet';
 import { Divider, IconTile, ListRow, Sheet } from '../../../../components/ui';
-import { formatDuration } from '../../../../domain/periods';
 import { getParClock } from '../../../../domain/rollCall/parClock';
+import { formatDuration } from '../../../../domain/time/duration';
 import { updateIncident } from '../../../../redux/incidents/thunks';
 import { useIncidentChange, type BoardProps } from '../../useBoardEdits';
 

@@ -3,9 +3,9 @@ import { ChoiceButton } from '../../../../components/ChoiceGrid';
 import { DraftTextField } from '../../../../components/DraftSheet';
 import { AppText, Button, SectionLabel, Sheet, TileGrid } from '../../../../components/ui';
 import SameUnitSheet from '../../../../components/units/SameUnitSheet';
-import { formatCount } from '../../../../domain/plural';
 import type { Arrival } from '../../../../domain/roster/arrivals';
 import { getUnit } from '../../../../domain/roster/units';
+import { formatCount } from '../../../../domain/text/counts';
 import { BLANK_DRAFT, useAddUnits } from '../../useAddUnits';
 import type { BoardProps } from '../../useBoardEdits';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import DraftSheet from '../../../../components/DraftSheet';
 import { getBoardTarget } from '../../../../domain/board/kinds';
 import { findDivision, writeDivision } from '../../../../domain/roster/divisions';
-import { collapseSpaces, getNameLengthError, getUnitKey } from '../../../../domain/roster/unitNames';
+import { collapseSpaces, getNameLengthError, getUnitKey } from '../../../../domain/text/names';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { saveEdit } from '../../../../redux/records/editThunks';
 import type { BoardProps } from '../../useBoardEdits';

@@ -11,16 +11,16 @@ import {
 } from '../../../../components/ui';
 import { getDivisionChoices, getTaskChoices } from '../../../../domain/board/boardSections';
 import { getKindProfile } from '../../../../domain/board/kinds';
-import { addSavedUnits } from '../../../../domain/department';
 import { moveUnit, releaseUnit } from '../../../../domain/roster/moves';
 import { STANDBY_NAMES, type Placement } from '../../../../domain/roster/placements';
 import { updateUnit } from '../../../../domain/roster/unitEdits';
+import { addSavedUnits } from '../../../../domain/settings/department';
 import {
   collapseSpaces,
   getNameLengthError,
   getUnitKey,
   removeDuplicateNames,
-} from '../../../../domain/roster/unitNames';
+} from '../../../../domain/text/names';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { saveEdit } from '../../../../redux/records/editThunks';
 import { changeDepartment } from '../../../../redux/settings/thunks';

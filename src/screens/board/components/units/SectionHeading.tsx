@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, SectionLabel, Touchable } from '../../../../components/ui';
 import type { BoardSection } from '../../../../domain/board/boardSections';
-import { formatCount } from '../../../../domain/plural';
 import type { IncidentData } from '../../../../domain/records/incidentData';
 import { findDivision } from '../../../../domain/roster/divisions';
+import { formatCount } from '../../../../domain/text/counts';
 import { sizes, spacing } from '../../../../theme/metrics';
 
 /** Less than a touch target, so that more units are in view. `HIT_SLOP` adds the difference. */

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { AppText, CheckboxMark, Touchable } from '../../../../components/ui';
-import { getFieldName } from '../../../../domain/fields/fieldName';
-import type { Field } from '../../../../domain/template';
+import { getFieldName } from '../../../../domain/fields/templateFields';
+import type { Field } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';

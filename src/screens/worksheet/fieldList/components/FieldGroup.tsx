@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FieldMessage } from '../../../../components/ui';
-import type { Field, WorksheetTemplate } from '../../../../domain/template';
+import type { Field, WorksheetTemplate } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme/metrics';
 import { getInputControl, getTotalWidth, type ControlWidth } from '../controls';

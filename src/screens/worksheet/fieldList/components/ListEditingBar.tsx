@@ -1,6 +1,6 @@
 import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import type { Field } from '../../../../domain/template';
+import type { Field } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import EditingBar from '../../editing/EditingBar';
 import FieldCaption from '../../editing/FieldCaption';

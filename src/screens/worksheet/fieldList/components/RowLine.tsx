@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AppText, Touchable } from '../../../../components/ui';
-import { getTableRowFields } from '../../../../domain/fields/tableRowFields';
 import { createTableRow } from '../../../../domain/fields/tableRows';
-import type { Field, TemplateTable } from '../../../../domain/template';
-import { MS_PER_MINUTE, type Timestamp } from '../../../../domain/timestamp';
+import { getTableRowFields } from '../../../../domain/fields/templateFields';
+import type { Field, TemplateTable } from '../../../../domain/formModel/template';
+import { MS_PER_MINUTE } from '../../../../domain/time/duration';
+import type { Timestamp } from '../../../../domain/time/timestamp';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useNow } from '../../../../hooks/useNow';
 import { commonStyles } from '../../../../theme/commonStyles';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, BottomBar, Button, showToast } from '../../../../components/ui';
-import { isEditableField } from '../../../../domain/fields/fieldLookup';
-import { getTableRowFields } from '../../../../domain/fields/tableRowFields';
 import { getUsedRowCount, MAX_TABLE_ROW_COUNT } from '../../../../domain/fields/tableRows';
-import type { TemplateTable } from '../../../../domain/template';
+import { getTableRowFields, isEditableField } from '../../../../domain/fields/templateFields';
+import type { TemplateTable } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppStore } from '../../../../redux/hooks';
-import { selectFieldValues } from '../../../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../../../redux/worksheets/selectors';
 import { commonStyles } from '../../../../theme/commonStyles';
 import { sizes, spacing } from '../../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';

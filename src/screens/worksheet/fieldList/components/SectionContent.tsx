@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card } from '../../../../components/ui';
-import { formatDateTime } from '../../../../domain/timestamp';
+import { formatDateTime } from '../../../../domain/time/timestamp';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectPeriod, selectPeriodIncident } from '../../../../redux/incidents/selectors';
 import { commonStyles } from '../../../../theme/commonStyles';

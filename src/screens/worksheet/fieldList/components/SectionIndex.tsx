@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { AppText, Badge, IconButton, Sheet, Touchable } from '../../../../components/ui';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppSelector } from '../../../../redux/hooks';
-import { selectWorksheetEntry } from '../../../../redux/periodContent/selectors';
+import { selectWorksheetEntry } from '../../../../redux/worksheets/selectors';
 import { getCardStyle } from '../../../../theme/cardStyle';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';

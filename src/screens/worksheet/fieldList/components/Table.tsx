@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card } from '../../../../components/ui';
 import { getUsedRowCount } from '../../../../domain/fields/tableRows';
-import type { TemplateTable } from '../../../../domain/template';
+import type { TemplateTable } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme/metrics';
 import { useFieldListContext, useFieldSelector } from '../FieldListContext';

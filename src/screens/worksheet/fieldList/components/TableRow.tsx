@@ -1,13 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ConfirmDialog } from '../../../../components/ui';
-import { findField } from '../../../../domain/fields/fieldLookup';
-import { getTableRowFields } from '../../../../domain/fields/tableRowFields';
 import { createTableRow, getUsedRowNumbers } from '../../../../domain/fields/tableRows';
+import { findField, getTableRowFields } from '../../../../domain/fields/templateFields';
+import type { Field, TemplateTable } from '../../../../domain/formModel/template';
 import { ROUNDS_TABLE_ID } from '../../../../domain/rollCall/parFields';
-import type { Field, TemplateTable } from '../../../../domain/template';
 import { useAppStore } from '../../../../redux/hooks';
-import { selectFieldValues } from '../../../../redux/periodContent/selectors';
+import { selectFieldValues } from '../../../../redux/worksheets/selectors';
 import { setFieldValues } from '../../../../redux/worksheets/thunks';
 import { spacing } from '../../../../theme/metrics';
 import { useFieldListContext, useFieldSelector } from '../FieldListContext';

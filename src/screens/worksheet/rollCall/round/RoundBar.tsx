@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, BottomBar, Button, ConfirmDialog } from '../../../../components/ui';
-import type { MissingUnit } from '../../../../domain/incident';
+import type { MissingUnit } from '../../../../domain/incident/incident';
 import { getMissingHeadline } from '../../../../domain/rollCall/missingMembers';
 import type { Round } from '../../../../domain/rollCall/rounds';
 import {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button, showToast } from '../../../../components/ui';
 import UnitSheet from '../../../../components/units/UnitSheet';
-import { formatCount } from '../../../../domain/plural';
 import type { IncidentData } from '../../../../domain/records/incidentData';
 import { getUnitSuggestions } from '../../../../domain/roster/suggestions';
 import { getUnitLimitError } from '../../../../domain/roster/unitDraft';
+import { formatCount } from '../../../../domain/text/counts';
 import { getWorksheetTemplate } from '../../../../templates/catalog';
 import SuggestionSheet from './SuggestionSheet';
 
