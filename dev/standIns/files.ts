@@ -47,7 +47,7 @@ export const files: FileService = {
 };
 
 /** Stands in for the share sheet. */
-export async function downloadFile({ cachePath, mimeType }: SharedFile): Promise<void> {
+export async function downloadFile({ cachePath, mimeType }: SharedFile): Promise<boolean> {
   throwIfFaultActive('share');
   const response = await caches.match(`/${cachePath}`);
   if (!response) {
@@ -57,4 +57,5 @@ export async function downloadFile({ cachePath, mimeType }: SharedFile): Promise
   link.href = URL.createObjectURL(new Blob([await response.blob()], { type: mimeType }));
   link.download = cachePath.slice(cachePath.lastIndexOf('/') + 1);
   link.click();
+  return true;
 }

@@ -111,8 +111,8 @@ export interface DeviceServices {
   vibrate(): void;
   /** Keeps the screen on until every caller has called its returned function. */
   keepScreenOn(): Unsubscribe;
-  /** Resolves when the user shares or cancels. It may never settle if iOS cannot present. */
-  shareFile(file: SharedFile): Promise<void>;
+  /** Resolves with false when the user cancels. It may never settle if iOS cannot present. */
+  shareFile(file: SharedFile): Promise<boolean>;
   /** Resolves with a base64 PNG, with alpha, of a mounted `collapsable={false}` view. */
   captureView(view: View, pixelSize: Size): Promise<string>;
   PdfPageView: ComponentType<PdfPageViewProps>;

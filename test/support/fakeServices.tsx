@@ -120,7 +120,7 @@ export function createFakeServices(repository = createMemoryRepository()) {
       };
     },
     isScreenKeptOn: () => wakeLockCount > 0,
-    shareFile: jest.fn(async _file => {}),
+    shareFile: jest.fn(async _file => true),
     captureView: jest.fn(async (_view, { width, height }) =>
       createCanvas(width, height).toBuffer('image/png').toString('base64'),
     ),

@@ -80,9 +80,9 @@ interface ShareControls {
 
 /**
  * Runs one export at a time; unmounting cancels it. `onExported` is called just before the system
- * share sheet opens.
+ * share sheet opens, and `onShared` after it closes, unless the user canceled it.
  */
-export function useShareExport(onExported?: () => void): ShareControls {
+export function useShareExport(onExported?: () => void, onShared?: () => void): ShareControls {
   const store = useAppStore();
   const services = useServices();
   const { job, startJob } = useCancelableJob(async (createThunk: ThunkCreator, monitor) => {
@@ -92,7 +92,9 @@ export function useShareExport(onExported?: () => void): ShareControls {
       onExported?.();
       reportMissingCharacter(store, missingCharacter);
       // Not awaited, because the iOS share sheet may never settle the promise.
-      runStage('share', () => services.shareFile(sharedFile)).catch(showFailure);
+      runStage('share', () => services.shareFile(sharedFile))
+        .then(isShared => isShared && onShared?.())
+        .catch(showFailure);
     }
   }, showFailure);
 

@@ -71,9 +71,13 @@ it('names the cause of a refusal', async () => {
   expect(await screen.findByText('The file is incomplete')).toBeVisible();
 });
 
-it('shows when the last backup was made', async () => {
+it.each([
+  ['shared', true, /^Last backup 2027-01-09 14:0\d$/],
+  ['canceled', false, 'No backup yet'],
+])('shows the state of a backup that was %s', async (_outcome, isShared, expectedText) => {
   const [device] = await createDevices();
   const { shareFile } = await renderApp(createFakeServices(device.repository));
+  shareFile.mockResolvedValue(isShared);
   fireEvent.press(screen.getByLabelText('More actions'));
   await pressText('Back up all incidents');
 
@@ -81,5 +85,5 @@ it('shows when the last backup was made', async () => {
 
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
   fireEvent.press(await screen.findByLabelText('More actions'));
-  expect(await screen.findByText(/^Last backup 2027-01-09 14:0\d$/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -26,10 +26,9 @@ export default function BackupSheet({ onClose }: Props): ReactElement {
   const incidentCount = useAppSelector(state => selectIncidentSummaries(state).length);
   const department = useAppSelector(selectDepartment);
   const lastBackupText = useLastBackupText();
-  const { job, shareMonitoredExport } = useShareExport(() => {
-    dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() }));
-    onClose();
-  });
+  const { job, shareMonitoredExport } = useShareExport(onClose, () =>
+    dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() })),
+  );
 
   const footer = job ? (
     <ExportProgressPanel job={job} />
