@@ -14,6 +14,7 @@ import {
   type RecordList,
 } from '../records/incidentData';
 import { hasValues, readCount, readIds, type RecordKey, type RecordPatch } from '../records/record';
+import { findPlacement, STANDBY_NAMES } from '../roster/placements';
 import { getUnit, getUnits, type Unit } from '../roster/units';
 import type { Timestamp } from '../time/timestamp';
 import { createId } from '../utils/id';
@@ -69,9 +70,10 @@ function getExpectedCount(data: IncidentData, unit: Unit): number | string {
 }
 
 function getMemberValues(data: IncidentData, unit: Unit): RecordPatch {
+  const isInRehab = findPlacement(data, unit.id)?.area === 'rehab';
   return {
     [getMemberKey(unit.id, 'name')]: unit.name,
-    [getMemberKey(unit.id, 'division')]: unit.division,
+    [getMemberKey(unit.id, 'division')]: isInRehab ? STANDBY_NAMES.rehab : unit.division,
     [getMemberKey(unit.id, 'task')]: unit.task,
     [getMemberKey(unit.id, 'expectedCount')]: getExpectedCount(data, unit),
     [getMemberKey(unit.id, 'wasShort')]: getUnitShortfalls(data, unit.id).length > 0,

@@ -39,6 +39,12 @@ beforeEach(async () => {
 });
 
 describe('a move', () => {
+  it('to Rehab is the location at which a round calls the unit', () => {
+    sendUnit(scene, '14:05', 'E4', 'Rehab');
+
+    expect(scene.startRound().members).toMatchObject([{ division: 'Rehab' }, { division: '' }]);
+  });
+
   it('closes the previous row of CW-F and opens the next', () => {
     sendUnit(scene, '14:05', 'E4', 'Division 1, Fire attack');
 
