@@ -55,6 +55,21 @@ const SWEEPS: Record<string, ControlName[]> = {
     SAMPLE_INCIDENT, 'Log', 'Close', 'Mayday',
     'Ladder 7', /^RIC deployed/, 'Another', 'More actions', /^Declared by mistake/, 'Strike out', 'Back',
   ],
+  'Transfer of command': [
+    SAMPLE_INCIDENT, 'More actions', 'Transfer of command', 'Transfer command', 'Close',
+    'More actions', 'Share briefing', 'Close', 'More actions', 'Send incident', 'Close',
+  ],
+  'Close incident': [
+    SAMPLE_INCIDENT, 'More actions', 'Close incident', /^Close (incident|anyway)$/, 'Reopen incident',
+  ],
+  'Recently deleted': [
+    /^Cedar Creek/, 'More actions', 'Delete OP', 'Delete', 'More actions', 'Delete incident', 'Delete',
+    /^Recently deleted/, /^Delete now, OP/, 'Delete now', /^Restore, Cedar/, 'Back to incidents',
+  ],
+  'My department': [
+    'More actions', /^My department/, /^First alarm/, 'Close', 'Back',
+    'More actions', /^Back up all incidents/, 'Close',
+  ],
   'Start now': [/^Hazmat/, 'Back'],
   'Roll call': [
     SAMPLE_INCIDENT, /, PAR,/, 'Roll call', 'Start PAR', 'Interval', /^Engine 4\b/,
