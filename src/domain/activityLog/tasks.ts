@@ -5,7 +5,7 @@ import { formatDateTime } from '../time/timestamp';
 import { memoizeByIdentity } from '../utils/memoize';
 import { getOffsetSuffix } from './logLines';
 
-export interface TaskCounts {
+interface TaskCounts {
   checkedCount: number;
   /** Without the tasks that are not applicable. */
   totalCount: number;

@@ -11,7 +11,7 @@ const ENTRY_COLUMN_IDS = ['in', 'onAir'];
 /** Like the time columns, these describe one entry and are not copied to the new row. */
 const SINGLE_ENTRY_COLUMN_IDS = ['rehab', 'startPressure'];
 
-export interface Reentry {
+interface Reentry {
   rowLabel: string;
   patch: FieldValues;
 }

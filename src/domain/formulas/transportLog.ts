@@ -20,7 +20,7 @@ interface Departure {
   destinationKey: string;
 }
 
-export interface HospitalBeds {
+interface HospitalBeds {
   name: string;
   /** Never negative. Null when the capacity or the number sent is unknown. */
   openCount: number | null;

@@ -40,7 +40,7 @@ const INCIDENT_WORDINGS: Record<keyof IncidentValues, Omit<ConflictWording, 'sco
   closedAt: { title: 'Incident closed', maxTextLength: 0 },
 };
 
-export interface MergedPeriods {
+interface MergedPeriods {
   /** Ordered by index. Includes the omitted ones. */
   periods: OperationalPeriod[];
   /** The id in `periods` of each period of the file. */

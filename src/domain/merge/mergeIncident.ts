@@ -32,7 +32,7 @@ import {
 } from './repairs';
 import { mergeSameUnits } from './sameUnits';
 
-export interface MergeOptions extends Omit<MergeContext, 'askQuestion'> {
+interface MergeOptions extends Omit<MergeContext, 'askQuestion'> {
   /** A question without an answer takes its default. */
   answers: Answers;
   /** See `getTombstoneIds`. */

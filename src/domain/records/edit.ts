@@ -23,7 +23,7 @@ export interface Edit {
   readonly changedRecords: Map<string, IncidentRecord>;
 }
 
-export interface RecordWrite {
+interface RecordWrite {
   id: string;
   values: RecordPatch;
   /** Undefined leaves the position as it is. */

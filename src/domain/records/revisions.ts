@@ -1,7 +1,7 @@
 import { parseTimestamp } from '../time/timestamp';
 import type { RecordPatch, RecordValue, Revision } from './record';
 
-export type RevisionStamp = Omit<Revision, 'parentId' | 'values'>;
+type RevisionStamp = Omit<Revision, 'parentId' | 'values'>;
 
 type ChangedValues = Revision['values'];
 

@@ -8,7 +8,7 @@ import { writeRecord, writeRecords, type Edit } from './edit';
 import { getPeriodRecords, type IncidentData, type RecordList } from './incidentData';
 import { readCount, readText } from './record';
 
-export interface DrawingKey {
+interface DrawingKey {
   periodId: string;
   templateCode: WorksheetCode;
   fieldId: string;

@@ -13,7 +13,7 @@ import { areUnitNamesSimilar } from '../text/names';
 import type { Timestamp } from '../time/timestamp';
 import { getMissingUnits, getOpenShortfalls } from './missingMembers';
 
-export interface FoundMember {
+interface FoundMember {
   unit: MissingUnit;
   /** Undefined when Found holds text that is not a time. */
   at: Timestamp | undefined;

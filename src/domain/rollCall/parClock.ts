@@ -35,7 +35,7 @@ export interface ParClock {
   stoppedAt: Timestamp | null;
 }
 
-export interface Countdown {
+interface Countdown {
   phase: 'running' | 'lastMinute' | 'overdue';
   text: string;
 }

@@ -97,7 +97,7 @@ export function getRoundLimitError(data: IncidentData, periodId: string): string
     : undefined;
 }
 
-/** Fixes the round's members, and finishes the round before it. Returns the new round's id. */
+/** Finishes any open round, and stores a snapshot of the members. Returns the new round's id. */
 export function startRound(
   edit: Edit,
   periodId: string,
@@ -123,7 +123,7 @@ export function addMember(edit: Edit, roundId: string, unitId: string): void {
   const round = getRound(edit.data, roundId);
   if (!isCalled(round, unitId)) {
     const unit = getUnit(edit.data, unitId);
-    // Called first, a unit with a blank row counts as listed and keeps its position.
+    // The member is written first, so that a unit with a blank row keeps its position.
     writeRecord(edit, round.record, getMemberValues(edit.data, unit));
     addUnitsToParForm(edit, round.record.periodId, [unit]);
   }
@@ -208,7 +208,7 @@ export function recordAnswer(
   writeRecord(edit, key, { unitId, countedCount: count, expectedCount, ...blankValues });
 
   if (typeof count === 'number') {
-    // A corrected answer says nothing about the rounds after its own.
+    // A corrected answer does not affect the shortfalls of later rounds.
     const shortfalls = getUnitShortfalls(edit.data, unitId).filter(
       shortfall =>
         shortfall.id !== key.id && shortfall.round.record.sequence <= round.record.sequence,
@@ -231,7 +231,7 @@ export function confirmAnswers(edit: Edit, roundId: string): void {
   }
 }
 
-function lacksShortfall({ isFinished }: Round, member: RoundMember): boolean {
+function hasUnrecordedShortfall({ isFinished }: Round, member: RoundMember): boolean {
   const { status, answer, expectedCount } = member;
   const isDue = status === 'short' || (status === 'unanswered' && isFinished);
   const isRecorded =
@@ -244,7 +244,7 @@ function lacksShortfall({ isFinished }: Round, member: RoundMember): boolean {
 /** Records the shortfalls that arise without an answer: a larger crew, or the end of the round. */
 export function recordShortfalls(edit: Edit, roundId: string): void {
   const round = getRound(edit.data, roundId);
-  for (const member of round.members.filter(item => lacksShortfall(round, item))) {
+  for (const member of round.members.filter(item => hasUnrecordedShortfall(round, item))) {
     const { unitId, countedCount, expectedCount } = member;
     const values = { unitId, countedCount, expectedCount, isUnanswered: countedCount === null };
     writeRecord(edit, getAnswerKey(edit, round, member), values);

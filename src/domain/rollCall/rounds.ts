@@ -20,7 +20,7 @@ export const STATUSES_BY_SEVERITY: MemberStatus[] = [
   'accounted',
 ];
 
-export interface HeadCounts {
+interface HeadCounts {
   expected: Quantity;
   counted: Quantity;
   /** Never negative, so one unit's surplus cannot hide another's shortfall. */

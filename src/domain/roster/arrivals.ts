@@ -16,7 +16,7 @@ export interface AmbiguousArrival extends Arrival {
   similarUnitId: string;
 }
 
-export interface ArrivalResult {
+interface ArrivalResult {
   addedUnitIds: string[];
   ambiguousArrivals: AmbiguousArrival[];
 }

@@ -6,7 +6,7 @@ import { compareBySequence, readText, type IncidentRecord } from '../records/rec
 import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 
 /** An assignment is a table row. These are the ids of the columns that differ between tables. */
-export interface AssignmentColumns {
+interface AssignmentColumns {
   name: string;
   division: string;
   /** The crew is the sum of these columns. */

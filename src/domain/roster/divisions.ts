@@ -7,7 +7,7 @@ import { appendRow } from '../records/rows';
 import { getUnitKey } from '../text/names';
 import { memoizeByArguments } from '../utils/memoize';
 
-export interface Division {
+interface Division {
   record: IncidentRecord;
   name: string;
   supervisor: string;

@@ -16,7 +16,7 @@ import {
 import { getReleaseValues, updateUnit } from './unitEdits';
 import type { Unit } from './units';
 
-export interface Move {
+interface Move {
   unitId: string;
   /** A division's name, "Staging" or "Rehab". */
   destination: string;

@@ -20,7 +20,7 @@ const DATED_TIME_PATTERN = /^\s*(\d{4}-\d\d-\d\d)\s+(.+)$/;
 const LEADING_TIME_PATTERN =
   /^\s*(\d{1,2}(?:[:.]?\d{2})?(?: ?[ap]\.?m\.?| ?h(?:rs?)?)?)[,:;–—-]?\s+[–—-]?\s*(\S[\s\S]*)$/i;
 
-export interface TypedTimeContext {
+interface TypedTimeContext {
   typedAt: Timestamp;
   period: PeriodRange;
   /** The time that the text replaces. */

@@ -34,7 +34,7 @@ import { getRollCallEvents } from './rollCallEvents';
 import { getUnitEvents } from './unitEvents';
 import { getFieldEvents, getStrategyEvents, getTableEvents } from './worksheetEvents';
 
-export interface TemplateCatalog {
+interface TemplateCatalog {
   getWorksheetTemplate: (code: WorksheetCode) => WorksheetTemplate;
   getChecklistTemplate: (role: ChecklistRole) => ChecklistTemplate;
 }

@@ -19,7 +19,7 @@ const MAX_PRELOADED_INCIDENT_COUNT = 5;
 const MAX_ACKNOWLEDGED_ALARM_COUNT = 100;
 
 /** A deadline that has passed and that the user has not acknowledged. */
-export interface Alarm {
+interface Alarm {
   id: string;
   incident: IncidentSummary;
   item: StatusItem;

@@ -1,6 +1,6 @@
 import type { SqliteConnection } from '../sqlite/connection';
 
-export interface RowKey {
+interface RowKey {
   rowid: number;
 }
 

@@ -10,7 +10,7 @@ import { layoutPageNumber } from './reportPages';
 import { layoutTimeline } from './timelinePages';
 
 /** Consecutive pages after the cover, with one row in its contents and one bookmark. */
-export interface PackagePart {
+interface PackagePart {
   /** Consecutive parts with the same group title are listed under it. */
   groupTitle: string;
   code: string;
