@@ -1,10 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStableHandler } from '../hooks/useStableHandler';
 import { radius, spacing } from '../theme/metrics';
 import type { ColorName } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
-import { AppText, TileGrid, Touchable } from './ui';
+import { AppText, memoizeControl, TileGrid, Touchable } from './ui';
 
 const CHOICE_COLORS = {
   secondary: { text: 'text', fill: 'neutralTint' },
@@ -25,11 +24,7 @@ interface ButtonProps {
 }
 
 /** One cell of a TileGrid. */
-export function ChoiceButton(props: ButtonProps): ReactElement {
-  return <MemoizedChoice {...props} onPress={useStableHandler(props.onPress)} />;
-}
-
-const MemoizedChoice = memo(function ChoiceCell(props: ButtonProps): ReactElement {
+export const ChoiceButton = memoizeControl(function ChoiceCell(props: ButtonProps): ReactElement {
   const { label, variant = 'secondary', isLarge, isSelected, accessibleName, onPress } = props;
   const { colors } = useTheme();
   const { text, fill } = CHOICE_COLORS[isSelected ? 'selected' : variant];

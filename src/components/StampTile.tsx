@@ -1,10 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStableHandler } from '../hooks/useStableHandler';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/metrics';
 import Icon from './icons/Icon';
-import { AppText, Touchable } from './ui';
+import { AppText, memoizeControl, Touchable } from './ui';
 
 /** Without a zero-width space, "Evacuation/sheltering" wraps in the middle of a word. */
 function allowBreakAfterSlash(text: string): string {
@@ -19,11 +18,7 @@ interface Props {
 }
 
 /** An event that one tap stamps. Its height is the same before and after, so no tile moves. */
-export default function StampTile(props: Props): ReactElement {
-  return <MemoizedTile {...props} onPress={useStableHandler(props.onPress)} />;
-}
-
-const MemoizedTile = memo(function Tile({ label, timeText, onPress }: Props): ReactElement {
+function StampTile({ label, timeText, onPress }: Props): ReactElement {
   const styles = useStyles();
   const isStamped = timeText !== '';
   return (
@@ -47,7 +42,9 @@ const MemoizedTile = memo(function Tile({ label, timeText, onPress }: Props): Re
       </View>
     </Touchable>
   );
-});
+}
+
+export default memoizeControl(StampTile);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {

@@ -15,18 +15,19 @@ export type StatusFilter = (item: StatusItem) => boolean;
 function useStatusSnapshot<Snapshot>(
   incidentId: string,
   getSnapshot: (items: StatusItem[]) => Snapshot,
+  isEnabled = true,
 ): Snapshot {
   const store = useAppStore();
   const { systemEvents } = useServices();
-  const isFocused = useIsFocused();
+  const isActive = useIsFocused() && isEnabled;
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const subscriptions = isFocused
+      const subscriptions = isActive
         ? [store.subscribe(onChange), subscribeToTicks(systemEvents, STATUS_TICK_MS, onChange)]
         : [];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
-    [store, systemEvents, isFocused],
+    [store, systemEvents, isActive],
   );
   return useSyncExternalStore(subscribe, () =>
     getSnapshot(selectStatusItems(store.getState(), incidentId, Date.now())),
@@ -57,5 +58,6 @@ export function useStatusItems(incidentId: string): StatusItem[] {
 
 /** Re-renders its component only when the result changes. */
 export function useHasStatusItem(incidentId: string, filter: StatusFilter | undefined): boolean {
-  return useStatusSnapshot(incidentId, items => filter !== undefined && items.some(filter));
+  const hasFilter = filter !== undefined;
+  return useStatusSnapshot(incidentId, items => hasFilter && items.some(filter), hasFilter);
 }

@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 import AppText from './AppText';
+import { memoizeControl } from './memoizeControl';
 import Touchable from './Touchable';
 
 type Variant =
@@ -40,7 +41,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function Button(props: Props): ReactElement {
+function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'primary', isCompact, icon, trailingIcon } = props;
   const { isDisabled, isBusy, isRepeatable, accessibleName, maxFontScale, style } = props;
   const { colors } = useTheme();
@@ -75,6 +76,8 @@ export default function Button(props: Props): ReactElement {
     </Touchable>
   );
 }
+
+export default memoizeControl(Button);
 
 const styles = StyleSheet.create({
   button: {

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import Icon from '../icons/Icon';
 import AppText from './AppText';
+import { memoizeControl } from './memoizeControl';
 import Touchable from './Touchable';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
   isCheckbox?: boolean;
 }
 
-export default function Chip(props: Props): ReactElement {
+function Chip(props: Props): ReactElement {
   const { label, isSelected, onPress, isOnCard, isCheckbox } = props;
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'textSecondary';
@@ -34,6 +35,8 @@ export default function Chip(props: Props): ReactElement {
     </Touchable>
   );
 }
+
+export default memoizeControl(Chip);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { maxWidth: '100%', justifyContent: 'center' },

@@ -5,6 +5,7 @@ import { radius } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
+import { memoizeControl } from './memoizeControl';
 import Touchable from './Touchable';
 
 const ICON_COLORS = {
@@ -28,7 +29,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function IconButton(props: Props): ReactElement {
+function IconButton(props: Props): ReactElement {
   const {
     icon,
     label,
@@ -59,6 +60,8 @@ export default function IconButton(props: Props): ReactElement {
     </Touchable>
   );
 }
+
+export default memoizeControl(IconButton);
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.button },

@@ -20,6 +20,7 @@ export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as ListRow } from './ListRow';
 export { default as LoadingState } from './LoadingState';
+export { memoizeControl } from './memoizeControl';
 export { default as OverlayHost, Portal } from './OverlayHost';
 export { default as ProgressBar } from './ProgressBar';
 export { default as SaveButton } from './SaveButton';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { BottomBar, Button } from '../../../components/ui';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
@@ -7,7 +7,6 @@ import type { Field, WorksheetCode } from '../../../domain/formModel/template';
 import { useBackPress } from '../../../hooks/useBackPress';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayout } from '../../../hooks/useLayout';
-import { useStableHandler } from '../../../hooks/useStableHandler';
 import { useAppDispatch } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
@@ -21,19 +20,14 @@ import { useReservedKeyboardInset } from './useReservedKeyboardInset';
 /** In dp. The shortcut bar of a hardware keyboard is shorter. */
 const MIN_INSET_FOR_CONTROL = 150;
 
-const MemoizedButton = memo(Button);
-
-/** Every move to another field changes `onPress`, which alone does not render the button again. */
-function BarButton({ onPress, ...buttonProps }: ComponentProps<typeof Button>): ReactElement {
-  const handlePress = useStableHandler(onPress);
+function BarButton(buttonProps: ComponentProps<typeof Button>): ReactElement {
   return (
-    <MemoizedButton
+    <Button
       variant="secondary"
       isCompact
       maxFontScale={MAX_BAR_FONT_SCALE}
       style={styles.button}
       {...buttonProps}
-      onPress={handlePress}
     />
   );
 }

@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FieldLabel, Touchable, useScaledColumnCount } from '../../../components/ui';
+import {
+  AppText,
+  FieldLabel,
+  memoizeControl,
+  Touchable,
+  useScaledColumnCount,
+} from '../../../components/ui';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -42,7 +48,7 @@ interface OptionProps {
   onPress: () => void;
 }
 
-export function Option(props: OptionProps): ReactElement {
+export const Option = memoizeControl(function OptionCell(props: OptionProps): ReactElement {
   const { label, caption, accessibleName, isSelected, onPress } = props;
   const { colors } = useTheme();
   const columnCount = useScaledColumnCount(props.columnCount);
@@ -72,7 +78,7 @@ export function Option(props: OptionProps): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
