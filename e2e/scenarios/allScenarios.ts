@@ -1,7 +1,9 @@
-import { visitCopyForward } from './copyForwardScenario';
 import { visitBoard, visitDepartment, visitNewBoard } from './boardScenarios';
 import { visitChecklist } from './checklistScenarios';
+import { visitClosing } from './closingScenarios';
+import { visitCopyForward } from './copyForwardScenarios';
 import { visitEntryLog, visitFieldList } from './fieldListScenarios';
+import { visitIncidentFile } from './incidentFileScenarios';
 import {
   visitIncidentDetail,
   visitIncidentList,
@@ -9,8 +11,6 @@ import {
   visitRestoredDraft,
 } from './incidentScenarios';
 import { visitAlerts, visitMayday } from './maydayScenarios';
-import { visitIncidentFile } from './incidentFileScenarios';
-import { visitClosing } from './closingScenarios';
 import { visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';

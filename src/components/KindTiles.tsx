@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { getKindProfile, INCIDENT_KINDS } from '../domain/board/kinds';
 import type { IncidentKind } from '../domain/incident/incident';
-import { getCardStyle } from '../theme/cardStyle';
-import { createThemedStyles } from '../theme/createThemedStyles';
+import { getCardStyle } from '../theme/commonStyles';
 import { radius, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useTheme';
 import { AppText, FormIcon, TileGrid, Touchable } from './ui';
 
 interface Props {

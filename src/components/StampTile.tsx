@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useTheme';
 import Icon from './icons/Icon';
 import { AppText, memoizeControl, Touchable } from './ui';
 

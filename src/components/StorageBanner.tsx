@@ -1,9 +1,11 @@
-import { useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { useHasSaveFailed } from '../hooks/useSaveStatus';
 import { selectIsDatabaseDamaged } from '../redux/database/slice';
 import { useAppSelector } from '../redux/hooks';
-import { RecoveryContext } from './RecoveryContext';
 import { ScreenBanner } from './ui';
+
+/** Reopens the damaged-database screen after the user has dismissed it. */
+export const RecoveryContext = createContext<(() => void) | undefined>(undefined);
 
 /** Reports failing writes on the screens whose top bar has no save status. */
 export default function StorageBanner(): ReactElement | null {

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE } from '../theme/typography';
 
 const MIN_TABLET_SHORT_SIDE = 600;
@@ -28,4 +29,12 @@ export function useLayout(): Layout {
     isLandscape,
     isLandscapePhone: isLandscape && !isTablet,
   };
+}
+
+/** How many columns of `minColumnWidth`, scaled by the system text size, fit across the screen. */
+export function useColumnCount(minColumnWidth: number, maxCount: number): number {
+  const { width, fontScale } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const count = Math.floor((width - left - right) / (minColumnWidth * Math.max(1, fontScale)));
+  return Math.max(1, Math.min(maxCount, count));
 }

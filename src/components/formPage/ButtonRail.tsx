@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 
 /** The width that a rail covers, with the gaps on both sides of its buttons. */
 export const BUTTON_RAIL_WIDTH = sizes.touchTarget + 2 * spacing.sm;

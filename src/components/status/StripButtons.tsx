@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncident } from '../../redux/incidents/selectors';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 import LogSheet from '../log/LogSheet';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/useKeyboardInset';
 import { commonStyles } from '../../theme/commonStyles';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 
 interface Props {
   children: ReactNode;

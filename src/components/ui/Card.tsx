@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { getCardStyle } from '../../theme/cardStyle';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getCardStyle } from '../../theme/commonStyles';
 import { radius, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 import AppText from './AppText';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { createThemedStyles } from '../../theme/useTheme';
 
 export default function Divider(): ReactElement {
   const styles = useStyles();

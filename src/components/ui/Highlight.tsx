@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { lightColors } from '../../theme/colors';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 
 /** A fade is not motion, and skipping it would leave no highlight at all. */
 const FADE_CONFIG = { duration: 2500, easing: Easing.exp, reduceMotion: ReduceMotion.Never };

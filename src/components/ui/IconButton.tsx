@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
+import { createThemedStyles } from '../../theme/useTheme';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 import { memoizeControl } from './memoizeControl';

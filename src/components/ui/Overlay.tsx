@@ -8,9 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useBottomInset } from '../../hooks/useKeyboardInset';
 import { radius, sizes, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 import { Portal } from './OverlayHost';
 

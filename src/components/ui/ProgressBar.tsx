@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 
 interface Props {
   /** The accessible name. Without it the bar is decorative. */

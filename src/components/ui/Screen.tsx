@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from '../../theme/commonStyles';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { createThemedStyles } from '../../theme/useTheme';
 import ScreenGradient from './ScreenGradient';
 
 /** Whether a ScreenRow is a centered column or spans a tablet. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getCardStyle } from '../../theme/cardStyle';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getCardStyle } from '../../theme/commonStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { createThemedStyles } from '../../theme/useTheme';
 import AppText from './AppText';
 import { ScreenRow } from './Screen';
 import Touchable from './Touchable';

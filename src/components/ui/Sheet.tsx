@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsFooterShown } from '../../hooks/useIsFooterShown';
+import { useIsFooterShown } from '../../hooks/useKeyboardInset';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';

@@ -9,10 +9,9 @@ import {
 } from 'react-native';
 import { countCharacters } from '../../domain/incident/validation';
 import { commonStyles } from '../../theme/commonStyles';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { MAX_FONT_SCALE } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 import FieldMessage from './FieldMessage';

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { getGridCellStyle, gridStyles } from '../../theme/gridStyles';
+import { getGridCellStyle, gridStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 
 /** Returns how many columns a TileGrid of `columnCount` has at the system text size. */

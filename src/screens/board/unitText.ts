@@ -1,3 +1,4 @@
+import type { BoardProps } from '../../components/useBoardEdits';
 import { formatBoardTime } from '../../domain/board/benchmarks';
 import type { IncidentData } from '../../domain/records/incidentData';
 import { getMissingUnits } from '../../domain/rollCall/missingMembers';
@@ -5,7 +6,6 @@ import { formatLocation } from '../../domain/roster/assignments';
 import { isStandbyArea, STANDBY_NAMES, type Placement } from '../../domain/roster/placements';
 import { formatDuration, MS_PER_MINUTE } from '../../domain/time/duration';
 import { getEpochMs, type Timestamp } from '../../domain/time/timestamp';
-import type { BoardProps } from './useBoardEdits';
 
 /** Holds only primitives, so that a move renders only the tiles that it changes. */
 export interface TileContent {
@@ -45,7 +45,9 @@ export function getTileContent({ incident, data }: BoardProps, placement: Placem
   const { unit, area, since } = placement;
   const { workPeriodMinutes } = incident;
   const missingUnit = getMissingUnits(data).find(({ unitId }) => unitId === unit.id);
-  const missingText = missingUnit?.missingCount ? `${missingUnit.missingCount} missing` : 'No answer';
+  const missingText = missingUnit?.missingCount
+    ? `${missingUnit.missingCount} missing`
+    : 'No answer';
   return {
     unitId: unit.id,
     name: unit.name,
@@ -66,6 +68,8 @@ export function describePlacement({ unit, area, since }: Placement, nowMs: numbe
   if (area === 'released') {
     return `${crewText} · released`;
   }
-  const location = isStandbyArea(area) ? `in ${STANDBY_NAMES[area]}` : formatLocation(unit) || 'assigned';
+  const location = isStandbyArea(area)
+    ? `in ${STANDBY_NAMES[area]}`
+    : formatLocation(unit) || 'assigned';
   return `${crewText} · ${location}${since ? ` for ${formatMinutesSince(since, nowMs)}` : ''}`;
 }

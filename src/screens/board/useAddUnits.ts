@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../components/ui';
+import type { BoardProps } from '../../components/useBoardEdits';
 import { getBoardTarget } from '../../domain/board/kinds';
 import type { Edit } from '../../domain/records/edit';
 import {
@@ -27,7 +28,6 @@ import { saveEdit } from '../../redux/records/editThunks';
 import { selectDepartment } from '../../redux/settings/slice';
 import { changeDepartment } from '../../redux/settings/thunks';
 import { getWorksheetTemplate } from '../../templates/catalog';
-import type { BoardProps } from './useBoardEdits';
 
 export const BLANK_DRAFT = { selectedNames: [] as string[], text: '' };
 

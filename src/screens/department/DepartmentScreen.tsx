@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import { CHECKLIST_ROLES } from '../../domain/formModel/template';
 import { getNameLengthError } from '../../domain/text/names';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportDepartment } from '../../redux/incidentFile/exportThunks';
 import { getFormSummary } from '../../templates/catalog';

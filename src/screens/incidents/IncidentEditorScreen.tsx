@@ -17,7 +17,7 @@ import {
 } from '../../components/ui';
 import { getOverlapWarning } from '../../domain/incident/periods';
 import { isUrgentAlert } from '../../domain/status/statusItems';
-import { useIsFooterShown } from '../../hooks/useIsFooterShown';
+import { useIsFooterShown } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIncident, selectPeriods } from '../../redux/incidents/selectors';

@@ -4,12 +4,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_TYPE_TABS } from '../../components/formTypeTabs';
 import { useShareExport } from '../../components/share/useShareExport';
 import { Card, Divider, Screen, SectionLabel, Segments, TopBar } from '../../components/ui';
+import { CHECKLIST_ROLES, type FormCode } from '../../domain/formModel/template';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportBlankForm } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
-import { LIBRARY_GROUPS, type LibraryTab } from './libraryGroups';
 import LibraryRow from './components/LibraryRow';
+
+type LibraryTab = 'worksheets' | 'checklists';
+
+interface LibraryGroup {
+  title: string;
+  formCodes: readonly FormCode[];
+}
+
+export const LIBRARY_GROUPS: Record<LibraryTab, LibraryGroup[]> = {
+  worksheets: [
+    { title: 'Command', formCodes: ['CW-A', 'CW-F', 'CW-H', 'CW-L', 'CW-M'] },
+    { title: 'Command staff', formCodes: ['CS-P', 'CS-L', 'CS-S'] },
+    { title: 'Analysis and accountability', formCodes: ['CA-1', 'PAR'] },
+  ],
+  checklists: [{ title: 'Positions', formCodes: CHECKLIST_ROLES }],
+};
 
 export default function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const [tab, setTab] = useState<LibraryTab>('worksheets');

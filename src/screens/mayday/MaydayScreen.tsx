@@ -14,9 +14,8 @@ import {
 } from '../../components/ui';
 import { findMayday, getMaydayTitle } from '../../domain/records/maydays';
 import { isUrgentAlert, type StatusItem } from '../../domain/status/statusItems';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { useBottomInset, useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';

@@ -1,9 +1,30 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { WorksheetCode } from '../../domain/formModel/template';
 import type { RouteParams } from '../../navigation/routes';
 import { useAppStore } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/slice';
 import { getOpeningMode, saveLastUsedMode, type ViewMode } from './viewMode';
-import type { FieldTarget } from './worksheetView';
+
+/** A request to bring a field into view. Each new object is a new request. */
+export interface FieldTarget {
+  fieldId: string;
+  isHighlighted: boolean;
+  /** Set when the field is a search result. */
+  searchTerms?: readonly string[];
+}
+
+/** What the worksheet screen passes to both the Form view and the Field list. */
+export interface WorksheetViewProps {
+  periodId: string;
+  templateCode: WorksheetCode;
+  target: FieldTarget | null;
+  /** Reports the edited or topmost visible field, so that the other view can open at it. */
+  onPositionChange: (fieldId: string) => void;
+  /** Reports whether a field is being edited. */
+  onEditingChange: (isEditing: boolean) => void;
+  onEditPeriod: () => void;
+  onOpenSketch: (fieldId: string) => void;
+}
 
 interface WorksheetViews {
   mode: ViewMode;

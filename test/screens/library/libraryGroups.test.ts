@@ -1,5 +1,5 @@
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../src/domain/formModel/template';
-import { LIBRARY_GROUPS } from '../../../src/screens/library/libraryGroups';
+import { LIBRARY_GROUPS } from '../../../src/screens/library/LibraryScreen';
 
 it('lists every form once, in code order', () => {
   const listedCodes = Object.values(LIBRARY_GROUPS)

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Text } from 'react-native';
 import { flushChanges } from '../../../src/redux/records/editThunks';
 import { setFieldValues } from '../../../src/redux/worksheets/thunks';
-import RecoveryBoundary from '../../../src/screens/recovery/RecoveryBoundary';
+import RecoveryBoundary from '../../../src/screens/recovery/components/RecoveryBoundary';
 import { readStoredContent } from '../../storage/support/repositories';
 import { createIncidentFixture } from '../../support/incidentFixture';
 import { pressControl, renderWithStore } from '../../support/renderApp';

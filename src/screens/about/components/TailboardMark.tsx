@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AccentGradient } from '../../../components/ui';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../../theme/useTheme';
 
 /** The rear of an engine: beacon, body, chevron, and the tailboard above the wheels. */
 const MARK_PATH = [

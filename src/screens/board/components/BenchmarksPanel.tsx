@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import StampTile from '../../../components/StampTile';
 import TimeCorrectionSheet from '../../../components/timeline/TimeCorrectionSheet';
 import { Button, SectionLabel, TileGrid } from '../../../components/ui';
+import { useStampEvent, type BoardProps } from '../../../components/useBoardEdits';
 import {
   findStamp,
   formatStamp,
@@ -18,7 +19,6 @@ import { readTime } from '../../../domain/records/record';
 import type { AppNavigation } from '../../../navigation/routes';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { spacing } from '../../../theme/metrics';
-import { useStampEvent, type BoardProps } from '../useBoardEdits';
 import { ChangeKindButton } from './KindChoice';
 import ParOfferDialog from './ParOfferDialog';
 

@@ -4,10 +4,10 @@ import LogSheet from '../../../components/log/LogSheet';
 import ParReasonSheet from '../../../components/rollCall/ParReasonSheet';
 import { useStatusNavigation } from '../../../components/status/useStatusNavigation';
 import { Button, showToast } from '../../../components/ui';
+import { useParControls, type BoardProps } from '../../../components/useBoardEdits';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { useParControls, type BoardProps } from '../useBoardEdits';
 
 /** Log, PAR and Mayday, which are shown with every panel. */
 export default function BoardActions(board: BoardProps): ReactElement {

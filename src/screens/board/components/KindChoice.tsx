@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import KindTiles from '../../../components/KindTiles';
 import { AppText, Button, Sheet } from '../../../components/ui';
+import { useIncidentChange } from '../../../components/useBoardEdits';
 import type { IncidentSummary } from '../../../domain/incident/incident';
 import { setIncidentKind } from '../../../redux/board/thunks';
 import { spacing } from '../../../theme/metrics';
-import { useIncidentChange } from '../useBoardEdits';
 
 interface Props {
   incident: IncidentSummary;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog, showToast } from '../../../components/ui';
-import { useParControls, type BoardProps } from '../useBoardEdits';
+import { useParControls, type BoardProps } from '../../../components/useBoardEdits';
 
 const MESSAGES = {
   'Strategy change': 'The strategy is now defensive. Confirm that every member is accounted for.',

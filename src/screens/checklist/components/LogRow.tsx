@@ -10,9 +10,9 @@ import {
 } from '../../../domain/activityLog/logLines';
 import { getTimeMarks } from '../../../domain/records/timeHistory';
 import { formatTime } from '../../../domain/time/timestamp';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
+import { createThemedStyles } from '../../../theme/useTheme';
 import NoteBubble from './NoteBubble';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 interface Props {
   text: string;

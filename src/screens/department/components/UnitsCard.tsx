@@ -13,8 +13,8 @@ import { parseCount } from '../../../domain/text/counts';
 import { collapseSpaces, getNameLengthError } from '../../../domain/text/names';
 import { upsertById } from '../../../domain/utils/arrays';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 import { useDepartment } from '../useDepartment';
 import NameListInput from './NameListInput';
 

@@ -5,16 +5,19 @@ import type { IconName } from '../../../components/icons/iconPaths';
 import { AppText, IconTile, Touchable } from '../../../components/ui';
 import { getRosterSummary } from '../../../domain/board/boardSections';
 import { formatCount } from '../../../domain/text/counts';
-import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { useColumnCount } from '../../../hooks/useLayout';
 import type { AppNavigation, BoardTab } from '../../../navigation/routes';
 import { selectIncidentData } from '../../../redux/records/selectors';
 import { selectTimelineEventCount } from '../../../redux/timeline/selectors';
-import { getCardStyle } from '../../../theme/cardStyle';
-import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
+import {
+  commonStyles,
+  getCardStyle,
+  getGridCellStyle,
+  gridStyles,
+} from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 const MIN_TILE_WIDTH = 156;
 

@@ -6,10 +6,9 @@ import type { ChecklistRole } from '../../../domain/formModel/template';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectRun } from '../../../redux/checklists/selectors';
 import { getChecklistTemplate } from '../../../templates/catalog';
-import { getCardStyle } from '../../../theme/cardStyle';
-import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { commonStyles, getCardStyle } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 interface Props {
   periodId: string;

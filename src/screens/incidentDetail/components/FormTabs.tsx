@@ -7,12 +7,11 @@ import type { PeriodLoad } from '../../../components/period/useOpenPeriod';
 import { Segments } from '../../../components/ui';
 import { CHECKLIST_ROLES, WORKSHEET_CODES } from '../../../domain/formModel/template';
 import type { OperationalPeriod } from '../../../domain/incident/incident';
-import { useColumnCount } from '../../../hooks/useColumnCount';
-import { useLayout } from '../../../hooks/useLayout';
+import { useColumnCount, useLayout } from '../../../hooks/useLayout';
 import type { AppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectLatestPeriod } from '../../../redux/incidents/selectors';
-import { getGridCellStyle, gridStyles } from '../../../theme/gridStyles';
+import { getGridCellStyle, gridStyles } from '../../../theme/commonStyles';
 import ChecklistTile from './ChecklistTile';
 import WorksheetTile from './WorksheetTile';
 

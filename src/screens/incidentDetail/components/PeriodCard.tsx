@@ -8,8 +8,8 @@ import { formatPeriodRange, getPeriodProgress } from '../../../domain/incident/p
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectCommanderName } from '../../../redux/timeline/selectors';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 interface Props {
   period: OperationalPeriod;

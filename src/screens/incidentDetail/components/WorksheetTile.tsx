@@ -6,9 +6,9 @@ import { formatRecentTime } from '../../../domain/time/timestamp';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectWorksheetStatus } from '../../../redux/worksheets/selectors';
 import { getFormSummary } from '../../../templates/catalog';
-import { getCardStyle } from '../../../theme/cardStyle';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { getCardStyle } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 const ZERO_WIDTH_SPACE = '\u200B';
 

@@ -4,9 +4,9 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Icon from '../../../components/icons/Icon';
 import { AppText, Touchable } from '../../../components/ui';
 import type { IncidentSummary } from '../../../domain/incident/incident';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { createThemedStyles } from '../../../theme/useTheme';
 import IncidentTile from './IncidentTile';
 
 interface Props {

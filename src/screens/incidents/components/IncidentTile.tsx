@@ -10,12 +10,11 @@ import { getMissingHeadline, getMissingUnitsText } from '../../../domain/rollCal
 import { formatCount } from '../../../domain/text/counts';
 import { formatDate } from '../../../domain/time/timestamp';
 import { useLayout } from '../../../hooks/useLayout';
-import { getCardStyle } from '../../../theme/cardStyle';
-import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { commonStyles, getCardStyle } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/themes';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 const PHASE_BADGES: Record<PeriodPhase, { text: string; tone: Tone }> = {
   upcoming: { text: 'upcoming', tone: 'accent' },

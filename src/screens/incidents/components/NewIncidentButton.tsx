@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../../../components/icons/Icon';
 import { AccentGradient, Touchable } from '../../../components/ui';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 interface Props {
   onPress: () => void;

@@ -9,6 +9,7 @@ import {
   showToast,
   type MenuAction,
 } from '../../../components/ui';
+import { useParControls } from '../../../components/useBoardEdits';
 import { restoreTime, strikeOutTime } from '../../../domain/records/corrections';
 import { getMaydayTitle, getOpenMaydays, stampMayday } from '../../../domain/records/maydays';
 import { useLayout } from '../../../hooks/useLayout';
@@ -17,7 +18,6 @@ import { addMayday } from '../../../redux/mayday/thunks';
 import { saveEdit } from '../../../redux/records/editThunks';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { useParControls } from '../../board/useBoardEdits';
 import type { MaydayProps } from '../useMaydayTimes';
 
 interface Props extends MaydayProps {

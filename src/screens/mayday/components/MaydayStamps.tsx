@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import StampTile from '../../../components/StampTile';
 import { Button, ConfirmDialog, SectionLabel, TileGrid } from '../../../components/ui';
+import { useStampEvent } from '../../../components/useBoardEdits';
 import {
   getMaydayTitle,
   isMaydayOpen,
@@ -9,7 +10,6 @@ import {
   stampMayday,
 } from '../../../domain/records/maydays';
 import { readText } from '../../../domain/records/record';
-import { useStampEvent } from '../../board/useBoardEdits';
 import type { MaydayProps, MaydayTimes } from '../useMaydayTimes';
 
 interface Props extends MaydayProps {

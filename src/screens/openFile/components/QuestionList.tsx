@@ -4,8 +4,8 @@ import { AppText, Card, CheckboxMark, SectionLabel, Touchable } from '../../../c
 import type { Answer, AnswerOption, Question } from '../../../domain/merge/questions';
 import { formatRecentTime } from '../../../domain/time/timestamp';
 import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 /** In this order, an answer adds or removes only questions below its own. */
 const TOPIC_TITLES: Record<Question['topic'], string> = {

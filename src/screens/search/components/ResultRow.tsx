@@ -8,9 +8,9 @@ import { getFormCode, type SearchDocument } from '../../../domain/search/searchD
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIncident } from '../../../redux/incidents/selectors';
 import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import { fonts } from '../../../theme/typography';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 interface Props {
   document: SearchDocument;

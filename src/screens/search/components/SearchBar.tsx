@@ -3,10 +3,9 @@ import { TextInput, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import { IconButton } from '../../../components/ui';
 import { commonStyles } from '../../../theme/commonStyles';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { MAX_FONT_SCALE } from '../../../theme/typography';
-import { useTheme } from '../../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../../theme/useTheme';
 
 interface Props {
   query: string;

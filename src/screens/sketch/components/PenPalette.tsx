@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Card, Touchable } from '../../../components/ui';
 import { PAPER_COLORS } from '../../../domain/formModel/paper';
 import { PEN_COLORS, PEN_WIDTHS } from '../../../domain/sketch/stroke';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useTheme';
 import type { Pen, SketchTools } from '../useSketchTools';
 
 const COLOR_OPTIONS = [

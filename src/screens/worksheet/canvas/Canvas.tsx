@@ -6,10 +6,10 @@ import { PrefillCaption } from '../../../components/formPage/Prefill';
 import type { PageRect } from '../../../domain/formModel/geometry';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
-import type { WorksheetViewProps } from '../worksheetView';
-import CanvasDock from './CanvasDock';
-import CanvasOverlay from './CanvasOverlay';
-import ContinuationExcerpt from './ContinuationExcerpt';
+import type { WorksheetViewProps } from '../useWorksheetViews';
+import CanvasDock from './components/CanvasDock';
+import CanvasOverlay from './components/CanvasOverlay';
+import ContinuationExcerpt from './components/ContinuationExcerpt';
 import { findFirstVisibleField, useCanvasFocus } from './useCanvasFocus';
 import { useCanvasTaps } from './useCanvasTaps';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useIsHidden } from '../../../components/formPage/KeepMountedView';
 import { getCellRect } from '../../../components/formPage/hitTest';
+import { useIsHidden } from '../../../components/formPage/KeepMountedView';
 import type { PageFocus } from '../../../components/formPage/pageView';
 import {
   findField,
@@ -9,7 +9,7 @@ import {
 } from '../../../domain/fields/templateFields';
 import type { PageRect } from '../../../domain/formModel/geometry';
 import type { TemplateField, WorksheetTemplate } from '../../../domain/formModel/template';
-import type { FieldTarget } from '../worksheetView';
+import type { FieldTarget } from '../useWorksheetViews';
 
 /** Returns the first editable field whose center is in view. */
 export function findFirstVisibleField(

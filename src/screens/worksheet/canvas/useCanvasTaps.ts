@@ -13,10 +13,10 @@ import type {
   WorksheetTemplate,
 } from '../../../domain/formModel/template';
 import type { FieldValues } from '../../../domain/formModel/worksheet';
-import { selectFieldValues, selectFieldWarning } from '../../../redux/worksheets/selectors';
 import { useAppStore } from '../../../redux/hooks';
+import { selectFieldValues, selectFieldWarning } from '../../../redux/worksheets/selectors';
 import { toggleField } from '../editing/fieldThunks';
-import { getTableNote } from './CanvasOverlay';
+import { getTableNote } from './components/CanvasOverlay';
 
 type FieldAction = 'edit' | 'toggle' | 'openSketch' | 'editPeriod' | 'explainFormula';
 

@@ -5,16 +5,16 @@ import { BottomBar, Button } from '../../../components/ui';
 import { isTextField, isTimeField } from '../../../domain/fields/input';
 import type { Field, WorksheetCode } from '../../../domain/formModel/template';
 import { useBackPress } from '../../../hooks/useBackPress';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useBottomInset } from '../../../hooks/useKeyboardInset';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../redux/hooks';
 import { commonStyles } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import CheckboxToggle from './CheckboxToggle';
-import DateStepper from './DateStepper';
+import CheckboxToggle from './components/CheckboxToggle';
+import DateStepper from './components/DateStepper';
+import NameSuggestions from './components/NameSuggestions';
 import { enterCurrentTime } from './fieldThunks';
-import NameSuggestions from './NameSuggestions';
 import { useReservedKeyboardInset } from './useReservedKeyboardInset';
 
 /** In dp. The shortcut bar of a hardware keyboard is shorter. */

@@ -7,7 +7,7 @@ import { getWorksheetTemplate } from '../../../templates/catalog';
 import { commonStyles } from '../../../theme/commonStyles';
 import { sizes } from '../../../theme/metrics';
 import SendPatientSheet from '../sendPatient/SendPatientSheet';
-import type { WorksheetViewProps } from '../worksheetView';
+import type { WorksheetViewProps } from '../useWorksheetViews';
 import ListEditingBar from './components/ListEditingBar';
 import { SectionFooter, SectionHeader } from './components/SectionBars';
 import SectionContent from './components/SectionContent';

@@ -1,7 +1,7 @@
 import { isTimeField } from '../../../domain/fields/input';
 import { findPrintedField } from '../../../domain/fields/templateFields';
 import type { Field, WorksheetTemplate } from '../../../domain/formModel/template';
-import type { TriageColorName } from '../../../theme/triageColors';
+import type { TriageColorName } from '../../../theme/colors';
 
 /** On a phone, two `short` controls share a line. A `full` one has its own line on a tablet too. */
 export type ControlWidth = 'short' | 'regular' | 'full';

@@ -7,7 +7,7 @@ import type { Field, FieldRow, WorksheetTemplate } from '../../../domain/formMod
 import type { FieldValues } from '../../../domain/formModel/worksheet';
 import { useAppStore } from '../../../redux/hooks';
 import { selectFieldValues } from '../../../redux/worksheets/selectors';
-import type { FieldTarget } from '../worksheetView';
+import type { FieldTarget } from '../useWorksheetViews';
 import { findAdjacentField, type Step } from './fieldOrder';
 import { getListSection, getSectionTables } from './sections';
 

@@ -5,8 +5,8 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectDataOfPeriod } from '../../../redux/records/selectors';
 import { useKeepScreenOn } from '../../../services/useKeepScreenOn';
 import { commonStyles } from '../../../theme/commonStyles';
-import Overview from './overview/Overview';
-import RoundView from './round/RoundView';
+import Overview from './components/overview/Overview';
+import RoundView from './components/round/RoundView';
 
 interface Props {
   periodId: string;

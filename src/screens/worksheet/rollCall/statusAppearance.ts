@@ -1,7 +1,7 @@
 import type { IconName } from '../../../components/icons/iconPaths';
 import type { MemberStatus } from '../../../domain/rollCall/rounds';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { ColorName } from '../../../theme/themes';
+import { createThemedStyles } from '../../../theme/useTheme';
 
 export const STATUS_ICONS: Record<MemberStatus, IconName> = {
   accounted: 'check',

@@ -3,13 +3,13 @@ import { Button, DiscardDialog, Sheet, TextField } from '../../../components/ui'
 import { warnIfTooLong } from '../../../components/warnIfTooLong';
 import { getUnits } from '../../../domain/roster/units';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { selectFieldValues, selectPeriodContext } from '../../../redux/worksheets/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDataOfPeriod } from '../../../redux/records/selectors';
 import { selectDepartment } from '../../../redux/settings/slice';
+import { selectFieldValues, selectPeriodContext } from '../../../redux/worksheets/selectors';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { getDigitsKeyboardType } from '../editing/keyboardProps';
-import { CategoryChoices, HospitalChoices, UnitChoices } from './PatientChoices';
+import { CategoryChoices, HospitalChoices, UnitChoices } from './components/PatientChoices';
 import {
   getHospitalOptions,
   getNextPatientNumber,

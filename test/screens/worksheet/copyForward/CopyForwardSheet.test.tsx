@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { OverlayHost, ToastHost } from '../../../../src/components/ui';
 import { selectFieldValues } from '../../../../src/redux/worksheets/selectors';
-import CopyButton from '../../../../src/screens/worksheet/copyForward/CopyButton';
+import CopyButton from '../../../../src/screens/worksheet/copyForward/components/CopyButton';
 import CopyForwardSheet from '../../../../src/screens/worksheet/copyForward/CopyForwardSheet';
 import { useCopyForward } from '../../../../src/screens/worksheet/copyForward/useCopyForward';
 import { getWorksheetTemplate } from '../../../../src/templates/catalog';

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { OverlayHost } from '../../../../src/components/ui';
 import { openPeriod } from '../../../../src/redux/records/loadThunks';
 import { setFieldValues } from '../../../../src/redux/worksheets/thunks';
-import FoundMemberDialog from '../../../../src/screens/worksheet/rollCall/FoundMemberDialog';
+import FoundMemberDialog from '../../../../src/screens/worksheet/rollCall/components/FoundMemberDialog';
 import RollCall from '../../../../src/screens/worksheet/rollCall/RollCall';
 import { launchStore } from '../../../redux/support/storeFixture';
 import { createIncidentFixture } from '../../../support/incidentFixture';

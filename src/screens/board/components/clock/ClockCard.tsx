@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../../components/icons/Icon';
 import { AccentGradient, AppText, Touchable } from '../../../../components/ui';
+import type { BoardProps } from '../../../../components/useBoardEdits';
 import type { IncidentSummary } from '../../../../domain/incident/incident';
 import { getDueAtMs, getParClock } from '../../../../domain/rollCall/parClock';
 import { formatDuration, MS_PER_MINUTE } from '../../../../domain/time/duration';
 import { getEpochMs } from '../../../../domain/time/timestamp';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useNow } from '../../../../hooks/useNow';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
-import type { BoardProps } from '../../useBoardEdits';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import StrategyButton from './StrategyButton';
 import TimersSheet from './TimersSheet';
 

@@ -1,9 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import ChoiceGrid from '../../../../components/ChoiceGrid';
 import { Button, Sheet } from '../../../../components/ui';
-import { declareStrategy, getStrategyMode, STRATEGY_MODES, STRATEGY_NAMES, type StrategyMode } from '../../../../domain/board/strategy';
+import { useStampEvent, type BoardProps } from '../../../../components/useBoardEdits';
+import {
+  declareStrategy,
+  getStrategyMode,
+  STRATEGY_MODES,
+  STRATEGY_NAMES,
+  type StrategyMode,
+} from '../../../../domain/board/strategy';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
-import { useStampEvent, type BoardProps } from '../../useBoardEdits';
 import ParOfferDialog from '../ParOfferDialog';
 
 export default function StrategyButton(board: BoardProps): ReactElement {
@@ -13,7 +19,9 @@ export default function StrategyButton(board: BoardProps): ReactElement {
   const closeOverlay = (): void => setOverlay(null);
 
   function chooseMode(mode: StrategyMode): void {
-    const hasChanged = stampEvent(`${STRATEGY_NAMES[mode]} strategy`, (edit, target) => declareStrategy(edit, target, mode));
+    const hasChanged = stampEvent(`${STRATEGY_NAMES[mode]} strategy`, (edit, target) =>
+      declareStrategy(edit, target, mode),
+    );
     setOverlay(hasChanged && mode === 'defensive' ? 'parOffer' : null);
   }
 
@@ -28,7 +36,11 @@ export default function StrategyButton(board: BoardProps): ReactElement {
         onPress={() => setOverlay('choice')}
       />
       {overlay === 'choice' && (
-        <Sheet title="Strategy" subtitle="Each change is saved with its time" onClose={closeOverlay}>
+        <Sheet
+          title="Strategy"
+          subtitle="Each change is saved with its time"
+          onClose={closeOverlay}
+        >
           <ChoiceGrid
             choices={STRATEGY_MODES}
             columnCount={2}
@@ -38,7 +50,9 @@ export default function StrategyButton(board: BoardProps): ReactElement {
           />
         </Sheet>
       )}
-      {overlay === 'parOffer' && <ParOfferDialog {...board} trigger="Strategy change" onClose={closeOverlay} />}
+      {overlay === 'parOffer' && (
+        <ParOfferDialog {...board} trigger="Strategy change" onClose={closeOverlay} />
+      )}
     </>
   );
 }

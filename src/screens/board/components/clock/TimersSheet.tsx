@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import MinutesSheet, { WORK_PERIOD_TEXTS } from '../../../../components/MinutesSheet';
-import ParClockSheet, { ALERT_NOTICE, getClockTitle } from '../../../../components/rollCall/ParClockSheet';
+import ParClockSheet, {
+  ALERT_NOTICE,
+  getClockTitle,
+} from '../../../../components/rollCall/ParClockSheet';
 import { Divider, IconTile, ListRow, Sheet } from '../../../../components/ui';
+import { useIncidentChange, type BoardProps } from '../../../../components/useBoardEdits';
 import { getParClock } from '../../../../domain/rollCall/parClock';
 import { formatDuration } from '../../../../domain/time/duration';
 import { updateIncident } from '../../../../redux/incidents/thunks';
-import { useIncidentChange, type BoardProps } from '../../useBoardEdits';
 
 interface Props extends BoardProps {
   onClose: () => void;
@@ -27,7 +30,9 @@ export default function TimersSheet({ incident, data, onClose }: Props): ReactEl
       <MinutesSheet
         {...WORK_PERIOD_TEXTS}
         minutes={workPeriodMinutes}
-        onChange={minutes => changeIncident(updateIncident(incident.id, { workPeriodMinutes: minutes }))}
+        onChange={minutes =>
+          changeIncident(updateIncident(incident.id, { workPeriodMinutes: minutes }))
+        }
         onClose={onClose}
       />
     );
@@ -43,7 +48,11 @@ export default function TimersSheet({ incident, data, onClose }: Props): ReactEl
         />
         <Divider />
         <ListRow
-          title={workPeriodMinutes ? `Work period of ${formatDuration(workPeriodMinutes)}` : 'Set a work period'}
+          title={
+            workPeriodMinutes
+              ? `Work period of ${formatDuration(workPeriodMinutes)}`
+              : 'Set a work period'
+          }
           subtitle={WORK_PERIOD_TEXTS.description}
           leading={<IconTile icon="hardHat" tone="warning" />}
           onPress={() => setTimer('workPeriod')}

@@ -3,11 +3,11 @@ import { ChoiceButton } from '../../../../components/ChoiceGrid';
 import { DraftTextField } from '../../../../components/DraftSheet';
 import { AppText, Button, SectionLabel, Sheet, TileGrid } from '../../../../components/ui';
 import SameUnitSheet from '../../../../components/units/SameUnitSheet';
+import type { BoardProps } from '../../../../components/useBoardEdits';
 import type { Arrival } from '../../../../domain/roster/arrivals';
 import { getUnit } from '../../../../domain/roster/units';
 import { formatCount } from '../../../../domain/text/counts';
 import { BLANK_DRAFT, useAddUnits } from '../../useAddUnits';
-import type { BoardProps } from '../../useBoardEdits';
 
 interface Choice {
   id: string;
@@ -29,7 +29,11 @@ export default function AddUnitsSheet({ onClose, ...board }: Props): ReactElemen
   const sections = [
     { title: 'Groups', columnCount: 2, choices: form.groups },
     { title: 'My department', columnCount: 3, choices: form.savedUnits.map(toChoice) },
-    { title: 'Named on the worksheets', columnCount: 3, choices: form.worksheetUnits.map(toChoice) },
+    {
+      title: 'Named on the worksheets',
+      columnCount: 3,
+      choices: form.worksheetUnits.map(toChoice),
+    },
   ].filter(({ choices }) => choices.length > 0);
   const hasChoices = sections.length > 0;
 
@@ -52,7 +56,12 @@ export default function AddUnitsSheet({ onClose, ...board }: Props): ReactElemen
             <SectionLabel>{title}</SectionLabel>
             <TileGrid columnCount={columnCount}>
               {choices.map(({ id, name, unitNames }) => (
-                <ChoiceButton key={id} label={name} isSelected={form.areSelected(unitNames)} onPress={() => form.toggleNames(unitNames)} />
+                <ChoiceButton
+                  key={id}
+                  label={name}
+                  isSelected={form.areSelected(unitNames)}
+                  onPress={() => form.toggleNames(unitNames)}
+                />
               ))}
             </TileGrid>
           </Fragment>

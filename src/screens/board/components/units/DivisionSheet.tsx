@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import DraftSheet from '../../../../components/DraftSheet';
+import type { BoardProps } from '../../../../components/useBoardEdits';
 import { getBoardTarget } from '../../../../domain/board/kinds';
 import { findDivision, writeDivision } from '../../../../domain/roster/divisions';
 import { collapseSpaces, getNameLengthError, getUnitKey } from '../../../../domain/text/names';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { saveEdit } from '../../../../redux/records/editThunks';
-import type { BoardProps } from '../../useBoardEdits';
 
 interface Props extends BoardProps {
   name: string;
@@ -19,7 +19,11 @@ export default function DivisionSheet({ incident, data, name, onClose }: Props):
   const initialDraft = { supervisor: division?.supervisor ?? '', channel: division?.channel ?? '' };
 
   function saveDivision({ supervisor, channel }: typeof initialDraft): void {
-    const values = { name, supervisor: collapseSpaces(supervisor), channel: collapseSpaces(channel) };
+    const values = {
+      name,
+      supervisor: collapseSpaces(supervisor),
+      channel: collapseSpaces(channel),
+    };
     dispatch(saveEdit(target.periodId, edit => writeDivision(edit, target, values)));
   }
 

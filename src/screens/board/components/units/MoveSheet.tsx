@@ -9,6 +9,7 @@ import {
   showToast,
   TileGrid,
 } from '../../../../components/ui';
+import { useStampEvent, type BoardProps } from '../../../../components/useBoardEdits';
 import { getDivisionChoices, getTaskChoices } from '../../../../domain/board/boardSections';
 import { getKindProfile } from '../../../../domain/board/kinds';
 import { moveUnit, releaseUnit } from '../../../../domain/roster/moves';
@@ -25,7 +26,6 @@ import { useAppDispatch } from '../../../../redux/hooks';
 import { saveEdit } from '../../../../redux/records/editThunks';
 import { changeDepartment } from '../../../../redux/settings/thunks';
 import { describePlacement } from '../../unitText';
-import { useStampEvent, type BoardProps } from '../../useBoardEdits';
 import UnitDetails from './UnitDetails';
 
 const CREW_COUNTS = [1, 2, 3, 4, 5, 6];

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import TimeCorrectionSheet from '../../../../components/timeline/TimeCorrectionSheet';
 import { AppText, Divider, ListRow, SectionLabel } from '../../../../components/ui';
 import UnitSheet from '../../../../components/units/UnitSheet';
+import type { BoardProps } from '../../../../components/useBoardEdits';
 import { formatBoardTime } from '../../../../domain/board/benchmarks';
 import { getUnitHistory, type UnitEvent } from '../../../../domain/roster/unitHistory';
 import type { Unit } from '../../../../domain/roster/units';
-import type { BoardProps } from '../../useBoardEdits';
 
 interface Props extends BoardProps {
   unit: Unit;

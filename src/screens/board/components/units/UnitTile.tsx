@@ -6,9 +6,9 @@ import { UNKNOWN_TEXT } from '../../../../domain/formulas/quantity';
 import { MS_PER_MINUTE } from '../../../../domain/time/duration';
 import type { Timestamp } from '../../../../domain/time/timestamp';
 import { useHasPassed, useNow } from '../../../../hooks/useNow';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../../theme/metrics';
 import type { ColorName } from '../../../../theme/themes';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import { formatMinutesSince, type TileContent } from '../../unitText';
 
 interface Props extends TileContent {

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button, EmptyState, useScaledColumnCount } from '../../../../components/ui';
+import type { BoardProps } from '../../../../components/useBoardEdits';
 import { getBoardSections } from '../../../../domain/board/boardSections';
 import { findPlacement } from '../../../../domain/roster/placements';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { spacing } from '../../../../theme/metrics';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import { getTileLines, type Segment } from '../../tileLines';
 import { getTileContent } from '../../unitText';
-import type { BoardProps } from '../../useBoardEdits';
 import DivisionSheet from './DivisionSheet';
 import MoveSheet from './MoveSheet';
 import SectionHeading from './SectionHeading';

@@ -2,8 +2,8 @@ import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import type { Field } from '../../../../domain/formModel/template';
 import { useLayout } from '../../../../hooks/useLayout';
+import FieldCaption from '../../editing/components/FieldCaption';
 import EditingBar from '../../editing/EditingBar';
-import FieldCaption from '../../editing/FieldCaption';
 import { useFieldListContext, useFieldSelector } from '../FieldListContext';
 import { findAdjacentField, getSiblingFields } from '../fieldOrder';
 

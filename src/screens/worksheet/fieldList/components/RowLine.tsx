@@ -9,9 +9,9 @@ import type { Timestamp } from '../../../../domain/time/timestamp';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useNow } from '../../../../hooks/useNow';
 import { commonStyles } from '../../../../theme/commonStyles';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { spacing } from '../../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import { useFieldListContext, useFieldSelector, type FieldReader } from '../FieldListContext';
 import {
   getCellText,

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../../../components/icons/Icon';
 import { AppText } from '../../../../components/ui';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
+import { triageColors } from '../../../../theme/colors';
 import { radius, spacing } from '../../../../theme/metrics';
 import { getToneColorName, type Tone } from '../../../../theme/themes';
-import { triageColors } from '../../../../theme/triageColors';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
-import { useTheme } from '../../../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../../../theme/useTheme';
 import type { RowSummary, TurnBackStatus } from '../rowSummary';
 
 export const TILE_SIZE = 40;

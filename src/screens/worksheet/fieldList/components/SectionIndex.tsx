@@ -6,9 +6,9 @@ import { AppText, Badge, IconButton, Sheet, Touchable } from '../../../../compon
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectWorksheetEntry } from '../../../../redux/worksheets/selectors';
-import { getCardStyle } from '../../../../theme/cardStyle';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
+import { getCardStyle } from '../../../../theme/commonStyles';
 import { radius, spacing } from '../../../../theme/metrics';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import { FieldListContext, useFieldListContext } from '../FieldListContext';
 import { getListSections, getSectionProgress, type ListSection } from '../sections';
 import ChipRow from './ChipRow';

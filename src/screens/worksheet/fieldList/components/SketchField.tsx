@@ -7,8 +7,8 @@ import type { TemplateField } from '../../../../domain/formModel/template';
 import { formatCount } from '../../../../domain/text/counts';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectDrawing } from '../../../../redux/worksheets/selectors';
-import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../../theme/metrics';
+import { createThemedStyles } from '../../../../theme/useTheme';
 import { useFieldListContext } from '../FieldListContext';
 
 interface Props {
