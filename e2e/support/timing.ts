@@ -21,7 +21,7 @@ interface Sample {
   scriptMs: number;
 }
 
-export type Recorder = ReturnType<typeof createRecorder>;
+type Recorder = ReturnType<typeof createRecorder>;
 
 function createRecorder(page: Page, url: string, samples: Sample[]) {
   const isProfiled = PROFILE_DIRECTORY && url !== BASELINE_URL;

@@ -18,7 +18,7 @@ interface ButtonProps {
   isLarge?: boolean;
   /** Makes the button a toggle. */
   isSelected?: boolean;
-  /** Tells apart buttons that share a `label`. */
+  /** Distinguishes buttons that share a `label`. */
   accessibleName?: string;
   onPress: () => void;
 }

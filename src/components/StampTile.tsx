@@ -6,7 +6,7 @@ import Icon from './icons/Icon';
 import { AppText, memoizeControl, Touchable } from './ui';
 
 /** Without a zero-width space, "Evacuation/sheltering" wraps in the middle of a word. */
-function allowBreakAfterSlash(text: string): string {
+export function allowBreakAfterSlash(text: string): string {
   return text.replace(/\//g, '/\u200B');
 }
 

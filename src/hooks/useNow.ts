@@ -43,7 +43,7 @@ export function useNow(intervalMs: number): number {
   return nowMs;
 }
 
-/** Checks at each full minute, and renders its component only when the answer changes. */
+/** Checks at each full minute, and re-renders its component only when the result changes. */
 export function useHasPassed(epochMs: number | null): boolean {
   const { systemEvents } = useServices();
   const subscribe = useCallback(

@@ -38,7 +38,7 @@ interface Props {
   incidentId: string;
   /** Limits the items. The button renders nothing when none is left. */
   filter?: StatusFilter;
-  /** Gives the icon's room to the text. */
+  /** Omits the icon. */
   isCompact?: boolean;
 }
 

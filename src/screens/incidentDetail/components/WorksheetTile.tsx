@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { allowBreakAfterSlash } from '../../../components/StampTile';
 import { AppText, Badge, FormIcon, Touchable } from '../../../components/ui';
 import type { WorksheetCode } from '../../../domain/formModel/template';
 import { formatRecentTime } from '../../../domain/time/timestamp';
@@ -9,8 +10,6 @@ import { getFormSummary } from '../../../templates/catalog';
 import { getCardStyle } from '../../../theme/commonStyles';
 import { spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useTheme';
-
-const ZERO_WIDTH_SPACE = '\u200B';
 
 interface Props {
   periodId: string;
@@ -53,7 +52,7 @@ export default function WorksheetTile(props: Props): ReactElement {
         </View>
       </View>
       <AppText variant="subheading" style={styles.title}>
-        {shortTitle.replace('/', `/${ZERO_WIDTH_SPACE}`)}
+        {allowBreakAfterSlash(shortTitle)}
       </AppText>
       <View style={styles.row}>
         <Badge label={status} tone={editTime === null ? 'neutral' : 'accent'} />
