@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { findDevelopmentSources } from './developmentSources';
 import { PLATFORMS, PROJECT_DIRECTORY, runPackageScript, type Platform } from './nodeTools';
 
@@ -32,19 +33,16 @@ function assertNoDevelopmentSources(sourceMapPath: string): void {
   }
 }
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(bundlePath: string, bytecodePath: string): Promise<void> {
   const compiler = HERMES_COMPILER_BY_HOST[process.platform];
   if (!compiler) {
     throw new Error(`hermes-compiler has no executable for host "${process.platform}"`);
   }
-  execFileSync(
-    require.resolve(`hermes-compiler/hermesc/${compiler}`),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
-  );
+  const args = ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath];
+  await promisify(execFile)(require.resolve(`hermes-compiler/hermesc/${compiler}`), args);
 }
 
-function buildRelease(platform: Platform): void {
+async function buildRelease(platform: Platform): Promise<void> {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
@@ -54,10 +52,14 @@ function buildRelease(platform: Platform): void {
   mkdirSync(outputDirectory, { recursive: true });
   createBundle(platform, bundlePath, sourceMapPath);
   assertNoDevelopmentSources(sourceMapPath);
-  compileBytecode(bundlePath, bytecodePath);
+  await compileBytecode(bundlePath, bytecodePath);
 
   const megabytes = statSync(bytecodePath).size / 1e6;
   console.log(`${path.relative(PROJECT_DIRECTORY, bytecodePath)}: ${megabytes.toFixed(1)} MB`);
 }
 
-PLATFORMS.forEach(buildRelease);
+// Hermes uses one core, so one platform compiles while Metro bundles the next.
+Promise.all(PLATFORMS.map(buildRelease)).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
