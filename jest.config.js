@@ -24,6 +24,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   // setup.ts installs the fake clock. Microtasks stay real because their order is deterministic.
   fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
-  // Only a hang should reach this. A file of slow tests raises it with `jest.setTimeout`.
-  testTimeout: 20_000,
+  // With an empty cache, a test's first lazy import transforms the whole app. A failing `findBy`
+  // does not wait for this timeout, because it counts on the fake clock.
+  testTimeout: 180_000,
 };

@@ -13,9 +13,6 @@ function generateWithLabel(label) {
   return generateAssets([defineForm([defineText('address', label)])]);
 }
 
-// Generating every form takes seconds on an idle machine.
-jest.setTimeout(120_000);
-
 beforeAll(advanceTimersAutomatically);
 
 beforeEach(async () => {

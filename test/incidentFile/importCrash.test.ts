@@ -11,8 +11,6 @@ import { SAMPLE_FILE_PATH, SAMPLE_TEXT } from './support/sampleFile';
 const CHILD_PATH = join(__dirname, `../../build/test/importChild-${process.pid}.cjs`);
 const MAX_CALL_COUNT = 30;
 
-jest.setTimeout(120_000);
-
 beforeAll(() => {
   buildSync({
     entryPoints: [join(__dirname, 'support/importChild.ts')],

@@ -46,9 +46,6 @@ const timedRounds = fc.sample(
   },
 );
 
-// Each test starts child processes.
-jest.setTimeout(120_000);
-
 beforeAll(() => {
   buildSync({
     entryPoints: [join(__dirname, 'support/crashChild.ts')],

@@ -47,4 +47,4 @@ it('matches the model after each command of a random sequence, and after a resta
   });
 
   await fc.assert(property, { seed: 1, numRuns: 60 });
-}, 180_000);
+});

@@ -93,7 +93,7 @@ describe('a database of 50 incidents', () => {
         const { repository, gaps } = await salvageBytes(zeroPage(bytes, pageIndex));
         trials.push({ pageIndex, gaps, wholeCount: await countWholeIncidents(repository) });
       }
-    }, 180_000);
+    });
 
     it('recovers a median of at least 48 incidents', () => {
       const wholeCounts = trials.map(trial => trial.wholeCount);

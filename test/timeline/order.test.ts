@@ -8,8 +8,6 @@ import { flushChanges } from '../../src/redux/records/editThunks';
 import { createScene } from '../records/scene';
 import { getEvents, getRunKey, logText, moveNamedUnit } from './timelineScene';
 
-jest.setTimeout(120_000);
-
 /** Each records one event, at the time of the device clock, whose text contains `tag`. */
 const RECORDERS = {
   logEntry: (scene, tag) => logText(scene, tag, 'SOFR'),

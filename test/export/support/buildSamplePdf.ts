@@ -5,8 +5,6 @@ import { createFakeFiles } from '../../support/fakeServices';
 import { readPdfPages } from './readPdf';
 import { getTimestamp } from './sampleForms';
 
-// Building and reading a large package takes seconds on an idle machine.
-jest.setTimeout(120_000);
 beforeAll(advanceTimersAutomatically);
 
 /** 2027-01-09 18:00. */

@@ -12,8 +12,6 @@ import {
 import { setSystemTimeZone } from '../../support/timeZone';
 import { addTypedUnits, createServices, renderBoard } from './renderBoard';
 
-jest.setTimeout(60_000);
-
 async function advanceMinutes({ systemEvents }, minuteCount) {
   jest.setSystemTime(Date.now() + minuteCount * MS_PER_MINUTE);
   await act(async () => systemEvents.emitAppActivity(true));

@@ -133,7 +133,7 @@ describe('version1Full.db, with every field filled and PAR rounds in three perio
       [],
     );
     ({ repository, incident, data } = await migrateFirstIncident(connection));
-  }, 120_000);
+  });
 
   it('has every word in its package', async () => {
     const files = createFakeFiles();
@@ -152,7 +152,7 @@ describe('version1Full.db, with every field filled and PAR rounds in three perio
     );
     expect(words.length).toBeGreaterThan(1500);
     expect(words.filter(word => !printedWords.has(word))).toEqual([]);
-  }, 180_000);
+  });
 
   it('shows every value in the same box', () => {
     expect(cells.length).toBeGreaterThan(3000);

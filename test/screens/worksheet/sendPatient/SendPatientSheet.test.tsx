@@ -58,7 +58,7 @@ it('sends 40 patients in at most 130 taps', async () => {
 
   expect(tapCount + 1).toBeLessThanOrEqual(130);
   expect(screen.getByLabelText('Departed, 40')).toBeOnTheScreen();
-}, 60_000);
+});
 
 it.each([
   [[], 'St. Anne, 5 open'],
