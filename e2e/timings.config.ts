@@ -5,5 +5,5 @@ export default defineConfig({
   ...testConfig,
   testMatch: 'timings.ts',
   workers: 1,
-  timeout: 600_000,
+  timeout: 1_800_000,
 });

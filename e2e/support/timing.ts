@@ -30,8 +30,6 @@ function createRecorder(page: Page, url: string, samples: Sample[]) {
   async function measureAction(label: string, action: () => Promise<unknown>, eventCount = 1) {
     const session = await page.context().newCDPSession(page);
     await page.waitForTimeout(IDLE_TIMEOUT_MS);
-    // The setup's garbage would otherwise be collected during some measurements.
-    await session.send('HeapProfiler.collectGarbage');
     await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
     if (isProfiled) {
       await session.send('Profiler.enable');
