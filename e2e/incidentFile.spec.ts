@@ -1,5 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createIncident, getButton, getInput, getVisibleText, goBack, openApp, openWorksheet } from './support/app';
+import {
+  createIncident,
+  getButton,
+  getInput,
+  getVisibleText,
+  goBack,
+  openApp,
+  openWorksheet,
+} from './support/app';
 import { dismissKeyboard } from './support/device';
 import { pickIncidentFile, receiveFile, sendIncident } from './support/incidentFile';
 
@@ -8,7 +16,10 @@ async function typeAddress(page: Page, address: string) {
   await getInput(page, 'Address').fill(address);
 }
 
-test('a second device takes the incident, and its work merges into an open worksheet', async ({ page, browser }) => {
+test('a second device takes the incident, and its work merges into an open worksheet', async ({
+  page,
+  browser,
+}) => {
   const staffPage = await (await browser.newContext()).newPage();
   await Promise.all([openApp(page), openApp(staffPage)]);
   await createIncident(page);

@@ -32,7 +32,9 @@ export default function MinutesSheet(props: Props): ReactElement {
     <Sheet title={title} onClose={onClose}>
       <AppText color="textSecondary">{description}</AppText>
       <MinutesPicker noun={noun} minutes={minutes} onChoose={chooseMinutes} />
-      {minutes !== null && <Button label="Turn off" variant="secondary" onPress={() => chooseMinutes(null)} />}
+      {minutes !== null && (
+        <Button label="Turn off" variant="secondary" onPress={() => chooseMinutes(null)} />
+      )}
     </Sheet>
   );
 }

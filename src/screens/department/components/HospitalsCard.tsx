@@ -13,7 +13,9 @@ export default function HospitalsCard(): ReactElement {
     <Card title="Hospitals">
       <NameListInput
         noun="hospitals"
-        onAdd={names => saveDepartment({ hospitals: removeDuplicateNames([...hospitals, ...names]) })}
+        onAdd={names =>
+          saveDepartment({ hospitals: removeDuplicateNames([...hospitals, ...names]) })
+        }
       />
       {hospitals.length > 0 && (
         <View>
@@ -28,7 +30,9 @@ export default function HospitalsCard(): ReactElement {
                   icon="trash"
                   label={`Remove ${name}`}
                   variant="plain"
-                  onPress={() => saveDepartment({ hospitals: hospitals.filter(item => item !== name) })}
+                  onPress={() =>
+                    saveDepartment({ hospitals: hospitals.filter(item => item !== name) })
+                  }
                 />
               </View>
             </Fragment>

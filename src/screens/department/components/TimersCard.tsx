@@ -35,7 +35,9 @@ export default function TimersCard(): ReactElement {
                 title={TIMER_TEXTS[key].title}
                 trailing={
                   <>
-                    <AppText color="textSecondary">{minutes ? formatDuration(minutes) : 'Off'}</AppText>
+                    <AppText color="textSecondary">
+                      {minutes ? formatDuration(minutes) : 'Off'}
+                    </AppText>
                     <Icon name="chevronRight" size={18} color="textSecondary" />
                   </>
                 }
