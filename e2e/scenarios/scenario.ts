@@ -38,12 +38,12 @@ export async function openSampleIncident(page: Page, name: string) {
   await getButton(page, 'Next OP').waitFor();
 }
 
-/** Waits until no element is added, removed, moved or resized for `STABLE_FRAME_COUNT` frames. */
+/** Waits until the layout, spinners aside, is unchanged for `STABLE_FRAME_COUNT` frames. */
 function waitForStableLayout(page: Page) {
   return page.evaluate(async requiredFrameCount => {
     const getLayoutJson = () =>
       JSON.stringify(
-        [...document.querySelectorAll('body *')].map(element => element.getBoundingClientRect()),
+        [...document.querySelectorAll('body :not([role=progressbar] *)')].map(element => element.getBoundingClientRect()),
       );
     let previousLayoutJson = getLayoutJson();
     let stableFrameCount = 0;
