@@ -13,6 +13,7 @@ import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 import { Portal } from './OverlayHost';
+import { hideEarlierToast } from './toast';
 
 const ENTRY_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 const ENTRY_DISTANCE = 32;
@@ -30,6 +31,7 @@ interface Props {
 /** A modal panel, shown while it is mounted. */
 export default function Overlay(props: Props): ReactElement {
   useBackPress(true, props.onClose);
+  useEffect(hideEarlierToast, []);
 
   return (
     <Portal>
