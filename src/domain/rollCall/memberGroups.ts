@@ -1,5 +1,6 @@
 import type { IncidentData } from '../records/incidentData';
 import { findDivision } from '../roster/divisions';
+import { getArea, isStandbyArea } from '../roster/placements';
 import { getUnitKey } from '../text/names';
 import { groupItems } from '../utils/arrays';
 import { getMissingUnits } from './missingMembers';
@@ -27,7 +28,11 @@ function createPlainGroup(title: string, members: RoundMember[]): MemberGroup {
   };
 }
 
-/** Returns the crews that were short when the round began, then each division, then the rest. */
+function isStandbyGroup({ title }: MemberGroup): boolean {
+  return isStandbyArea(getArea(title));
+}
+
+/** Returns the crews that were short when the round began, each division, Rehab, then the rest. */
 export function getMemberGroups(data: IncidentData, { members }: Round): MemberGroup[] {
   const missingUnitIds = new Set(getMissingUnits(data).map(unit => unit.unitId));
   const isConfirmable = ({ status, expectedCount, unitId }: RoundMember): boolean =>
@@ -56,7 +61,8 @@ export function getMemberGroups(data: IncidentData, { members }: Round): MemberG
       'Short at an earlier PAR',
       members.filter(member => member.wasShort),
     ),
-    ...divisions,
+    ...divisions.filter(group => !isStandbyGroup(group)),
+    ...divisions.filter(isStandbyGroup),
     createPlainGroup(others.length < members.length ? 'Other units' : '', others),
   ].filter(group => group.members.length > 0);
 }

@@ -5,6 +5,7 @@ import {
   getTaskChoices,
 } from '../../../src/domain/board/boardSections';
 import { getKindProfile } from '../../../src/domain/board/kinds';
+import { getMemberGroups } from '../../../src/domain/rollCall/memberGroups';
 import { addArrivals, mergeArrival } from '../../../src/domain/roster/arrivals';
 import { writeDivision } from '../../../src/domain/roster/divisions';
 import { releaseUnit } from '../../../src/domain/roster/moves';
@@ -43,6 +44,16 @@ describe('a move', () => {
     sendUnit(scene, '14:05', 'E4', 'Rehab');
 
     expect(scene.startRound().members).toMatchObject([{ division: 'Rehab' }, { division: '' }]);
+  });
+
+  it('to Rehab puts the unit after the divisions in the roll call', () => {
+    scene.addUnits({ E9: 4, L2: 3 });
+    ['E4', 'L7'].forEach(name => sendUnit(scene, '14:05', name, 'Rehab'));
+    ['E9', 'L2'].forEach(name => sendUnit(scene, '14:05', name, 'Roof'));
+
+    const round = scene.startRound();
+
+    expect(getMemberGroups(scene.data, round).map(group => group.title)).toEqual(['Roof', 'Rehab']);
   });
 
   it('closes the previous row of CW-F and opens the next', () => {
