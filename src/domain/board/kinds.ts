@@ -20,7 +20,7 @@ const KIND_PROFILES: Record<IncidentKind, KindProfile> = {
   hazmat: {
     label: 'Hazmat',
     templateCode: 'CW-H',
-    tasks: ['Recon', 'Air monitoring', 'Rescue', 'Leak control', 'Containment'],
+    tasks: ['Recon', 'Air monitoring', 'Rescue', 'Leak control', 'Spill control'],
     divisions: [
       'Entry',
       'Backup',

@@ -14,7 +14,6 @@ import {
   TopBar,
 } from '../../components/ui';
 import type { DeletedItem } from '../../domain/incident/incident';
-import { formatPeriodRange } from '../../domain/incident/periods';
 import { getRemainingDayCount, RETENTION_DAY_COUNT } from '../../domain/incident/retention';
 import { formatCount } from '../../domain/text/counts';
 import { formatDateTime } from '../../domain/time/timestamp';
@@ -68,7 +67,7 @@ function DeletedItemCard({ item }: { item: DeletedItem }): ReactElement {
   const { incident, period } = item;
   const title = period ? `OP ${period.index} of ${incident.name}` : incident.name;
   const details = period
-    ? formatPeriodRange(period)
+    ? `Started ${formatDateTime(period.start)}`
     : `${incident.number ?? 'No number'} · ${formatCount(incident.periods.length, 'OP')}`;
 
   const restoring = useAsyncAction(async () => {
