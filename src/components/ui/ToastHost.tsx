@@ -12,9 +12,12 @@ import Button from './Button';
 import IconTile from './IconTile';
 import type { ToastAction, ToastTone } from './toast';
 
-// A toast is positioned below both bars, so that its action never covers the Mayday button.
+// A toast's action must not cover Mayday or a stamp. On a phone it is positioned below both bars,
+// and on a tablet over the title.
 const TOP_BAR_HEIGHT = 64;
 const STATUS_STRIP_HEIGHT = 60;
+const TITLE_LEFT_OFFSET = 72;
+const TITLE_TOAST_WIDTH = 400;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   accent: 'info',
@@ -29,8 +32,9 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export default function ToastHost(): ReactElement {
-  const stripHeight = useLayout().isLandscapePhone ? 0 : STATUS_STRIP_HEIGHT;
-  const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT + stripHeight;
+  const { isTablet, isLandscapePhone } = useLayout();
+  const barsHeight = TOP_BAR_HEIGHT + (isLandscapePhone ? 0 : STATUS_STRIP_HEIGHT);
+  const topOffset = useSafeAreaInsets().top + (isTablet ? spacing.xs : barsHeight);
   return <Toast config={TOAST_CONFIG} type="message" topOffset={topOffset} />;
 }
 
@@ -42,8 +46,9 @@ interface MessageProps {
 
 function ToastMessage({ tone, message, action }: MessageProps): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useLayout();
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isTablet && styles.titleToast]}>
       <View accessible role="alert" style={styles.message}>
         <IconTile icon={TONE_ICONS[tone]} tone={tone} size={36} />
         <AppText style={commonStyles.fill}>{message}</AppText>
@@ -76,6 +81,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     // Only the action blocks the controls beneath a toast.
     pointerEvents: 'box-none',
   },
+  titleToast: { alignSelf: 'flex-start', marginLeft: TITLE_LEFT_OFFSET, width: TITLE_TOAST_WIDTH },
   message: {
     flex: 1,
     flexDirection: 'row',
