@@ -5,6 +5,8 @@ import { releaseUnit } from '../../src/domain/roster/moves';
 import { removeUnit } from '../../src/domain/roster/unitEdits';
 import { selectIncidentWithStatus } from '../../src/redux/incidents/selectors';
 import { updateIncident } from '../../src/redux/incidents/thunks';
+import { restoreDeletedItem } from '../../src/redux/recentlyDeleted/thunks';
+import { loadIncidentData } from '../../src/redux/records/loadThunks';
 import { setClock } from '../records/scene';
 import { createDevices } from './support/devices';
 
@@ -266,6 +268,17 @@ describe('a period that was deleted here', () => {
     await local.mergeFrom(remote, 'restore');
 
     expect(local.getValues('CW-F')['sizeUp.wind']).toBe('NW');
+  });
+
+  it('counts a shortfall once when the deleted copy is restored too', async () => {
+    const [local, remote] = await createDeletion();
+    remote.callRound({ E4: 3 });
+    await local.mergeFrom(remote, 'restore');
+
+    await local.dispatch(restoreDeletedItem(remote.periodId));
+
+    const { periods } = await local.dispatch(loadIncidentData('fire'));
+    expect([periods.length, local.getMissingHeadline()]).toEqual([3, '1 missing']);
   });
 
   it('still imports a shortfall that the other side recorded in it', async () => {
