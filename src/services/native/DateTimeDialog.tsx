@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import type { DateTimePickerProps } from '../deviceServices';
+import { logError } from '../errorLog';
 import { formatPickerValue, parsePickerValue, PICKER_TIME_ZONE } from './pickerValue';
 
 /**
@@ -35,7 +36,10 @@ export default function DateTimeDialog(props: DateTimePickerProps): null {
       is24Hour: true,
       onValueChange: (_event, date) => handleClose(date),
       onDismiss: () => handleClose(null),
-      onError: () => handleClose(null),
+      onError: error => {
+        logError('openDateTimeDialog', error);
+        handleClose(null);
+      },
     });
 
     return () => {
