@@ -1,36 +1,60 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { commonStyles } from '../theme/commonStyles';
-import { spacing } from '../theme/metrics';
-import { AppText, CheckboxMark, Touchable } from './ui';
+import { sizes, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import Icon from './icons/Icon';
+import { AppText, CheckboxMark, Divider, Touchable } from './ui';
 
 interface Props {
   title: string;
-  caption: string;
+  subtitle: string;
+  /** Follows the subtitle, with a lock icon. */
+  warning?: string;
+  /** Draws a divider above the row. */
+  hasDivider?: boolean;
   isChecked: boolean;
-  onToggle: () => void;
+  isDisabled?: boolean;
+  onPress: () => void;
 }
 
-export default function CheckboxRow({ title, caption, isChecked, onToggle }: Props): ReactElement {
+export default function CheckboxRow(props: Props): ReactElement {
+  const { title, subtitle, warning, hasDivider, isChecked, isDisabled, onPress } = props;
+  const { colors } = useTheme();
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={`${title}, ${caption}`}
-      aria-checked={isChecked}
-      onPress={onToggle}
-      style={styles.row}
-    >
-      <CheckboxMark isChecked={isChecked} />
-      <View style={commonStyles.fill}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {caption}
-        </AppText>
-      </View>
-    </Touchable>
+    <>
+      {hasDivider && <Divider />}
+      <Touchable
+        role="checkbox"
+        aria-label={[title, subtitle, warning].filter(Boolean).join(', ')}
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[styles.row, isDisabled && styles.disabled]}
+      >
+        <CheckboxMark isChecked={isChecked} />
+        <View style={commonStyles.fill}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+            {warning !== undefined && (
+              <Text style={{ color: colors.warning }}>{` · ${warning}`}</Text>
+            )}
+          </AppText>
+        </View>
+        {warning !== undefined && <Icon name="lock" size={18} color="warning" />}
+      </Touchable>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainButton,
+    paddingVertical: spacing.sm,
+  },
+  disabled: { opacity: 0.5 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ChecklistRole } from '../../domain/formModel/template';
 import { exportChecklist, exportLogText } from '../../redux/share/thunks';
-import ChoiceRow from './ChoiceRow';
+import CheckboxRow from '../CheckboxRow';
 import ShareOptionsSheet, { type ShareOption } from './ShareOptionsSheet';
 
 interface Props {
@@ -36,7 +36,8 @@ export default function ChecklistShareSheet(props: Props): ReactElement {
   return (
     <ShareOptionsSheet title="Share checklist" options={options} onClose={onClose}>
       {checklistRole === 'IC' && (
-        <ChoiceRow
+        <CheckboxRow
+          hasDivider
           title="Include command events"
           subtitle="Adds moves, PARs, Maydays, strategy and benchmarks to the 214"
           isChecked={includesCommandEvents}

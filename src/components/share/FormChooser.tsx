@@ -11,7 +11,7 @@ import {
 } from '../../export/formSelection';
 import { spacing } from '../../theme/metrics';
 import { AppText, Card, Chip, SectionLabel, Touchable } from '../ui';
-import ChoiceRow from './ChoiceRow';
+import CheckboxRow from '../CheckboxRow';
 import { getFormChoices } from './formChoices';
 
 interface Props {
@@ -64,12 +64,12 @@ export default function FormChooser(props: Props): ReactElement {
       </View>
       <Card style={styles.card}>
         {choices.map(({ code, title, subtitle, warning, periodIds }, index) => (
-          <ChoiceRow
+          <CheckboxRow
             key={code}
             title={title}
             subtitle={subtitle}
             warning={warning}
-            isFirst={index === 0}
+            hasDivider={index > 0}
             isChecked={periodIds.some(periodId => isFormSelected(selection, periodId, code))}
             isDisabled={periodIds.every(periodId => excludedPeriodIds.includes(periodId))}
             onPress={() => onChange(toggleForm(selection, code))}

@@ -11,7 +11,7 @@ import { exportPackage } from '../../redux/share/thunks';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText, Banner, Button, IconTile, Sheet } from '../ui';
-import ChoiceRow from './ChoiceRow';
+import CheckboxRow from '../CheckboxRow';
 import ExportProgressPanel from './ExportProgressPanel';
 import FormChooser from './FormChooser';
 import PackageLoadState from './PackageLoadState';
@@ -96,13 +96,15 @@ export default function PackageShareSheet({ incidentId, onClose }: Props): React
           selection={selection}
           onChange={setSelection}
         >
-          <ChoiceRow
+          <CheckboxRow
+            hasDivider
             title="Timeline"
             subtitle="Only events from the chosen forms"
             isChecked={hasTimeline}
             onPress={() => setHasTimeline(!hasTimeline)}
           />
-          <ChoiceRow
+          <CheckboxRow
+            hasDivider
             title="Leave out empty pages"
             subtitle="Pages of a form with no entries"
             isChecked={omitsEmptyPages}

@@ -39,9 +39,9 @@ export default function NextPeriodSheet({ latestPeriod, onClose }: Props): React
     >
       <CheckboxRow
         title="Carry over standing information"
-        caption="Copies locations, contacts, hazards, sketches, open objectives and requests, and unreleased resources on all worksheets."
+        subtitle="Copies locations, contacts, hazards, sketches, open objectives and requests, and unreleased resources on all worksheets."
         isChecked={isCarryingOver}
-        onToggle={() => setIsCarryingOver(!isCarryingOver)}
+        onPress={() => setIsCarryingOver(!isCarryingOver)}
       />
     </PeriodSheet>
   );

@@ -75,9 +75,9 @@ export default function CopyForwardSheet(props: Props): ReactElement {
             <CheckboxRow
               key={id}
               title={sectionTitle}
-              caption={summarizeSection(copyable)}
+              subtitle={summarizeSection(copyable)}
               isChecked={!isSkippedById[id]}
-              onToggle={() => setIsSkippedById(current => ({ ...current, [id]: !current[id] }))}
+              onPress={() => setIsSkippedById(current => ({ ...current, [id]: !current[id] }))}
             />
           );
         })}
