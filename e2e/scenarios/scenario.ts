@@ -43,7 +43,9 @@ function waitForStableLayout(page: Page) {
   return page.evaluate(async requiredFrameCount => {
     const getLayoutJson = () =>
       JSON.stringify(
-        [...document.querySelectorAll('body :not([role=progressbar] *)')].map(element => element.getBoundingClientRect()),
+        [...document.querySelectorAll('body :not([role=progressbar] *)')].map(element =>
+          element.getBoundingClientRect(),
+        ),
       );
     let previousLayoutJson = getLayoutJson();
     let stableFrameCount = 0;
