@@ -3,6 +3,13 @@ import { expect, test } from '@playwright/test';
 import { SCENARIOS } from './scenarios/allScenarios';
 import { DEVICES, runScenario } from './scenarios/scenario';
 
+/** axe ignores the viewport's clipping, and takes a loading page for its caption's background. */
+function isOverLoadingPage({ any: checks }) {
+  return checks
+    .flatMap(({ id, relatedNodes }) => (id === 'color-contrast' ? relatedNodes : []))
+    .some(({ html }) => html.includes('aria-busy="true"') && html.includes('role="img"'));
+}
+
 for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
   test(`the ${scenarioName} states have no serious accessibility violation`, async ({ page }) => {
     test.slow();
@@ -20,7 +27,9 @@ for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
 
       const seriousViolations = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+        .flatMap(({ id, nodes }) =>
+          nodes.filter(node => !isOverLoadingPage(node)).map(({ html }) => `${id}: ${html}`),
+        );
 
       expect.soft(seriousViolations, `${stateName}, ${colorScheme}`).toEqual([]);
     });
