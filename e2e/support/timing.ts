@@ -9,8 +9,10 @@ const { PROFILE_DIRECTORY } = process.env;
 const ROUND_COUNT = Number(process.env.ROUND_COUNT ?? 3);
 const CPU_THROTTLING_RATE = Number(process.env.CPU_THROTTLING_RATE ?? 4);
 
-/** Covers the debounced save, the double-tap guard and a page's load. */
-const IDLE_TIMEOUT_MS = 900 + 400 * CPU_THROTTLING_RATE;
+/** Before an action. It covers the debounced save and the double-tap guard of the previous step. */
+const SETTLE_TIMEOUT_MS = 800;
+/** After an action. It also covers a page's load. */
+const IDLE_TIMEOUT_MS = 2500;
 const TYPED_TEXT = ' near the overpass, both lanes blocked';
 
 /** The main thread's processor time for one event. `scriptMs` omits layout and painting. */
@@ -29,7 +31,9 @@ function createRecorder(page: Page, url: string, samples: Sample[]) {
   /** Measures from the start of `action` until the page is idle. */
   async function measureAction(label: string, action: () => Promise<unknown>, eventCount = 1) {
     const session = await page.context().newCDPSession(page);
-    await page.waitForTimeout(IDLE_TIMEOUT_MS);
+    await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+    // The garbage of earlier steps would otherwise be collected during some actions, by chance.
+    await session.send('HeapProfiler.collectGarbage');
     await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
     if (isProfiled) {
       await session.send('Profiler.enable');
