@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/themes';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -17,12 +17,12 @@ function AppText(props: Props): ReactElement {
     style,
     ...textProps
   } = props;
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles[variant], { color: colors[color] }, style]}
+      style={[styles[variant], colorStyles[color], style]}
     />
   );
 }
@@ -30,3 +30,7 @@ function AppText(props: Props): ReactElement {
 export default memo(AppText);
 
 const styles = StyleSheet.create(typography);
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

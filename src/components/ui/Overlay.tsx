@@ -1,10 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
+  cubicBezier,
+  useReducedMotion,
+  type CSSAnimationProperties,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress';
@@ -15,8 +14,19 @@ import { useDoubleTapGuard } from './DoubleTapGuard';
 import { Portal } from './OverlayHost';
 import { hideEarlierToast } from './toast';
 
-const ENTRY_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
-const ENTRY_DISTANCE = 32;
+const FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 240,
+  animationTimingFunction: cubicBezier(0.33, 1, 0.68, 1),
+};
+
+const SLIDE_IN: CSSAnimationProperties = {
+  ...FADE_IN,
+  animationName: {
+    from: { transform: [{ translateY: 32 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+};
 
 interface Props {
   role: 'dialog' | 'alertdialog';
@@ -46,13 +56,7 @@ function OverlayPanel(props: Props): ReactElement {
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const bottomInset = useBottomInset();
   const guardTap = useDoubleTapGuard();
-  const entryProgress = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
-  }));
-
-  useEffect(() => entryProgress.set(withTiming(1, ENTRY_CONFIG)), [entryProgress]);
+  const isAnimated = !useReducedMotion();
 
   function handleScrimPress(): void {
     guardTap();
@@ -61,7 +65,7 @@ function OverlayPanel(props: Props): ReactElement {
 
   return (
     <View style={[styles.layer, isCentered && styles.centeredLayer, { paddingTop }]}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, isAnimated && FADE_IN]}>
         <Pressable tabIndex={-1} onPress={handleScrimPress} style={styles.scrim} />
       </Animated.View>
       <Animated.View
@@ -74,7 +78,7 @@ function OverlayPanel(props: Props): ReactElement {
           isCentered
             ? { marginBottom: bottomInset + spacing.sm }
             : [styles.attachedPanel, { paddingBottom: bottomInset }],
-          slideStyle,
+          isAnimated && SLIDE_IN,
         ]}
       >
         {children}

@@ -19,6 +19,9 @@ const STATUS_STRIP_HEIGHT = 60;
 const TITLE_LEFT_OFFSET = 72;
 const TITLE_TOAST_WIDTH = 400;
 
+/** The default slide crosses Mayday, and occupies Android's JavaScript thread for 45 frames. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const TONE_ICONS: Record<ToastTone, IconName> = {
   accent: 'info',
   success: 'check',
@@ -35,7 +38,14 @@ export default function ToastHost(): ReactElement {
   const { isTablet, isLandscapePhone } = useLayout();
   const barsHeight = TOP_BAR_HEIGHT + (isLandscapePhone ? 0 : STATUS_STRIP_HEIGHT);
   const topOffset = useSafeAreaInsets().top + (isTablet ? spacing.xs : barsHeight);
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={topOffset} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      topOffset={topOffset}
+      animationConfig={NO_ANIMATION}
+    />
+  );
 }
 
 interface MessageProps {
