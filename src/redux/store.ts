@@ -13,6 +13,9 @@ import { damageDetected } from './database/slice';
 import { selectIncidentWithStatus } from './incidents/selectors';
 import { rootReducer, type RootState } from './rootReducer';
 
+/** A batched action changes the state at once. Subscribers are notified within this time. */
+export const BATCH_TIMEOUT_MS = 250;
+
 interface StoreDependencies {
   repository: Repository;
   files: FileService;
@@ -50,6 +53,8 @@ export function createAppStore({ repository, files }: StoreDependencies): AppSto
         immutableCheck: false,
         serializableCheck: false,
       }),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: BATCH_TIMEOUT_MS } }),
   });
 
   /** Reads each status now, so that the retry of an old change cannot store an old alert. */

@@ -53,10 +53,14 @@ export function saveNote(runKey: RunKey, { entryId, taskId, text }: NoteInput): 
     const checkId = check?.occurrences.at(-1)?.id;
     if (isInserted || text.trim() !== (check?.note ?? '')) {
       dispatch(
-        saveKeystroke(runKey.periodId, entryId, edit =>
-          isInserted
-            ? writeRecord(edit, getLogEntryKey(runKey, entryId), { text })
-            : addLogEntry(edit, runKey, { id: entryId, taskId, action: 'note', text, checkId }),
+        saveKeystroke(
+          runKey.periodId,
+          entryId,
+          edit =>
+            isInserted
+              ? writeRecord(edit, getLogEntryKey(runKey, entryId), { text })
+              : addLogEntry(edit, runKey, { id: entryId, taskId, action: 'note', text, checkId }),
+          { isBatched: true },
         ),
       );
     }

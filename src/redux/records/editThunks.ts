@@ -1,3 +1,4 @@
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import { completeEdit } from '../../domain/records/completeEdit';
 import { createEdit, type Edit } from '../../domain/records/edit';
 import { findRecord } from '../../domain/records/incidentData';
@@ -13,13 +14,15 @@ import { selectIncidentData } from './selectors';
 interface PublishOptions {
   openEdit?: OpenEdit | null;
   isDebounced?: boolean;
+  /** Delays the store's subscribers by at most BATCH_TIMEOUT_MS. */
+  isBatched?: boolean;
   /** False leaves the incident's `updatedAt` and `alerts` unchanged. */
   isUserEdit?: boolean;
 }
 
 /** Shows the edit at once and queues its write. */
 function publishEdit(incidentId: string, edit: Edit, options: PublishOptions = {}): AppThunk {
-  const { openEdit = null, isDebounced = false, isUserEdit = true } = options;
+  const { openEdit = null, isDebounced = false, isBatched = false, isUserEdit = true } = options;
   return (dispatch, getState, { writeQueue }) => {
     const { data, now, changedRecords } = edit;
     const hasChanges = changedRecords.size > 0;
@@ -30,7 +33,8 @@ function publishEdit(incidentId: string, edit: Edit, options: PublishOptions = {
     if (hasChanges || openEdit !== getState().records.openEdit) {
       const status =
         hasChanges && isUserEdit ? { updatedAt: now, alerts: getIncidentAlerts(data) } : null;
-      dispatch(recordsChanged({ incidentId, data, status, openEdit }));
+      const action = recordsChanged({ incidentId, data, status, openEdit });
+      dispatch({ ...action, meta: { [SHOULD_AUTOBATCH]: isBatched } });
     }
   };
 }
@@ -94,11 +98,15 @@ export function saveEdit<Result>(
   };
 }
 
-/** Like `saveEdit`, but the keystrokes in one input share a revision until `flushChanges`. */
+/**
+ * Like `saveEdit`, but the keystrokes in one input share a revision until `flushChanges`.
+ * `isBatched` applies to each keystroke after the first, so the input must re-render by itself.
+ */
 export function saveKeystroke(
   periodId: string,
   inputName: string,
   writeEdit: (edit: Edit) => void,
+  { isBatched = false } = {},
 ): AppThunk {
   const inputKey = `${periodId}/${inputName}`;
   return (dispatch, getState) => {
@@ -114,7 +122,13 @@ export function saveKeystroke(
     writeEdit(edit);
     const recordKeys = { ...previous?.recordKeys, ...Object.fromEntries(edit.changedRecords) };
     const openEdit = { id: edit.id, incidentId, inputKey, recordKeys };
-    dispatch(publishEdit(incidentId, edit, { openEdit, isDebounced: true }));
+    dispatch(
+      publishEdit(incidentId, edit, {
+        openEdit,
+        isDebounced: true,
+        isBatched: isBatched && previous !== null,
+      }),
+    );
   };
 }
 

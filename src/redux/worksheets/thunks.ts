@@ -29,8 +29,12 @@ export function typeFieldText(
   fieldId: string,
   text: string,
 ): AppThunk {
-  return saveKeystroke(periodId, `${templateCode}/${fieldId}`, edit =>
-    writeFieldValues(edit, periodId, getWorksheetTemplate(templateCode), { [fieldId]: text }),
+  return saveKeystroke(
+    periodId,
+    `${templateCode}/${fieldId}`,
+    edit =>
+      writeFieldValues(edit, periodId, getWorksheetTemplate(templateCode), { [fieldId]: text }),
+    { isBatched: true },
   );
 }
 

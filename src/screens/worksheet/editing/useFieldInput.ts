@@ -46,14 +46,15 @@ export function useFieldInput(
     selectDefaultText(state, periodId, templateCode, field),
   );
   const { colors } = useTheme();
-  // The store drops a value of only whitespace, which the input must still show.
-  const [whitespace, setWhitespace] = useState('');
+  // The store drops a value of only whitespace, which the input must still show. Each keystroke
+  // sets a new object, which re-renders the input before the store notifies its subscribers.
+  const [{ whitespace }, setKeystroke] = useState({ whitespace: '' });
   const hasTypedRef = useRef(false);
 
   const finishTyping = useCallback((): void => {
     if (hasTypedRef.current) {
       hasTypedRef.current = false;
-      setWhitespace('');
+      setKeystroke({ whitespace: '' });
       dispatch(flushChanges());
     }
   }, [dispatch]);
@@ -63,7 +64,7 @@ export function useFieldInput(
   function changeText(text: string): void {
     if (!warnIfTooLong('A field', text)) {
       hasTypedRef.current = true;
-      setWhitespace(hasValue(text) ? '' : text);
+      setKeystroke({ whitespace: hasValue(text) ? '' : text });
       dispatch(typeFieldText(periodId, templateCode, field.id, text));
     }
   }

@@ -4,13 +4,14 @@ import { Button, IconButton } from '../../../../components/ui';
 import { getSteppedValues } from '../../../../domain/fields/displayText';
 import { getFieldName } from '../../../../domain/fields/templateFields';
 import type { Field } from '../../../../domain/formModel/template';
-import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
+import type { FieldValues } from '../../../../domain/formModel/worksheet';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../../redux/hooks';
 import { selectSuggestedText } from '../../../../redux/worksheets/selectors';
 import { setFieldValues } from '../../../../redux/worksheets/thunks';
 import { radius, sizes } from '../../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
 import { enterCurrentTime } from '../../editing/fieldThunks';
-import { useFieldListContext, useFieldSelector } from '../FieldListContext';
+import { useFieldListContext, useFieldSelector, type FieldReader } from '../FieldListContext';
 
 interface Props {
   field: Field;
@@ -40,20 +41,26 @@ interface StepProps extends Props {
  * plus offers the unit's crew instead.
  */
 export const StepButton = memo(function Step({ field, step }: StepProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { periodId, template } = useFieldListContext();
+  const { dispatch, getState } = useAppStore();
+  const { periodId, template, selectReader } = useFieldListContext();
   const suggestedText = useAppSelector(state =>
     selectSuggestedText(state, periodId, template.code, field.id),
   );
   const suggestedCount = field.row && step > 0 ? suggestedText : null;
-  const steppedValues = useFieldSelector(({ values, period }) => {
-    const startValues = suggestedText && !field.row ? { [field.id]: suggestedText } : values;
-    return getSteppedValues(template, field, startValues, period, step);
-  });
-  const patch = suggestedCount ? { [field.id]: suggestedCount } : steppedValues;
+  const canStep = useFieldSelector(reader => getPatch(reader) !== null);
   const fieldName = getFieldName(field);
 
+  function getPatch({ values, period }: FieldReader): FieldValues | null {
+    if (suggestedCount) {
+      return { [field.id]: suggestedCount };
+    }
+    const startValues = suggestedText && !field.row ? { [field.id]: suggestedText } : values;
+    return getSteppedValues(template, field, startValues, period, step);
+  }
+
   function changeCount(): void {
+    // The last render can precede a batched keystroke.
+    const patch = getPatch(selectReader(getState()));
     if (patch) {
       dispatch(setFieldValues(periodId, template.code, patch));
     }
@@ -74,7 +81,7 @@ export const StepButton = memo(function Step({ field, step }: StepProps): ReactE
       icon={step > 0 ? 'plus' : 'minus'}
       label={`${step > 0 ? 'Increase' : 'Decrease'} ${fieldName}`}
       variant="tinted"
-      isDisabled={!patch}
+      isDisabled={!canStep}
       isRepeatable
       onPress={changeCount}
       style={styles.stepButton}
