@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { MS_PER_MINUTE } from '../domain/time/duration';
+import { useEffect, useState } from 'react';
 import type { DeviceServices } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
 
@@ -41,14 +40,4 @@ export function useNow(intervalMs: number): number {
     [intervalMs, systemEvents],
   );
   return nowMs;
-}
-
-/** Checks at each full minute, and re-renders its component only when the result changes. */
-export function useHasPassed(epochMs: number | null): boolean {
-  const { systemEvents } = useServices();
-  const subscribe = useCallback(
-    (onTick: () => void) => subscribeToTicks(systemEvents, MS_PER_MINUTE, onTick),
-    [systemEvents],
-  );
-  return useSyncExternalStore(subscribe, () => epochMs !== null && Date.now() >= epochMs);
 }

@@ -74,3 +74,13 @@ export function getButton(name) {
 export function getHostElements() {
   return screen.UNSAFE_root.findAll(node => typeof node.type === 'string');
 }
+
+/** Reports the layout of a LazyScrollView with a viewport of 600 dp, as the native view does. */
+export function layOutLazyList({ contentHeight, offset = 0 }) {
+  const list = screen.getByTestId('lazy-scroll-view');
+  act(() => {
+    list.props.onLayout({ nativeEvent: { layout: { height: 600 } } });
+    list.props.onContentSizeChange(0, contentHeight);
+    list.props.onScroll({ nativeEvent: { contentOffset: { y: offset } } });
+  });
+}

@@ -18,6 +18,7 @@ export { default as FormScrollView } from './FormScrollView';
 export { default as Highlight } from './Highlight';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
+export { default as LazyScrollView } from './LazyScrollView';
 export { default as ListRow } from './ListRow';
 export { default as LoadingState } from './LoadingState';
 export { memoizeControl } from './memoizeControl';

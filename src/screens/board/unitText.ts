@@ -1,8 +1,10 @@
 import type { BoardProps } from '../../components/useBoardEdits';
 import { formatBoardTime } from '../../domain/board/benchmarks';
+import type { BoardSection } from '../../domain/board/boardSections';
 import type { IncidentData } from '../../domain/records/incidentData';
 import { getMissingUnits } from '../../domain/rollCall/missingMembers';
 import { formatLocation } from '../../domain/roster/assignments';
+import { findDivision } from '../../domain/roster/divisions';
 import { isStandbyArea, STANDBY_NAMES, type Placement } from '../../domain/roster/placements';
 import { formatDuration, MS_PER_MINUTE } from '../../domain/time/duration';
 import { getEpochMs, type Timestamp } from '../../domain/time/timestamp';
@@ -14,10 +16,24 @@ export interface TileContent {
   crewCount: number | null;
   caption: string;
   /** Null when the tile counts no minutes. */
-  since: Timestamp | null;
-  /** When the tile turns amber. Null unless the unit is working and a work period is set. */
-  workEndMs: number | null;
+  minutesText: string | null;
+  /** False unless the unit is working and a work period is set. */
+  isPastWorkPeriod: boolean;
   isMissing: boolean;
+}
+
+/** Holds only primitives, like TileContent. */
+export interface HeadingContent extends Pick<BoardSection, 'area' | 'name'> {
+  unitCount: number;
+  /** A division's supervisor and channel. */
+  details: string;
+}
+
+export function getHeadingContent(data: IncidentData, section: BoardSection): HeadingContent {
+  const { area, name, placements } = section;
+  const division = findDivision(data, name);
+  const details = [division?.supervisor, division?.channel].filter(Boolean).join(' · ');
+  return { area, name, unitCount: placements.length, details };
 }
 
 /** Minutes count from the time as it is shown, without its seconds. */
@@ -26,7 +42,7 @@ function getMinuteStartMs(time: Timestamp): number {
 }
 
 /** Returns "0 min" for a time that lies ahead of the device clock. */
-export function formatMinutesSince(since: Timestamp, nowMs: number): string {
+function formatMinutesSince(since: Timestamp, nowMs: number): string {
   return formatDuration(Math.max(0, Math.floor((nowMs - getMinuteStartMs(since)) / MS_PER_MINUTE)));
 }
 
@@ -41,23 +57,28 @@ function getCaption(data: IncidentData, { unit, area, since }: Placement): strin
   return since === unit.record.values.arrivedAt ? `Arrived ${time}` : `Since ${time}`;
 }
 
-export function getTileContent({ incident, data }: BoardProps, placement: Placement): TileContent {
+export function getTileContent(
+  { incident, data }: BoardProps,
+  placement: Placement,
+  nowMs: number,
+): TileContent {
   const { unit, area, since } = placement;
   const { workPeriodMinutes } = incident;
   const missingUnit = getMissingUnits(data).find(({ unitId }) => unitId === unit.id);
   const missingText = missingUnit?.missingCount
     ? `${missingUnit.missingCount} missing`
     : 'No answer';
+  const workEndMs =
+    area === 'division' && since && workPeriodMinutes
+      ? getMinuteStartMs(since) + workPeriodMinutes * MS_PER_MINUTE
+      : Infinity;
   return {
     unitId: unit.id,
     name: unit.name,
     crewCount: unit.crewCount,
     caption: missingUnit ? missingText : getCaption(data, placement),
-    since: area === 'released' ? null : since,
-    workEndMs:
-      area === 'division' && since && workPeriodMinutes
-        ? getMinuteStartMs(since) + workPeriodMinutes * MS_PER_MINUTE
-        : null,
+    minutesText: since && area !== 'released' ? formatMinutesSince(since, nowMs) : null,
+    isPastWorkPeriod: nowMs >= workEndMs,
     isMissing: missingUnit !== undefined,
   };
 }

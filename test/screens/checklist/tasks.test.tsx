@@ -1,12 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { checkTask, markNotApplicable } from '../../../src/redux/checklists/thunks';
 import { getChecklistTemplate } from '../../../src/templates/catalog';
-import { pressControl, typeText } from '../../support/renderApp';
+import { layOutLazyList, pressControl, typeText } from '../../support/renderApp';
 import { FIRST_TASK, renderChecklist } from './checklistFixture';
 
-const { tasks } = getChecklistTemplate('IC');
+const { sections, tasks } = getChecklistTemplate('IC');
 
 const getProgress = () => screen.getByRole('progressbar', { name: 'Tasks checked' });
+
+const mountAllSections = () => sections.forEach(() => layOutLazyList({ contentHeight: 600 }));
 
 describe('Not applicable', () => {
   it('leaves the task out of the total and shows its time', async () => {
@@ -31,6 +33,7 @@ describe('Not applicable', () => {
 it('undoes only the last occurrence of a recurring task', async () => {
   const { id } = tasks.find(task => task.isRecurring);
   await renderChecklist(runKey => [1, 2, 3].map(() => checkTask(runKey, id)));
+  mountAllSections();
 
   await pressControl('Undo last');
 

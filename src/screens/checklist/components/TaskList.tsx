@@ -1,11 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
-import { AppText, Badge, Card, Divider } from '../../../components/ui';
+import { AppText, Badge, Card, Divider, LazyScrollView } from '../../../components/ui';
 import { countTasks } from '../../../domain/activityLog/tasks';
 import { SHORT_DISCLAIMER } from '../../../domain/formModel/disclaimer';
-import type { ChecklistTask, TemplateSection } from '../../../domain/formModel/template';
+import type {
+  ChecklistTask,
+  ChecklistTemplate,
+  TemplateSection,
+} from '../../../domain/formModel/template';
 import { selectRun } from '../../../redux/checklists/selectors';
 import type { RunKey } from '../../../domain/records/checklistRecords';
 import { useAppSelector } from '../../../redux/hooks';
@@ -22,20 +26,29 @@ interface Props {
   targetTaskId?: string;
 }
 
+interface TaskSection extends TemplateSection {
+  tasks: ChecklistTask[];
+}
+
+/** Omits the prefilled page header, which is a section without tasks. */
+function getTaskSections({ sections, tasks }: ChecklistTemplate): TaskSection[] {
+  return sections
+    .map(section => ({ ...section, tasks: tasks.filter(task => task.section === section.id) }))
+    .filter(section => section.tasks.length > 0);
+}
+
 function TaskList({ runKey, onToggleTask, targetTaskId }: Props): ReactElement {
-  const template = getChecklistTemplate(runKey.role);
+  const sections = getTaskSections(getChecklistTemplate(runKey.role));
+  const targetIndex = sections.findIndex(({ tasks }) =>
+    tasks.some(({ id }) => id === targetTaskId),
+  );
   const { bottom } = useSafeAreaInsets();
   const { scrollRef, contentRef, scrollToView } = useScrollToView();
 
-  function renderSection(section: TemplateSection): ReactElement | null {
-    const tasks = template.tasks.filter(task => task.section === section.id);
-    // The prefilled page header is a section without tasks.
-    if (tasks.length === 0) {
-      return null;
-    }
+  function renderSection({ id, title, tasks }: TaskSection): ReactElement {
     return (
-      <Card key={section.id} style={styles.card}>
-        <SectionHeader runKey={runKey} title={section.title} tasks={tasks} />
+      <Card key={id} style={styles.card}>
+        <SectionHeader runKey={runKey} title={title} tasks={tasks} />
         {tasks.map(task => (
           <View key={task.id}>
             <Divider />
@@ -48,18 +61,19 @@ function TaskList({ runKey, onToggleTask, targetTaskId }: Props): ReactElement {
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
+    <LazyScrollView
+      batchSize={1}
+      // The section after the target's lets the target scroll to the top.
+      initialCount={targetIndex === -1 ? 1 : targetIndex + 2}
+      scrollRef={scrollRef}
+      contentRef={contentRef}
+      contentStyle={[commonStyles.column, styles.content, { paddingBottom: bottom + spacing.lg }]}
     >
-      <View ref={contentRef} collapsable={false} style={[commonStyles.column, styles.content]}>
-        {template.sections.map(renderSection)}
-        <AppText variant="footnote" color="textSecondary" style={styles.footnote}>
-          Not every task applies to every incident. {SHORT_DISCLAIMER}
-        </AppText>
-      </View>
-    </ScrollView>
+      {sections.map(renderSection)}
+      <AppText variant="footnote" color="textSecondary" style={styles.footnote}>
+        Not every task applies to every incident. {SHORT_DISCLAIMER}
+      </AppText>
+    </LazyScrollView>
   );
 }
 

@@ -1,27 +1,23 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, SectionLabel, Touchable } from '../../../../components/ui';
-import type { BoardSection } from '../../../../domain/board/boardSections';
-import type { IncidentData } from '../../../../domain/records/incidentData';
-import { findDivision } from '../../../../domain/roster/divisions';
 import { formatCount } from '../../../../domain/text/counts';
 import { sizes, spacing } from '../../../../theme/metrics';
+import type { HeadingContent } from '../../unitText';
 
 /** Less than a touch target, so that more units are in view. `HIT_SLOP` adds the difference. */
 const HEIGHT = 32;
 const HIT_SLOP = (sizes.touchTarget - HEIGHT) / 2;
 
-interface Props {
-  data: IncidentData;
-  section: BoardSection;
+interface Props extends HeadingContent {
   areReleasedShown: boolean;
   onToggleReleased: () => void;
   onEditDivision: (name: string) => void;
 }
 
-export default function SectionHeading(props: Props): ReactElement {
-  const { data, section, areReleasedShown, onToggleReleased, onEditDivision } = props;
-  const { area, name, placements } = section;
+function SectionHeading(props: Props): ReactElement {
+  const { area, name, unitCount, details } = props;
+  const { areReleasedShown, onToggleReleased, onEditDivision } = props;
   const label = <SectionLabel>{name || 'No division'}</SectionLabel>;
 
   if (area === 'released') {
@@ -29,14 +25,12 @@ export default function SectionHeading(props: Props): ReactElement {
       <Touchable aria-expanded={areReleasedShown} onPress={onToggleReleased} style={styles.row}>
         {label}
         <AppText variant="caption" color="accent" style={styles.detail}>
-          {`${areReleasedShown ? 'Hide' : 'Show'} ${formatCount(placements.length, 'unit')}`}
+          {`${areReleasedShown ? 'Hide' : 'Show'} ${formatCount(unitCount, 'unit')}`}
         </AppText>
       </Touchable>
     );
   }
   if (area === 'division' && name !== '') {
-    const division = findDivision(data, name);
-    const details = [division?.supervisor, division?.channel].filter(Boolean).join(' · ');
     return (
       <Touchable
         hitSlop={HIT_SLOP}
@@ -60,15 +54,23 @@ export default function SectionHeading(props: Props): ReactElement {
       {label}
       {area === 'staging' && (
         <AppText variant="caption" color="textSecondary" style={styles.detail}>
-          {`${placements.length} available`}
+          {`${unitCount} available`}
         </AppText>
       )}
     </View>
   );
 }
 
+export default memo(SectionHeading);
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+    paddingHorizontal: spacing.xs,
+  },
   compact: { minHeight: HEIGHT, paddingTop: spacing.xs },
   detail: { flex: 1, minWidth: '30%', textAlign: 'right', paddingHorizontal: spacing.xs },
 });

@@ -1,13 +1,20 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import { Button, EmptyState, useScaledColumnCount } from '../../../../components/ui';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  LazyScrollView,
+  useScaledColumnCount,
+} from '../../../../components/ui';
 import type { BoardProps } from '../../../../components/useBoardEdits';
 import { getBoardSections } from '../../../../domain/board/boardSections';
 import { findPlacement } from '../../../../domain/roster/placements';
+import { MS_PER_MINUTE } from '../../../../domain/time/duration';
+import { useNow } from '../../../../hooks/useNow';
 import { spacing } from '../../../../theme/metrics';
 import { createThemedStyles } from '../../../../theme/useTheme';
 import { getTileLines, type Segment } from '../../tileLines';
-import { getTileContent } from '../../unitText';
+import { getHeadingContent, getTileContent } from '../../unitText';
 import DivisionSheet from './DivisionSheet';
 import MoveSheet from './MoveSheet';
 import SectionHeading from './SectionHeading';
@@ -24,32 +31,33 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
   const [movedUnitId, setMovedUnitId] = useState<string | null>(null);
   const [editedDivision, setEditedDivision] = useState<string | null>(null);
   const [areReleasedShown, setAreReleasedShown] = useState(false);
+  const toggleReleased = useCallback(() => setAreReleasedShown(areShown => !areShown), []);
+  // A move can be newer than the last tick, also after the device clock was set forward.
+  const nowMs = Math.max(useNow(MS_PER_MINUTE), Date.now());
   const scaledColumnCount = useScaledColumnCount(columnCount);
   const movedPlacement = movedUnitId === null ? undefined : findPlacement(board.data, movedUnitId);
   const lines = getTileLines(getBoardSections(board.data), scaledColumnCount, areReleasedShown);
 
   function renderSegment({ key, section, placements, span }: Segment, index: number): ReactElement {
     return (
-      <View key={key} style={[{ flex: span }, !section && styles.continuation]}>
+      <View key={key} style={[styles.segment, { flex: span }, !section && styles.continuation]}>
         {index > 0 && <View style={styles.separator} />}
         {section && (
-          <View style={styles.cell}>
-            <SectionHeading
-              data={board.data}
-              section={section}
-              areReleasedShown={areReleasedShown}
-              onToggleReleased={() => setAreReleasedShown(!areReleasedShown)}
-              onEditDivision={setEditedDivision}
-            />
-          </View>
+          <SectionHeading
+            {...getHeadingContent(board.data, section)}
+            areReleasedShown={areReleasedShown}
+            onToggleReleased={toggleReleased}
+            onEditDivision={setEditedDivision}
+          />
         )}
-        <View style={styles.row}>
-          {placements.map(placement => (
-            <View key={placement.unit.id} style={[styles.cell, { width: `${100 / span}%` }]}>
-              <UnitTile {...getTileContent(board, placement)} onPress={setMovedUnitId} />
-            </View>
-          ))}
-        </View>
+        {placements.map(placement => (
+          <UnitTile
+            key={placement.unit.id}
+            {...getTileContent(board, placement, nowMs)}
+            columnCount={span}
+            onPress={setMovedUnitId}
+          />
+        ))}
       </View>
     );
   }
@@ -67,14 +75,13 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
   }
   return (
     <>
-      <FlatList
-        data={lines}
-        initialNumToRender={12}
-        windowSize={5}
-        contentContainerStyle={styles.content}
-        keyExtractor={line => line[0]!.key}
-        renderItem={({ item }) => <View style={styles.row}>{item.map(renderSegment)}</View>}
-      />
+      <LazyScrollView batchSize={8} contentStyle={styles.content}>
+        {lines.map(line => (
+          <View key={line[0]!.key} style={styles.line}>
+            {line.map(renderSegment)}
+          </View>
+        ))}
+      </LazyScrollView>
       {movedPlacement && (
         <MoveSheet {...board} placement={movedPlacement} onClose={() => setMovedUnitId(null)} />
       )}
@@ -87,8 +94,8 @@ export default function UnitsPanel({ columnCount, onAddUnits, ...board }: Props)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingHorizontal: spacing.lg - spacing.xs, paddingBottom: spacing.xxxl },
-  row: { flexDirection: 'row' },
-  cell: { paddingHorizontal: spacing.xs },
+  line: { flexDirection: 'row' },
+  segment: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
   continuation: { paddingTop: spacing.sm },
   separator: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Icon from '../../../../../components/icons/Icon';
 import { Banner, Button, Card, Divider, IconTile, ListRow } from '../../../../../components/ui';
 import {
@@ -18,9 +18,10 @@ import {
   getUnaccountedText,
 } from '../../../../../domain/rollCall/roundText';
 import { getUnits } from '../../../../../domain/roster/units';
+import { commonStyles } from '../../../../../theme/commonStyles';
+import { spacing } from '../../../../../theme/metrics';
 import { getResultAppearance } from '../../statusAppearance';
 import MissingUnitsCard from '../MissingUnitsCard';
-import RollCallScrollView from '../RollCallScrollView';
 import RoundHeading from '../RoundHeading';
 import ClockCard from './ClockCard';
 import RoundSheet from './RoundSheet';
@@ -48,7 +49,9 @@ export default function Overview({ periodId, data, onCorrectRound }: Props): Rea
 
   return (
     <>
-      <RollCallScrollView>
+      <ScrollView
+        contentContainerStyle={[commonStyles.column, commonStyles.screenRow, styles.content]}
+      >
         <MissingUnitsCard
           incidentId={getPeriod(data, periodId).incidentId}
           periodId={periodId}
@@ -67,7 +70,7 @@ export default function Overview({ periodId, data, onCorrectRound }: Props): Rea
         {earlierRounds.length > 0 && (
           <EarlierRoundsCard rounds={earlierRounds} onOpen={setShownRound} />
         )}
-      </RollCallScrollView>
+      </ScrollView>
       <StartRoundBar periodId={periodId} data={data} />
       {shownRound && (
         <RoundSheet
@@ -139,3 +142,7 @@ function EarlierRoundsCard({ rounds, onOpen }: EarlierRoundsProps): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

@@ -1,33 +1,36 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, ConfirmDialog, Sheet } from '../../../../../components/ui';
+import {
+  AppText,
+  Button,
+  ConfirmDialog,
+  LazyScrollView,
+  Sheet,
+} from '../../../../../components/ui';
 import { getPeriod, type IncidentData } from '../../../../../domain/records/incidentData';
-import { getMemberGroups, type MemberGroup } from '../../../../../domain/rollCall/memberGroups';
+import { getMemberGroups } from '../../../../../domain/rollCall/memberGroups';
 import {
   getMissingHeadline,
   getMissingUnits,
   getMissingUnitsOfRound,
   getMissingUnitsText,
 } from '../../../../../domain/rollCall/missingMembers';
-import { answerRollCall, cancelRound, closeRound } from '../../../../../domain/rollCall/roundEdits';
+import { cancelRound, closeRound } from '../../../../../domain/rollCall/roundEdits';
 import type { Round } from '../../../../../domain/rollCall/rounds';
-import { formatLocation } from '../../../../../domain/roster/assignments';
-import { getUnit } from '../../../../../domain/roster/units';
-import { useColumnCount } from '../../../../../hooks/useLayout';
+import { splitIntoChunks } from '../../../../../domain/utils/arrays';
 import { useAppDispatch } from '../../../../../redux/hooks';
 import { saveEdit } from '../../../../../redux/records/editThunks';
-import { commonStyles, getGridCellStyle, gridStyles } from '../../../../../theme/commonStyles';
+import { commonStyles } from '../../../../../theme/commonStyles';
 import { spacing } from '../../../../../theme/metrics';
 import MissingUnitsCard from '../MissingUnitsCard';
-import RollCallScrollView from '../RollCallScrollView';
 import RoundHeading from '../RoundHeading';
 import AddUnitButtons from '../units/AddUnitButtons';
 import UnitList from '../units/UnitList';
-import MemberItem from './MemberItem';
+import MemberGrid, { MEMBERS_PER_GRID } from './MemberGrid';
 import RoundBar from './RoundBar';
 
-const MIN_COLUMN_WIDTH = 340;
-const MAX_COLUMN_COUNT = 3;
+/** A round of this size mounts at once. A larger one mounts as it is scrolled. */
+const MAX_EAGER_MEMBER_COUNT = 18;
 
 interface RoundProps {
   periodId: string;
@@ -43,6 +46,7 @@ export default function RoundView(
   const { periodId, data, round } = roundProps;
   const dispatch = useAppDispatch();
   const missingUnits = getMissingUnits(data);
+  const isLargeRound = round.members.length > MAX_EAGER_MEMBER_COUNT;
 
   function finishRound(): void {
     dispatch(saveEdit(periodId, edit => closeRound(edit, round.id, edit.now)));
@@ -51,23 +55,34 @@ export default function RoundView(
 
   return (
     <>
-      <RollCallScrollView isFullWidth>
+      <LazyScrollView
+        batchSize={2}
+        initialCount={isLargeRound ? 3 : Infinity}
+        contentStyle={[commonStyles.screenRow, styles.content]}
+      >
         <View style={styles.headingRow}>
           <View style={commonStyles.fill}>
             <RoundHeading round={round} />
           </View>
           {!round.isFinished && <CancelButton {...roundProps} />}
         </View>
-        {getMemberGroups(data, round).map(group => (
-          <MemberGrid key={group.key} {...roundProps} group={group} />
-        ))}
+        {getMemberGroups(data, round).flatMap(group =>
+          splitIntoChunks(group.members, MEMBERS_PER_GRID).map((members, index) => (
+            <MemberGrid
+              key={`${group.key}/${index}`}
+              {...roundProps}
+              group={group}
+              members={members}
+            />
+          )),
+        )}
         <MissingUnitsCard
           incidentId={getPeriod(data, periodId).incidentId}
           periodId={periodId}
           units={missingUnits}
         />
         <RosterButtons {...roundProps} />
-      </RollCallScrollView>
+      </LazyScrollView>
       <RoundBar round={round} missingUnits={missingUnits} onFinish={finishRound} />
     </>
   );
@@ -98,78 +113,6 @@ function CancelButton({ periodId, data, round }: RoundProps): ReactElement {
   );
 }
 
-function MemberGrid({
-  periodId,
-  data,
-  round,
-  group,
-}: RoundProps & { group: MemberGroup }): ReactElement {
-  const dispatch = useAppDispatch();
-  const cellStyle = getGridCellStyle(useColumnCount(MIN_COLUMN_WIDTH, MAX_COLUMN_COUNT));
-  const { title, supervisor, isDivision, members, confirmableMembers } = group;
-
-  function confirmDivision(): void {
-    dispatch(
-      saveEdit(periodId, edit =>
-        confirmableMembers.forEach(({ unitId, expectedCount }) =>
-          answerRollCall(edit, round.id, unitId, expectedCount),
-        ),
-      ),
-    );
-  }
-
-  return (
-    <View style={styles.group}>
-      {title !== '' && (
-        <View style={styles.headingRow}>
-          <View style={commonStyles.fill}>
-            <AppText role="heading" variant="subheading" numberOfLines={2}>
-              {title}
-            </AppText>
-            {supervisor !== '' && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                {supervisor}
-              </AppText>
-            )}
-          </View>
-          {isDivision && members.length > 1 && (
-            <Button
-              label="Confirm all"
-              accessibleName={`Confirm all, ${title}`}
-              icon="check"
-              variant="tinted"
-              isCompact
-              isDisabled={confirmableMembers.length === 0}
-              onPress={confirmDivision}
-            />
-          )}
-        </View>
-      )}
-      <View style={[gridStyles.rows, styles.grid]}>
-        {members.map(member => (
-          <View key={member.unitId} style={[cellStyle, styles.cell]}>
-            <MemberItem
-              periodId={periodId}
-              roundId={round.id}
-              unitId={member.unitId}
-              name={member.name}
-              detail={
-                getUnit(data, member.unitId).isReleased && !round.isFinished
-                  ? 'Released'
-                  : formatLocation({ ...member, division: isDivision ? '' : member.division })
-              }
-              wasShort={member.wasShort}
-              status={member.status}
-              expectedCount={member.expectedCount}
-              countedCount={member.countedCount}
-            />
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
 function RosterButtons({ periodId, data, round }: RoundProps): ReactElement {
   const [isListShown, setIsListShown] = useState(false);
   return (
@@ -195,8 +138,6 @@ function RosterButtons({ periodId, data, round }: RoundProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  group: { gap: spacing.sm },
-  grid: { marginHorizontal: -spacing.xs, marginBottom: -spacing.sm },
-  cell: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });
