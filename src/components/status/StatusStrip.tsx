@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { ScreenRow } from '../ui';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The incident's most urgent item, with Log and Mayday. */
-export default function StatusStrip(props: Props): ReactElement {
+function StatusStrip(props: Props): ReactElement {
   const { incidentId, isInline, hasLogButton = true } = props;
   const strip = (
     <View style={[styles.strip, isInline && styles.inline]}>
@@ -25,6 +25,8 @@ export default function StatusStrip(props: Props): ReactElement {
   );
   return isInline ? strip : <ScreenRow>{strip}</ScreenRow>;
 }
+
+export default memo(StatusStrip);
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.sm },

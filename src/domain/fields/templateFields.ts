@@ -14,11 +14,13 @@ import {
   parseCountFieldId,
   ROUNDS_TABLE_ID,
 } from '../rollCall/parFields';
+import { groupItems } from '../utils/arrays';
 import { memoizeByIdentity } from '../utils/memoize';
 import { createTableRow, MAX_TABLE_ROW_COUNT, parseRowReference } from './tableRows';
 
 interface TemplateIndex {
   printedFields: Map<string, TemplateField>;
+  printedFieldsByRowId: Map<string | undefined, TemplateField[]>;
   tables: Map<string, TemplateTable>;
   /** Keyed by row id and filled on demand, so that the fields of a row keep their identity. */
   rowFields: Map<string, Field[]>;
@@ -28,6 +30,7 @@ function createIndex(template: FormTemplate | WorksheetTemplate): TemplateIndex 
   const tables = 'tables' in template ? template.tables : [];
   return {
     printedFields: new Map(template.fields.map(field => [field.id, field])),
+    printedFieldsByRowId: groupItems(template.fields, field => field.row?.id),
     tables: new Map(tables.map(table => [table.id, table])),
     rowFields: new Map(),
   };
@@ -65,9 +68,8 @@ function createColumnFields(
 ): Field[] {
   const row = createTableRow(table, rowNumber);
   if (rowNumber <= table.printedRowCount) {
-    return template.fields.filter(
-      field => field.row?.id === row.id && !parseCountFieldId(field.id),
-    );
+    const printedFields = getTemplateIndex(template).printedFieldsByRowId.get(row.id) ?? [];
+    return printedFields.filter(field => !parseCountFieldId(field.id));
   }
   const firstRow = createTableRow(table, 1);
   return getColumnFields(template, table.id, 1).map(field => copyToRow(field, firstRow, row));
@@ -116,9 +118,9 @@ export function isEditableField(field: Field): boolean {
 }
 
 /** Returns the printed fields that Prev and Next visit, in order. */
-export function getEditableFields(template: FormTemplate): TemplateField[] {
-  return template.fields.filter(isEditableField);
-}
+export const getEditableFields = memoizeByIdentity((template: FormTemplate): TemplateField[] =>
+  template.fields.filter(isEditableField),
+);
 
 export function findPrintedField(
   template: FormTemplate,

@@ -1,5 +1,6 @@
 import { type FieldValues, getText } from '../formModel/worksheet';
 import { formatCount } from '../text/counts';
+import { memoizeByIdentity } from '../utils/memoize';
 import {
   TRIAGE_CATEGORIES,
   type FormulaResult,
@@ -73,9 +74,9 @@ function countUncategorized(values: FieldValues): number {
   return Math.min(departures.filter(departure => !departure.category).length, uncoveredCount);
 }
 
-export function getPatientTotals(
-  values: FieldValues,
-): Record<'counted' | 'transported' | 'onScene', Quantity> {
+type PatientTotals = Record<'counted' | 'transported' | 'onScene', Quantity>;
+
+export const getPatientTotals = memoizeByIdentity((values: FieldValues): PatientTotals => {
   const uncategorizedCount = countUncategorized(values);
   const transported = sumCategories(category => countTransported(values, category));
   const onScene = sumCategories(category => countOnScene(values, category));
@@ -85,7 +86,7 @@ export function getPatientTotals(
     onScene:
       uncategorizedCount > 0 ? subtractQuantity(onScene, toQuantity(uncategorizedCount)) : onScene,
   };
-}
+});
 
 /**
  * Returns the first counts that plus or minus on `fieldId` starts from, keyed by the ids of the

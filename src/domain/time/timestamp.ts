@@ -43,11 +43,12 @@ export function isSameMinute(first: Timestamp, second: Timestamp): boolean {
 
 /** Formats in the stored offset, so the result does not depend on the device's time zone. */
 export function formatDateTime(timestamp: Timestamp): string {
-  return moment.parseZone(timestamp).format('YYYY-MM-DD HH:mm');
+  return `${formatDate(timestamp)} ${formatTime(timestamp)}`;
 }
 
+/** Returns `YYYY-MM-DD`. */
 export function formatDate(timestamp: Timestamp): string {
-  return moment.parseZone(timestamp).format('YYYY-MM-DD');
+  return timestamp.slice(0, 10);
 }
 
 /** Returns `HH:mm`. Search formats every stored time, for which `moment` is too slow. */

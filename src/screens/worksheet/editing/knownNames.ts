@@ -5,10 +5,15 @@ import { readText } from '../../../domain/records/record';
 import { getUnits } from '../../../domain/roster/units';
 import type { Department } from '../../../domain/settings/department';
 import { areUnitNamesSimilar, getDistinctNames, getNameKey } from '../../../domain/text/names';
+import { memoize } from '../../../domain/utils/memoize';
 import { getWorksheetTemplate } from '../../../templates/catalog';
 
 /** Every command worksheet can hold these tables' records, but only CW-F defines their columns. */
 const SHARED_TABLE_IDS = ['assignments', 'divisions'];
+
+const getNameFields = memoize((templateCode: WorksheetCode) =>
+  getWorksheetTemplate(templateCode).fields.filter(field => field.suggests),
+);
 
 function getCollectionNames(
   data: IncidentData,
@@ -20,7 +25,7 @@ function getCollectionNames(
   if (!templateCode) {
     return [];
   }
-  const { fields } = getWorksheetTemplate(SHARED_TABLE_IDS.includes(name) ? 'CW-F' : templateCode);
+  const fields = getNameFields(SHARED_TABLE_IDS.includes(name) ? 'CW-F' : templateCode);
   const records = getLiveRecords(data, collection);
   return fields
     .filter(field => field.suggests === kind)

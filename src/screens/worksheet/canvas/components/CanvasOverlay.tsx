@@ -77,16 +77,6 @@ function SketchOverlay(props: SketchOverlayProps): ReactElement | null {
   );
 }
 
-/** Groups the fields by row, and those outside any row by section. The keys are those ids. */
-function groupFieldsByRow(fields: TemplateField[]): Map<string, TemplateField[]> {
-  const groups = new Map<string, TemplateField[]>();
-  for (const field of fields) {
-    const groupId = field.row?.id ?? field.section;
-    groups.set(groupId, [...(groups.get(groupId) ?? []), field]);
-  }
-  return groups;
-}
-
 interface Props {
   periodId: string;
   template: WorksheetTemplate;
@@ -104,9 +94,7 @@ function CanvasOverlay({ periodId, template, page }: Props): ReactElement {
   return (
     <>
       <PrefillOverlay template={template} page={page} periodId={periodId} />
-      {Array.from(groupFieldsByRow(valueFields), ([groupId, groupFields]) => (
-        <ValuesOverlay key={groupId} {...worksheetKey} fields={groupFields} />
-      ))}
+      <ValuesOverlay {...worksheetKey} fields={valueFields} />
       {sketchFields.map(field => (
         <SketchOverlay key={field.id} periodId={periodId} template={template} field={field} />
       ))}

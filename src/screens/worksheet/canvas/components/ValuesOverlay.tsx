@@ -1,11 +1,13 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useVisibleSelector } from '../../../../components/formPage/KeepMountedView';
 import { PageCheckMark, PageOutline } from '../../../../components/formPage/PageMarks';
 import PageText from '../../../../components/formPage/PageText';
 import { getDisplayText, getFieldWarning } from '../../../../domain/fields/displayText';
 import { PAPER_COLORS } from '../../../../domain/formModel/paper';
 import type { TemplateField, WorksheetCode } from '../../../../domain/formModel/template';
+import { groupItems } from '../../../../domain/utils/arrays';
 import { selectFieldValues, selectPeriodContext } from '../../../../redux/worksheets/selectors';
 import { getWorksheetTemplate } from '../../../../templates/catalog';
 
@@ -15,28 +17,32 @@ interface Props {
   fields: TemplateField[];
 }
 
-/** The text, totals and check marks of one row or section. A blank field mounts nothing. */
-export default function ValuesOverlay({
-  periodId,
-  templateCode,
-  fields,
-}: Props): ReactElement | null {
-  const template = getWorksheetTemplate(templateCode);
-  const displayedValues = useVisibleSelector(state => {
-    const values = selectFieldValues(state, periodId, templateCode);
-    const period = selectPeriodContext(state, periodId);
-    return fields.map(
-      field => values[field.id] === true || getDisplayText(template, field, values, period),
-    );
-  });
-  const warnedFields = useVisibleSelector(state => {
-    const values = selectFieldValues(state, periodId, templateCode);
-    const period = selectPeriodContext(state, periodId);
-    return fields.filter(field => getFieldWarning(template, field, values, period));
-  });
-  return displayedValues && warnedFields ? (
-    <PageValues fields={fields} displayedValues={displayedValues} warnedFields={warnedFields} />
-  ) : null;
+/** The text, totals and check marks of `fields`, grouped by row or else by section. */
+export default function ValuesOverlay({ periodId, templateCode, fields }: Props): ReactNode {
+  const worksheet = useVisibleSelector(state => ({
+    values: selectFieldValues(state, periodId, templateCode),
+    period: selectPeriodContext(state, periodId),
+  }));
+
+  // Hiding or showing the page re-renders this component with the same `worksheet`.
+  return useMemo(() => {
+    if (!worksheet) {
+      return null;
+    }
+    const { values, period } = worksheet;
+    const template = getWorksheetTemplate(templateCode);
+    const groups = groupItems(fields, field => field.row?.id ?? field.section);
+    return Array.from(groups, ([groupId, groupFields]) => (
+      <PageValues
+        key={groupId}
+        fields={groupFields}
+        displayedValues={groupFields.map(
+          field => values[field.id] === true || getDisplayText(template, field, values, period),
+        )}
+        warnedFields={groupFields.filter(field => getFieldWarning(template, field, values, period))}
+      />
+    ));
+  }, [worksheet, templateCode, fields]);
 }
 
 interface PageValuesProps {
@@ -46,6 +52,15 @@ interface PageValuesProps {
   warnedFields: TemplateField[];
 }
 
+function areValuesEqual(previous: PageValuesProps, next: PageValuesProps): boolean {
+  return (
+    shallowEqual(previous.fields, next.fields) &&
+    shallowEqual(previous.displayedValues, next.displayedValues) &&
+    shallowEqual(previous.warnedFields, next.warnedFields)
+  );
+}
+
+/** A blank field mounts nothing. */
 const PageValues = memo(function Values(props: PageValuesProps): ReactElement {
   const { fields, displayedValues, warnedFields } = props;
 
@@ -69,4 +84,4 @@ const PageValues = memo(function Values(props: PageValuesProps): ReactElement {
 
   // The view limits the layout that follows a keystroke to these fields.
   return <View style={StyleSheet.absoluteFill}>{fields.map(renderValue)}</View>;
-});
+}, areValuesEqual);
