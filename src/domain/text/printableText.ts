@@ -8,9 +8,15 @@ const INVISIBLE_CHARACTER_PATTERN =
 
 const NON_ASCII_CHARACTER_PATTERN = /[^\n -~]/gu;
 
+const PRINTABLE_ASCII_PATTERN = /^[\n -~]*$/;
+
 const CODE_POINT_PATTERN = /\[U\+([\dA-F]{4,5})]/;
 
 function normalizeText(text: string): string {
+  // Most entered text is ASCII, which needs no normalization.
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return text;
+  }
   return text
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .normalize('NFC')

@@ -11,8 +11,10 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
 
 /** The checksum of a PNG chunk, as an unsigned 32-bit integer. */
 export function computeCrc32(bytes: Uint8Array): number {
+  // The length of a typed array is a getter, which is slow without a JIT.
+  const byteCount = bytes.length;
   let crc = -1;
-  for (let index = 0; index < bytes.length; index++) {
+  for (let index = 0; index < byteCount; index++) {
     crc = CRC_TABLE[(crc ^ bytes[index]!) & 0xff]! ^ (crc >>> 8);
   }
   return ~crc >>> 0;

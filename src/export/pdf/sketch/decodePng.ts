@@ -1,4 +1,4 @@
-import { arrayAsString, decodePDFRawStream, mergeIntoTypedArray, PDFContext } from 'pdf-lib';
+import { arrayAsString, decodePDFRawStream, mergeUint8Arrays, PDFContext } from 'pdf-lib';
 import type { Size } from '../../../domain/formModel/geometry';
 import { computeCrc32 } from './crc32';
 import { CHANNEL_COUNT, unfilterRow } from './pngFilters';
@@ -31,7 +31,7 @@ interface PngHeader extends Size {
 export function decodePng(png: Uint8Array): RgbaImage {
   const chunks = readPngChunks(png);
   const joinChunks = (type: string): Uint8Array =>
-    mergeIntoTypedArray(...chunks.filter(chunk => chunk.type === type).map(chunk => chunk.data));
+    mergeUint8Arrays(chunks.filter(chunk => chunk.type === type).map(chunk => chunk.data));
 
   const header = parseHeader(joinChunks('IHDR'));
   const stream = PDFContext.create().stream(joinChunks('IDAT'), { Filter: 'FlateDecode' });
@@ -78,25 +78,26 @@ function unfilterScanlines(scanlines: Uint8Array, header: PngHeader): Uint8Array
   const { width, height, bytesPerSample } = header;
   const rowLength = width * CHANNEL_COUNT;
   const scanlineLength = 1 + rowLength * bytesPerSample;
-  let previousRow = new Uint8Array(CHANNEL_COUNT + rowLength);
+  const row = new Uint8Array(CHANNEL_COUNT + rowLength);
+  const previousRow = new Uint8Array(row.length);
 
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
     const start = rowIndex * scanlineLength;
     const filterType = scanlines[start]!;
     const samples = scanlines.subarray(start + 1, start + scanlineLength);
-    const row = new Uint8Array(previousRow.length);
     row.set(bytesPerSample === 1 ? samples : getHighBytes(samples), CHANNEL_COUNT);
     unfilterRow(filterType, row, previousRow);
     scanlines.set(row.subarray(CHANNEL_COUNT), rowIndex * rowLength);
-    previousRow = row;
+    previousRow.set(row);
   }
   return scanlines.subarray(0, rowLength * height);
 }
 
 /** PNG filters treat each byte separately, so the low bytes can be dropped before unfiltering. */
 function getHighBytes(samples: Uint8Array): Uint8Array {
-  const highBytes = new Uint8Array(samples.length / 2);
-  for (let index = 0; index < highBytes.length; index++) {
+  const sampleCount = samples.length / 2;
+  const highBytes = new Uint8Array(sampleCount);
+  for (let index = 0; index < sampleCount; index++) {
     highBytes[index] = samples[2 * index]!;
   }
   return highBytes;

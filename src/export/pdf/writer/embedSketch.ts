@@ -1,17 +1,11 @@
-import {
-  mergeUint8Arrays,
-  PDFHexString,
-  typedArrayFor,
-  type PDFContext,
-  type PDFRef,
-} from 'pdf-lib';
+import { mergeUint8Arrays, PDFHexString, type PDFContext, type PDFRef } from 'pdf-lib';
 import type { Rect } from '../../../domain/formModel/geometry';
 import { PEN_COLORS, type Stroke } from '../../../domain/sketch/stroke';
 import type { FileService } from '../../../services/deviceServices';
 import type { SketchElement } from '../pageLayout';
 import { IMAGE_FILTERS, PALETTE, type EncodedImage } from '../sketch/encodeImage';
 import { loadSketchImage } from '../sketch/imageCache';
-import { formatColor } from './operators';
+import { encodeOperators, formatColor } from './operators';
 
 /** Vector strokes use integer coordinates, which are shorter and faster to format. */
 const UNITS_PER_POINT = 10;
@@ -90,10 +84,10 @@ async function embedStrokes(
   { rect, drawing }: SketchElement,
   yieldIfDue: () => Promise<void>,
 ): Promise<PDFRef> {
-  const chunks = [typedArrayFor('1 J 1 j\n')];
+  const chunks = [encodeOperators('1 J 1 j\n')];
   for (const stroke of drawing.strokes) {
     await yieldIfDue();
-    chunks.push(typedArrayFor(formatStroke(stroke, rect)));
+    chunks.push(encodeOperators(formatStroke(stroke, rect)));
   }
   const width = rect.w * UNITS_PER_POINT;
   const height = rect.h * UNITS_PER_POINT;

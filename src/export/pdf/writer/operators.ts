@@ -13,10 +13,18 @@ import {
 import { memoize } from '../../../domain/utils/memoize';
 import type { PathElement, RectElement, TextStyle } from '../pageLayout';
 
+// Hermes implements it natively, but React Native's type definitions omit it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 /** The fraction of the text's width that lies left of its anchor. */
 export const ALIGN_FRACTIONS = { center: 0.5, right: 1 };
 
 const BADGE_RADIUS = 3;
+
+/** Operators are ASCII, so their UTF-8 is the same bytes that pdf-lib would copy one by one. */
+export function encodeOperators(operators: string): Uint8Array {
+  return new TextEncoder().encode(operators);
+}
 
 /** `hexColor` is `#RRGGBB`. */
 export function parseColor(hexColor: string): RGB {

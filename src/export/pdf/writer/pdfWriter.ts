@@ -10,6 +10,7 @@ import { createEmbeddedFont, embedFontSubset } from './embedFont';
 import { createSketchEmbedder } from './embedSketch';
 import { embedTemplate } from './embedTemplate';
 import { addBookmarks, addPageLink } from './navigation';
+import { encodeOperators } from './operators';
 import { getResourceName, PageContent, type ResourceLoader } from './pageContent';
 
 export interface BuiltPdf {
@@ -57,7 +58,8 @@ export async function createPdfWriter(
     fonts.forEach(({ ref }) => page.node.setFontDictionary(PDFName.of(getResourceName(ref)), ref));
     xObjectRefs.forEach(ref => page.node.setXObject(PDFName.of(getResourceName(ref)), ref));
     // The operators stay uncompressed, because deflate is slow without a JIT.
-    page.node.addContentStream(context.register(context.stream(`${operators.join('\n')}\n`)));
+    const stream = context.stream(encodeOperators(`${operators.join('\n')}\n`));
+    page.node.addContentStream(context.register(stream));
     pendingLinks.push(...links.map(link => ({ page, link })));
     for (const element of layout.elements) {
       if (element.type === 'text') {
