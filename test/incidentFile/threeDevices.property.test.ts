@@ -146,13 +146,21 @@ function checkRuns(editNames, checkSimulation) {
   return fc.assert(property, { ...RUN_OPTIONS, includeErrorInReport: true });
 }
 
-it('converges on three devices and loses no entry', () =>
-  checkRuns(ADDITIVE_EDIT_NAMES, async ({ devices, tokens }) => {
+it('converges on three devices', () =>
+  checkRuns(ADDITIVE_EDIT_NAMES, async ({ devices }) => {
     const [first, second, third] = await Promise.all(devices.map(readVisibleState));
 
     expect(second).toEqual(first);
     expect(third).toEqual(first);
-    expect([...tokens].filter(token => !JSON.stringify(first).includes(token))).toEqual([]);
+  }));
+
+it('loses no entry on any device', () =>
+  checkRuns(ADDITIVE_EDIT_NAMES, async ({ devices, tokens }) => {
+    for (const device of devices) {
+      const visibleText = JSON.stringify(await readVisibleState(device));
+
+      expect([...tokens].filter(token => !visibleText.includes(token))).toEqual([]);
+    }
   }));
 
 it('is not changed by importing any earlier file again', () =>
