@@ -8,8 +8,9 @@ import {
 import { resolveOperand } from '../formulas/formula';
 import { completeRoundColumn, removeErasedMembers } from '../rollCall/parFormEdits';
 import { findOpenRound } from '../rollCall/rounds';
+import { completeAssignmentRow } from '../roster/assignmentRowEdits';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
-import { completeAssignmentRow, completeUnitRow } from '../roster/unitEdits';
+import { completeUnitRow } from '../roster/unitEdits';
 import { parseCount } from '../text/counts';
 import { parseTimestamp, type Timestamp } from '../time/timestamp';
 import { resolveTypedTime } from '../time/typedTime';

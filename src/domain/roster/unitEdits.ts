@@ -4,7 +4,6 @@ import { findRecord, type IncidentData } from '../records/incidentData';
 import { hasValues, readCount, readText, type IncidentRecord } from '../records/record';
 import { getListedUnitRecords, updateOpenRound } from '../rollCall/roundEdits';
 import { getRounds } from '../rollCall/rounds';
-import { getUnitKey } from '../text/names';
 import { createId } from '../utils/id';
 import {
   findLatestAssignment,
@@ -26,7 +25,7 @@ export function addUnit(edit: Edit, periodId: string, values: UnitValues): strin
 }
 
 /** Unlike `Unit.assignment`, this is found even if a later location was typed for the unit. */
-function findUnitAssignment(data: IncidentData, unitId: string): Assignment | undefined {
+export function findUnitAssignment(data: IncidentData, unitId: string): Assignment | undefined {
   return findLatestAssignment(getAssignments(data).filter(item => item.unitId === unitId));
 }
 
@@ -60,7 +59,7 @@ export function clearAssignedLocation(edit: Edit, periodId: string, unitId: stri
 }
 
 /** Leaves a crew that is split across several columns as it is. */
-function writeCrew(edit: Edit, row: IncidentRecord, crewCount: number | null): void {
+export function writeCrew(edit: Edit, row: IncidentRecord, crewCount: number | null): void {
   const [crewKey, ...otherKeys] = getAssignmentColumns(row.collection).crew;
   if (crewCount && otherKeys.every(key => !(key in row.values))) {
     writeRecord(edit, row, { [crewKey]: crewCount });
@@ -162,74 +161,10 @@ export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
     return;
   }
   clearRecord(edit, row);
-  const values = { ...getReleaseValues(edit, false), ...row.values };
+  const key = { ...row, id: knownUnit.id };
+  // A version that is copied from a later period must not print that period's release.
+  const isFirstVersion = !findRecord(edit.data, key) && !findEarlierVersion(edit, key);
+  const values = { ...(isFirstVersion && getReleaseValues(edit, false)), ...row.values };
   writeVersion(edit, knownUnit.record, row.periodId, values, row.position);
   propagateUnitChange(edit, getUnit(edit.data, knownUnit.id).record);
-}
-
-/** Returns the id of the unit that the row names, which is added to the roster if it is new. */
-function resolveUnitId(edit: Edit, row: IncidentRecord, linkedUnit?: Unit): string | null {
-  const name = readAssignedName(row);
-  if (name === '') {
-    return null;
-  }
-  if (linkedUnit && getUnitKey(linkedUnit.name) === getUnitKey(name)) {
-    return linkedUnit.id;
-  }
-  return (
-    findUnitByName(getUnits(edit.data), name)?.id ?? addUnit(edit, row.periodId, { unit: name })
-  );
-}
-
-/** Renames nothing. A unit that only this row named, such as a typing error, leaves the roster. */
-function relinkAssignment(edit: Edit, row: IncidentRecord): void {
-  const previousUnit = getUnits(edit.data).find(({ id }) => id === row.values.unitId);
-  const unitId = resolveUnitId(edit, row, previousUnit);
-  writeRecord(edit, row, { unitId });
-
-  if (previousUnit && canRemoveUnit(edit.data, previousUnit.id)) {
-    const { record } = previousUnit;
-    if (record.position === null && !record.values.arrivedAt) {
-      clearRecord(edit, record);
-    }
-  }
-  if (unitId && unitId !== previousUnit?.id) {
-    const { crew } = getAssignmentColumns(row.collection);
-    const unit = getUnit(edit.data, unitId);
-    // The row's crew belongs to the previous unit, unless that was only a typing error.
-    const hasOtherCrew = getUnits(edit.data).some(({ id }) => id === previousUnit?.id);
-    if (hasOtherCrew || crew.every(key => !(key in row.values))) {
-      writeCrew(edit, row, unit.crewCount);
-    }
-    if (unit.isReleased && !row.values.out) {
-      updateUnit(edit, row.periodId, unitId, getReleaseValues(edit, false));
-    }
-  }
-}
-
-/** Completes typing in an assignment's row. A unit's current row sets its crew and leader. */
-export function completeAssignmentRow(edit: Edit, typedRow: IncidentRecord): void {
-  const { name, crew, leader } = getAssignmentColumns(typedRow.collection);
-  const changedKeys = getChangedKeys(edit, typedRow);
-  if (changedKeys.includes(name)) {
-    relinkAssignment(edit, typedRow);
-  }
-
-  const row = findRecord(edit.data, typedRow)!;
-  const unit = getUnits(edit.data).find(({ id }) => id === row.values.unitId);
-  if (!unit || findUnitAssignment(edit.data, unit.id)?.record.id !== row.id) {
-    return;
-  }
-  const crewCount = readAssignedCrewCount(row);
-  const hasCrewChanged = crew.some(key => changedKeys.includes(key));
-  const hasCrewText = crew.some(key => key in row.values);
-  // A crew typed before the name can be left over from another unit, so it never lowers a crew.
-  const isCrewRaised = changedKeys.includes(name) && (crewCount ?? 0) > (unit.crewCount ?? 0);
-  const isRowCrewNewer = hasCrewChanged || isCrewRaised || !unit.crewCount;
-  if (hasCrewText && crewCount !== unit.crewCount && isRowCrewNewer) {
-    updateUnit(edit, row.periodId, unit.id, { crewCount });
-  }
-  if (leader && (changedKeys.includes(leader) || (row.values[leader] && !unit.leader))) {
-    updateUnit(edit, row.periodId, unit.id, { leader: readText(row, leader) });
-  }
 }

@@ -1,0 +1,126 @@
+import { releaseUnit } from '../../src/domain/roster/moves';
+import { createTime } from '../support/clock';
+import { createScene, setClock } from './scene';
+
+let scene;
+
+function addReleasedUnit(name) {
+  scene.addUnits({ [name]: 4 });
+  scene.saveEdit((edit, periodId) => releaseUnit(edit, periodId, scene.getUnit(name).id));
+}
+
+function getMemberNames() {
+  return scene.getLatestRound().members.map(member => member.name);
+}
+
+beforeEach(async () => {
+  scene = await createScene();
+  scene.addUnits({ L7: 3 });
+  addReleasedUnit('E4');
+  setClock('15:00');
+});
+
+describe('a released unit that is typed in a blank row of the PAR form', () => {
+  it('keeps its release and the time of it', () => {
+    scene.typeValues('PAR', { 'units.1.unit': 'E4', 'units.1.leader': 'Lt. Marsh' });
+
+    expect(scene.getUnit('E4').record.values).toMatchObject({
+      released: true,
+      releasedAt: createTime('14:00'),
+    });
+  });
+
+  it('shows as released in a later period', async () => {
+    await scene.startNextPeriod();
+
+    scene.typeValues('PAR', { 'units.1.crewCount': '4', 'units.1.unit': 'e-4' });
+
+    expect(scene.getValues('PAR')['units.1.released']).toBe(true);
+  });
+
+  it('does not show as released in a period before its arrival', async () => {
+    await scene.startNextPeriod();
+    addReleasedUnit('E9');
+    scene.periodId = scene.firstPeriodId;
+
+    scene.typeValues('PAR', { 'units.1.unit': 'E9' });
+
+    expect(scene.getValues('PAR')).toEqual({ 'units.1.unit': 'E9', 'units.1.crewCount': '4' });
+  });
+
+  it('does not join the open round', () => {
+    scene.startRound();
+
+    scene.typeValues('PAR', { 'units.2.unit': 'E4' });
+
+    expect(getMemberNames()).toEqual(['L7']);
+  });
+
+  it('joins the open round when Released is unchecked', () => {
+    scene.startRound();
+    scene.typeValues('PAR', { 'units.2.unit': 'E4' });
+
+    scene.setValues('PAR', { 'units.2.released': false });
+
+    expect(getMemberNames()).toEqual(['L7', 'E4']);
+  });
+});
+
+describe('a released unit that is typed in an assignment', () => {
+  const EARLIER_ASSIGNMENT = {
+    'assignments.1.unit': 'E4',
+    'assignments.1.in': '1320',
+    'assignments.1.out': '1350',
+  };
+
+  it('is on scene while the assignment has no Out', () => {
+    scene.typeValues('CW-F', { 'assignments.1.unit': 'E4', 'assignments.1.in': '1320' });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it('keeps its release when the assignment ended before it', () => {
+    scene.typeValues('CW-F', EARLIER_ASSIGNMENT);
+
+    expect(scene.getUnit('E4').record.values).toMatchObject({
+      released: true,
+      releasedAt: createTime('14:00'),
+    });
+  });
+
+  it('is not due in the open round when the assignment ended before its release', () => {
+    scene.startRound();
+
+    scene.typeValues('CW-F', EARLIER_ASSIGNMENT);
+
+    expect(getMemberNames()).toEqual(['L7']);
+  });
+
+  it.each([
+    ['Out', { 'assignments.1.out': '1450' }],
+    ['In', { 'assignments.1.in': '1420' }],
+  ])('is on scene when %s is after its release', (_label, times) => {
+    scene.typeValues('CW-F', { ...EARLIER_ASSIGNMENT, ...times });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it.each([
+    ['erased', ''],
+    ['corrected to a time after its release', '1450'],
+  ])('is on scene again when Out is %s', (_description, text) => {
+    scene.typeValues('CW-F', EARLIER_ASSIGNMENT);
+
+    scene.typeValues('CW-F', { 'assignments.1.out': text });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it('stays on scene while it has another assignment', () => {
+    scene.typeValues('CW-F', { 'assignments.1.unit': 'E4', 'assignments.2.unit': 'E4' });
+
+    scene.typeValues('CW-F', { 'assignments.1.out': '1350' });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+});
