@@ -1,4 +1,5 @@
 import { declareMayday, getOpenMaydays } from '../../src/domain/records/maydays';
+import { getMissingUnits } from '../../src/domain/rollCall/missingMembers';
 import { cancelRound } from '../../src/domain/rollCall/roundEdits';
 import { getAssignments } from '../../src/domain/roster/assignments';
 import { releaseUnit } from '../../src/domain/roster/moves';
@@ -238,6 +239,22 @@ it('keeps a Mayday open after a concurrent "Mayday cleared" in the All column', 
   await local.mergeFrom(remote);
 
   expect(getOpenMaydays(local.data)).toHaveLength(1);
+});
+
+it.each([
+  ['PAR', 'units.3'],
+  ['CW-F', 'assignments.1'],
+])('names a unit that one side erased on %s and the other counted short', async (code, rowId) => {
+  const [local, remote] = await createDevices(scene => {
+    openRound(scene);
+    scene.typeValues(code, { [`${rowId}.unit`]: 'E44', [`${rowId}.crewCount`]: '4' });
+  });
+  local.typeValues(code, { [`${rowId}.unit`]: '', [`${rowId}.crewCount`]: '' });
+  remote.saveAnswers({ E44: 3 });
+
+  await local.mergeFrom(remote);
+
+  expect(getMissingUnits(local.data)).toMatchObject([{ name: 'E44', missingCount: 1 }]);
 });
 
 describe('a period that was deleted here', () => {

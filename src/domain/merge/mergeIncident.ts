@@ -26,6 +26,7 @@ import {
   getUnseenShortfalls,
   keepUnseenMaydaysOpen,
   renumberRows,
+  restoreAnsweredMembers,
   restoreShortRounds,
   restoreUsedUnits,
   resequenceShortAnswers,
@@ -62,6 +63,7 @@ function reconcileRecords(
   const templateCode = getCommandWorksheetCode(incident.kind);
   const steps: ((edit: Edit) => void)[] = [
     edit => restoreShortRounds(edit, sides),
+    edit => restoreAnsweredMembers(edit, sides),
     edit => restoreUsedUnits(edit, sides),
     edit => mergeSameUnits(edit, sides, context, periodId),
     edit => mergePlacements(edit, sides, context, { periodId, templateCode }),

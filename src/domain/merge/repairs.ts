@@ -18,7 +18,13 @@ import {
   recordShortfalls,
   updateOpenRound,
 } from '../rollCall/roundEdits';
-import { getAllRounds, getCalledUnitIds, getRound, getRounds } from '../rollCall/rounds';
+import {
+  getAllRounds,
+  getCalledUnitIds,
+  getRound,
+  getRounds,
+  readMemberValues,
+} from '../rollCall/rounds';
 import { canRemoveUnit } from '../roster/unitEdits';
 import { getUnit, getUnits } from '../roster/units';
 import { groupItems } from '../utils/arrays';
@@ -47,6 +53,22 @@ function assignLastSequence(edit: Edit, record: IncidentRecord): void {
   storeRecords(edit, [
     { ...record, sequence, revisions: addRevision(record.revisions, stamp, {}) },
   ]);
+}
+
+/** A member that one side removed from a round stays in it if the other recorded its answer. */
+export function restoreAnsweredMembers(edit: Edit, sides: Sides<IncidentData>): void {
+  const canonicalIds = getCanonicalUnitIds(edit.data);
+  for (const side of SIDES) {
+    const seenIds = getAnswerIds(sides[getOtherSide(side)]);
+    for (const round of getRounds(sides[side])) {
+      const { record } = getRound(edit.data, round.id);
+      const calledIds = new Set(getCalledUnitIds(record));
+      round.members
+        .filter(({ unitId }) => !calledIds.has(unitId) && !canonicalIds.has(unitId))
+        .filter(({ answer }) => answer && !seenIds.has(answer.id))
+        .forEach(({ unitId }) => writeRecord(edit, record, readMemberValues(round, unitId)));
+    }
+  }
 }
 
 /** A unit that one side removed stays on the roster if the other edited, assigned or called it. */

@@ -2,10 +2,10 @@ import { parseRowReference } from '../fields/tableRows';
 import { UNKNOWN_TEXT } from '../formulas/quantity';
 import { CLOCK_COLLECTION, UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, isChangedBy, writeRecord, type Edit } from '../records/edit';
-import { getPeriodRecords, omitLaterPeriods } from '../records/incidentData';
-import { readText, type IncidentRecord, type RecordValue } from '../records/record';
+import { getPeriodRecords, omitLaterPeriods, type IncidentData } from '../records/incidentData';
+import { hasValues, readText, type IncidentRecord, type RecordValue } from '../records/record';
 import { clearAssignedLocation, getReleaseValues } from '../roster/unitEdits';
-import { getUnit, getUnits } from '../roster/units';
+import { getUnit, getUnits, getUnitVersions } from '../roster/units';
 import { createId } from '../utils/id';
 import { getOpenShortfalls } from './missingMembers';
 import { getIntervalKey } from './parClock';
@@ -16,6 +16,7 @@ import {
   cancelRound,
   closeRound,
   confirmAnswers,
+  getExpectedCount,
   getListedUnitRecords,
   recordAnswer,
   recordShortfalls,
@@ -24,6 +25,7 @@ import {
 } from './roundEdits';
 import {
   getMemberKey,
+  getOpenRounds,
   getPeriodRounds,
   getRound,
   isShortfall,
@@ -147,7 +149,10 @@ function isErasedMember(edit: Edit, round: Round, member: RoundMember): boolean 
     return false;
   }
   const expectedText = readExpectedText(round, member);
-  if (!getUnits(edit.data).some(({ id }) => id === unitId)) {
+  const isKnownUnit =
+    getUnits(edit.data).some(({ id }) => id === unitId) ||
+    getUnitVersions(edit.data, unitId).some(hasValues);
+  if (!isKnownUnit) {
     return expectedText === '' || expectedText === UNKNOWN_TEXT;
   }
   const isAddedByEdit =
@@ -164,20 +169,51 @@ export function removeErasedMembers(edit: Edit, round: Round): void {
     .forEach(({ unitId }) => removeMember(edit, round, unitId));
 }
 
-/** Whether `edit` erased the last typed box. An Expected equal to the crew is not typed. */
+/** Whether `edit` erased the last typed box. An Expected that the round filled is not typed. */
 function isErasedRound(edit: Edit, round: Round): boolean {
   const { record, answers, members, excusedMembers } = round;
   if (round.calledAt || round.trigger || round.completedAt || round.counted) {
     return false;
   }
   const hasTypedExpected = [...members, ...excusedMembers].some(member => {
-    const crewText = String(getUnit(edit.data, member.unitId).crewCount ?? UNKNOWN_TEXT);
-    return !['', crewText].includes(readExpectedText(round, member));
+    const unit = getUnit(edit.data, member.unitId);
+    const defaultValues = ['', unit.crewCount ?? UNKNOWN_TEXT, getExpectedCount(edit.data, unit)];
+    return !defaultValues.map(String).includes(readExpectedText(round, member));
   });
   const hasErasedBox =
     getChangedKeys(edit, record).some(key => !(key in record.values)) ||
     answers.some(answer => isChangedBy(edit, answer));
   return hasErasedBox && !hasTypedExpected;
+}
+
+/** Updates a round for a shortfall of the unit that `before` lacks. A typed Expected stays. */
+function callShortUnit(edit: Edit, before: IncidentData, roundId: string, unitId: string): void {
+  addMember(edit, roundId, unitId);
+  const { record, members } = getRound(edit.data, roundId);
+  const unit = getUnit(edit.data, unitId);
+  const expectedKey = getMemberKey(unitId, 'expectedCount');
+  const isExpectedTyped = record.values[expectedKey] !== getExpectedCount(before, unit);
+  writeRecord(edit, record, {
+    [getMemberKey(unitId, 'wasShort')]: true,
+    [expectedKey]: isExpectedTyped ? undefined : getExpectedCount(edit.data, unit),
+  });
+  const countedCount = members.find(member => member.unitId === unitId)?.countedCount ?? null;
+  if (countedCount !== null) {
+    recordAnswer(edit, roundId, unitId, countedCount);
+  }
+}
+
+/** Finishes the rounds that were open when a keystroke started `roundId`. */
+function finishEarlierRounds(edit: Edit, roundId: string): void {
+  const before = edit.data;
+  const { sequence } = getRound(before, roundId).record;
+  getOpenRounds(before)
+    .filter(round => round.record.sequence < sequence)
+    .forEach(round => closeRound(edit, round.id));
+  const earlierIds = new Set(getOpenShortfalls(before).map(shortfall => shortfall.id));
+  getOpenShortfalls(edit.data)
+    .filter(shortfall => !earlierIds.has(shortfall.id))
+    .forEach(({ unitId }) => callShortUnit(edit, before, roundId, unitId));
 }
 
 /** Completes typing in a round's column. Erasing all of it cancels a round without a shortfall. */
@@ -188,7 +224,12 @@ export function completeRoundColumn(edit: Edit, roundId: string): void {
   const hasShortfall = getOpenShortfalls(edit.data).some(shortfall => shortfall.round === round);
   if (isErasedRound(edit, round) && !hasShortfall) {
     cancelRound(edit, roundId);
-  } else if (round.completedAt) {
+    return;
+  }
+  if (round.record.revisions[0]?.id === edit.id) {
+    finishEarlierRounds(edit, roundId);
+  }
+  if (round.completedAt) {
     closeRound(edit, roundId);
   } else {
     recordShortfalls(edit, roundId);

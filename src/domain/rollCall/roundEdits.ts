@@ -23,10 +23,12 @@ import { copyRunningInterval } from './parClock';
 import {
   findOpenRound,
   getMemberKey,
+  getOpenRounds,
   getPeriodRounds,
   getRound,
   getRounds,
   isShortfall,
+  readMemberValues,
   type Round,
   type RoundMember,
 } from './rounds';
@@ -62,7 +64,7 @@ function getUnitShortfalls(data: IncidentData, unitId: string): Shortfall[] {
 }
 
 /** A crew with a member missing is called at the size that it had, even if it was since reduced. */
-function getExpectedCount(data: IncidentData, unit: Unit): number | string {
+export function getExpectedCount(data: IncidentData, unit: Unit): number | string {
   const earlierCounts = getUnitShortfalls(data, unit.id).map(
     shortfall => shortfall.expectedCount ?? 0,
   );
@@ -97,16 +99,19 @@ export function getRoundLimitError(data: IncidentData, periodId: string): string
     : undefined;
 }
 
-/** Finishes any open round, and stores a snapshot of the members. Returns the new round's id. */
+/**
+ * Finishes any open round, and stores a snapshot of the members. Returns the new round's id.
+ * A keystroke can still be erased, so it leaves the open round to `finishEarlierRounds`.
+ */
 export function startRound(
   edit: Edit,
   periodId: string,
   values: { calledAt?: string; trigger?: string },
   roundNumber = getNextRoundNumber(edit.data, periodId),
 ): string {
-  getRounds(edit.data)
-    .filter(round => !round.isFinished)
-    .forEach(round => closeRound(edit, round.id));
+  if (!edit.isOpen) {
+    getOpenRounds(edit.data).forEach(round => closeRound(edit, round.id));
+  }
   copyRunningInterval(edit, periodId);
 
   const id = createId();
@@ -138,7 +143,7 @@ function unlistBlankRows(edit: Edit, periodId: string): void {
 }
 
 export function removeMember(edit: Edit, round: Round, unitId: string): void {
-  const keys = Object.keys(round.record.values).filter(key => key.startsWith(`${unitId}.`));
+  const keys = Object.keys(readMemberValues(round, unitId));
   writeRecord(edit, round.record, Object.fromEntries(keys.map(key => [key, null])));
   unlistBlankRows(edit, round.record.periodId);
 }
@@ -147,7 +152,10 @@ export function removeMember(edit: Edit, round: Round, unitId: string): void {
 export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = false } = {}): void {
   const round = findOpenRound(edit.data);
   const unit = getUnit(edit.data, unitId);
-  if (!round || !unit.record.values.unit) {
+  const hasName = 'unit' in unit.record.values;
+  // Erasing a whole row must also erase the Expected that it gave a member without an answer.
+  const isAwaited = round?.members.some(member => member.unitId === unitId && !member.counted);
+  if (!round || !(hasName || isAwaited)) {
     return;
   }
   const [unitPeriod, roundPeriod] = [unit, round].map(({ record }) =>
@@ -158,7 +166,7 @@ export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = f
     closeRound(edit, round.id);
   } else if (isCalled(round, unitId)) {
     writeRecord(edit, round.record, {
-      [getMemberKey(unitId, 'name')]: unit.name,
+      [getMemberKey(unitId, 'name')]: hasName ? unit.name : undefined,
       [getMemberKey(unitId, 'expectedCount')]: hasCrewChanged
         ? getExpectedCount(edit.data, unit)
         : undefined,

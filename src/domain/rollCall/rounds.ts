@@ -7,7 +7,7 @@ import {
 } from '../formulas/quantity';
 import { getAnswersCollection, ROUNDS_COLLECTION } from '../records/collections';
 import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
-import { readCount, readText, type IncidentRecord } from '../records/record';
+import { readCount, readText, type IncidentRecord, type RecordValues } from '../records/record';
 import { memoizeByArguments, memoizeByIdentity } from '../utils/memoize';
 
 /** `unconfirmed`: the unit answered, but its crew or its count is not a number. */
@@ -66,6 +66,13 @@ type MemberProperty = 'name' | 'division' | 'task' | 'expectedCount' | 'wasShort
 /** A round's record holds each member under keys of its own, so that two devices' members merge. */
 export function getMemberKey(unitId: string, property: MemberProperty): string {
   return `${unitId}.${property}`;
+}
+
+/** Returns the part of the round's record that describes the member. */
+export function readMemberValues({ record }: Round, unitId: string): RecordValues {
+  return Object.fromEntries(
+    Object.entries(record.values).filter(([key]) => key.startsWith(`${unitId}.`)),
+  );
 }
 
 /** Returns the ids of the round's members, excused ones included. */
@@ -181,9 +188,12 @@ export function getRound(data: IncidentData, roundId: string): Round {
   return readRound(record, getLiveRecords(data, getAnswersCollection(roundId)));
 }
 
-/** Only a merge can leave several rounds open. They are then called one after another. */
+/** Several rounds are open only after a merge, and while the first box of a new one is typed in. */
+export function getOpenRounds(data: IncidentData): Round[] {
+  return getRounds(data).filter(round => !round.isFinished);
+}
+
+/** Returns the latest of `getOpenRounds`, so that they are called one after another. */
 export function findOpenRound(data: IncidentData): Round | undefined {
-  return getRounds(data)
-    .filter(round => !round.isFinished)
-    .at(-1);
+  return getOpenRounds(data).at(-1);
 }

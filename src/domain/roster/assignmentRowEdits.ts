@@ -15,7 +15,7 @@ import {
   updateUnit,
   writeCrew,
 } from './unitEdits';
-import { findUnitByName, getUnit, getUnits, type Unit } from './units';
+import { findUnitByName, getUnit, getUnits, getUnitVersions, type Unit } from './units';
 
 /** Whether `revision`, of another record, was written by an edit of `row`. */
 function isWrittenByRow(revision: Revision | undefined, row: IncidentRecord): boolean {
@@ -78,17 +78,33 @@ function resolveUnitId(edit: Edit, row: IncidentRecord, linkedUnit?: Unit): stri
   );
 }
 
-/** Renames nothing. A unit that only this row named, such as a typing error, leaves the roster. */
+/** A unit that only `row` named, such as a typing error, leaves the open round and the roster. */
+function removeUnlinkedUnit(edit: Edit, row: IncidentRecord, { id, record }: Unit): void {
+  const versions = getUnitVersions(edit.data, id);
+  const isOnlyInRow =
+    !findUnitAssignment(edit.data, id) &&
+    versions.every(({ revisions }) => revisions.every(revision => isWrittenByRow(revision, row)));
+  if (isOnlyInRow) {
+    removeAddedMember(edit, row, id);
+  }
+  if (record.values.arrivedAt || !canRemoveUnit(edit.data, id)) {
+    return;
+  }
+  if (isOnlyInRow) {
+    versions.forEach(version => clearRecord(edit, version));
+  } else if (record.position === null) {
+    clearRecord(edit, record);
+  }
+}
+
+/** Renames nothing. */
 function relinkAssignment(edit: Edit, row: IncidentRecord): void {
   const previousUnit = getUnits(edit.data).find(({ id }) => id === row.values.unitId);
   const unitId = resolveUnitId(edit, row, previousUnit);
   writeRecord(edit, row, { unitId });
 
-  if (previousUnit && canRemoveUnit(edit.data, previousUnit.id)) {
-    const { record } = previousUnit;
-    if (record.position === null && !record.values.arrivedAt) {
-      clearRecord(edit, record);
-    }
+  if (previousUnit && previousUnit.id !== unitId) {
+    removeUnlinkedUnit(edit, row, previousUnit);
   }
   if (unitId && unitId !== previousUnit?.id) {
     const { crew } = getAssignmentColumns(row.collection);

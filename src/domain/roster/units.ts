@@ -6,7 +6,12 @@ import {
   UNKNOWN_QUANTITY,
 } from '../formulas/quantity';
 import { UNITS_COLLECTION } from '../records/collections';
-import { getLiveRecords, type IncidentData, type RecordList } from '../records/incidentData';
+import {
+  findRecord,
+  getLiveRecords,
+  type IncidentData,
+  type RecordList,
+} from '../records/incidentData';
 import {
   getChangeSequence,
   hasValues,
@@ -117,6 +122,13 @@ export function getUnit(data: IncidentData, unitId: string): Unit {
     throw new Error(`Unknown unitId "${unitId}"`);
   }
   return unit;
+}
+
+/** Returns the unit's record in each period that has one. */
+export function getUnitVersions(data: IncidentData, unitId: string): IncidentRecord[] {
+  return data.periods.flatMap(
+    ({ id }) => findRecord(data, { periodId: id, collection: UNITS_COLLECTION, id: unitId }) ?? [],
+  );
 }
 
 /** Prefers a unit on scene to a released one. */
