@@ -30,6 +30,11 @@ async function restoreItem(itemId) {
   await scene.dispatch(openPeriod(scene.firstPeriodId));
 }
 
+async function startReplacementPeriod() {
+  scene.periodId = 'replacement';
+  await scene.dispatch(startNextPeriod('fire', scene.periodId, NIGHT_PERIOD));
+}
+
 beforeEach(async () => {
   scene = await createScene();
   scene.typeValues('CW-F', {
@@ -99,10 +104,37 @@ describe('a restored period', () => {
     expect(scene.getUnit('E4').isReleased).toBe(true);
   });
 
+  it.each([
+    ['as the latest period', async () => (scene.periodId = scene.firstPeriodId)],
+    ['under a new number', startReplacementPeriod],
+  ])('keeps a PAR interval that was set meanwhile, %s', async (_description, openOtherPeriod) => {
+    const deletedId = scene.periodId;
+    scene.setParInterval(30);
+    await scene.dispatch(deletePeriod(deletedId));
+    await openOtherPeriod();
+    scene.setParInterval(10);
+
+    await restoreItem(deletedId);
+
+    expect(getParClock(scene.data).intervalMinutes).toBe(10);
+  });
+
+  it('prints its own PAR interval when a later period follows', async () => {
+    scene.periodId = scene.firstPeriodId;
+    scene.setParInterval(30);
+    await scene.dispatch(deletePeriod(scene.firstPeriodId));
+    scene.periodId = 'op-2';
+    scene.setParInterval(10);
+
+    await restoreItem(scene.firstPeriodId);
+
+    expect(scene.getValues('PAR', scene.firstPeriodId)['setup.intervalMinutes']).toBe('30');
+  });
+
   it('takes the next number when its own is in use', async () => {
     const deletedId = scene.periodId;
     await scene.dispatch(deletePeriod(deletedId));
-    await scene.dispatch(startNextPeriod('fire', 'replacement', NIGHT_PERIOD));
+    await startReplacementPeriod();
 
     await restoreItem(deletedId);
 
@@ -120,6 +152,26 @@ describe('a restored period', () => {
 
     expect(selectPeriods(scene.store.getState(), 'fire')).toHaveLength(2);
   });
+});
+
+it('orders a round that followed a restart after those of a restored period', async () => {
+  scene = await createScene();
+  scene.addUnits({ L7: 4 });
+  scene.callRound({ L7: 4 });
+  await scene.startNextPeriod();
+  scene.typeValues('PAR', {
+    'rounds.1.units.1.countedCount': '4',
+    'rounds.2.units.1.countedCount': '4',
+    'rounds.2.completedAt': '1400',
+  });
+  await scene.dispatch(deletePeriod('op-2'));
+  scene.periodId = scene.firstPeriodId;
+  await scene.restart();
+  const { id } = scene.startRound();
+
+  await restoreItem('op-2');
+
+  expect(scene.getLatestRound().id).toBe(id);
 });
 
 it.each([

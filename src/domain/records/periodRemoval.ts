@@ -1,5 +1,5 @@
 import { getOpenShortfalls } from '../rollCall/missingMembers';
-import { addClockEvent, getIntervalKey, getParClock } from '../rollCall/parClock';
+import { keepParClock } from '../rollCall/parClock';
 import { addUnitsToParForm } from '../rollCall/roundEdits';
 import { getAllRounds, getCalledUnitIds, getPeriodRounds, getRound } from '../rollCall/rounds';
 import { getAssignments } from '../roster/assignments';
@@ -26,6 +26,7 @@ import {
 } from './incidentData';
 import { findSharedClearedRecord, getOpenMaydays } from './maydays';
 import { readIds, type IncidentRecord } from './record';
+import { addRevision } from './revisions';
 import { getNextPosition, isRowFilled } from './rows';
 
 /** Keeps the record's id, sequence and revisions, and the row of a version that it replaces. */
@@ -111,18 +112,6 @@ function keepStandbys(edit: Edit, before: IncidentData): void {
   }
 }
 
-function keepClock(edit: Edit, before: IncidentData): void {
-  const periodId = getLatestPeriodId(edit.data);
-  const { intervalMinutes, startedAt, stoppedAt } = getParClock(before);
-  const remainingClock = getParClock(edit.data);
-  if (remainingClock.intervalMinutes !== intervalMinutes) {
-    writeRecord(edit, getIntervalKey(periodId), { intervalMinutes });
-  }
-  if (remainingClock.startedAt !== startedAt || remainingClock.stoppedAt !== stoppedAt) {
-    addClockEvent(edit, periodId, { startedAt, stoppedAt });
-  }
-}
-
 /**
  * Takes the period out of `edit.data`. Its units on scene, divisions, open assignments, clock and
  * open alerts move to the latest remaining period, so the incident's live state does not change.
@@ -139,5 +128,17 @@ export function removePeriodRecords(edit: Edit, periodId: string): void {
   keepShortfallsCleared(edit, before);
   keepMaydaysCleared(edit, before);
   keepStandbys(edit, before);
-  keepClock(edit, before);
+  keepParClock(edit, before);
+}
+
+/**
+ * Adds a record without values. A removed period is not loaded at the next launch, so later edits
+ * would otherwise reuse its sequences, and precede its records once it is restored.
+ */
+export function keepLastSequence(edit: Edit): void {
+  const sequence = edit.data.lastSequence + 1;
+  const periodId = getLatestPeriodId(edit.data);
+  const key = { periodId, collection: ACCOUNTINGS_COLLECTION, id: createId() };
+  const revisions = addRevision([], { id: edit.id, sequence, recordedAt: edit.now }, {});
+  storeRecords(edit, [{ ...key, sequence, position: null, values: {}, revisions }]);
 }

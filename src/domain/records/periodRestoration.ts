@@ -1,3 +1,4 @@
+import { keepParClock } from '../rollCall/parClock';
 import { addUnitsToParForm } from '../rollCall/roundEdits';
 import { getCalledUnitIds } from '../rollCall/rounds';
 import { ASSIGNMENT_COLLECTIONS } from '../roster/assignments';
@@ -64,5 +65,6 @@ export function restorePeriodRecords(edit: Edit, periodId: string): RecordKey[] 
     }
   }
   listCalledUnits(edit, periodId);
+  keepParClock(edit, { ...data, periods: data.periods.filter(({ id }) => id !== periodId) });
   return movedCopies;
 }

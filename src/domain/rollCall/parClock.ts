@@ -2,6 +2,7 @@ import { CLOCK_COLLECTION, ROUNDS_COLLECTION } from '../records/collections';
 import { writeRecord, type Edit } from '../records/edit';
 import {
   findRecord,
+  getLatestPeriodId,
   getLiveRecords,
   getPeriodRecords,
   type IncidentData,
@@ -131,5 +132,18 @@ export function copyRunningInterval(edit: Edit, periodId: string): void {
   const key = getIntervalKey(periodId);
   if (!findRecord(edit.data, key)) {
     writeRecord(edit, key, { intervalMinutes: getParClock(edit.data).intervalMinutes });
+  }
+}
+
+/** Writes to the latest period whatever makes the clock read as it does in `before`. */
+export function keepParClock(edit: Edit, before: IncidentData): void {
+  const periodId = getLatestPeriodId(edit.data);
+  const { intervalMinutes, startedAt, stoppedAt } = getParClock(before);
+  const remainingClock = getParClock(edit.data);
+  if (remainingClock.intervalMinutes !== intervalMinutes) {
+    writeRecord(edit, getIntervalKey(periodId), { intervalMinutes });
+  }
+  if (remainingClock.startedAt !== startedAt || remainingClock.stoppedAt !== stoppedAt) {
+    addClockEvent(edit, periodId, { startedAt, stoppedAt });
   }
 }

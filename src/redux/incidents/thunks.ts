@@ -20,7 +20,7 @@ import {
   reviseIncident,
   revisePeriod,
 } from '../../domain/records/incidentHeader';
-import { removePeriodRecords } from '../../domain/records/periodRemoval';
+import { keepLastSequence, removePeriodRecords } from '../../domain/records/periodRemoval';
 import { getDueAtMs, getParClock, stopParClock } from '../../domain/rollCall/parClock';
 import { getCurrentTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import type { FileService } from '../../services/deviceServices';
@@ -192,6 +192,7 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
       const incident = removePeriod(requireIncident(getState(), incidentId), periodId, edit.now);
       dispatch(recordPeriodDeletion(edit.data, periodId));
       removePeriodRecords(edit, periodId);
+      keepLastSequence(edit);
       const records = [...edit.changedRecords.values()];
       const item = {
         id: periodId,
