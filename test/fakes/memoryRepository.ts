@@ -53,7 +53,7 @@ export function createMemoryRepository(): MemoryRepository {
     });
   }
 
-  function runWrite(task: () => void): Promise<void> {
+  function runWrite(task: () => void | Promise<void>): Promise<void> {
     return enqueueCall(async () => {
       await writeBarrier;
       const error = faults.failsNextWrite ? diskFullError : faults.writeError;
@@ -61,7 +61,7 @@ export function createMemoryRepository(): MemoryRepository {
       if (error) {
         throw error;
       }
-      task();
+      await task();
     });
   }
 
@@ -113,14 +113,13 @@ export function createMemoryRepository(): MemoryRepository {
       }),
     checkpoint: async () => {},
 
-    importIncidents: async (snapshots, patch, onProgress) => {
-      await onProgress(snapshots.flatMap(snapshot => snapshot.records).length);
-      await runWrite(() => {
+    importIncidents: (snapshots, patch, onProgress) =>
+      runWrite(async () => {
+        await onProgress(snapshots.flatMap(snapshot => snapshot.records).length);
         snapshots.forEach(({ incident }) => putIncident(incident));
         snapshots.forEach(snapshot => putRecords(snapshot.records));
         settings = { ...settings, ...patch };
-      });
-    },
+      }),
 
     readRecords: periodIds =>
       runRead(() => selectRecords(periodIds).filter(record => !isStroke(record))),

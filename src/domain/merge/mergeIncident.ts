@@ -22,8 +22,7 @@ import {
 } from './questions';
 import {
   completeRounds,
-  getUnseenMaydays,
-  getUnseenShortfalls,
+  hasUnseenAlerts,
   keepUnseenMaydaysOpen,
   renumberRows,
   restoreAnsweredMembers,
@@ -82,11 +81,7 @@ function reconcileRecords(
 
 /** Closing stops the alerts, so an alert that the closing side has no record of reverts it. */
 function shouldReopenIncident(incidents: Sides<Incident>, sides: Sides<IncidentData>): boolean {
-  return SIDES.some(
-    side =>
-      incidents[side].closedAt === null &&
-      getUnseenShortfalls(sides, side).length + getUnseenMaydays(sides, side).length > 0,
-  );
+  return SIDES.some(side => incidents[side].closedAt === null && hasUnseenAlerts(sides, side));
 }
 
 function countHeaderRevisions({ revisions, periods }: Incident): number {

@@ -36,15 +36,20 @@ function getAnswerIds(data: IncidentData): Set<string> {
 }
 
 /** Returns the open shortfalls of `side` that the other side has no record of. */
-export function getUnseenShortfalls(sides: Sides<IncidentData>, side: Side): Shortfall[] {
+function getUnseenShortfalls(sides: Sides<IncidentData>, side: Side): Shortfall[] {
   const seenIds = getAnswerIds(sides[getOtherSide(side)]);
   return getOpenShortfalls(sides[side]).filter(({ id }) => !seenIds.has(id));
 }
 
 /** Returns the open Maydays of `side` that the other side has no record of. */
-export function getUnseenMaydays(sides: Sides<IncidentData>, side: Side): RecordList {
+function getUnseenMaydays(sides: Sides<IncidentData>, side: Side): RecordList {
   const seenIds = new Set(getMaydays(sides[getOtherSide(side)]).map(mayday => mayday.id));
   return getOpenMaydays(sides[side]).filter(({ id }) => !seenIds.has(id));
+}
+
+/** Whether `side` has an open shortfall or Mayday that the other side has no record of. */
+export function hasUnseenAlerts(sides: Sides<IncidentData>, side: Side): boolean {
+  return getUnseenShortfalls(sides, side).length + getUnseenMaydays(sides, side).length > 0;
 }
 
 function assignLastSequence(edit: Edit, record: IncidentRecord): void {

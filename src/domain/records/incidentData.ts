@@ -58,6 +58,17 @@ export function putRecords(data: IncidentData, records: readonly IncidentRecord[
   return { periods: data.periods, collections, lastSequence };
 }
 
+/** Unlike a cleared record, a removed one leaves no trace. */
+export function removeRecords(data: IncidentData, keys: readonly RecordKey[]): IncidentData {
+  const collections = { ...data.collections };
+  for (const { periodId, collection, id } of keys) {
+    const records = collections[collection]?.[periodId] ?? NO_RECORDS;
+    const remainingRecords = records.filter(record => record.id !== id);
+    collections[collection] = { ...collections[collection], [periodId]: remainingRecords };
+  }
+  return { ...data, collections };
+}
+
 export function getPeriod(data: IncidentData, periodId: string): OperationalPeriod {
   const period = data.periods.find(({ id }) => id === periodId);
   if (!period) {

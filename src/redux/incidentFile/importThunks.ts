@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from '../../domain/incident/validation';
 import {
   checkFileSize,
   IncidentFileError,
+  isPortableRecord,
   type FileHeader,
   type IncidentSnapshot,
 } from '../../domain/incidentFile/incidentFile';
@@ -10,7 +11,9 @@ import { readIncidentFile } from '../../domain/incidentFile/readFile';
 import { mergeDepartment } from '../../domain/merge/mergeDepartment';
 import { mergeIncident, type MergeResult } from '../../domain/merge/mergeIncident';
 import type { Answers } from '../../domain/merge/questions';
+import { getAllRecords } from '../../domain/records/incidentData';
 import { reviseIncident } from '../../domain/records/incidentHeader';
+import { indexRecordsByKey, type IncidentRecord } from '../../domain/records/record';
 import type { Department } from '../../domain/settings/department';
 import { getCurrentTimestamp } from '../../domain/time/timestamp';
 import { sumNumbers } from '../../domain/utils/arrays';
@@ -19,11 +22,18 @@ import { createProgressReporter, type ExportMonitor } from '../../export/progres
 import type { IncomingFile } from '../../services/deviceServices';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { incidentSaved, incidentsLoaded } from '../incidents/reducer';
-import { selectIncident, selectIncidentSummaries, selectPeriod } from '../incidents/selectors';
+import {
+  requireIncident,
+  selectIncident,
+  selectIncidentSummaries,
+  selectPeriod,
+} from '../incidents/selectors';
 import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';
-import { flushChanges } from '../records/editThunks';
+import { correctCommit } from '../records/commitThunks';
+import { closeOpenEdit, flushChanges } from '../records/editThunks';
 import { selectIncidentData } from '../records/selectors';
 import { selectDepartment, selectSettings, settingsChanged } from '../settings/slice';
+import { changeDepartment } from '../settings/thunks';
 import type { AppThunk, RootState } from '../store';
 import { readSnapshot } from './exportThunks';
 
@@ -34,6 +44,10 @@ export interface IncidentPlan extends MergeResult {
   local: IncidentSnapshot | null;
   /** Whether `local` is in Recently deleted, from which the import restores it. */
   isDeleted?: boolean;
+}
+
+interface CommittedPlan extends Pick<IncidentPlan, 'local'> {
+  changes: IncidentSnapshot;
 }
 
 export interface OpenedFile extends FileHeader {
@@ -169,7 +183,23 @@ export function openFile(
   };
 }
 
-function publishImport(snapshots: readonly IncidentSnapshot[]): AppThunk {
+/** Merges the committed `changes` with the edits that this device has made since it read `local`. */
+function mergeLaterEdits(state: RootState, { local, changes }: CommittedPlan): IncidentSnapshot {
+  const { id, periods } = changes.incident;
+  const addToLocal = (records: readonly IncidentRecord[]): IncidentRecord[] => [
+    ...indexRecordsByKey(local!.records.concat(records.filter(isPortableRecord))).values(),
+  ];
+  const incident = { ...requireIncident(state, id), periods };
+  const plan = planImport(state, {
+    local: { incident, records: addToLocal(getAllRecords(selectIncidentData(state, id)!)) },
+    remote: { incident: changes.incident, records: addToLocal(changes.records) },
+  });
+  return (
+    plan.changes ?? { incident: { ...changes.incident, alerts: incident.alerts }, records: [] }
+  );
+}
+
+function publishSnapshots(snapshots: readonly IncidentSnapshot[]): AppThunk {
   return (dispatch, getState) => {
     snapshots
       .filter(({ incident }) => selectIncidentData(getState(), incident.id))
@@ -184,6 +214,25 @@ function publishImport(snapshots: readonly IncidentSnapshot[]): AppThunk {
   };
 }
 
+/** Shows the committed import, together with whatever was changed since `initialState`. */
+function publishImport(
+  plans: readonly CommittedPlan[],
+  initialState: RootState,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(closeOpenEdit());
+    const state = getState();
+    const isEdited = ({ changes: { incident } }: CommittedPlan): boolean =>
+      selectIncidentData(state, incident.id) !== selectIncidentData(initialState, incident.id);
+    dispatch(publishSnapshots(plans.flatMap(plan => (isEdited(plan) ? [] : plan.changes))));
+    await Promise.all(
+      plans
+        .filter(isEdited)
+        .map(plan => dispatch(correctCommit(plan.changes, mergeLaterEdits(state, plan)))),
+    );
+  };
+}
+
 /**
  * Merges again with the plans' answers, in case this device has changed since, and stores the
  * result in one transaction. After a failure or a cancellation it rejects, and nothing has changed.
@@ -192,24 +241,31 @@ export function importFile(file: OpenedFile, monitor: ExportMonitor): AppThunk<P
   return (dispatch, getState, { repository, writeQueue, runExclusively }) =>
     runExclusively(async () => {
       const { reportProgress, yieldIfDue } = createProgressReporter(monitor);
+      const initialState = getState();
       await dispatch(flushChanges());
       if (writeQueue.getSaveStatus() === 'notSaved') {
         throw new Error('The retry of a pending change would overwrite imported records');
       }
 
-      const snapshots: IncidentSnapshot[] = [];
+      const plans: CommittedPlan[] = [];
       for (const plan of file.plans.filter(({ changes }) => changes)) {
         await yieldIfDue();
-        const { changes } = await dispatch(readPlan(plan.remote, getAnswers(plan)));
-        snapshots.push(...(changes ? [changes] : []));
+        const { local, changes } = await dispatch(readPlan(plan.remote, getAnswers(plan)));
+        plans.push(...(changes ? [{ local, changes }] : []));
       }
+      const snapshots = plans.map(plan => plan.changes);
+      const localDepartment = selectDepartment(getState());
       const department = planDepartment(getState(), file);
       const settings = department ? { department } : {};
       const stepCount = sumNumbers(snapshots.map(({ records }) => records.length));
       await repository.importIncidents(snapshots, settings, stepNumber =>
         reportProgress({ label: 'Saving entries', stepNumber, stepCount }),
       );
-      dispatch(publishImport(snapshots));
-      dispatch(settingsChanged(settings));
+      if (selectDepartment(getState()) === localDepartment) {
+        dispatch(settingsChanged(settings));
+      } else {
+        dispatch(changeDepartment(current => planDepartment(getState(), file) ?? current));
+      }
+      await dispatch(publishImport(plans, initialState));
     });
 }

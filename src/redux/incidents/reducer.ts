@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Incident, IncidentStatus, IncidentSummary } from '../../domain/incident/incident';
 import { summarizeIncident } from '../../domain/records/incidentHeader';
-import type { IncidentRecord } from '../../domain/records/record';
+import type { IncidentRecord, RecordKey } from '../../domain/records/record';
 import { isSameMinute } from '../../domain/time/timestamp';
 import { recordsChanged } from '../records/actions';
 
@@ -15,11 +15,15 @@ interface IncidentsState {
 
 export const incidentsLoaded = createAction<Incident[]>('incidents/incidentsLoaded');
 
-/** Follows the commit of `incident` and `records`. */
-export const incidentSaved = createAction<{
+/** What one transaction writes. */
+export interface IncidentChanges {
   incident: Incident;
   records?: readonly IncidentRecord[];
-}>('incidents/incidentSaved');
+  deletedKeys?: readonly RecordKey[];
+}
+
+/** Follows the commit of the changes. */
+export const incidentSaved = createAction<IncidentChanges>('incidents/incidentSaved');
 
 export const incidentDeleted = createAction<string>('incidents/incidentDeleted');
 

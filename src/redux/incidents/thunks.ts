@@ -11,8 +11,9 @@ import type {
   IncidentValues,
   PeriodInput,
 } from '../../domain/incident/incident';
+import { hasUnseenAlerts } from '../../domain/merge/repairs';
 import { createEdit } from '../../domain/records/edit';
-import { getLatestPeriodId } from '../../domain/records/incidentData';
+import { getLatestPeriodId, type IncidentData } from '../../domain/records/incidentData';
 import {
   appendPeriod,
   buildIncident,
@@ -26,11 +27,12 @@ import { getCurrentTimestamp, type Timestamp } from '../../domain/time/timestamp
 import type { FileService } from '../../services/deviceServices';
 import { logError } from '../../services/errorLog';
 import { deletedItemsChanged, selectDeletedItems } from '../recentlyDeleted/slice';
+import { commitDerivedChanges } from '../records/commitThunks';
 import { flushChanges, saveEdit } from '../records/editThunks';
 import { loadIncidentData } from '../records/loadThunks';
 import { deleteIncidentDrafts, recordPeriodDeletion } from '../settings/thunks';
 import type { AppThunk } from '../store';
-import { incidentDeleted, incidentSaved, incidentsLoaded } from './reducer';
+import { incidentDeleted, incidentSaved, incidentsLoaded, type IncidentChanges } from './reducer';
 import {
   requireIncident,
   requirePeriod,
@@ -98,12 +100,18 @@ export function updateIncident(
   return changeIncident(incidentId, (incident, now) => reviseIncident(incident, patch, now));
 }
 
-/** Stops the PAR clock too, so that a reopened incident is not overdue at once. */
+/**
+ * Stops the PAR clock too, so that a reopened incident is not overdue at once. An alert that is
+ * raised during the commit reverts the closing, because the user was not asked about it.
+ */
 export function closeIncident(incidentId: string): AppThunk<Promise<void>> {
   return async dispatch => {
-    const data = await dispatch(loadIncidentData(incidentId));
+    const confirmedData = await dispatch(loadIncidentData(incidentId));
     await dispatch(updateIncident(incidentId, { closedAt: getCurrentTimestamp() }));
-    if (getDueAtMs(getParClock(data)) !== null) {
+    const data = await dispatch(loadIncidentData(incidentId));
+    if (hasUnseenAlerts({ local: data, remote: confirmedData }, 'local')) {
+      await dispatch(updateIncident(incidentId, { closedAt: null }));
+    } else if (getDueAtMs(getParClock(data)) !== null) {
       const periodId = getLatestPeriodId(data);
       dispatch(saveEdit(periodId, edit => stopParClock(edit, periodId)));
     }
@@ -133,8 +141,10 @@ export function deleteIncident(incidentId: string): AppThunk<Promise<void>> {
       dispatch(deleteIncidentDrafts(incidentId));
       const item = { id: incidentId, incident, deletedAt: getCurrentTimestamp() };
       await repository.markDeleted(item);
+      // An edit during the commit can have raised an alert, which is stored with its records.
+      await dispatch(flushChanges());
+      dispatch(addDeletedItem({ ...item, incident: requireIncident(getState(), incidentId) }));
       dispatch(incidentDeleted(incidentId));
-      dispatch(addDeletedItem(item));
     });
 }
 
@@ -172,6 +182,18 @@ export function switchPeriod(periodId: string): AppThunk<Promise<void>> {
     });
 }
 
+function getRemovalChanges(
+  incident: Incident,
+  data: IncidentData,
+  periodId: string,
+): IncidentChanges {
+  const edit = createEdit(data, getCurrentTimestamp());
+  const remainingIncident = removePeriod(incident, periodId, edit.now);
+  removePeriodRecords(edit, periodId);
+  keepLastSequence(edit);
+  return { incident: remainingIncident, records: [...edit.changedRecords.values()] };
+}
+
 /** Moves the period to Recently deleted. */
 export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { repository, files, runExclusively }) =>
@@ -188,20 +210,19 @@ export function deletePeriod(periodId: string): AppThunk<Promise<void>> {
         getPeriodSketchesDirectory(incidentId, periodId),
       ]);
 
-      const edit = createEdit(await dispatch(loadIncidentData(incidentId)), getCurrentTimestamp());
-      const incident = removePeriod(requireIncident(getState(), incidentId), periodId, edit.now);
-      dispatch(recordPeriodDeletion(edit.data, periodId));
-      removePeriodRecords(edit, periodId);
-      keepLastSequence(edit);
-      const records = [...edit.changedRecords.values()];
-      const item = {
-        id: periodId,
-        incident,
-        period: requirePeriod(getState(), periodId),
-        deletedAt: edit.now,
-      };
-      await repository.markDeleted(item, records);
-      dispatch(incidentSaved({ incident, records }));
-      dispatch(addDeletedItem(item));
+      await dispatch(loadIncidentData(incidentId));
+      const period = requirePeriod(getState(), periodId);
+      const item = { id: periodId, period, deletedAt: getCurrentTimestamp() };
+      await dispatch(
+        commitDerivedChanges(
+          incidentId,
+          data => {
+            dispatch(recordPeriodDeletion(data, periodId));
+            return getRemovalChanges(requireIncident(getState(), incidentId), data, periodId);
+          },
+          ({ incident, records }) => repository.markDeleted({ ...item, incident }, records),
+        ),
+      );
+      dispatch(addDeletedItem({ ...item, incident: requireIncident(getState(), incidentId) }));
     });
 }

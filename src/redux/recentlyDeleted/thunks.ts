@@ -1,13 +1,15 @@
-import type { DeletedItem, OperationalPeriod } from '../../domain/incident/incident';
+import type { DeletedItem, Incident, OperationalPeriod } from '../../domain/incident/incident';
 import { checkRetention } from '../../domain/incident/retention';
 import { createEdit } from '../../domain/records/edit';
-import { createIncidentData } from '../../domain/records/incidentData';
+import type { IncidentData } from '../../domain/records/incidentData';
 import { getIncidentAlerts, reinsertPeriod } from '../../domain/records/incidentHeader';
 import { restorePeriodRecords } from '../../domain/records/periodRestoration';
 import { getCurrentTimestamp, getEpochMs } from '../../domain/time/timestamp';
-import { incidentDeleted, incidentSaved } from '../incidents/reducer';
-import { selectIncidentWithStatus } from '../incidents/selectors';
+import { incidentSaved, type IncidentChanges } from '../incidents/reducer';
+import { requireIncident } from '../incidents/selectors';
+import { commitDerivedChanges } from '../records/commitThunks';
 import { flushChanges } from '../records/editThunks';
+import { loadIncidentData } from '../records/loadThunks';
 import { selectSettings } from '../settings/slice';
 import { updateSettings } from '../settings/thunks';
 import type { AppThunk } from '../store';
@@ -27,26 +29,44 @@ function removeItems(isRemoved: (item: DeletedItem) => boolean): AppThunk {
   };
 }
 
+/** `data` holds the records of `period`, which it does not list. */
+function getRestorationChanges(
+  incident: Incident,
+  data: IncidentData,
+  period: OperationalPeriod,
+): IncidentChanges {
+  const now = getCurrentTimestamp();
+  const restoredIncident = reinsertPeriod(incident, period, now);
+  const edit = createEdit({ ...data, periods: restoredIncident.periods }, now);
+  const deletedKeys = restorePeriodRecords(edit, period.id);
+  return {
+    incident: { ...restoredIncident, alerts: getIncidentAlerts(edit.data) },
+    records: [...edit.changedRecords.values()],
+    deletedKeys,
+  };
+}
+
 function restorePeriod(period: OperationalPeriod): AppThunk<Promise<void>> {
+  const { incidentId } = period;
   return async (dispatch, getState, { repository, writeQueue }) => {
     await dispatch(flushChanges());
     if (writeQueue.getSaveStatus() === 'notSaved') {
-      throw new Error('Reloading the incident would hide its pending changes');
+      throw new Error(`The stored records of periodId "${period.id}" can lack pending changes`);
     }
-    const now = getCurrentTimestamp();
-    const incident = reinsertPeriod(
-      selectIncidentWithStatus(getState(), period.incidentId)!,
-      period,
-      now,
+    await dispatch(loadIncidentData(incidentId));
+    const periodRecords = await repository.readRecords([period.id]);
+    // No view reads them until the incident lists their period.
+    dispatch(
+      incidentSaved({ incident: requireIncident(getState(), incidentId), records: periodRecords }),
     );
-    const records = await repository.readRecords(incident.periods.map(({ id }) => id));
-    const edit = createEdit(createIncidentData(incident.periods, records), now);
-    const deletedKeys = restorePeriodRecords(edit, period.id);
-    const restoredIncident = { ...incident, alerts: getIncidentAlerts(edit.data) };
-    await repository.saveIncident(restoredIncident, [...edit.changedRecords.values()], deletedKeys);
-    // This drops the loaded records, which are read again when the incident opens.
-    dispatch(incidentDeleted(incident.id));
-    dispatch(incidentSaved({ incident: restoredIncident }));
+    await dispatch(
+      commitDerivedChanges(
+        incidentId,
+        data => getRestorationChanges(requireIncident(getState(), incidentId), data, period),
+        ({ incident, records, deletedKeys }) =>
+          repository.saveIncident(incident, records, deletedKeys),
+      ),
+    );
   };
 }
 

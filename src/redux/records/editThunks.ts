@@ -56,7 +56,7 @@ export function closeEdit(incidentId: string, editId: string, recordKeys: Record
   };
 }
 
-function closeOpenEdit(): AppThunk {
+export function closeOpenEdit(): AppThunk {
   return (dispatch, getState) => {
     const { openEdit } = getState().records;
     if (openEdit) {

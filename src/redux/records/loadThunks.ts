@@ -68,12 +68,16 @@ function selectPeriodIds(state: RootState, incidentId: string): string[] {
  */
 export function loadIncidentData(incidentId: string): AppThunk<Promise<IncidentData>> {
   return async (dispatch, getState, { repository }) => {
-    const isLoaded = selectIncidentData(getState(), incidentId) !== undefined;
-    const periodIds = isLoaded ? [] : selectPeriodIds(getState(), incidentId);
-    const { records, unreadablePeriodIds } = await readIntactRecords(repository, periodIds);
-    const incident = requireIncident(getState(), incidentId);
-    if (!selectIncidentData(getState(), incidentId)) {
-      const data = createIncidentData(incident.periods, records);
+    while (!selectIncidentData(getState(), incidentId)) {
+      const { periods } = requireIncident(getState(), incidentId);
+      const periodIds = periods.map(period => period.id);
+      const { records, unreadablePeriodIds } = await readIntactRecords(repository, periodIds);
+      // An import can add a period during the read, which is then repeated.
+      const incident = requireIncident(getState(), incidentId);
+      if (incident.periods !== periods || selectIncidentData(getState(), incidentId)) {
+        continue;
+      }
+      const data = createIncidentData(periods, records);
       dispatch(recordsLoaded({ incidentId, data, unreadablePeriodIds }));
       const openRecords = getAllRecords(data).filter(hasOpenRevision);
       for (const [editId, keys] of groupItems(openRecords, record => record.revisions.at(-1)!.id)) {

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { putRecords, type IncidentData } from '../../domain/records/incidentData';
+import { putRecords, removeRecords, type IncidentData } from '../../domain/records/incidentData';
 import { incidentDeleted, incidentSaved } from '../incidents/reducer';
 import { recordsChanged, recordsLoaded, strokesLoaded, type OpenEdit } from './actions';
 
@@ -44,11 +44,10 @@ export function recordsReducer(state = INITIAL_STATE, action: UnknownAction): Re
         };
   }
   if (incidentSaved.match(action)) {
-    const { incident, records = [] } = action.payload;
+    const { incident, records = [], deletedKeys = [] } = action.payload;
     const data = dataByIncidentId[incident.id];
-    return data
-      ? setData(state, incident.id, putRecords({ ...data, periods: incident.periods }, records))
-      : state;
+    const savedData = data && putRecords({ ...data, periods: incident.periods }, records);
+    return savedData ? setData(state, incident.id, removeRecords(savedData, deletedKeys)) : state;
   }
   if (incidentDeleted.match(action)) {
     return {
