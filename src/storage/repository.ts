@@ -38,6 +38,8 @@ export interface Repository {
   /** Like `readRecords`, but each record's `revisions` is empty, which is faster. */
   readValues(periodIds: readonly string[]): Promise<IncidentRecord[]>;
   readStrokes(periodId: string): Promise<IncidentRecord[]>;
+  /** The records of a damaged period that can still be read, strokes included. */
+  readSurvivingRecords(periodId: string): Promise<IncidentRecord[]>;
   /** Adds or replaces `records`. `statuses` is keyed by incident id. */
   saveRecords(
     records: readonly IncidentRecord[],

@@ -130,6 +130,7 @@ export function createMemoryRepository(): MemoryRepository {
         ),
       ),
     readStrokes: periodId => runRead(() => selectRecords([periodId]).filter(isStroke)),
+    readSurvivingRecords: periodId => runRead(() => selectRecords([periodId])),
     saveRecords: (newRecords, statuses) =>
       runWrite(() => {
         if (faults.isFailingRecord && newRecords.some(faults.isFailingRecord)) {

@@ -1,8 +1,15 @@
-import type { SqliteConnection } from '../sqlite/connection';
+import type { SqliteConnection, SqlValue } from '../sqlite/connection';
 
 interface RowKey {
   rowid: number;
 }
+
+export interface RowFilter {
+  whereSql: string;
+  params: SqlValue[];
+}
+
+const ALL_ROWS: RowFilter = { whereSql: 'TRUE', params: [] };
 
 const MAX_PAGE_SIZE = 4096;
 
@@ -10,11 +17,12 @@ const MAX_PAGE_SIZE = 4096;
 async function readUntilFailure<Row>(
   connection: SqliteConnection,
   sql: string,
+  params: SqlValue[],
 ): Promise<{ rows: Row[]; isComplete: boolean }> {
   const rows: Row[] = [];
   for (let pageSize = MAX_PAGE_SIZE; pageSize >= 1;) {
     const page = await connection
-      .getAllAsync<Row>(`${sql} LIMIT ? OFFSET ?`, [pageSize, rows.length])
+      .getAllAsync<Row>(`${sql} LIMIT ? OFFSET ?`, [...params, pageSize, rows.length])
       .catch(() => null);
     rows.push(...(page ?? []));
     if (!page) {
@@ -34,16 +42,17 @@ export async function listRowKeys<Key extends RowKey>(
   connection: SqliteConnection,
   tableName: string,
   keyColumns: string[],
+  { whereSql, params }: RowFilter = ALL_ROWS,
 ): Promise<{ keys: Key[]; isComplete: boolean }> {
   const keysByRowid = new Map<number, Key>();
-  const selectSql = `SELECT rowid, ${keyColumns.join()} FROM ${tableName}`;
+  const selectSql = `SELECT rowid, ${keyColumns.join()} FROM ${tableName} WHERE ${whereSql}`;
   const scans = [keyColumns, ['rowid']].flatMap(columns =>
     ['ASC', 'DESC'].map(
       order => `${selectSql} ORDER BY ${columns.map(name => `${name} ${order}`)}`,
     ),
   );
   for (const sql of scans) {
-    const { rows, isComplete } = await readUntilFailure<Key>(connection, sql);
+    const { rows, isComplete } = await readUntilFailure<Key>(connection, sql, params);
     rows.forEach(row => keysByRowid.set(row.rowid, row));
     if (isComplete) {
       return { keys: [...keysByRowid.values()], isComplete };

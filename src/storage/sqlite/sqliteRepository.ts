@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../../domain/utils/arrays';
 import { MIGRATIONS } from '../migrations/migrations';
 import type { Repository } from '../repository';
+import { readSurvivingRecords } from '../salvage/survivingRecords';
 import type { SqliteDriver } from './connection';
 import {
   deleteMarkedRows,
@@ -73,6 +74,7 @@ export async function openSqliteRepository(
     readRecords: periodIds => runTask(connection => readRecords(connection, periodIds)),
     readValues: periodIds => runTask(connection => readValues(connection, periodIds)),
     readStrokes: periodId => runTask(connection => readStrokes(connection, periodId)),
+    readSurvivingRecords: id => runTask(connection => readSurvivingRecords(connection, id)),
 
     saveRecords: (records, statuses) =>
       runTransaction(async connection => {
