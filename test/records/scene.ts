@@ -20,7 +20,7 @@ import { getWorksheetTemplate } from '../../src/templates/catalog';
 import { createMemoryRepository } from '../fakes/memoryRepository';
 import { launchStore, NIGHT_PERIOD } from '../redux/support/storeFixture';
 
-const DAY_PERIOD = {
+export const DAY_PERIOD = {
   start: '2027-01-09T08:00:00.000-06:00',
   end: '2027-01-09T20:00:00.000-06:00',
   completedBy: null,
@@ -152,8 +152,9 @@ export class Scene {
   }
 }
 
-export async function createScene(period = DAY_PERIOD) {
+export async function createScene(period = DAY_PERIOD, repository?) {
   const scene = new Scene();
+  scene.repository = repository ?? scene.repository;
   scene.store = await launchStore({ repository: scene.repository });
   const incident = await scene.dispatch(
     createIncident('fire', { name: 'Warehouse Fire', number: null }, period),

@@ -100,17 +100,27 @@ export function getMaydayTitle(mayday: IncidentRecord): string {
 }
 
 /**
- * Adds a Mayday to the latest period and returns its id. Its number follows those of that period
+ * Adds a Mayday to the latest period. Its number follows those of that period
  * and of every open Mayday, so that it is unambiguous after Next OP or a change of kind.
  */
-export function declareMayday(edit: Edit, kind: IncidentKind | null, received: Timestamp): string {
+export function appendMayday(
+  edit: Edit,
+  kind: IncidentKind | null,
+  id: string,
+  values: RecordPatch,
+): void {
   const periodId = getLatestPeriodId(edit.data);
   const collection = getCollection(kind ? getCommandWorksheetCode(kind) : 'CW-F', MAYDAYS);
   const usedPositions = getMaydays(edit.data)
     .filter(mayday => mayday.periodId === periodId || isMaydayOpen(edit.data, mayday))
     .map(mayday => mayday.position ?? 0);
+  writeRecord(edit, { periodId, collection, id }, values, Math.max(0, ...usedPositions) + 1);
+}
+
+/** Returns the new Mayday's id. */
+export function declareMayday(edit: Edit, kind: IncidentKind | null, received: Timestamp): string {
   const id = createId();
-  writeRecord(edit, { periodId, collection, id }, { received }, Math.max(0, ...usedPositions) + 1);
+  appendMayday(edit, kind, id, { received });
   return id;
 }
 

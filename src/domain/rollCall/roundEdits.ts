@@ -89,7 +89,7 @@ export function getUnitsToCall(data: IncidentData): Unit[] {
   );
 }
 
-function getNextRoundNumber(data: IncidentData, periodId: string): number {
+export function getNextRoundNumber(data: IncidentData, periodId: string): number {
   return Math.max(0, ...getPeriodRounds(data, periodId).map(round => round.roundNumber)) + 1;
 }
 
@@ -250,12 +250,17 @@ function hasUnrecordedShortfall({ isFinished }: Round, member: RoundMember): boo
 }
 
 /** Records the shortfalls that arise without an answer: a larger crew, or the end of the round. */
-export function recordShortfalls(edit: Edit, roundId: string): void {
+export function recordShortfalls(
+  edit: Edit,
+  roundId: string,
+  getAnswerId?: (unitId: string) => string,
+): void {
   const round = getRound(edit.data, roundId);
   for (const member of round.members.filter(item => hasUnrecordedShortfall(round, item))) {
     const { unitId, countedCount, expectedCount } = member;
     const values = { unitId, countedCount, expectedCount, isUnanswered: countedCount === null };
-    writeRecord(edit, getAnswerKey(edit, round, member), values);
+    const key = getAnswerKey(edit, round, member);
+    writeRecord(edit, { ...key, id: getAnswerId?.(unitId) ?? key.id }, values);
   }
 }
 

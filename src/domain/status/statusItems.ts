@@ -1,4 +1,4 @@
-import type { Incident } from '../incident/incident';
+import type { Incident, MissingUnit } from '../incident/incident';
 import type { IncidentData } from '../records/incidentData';
 import { getMaydayTitle, getOpenMaydays } from '../records/maydays';
 import { readText, readTime, type IncidentRecord } from '../records/record';
@@ -21,7 +21,8 @@ import {
   type TurnBack,
 } from './deadlines';
 
-export type StatusKind = 'mayday' | 'missing' | 'turnBack' | 'par' | 'round' | 'elapsed' | 'closed';
+export type StatusKind =
+  'mayday' | 'missing' | 'turnBack' | 'damaged' | 'par' | 'round' | 'elapsed' | 'closed';
 
 export type StatusTone = 'danger' | 'warning' | 'accent' | 'neutral';
 
@@ -61,8 +62,7 @@ function describeMayday(mayday: IncidentRecord, nowMs: number): StatusItem {
   };
 }
 
-function describeMissingUnits(data: IncidentData): StatusItem | null {
-  const units = getMissingUnits(data);
+function describeMissingUnits(units: readonly MissingUnit[]): StatusItem | null {
   if (units.length === 0) {
     return null;
   }
@@ -102,6 +102,22 @@ function describeParClock(data: IncidentData, nowMs: number): StatusItem | null 
   }
   const { phase, text } = getCountdown(deadline.dueAtMs, nowMs);
   return { kind: 'par', tone: PAR_TONES[phase], title: text, deadline };
+}
+
+/** Lost records can hold an entrant on air or a running PAR clock, which no other item shows. */
+function describeDamage(
+  { periods }: Incident,
+  unreadablePeriodIds: readonly string[],
+): StatusItem | null {
+  const indexes = unreadablePeriodIds.flatMap(
+    periodId => periods.find(({ id }) => id === periodId)?.index ?? [],
+  );
+  if (indexes.length === 0) {
+    return null;
+  }
+  const title =
+    indexes.length === 1 ? `OP ${indexes[0]} is damaged` : `${indexes.length} OPs damaged`;
+  return { kind: 'damaged', tone: 'danger', title, detail: 'Alerts may be missing' };
 }
 
 /** Returns null unless the latest round is open or left a unit unconfirmed. */
@@ -145,6 +161,7 @@ export function getStatusItems(
   incident: Incident,
   data: IncidentData | undefined,
   nowMs: number,
+  unreadablePeriodIds: readonly string[] = [],
 ): StatusItem[] {
   if (incident.closedAt) {
     const detail = formatDateTime(incident.closedAt);
@@ -152,14 +169,16 @@ export function getStatusItems(
   }
   const elapsedTime = describeElapsedTime(incident, nowMs);
   if (!data) {
-    return [elapsedTime];
+    const missingItem = describeMissingUnits(incident.alerts.missingUnits);
+    return missingItem ? [missingItem, elapsedTime] : [elapsedTime];
   }
   return sortByUrgency(
     [
       ...getOpenMaydays(data).map(mayday => describeMayday(mayday, nowMs)),
-      describeMissingUnits(data),
+      describeMissingUnits(getMissingUnits(data)),
       ...getTurnBacks(data).map(turnBack => describeTurnBack(turnBack, nowMs)),
       describeParClock(data, nowMs),
+      describeDamage(incident, unreadablePeriodIds),
       describeLatestRound(data),
       elapsedTime,
     ].filter(item => item !== null),

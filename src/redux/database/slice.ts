@@ -16,12 +16,14 @@ const databaseSlice = createSlice({
   selectors: {
     /** True once a read or write has found corruption that the check at launch did not. */
     selectIsDatabaseDamaged: state => state.isDamaged,
-    /** Whether the period's records are damaged, and so missing from its loaded incident. */
+    selectUnreadablePeriodIds: state => state.unreadablePeriodIds,
+    /** Whether some of the period's records are damaged, and so missing from its loaded incident. */
     selectIsPeriodUnreadable: (state, periodId: string) =>
       state.unreadablePeriodIds.includes(periodId),
   },
 });
 
 export const { damageDetected } = databaseSlice.actions;
-export const { selectIsDatabaseDamaged, selectIsPeriodUnreadable } = databaseSlice.selectors;
+export const { selectIsDatabaseDamaged, selectIsPeriodUnreadable, selectUnreadablePeriodIds } =
+  databaseSlice.selectors;
 export const databaseReducer = databaseSlice.reducer;

@@ -1,3 +1,4 @@
+import type { Incident } from '../../domain/incident/incident';
 import { getEnteredText } from '../../domain/records/enteredText';
 import {
   createIncidentData,
@@ -5,12 +6,14 @@ import {
   putRecords,
   type IncidentData,
 } from '../../domain/records/incidentData';
+import { getReplacementRecords } from '../../domain/records/lostRecords';
 import {
   type EnteredText,
   getPeriodContent,
   type PeriodContent,
 } from '../../domain/records/periodContent';
-import { hasOpenRevision, type IncidentRecord } from '../../domain/records/record';
+import { hasOpenRevision } from '../../domain/records/record';
+import { getCurrentTimestamp } from '../../domain/time/timestamp';
 import { groupItems } from '../../domain/utils/arrays';
 import { DamagedDatabaseError } from '../../storage/errors';
 import type { Repository } from '../../storage/repository';
@@ -38,24 +41,36 @@ export async function readUnlessDamaged<Result>(read: Promise<Result>): Promise<
   }
 }
 
-export function throwIfUnreadable(state: RootState, periodId: string): void {
+function throwIfUnreadable(state: RootState, periodId: string): void {
   if (selectIsPeriodUnreadable(state, periodId)) {
     throw new DamagedDatabaseError(`The records of periodId "${periodId}" cannot be read`);
   }
 }
 
-/** Reads period by period, so that damage to one leaves the others readable. */
-async function readIntactRecords(
+/** Reads period by period. A damaged one yields its readable records, and keeps its alerts. */
+async function readIncidentData(
   repository: Repository,
-  periodIds: string[],
-): Promise<{ records: IncidentRecord[]; unreadablePeriodIds: string[] }> {
+  incident: Incident,
+): Promise<{ data: IncidentData; unreadablePeriodIds: string[] }> {
+  const periodIds = incident.periods.map(period => period.id);
   const lists = await Promise.all(
     periodIds.map(id => readUnlessDamaged(repository.readRecords([id]))),
   );
-  return {
-    records: lists.flatMap(list => list ?? []),
-    unreadablePeriodIds: periodIds.filter((_id, index) => !lists[index]),
-  };
+  const data = createIncidentData(
+    incident.periods,
+    lists.flatMap(list => list ?? []),
+  );
+  const unreadablePeriodIds = periodIds.filter((_id, index) => !lists[index]);
+  if (unreadablePeriodIds.length === 0) {
+    return { data, unreadablePeriodIds };
+  }
+
+  const survivingLists = await Promise.all(
+    unreadablePeriodIds.map(id => repository.readSurvivingRecords(id)),
+  );
+  const survivingData = putRecords(data, survivingLists.flat());
+  const replacements = getReplacementRecords(survivingData, incident, getCurrentTimestamp());
+  return { data: putRecords(survivingData, replacements), unreadablePeriodIds };
 }
 
 function selectPeriodIds(state: RootState, incidentId: string): string[] {
@@ -69,15 +84,13 @@ function selectPeriodIds(state: RootState, incidentId: string): string[] {
 export function loadIncidentData(incidentId: string): AppThunk<Promise<IncidentData>> {
   return async (dispatch, getState, { repository }) => {
     while (!selectIncidentData(getState(), incidentId)) {
-      const { periods } = requireIncident(getState(), incidentId);
-      const periodIds = periods.map(period => period.id);
-      const { records, unreadablePeriodIds } = await readIntactRecords(repository, periodIds);
-      // An import can add a period during the read, which is then repeated.
       const incident = requireIncident(getState(), incidentId);
-      if (incident.periods !== periods || selectIncidentData(getState(), incidentId)) {
+      const { data, unreadablePeriodIds } = await readIncidentData(repository, incident);
+      // An import can add a period during the read, which is then repeated.
+      const isOutdated = selectPeriods(getState(), incidentId) !== incident.periods;
+      if (isOutdated || selectIncidentData(getState(), incidentId)) {
         continue;
       }
-      const data = createIncidentData(periods, records);
       dispatch(recordsLoaded({ incidentId, data, unreadablePeriodIds }));
       const openRecords = getAllRecords(data).filter(hasOpenRevision);
       for (const [editId, keys] of groupItems(openRecords, record => record.revisions.at(-1)!.id)) {

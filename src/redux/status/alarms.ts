@@ -3,6 +3,7 @@ import type { Deadline } from '../../domain/status/deadlines';
 import { getStatusItems, type StatusItem } from '../../domain/status/statusItems';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/duration';
 import { getEpochMs } from '../../domain/time/timestamp';
+import { selectUnreadablePeriodIds } from '../database/slice';
 import { selectIncident, selectIncidentSummaries } from '../incidents/selectors';
 import { loadIncidentData } from '../records/loadThunks';
 import { selectIncidentData } from '../records/selectors';
@@ -37,7 +38,8 @@ export function selectStatusItems(
   nowMs: number,
 ): StatusItem[] {
   const incident = selectIncident(state, incidentId);
-  return incident ? getStatusItems(incident, selectIncidentData(state, incidentId), nowMs) : [];
+  const data = selectIncidentData(state, incidentId);
+  return incident ? getStatusItems(incident, data, nowMs, selectUnreadablePeriodIds(state)) : [];
 }
 
 /** Covers each incident whose records are loaded. */

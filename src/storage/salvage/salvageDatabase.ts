@@ -1,17 +1,10 @@
 import type { Incident } from '../../domain/incident/incident';
-import {
-  parseCollection,
-  SKETCH_IMAGES,
-  STROKES,
-  UNITS_COLLECTION,
-} from '../../domain/records/collections';
-import { createEdit, writeRecord, type Edit } from '../../domain/records/edit';
-import { createIncidentData, getLiveRecords } from '../../domain/records/incidentData';
+import { parseCollection, SKETCH_IMAGES, STROKES } from '../../domain/records/collections';
+import { createEdit, storeRecords } from '../../domain/records/edit';
+import { createIncidentData } from '../../domain/records/incidentData';
 import { getIncidentAlerts } from '../../domain/records/incidentHeader';
+import { getReplacementRecords, repairRounds } from '../../domain/records/lostRecords';
 import type { IncidentRecord } from '../../domain/records/record';
-import { addUnitsToParForm, recordShortfalls } from '../../domain/rollCall/roundEdits';
-import { getRounds } from '../../domain/rollCall/rounds';
-import { getUnit } from '../../domain/roster/units';
 import type { SalvageResult } from '../../domain/settings/settings';
 import { getCurrentTimestamp } from '../../domain/time/timestamp';
 import { groupItems } from '../../domain/utils/arrays';
@@ -21,41 +14,24 @@ import { readContent, readIncidentRows, readPeriodRows } from '../migrations/ver
 import type { Repository } from '../repository';
 import { createConnection, type SqliteConnection, type SqliteDriver } from '../sqlite/connection';
 import { splitDeletedAt } from '../sqlite/incidents';
-import { selectRecords } from '../sqlite/records';
 import { readSettings } from '../sqlite/settings';
 import { salvageHeaders, type SalvagedHeader } from './salvageHeaders';
+import { listRecordKeys, readRecordsByKey, type RecordRowKey } from './survivingRecords';
 import { listRowKeys, readSurvivingRows } from './survivingRows';
 
-interface RecordRowKey {
-  rowid: number;
-  period_id: string;
-  collection: string;
+interface SalvagedRecords {
+  records: IncidentRecord[];
+  unsavedRecords: IncidentRecord[];
+  /** Whether `records` holds every stored record of the incident. */
+  isComplete: boolean;
 }
 
 const UNIDENTIFIED_GAP = 'Other entries, which the file no longer identifies';
 
-/** A lost unit is added again from its round. A lost answer leaves its unit not answered. */
-function repairRounds(edit: Edit): void {
-  for (const { id, record, members, excusedMembers } of getRounds(edit.data)) {
-    const { periodId } = record;
-    for (const { unitId, name, expectedCount } of [...members, ...excusedMembers]) {
-      if (!getLiveRecords(edit.data, UNITS_COLLECTION).some(unit => unit.id === unitId)) {
-        writeRecord(
-          edit,
-          { periodId, collection: UNITS_COLLECTION, id: unitId },
-          { unit: name, crewCount: expectedCount },
-        );
-        addUnitsToParForm(edit, periodId, [getUnit(edit.data, unitId)]);
-      }
-    }
-    recordShortfalls(edit, id);
-  }
-}
-
 async function saveSalvagedIncident(
   repository: Repository,
   header: SalvagedHeader,
-  records: IncidentRecord[],
+  { records, unsavedRecords, isComplete }: SalvagedRecords,
 ): Promise<void> {
   const [values, deletedAt] = splitDeletedAt(header.incident);
   const periods = header.periods.map(splitDeletedAt);
@@ -63,6 +39,10 @@ async function saveSalvagedIncident(
     periodDeletedAt ? [] : period,
   );
   const edit = createEdit(createIncidentData(livePeriods, records), getCurrentTimestamp());
+  if (!isComplete && livePeriods.length > 0) {
+    storeRecords(edit, getReplacementRecords(edit.data, values, edit.now));
+  }
+  storeRecords(edit, unsavedRecords);
   repairRounds(edit);
   const incident: Incident = {
     ...values,
@@ -98,24 +78,21 @@ async function salvageRecords(
   repository: Repository,
   unsavedRecords: readonly IncidentRecord[],
 ): Promise<SalvageResult> {
-  const { keys, isComplete } = await listRowKeys<RecordRowKey>(connection, 'records', [
-    'period_id',
-    'collection',
-    'id',
-  ]);
+  const { keys, isComplete } = await listRecordKeys(connection);
   const keysByPeriodId = groupItems(keys, key => key.period_id);
   const headers = await salvageHeaders(connection, [...keysByPeriodId.keys()]);
   const gaps: string[] = [];
   for (const header of headers) {
     const periodIds = header.periods.map(period => period.id);
-    const { rows, lostKeys } = await readSurvivingRows(
+    const { rows, lostKeys } = await readRecordsByKey(
+      connection,
       periodIds.flatMap(id => keysByPeriodId.get(id) ?? []),
-      whereSql => selectRecords(connection, { whereSql }, []),
     );
-    await saveSalvagedIncident(repository, header, [
-      ...rows,
-      ...unsavedRecords.filter(record => periodIds.includes(record.periodId)),
-    ]);
+    await saveSalvagedIncident(repository, header, {
+      records: rows,
+      unsavedRecords: unsavedRecords.filter(record => periodIds.includes(record.periodId)),
+      isComplete: isComplete && lostKeys.length === 0,
+    });
     const incidentGaps = new Set([
       ...header.gaps,
       ...lostKeys.flatMap(key => describeLostRecord(header, key)),
