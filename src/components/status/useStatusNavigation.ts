@@ -1,4 +1,5 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Keyboard } from 'react-native';
 import type { StatusItem } from '../../domain/status/statusItems';
 import { formatTime, getCurrentTimestamp } from '../../domain/time/timestamp';
@@ -9,6 +10,7 @@ import { findOrAddMayday } from '../../redux/mayday/thunks';
 import { acknowledgeAlarm } from '../../redux/status/alarms';
 import { logError } from '../../services/errorLog';
 import { useNavigateAfterFlush } from '../formPage/screenLifecycle';
+import { RecoveryContext } from '../StorageBanner';
 import { showToast } from '../ui';
 
 interface StatusNavigation {
@@ -23,6 +25,7 @@ export function useStatusNavigation(incidentId: string): StatusNavigation {
   const navigation = useNavigation<AppNavigation>();
   const { params } = useRoute<RouteProp<RouteParams>>();
   const navigateAfterFlush = useNavigateAfterFlush();
+  const openRecovery = useContext(RecoveryContext);
 
   function showMayday(maydayId: string): void {
     navigation.navigate('Mayday', { incidentId, maydayId }, { pop: true });
@@ -42,6 +45,8 @@ export function useStatusNavigation(incidentId: string): StatusNavigation {
       navigation.navigate('Board', { incidentId }, { pop: true });
     } else if (kind === 'mayday') {
       showMayday(record!.id);
+    } else if (kind === 'damaged') {
+      openRecovery?.();
     } else if (kind === 'turnBack') {
       const { periodId, position } = record!;
       showWorksheet({ periodId, templateCode: 'CW-H', targetFieldId: `entryLog.${position}.out` });
