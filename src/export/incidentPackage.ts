@@ -68,7 +68,9 @@ export function filterPackage(
   return isPartial ? { ...fullPackage, periods, forms, events, fullCounts } : fullPackage;
 }
 
-export function describeUnreadableParts({ unreadableParts = [] }: IncidentPackage): string | null {
+export function describeUnreadableParts({
+  unreadableParts = [],
+}: Pick<IncidentPackage, 'unreadableParts'>): string | null {
   return unreadableParts.length > 0
     ? `Damaged, and so not included: ${unreadableParts.join(', ')}.`
     : null;

@@ -6,6 +6,9 @@ import { flushChanges } from '../../src/redux/records/editThunks';
 import { readIncidentPackage } from '../../src/redux/share/thunks';
 import { EmptiedDatabaseError } from '../../src/storage/errors';
 import { salvageDatabase } from '../../src/storage/salvage/salvageDatabase';
+import { readSurvivingRecords } from '../../src/storage/salvage/survivingRecords';
+import { createConnection } from '../../src/storage/sqlite/connection';
+import { readRecords } from '../../src/storage/sqlite/records';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
 import { createMemoryRepository } from '../fakes/memoryRepository';
@@ -125,6 +128,18 @@ describe('a database of 50 incidents', () => {
     ]);
   });
 
+  it("reads a period's records although their index page is lost", async () => {
+    // Only the index stores a key with no values after it.
+    const keyOffset = bytes.toString('latin1').search(/incident7-op1CW-F\/fieldsfield10[^{]/);
+    const damagedBytes = zeroPage(bytes, Math.floor(keyOffset / PAGE_SIZE));
+    const connection = createConnection(openBytes(damagedBytes));
+    await expect(readRecords(connection, ['incident7-op1'])).rejects.toMatchObject({
+      message: expect.stringContaining('malformed'),
+    });
+
+    expect(await readSurvivingRecords(connection, 'incident7-op1')).toHaveLength(FIELD_COUNT);
+  });
+
   it('recovers from a file that lost its last third', async () => {
     const pageCount = Math.floor((bytes.length / PAGE_SIZE) * (2 / 3));
 
@@ -228,7 +243,7 @@ describe('the package of a damaged incident', () => {
   it('has the other periods and names an unreadable one', async () => {
     expect(await readPackage("period_id = 'fire-op2'")).toEqual({
       periodIndexes: [1],
-      unreadableParts: ['the forms of OP 2'],
+      unreadableParts: ['entries of OP 2'],
     });
   });
 });

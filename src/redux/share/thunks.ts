@@ -155,9 +155,9 @@ export function readIncidentPackage(incidentId: string): AppThunk<Promise<Incide
     for (const period of selectPeriods(getState(), incidentId)) {
       let content = await readUnlessDamaged(dispatch(readPeriodContent(period.id)));
       if (!content) {
-        const isWholePeriod = selectIsPeriodUnreadable(getState(), period.id);
+        const hasLostEntries = selectIsPeriodUnreadable(getState(), period.id);
         unreadableParts.push(
-          `${isWholePeriod ? 'the forms' : 'the sketches'} of OP ${period.index}`,
+          `${hasLostEntries ? 'entries' : 'the sketches'} of OP ${period.index}`,
         );
         content = getPeriodContent(await dispatch(loadIncidentData(incidentId)), period.id);
       }
