@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { findField } from '../../../src/domain/fields/templateFields';
+import { getMissingUnits } from '../../../src/domain/rollCall/missingMembers';
 import { MIGRATIONS } from '../../../src/storage/migrations/migrations';
 import { getWorksheetTemplate } from '../../../src/templates/catalog';
 import { openLibsqlConnection } from '../../fakes/libsqlConnection';
@@ -158,3 +159,16 @@ it(
     }),
   180_000,
 );
+
+// Version 1 rewrote "007" as "7" on blur, so it stored leading zeros only after a kill.
+it('raises the shortfall of a count that a kill left with leading zeros', async () => {
+  const cells = Object.entries({
+    'units.1.unit': 'L7',
+    'rounds.1.units.1.expectedCount': '8',
+    'rounds.1.units.1.countedCount': '007',
+  }).map(([fieldId, text]) => ({ periodId: 'op0', templateCode: 'PAR', fieldId, text }));
+
+  const { data } = await migrateFirstIncident(await createVersion1Database([cells]));
+
+  expect(getMissingUnits(data)).toMatchObject([{ name: 'L7', missingCount: 1 }]);
+});
