@@ -9,6 +9,7 @@ import { logError } from '../../services/errorLog';
 import { useShareExport } from '../share/useShareExport';
 import { AppText, Banner, Button, LoadingState, Sheet } from '../ui';
 import ContentList from './ContentList';
+import UnreadablePartsBanner from './UnreadablePartsBanner';
 
 interface Props {
   incidentId: string;
@@ -21,11 +22,15 @@ export default function SendIncidentSheet({ incidentId, onClose }: Props): React
   const incident = useAppSelector(state => selectIncident(state, incidentId));
   const { job, shareExport } = useShareExport(onClose);
   const [contents, setContents] = useState<ContentSummary[] | 'loading' | 'failed'>('loading');
+  const [unreadableParts, setUnreadableParts] = useState<string[]>([]);
 
   const loadContents = useCallback(() => {
     setContents('loading');
     dispatch(readSnapshot(incidentId)).then(
-      snapshot => setContents(summarizeEntries(snapshot)),
+      snapshot => {
+        setContents(summarizeEntries(snapshot));
+        setUnreadableParts(snapshot.unreadableParts);
+      },
       error => {
         logError('readSnapshot', error);
         setContents('failed');
@@ -65,10 +70,11 @@ export default function SendIncidentSheet({ incidentId, onClose }: Props): React
       <AppText color="textSecondary">
         One file that Tailboard opens on another device, to take over or to merge.
       </AppText>
+      <UnreadablePartsBanner unreadableParts={unreadableParts} />
       <Banner
         tone="warning"
         icon="lock"
-        title="The file holds every entry"
+        title={`The file holds every ${unreadableParts.length > 0 ? 'other entry' : 'entry'}`}
         message="Anyone who has it can read it, including patient and injury details."
       />
       {contents === 'loading' ? (

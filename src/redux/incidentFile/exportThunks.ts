@@ -18,22 +18,27 @@ import { runStage, type ExportFile } from '../../export/exportFile';
 import { getExportPath, getIncidentPrefix } from '../../export/fileNames';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
 import { INCIDENT_FILE_MIME_TYPE } from '../../services/deviceServices';
+import { selectIsPeriodUnreadable } from '../database/slice';
 import { requireIncident, selectIncidentSummaries, selectPeriods } from '../incidents/selectors';
 import { flushChanges } from '../records/editThunks';
-import { loadIncidentData, throwIfUnreadable } from '../records/loadThunks';
+import { loadIncidentData, readUnlessDamaged } from '../records/loadThunks';
 import { selectIncidentData, selectIsPeriodLoaded } from '../records/selectors';
 import { selectDepartment } from '../settings/slice';
 import type { ExportThunk } from '../share/thunks';
 import type { AppThunk } from '../store';
 
-/** Adds the incident to the store only if a record has an open revision to resolve. */
+interface Omissions {
+  /** User-facing names of what is damaged, and so left out: "entries of OP 1". */
+  unreadableParts: string[];
+}
+
+/** Adds the incident to the store only if it has an open revision to resolve, or is damaged. */
 function readCurrentRecords(incidentId: string): AppThunk<Promise<IncidentRecord[]>> {
   return async (dispatch, getState, { repository }) => {
     if (!selectIncidentData(getState(), incidentId)) {
-      const records = await repository.readRecords(
-        selectPeriods(getState(), incidentId).map(({ id }) => id),
-      );
-      if (!records.some(hasOpenRevision)) {
+      const periodIds = selectPeriods(getState(), incidentId).map(({ id }) => id);
+      const records = await readUnlessDamaged(repository.readRecords(periodIds));
+      if (records && !records.some(hasOpenRevision)) {
         return records;
       }
     }
@@ -42,20 +47,32 @@ function readCurrentRecords(incidentId: string): AppThunk<Promise<IncidentRecord
 }
 
 /** Reads everything that the incident's file holds, including changes that are not saved yet. */
-export function readSnapshot(incidentId: string): AppThunk<Promise<IncidentSnapshot>> {
+export function readSnapshot(incidentId: string): AppThunk<Promise<IncidentSnapshot & Omissions>> {
   return async (dispatch, getState, { repository }) => {
     await dispatch(flushChanges());
     const recordLists = [await dispatch(readCurrentRecords(incidentId))];
     const incident = requireIncident(getState(), incidentId);
     const state = getState();
-    incident.periods.forEach(({ id }) => throwIfUnreadable(state, id));
-    for (const period of incident.periods.filter(({ id }) => !selectIsPeriodLoaded(state, id))) {
-      recordLists.push(await repository.readStrokes(period.id));
+    const unreadableParts = [];
+    for (const { id, index } of incident.periods) {
+      if (selectIsPeriodUnreadable(state, id)) {
+        // Its readable strokes were loaded with its other records.
+        unreadableParts.push(`entries of OP ${index}`);
+      } else if (!selectIsPeriodLoaded(state, id)) {
+        const strokes = await readUnlessDamaged(repository.readStrokes(id));
+        if (strokes) {
+          recordLists.push(strokes);
+        } else {
+          unreadableParts.push(`sketch strokes of OP ${index}`);
+          // These come first, so that a change that is not saved replaces its stored record.
+          recordLists.unshift(await repository.readSurvivingRecords(id));
+        }
+      }
     }
     // After a merge, the store has some strokes of a period that is not loaded.
     const records = recordLists.flat().filter(isPortableRecord);
     const recordsByKey = indexRecordsByKey(records);
-    return { incident, records: [...recordsByKey.values()] };
+    return { incident, records: [...recordsByKey.values()], unreadableParts };
   };
 }
 
@@ -76,29 +93,40 @@ function createFile(
   };
 }
 
+/** The suffix also keeps a partial file from replacing a complete one of the same name. */
+function addPartialSuffix(basePath: string, { unreadableParts }: Omissions): string {
+  return unreadableParts.length > 0 ? `${basePath}_partial` : basePath;
+}
+
 export function exportIncidentFile(incidentId: string): ExportThunk {
   return async dispatch => {
     const snapshot = await runStage('read', () => dispatch(readSnapshot(incidentId)));
     const { incident } = snapshot;
     const baseName = getIncidentPrefix({ incident, period: incident.periods[0]! });
-    const basePath = getExportPath(incident, baseName);
+    const basePath = addPartialSuffix(getExportPath(incident, baseName), snapshot);
     return dispatch(createFile(basePath, [serializeIncident(snapshot)], null));
   };
 }
 
 /** Every incident, and My department. */
-export function exportBackup(monitor: ExportMonitor): ExportThunk {
+export function exportBackup(monitor: ExportMonitor): AppThunk<Promise<ExportFile & Omissions>> {
   return async (dispatch, getState) => {
     const { reportProgress } = createProgressReporter(monitor);
     const incidents = selectIncidentSummaries(getState());
     const incidentTexts = [];
+    const unreadableParts = [];
     for (const [index, { id, name }] of incidents.entries()) {
       await reportProgress({ label: name, stepNumber: index + 1, stepCount: incidents.length });
       const snapshot = await runStage('read', () => dispatch(readSnapshot(id)));
       incidentTexts.push(serializeIncident(snapshot));
+      unreadableParts.push(...snapshot.unreadableParts.map(part => `${part} in ${name}`));
     }
-    const basePath = `${BACKUP_EXPORTS_DIRECTORY}/backup_${formatDate(getCurrentTimestamp())}`;
-    return dispatch(createFile(basePath, incidentTexts, selectDepartment(getState())));
+    const baseName = `backup_${formatDate(getCurrentTimestamp())}`;
+    const basePath = addPartialSuffix(`${BACKUP_EXPORTS_DIRECTORY}/${baseName}`, {
+      unreadableParts,
+    });
+    const file = dispatch(createFile(basePath, incidentTexts, selectDepartment(getState())));
+    return { ...file, unreadableParts };
   };
 }
 

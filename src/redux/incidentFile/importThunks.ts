@@ -20,6 +20,7 @@ import { sumNumbers } from '../../domain/utils/arrays';
 import { createId } from '../../domain/utils/id';
 import { createProgressReporter, type ExportMonitor } from '../../export/progress';
 import type { IncomingFile } from '../../services/deviceServices';
+import { DamagedDatabaseError } from '../../storage/errors';
 import { getWorksheetTemplate } from '../../templates/catalog';
 import { incidentSaved, incidentsLoaded } from '../incidents/reducer';
 import {
@@ -135,7 +136,11 @@ function readDeletedSnapshot(incident: Incident): AppThunk<Promise<IncidentSnaps
 function readLocalSnapshot(incidentId: string): AppThunk<Promise<IncidentSnapshot | null>> {
   return async (dispatch, getState) => {
     if (selectIncident(getState(), incidentId)) {
-      return dispatch(readSnapshot(incidentId));
+      const { unreadableParts, ...snapshot } = await dispatch(readSnapshot(incidentId));
+      if (unreadableParts.length > 0) {
+        throw new DamagedDatabaseError(`Some records of incidentId "${incidentId}" cannot be read`);
+      }
+      return snapshot;
     }
     const deletedItem = selectDeletedItems(getState()).find(({ id }) => id === incidentId);
     return deletedItem && !deletedItem.period

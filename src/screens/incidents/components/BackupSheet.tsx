@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentRow, DepartmentRow } from '../../../components/incidentFile/ContentList';
+import UnreadablePartsBanner from '../../../components/incidentFile/UnreadablePartsBanner';
 import ExportProgressPanel from '../../../components/share/ExportProgressPanel';
 import { useShareExport } from '../../../components/share/useShareExport';
 import { Banner, Button, Divider, Sheet } from '../../../components/ui';
 import { formatCount } from '../../../domain/text/counts';
 import { formatDateTime, getCurrentTimestamp } from '../../../domain/time/timestamp';
+import type { ExportMonitor } from '../../../export/progress';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { exportBackup } from '../../../redux/incidentFile/exportThunks';
 import { selectIncidentSummaries } from '../../../redux/incidents/selectors';
 import { selectDepartment, selectSettings } from '../../../redux/settings/slice';
 import { updateSettings } from '../../../redux/settings/thunks';
+import type { ExportThunk } from '../../../redux/share/thunks';
 
 export function useLastBackupText(): string {
   const lastBackupAt = useAppSelector(state => selectSettings(state).lastBackupAt);
@@ -26,14 +29,36 @@ export default function BackupSheet({ onClose }: Props): ReactElement {
   const incidentCount = useAppSelector(state => selectIncidentSummaries(state).length);
   const department = useAppSelector(selectDepartment);
   const lastBackupText = useLastBackupText();
-  const { job, shareMonitoredExport } = useShareExport(onClose, () =>
-    dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() })),
-  );
+  const [unreadableParts, setUnreadableParts] = useState<string[]>([]);
+  // The callbacks of a running export do not see later state.
+  const isCompleteRef = useRef(true);
+  const { job, shareMonitoredExport } = useShareExport(closeIfComplete, recordCompleteBackup);
+
+  function closeIfComplete(): void {
+    if (isCompleteRef.current) {
+      onClose();
+    }
+  }
+
+  function recordCompleteBackup(): void {
+    if (isCompleteRef.current) {
+      dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() }));
+    }
+  }
+
+  function createBackup(monitor: ExportMonitor): ExportThunk {
+    return async () => {
+      const file = await dispatch(exportBackup(monitor));
+      isCompleteRef.current = file.unreadableParts.length === 0;
+      setUnreadableParts(file.unreadableParts);
+      return file;
+    };
+  }
 
   const footer = job ? (
     <ExportProgressPanel job={job} />
   ) : (
-    <Button label="Save backup" icon="share" onPress={() => shareMonitoredExport(exportBackup)} />
+    <Button label="Save backup" icon="share" onPress={() => shareMonitoredExport(createBackup)} />
   );
   return (
     <Sheet
@@ -42,11 +67,16 @@ export default function BackupSheet({ onClose }: Props): ReactElement {
       onClose={onClose}
       footer={footer}
     >
+      <UnreadablePartsBanner unreadableParts={unreadableParts} />
       <View>
         <ContentRow
           icon="document"
           title={formatCount(incidentCount, 'incident')}
-          subtitle="Every period, form, sketch and log"
+          subtitle={
+            unreadableParts.length > 0
+              ? 'Everything that is still readable'
+              : 'Every period, form, sketch and log'
+          }
         />
         <Divider />
         <DepartmentRow department={department} />
