@@ -1,3 +1,4 @@
+import { getMissingUnits } from '../../src/domain/rollCall/missingMembers';
 import { releaseUnit } from '../../src/domain/roster/moves';
 import { createTime } from '../support/clock';
 import { createScene, setClock } from './scene';
@@ -48,6 +49,32 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
     expect(scene.getValues('PAR')).toEqual({ 'units.1.unit': 'E9', 'units.1.crewCount': '4' });
   });
 
+  describe('after its counts', () => {
+    beforeEach(() => {
+      scene.callRound({ L7: 3 });
+      scene.typeValues('PAR', {
+        'rounds.1.units.2.countedCount': '3',
+        'rounds.1.units.2.expectedCount': '4',
+      });
+    });
+
+    it('is not added to the scene a second time', () => {
+      scene.typeValues('PAR', { 'units.2.unit': 'E4' });
+
+      expect(scene.getUnitNames()).toEqual(['L7', 'E4']);
+    });
+
+    it('has the shortfall of those counts', () => {
+      const { id } = scene.getUnit('E4');
+
+      scene.typeValues('PAR', { 'units.2.unit': 'E4' });
+
+      expect(getMissingUnits(scene.data)).toMatchObject([
+        { unitId: id, name: 'E4', missingCount: 1 },
+      ]);
+    });
+  });
+
   it('does not join the open round', () => {
     scene.startRound();
 
@@ -64,6 +91,15 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
 
     expect(getMemberNames()).toEqual(['L7', 'E4']);
   });
+});
+
+it('keeps a called unit on scene when it is renamed to a released one', () => {
+  scene.typeValues('PAR', { 'units.1.unit': 'E2' });
+  scene.callRound({ E2: 4, L7: 3 });
+
+  scene.typeValues('PAR', { 'units.1.unit': 'E4' });
+
+  expect(scene.startRound().members).toHaveLength(2);
 });
 
 describe('a released unit that is typed in an assignment', () => {

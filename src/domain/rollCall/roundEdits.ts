@@ -148,6 +148,21 @@ export function removeMember(edit: Edit, round: Round, unitId: string): void {
   unlistBlankRows(edit, round.record.periodId);
 }
 
+/** Gives the memberships and answers of `previousId` to `unit`, which those rounds have not called. */
+export function replaceMember(edit: Edit, previousId: string, unit: Unit): void {
+  for (const round of getRounds(edit.data).filter(item => isCalled(item, previousId))) {
+    const expectedCount = round.record.values[getMemberKey(previousId, 'expectedCount')];
+    writeRecord(edit, round.record, {
+      [getMemberKey(unit.id, 'name')]: unit.name,
+      [getMemberKey(unit.id, 'expectedCount')]: expectedCount,
+    });
+    round.answers
+      .filter(answer => answer.values.unitId === previousId)
+      .forEach(answer => writeRecord(edit, answer, { unitId: unit.id }));
+    removeMember(edit, round, previousId);
+  }
+}
+
 /** An arriving unit joins the open round. A released one stays, so that its answer is still due. */
 export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = false } = {}): void {
   const round = findOpenRound(edit.data);

@@ -2,7 +2,7 @@ import { UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, writeRecord, writeVersion, type Edit } from '../records/edit';
 import { findRecord, type IncidentData } from '../records/incidentData';
 import { hasValues, readCount, readText, type IncidentRecord } from '../records/record';
-import { getListedUnitRecords, updateOpenRound } from '../rollCall/roundEdits';
+import { getListedUnitRecords, replaceMember, updateOpenRound } from '../rollCall/roundEdits';
 import { getRounds } from '../rollCall/rounds';
 import { createId } from '../utils/id';
 import {
@@ -14,7 +14,14 @@ import {
   readAssignedName,
   type Assignment,
 } from './assignments';
-import { findUnitByName, getUnit, getUnits, type Unit, type UnitValues } from './units';
+import {
+  findUnitByName,
+  getUnit,
+  getUnits,
+  getUnitVersions,
+  type Unit,
+  type UnitValues,
+} from './units';
 
 /** Returns the new unit's id. It joins a round that is open. */
 export function addUnit(edit: Edit, periodId: string, values: UnitValues): string {
@@ -149,12 +156,15 @@ export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
     unlistErasedRow(edit, row);
     return;
   }
-  // The row's own unit is replaced by the known one, so it must exist nowhere else.
+  // The row's own unit is replaced by the known one, so it must have had a name nowhere else.
+  const isFirstName =
+    getUnitVersions(edit.data, row.id).length === 1 &&
+    row.revisions.filter(({ values }) => 'unit' in values).length === 1;
   const isNewlyNamed =
     getChangedKeys(edit, row).includes('unit') &&
     !row.values.arrivedAt &&
     !findEarlierVersion(edit, row) &&
-    canRemoveUnit(edit.data, row.id);
+    (isFirstName || canRemoveUnit(edit.data, row.id));
   const knownUnit = isNewlyNamed ? findUnlistedMatch(edit, row) : undefined;
   if (!knownUnit) {
     propagateUnitChange(edit, row);
@@ -166,5 +176,6 @@ export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
   const isFirstVersion = !findRecord(edit.data, key) && !findEarlierVersion(edit, key);
   const values = { ...(isFirstVersion && getReleaseValues(edit, false)), ...row.values };
   writeVersion(edit, knownUnit.record, row.periodId, values, row.position);
+  replaceMember(edit, row.id, getUnit(edit.data, knownUnit.id));
   propagateUnitChange(edit, getUnit(edit.data, knownUnit.id).record);
 }
