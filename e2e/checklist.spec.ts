@@ -5,6 +5,7 @@ import {
   getVisibleText,
   goBack,
   openChecklist,
+  scrollUntilMounted,
   selectTab,
   startNextPeriod,
   switchPeriod,
@@ -87,6 +88,7 @@ test('the Form view asks before it unchecks', async ({ page }) => {
 });
 
 test('"Log again" shows the latest time and the count', async ({ page }) => {
+  await scrollUntilMounted(getTaskCheckbox(page, recurringTask));
   await getTaskCheckbox(page, recurringTask).click();
 
   await setDeviceClock(page, '2027-01-09 09:20');
@@ -112,6 +114,7 @@ test.describe('a double tap logs one check', () => {
   });
 
   test('on "Log again", after the clock has gone back', async ({ page }) => {
+    await scrollUntilMounted(getTaskCheckbox(page, recurringTask));
     await getTaskCheckbox(page, recurringTask).click();
 
     await setDeviceClock(page, '2027-01-09 07:00');

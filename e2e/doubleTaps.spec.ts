@@ -31,7 +31,8 @@ const SWEEPS: Record<string, ControlName[]> = {
   ],
   Checklist: [
     SAMPLE_INCIDENT, 'Checklists', /^Incident Commander,/, /^Get a briefing/, 'Cancel',
-    /^Get a briefing/, 'Uncheck', /^Get a briefing/, 'Add note', 'Done', 'Log again',
+    /^Get a briefing/, 'Uncheck', /^Get a briefing/, 'Add note', 'Done',
+    /^Notify the agency/, /^Hold the operational period/, 'Log again',
     { tab: 'Log' }, /^Name and home agency/, 'Home agency', 'Done', 'Share', 'Close', 'Back',
   ],
   Timeline: [

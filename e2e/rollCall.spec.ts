@@ -8,6 +8,7 @@ import {
   goBack,
   openApp,
   openWorksheet,
+  scrollUntilMounted,
   selectTab,
   startNextPeriod,
   waitUntilSaved,
@@ -44,6 +45,17 @@ test('a PAR of 8 listed units is completed in 12 taps from Incident Detail', asy
   await getButton(page, /^Warehouse Fire/).click();
   await openWorksheet(page, 'PAR');
   await expect(getButton(page, /^All accounted for.*8 of 8 units/)).toBeVisible();
+});
+
+test('the last unit of a round of 60 can be scrolled to and answered', async ({ page }) => {
+  const unitNames = Array.from({ length: 60 }, (_, index) => `Engine ${index + 1}`);
+  await openRollCall(page, unitNames);
+  await startRound(page);
+
+  await scrollUntilMounted(getUnitRow(page, 'Engine 60'));
+  await getUnitRow(page, 'Engine 60').click();
+
+  await expect(getRoundStatus(page)).toContainText('1 of 60');
 });
 
 test('twelve rounds all appear in the PDF', async ({ page }) => {

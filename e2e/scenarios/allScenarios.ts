@@ -11,7 +11,7 @@ import {
   visitRestoredDraft,
 } from './incidentScenarios';
 import { visitAlerts, visitMayday } from './maydayScenarios';
-import { visitRecovery } from './recoveryScenarios';
+import { visitDamagedPeriod, visitRecovery } from './recoveryScenarios';
 import { visitLibraryAndAbout, visitSearch } from './referenceScenarios';
 import { visitRollCall } from './rollCallScenarios';
 import { visitShareChoices, visitShareSheets } from './shareScenarios';
@@ -46,4 +46,5 @@ export const SCENARIOS = {
   'share-choices': visitShareChoices,
   closing: visitClosing,
   recovery: visitRecovery,
+  'damaged-period': visitDamagedPeriod,
 };

@@ -2,11 +2,13 @@ import {
   captureSharedFile,
   getButton,
   getVisibleText,
+  goBack,
   loadSampleIncidents,
   openWorksheet,
+  startNextPeriod,
 } from '../support/app';
 import { queryRows, setFault } from '../support/device';
-import type { Scenario } from './scenario';
+import { openSampleIncident, type Scenario } from './scenario';
 
 export const visitRecovery: Scenario = async (page, inspectState) => {
   await loadSampleIncidents(page);
@@ -47,4 +49,34 @@ export const visitRecovery: Scenario = async (page, inspectState) => {
   await page.reload();
   await getVisibleText(page, 'Update Tailboard').waitFor();
   await inspectState('newer-database');
+};
+
+export const visitDamagedPeriod: Scenario = async (page, inspectState) => {
+  await openSampleIncident(page, 'Dock Street');
+  await getButton(page, 'Mayday').click();
+  await getButton(page, 'Another').waitFor();
+  await goBack(page);
+  await startNextPeriod(page);
+  await queryRows(page, `UPDATE records SET record_values = 'x' WHERE collection = 'CW-F/mayday'`);
+  await page.reload();
+  await getButton(page, 'Go back').click();
+  await getButton(page, /^Dock Street/).click();
+  await getButton(page, /^\+\d$/).click();
+  await getButton(page, /^OP 1 is damaged/).waitFor();
+  await inspectState('alerts');
+  await getButton(page.getByRole('dialog'), /^Mayday/).click();
+  await getButton(page, 'Another').waitFor();
+  await inspectState('recovered-mayday');
+  await goBack(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Send incident').click();
+  await getVisibleText(page, 'This file is not complete').waitFor();
+  await inspectState('send');
+  await getButton(page, 'Close').click();
+  await goBack(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Back up all incidents/).click();
+  await captureSharedFile(page, 'Save backup');
+  await getVisibleText(page, 'This file is not complete').waitFor();
+  await inspectState('backup');
 };

@@ -136,3 +136,12 @@ export async function tapWithoutScrolling(controls: Locator[]) {
     await control.click();
   }
 }
+
+/** Scrolls the visible LazyScrollView down until it has mounted `control`. */
+export async function scrollUntilMounted(control: Locator) {
+  const list = control.page().getByTestId('lazy-scroll-view').filter({ visible: true });
+  await expect(async () => {
+    await list.evaluate(element => (element.scrollTop = element.scrollHeight));
+    expect(await control.count()).toBe(1);
+  }).toPass({ intervals: [50] });
+}

@@ -1,4 +1,8 @@
-import { WORKSHEET_CODES, type SuggestionKind } from '../../../domain/formModel/template';
+import {
+  WORKSHEET_CODES,
+  type SuggestionKind,
+  type WorksheetCode,
+} from '../../../domain/formModel/template';
 import { FIELD_VALUE_KEY, FIELDS, parseCollection } from '../../../domain/records/collections';
 import { getLiveRecords, type IncidentData } from '../../../domain/records/incidentData';
 import { readText } from '../../../domain/records/record';
