@@ -13,6 +13,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/test'],
+  maxWorkers: '100%',
   // Metro loads gesture-handler from its source, whose worklets the Babel plugin can compile.
   moduleNameMapper: {
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',

@@ -1,7 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import axe from 'axe-core';
 import { SCENARIOS } from './scenarios/allScenarios';
 import { DEVICES, runScenario } from './scenarios/scenario';
+
+/** The dark theme changes only colors, so the other rules would repeat their results. */
+const AXE_OPTIONS = {
+  light: { resultTypes: ['violations'] },
+  dark: { resultTypes: ['violations'], runOnly: ['color-contrast'] },
+};
 
 /** axe ignores the viewport's clipping, and takes a loading page for its caption's background. */
 function isOverLoadingPage({ any: checks }) {
@@ -13,17 +19,12 @@ function isOverLoadingPage({ any: checks }) {
 for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
   test(`the ${scenarioName} states have no serious accessibility violation`, async ({ page }) => {
     test.slow();
+    await page.addInitScript(axe.source);
     await runScenario(page, scenario, DEVICES['390x844'], async (stateName, colorScheme) => {
-      // Legacy mode skips the extra page that only cross-origin frames need.
-      const builder = new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] });
-      // The dark theme changes only colors, so the other rules would repeat their results.
-      if (colorScheme === 'dark') {
-        builder.withRules('color-contrast');
-      }
-
-      const { violations } = await builder.analyze();
+      const violations = await page.evaluate(
+        options => window.axe.run(options).then(results => results.violations),
+        AXE_OPTIONS[colorScheme],
+      );
 
       const seriousViolations = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')

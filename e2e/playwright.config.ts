@@ -11,6 +11,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../build/test-results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -18,6 +19,8 @@ export default defineConfig({
   use: {
     baseURL: previewUrl ?? `http://localhost:${PORT}`,
     launchOptions,
+    // The preview server would otherwise compress the whole app again for each test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/Chicago',

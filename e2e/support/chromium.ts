@@ -1,6 +1,7 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it has no browser interface, so a test takes less time. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** This list replaces Playwright's own, so it repeats the features that the tests need off. */
 const DISABLED_FEATURES = [

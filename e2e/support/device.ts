@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { chromium, type Page, type Route, type TestInfo } from '@playwright/test';
 import type { Fault } from '../../dev/standIns/faults';
 import { launchOptions } from './chromium';
@@ -41,8 +42,10 @@ export async function launchPersistentBrowser(testInfo: TestInfo) {
     const session = await context.browser()!.newBrowserCDPSession();
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
     const closeEvent = context.waitForEvent('close');
-    // Playwright starts the browser as the leader of its own process group.
-    process.kill(-processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
+    const browserPid = processInfo.find(({ type }) => type === 'browser')!.id;
+    // Playwright gives the browser its own process group, which a wrapper script can lead.
+    const processGroupId = Number(execFileSync('ps', ['-o', 'pgid=', '-p', String(browserPid)]));
+    process.kill(-processGroupId, 'SIGKILL');
     await closeEvent;
   }
 
