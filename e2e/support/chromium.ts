@@ -40,6 +40,8 @@ export const launchOptions = {
   args: [
     '--disable-quic',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+    // The headless shell otherwise rounds each glyph's width to whole pixels.
+    '--font-render-hinting=none',
     `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
