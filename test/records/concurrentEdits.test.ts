@@ -226,6 +226,21 @@ describe('an import', () => {
     expect(local.getMissingHeadline()).toBe('1 missing');
   });
 
+  it('lists its shortfall for an incident that was opened during its commit', async () => {
+    remote.callRound({ E4: 3 });
+    local.store = await launchStore(local);
+    const file = await openText(local.store, await exportText(remote.store));
+    const { importIncidents } = local.repository;
+    jest.spyOn(local.repository, 'importIncidents').mockImplementationOnce(async (...values) => {
+      await importIncidents(...values);
+      await local.dispatch(loadIncidentData('fire'));
+    });
+
+    await local.dispatch(importFile(file, MONITOR));
+
+    expect(getIncident().alerts.missingUnits).toMatchObject([{ name: 'E4' }]);
+  });
+
   it('keeps a change of My department that was made during its commit', async () => {
     await remote.dispatch(changeDepartment(values => ({ ...values, hospitals: ['Mercy'] })));
     const file = await openText(local.store, remote.dispatch(exportDepartment()).text);

@@ -12,7 +12,7 @@ import { mergeDepartment } from '../../domain/merge/mergeDepartment';
 import { mergeIncident, type MergeResult } from '../../domain/merge/mergeIncident';
 import type { Answers } from '../../domain/merge/questions';
 import { getAllRecords } from '../../domain/records/incidentData';
-import { reviseIncident } from '../../domain/records/incidentHeader';
+import { getIncidentAlerts, reviseIncident } from '../../domain/records/incidentHeader';
 import { indexRecordsByKey, type IncidentRecord } from '../../domain/records/record';
 import type { Department } from '../../domain/settings/department';
 import { getCurrentTimestamp } from '../../domain/time/timestamp';
@@ -194,14 +194,15 @@ function mergeLaterEdits(state: RootState, { local, changes }: CommittedPlan): I
   const addToLocal = (records: readonly IncidentRecord[]): IncidentRecord[] => [
     ...indexRecordsByKey(local!.records.concat(records.filter(isPortableRecord))).values(),
   ];
+  const data = selectIncidentData(state, id)!;
   const incident = { ...requireIncident(state, id), periods };
   const plan = planImport(state, {
-    local: { incident, records: addToLocal(getAllRecords(selectIncidentData(state, id)!)) },
+    local: { incident, records: addToLocal(getAllRecords(data)) },
     remote: { incident: changes.incident, records: addToLocal(changes.records) },
   });
-  return (
-    plan.changes ?? { incident: { ...changes.incident, alerts: incident.alerts }, records: [] }
-  );
+  // If `data` was loaded after the commit, it has imported alerts that `incident.alerts` lacks.
+  const alerts = getIncidentAlerts(data);
+  return plan.changes ?? { incident: { ...changes.incident, alerts }, records: [] };
 }
 
 function publishSnapshots(snapshots: readonly IncidentSnapshot[]): AppThunk {
