@@ -1,5 +1,5 @@
 import { getMissingUnits } from '../../src/domain/rollCall/missingMembers';
-import { releaseUnit } from '../../src/domain/roster/moves';
+import { moveUnit, releaseUnit } from '../../src/domain/roster/moves';
 import { createTime } from '../support/clock';
 import { createScene, setClock } from './scene';
 
@@ -150,6 +150,34 @@ describe('a released unit that is typed in an assignment', () => {
     scene.typeValues('CW-F', { 'assignments.1.out': text });
 
     expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it('stays on scene for an earlier Out once it has given a count', () => {
+    scene.typeValues('CW-F', { 'assignments.1.unit': 'E4' });
+    scene.callRound({ L7: 3, E4: 4 });
+
+    scene.typeValues('CW-F', { 'assignments.1.out': '330' });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it('stays on scene for an earlier Out once it has moved to Rehab', () => {
+    scene.typeValues('CW-F', { 'assignments.1.unit': 'E4', 'assignments.1.out': '1450' });
+    const move = { unitId: scene.getUnit('E4').id, destination: 'Rehab' };
+    scene.saveEdit((edit, periodId) => moveUnit(edit, { periodId, templateCode: 'CW-F' }, move));
+
+    scene.typeValues('CW-F', { 'assignments.1.out': '1350' });
+
+    expect(scene.getUnit('E4').isReleased).toBe(false);
+  });
+
+  it('keeps its release although it gave a count before that', () => {
+    scene.callRound({ L7: 3 });
+    scene.saveEdit((edit, periodId) => releaseUnit(edit, periodId, scene.getUnit('L7').id));
+
+    scene.typeValues('CW-F', { ...EARLIER_ASSIGNMENT, 'assignments.1.unit': 'L7' });
+
+    expect(scene.getUnit('L7').isReleased).toBe(true);
   });
 
   it('stays on scene while it has another assignment', () => {

@@ -188,6 +188,13 @@ export function getRound(data: IncidentData, roundId: string): Round {
   return readRound(record, getLiveRecords(data, getAnswersCollection(roundId)));
 }
 
+/** Returns the unit's answers that have a count, from every round. */
+export function getCountedAnswers(data: IncidentData, unitId: string): RecordList {
+  return getRounds(data)
+    .flatMap(round => round.answers)
+    .filter(({ values }) => values.unitId === unitId && 'countedCount' in values);
+}
+
 /** Several rounds are open only after a merge, and while the first box of a new one is typed in. */
 export function getOpenRounds(data: IncidentData): Round[] {
   return getRounds(data).filter(round => !round.isFinished);

@@ -1,11 +1,18 @@
 import { getChangedKeys, writeRecord, type Edit } from '../records/edit';
 import { findRecord } from '../records/incidentData';
-import { readText, readTime, type IncidentRecord, type Revision } from '../records/record';
+import {
+  getChangeSequence,
+  readText,
+  readTime,
+  type IncidentRecord,
+  type Revision,
+} from '../records/record';
 import { removeMember, updateOpenRound } from '../rollCall/roundEdits';
-import { findOpenRound, getMemberKey } from '../rollCall/rounds';
+import { findOpenRound, getCountedAnswers, getMemberKey } from '../rollCall/rounds';
 import { getUnitKey } from '../text/names';
 import { getEpochMs, parseTimestamp, type Timestamp } from '../time/timestamp';
 import { getAssignmentColumns, readAssignedCrewCount, readAssignedName } from './assignments';
+import { getStandbys } from './placements';
 import {
   addUnit,
   canRemoveUnit,
@@ -44,6 +51,15 @@ function findRevertedReleaseTime({ record }: Unit, row: IncidentRecord): Timesta
   return isWrittenByRow(revisions[returnIndex], row) && !hasNewerRelease ? releasedAt : null;
 }
 
+/** Whether the unit has given a count, or moved to Staging or Rehab, since it returned. */
+function hasActivitySinceReturn({ data }: Edit, { id, record }: Unit): boolean {
+  const returnSequence = getChangeSequence(record, ['released']);
+  const standbys = getStandbys(data).filter(standby => standby.values.unitId === id);
+  return [...getCountedAnswers(data, id), ...standbys].some(
+    ({ sequence }) => sequence > returnSequence,
+  );
+}
+
 /**
  * Naming a released unit returns it to the scene before the row has its times. The release stands
  * again while they show that the assignment ended before it.
@@ -55,7 +71,8 @@ function updateRevertedRelease(edit: Edit, row: IncidentRecord, unit: Unit): voi
   }
   const outTime = readTime(row, 'out');
   const times = [readTime(row, 'in') ?? outTime, outTime];
-  if (times.every(time => time && getEpochMs(time) <= getEpochMs(releasedAt))) {
+  const isBeforeRelease = times.every(time => time && getEpochMs(time) <= getEpochMs(releasedAt));
+  if (isBeforeRelease && !hasActivitySinceReturn(edit, unit)) {
     writeRecord(edit, unit.record, { released: true, releasedAt });
     removeAddedMember(edit, row, unit.id);
   } else {
