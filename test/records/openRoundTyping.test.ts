@@ -174,6 +174,16 @@ it('keeps a unit of an earlier period in the round when its row is erased', asyn
   expect(getMemberNames()).toContain('E4');
 });
 
+it('keeps a unit that answered an earlier round in the round when its row is cleared', () => {
+  scene.typeValues('PAR', { 'units.3.unit': 'E4', 'units.3.crewCount': '4' });
+  scene.saveAnswers({ L7: 3, E4: 4 });
+  scene.startRound();
+
+  scene.setValues('PAR', { 'units.3.unit': '', 'units.3.crewCount': '' });
+
+  expect(scene.getLatestRound().members[2]).toMatchObject({ name: 'E4', expectedCount: 4 });
+});
+
 describe('a unit that is mistyped in an assignment', () => {
   beforeEach(() =>
     scene.typeValues('CW-F', { 'assignments.1.unit': 'E44', 'assignments.1.crewCount': '4' }),

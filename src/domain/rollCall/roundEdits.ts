@@ -22,6 +22,7 @@ import { getOpenShortfalls, type Shortfall } from './missingMembers';
 import { copyRunningInterval } from './parClock';
 import {
   findOpenRound,
+  getCountedAnswers,
   getMemberKey,
   getOpenRounds,
   getPeriodRounds,
@@ -163,14 +164,20 @@ export function replaceMember(edit: Edit, previousId: string, unit: Unit): void 
   }
 }
 
+function isUncountedMember(data: IncidentData, round: Round, unitId: string): boolean {
+  return (
+    round.members.some(member => member.unitId === unitId) &&
+    getCountedAnswers(data, unitId).length === 0
+  );
+}
+
 /** An arriving unit joins the open round. A released one stays, so that its answer is still due. */
 export function updateOpenRound(edit: Edit, unitId: string, { hasCrewChanged = false } = {}): void {
   const round = findOpenRound(edit.data);
   const unit = getUnit(edit.data, unitId);
   const hasName = 'unit' in unit.record.values;
-  // Erasing a whole row must also erase the Expected that it gave a member without an answer.
-  const isAwaited = round?.members.some(member => member.unitId === unitId && !member.counted);
-  if (!round || !(hasName || isAwaited)) {
+  // Erasing a whole row must also erase the Expected of a member that has never given a count.
+  if (!round || !(hasName || isUncountedMember(edit.data, round, unitId))) {
     return;
   }
   const [unitPeriod, roundPeriod] = [unit, round].map(({ record }) =>

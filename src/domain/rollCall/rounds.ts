@@ -188,11 +188,12 @@ export function getRound(data: IncidentData, roundId: string): Round {
   return readRound(record, getLiveRecords(data, getAnswersCollection(roundId)));
 }
 
-/** Returns the unit's answers that have a count, from every round. */
+/** Returns the unit's latest answer in each round, where that has a count. */
 export function getCountedAnswers(data: IncidentData, unitId: string): RecordList {
   return getRounds(data)
-    .flatMap(round => round.answers)
-    .filter(({ values }) => values.unitId === unitId && 'countedCount' in values);
+    .flatMap(round => round.members)
+    .filter(member => member.unitId === unitId && member.counted)
+    .flatMap(member => member.answer ?? []);
 }
 
 /** Several rounds are open only after a merge, and while the first box of a new one is typed in. */
