@@ -75,6 +75,14 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
     });
   });
 
+  it('is short when a count that was typed before its name is below its crew', () => {
+    scene.startRound();
+
+    scene.typeValues('PAR', { 'rounds.1.units.2.countedCount': '3', 'units.2.unit': 'E4' });
+
+    expect(scene.getMissingHeadline()).toBe('1 missing');
+  });
+
   it('does not join the open round', () => {
     scene.startRound();
 

@@ -152,7 +152,9 @@ export function removeMember(edit: Edit, round: Round, unitId: string): void {
 /** Gives the memberships and answers of `previousId` to `unit`, which those rounds have not called. */
 export function replaceMember(edit: Edit, previousId: string, unit: Unit): void {
   for (const round of getRounds(edit.data).filter(item => isCalled(item, previousId))) {
-    const expectedCount = round.record.values[getMemberKey(previousId, 'expectedCount')];
+    const previousCount = round.record.values[getMemberKey(previousId, 'expectedCount')];
+    const needsCrew = previousCount === UNKNOWN_TEXT && !round.isFinished;
+    const expectedCount = needsCrew ? getExpectedCount(edit.data, unit) : previousCount;
     writeRecord(edit, round.record, {
       [getMemberKey(unit.id, 'name')]: unit.name,
       [getMemberKey(unit.id, 'expectedCount')]: expectedCount,
@@ -161,6 +163,7 @@ export function replaceMember(edit: Edit, previousId: string, unit: Unit): void 
       .filter(answer => answer.values.unitId === previousId)
       .forEach(answer => writeRecord(edit, answer, { unitId: unit.id }));
     removeMember(edit, round, previousId);
+    confirmAnswers(edit, round.id);
   }
 }
 
