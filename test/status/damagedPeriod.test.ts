@@ -92,6 +92,25 @@ it('reports no damage for an intact incident', () => {
   expect(findStatusItem('damaged')).toBeUndefined();
 });
 
+it('replaces an unreadable unit with the crew of its latest round', async () => {
+  scene.updateUnit('L7', { crewCount: 5 });
+  scene.callRound({ L7: 5 });
+  await scene.startNextPeriod();
+
+  await openDamaged("collection = 'PAR/units'");
+
+  expect(scene.getUnit('L7').crewCount).toBe(5);
+});
+
+it('keeps the shortfall of an unreadable round open for the count of a reduced crew', async () => {
+  scene.updateUnit('L7', { crewCount: 3 });
+  await openDamaged("collection = 'PAR/rounds'");
+
+  scene.callRound({ L7: 3 });
+
+  expect(findStatusItem('missing')).toMatchObject({ title: '1 missing' });
+});
+
 describe.each([
   ['answer', "collection GLOB 'PAR/answers/*'"],
   ['unit', "collection = 'PAR/units'"],

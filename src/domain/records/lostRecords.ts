@@ -3,7 +3,13 @@ import { UNKNOWN_TEXT } from '../formulas/quantity';
 import type { Incident, MissingUnit } from '../incident/incident';
 import { getMissingUnits } from '../rollCall/missingMembers';
 import { addUnitsToParForm, getNextRoundNumber, recordShortfalls } from '../rollCall/roundEdits';
-import { getAllRounds, getMemberKey, getRounds, type Round } from '../rollCall/rounds';
+import {
+  getAllRounds,
+  getMemberKey,
+  getRounds,
+  type Round,
+  type RoundMember,
+} from '../rollCall/rounds';
 import { parseLocation } from '../roster/assignments';
 import { clearRecord } from '../roster/unitEdits';
 import { getUnit, getUnits } from '../roster/units';
@@ -21,10 +27,19 @@ function hasUnitRecord({ data }: Edit, unitId: string): boolean {
   return getLiveRecords(data, UNITS_COLLECTION).some(unit => unit.id === unitId);
 }
 
+function findLatestMember(data: IncidentData, unitId: string): RoundMember | undefined {
+  return getAllRounds(data)
+    .flatMap(round => round.members)
+    .filter(member => member.unitId === unitId)
+    .at(-1);
+}
+
 function replaceLostUnits(edit: Edit, { record, members, excusedMembers }: Round): void {
   const { periodId } = record;
-  for (const { unitId, name, expectedCount } of [...members, ...excusedMembers]) {
+  for (const member of [...members, ...excusedMembers]) {
+    const { unitId } = member;
     if (!hasUnitRecord(edit, unitId)) {
+      const { name, expectedCount } = findLatestMember(edit.data, unitId) ?? member;
       const key = { periodId, collection: UNITS_COLLECTION, id: unitId };
       writeRecord(edit, key, { unit: name, crewCount: expectedCount });
       addUnitsToParForm(edit, periodId, [getUnit(edit.data, unitId)]);
@@ -45,14 +60,22 @@ export function repairRounds(edit: Edit): void {
   }
 }
 
+/** The crew that a lost round expected is unknown, and a smaller one must not clear its alert. */
+function getLargestCrewCount(data: IncidentData, unitId: string): number | null {
+  const revisions = getUnits(data).find(({ id }) => id === unitId)?.record.revisions ?? [];
+  const crewCounts = revisions
+    .map(({ values }) => values.crewCount)
+    .filter(crewCount => typeof crewCount === 'number');
+  return Math.max(0, ...crewCounts) || null;
+}
+
 function getMemberValues(data: IncidentData, { unitId, name, location }: MissingUnit): RecordPatch {
   const { division, task } = parseLocation(location);
-  const crewCount = getUnits(data).find(({ id }) => id === unitId)?.crewCount;
   return {
     [getMemberKey(unitId, 'name')]: name,
     [getMemberKey(unitId, 'division')]: division,
     [getMemberKey(unitId, 'task')]: task,
-    [getMemberKey(unitId, 'expectedCount')]: crewCount ?? UNKNOWN_TEXT,
+    [getMemberKey(unitId, 'expectedCount')]: getLargestCrewCount(data, unitId) ?? UNKNOWN_TEXT,
   };
 }
 
