@@ -113,6 +113,17 @@ it('regains a lost entry from an earlier file', async () => {
   expect(await exportText(device.store)).toContain('400 Elm St');
 });
 
+it("keeps an intact device's crew and leader of a unit that the file replaces", async () => {
+  scene.periodId = scene.firstPeriodId;
+  scene.updateUnit('L7', { leader: 'Lt. Marsh' });
+  const device = await createDevice(await exportText(scene.store));
+  await damageRecords("period_id = 'fire-1'");
+
+  await device.mergeFrom(scene);
+
+  expect(device.getUnit('L7')).toMatchObject({ crewCount: 4, leader: 'Lt. Marsh' });
+});
+
 it('compares no file with a damaged incident', async () => {
   const earlierText = await exportText(scene.store);
   await damageRecords(ADDRESS_SQL);

@@ -1,13 +1,18 @@
 import { getAllRecords, putRecords, type IncidentData } from '../records/incidentData';
+import { isReplacementRecord } from '../records/lostRecords';
 import { type IncidentRecord, indexRecordsByKey, type RecordValues } from '../records/record';
 import { groupItems } from '../utils/arrays';
 import { applyResolutions, findDescendantSide, mergeValues } from './mergeValues';
 import { mapSides, type MergeContext, type Sides } from './questions';
 import { resolveConflicts } from './resolveConflicts';
 
+function getQualifiedId({ collection, id }: IncidentRecord): string {
+  return `${collection}/${id}`;
+}
+
 /** Equal for the versions of one record. A field has its id in every period, but no versions. */
-export function getLineageKey({ collection, id, revisions }: IncidentRecord): string {
-  return `${collection}/${id}/${revisions[0]?.id}`;
+export function getLineageKey(record: IncidentRecord): string {
+  return `${getQualifiedId(record)}/${record.revisions[0]?.id}`;
 }
 
 function mergeRecord(
@@ -50,13 +55,15 @@ export function mergeRecords(context: MergeContext, sides: Sides<IncidentData>):
   const getPeriodIndex = (record: IncidentRecord): number => periodIndexes.get(record.periodId)!;
   const lookups = mapSides(mapSides(sides, getAllRecords), records => ({
     recordsByKey: indexRecordsByKey(records),
-    versionsByLineage: groupItems(records, getLineageKey),
+    recordsById: groupItems(records, getQualifiedId),
   }));
 
   function findCounterpart(lookup: typeof lookups.local, record: IncidentRecord): IncidentRecord {
-    const earlierVersion = lookup.versionsByLineage
-      .get(getLineageKey(record))
+    const lineageKey = getLineageKey(record);
+    const earlierVersion = lookup.recordsById
+      .get(getQualifiedId(record))
       ?.filter(version => getPeriodIndex(version) < getPeriodIndex(record))
+      .filter(version => isReplacementRecord(record) || getLineageKey(version) === lineageKey)
       .at(-1);
     return earlierVersion
       ? { ...record, values: earlierVersion.values, revisions: earlierVersion.revisions }

@@ -20,8 +20,14 @@ import { getLatestPeriodId, getLiveRecords, type IncidentData } from './incident
 import { appendMayday, getOpenMaydays } from './maydays';
 import { readText, type IncidentRecord, type RecordPatch } from './record';
 
+const REPLACEMENT_ID_PREFIX = 'repair-';
 const REPLACEMENT_ROUND_TRIGGER = 'Recovered alert';
 const REPLACEMENT_MAYDAY_PROBLEM = 'Recovered alert. Its details were damaged.';
+
+/** Whether `getReplacementRecords` created `record`, which then lacks the lost one's revisions. */
+export function isReplacementRecord({ revisions }: IncidentRecord): boolean {
+  return revisions[0]?.id.startsWith(REPLACEMENT_ID_PREFIX) ?? false;
+}
 
 function hasUnitRecord({ data }: Edit, unitId: string): boolean {
   return getLiveRecords(data, UNITS_COLLECTION).some(unit => unit.id === unitId);
@@ -104,7 +110,7 @@ export function getReplacementRecords(
   { alerts, kind, updatedAt }: Pick<Incident, 'alerts' | 'kind' | 'updatedAt'>,
   now: Timestamp,
 ): IncidentRecord[] {
-  const edit = createEdit(data, now, { id: `repair-${getEpochMs(updatedAt)}` });
+  const edit = createEdit(data, now, { id: `${REPLACEMENT_ID_PREFIX}${getEpochMs(updatedAt)}` });
   repairRounds(edit);
   const missingIds = new Set(getMissingUnits(edit.data).map(unit => unit.unitId));
   const lostUnits = alerts.missingUnits.filter(unit => !missingIds.has(unit.unitId));
