@@ -58,7 +58,7 @@ export function putRecords(data: IncidentData, records: readonly IncidentRecord[
   return { periods: data.periods, collections, lastSequence };
 }
 
-/** Unlike a cleared record, a removed one leaves no trace. */
+/** Unlike clearing a record, this also removes its key and its revisions. */
 export function removeRecords(data: IncidentData, keys: readonly RecordKey[]): IncidentData {
   const collections = { ...data.collections };
   for (const { periodId, collection, id } of keys) {

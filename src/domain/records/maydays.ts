@@ -100,8 +100,8 @@ export function getMaydayTitle(mayday: IncidentRecord): string {
 }
 
 /**
- * Adds a Mayday to the latest period. Its number follows those of that period
- * and of every open Mayday, so that it is unambiguous after Next OP or a change of kind.
+ * Adds a Mayday to the latest period. Its number follows those of that period and of every open
+ * Mayday, so that it is unambiguous after Next OP or a change of kind.
  */
 export function appendMayday(
   edit: Edit,

@@ -139,11 +139,11 @@ export function copyRunningInterval(edit: Edit, periodId: string): void {
 export function keepParClock(edit: Edit, before: IncidentData): void {
   const periodId = getLatestPeriodId(edit.data);
   const { intervalMinutes, startedAt, stoppedAt } = getParClock(before);
-  const remainingClock = getParClock(edit.data);
-  if (remainingClock.intervalMinutes !== intervalMinutes) {
+  const currentClock = getParClock(edit.data);
+  if (currentClock.intervalMinutes !== intervalMinutes) {
     writeRecord(edit, getIntervalKey(periodId), { intervalMinutes });
   }
-  if (remainingClock.startedAt !== startedAt || remainingClock.stoppedAt !== stoppedAt) {
+  if (currentClock.startedAt !== startedAt || currentClock.stoppedAt !== stoppedAt) {
     addClockEvent(edit, periodId, { startedAt, stoppedAt });
   }
 }
