@@ -184,6 +184,16 @@ it('keeps a unit that answered an earlier round in the round when its row is cle
   expect(scene.getLatestRound().members[2]).toMatchObject({ name: 'E4', expectedCount: 4 });
 });
 
+it('keeps a unit that answered an earlier round when its crew and then its name are erased', () => {
+  scene.typeValues('PAR', { 'units.3.unit': 'E4', 'units.3.crewCount': '4' });
+  scene.saveAnswers({ L7: 3, E4: 4 });
+  scene.startRound();
+
+  scene.typeValues('PAR', { 'units.3.crewCount': '', 'units.3.unit': '' });
+
+  expect(getMemberNames()).toContain('E4');
+});
+
 describe('a unit that is mistyped in an assignment', () => {
   beforeEach(() =>
     scene.typeValues('CW-F', { 'assignments.1.unit': 'E44', 'assignments.1.crewCount': '4' }),

@@ -24,6 +24,7 @@ import {
   startRound,
 } from './roundEdits';
 import {
+  getCountedAnswers,
   getMemberKey,
   getOpenRounds,
   getPeriodRounds,
@@ -151,7 +152,8 @@ function isErasedMember(edit: Edit, round: Round, member: RoundMember): boolean 
   const expectedText = readExpectedText(round, member);
   const isKnownUnit =
     getUnits(edit.data).some(({ id }) => id === unitId) ||
-    getUnitVersions(edit.data, unitId).some(hasValues);
+    getUnitVersions(edit.data, unitId).some(hasValues) ||
+    getCountedAnswers(edit.data, unitId).length > 0;
   if (!isKnownUnit) {
     return expectedText === '' || expectedText === UNKNOWN_TEXT;
   }
