@@ -83,6 +83,15 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
     expect(scene.getMissingHeadline()).toBe('1 missing');
   });
 
+  it('is called when its name is retyped in a later focus', () => {
+    scene.typeValues('PAR', { 'units.1.unit': 'E4' });
+
+    scene.typeValues('PAR', { 'units.1.unit': 'E41' });
+    scene.startRound();
+
+    expect(getMemberNames()).toEqual(['L7', 'E41']);
+  });
+
   it('does not join the open round', () => {
     scene.startRound();
 
@@ -99,6 +108,15 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
 
     expect(getMemberNames()).toEqual(['L7', 'E4']);
   });
+});
+
+it('keeps a renamed unit released when it was listed before its release', () => {
+  scene.typeValues('PAR', { 'units.1.unit': 'L7' });
+  scene.setValues('PAR', { 'units.1.released': true });
+
+  scene.typeValues('PAR', { 'units.1.unit': 'Ladder 7' });
+
+  expect(scene.getUnit('Ladder 7').isReleased).toBe(true);
 });
 
 it('keeps a called unit on scene when it is renamed to a released one', () => {

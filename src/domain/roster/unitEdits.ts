@@ -1,7 +1,13 @@
 import { UNITS_COLLECTION } from '../records/collections';
 import { getChangedKeys, writeRecord, writeVersion, type Edit } from '../records/edit';
-import { findRecord, type IncidentData } from '../records/incidentData';
-import { hasValues, readCount, readText, type IncidentRecord } from '../records/record';
+import { findRecord, getPeriodRecords, type IncidentData } from '../records/incidentData';
+import {
+  getChangeSequence,
+  hasValues,
+  readCount,
+  readText,
+  type IncidentRecord,
+} from '../records/record';
 import { getListedUnitRecords, replaceMember, updateOpenRound } from '../rollCall/roundEdits';
 import { getRounds } from '../rollCall/rounds';
 import { createId } from '../utils/id';
@@ -150,23 +156,44 @@ function unlistErasedRow(edit: Edit, row: IncidentRecord): void {
   writeRecord(edit, row, findEarlierVersion(edit, row)?.values ?? assignedValues ?? {}, null);
 }
 
+/** Whether the unit replaced a new row after its release. That edit also cleared the new row. */
+function isLinkedAfterRelease({ data }: Edit, row: IncidentRecord): boolean {
+  const releaseSequence = getChangeSequence(row, ['released', 'releasedAt']);
+  const clearingEditIds = getPeriodRecords(data, row.periodId, UNITS_COLLECTION)
+    .filter(record => !hasValues(record))
+    .map(record => record.revisions.at(-1)?.id);
+  return row.revisions.some(
+    ({ id, sequence }) => sequence > releaseSequence && clearingEditIds.includes(id),
+  );
+}
+
 /** Completes typing in the PAR form's Units table. A new row that names a known unit lists it. */
 export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
   if (!hasValues(row) && !isListed(edit, row.periodId, row.id)) {
     unlistErasedRow(edit, row);
     return;
   }
+  const hasNameChanged = getChangedKeys(edit, row).includes('unit');
   // The row's own unit is replaced by the known one, so it must have had a name nowhere else.
   const isFirstName =
     getUnitVersions(edit.data, row.id).length === 1 &&
     row.revisions.filter(({ values }) => 'unit' in values).length === 1;
   const isNewlyNamed =
-    getChangedKeys(edit, row).includes('unit') &&
+    hasNameChanged &&
     !row.values.arrivedAt &&
     !findEarlierVersion(edit, row) &&
     (isFirstName || canRemoveUnit(edit.data, row.id));
   const knownUnit = isNewlyNamed ? findUnlistedMatch(edit, row) : undefined;
   if (!knownUnit) {
+    if (
+      hasNameChanged &&
+      row.values.unit &&
+      row.values.released &&
+      isLinkedAfterRelease(edit, row)
+    ) {
+      // The release belongs to the previous name, such as "E4" in an interrupted "E41".
+      writeRecord(edit, row, getReleaseValues(edit, false));
+    }
     propagateUnitChange(edit, row);
     return;
   }
