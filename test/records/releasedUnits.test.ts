@@ -49,6 +49,18 @@ describe('a released unit that is typed in a blank row of the PAR form', () => {
     expect(scene.getValues('PAR')).toEqual({ 'units.1.unit': 'E9', 'units.1.crewCount': '4' });
   });
 
+  it('does not show as released in a period between its arrival and its release', async () => {
+    await scene.startNextPeriod();
+    const secondPeriodId = scene.periodId;
+    await scene.startNextPeriod();
+    scene.updateUnit('L7', { released: true });
+    scene.periodId = secondPeriodId;
+
+    scene.typeValues('PAR', { 'units.1.unit': 'L7' });
+
+    expect(scene.getValues('PAR')).toEqual({ 'units.1.unit': 'L7', 'units.1.crewCount': '3' });
+  });
+
   describe('after its counts', () => {
     beforeEach(() => {
       scene.callRound({ L7: 3 });

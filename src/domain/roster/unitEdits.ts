@@ -200,8 +200,9 @@ export function completeUnitRow(edit: Edit, row: IncidentRecord): void {
   clearRecord(edit, row);
   const key = { ...row, id: knownUnit.id };
   // A version that is copied from a later period must not print that period's release.
-  const isFirstVersion = !findRecord(edit.data, key) && !findEarlierVersion(edit, key);
-  const values = { ...(isFirstVersion && getReleaseValues(edit, false)), ...row.values };
+  const periodVersion = findRecord(edit.data, key) ?? findEarlierVersion(edit, key);
+  const { released = null, releasedAt = null } = periodVersion?.values ?? {};
+  const values = { released, releasedAt, ...row.values };
   writeVersion(edit, knownUnit.record, row.periodId, values, row.position);
   replaceMember(edit, row.id, getUnit(edit.data, knownUnit.id));
   propagateUnitChange(edit, getUnit(edit.data, knownUnit.id).record);
