@@ -1,4 +1,5 @@
 import { findOpenRound } from '../../src/domain/rollCall/rounds';
+import { releaseUnit } from '../../src/domain/roster/moves';
 import { typeFieldText } from '../../src/redux/worksheets/thunks';
 import { createScene } from './scene';
 
@@ -234,6 +235,14 @@ describe('a unit that is mistyped in an assignment', () => {
 
   it('stays in the round once its row of the PAR form was typed in', () => {
     scene.typeValues('PAR', { 'units.3.leader': 'Lt. Marsh' });
+
+    scene.typeValues('CW-F', { 'assignments.1.unit': '' });
+
+    expect(getMemberNames()).toContain('E44');
+  });
+
+  it('stays in the round once it was released', () => {
+    scene.saveEdit((edit, periodId) => releaseUnit(edit, periodId, scene.getUnit('E44').id));
 
     scene.typeValues('CW-F', { 'assignments.1.unit': '' });
 

@@ -98,7 +98,9 @@ function resolveUnitId(edit: Edit, row: IncidentRecord, linkedUnit?: Unit): stri
 /** A unit that only `row` named, such as a typing error, leaves the open round and the roster. */
 function removeUnlinkedUnit(edit: Edit, row: IncidentRecord, { id, record }: Unit): void {
   const versions = getUnitVersions(edit.data, id);
+  // A release also writes the row's Out, so `isWrittenByRow` is true for it.
   const isOnlyInRow =
+    !record.values.released &&
     !findUnitAssignment(edit.data, id) &&
     versions.every(({ revisions }) => revisions.every(revision => isWrittenByRow(revision, row)));
   if (isOnlyInRow) {
