@@ -1,12 +1,15 @@
 import { storeSampleIncidents } from '../../dev/samples/storeSampleIncidents';
+import { readIncidentFile } from '../../src/domain/incidentFile/readFile';
 import { getParClock } from '../../src/domain/rollCall/parClock';
 import { exportBackup } from '../../src/redux/incidentFile/exportThunks';
 import { selectIncident, selectIncidentSummaries } from '../../src/redux/incidents/selectors';
+import { deletePeriod } from '../../src/redux/incidents/thunks';
 import { readIncidentPackage } from '../../src/redux/share/thunks';
 import { openSqliteRepository } from '../../src/storage/sqlite/sqliteRepository';
 import { buildPackageBytes } from '../export/support/buildSamplePdf';
 import { readPdfText } from '../export/support/readPdf';
 import { openLibsqlConnection } from '../fakes/libsqlConnection';
+import { createScene } from '../records/scene';
 import { launchStore } from '../redux/support/storeFixture';
 import { copyFixture } from '../storage/migrations/version1Support';
 import { createDevice, exportText, importText, MONITOR } from './support/devices';
@@ -48,6 +51,30 @@ it('prints the same package on the receiving device', async () => {
   const packageText = await readPackageText(receiver, id);
   expect(packageText).toContain('Dock Street');
   expect(packageText).toBe(await readPackageText(sender, id));
+});
+
+describe('an erased count of a blank row, in a round that Delete OP moved', () => {
+  let text;
+
+  beforeEach(async () => {
+    const scene = await createScene();
+    scene.addUnits({ E4: 4 });
+    await scene.startNextPeriod();
+    scene.callRound({ E4: 3 });
+    scene.startRound();
+    scene.typeValues('PAR', { 'rounds.2.units.2.countedCount': '4' });
+    scene.typeValues('PAR', { 'rounds.2.units.2.countedCount': '' });
+    await scene.dispatch(deletePeriod(scene.periodId));
+    text = await exportText(scene.store);
+  });
+
+  it('is exported with the record of its unit, which version 2.0.0 requires', async () => {
+    const [{ records }] = (await readIncidentFile(text)).snapshots;
+
+    const { unitId } = records.find(({ values }) => values.countedCount === 4).values;
+
+    expect(records.map(record => record.id)).toContain(unitId);
+  });
 });
 
 describe('the sample file of version 1', () => {

@@ -25,7 +25,7 @@ import {
   type RecordList,
 } from './incidentData';
 import { findSharedClearedRecord, getOpenMaydays } from './maydays';
-import { readIds, type IncidentRecord } from './record';
+import { readIds, readText, type IncidentRecord } from './record';
 import { addRevision } from './revisions';
 import { getNextPosition, isRowFilled } from './rows';
 
@@ -63,6 +63,7 @@ function moveRoster(edit: Edit, before: IncidentData, periodId: string): void {
   // A released unit moves too if another period refers to it, or it would return to the scene.
   const referencedIds = new Set([
     ...rounds.flatMap(round => getCalledUnitIds(round.record)),
+    ...rounds.flatMap(round => round.answers.map(answer => readText(answer, 'unitId'))),
     ...sameUnitLinks.flatMap(link => readIds(link, 'unitIds')),
     ...getLiveRecords(edit.data, UNITS_COLLECTION).map(unit => unit.id),
   ]);
