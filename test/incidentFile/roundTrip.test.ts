@@ -1,5 +1,6 @@
 import { storeSampleIncidents } from '../../dev/samples/storeSampleIncidents';
 import { readIncidentFile } from '../../src/domain/incidentFile/readFile';
+import { hasValues } from '../../src/domain/records/record';
 import { getParClock } from '../../src/domain/rollCall/parClock';
 import { exportBackup } from '../../src/redux/incidentFile/exportThunks';
 import { selectIncident, selectIncidentSummaries } from '../../src/redux/incidents/selectors';
@@ -74,6 +75,16 @@ describe('an erased count of a blank row, in a round that Delete OP moved', () =
     const { unitId } = records.find(({ values }) => values.countedCount === 4).values;
 
     expect(records.map(record => record.id)).toContain(unitId);
+  });
+
+  it('opens without the record of its unit, which version 2.0.0 omits', async () => {
+    const root = JSON.parse(text);
+    const [period] = root.incidents[0].periods;
+    period.records = period.records.filter(hasValues);
+
+    const device = await createDevice(JSON.stringify(root));
+
+    expect(device.getMissingHeadline()).toBe('1 missing');
   });
 });
 

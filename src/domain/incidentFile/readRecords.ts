@@ -9,7 +9,7 @@ import {
 } from '../records/collections';
 import { getLiveRecords, getPeriodRecords, type IncidentData } from '../records/incidentData';
 import { hasValues, type IncidentRecord, type RecordValue, type Revision } from '../records/record';
-import { getAllRounds, getCalledUnitIds } from '../rollCall/rounds';
+import { getAllRounds, getCalledUnitIds, isShortfall } from '../rollCall/rounds';
 import { PEN_COLORS, type PenColor, type Stroke } from '../sketch/stroke';
 import {
   checkUnique,
@@ -138,14 +138,14 @@ export function readRecord(value: unknown, periodId: string): IncidentRecord {
   return record;
 }
 
-/** The roll call looks up the unit of each member and of each answer. */
+/** The roll call looks up the unit of each member and of each shortfall. */
 export function checkUnitReferences(data: IncidentData): void {
   const unitIds = new Set<unknown>(getLiveRecords(data, UNITS_COLLECTION).map(unit => unit.id));
   const memberIds = data.periods
     .flatMap(period => getPeriodRecords(data, period.id, ROUNDS_COLLECTION))
     .flatMap(getCalledUnitIds);
-  const answers = getAllRounds(data).flatMap(round => round.answers.filter(hasValues));
-  const referencedIds = [...memberIds, ...answers.map(answer => answer.values.unitId)];
+  const shortfalls = getAllRounds(data).flatMap(round => round.answers.filter(isShortfall));
+  const referencedIds = [...memberIds, ...shortfalls.map(answer => answer.values.unitId)];
   const areAllKnown = referencedIds.every(id => unitIds.has(id));
   checkValue(areAllKnown, 'each unit of a round', 'on the roster');
 }
