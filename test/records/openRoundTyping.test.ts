@@ -1,5 +1,5 @@
 import { findOpenRound } from '../../src/domain/rollCall/rounds';
-import { releaseUnit } from '../../src/domain/roster/moves';
+import { moveUnit, releaseUnit } from '../../src/domain/roster/moves';
 import { typeFieldText } from '../../src/redux/worksheets/thunks';
 import { createScene } from './scene';
 
@@ -243,6 +243,16 @@ describe('a unit that is mistyped in an assignment', () => {
 
   it('stays in the round once it was released', () => {
     scene.saveEdit((edit, periodId) => releaseUnit(edit, periodId, scene.getUnit('E44').id));
+
+    scene.typeValues('CW-F', { 'assignments.1.unit': '' });
+
+    expect(getMemberNames()).toContain('E44');
+  });
+
+  it('stays in the round once it has moved to Rehab after the assignment ended', () => {
+    scene.typeValues('CW-F', { 'assignments.1.out': '1400' });
+    const move = { unitId: scene.getUnit('E44').id, destination: 'Rehab' };
+    scene.saveEdit((edit, periodId) => moveUnit(edit, { periodId, templateCode: 'CW-F' }, move));
 
     scene.typeValues('CW-F', { 'assignments.1.unit': '' });
 

@@ -102,6 +102,7 @@ function removeUnlinkedUnit(edit: Edit, row: IncidentRecord, { id, record }: Uni
   const isOnlyInRow =
     !record.values.released &&
     !findUnitAssignment(edit.data, id) &&
+    !getStandbys(edit.data).some(standby => standby.values.unitId === id) &&
     versions.every(({ revisions }) => revisions.every(revision => isWrittenByRow(revision, row)));
   if (isOnlyInRow) {
     removeAddedMember(edit, row, id);
