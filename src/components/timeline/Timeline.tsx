@@ -130,8 +130,8 @@ export default function Timeline({ incidentId }: Props): ReactElement {
         key={filter.label}
         data={events}
         renderItem={renderEvent}
-        initialNumToRender={10}
-        windowSize={3}
+        initialNumToRender={12}
+        windowSize={5}
         contentContainerStyle={styles.list}
         ListFooterComponent={
           hasRecordedEvents ? null : (
